@@ -1,0 +1,76 @@
+import { z } from 'zod';
+import { emailField, nameField } from './fields';
+import type { RouteTable } from './route';
+
+/** Shown until the user picks a name. It is never taken from their e-mail address, which is private. */
+export const DEFAULT_DISPLAY_NAME = 'New member';
+
+const meSchema = z.object({
+  id: z.string(),
+  email: z.string().nullable(),
+  displayName: z.string(),
+  avatarUrl: z.string().nullable(),
+  timezone: z.string(),
+});
+export type Me = z.infer<typeof meSchema>;
+
+const signedInSchema = z.object({ token: z.string(), user: meSchema });
+export type SignedIn = z.infer<typeof signedInSchema>;
+
+const signInCodeField = z
+  .string('Enter the code.')
+  .overwrite((code) => code.replace(/[\s-]/g, ''))
+  .regex(/^\d{6}$/, 'The code has six digits.');
+
+export const accountRoutes = {
+  getHealth: { method: 'GET', path: '/health', summary: 'Check that the server is up', public: true },
+  getSignInMethods: {
+    method: 'GET',
+    path: '/auth/methods',
+    summary: 'List the ways to sign in that this server offers',
+    public: true,
+    response: z.object({ demo: z.boolean() }),
+  },
+  requestSignInCode: {
+    method: 'POST',
+    path: '/auth/code',
+    summary: 'Send a six-digit sign-in code',
+    public: true,
+    body: z.object({ email: emailField }),
+    response: z.object({ sentBy: z.enum(['email', 'terminal']) }),
+  },
+  signInWithCode: {
+    method: 'POST',
+    path: '/auth/verify',
+    summary: 'Exchange a sign-in code for a token',
+    public: true,
+    body: z.object({ email: emailField, code: signInCodeField }),
+    response: signedInSchema,
+  },
+  signInAsDemo: {
+    method: 'POST',
+    path: '/auth/demo',
+    summary: 'Sign in with any address and no code (only under DEMO_SIGN_IN=1)',
+    public: true,
+    body: z.object({ email: emailField }),
+    response: signedInSchema,
+  },
+  signOut: { method: 'POST', path: '/auth/sign-out', summary: 'Revoke this token' },
+  getMe: { method: 'GET', path: '/me', summary: 'Read my profile', response: meSchema },
+  updateMe: {
+    method: 'PATCH',
+    path: '/me',
+    summary: 'Change my name or time zone',
+    body: z.object({
+      displayName: nameField.optional(),
+      timezone: z.string('Pick a time zone.').trim().max(64, 'That is not a time zone.').optional(),
+    }),
+    response: meSchema,
+  },
+  listTimezones: {
+    method: 'GET',
+    path: '/timezones',
+    summary: 'List the time zones, each with its offset from UTC now',
+    response: z.object({ timezones: z.array(z.object({ name: z.string(), offsetMinutes: z.number() })) }),
+  },
+} as const satisfies RouteTable;

@@ -1,0 +1,10 @@
+export const LIMITS = {
+  photoBytes: 10 * 1024 * 1024,
+  photoPixels: 50_000_000,
+  jsonBytes: 1024 * 1024,
+  nameCharacters: 40,
+  /** A reverse-geocoded name comes from the phone's system, so it gets more room than a typed one. */
+  areaNameCharacters: 120,
+  places: 50,
+  calendarDays: 366,
+} as const;

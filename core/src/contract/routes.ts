@@ -1,0 +1,17 @@
+import { accountRoutes } from './account';
+import { checkInRoutes } from './check-ins';
+import type { ParsedRequestOf, RequestOf, ResponseOf } from './route';
+import { trainingRoutes } from './training';
+
+/** The whole HTTP API. The server validates and documents with it, and the app's client is typed by it. */
+export const routes = {
+  ...accountRoutes,
+  ...trainingRoutes,
+  ...checkInRoutes,
+};
+
+export type Routes = typeof routes;
+export type RouteName = keyof Routes;
+export type RouteRequest<Name extends RouteName> = RequestOf<Routes[Name]>;
+export type ParsedRouteRequest<Name extends RouteName> = ParsedRequestOf<Routes[Name]>;
+export type RouteResponse<Name extends RouteName> = ResponseOf<Routes[Name]>;

@@ -1,0 +1,71 @@
+import { z } from 'zod';
+import { daysBetween } from '../time/dates';
+import { ledgerSchema, streakSchema } from '../training/ledger';
+import { daySchema, weekSchema } from '../training/weeks';
+import { dateField, integerBetween, queryInteger, timeField } from './fields';
+import { LIMITS } from './limits';
+import type { RouteTable } from './route';
+
+export const routineInput = z.object({
+  trainingDays: z
+    .array(integerBetween('A training day', 0, 6), 'Pick your training days.')
+    .min(1, 'Pick at least one training day.')
+    .overwrite((days) => [...new Set(days)].sort()),
+  sessionsPerWeek: integerBetween('Sessions per week', 1, 7),
+  reminderTime: timeField,
+  paused: z.boolean('Paused must be true or false.').default(false),
+});
+
+export const dateRangeQuery = z
+  .object({ from: dateField, to: dateField })
+  .refine(({ from, to }) => from <= to, 'The range ends before it starts.')
+  .refine(
+    ({ from, to }) => daysBetween(from, to) < LIMITS.calendarDays,
+    `Ask for at most ${LIMITS.calendarDays} days at a time.`,
+  );
+
+const homeSchema = z.object({
+  today: z.string(),
+  atRisk: z.boolean(),
+  streak: streakSchema,
+  week: weekSchema,
+  // The rest lets the app work out the same standing later, offline or for a preview.
+  ledger: ledgerSchema,
+  openFrom: z.string(),
+  timezone: z.string(),
+  offsets: z.array(z.object({ fromMs: z.number(), minutes: z.number() })),
+});
+export type Home = z.infer<typeof homeSchema>;
+
+const calendarDaySchema = daySchema.extend({ weekQualified: z.boolean() });
+export type CalendarDay = z.infer<typeof calendarDaySchema>;
+
+export const trainingRoutes = {
+  getRoutine: {
+    method: 'GET',
+    path: '/routine',
+    summary: 'Read my routine as last saved',
+    response: z.object({ routine: routineInput.nullable() }),
+  },
+  saveRoutine: {
+    method: 'PUT',
+    path: '/routine',
+    summary: 'Set, change or pause my routine',
+    body: routineInput,
+  },
+  getHome: { method: 'GET', path: '/home', summary: 'Read my streak and this week', response: homeSchema },
+  getCalendar: {
+    method: 'GET',
+    path: '/calendar',
+    summary: 'Read the state of each day in a range',
+    query: dateRangeQuery,
+    response: z.object({ days: z.array(calendarDaySchema) }),
+  },
+  listWeeks: {
+    method: 'GET',
+    path: '/weeks',
+    summary: 'List my finished weeks, newest first',
+    query: z.object({ before: dateField.optional(), limit: queryInteger('The limit', 1, 52).default(26) }),
+    response: z.object({ weeks: z.array(weekSchema), nextBefore: z.string().nullable() }),
+  },
+} as const satisfies RouteTable;

@@ -1,0 +1,63 @@
+import { UTCDate } from '@date-fns/utc';
+import { getISOWeek } from 'date-fns/getISOWeek';
+import { getISOWeekYear } from 'date-fns/getISOWeekYear';
+import { DAY_MS } from './durations';
+
+/** `YYYY-MM-DD`. Such strings sort in date order, so they are compared directly. */
+export type DateString = string;
+/** An ISO week, `YYYY-Www`. */
+export type WeekId = string;
+
+export const DAYS_IN_WEEK = 7;
+export const SUNDAY = 0;
+
+// Dates are labels with no zone. Stepping them on the UTC line is exact, since UTC has no short or long days.
+const dayNumberOf = (date: DateString): number => Date.parse(date) / DAY_MS;
+
+export function utcDateOf(instantMs: number): DateString {
+  return new Date(instantMs).toISOString().slice(0, 10);
+}
+
+export function addDays(date: DateString, days: number): DateString {
+  return utcDateOf((dayNumberOf(date) + days) * DAY_MS);
+}
+
+export function addWeeks(date: DateString, weeks: number): DateString {
+  return addDays(date, weeks * DAYS_IN_WEEK);
+}
+
+export function daysBetween(from: DateString, to: DateString): number {
+  return dayNumberOf(to) - dayNumberOf(from);
+}
+
+/** Both ends included. */
+export function datesBetween(from: DateString, to: DateString): DateString[] {
+  return Array.from({ length: daysBetween(from, to) + 1 }, (_, index) => addDays(from, index));
+}
+
+/** 0 for Sunday to 6 for Saturday. */
+export function weekdayOf(date: DateString): number {
+  return new Date(date).getUTCDay();
+}
+
+export function mondayOf(date: DateString): DateString {
+  return addDays(date, -((weekdayOf(date) + 6) % DAYS_IN_WEEK));
+}
+
+export function sundayOf(date: DateString): DateString {
+  return addDays(mondayOf(date), DAYS_IN_WEEK - 1);
+}
+
+export function weekIdOf(date: DateString): WeekId {
+  const day = new UTCDate(date);
+  return `${getISOWeekYear(day)}-W${String(getISOWeek(day)).padStart(2, '0')}`;
+}
+
+export function mondayOfWeek(week: WeekId): DateString {
+  // 4 January is always in week 1.
+  return addWeeks(mondayOf(`${week.slice(0, 4)}-01-04`), Number(week.slice(6)) - 1);
+}
+
+export function laterOf(first: DateString, second: DateString): DateString {
+  return first > second ? first : second;
+}

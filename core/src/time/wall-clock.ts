@@ -1,0 +1,34 @@
+import { type DateString, addWeeks, mondayOf, utcDateOf } from './dates';
+import { MINUTE_MS } from './durations';
+
+/** `HH:mm`. */
+export type TimeString = string;
+
+/** A zone's offsets from UTC around now, oldest first, as the server read them from its zone data. */
+export type ZoneOffsets = readonly { fromMs: number; minutes: number }[];
+
+export interface WallClock {
+  date: DateString;
+  time: TimeString;
+}
+
+export const WEEK_CLOSES_AT: TimeString = '06:00';
+
+export function wallClockWithOffset(instantMs: number, offsetMinutes: number): WallClock {
+  const shiftedMs = instantMs + offsetMinutes * MINUTE_MS;
+  return { date: utcDateOf(shiftedMs), time: new Date(shiftedMs).toISOString().slice(11, 16) };
+}
+
+function offsetMinutesAt(offsets: ZoneOffsets, instantMs: number): number {
+  return (offsets.findLast((offset) => offset.fromMs <= instantMs) ?? offsets[0])?.minutes ?? 0;
+}
+
+export function wallClockAt(offsets: ZoneOffsets, instantMs: number): WallClock {
+  return wallClockWithOffset(instantMs, offsetMinutesAt(offsets, instantMs));
+}
+
+/** The Monday of the earliest week that has not closed by this local time. */
+export function firstOpenMonday({ date, time }: WallClock): DateString {
+  const monday = mondayOf(date);
+  return date === monday && time < WEEK_CLOSES_AT ? addWeeks(monday, -1) : monday;
+}

@@ -1,0 +1,105 @@
+import { type DateString, addWeeks, laterOf, mondayOf } from '../time/dates';
+import type { Facts, Moment, RoutineHistory } from './facts';
+import { sessionsPerWeekIn, weekOf } from './weeks';
+
+/** The routine as the user last saved it. */
+export interface Routine {
+  trainingDays: number[];
+  sessionsPerWeek: number;
+  reminderTime: string;
+  paused: boolean;
+}
+
+export function isPaused(history: RoutineHistory | null): boolean {
+  return history?.pauses.at(-1)?.liftedOn === null;
+}
+
+export function latestRoutine(history: RoutineHistory): Routine {
+  return {
+    trainingDays: history.schedules.at(-1)?.trainingDays ?? [],
+    sessionsPerWeek: history.targets.at(-1)?.sessionsPerWeek ?? 0,
+    reminderTime: history.reminderTime,
+    paused: isPaused(history),
+  };
+}
+
+/** Today, unless a change of zone has put today in a week that is already closed. */
+export function firstChangeableDate({ today, openFrom }: Moment): DateString {
+  return laterOf(today, openFrom);
+}
+
+function changedSchedules(
+  { schedules }: RoutineHistory,
+  trainingDays: number[],
+  from: DateString,
+): RoutineHistory['schedules'] {
+  if (schedules.at(-1)?.trainingDays.join() === trainingDays.join()) return schedules;
+  return [...schedules.filter((schedule) => schedule.from < from), { from, trainingDays }];
+}
+
+function changedTargets(
+  facts: Facts,
+  history: RoutineHistory,
+  sessionsPerWeek: number,
+  moment: Moment,
+): RoutineHistory['targets'] {
+  if (history.targets.at(-1)?.sessionsPerWeek === sessionsPerWeek) return history.targets;
+
+  const week = weekOf(facts, mondayOf(firstChangeableDate(moment)), moment);
+  const isHigher = sessionsPerWeek > sessionsPerWeekIn(history, week.monday);
+  const startsThisWeek = isHigher ? week.outcome !== 'qualified' : week.warmUp;
+  const from = startsThisWeek ? week.monday : addWeeks(week.monday, 1);
+
+  const earlier = history.targets.filter((target) => target.from < from);
+  return earlier.at(-1)?.sessionsPerWeek === sessionsPerWeek
+    ? earlier
+    : [...earlier, { from, sessionsPerWeek }];
+}
+
+function changedPauses(history: RoutineHistory, paused: boolean, from: DateString): RoutineHistory['pauses'] {
+  if (paused === isPaused(history)) return history.pauses;
+  if (paused) return [...history.pauses, { start: from, liftedOn: null }];
+  return history.pauses
+    .map((pause) => ({ start: pause.start, liftedOn: pause.liftedOn ?? from }))
+    .filter(({ start, liftedOn }) => start < liftedOn);
+}
+
+/** The history after saving `routine`. Days and weeks that are over keep what they had. */
+export function changeRoutine(facts: Facts, routine: Routine, moment: Moment): RoutineHistory {
+  const { trainingDays, sessionsPerWeek, reminderTime, paused } = routine;
+  const history = facts.routine;
+  if (!history) {
+    const { today } = moment;
+    return {
+      startedOn: today,
+      reminderTime,
+      schedules: [{ from: today, trainingDays }],
+      targets: [{ from: mondayOf(today), sessionsPerWeek }],
+      pauses: paused ? [{ start: today, liftedOn: null }] : [],
+    };
+  }
+
+  const from = firstChangeableDate(moment);
+  return {
+    startedOn: history.startedOn,
+    reminderTime,
+    schedules: changedSchedules(history, trainingDays, from),
+    targets: changedTargets(facts, history, sessionsPerWeek, moment),
+    pauses: changedPauses(history, paused, from),
+  };
+}
+
+/** A routine that was set moments ago in a zone further east must not start tomorrow in the new one. */
+export function startedBy(history: RoutineHistory, date: DateString): RoutineHistory {
+  if (history.startedOn <= date) return history;
+  const backdated = <Version extends { from: DateString }>(
+    versions: Version[],
+    from: DateString,
+  ): Version[] => versions.map((version, index) => (index === 0 ? { ...version, from } : version));
+  return {
+    ...history,
+    startedOn: date,
+    schedules: backdated(history.schedules, date),
+    targets: backdated(history.targets, mondayOf(date)),
+  };
+}

@@ -1,0 +1,76 @@
+import { z } from 'zod';
+import { type DateString, DAYS_IN_WEEK, addDays, datesBetween, weekIdOf } from '../time/dates';
+import { DAY_STATES, type DayState, dayStateOf } from './days';
+import type { Facts, Moment, RoutineHistory } from './facts';
+
+export const daySchema = z.object({ date: z.string(), state: z.enum(DAY_STATES) });
+export type Day = z.infer<typeof daySchema>;
+
+export const weekSchema = z.object({
+  id: z.string(),
+  monday: z.string(),
+  days: z.array(daySchema),
+  sessions: z.number(),
+  excused: z.number(),
+  holidays: z.number(),
+  pausedDays: z.number(),
+  /** The routine's figure for this week, before holidays. 0 with no routine. */
+  sessionsPerWeek: z.number(),
+  /** After holidays. */
+  target: z.number(),
+  /** Sessions still missing, never below 0. */
+  shortfall: z.number(),
+  outcome: z.enum(['qualified', 'paused', 'open', 'missed']),
+  /** The routine's first week. */
+  warmUp: z.boolean(),
+});
+export type Week = z.infer<typeof weekSchema>;
+
+export function sessionsPerWeekIn(routine: RoutineHistory, monday: DateString): number {
+  const target = routine.targets.findLast(({ from }) => from <= monday) ?? routine.targets[0];
+  return target?.sessionsPerWeek ?? 0;
+}
+
+function isPausedThroughout(routine: RoutineHistory, monday: DateString, sunday: DateString): boolean {
+  return routine.pauses.some(
+    ({ start, liftedOn }) => start < monday && (liftedOn === null || liftedOn > sunday),
+  );
+}
+
+export function weekOf(facts: Facts, monday: DateString, moment: Moment): Week {
+  const { routine } = facts;
+  const sunday = addDays(monday, DAYS_IN_WEEK - 1);
+  const days = datesBetween(monday, sunday).map((date) => ({ date, state: dayStateOf(facts, date, moment) }));
+  const count = (state: DayState): number => days.filter((day) => day.state === state).length;
+
+  const sessions = count('done');
+  const excused = count('excused');
+  const holidays = count('holiday');
+  const pausedDays = count('paused');
+  const sessionsPerWeek = routine ? sessionsPerWeekIn(routine, monday) : 0;
+  const target = Math.max(0, sessionsPerWeek - holidays);
+  const shortfall = Math.max(0, target - sessions - excused);
+
+  const outcomeOf = (): Week['outcome'] => {
+    if (!routine || sunday < routine.startedOn) return 'open';
+    if (isPausedThroughout(routine, monday, sunday)) return 'paused';
+    if (shortfall === 0) return 'qualified';
+    if (pausedDays >= shortfall) return 'paused';
+    return moment.today <= sunday ? 'open' : 'missed';
+  };
+
+  return {
+    id: weekIdOf(monday),
+    monday,
+    days,
+    sessions,
+    excused,
+    holidays,
+    pausedDays,
+    sessionsPerWeek,
+    target,
+    shortfall,
+    outcome: outcomeOf(),
+    warmUp: routine !== null && monday <= routine.startedOn && routine.startedOn <= sunday,
+  };
+}
