@@ -1,0 +1,68 @@
+import type { ExpoConfig } from 'expo/config';
+import palettes from './lib/theme/palettes.json';
+
+const APP_ID = 'app.fitnessaccountability';
+const LOCATION_PURPOSE = 'Your location confirms where you trained when you check in or save a place.';
+
+const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
+const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_KEY;
+
+const config: ExpoConfig = {
+  name: 'Fitness Accountability',
+  slug: 'fitness-accountability',
+  scheme: 'fitness-accountability',
+  version: '0.1.0',
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: APP_ID },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: palettes.light.primary,
+    },
+    blockedPermissions: ['android.permission.WRITE_CONTACTS', 'android.permission.RECORD_AUDIO'],
+  },
+  web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png' },
+  experiments: { typedRoutes: true },
+  plugins: [
+    'expo-router',
+    'expo-font',
+    'expo-secure-store',
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/mark.png',
+        imageWidth: 112,
+        backgroundColor: palettes.light.background,
+        dark: { backgroundColor: palettes.dark.background },
+      },
+    ],
+    [
+      'expo-camera',
+      {
+        cameraPermission: 'The camera takes the photo for your check-in.',
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
+      },
+    ],
+    [
+      // The plugin's default motion text stays: Apple rejects a binary without it.
+      'expo-location',
+      {
+        locationWhenInUsePermission: LOCATION_PURPOSE,
+        locationAlwaysAndWhenInUsePermission: LOCATION_PURPOSE,
+        locationAlwaysPermission: LOCATION_PURPOSE,
+      },
+    ],
+    ['react-native-maps', { androidGoogleMapsApiKey, iosGoogleMapsApiKey }],
+  ],
+  extra: {
+    hasMapsKey: { android: Boolean(androidGoogleMapsApiKey), ios: Boolean(iosGoogleMapsApiKey) },
+  },
+};
+
+export default config;

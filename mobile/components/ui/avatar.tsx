@@ -1,0 +1,42 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from './text';
+
+const FONT_TO_DIAMETER = 0.38;
+
+function initialsOf(name: string): string {
+  const letters = name
+    .normalize()
+    .split(/\s+/)
+    .flatMap((word) => word.match(/[\p{L}\p{N}]/u) ?? []);
+  const initials = letters.filter((_, index) => index === 0 || index === letters.length - 1).join('');
+  return initials.toUpperCase() || (Array.from(name.trim())[0] ?? '?');
+}
+
+interface AvatarProps {
+  name: string;
+  url?: string | null;
+  size?: number;
+}
+
+/** Decorative. The initials stay underneath a picture, so they show while it loads or if it fails. */
+export function Avatar({ name, url, size = 40 }: AvatarProps): ReactElement {
+  return (
+    <View
+      aria-hidden
+      className="items-center justify-center overflow-hidden rounded-full bg-primary-soft"
+      style={{ width: size, height: size }}
+    >
+      <Text
+        tone="primary"
+        allowFontScaling={false}
+        className="font-semibold"
+        style={{ fontSize: size * FONT_TO_DIAMETER, lineHeight: size }}
+      >
+        {initialsOf(name)}
+      </Text>
+      {url ? <Image source={url} alt="" recyclingKey={url} style={StyleSheet.absoluteFill} /> : null}
+    </View>
+  );
+}

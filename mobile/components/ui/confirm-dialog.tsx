@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Button } from './button';
+import { Notice } from './notice';
+import { Overlay } from './overlay';
+import { Text } from './text';
+
+interface ConfirmDialogProps {
+  open: boolean;
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  destructive?: boolean;
+  loading?: boolean;
+  error?: string | null;
+  onConfirm: () => void;
+  onClose: () => void;
+}
+
+export function ConfirmDialog({
+  open,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  destructive,
+  loading,
+  error,
+  onConfirm,
+  onClose,
+}: ConfirmDialogProps): ReactElement {
+  return (
+    <Overlay open={open} onClose={onClose} label={title} className="justify-center p-6">
+      <View className="shrink rounded-lg border border-border bg-card">
+        <ScrollView contentContainerClassName="gap-2 p-5">
+          <Text variant="heading">{title}</Text>
+          <Text tone="muted">{message}</Text>
+          {error ? <Notice tone="error" message={error} /> : null}
+          <Button
+            label={confirmLabel}
+            variant={destructive ? 'destructive' : 'primary'}
+            loading={loading}
+            onPress={onConfirm}
+            className="mt-3"
+          />
+          <Button label={cancelLabel} variant="outline" onPress={onClose} />
+        </ScrollView>
+      </View>
+    </Overlay>
+  );
+}

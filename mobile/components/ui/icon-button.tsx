@@ -1,0 +1,49 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { Pressable, View, type PressableProps } from 'react-native';
+import type { Tone } from '@/lib/theme';
+import { cn } from '@/lib/utils';
+import { Icon } from './icon';
+import { Text } from './text';
+
+const MAX_SHOWN_COUNT = 99;
+
+interface IconButtonProps extends Omit<PressableProps, 'children'> {
+  icon: LucideIcon;
+  label: string;
+  count?: number;
+  tone?: Tone;
+  size?: number;
+}
+
+export function IconButton({
+  icon,
+  label,
+  count = 0,
+  tone,
+  size = 22,
+  className,
+  ...props
+}: IconButtonProps): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      aria-label={count > 0 ? `${label}, ${count} new` : label}
+      className={cn(
+        'h-11 w-11 items-center justify-center rounded-full active:opacity-60',
+        props.disabled && 'opacity-40',
+        className,
+      )}
+      {...props}
+    >
+      <Icon as={icon} tone={tone} size={size} />
+      {count > 0 && (
+        <View className="absolute right-0 top-0.5 min-w-[18px] items-center rounded-full bg-destructive px-1 py-px">
+          <Text variant="caption" tone="onPrimary" maxFontSizeMultiplier={1.3} className="font-semibold">
+            {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
+          </Text>
+        </View>
+      )}
+    </Pressable>
+  );
+}

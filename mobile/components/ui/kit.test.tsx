@@ -1,0 +1,86 @@
+import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { showToast } from '@/stores/toasts';
+import { Avatar } from './avatar';
+import { Button } from './button';
+import { ProgressBar } from './progress-bar';
+import { Screen } from './screen';
+import { Sheet } from './sheet';
+import { Skeleton } from './skeleton';
+import { Stepper } from './stepper';
+import { SwitchRow } from './switch-row';
+import { TextField } from './text-field';
+import { ToastHost } from './toast-host';
+
+it('ignores presses on a loading button', async () => {
+  const onPress = jest.fn();
+  render(<Button label="Save" loading onPress={onPress} />);
+  await userEvent.press(screen.getByRole('button', { name: 'Save', busy: true }));
+  expect(onPress).not.toHaveBeenCalled();
+});
+
+it('keeps a stepper within its limits', async () => {
+  const onChange = jest.fn();
+  render(<Stepper label="Radius" value={490} min={490} max={500} step={25} onChange={onChange} />);
+  await userEvent.press(screen.getByRole('button', { name: 'Decrease radius' }));
+  await userEvent.press(screen.getByRole('button', { name: 'Increase radius' }));
+  expect(onChange.mock.calls).toEqual([[500]]);
+});
+
+it('toggles a switch from its title', async () => {
+  const onChange = jest.fn();
+  render(<SwitchRow title="Reminders" value={false} onChange={onChange} />);
+  await userEvent.press(screen.getByText('Reminders'));
+  expect(onChange).toHaveBeenCalledWith(true);
+});
+
+it('caps progress past its goal', () => {
+  render(<ProgressBar label="This week" value={4} max={3} />);
+  expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 100 });
+});
+
+it("shows a field's error in place of its hint", () => {
+  render(
+    <Sheet open title="New place" onClose={jest.fn()}>
+      <TextField label="Name" hint="Partners see it" error="Enter a name" />
+    </Sheet>,
+  );
+  expect(screen.getByRole('alert')).toHaveTextContent('Enter a name');
+  expect(screen.queryByText('Partners see it')).toBeNull();
+});
+
+it.each([
+  ['  ana maría  de souza ', 'AS'],
+  ['李雷', '李'],
+  ['🔥 Sam', 'S'],
+  ['🔥', '🔥'],
+  ['', '?'],
+])('draws initials for %j', (name, initials) => {
+  render(<Avatar name={name} />);
+  expect(screen.getByText(initials, { includeHiddenElements: true })).toBeTruthy();
+});
+
+it('goes Home from a screen without history', async () => {
+  jest.spyOn(router, 'canGoBack').mockReturnValue(false);
+  const replace = jest.spyOn(router, 'replace').mockImplementation(() => {});
+  render(
+    <Screen title="Places">
+      <Skeleton />
+    </Screen>,
+  );
+  await userEvent.press(screen.getByRole('button', { name: 'Back' }));
+  expect(replace).toHaveBeenCalledWith('/');
+});
+
+it('shows a repeated toast once, then clears it', () => {
+  jest.useFakeTimers();
+  render(<ToastHost />);
+  act(() => {
+    showToast({ message: 'Saved' });
+    showToast({ message: 'Saved' });
+  });
+  expect(screen.getAllByText('Saved')).toHaveLength(1);
+  act(() => jest.runOnlyPendingTimers());
+  expect(screen.queryByText('Saved')).toBeNull();
+  jest.useRealTimers();
+});

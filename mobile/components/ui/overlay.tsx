@@ -1,0 +1,42 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { cn } from '@/lib/utils';
+
+interface OverlayProps {
+  open: boolean;
+  onClose: () => void;
+  label: string;
+  className?: string;
+  children: ReactNode;
+}
+
+/** A modal layer over a scrim. It closes on Android's back, Escape and a tap outside. */
+export function Overlay({ open, onClose, label, className, children }: OverlayProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const reducedMotion = useReducedMotion();
+  return (
+    <Modal
+      visible={open}
+      onRequestClose={onClose}
+      aria-label={label}
+      animationType={reducedMotion ? 'none' : 'fade'}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+    >
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0 bg-scrim/60" />
+        <View
+          pointerEvents="box-none"
+          onAccessibilityEscape={onClose}
+          className={cn('w-full max-w-phone flex-1 self-center', className)}
+          style={{ marginTop: insets.top }}
+        >
+          {children}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}

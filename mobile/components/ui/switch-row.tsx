@@ -1,0 +1,36 @@
+import * as Switch from '@rn-primitives/switch';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { cn } from '@/lib/utils';
+import { Text } from './text';
+
+interface SwitchRowProps {
+  title: string;
+  subtitle?: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+  disabled?: boolean;
+}
+
+export function SwitchRow({ title, subtitle, value, onChange, disabled }: SwitchRowProps): ReactElement {
+  return (
+    <Switch.Root
+      aria-label={title}
+      accessibilityHint={subtitle}
+      checked={value}
+      onCheckedChange={onChange}
+      disabled={disabled}
+      className={cn('min-h-14 flex-row items-center gap-3 py-2 active:opacity-70', disabled && 'opacity-50')}
+    >
+      <View className="flex-1">
+        <Text className="font-medium">{title}</Text>
+        {subtitle ? <Text variant="muted">{subtitle}</Text> : null}
+      </View>
+      <View
+        className={cn('w-12 rounded-full p-0.5', value ? 'items-end bg-primary' : 'items-start bg-input')}
+      >
+        <Switch.Thumb className="h-6 w-6 rounded-full bg-primary-foreground" />
+      </View>
+    </Switch.Root>
+  );
+}

@@ -1,0 +1,43 @@
+import { cva, type VariantProps } from 'class-variance-authority';
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps } from 'react-native';
+import type { Tone } from '@/lib/theme';
+import { cn } from '@/lib/utils';
+
+const textVariants = cva('font-normal text-foreground', {
+  variants: {
+    variant: {
+      title: 'text-2xl font-bold',
+      heading: 'text-lg font-semibold',
+      body: 'text-base',
+      muted: 'text-sm text-muted-foreground',
+      caption: 'text-xs text-muted-foreground',
+      label: 'text-sm font-medium',
+    },
+    tone: {
+      default: 'text-foreground',
+      muted: 'text-muted-foreground',
+      primary: 'text-primary-text',
+      success: 'text-success-text',
+      warning: 'text-warning-text',
+      destructive: 'text-destructive-text',
+      info: 'text-info-text',
+      onPrimary: 'text-primary-foreground',
+    } satisfies Record<Tone, string>,
+  },
+});
+
+export function Text({
+  variant = 'body',
+  tone,
+  className,
+  ...props
+}: TextProps & VariantProps<typeof textVariants>): ReactElement {
+  const headingProps = (variant === 'title' || variant === 'heading') && {
+    role: 'heading' as const,
+    'aria-level': variant === 'title' ? 1 : 2,
+  };
+  return (
+    <NativeText {...headingProps} className={cn(textVariants({ variant, tone }), className)} {...props} />
+  );
+}

@@ -1,0 +1,25 @@
+const { getAndroidPreset, getIOSPreset } = require('jest-expo/config/getPlatformPreset');
+
+const UNTRANSPILED_PACKAGES = ['nativewind', '@rn-primitives', '@shopify/flash-list'];
+
+function project({ watchPlugins, ...preset }) {
+  return {
+    ...preset,
+    testMatch: ['<rootDir>/**/*.test.ts?(x)'],
+    setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+    transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', `(?!(${UNTRANSPILED_PACKAGES.join('|')}|`),
+    ),
+    moduleNameMapper: {
+      '\\.css$': '<rootDir>/test/stylesheet.ts',
+      '^lucide-react-native/icons/(.*)$':
+        '<rootDir>/../node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+      ...preset.moduleNameMapper,
+      '^@/(.*)$': '<rootDir>/$1',
+    },
+  };
+}
+
+module.exports = { projects: [project(getIOSPreset()), project(getAndroidPreset())], testTimeout: 30_000 };

@@ -1,0 +1,26 @@
+import { DarkTheme, DefaultTheme } from 'expo-router';
+import { useColorScheme } from 'react-native';
+import { usePalette } from './palette';
+
+/** Gives the navigators' own surfaces and labels the app's colours and font. */
+export function useRouterTheme(): typeof DefaultTheme {
+  const palette = usePalette();
+  const base = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  return {
+    ...base,
+    colors: {
+      primary: palette.primaryText,
+      background: palette.background,
+      card: palette.background,
+      text: palette.foreground,
+      border: palette.border,
+      notification: palette.destructive,
+    },
+    fonts: {
+      regular: { fontFamily: 'Inter_400Regular', fontWeight: 'normal' },
+      medium: { fontFamily: 'Inter_500Medium', fontWeight: 'normal' },
+      bold: { fontFamily: 'Inter_600SemiBold', fontWeight: 'normal' },
+      heavy: { fontFamily: 'Inter_700Bold', fontWeight: 'normal' },
+    },
+  };
+}
