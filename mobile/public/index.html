@@ -13,6 +13,10 @@
     />
     <title>Fitness Accountability</title>
     <style id="expo-reset">
+      /* In development the stylesheet arrives late, and NativeWind throws unless it finds this first. */
+      :root {
+        --css-interop-darkMode: media;
+      }
       html,
       body,
       #root {

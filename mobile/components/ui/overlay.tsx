@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { cn } from '@/lib/utils';
@@ -27,7 +27,12 @@ export function Overlay({ open, onClose, label, className, children }: OverlayPr
       navigationBarTranslucent
     >
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0 bg-scrim/60" />
+        {/* Not a Pressable, which would take the focus meant for the first control. */}
+        <View
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+          className="absolute inset-0 bg-scrim/60"
+        />
         <View
           pointerEvents="box-none"
           onAccessibilityEscape={onClose}

@@ -12,6 +12,10 @@ interface SwitchRowProps {
   disabled?: boolean;
 }
 
+function keepSpaceFromScrolling(event: { key: string; preventDefault: () => void }): void {
+  if (event.key === ' ') event.preventDefault();
+}
+
 export function SwitchRow({ title, subtitle, value, onChange, disabled }: SwitchRowProps): ReactElement {
   return (
     <Switch.Root
@@ -19,6 +23,7 @@ export function SwitchRow({ title, subtitle, value, onChange, disabled }: Switch
       accessibilityHint={subtitle}
       checked={value}
       onCheckedChange={onChange}
+      onKeyDown={keepSpaceFromScrolling}
       disabled={disabled}
       className={cn('min-h-14 flex-row items-center gap-3 py-2 active:opacity-70', disabled && 'opacity-50')}
     >
