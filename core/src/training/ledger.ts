@@ -70,10 +70,7 @@ function factsFrom(facts: Facts, from: DateString): Facts {
  * current week in zones further west, where the user may travel and their partners may live.
  */
 export function settle(ledger: Ledger, moment: Moment): Ledger {
-  const { routine } = ledger.facts;
   const before = addWeeks(moment.openFrom, -1);
-  if (!routine || before <= mondayOf(routine.startedOn)) return ledger;
-
   const settled =
     ledger.settled && ledger.settled.before >= before
       ? ledger.settled

@@ -1,0 +1,53 @@
+import type { Me } from '@fitness/core';
+import { sql } from 'kysely';
+import type { Db } from '../../platform/database/tables';
+import type { Handlers } from '../../platform/http/handlers';
+import { notFound, signedOut } from '../../platform/refusal';
+import { transact } from '../../platform/transaction';
+import { listZones } from '../../platform/zones';
+import { changeZone } from '../training/commands';
+import { ME_COLUMNS, accountFor, demoTokenFor, startSession } from './sessions';
+import { sendSignInCode, signInWithCode } from './sign-in-codes';
+
+function readMe(db: Db, userId: string): Promise<Me> {
+  return db
+    .selectFrom('users')
+    .select(ME_COLUMNS)
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow(signedOut);
+}
+
+export const accountHandlers = {
+  async getHealth(_request, { db }) {
+    await sql`select 1`.execute(db);
+  },
+
+  getSignInMethods: async (_request, { settings }) => ({ demo: settings.DEMO_SIGN_IN }),
+
+  requestSignInCode: ({ body, ip }, services) => sendSignInCode(services, body.email, ip),
+
+  signInWithCode: ({ body }, services) => signInWithCode(services, body.email, body.code),
+
+  async signInAsDemo({ body: { email } }, services) {
+    if (!services.settings.DEMO_SIGN_IN) throw notFound('address');
+    return transact(services, async (tx) =>
+      startSession(tx, await accountFor(tx, email), demoTokenFor(email)),
+    );
+  },
+
+  async signOut({ tokenHash }, { db }) {
+    await db.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
+  },
+
+  getMe: ({ userId }, { db }) => readMe(db, userId),
+
+  updateMe: ({ userId, body: { displayName, timezone } }, services) =>
+    transact(services, async (tx) => {
+      if (timezone !== undefined) await changeZone(tx, userId, timezone);
+      if (displayName)
+        await tx.db.updateTable('users').set({ displayName }).where('id', '=', userId).execute();
+      return readMe(tx.db, userId);
+    }),
+
+  listTimezones: async (_request, { clock }) => ({ timezones: listZones(clock.nowMs()) }),
+} satisfies Partial<Handlers>;

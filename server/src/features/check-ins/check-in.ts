@@ -1,0 +1,107 @@
+import {
+  type CheckInInput,
+  FUTURE_TOLERANCE_MS,
+  NEW_PLACE_FOR_MS,
+  type RouteResponse,
+  SEND_WINDOW_MS,
+  UNKNOWN_PLACE,
+  isVerified,
+  judgeCheckIn,
+} from '@fitness/core';
+import { type Tables, flagOf } from '../../platform/database/tables';
+import { idTaken, invalid } from '../../platform/refusal';
+import type { Tx } from '../../platform/transaction';
+import { wallClockIn } from '../../platform/zones';
+import { claimPhoto } from '../photos/photos';
+import { readPlaces } from '../places/places';
+import { refreshLedger } from '../training/facts';
+import { type Trainee, lockTrainee } from '../training/trainee';
+
+type CheckInRow = Tables['checkIns'];
+type Answer = RouteResponse<'createCheckIn'>;
+
+function answerOf({ id, date, firstVerdict }: Pick<CheckInRow, 'id' | 'date' | 'firstVerdict'>): Answer {
+  return {
+    id,
+    date,
+    verified: isVerified(firstVerdict),
+    counted: firstVerdict === 'counted',
+    verdict: firstVerdict,
+  };
+}
+
+function refuseUntimely(capturedAtMs: number, nowMs: number): void {
+  if (capturedAtMs > nowMs + FUTURE_TOLERANCE_MS) {
+    throw invalid('captured-in-future', 'That check-in is dated in the future.');
+  }
+  if (capturedAtMs < nowMs - SEND_WINDOW_MS) {
+    throw invalid('too-late', 'That check-in is more than six hours old, so it can no longer be sent.');
+  }
+}
+
+async function judgedRow(tx: Tx, trainee: Trainee, input: CheckInInput): Promise<CheckInRow> {
+  const { timezone, ledger, moment } = trainee;
+  const capturedAtMs = Date.parse(input.capturedAt);
+  refuseUntimely(capturedAtMs, tx.nowMs);
+
+  const { date, time } = wallClockIn(timezone, capturedAtMs);
+  const places = await readPlaces(tx.db, trainee.id);
+  const { verdict, place } = judgeCheckIn(
+    { ...input, date, capturedAtMs, timezone },
+    places,
+    ledger.facts,
+    moment,
+  );
+  return {
+    id: input.id,
+    userId: trainee.id,
+    photoKey: input.photoKey,
+    lat: input.lat,
+    lng: input.lng,
+    accuracyM: input.accuracyM,
+    placeId: place?.id ?? null,
+    placeName: place?.name ?? (input.placeName || UNKNOWN_PLACE),
+    date,
+    localTime: time,
+    timezone,
+    capturedAtMs,
+    receivedAtMs: tx.nowMs,
+    verdict,
+    firstVerdict: verdict,
+    newPlace: flagOf(place !== null && capturedAtMs - place.drawnAtMs < NEW_PLACE_FOR_MS),
+    fromBrowser: flagOf(input.fromBrowser),
+  };
+}
+
+/** The earliest capture of a date is the one that counts, even when it arrives last. */
+async function displaceLaterCapture({ db }: Tx, trainee: Trainee, date: string): Promise<void> {
+  if (!trainee.ledger.facts.sessions.some((session) => session.date === date)) return;
+  await db
+    .updateTable('checkIns')
+    .set({ verdict: 'already-counted' })
+    .where((row) => row.and({ userId: trainee.id, date, verdict: 'counted' }))
+    .execute();
+}
+
+export async function checkIn(tx: Tx, userId: string, input: CheckInInput): Promise<Answer> {
+  const trainee = await lockTrainee(tx, userId);
+  const earlier = await tx.db
+    .selectFrom('checkIns')
+    .select(['id', 'date', 'firstVerdict'])
+    .where((row) => row.and({ id: input.id, userId }))
+    .executeTakeFirst();
+  if (earlier) return answerOf(earlier);
+
+  const row = await judgedRow(tx, trainee, input);
+  const counts = row.verdict === 'counted';
+  await claimPhoto(tx, userId, input.photoKey);
+  if (counts) await displaceLaterCapture(tx, trainee, row.date);
+  await tx.db
+    .insertInto('checkIns')
+    .values(row)
+    .onConflict((existing) => existing.column('id').doNothing())
+    .returning('id')
+    .executeTakeFirstOrThrow(idTaken);
+  if (counts) await refreshLedger(tx, trainee);
+  return answerOf(row);
+}

@@ -1,0 +1,38 @@
+import { type CheckIn, SENT_LATE_AFTER_MS } from '@fitness/core';
+import { isoOf } from '../../platform/clock';
+import type { Tables } from '../../platform/database/tables';
+
+/** The columns that other people may see. Coordinates are not among them. */
+export const SHARED_CHECK_IN_COLUMNS = [
+  'id',
+  'userId',
+  'date',
+  'localTime',
+  'capturedAtMs',
+  'receivedAtMs',
+  'photoKey',
+  'placeId',
+  'placeName',
+  'verdict',
+  'newPlace',
+  'fromBrowser',
+] as const;
+
+export type SharedCheckInRow = Pick<Tables['checkIns'], (typeof SHARED_CHECK_IN_COLUMNS)[number]>;
+
+export function checkInOf(row: SharedCheckInRow): CheckIn {
+  return {
+    id: row.id,
+    userId: row.userId,
+    date: row.date,
+    localTime: row.localTime,
+    capturedAt: isoOf(row.capturedAtMs),
+    photoKey: row.photoKey,
+    placeName: row.placeName,
+    atSavedPlace: row.placeId !== null,
+    verdict: row.verdict,
+    newPlace: row.newPlace === 1,
+    sentLate: row.receivedAtMs - row.capturedAtMs > SENT_LATE_AFTER_MS,
+    fromBrowser: row.fromBrowser === 1,
+  };
+}

@@ -1,0 +1,71 @@
+import { randomUUID } from 'node:crypto';
+import { DAY_MS, MINUTE_MS } from '@fitness/core';
+import { type Job, schedule } from '../../platform/jobs';
+import { PHOTO_SIZES, type PhotoSize, developPhoto } from '../../platform/photos/develop';
+import { invalid, unavailable } from '../../platform/refusal';
+import type { Services } from '../../platform/services';
+import type { Tx } from '../../platform/transaction';
+
+const UNCLAIMED_KEPT_MS = DAY_MS;
+
+export const fileNameOf = (photoKey: string, size: PhotoSize): string => `${photoKey}-${size}.jpg`;
+
+export async function storePhoto(
+  { db, clock, photos }: Services,
+  userId: string,
+  upload: Buffer,
+): Promise<string> {
+  const developed = await developPhoto(upload);
+  const photoKey = randomUUID();
+  // The row goes first, so that files left by a crash are swept with it.
+  await db.insertInto('uploads').values({ photoKey, userId, uploadedAtMs: clock.nowMs() }).execute();
+  try {
+    await Promise.all(PHOTO_SIZES.map((size) => photos.put(fileNameOf(photoKey, size), developed[size])));
+  } catch (error) {
+    throw unavailable('The server could not store the photo just now. Try again in a moment.', error);
+  }
+  return photoKey;
+}
+
+/** An upload can be claimed once, by the user who made it. */
+export async function claimPhoto({ db }: Tx, userId: string, photoKey: string): Promise<void> {
+  await db
+    .deleteFrom('uploads')
+    .where((row) => row.and({ photoKey, userId }))
+    .returning('photoKey')
+    .executeTakeFirstOrThrow(() =>
+      invalid(
+        'photo-unavailable',
+        'That photo is not yours, or already belongs to a check-in. Take a new one.',
+      ),
+    );
+}
+
+export const erasePhotoJob: Job = {
+  kind: 'erase-photo',
+  async prepare({ photos }, photoKey) {
+    await Promise.all(PHOTO_SIZES.map((size) => photos.remove(fileNameOf(photoKey, size))));
+  },
+};
+
+/** Files cannot be rolled back, so they go by a job that commits with the rows' removal. */
+export async function erasePhotos({ db, nowMs }: Tx, photoKeys: string[]): Promise<void> {
+  for (const photoKey of photoKeys) await schedule(db, erasePhotoJob.kind, [photoKey], nowMs);
+}
+
+export const sweepUploadsJob: Job = {
+  kind: 'sweep-uploads',
+  perpetual: true,
+  async run(tx) {
+    const stale = await tx.db
+      .deleteFrom('uploads')
+      .where('uploadedAtMs', '<=', tx.nowMs - UNCLAIMED_KEPT_MS)
+      .returning('photoKey')
+      .execute();
+    await erasePhotos(
+      tx,
+      stale.map(({ photoKey }) => photoKey),
+    );
+    return tx.nowMs + MINUTE_MS;
+  },
+};

@@ -1,0 +1,23 @@
+import type { Db } from '../../platform/database/tables';
+import type { Handlers } from '../../platform/http/handlers';
+import { notFound } from '../../platform/refusal';
+import { fileNameOf, storePhoto } from './photos';
+
+async function maySeePhoto(db: Db, userId: string, photoKey: string): Promise<boolean> {
+  const owned = (table: 'checkIns' | 'uploads') =>
+    db
+      .selectFrom(table)
+      .select('userId')
+      .where((row) => row.and({ photoKey, userId }));
+  return (await owned('checkIns').unionAll(owned('uploads')).executeTakeFirst()) !== undefined;
+}
+
+export const photoHandlers = {
+  uploadPhoto: async ({ userId, file }, services) => ({ photoKey: await storePhoto(services, userId, file) }),
+
+  async getPhoto({ userId, params: { photoKey }, query: { size } }, { db, photos }) {
+    if (!(await maySeePhoto(db, userId, photoKey))) throw notFound('photo');
+    const name = fileNameOf(photoKey, size);
+    return { etag: name, read: () => photos.get(name) };
+  },
+} satisfies Partial<Handlers>;

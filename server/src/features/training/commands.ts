@@ -1,0 +1,43 @@
+import { type Routine, type RoutineHistory, changeRoutine, startedBy } from '@fitness/core';
+import { invalid } from '../../platform/refusal';
+import type { Tx } from '../../platform/transaction';
+import { findZoneName } from '../../platform/zones';
+import { readRoutineHistory, refreshLedger } from './facts';
+import { type Trainee, lockTrainee, momentIn } from './trainee';
+
+async function storeRoutine(tx: Tx, trainee: Trainee, routine: RoutineHistory): Promise<void> {
+  await tx.db
+    .updateTable('users')
+    .set({ routine: JSON.stringify(routine) })
+    .where('id', '=', trainee.id)
+    .execute();
+  const { ledger } = trainee;
+  await refreshLedger(tx, { ...trainee, ledger: { ...ledger, facts: { ...ledger.facts, routine } } });
+}
+
+export async function saveRoutine(tx: Tx, userId: string, routine: Routine): Promise<void> {
+  const trainee = await lockTrainee(tx, userId);
+  const facts = { ...trainee.ledger.facts, routine: await readRoutineHistory(tx.db, userId) };
+  await storeRoutine(tx, trainee, changeRoutine(facts, routine, trainee.moment));
+}
+
+export async function changeZone(tx: Tx, userId: string, typedZone: string): Promise<void> {
+  const timezone = findZoneName(typedZone);
+  if (!timezone)
+    throw invalid('unknown-timezone', 'That is not a time zone. Use a name such as Europe/Berlin.');
+
+  const trainee = await lockTrainee(tx, userId);
+  const routine = await readRoutineHistory(tx.db, userId);
+  // Weeks that closed in the old zone stay closed. Before a routine is set, there are none.
+  const openFrom = routine && trainee.moment.openFrom;
+  await tx.db.updateTable('users').set({ timezone, openFrom }).where('id', '=', userId).execute();
+  if (!routine) return;
+
+  const moment = momentIn(timezone, openFrom, tx.nowMs);
+  const isTodayOpen = moment.today >= moment.openFrom;
+  await storeRoutine(
+    tx,
+    { ...trainee, timezone, moment },
+    isTodayOpen ? startedBy(routine, moment.today) : routine,
+  );
+}

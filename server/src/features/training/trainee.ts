@@ -1,0 +1,51 @@
+import { type Ledger, type Moment, firstOpenMonday, laterOf } from '@fitness/core';
+import type { Tables } from '../../platform/database/tables';
+import { signedOut } from '../../platform/refusal';
+import type { Reading, Tx } from '../../platform/transaction';
+import { wallClockIn } from '../../platform/zones';
+
+/** A user with all that the rules need, from one row. */
+export interface Trainee {
+  id: string;
+  displayName: string;
+  avatarUrl: string | null;
+  timezone: string;
+  ledger: Ledger;
+  moment: Moment;
+}
+
+export const TRAINEE_COLUMNS = [
+  'users.id',
+  'users.displayName',
+  'users.avatarUrl',
+  'users.timezone',
+  'users.openFrom',
+  'users.ledger',
+] as const;
+
+type TraineeRow = Pick<
+  Tables['users'],
+  'id' | 'displayName' | 'avatarUrl' | 'timezone' | 'openFrom' | 'ledger'
+>;
+
+export function momentIn(timezone: string, closedBefore: string | null, nowMs: number): Moment {
+  const wallClock = wallClockIn(timezone, nowMs);
+  return { today: wallClock.date, nowMs, openFrom: laterOf(firstOpenMonday(wallClock), closedBefore ?? '') };
+}
+
+export function traineeOf(row: TraineeRow, nowMs: number): Trainee {
+  const { id, displayName, avatarUrl, timezone } = row;
+  const ledger = JSON.parse(row.ledger) as Ledger;
+  return { id, displayName, avatarUrl, timezone, ledger, moment: momentIn(timezone, row.openFrom, nowMs) };
+}
+
+export async function readTrainee({ db, nowMs }: Reading, userId: string): Promise<Trainee> {
+  const query = db.selectFrom('users').select(TRAINEE_COLUMNS).where('id', '=', userId);
+  return traineeOf(await query.executeTakeFirstOrThrow(signedOut), nowMs);
+}
+
+/** Every command that changes a user's facts starts here, so such commands run one at a time for each user. */
+export async function lockTrainee({ db, nowMs }: Tx, userId: string): Promise<Trainee> {
+  const query = db.selectFrom('users').select(TRAINEE_COLUMNS).where('id', '=', userId).forNoKeyUpdate();
+  return traineeOf(await query.executeTakeFirstOrThrow(signedOut), nowMs);
+}

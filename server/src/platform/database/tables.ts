@@ -1,0 +1,65 @@
+import type { Verdict } from '@fitness/core';
+import type { Kysely } from 'kysely';
+
+// Columns keep to the types that SQLite and PostgreSQL share: text, integers and doubles.
+export type Flag = 0 | 1;
+type Json = string;
+
+export const flagOf = (value: boolean | undefined): Flag => (value ? 1 : 0);
+
+export interface Tables {
+  migrations: { name: string };
+  jobs: { kind: string; subject: string; dueAtMs: number };
+  attempts: { key: string; count: number; windowEndsMs: number };
+  signInCodes: { email: string; codeHash: string; tries: number; expiresAtMs: number };
+  sessions: { tokenHash: string; userId: string; createdAtMs: number };
+  users: {
+    id: string;
+    email: string | null;
+    displayName: string;
+    avatarUrl: string | null;
+    timezone: string;
+    /** Weeks before this Monday closed under an earlier zone. */
+    openFrom: string | null;
+    /** The whole `RoutineHistory`. */
+    routine: Json | null;
+    /** A `Ledger`, worked out from the other tables by every command that changes them. */
+    ledger: Json;
+    createdAtMs: number;
+  };
+  places: {
+    id: string;
+    userId: string;
+    name: string;
+    lat: number;
+    lng: number;
+    radiusM: number;
+    /** When it was saved, moved or widened. */
+    drawnAtMs: number;
+  };
+  /** Photos that no check-in has claimed yet. */
+  uploads: { photoKey: string; userId: string; uploadedAtMs: number };
+  checkIns: {
+    id: string;
+    userId: string;
+    photoKey: string | null;
+    lat: number;
+    lng: number;
+    accuracyM: number;
+    placeId: string | null;
+    placeName: string;
+    date: string;
+    localTime: string;
+    timezone: string;
+    capturedAtMs: number;
+    receivedAtMs: number;
+    verdict: Verdict;
+    /** What the first answer said. An earlier capture that arrives later changes only `verdict`. */
+    firstVerdict: Verdict;
+    newPlace: Flag;
+    fromBrowser: Flag;
+  };
+}
+
+/** The pool or a transaction. */
+export type Db = Kysely<Tables>;

@@ -1,0 +1,93 @@
+import multipart from '@fastify/multipart';
+import { API_PREFIX, LIMITS, type RouteName, type RouteSpec, routes } from '@fitness/core';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { invalid } from '../refusal';
+import type { Services } from '../services';
+import type { Caller, Download, Handlers } from './handlers';
+import { documentationOf } from './openapi';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    caller: Caller | null;
+  }
+}
+
+export interface Api {
+  handlers: Handlers;
+  /** Resolves a token to its user and counts the request against their rate limit. */
+  admit(token: string): Promise<Caller>;
+}
+
+type AnyHandler = (request: object, services: Services) => Promise<unknown>;
+
+async function readUpload(request: FastifyRequest, field: string): Promise<Buffer> {
+  const missing = invalid('invalid-input', `Send the file as multipart form data, in the field "${field}".`);
+  try {
+    const part = await request.file();
+    if (part?.fieldname === field) return await part.toBuffer();
+  } catch (error) {
+    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) throw error;
+  }
+  throw missing;
+}
+
+async function sendDownload(reply: FastifyReply, type: string, download: Download): Promise<FastifyReply> {
+  const etag = `"${download.etag}"`;
+  const unchanged = reply.request.headers['if-none-match'] === etag;
+  const bytes = unchanged ? undefined : await download.read();
+  // "no-cache" makes a browser ask each time, so that losing access takes effect at once.
+  reply.headers({ etag, 'cache-control': 'private, no-cache' });
+  return unchanged ? reply.code(304).send() : reply.type(type).send(bytes);
+}
+
+function addRoute(app: FastifyInstance, services: Services, { handlers, admit }: Api, name: RouteName): void {
+  const spec: RouteSpec = routes[name];
+  const handler = handlers[name] as AnyHandler;
+
+  app.route({
+    method: spec.method,
+    url: API_PREFIX + spec.path,
+    schema: documentationOf(name, spec),
+    // Before the body is read, so that a stranger's upload costs nothing.
+    async onRequest(request) {
+      if (spec.public) return;
+      request.caller = await admit(/^Bearer +(\S+)/i.exec(request.headers.authorization ?? '')?.[1] ?? '');
+    },
+    async handler(request, reply) {
+      const answer = await handler(
+        {
+          ...(request.caller ?? { ip: request.ip }),
+          params: spec.params?.parse(request.params),
+          query: spec.query?.parse(request.query),
+          body: spec.body?.parse(request.body ?? {}),
+          file: spec.upload && (await readUpload(request, spec.upload)),
+        },
+        services,
+      );
+      if (spec.download) return sendDownload(reply, spec.download, answer as Download);
+      reply.header('cache-control', 'no-store');
+      return spec.response ? reply.send(answer) : reply.code(204).send();
+    },
+  });
+}
+
+function acceptEmptyJson(app: FastifyInstance): void {
+  // Many clients label every request as JSON, those with no body too.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, text, done) =>
+    text === '' ? done(null, undefined) : parseJson(request, text, done),
+  );
+}
+
+/** Serves every route of the contract. */
+export async function serveApi(app: FastifyInstance, services: Services, api: Api): Promise<void> {
+  await app.register(multipart, {
+    limits: { fileSize: LIMITS.photoBytes, files: 1, fields: 10, fieldSize: 1024 },
+  });
+  acceptEmptyJson(app);
+  app.decorateRequest('caller', null);
+  // A route's schema is its documentation. The contract's zod schemas do the checking, in the handler.
+  app.setValidatorCompiler(() => () => true);
+  app.setSerializerCompiler(() => (answer) => JSON.stringify(answer));
+  for (const name of Object.keys(routes) as RouteName[]) addRoute(app, services, api, name);
+}

@@ -1,0 +1,48 @@
+import cors from '@fastify/cors';
+import { LIMITS, SERVER_TIME_HEADER } from '@fitness/core';
+import Fastify, { type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
+import type { Services } from '../services';
+import { type Api, serveApi } from './api';
+import { explain } from './errors';
+import { serveDocumentation } from './openapi';
+import { serveWebApp } from './web-app';
+
+const REQUEST_TIMEOUT_MS = 120_000;
+
+export async function createHttpApp(services: Services, api: Api): Promise<FastifyInstance> {
+  const { settings, clock, log } = services;
+  const refuse = (error: unknown, request: FastifyRequest, reply: FastifyReply): void => {
+    // Addresses hold invite tokens, so only the route's pattern is ever logged.
+    const refusal = explain(error, log, request.routeOptions.url);
+    void reply.code(refusal.status).send(refusal.body);
+  };
+
+  const app = Fastify({
+    bodyLimit: LIMITS.jsonBytes,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: settings.TRUST_PROXY ?? false,
+    frameworkErrors: refuse,
+  });
+  app.setErrorHandler(refuse);
+  app.addHook('onSend', (_request, reply, _payload, done) => {
+    reply.headers({
+      [SERVER_TIME_HEADER]: clock.nowMs(),
+      'x-content-type-options': 'nosniff',
+      'x-frame-options': 'DENY',
+      'referrer-policy': 'no-referrer',
+    });
+    done();
+  });
+
+  if (settings.CORS_ORIGIN) {
+    await app.register(cors, {
+      origin: settings.CORS_ORIGIN.split(','),
+      methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+      exposedHeaders: [SERVER_TIME_HEADER],
+    });
+  }
+  await serveDocumentation(app);
+  await serveApi(app, services, api);
+  await serveWebApp(app, settings.WEB_DIR);
+  return app;
+}

@@ -1,0 +1,29 @@
+import type { ParsedRouteRequest, RouteName, RouteResponse, Routes } from '@fitness/core';
+import type { Services } from '../services';
+
+export interface Caller {
+  userId: string;
+  tokenHash: string;
+}
+
+/** Resolves a bearer token, or refuses it. */
+export type Authenticate = (services: Services, token: string) => Promise<Caller>;
+
+/** A file that never changes. It is read only if the client does not already hold `etag`. */
+export interface Download {
+  etag: string;
+  read(): Promise<Buffer>;
+}
+
+type Incoming<Name extends RouteName> = ParsedRouteRequest<Name> &
+  (Routes[Name] extends { public: true } ? { ip: string } : Caller) &
+  (Routes[Name] extends { upload: string } ? { file: Buffer } : unknown);
+
+type Answer<Name extends RouteName> = Routes[Name] extends { download: string }
+  ? Download
+  : RouteResponse<Name>;
+
+/** One function for each route of the contract, so that a route with no handler does not compile. */
+export type Handlers = {
+  [Name in RouteName]: (request: Incoming<Name>, services: Services) => Promise<Answer<Name>>;
+};

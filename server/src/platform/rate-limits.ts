@@ -1,0 +1,55 @@
+import { HOUR_MS, MINUTE_MS } from '@fitness/core';
+import { sha256 } from './hashing';
+import type { Job } from './jobs';
+import { tooMany } from './refusal';
+import type { Clock } from './clock';
+import type { Reading } from './transaction';
+
+/** Counts each user's requests and socket events. It lives in memory, so each process counts its own. */
+export function perMinuteLimiter(limit: number, clock: Clock): (userId: string) => void {
+  const counts = new Map<string, number>();
+  let countedMinute = 0;
+  return (userId) => {
+    const minute = Math.floor(clock.nowMs() / MINUTE_MS);
+    if (minute !== countedMinute) counts.clear();
+    countedMinute = minute;
+
+    const count = (counts.get(userId) ?? 0) + 1;
+    counts.set(userId, count);
+    if (count > limit) throw tooMany('That was too many requests. Wait a minute and try again.');
+  };
+}
+
+export interface Allowance {
+  key: string;
+  perHour: number;
+  message: string;
+}
+
+/**
+ * Counts one attempt at something guessable, across all processes, and refuses it past the allowance.
+ * Call it outside the command's transaction, or a refused guess would be rolled back and go uncounted.
+ */
+export async function spendAttempt(
+  { db, nowMs }: Reading,
+  { key, perHour, message }: Allowance,
+): Promise<void> {
+  const hour = Math.floor(nowMs / HOUR_MS);
+  const { count } = await db
+    .insertInto('attempts')
+    .values({ key: sha256(`${hour}:${key}`), count: 1, windowEndsMs: (hour + 1) * HOUR_MS })
+    .onConflict((row) => row.column('key').doUpdateSet((eb) => ({ count: eb('attempts.count', '+', 1) })))
+    .returning('count')
+    .executeTakeFirstOrThrow();
+  if (count > perHour) throw tooMany(message);
+}
+
+export const forgetAttemptsJob: Job = {
+  kind: 'forget-attempts',
+  perpetual: true,
+  async run({ db, nowMs }) {
+    await db.deleteFrom('attempts').where('windowEndsMs', '<=', nowMs).execute();
+    await db.deleteFrom('signInCodes').where('expiresAtMs', '<=', nowMs).execute();
+    return nowMs + HOUR_MS;
+  },
+};

@@ -1,0 +1,29 @@
+import type { Clock } from './clock';
+import { openDatabase } from './database/open';
+import type { Db } from './database/tables';
+import { type Log, createLog } from './log';
+import { type Mailer, createMailer } from './mail';
+import { type PhotoStore, folderStore } from './photos/store';
+import type { Settings } from './settings';
+
+/** Everything outside the process that a feature may use. */
+export interface Services {
+  settings: Settings;
+  clock: Clock;
+  log: Log;
+  db: Db;
+  photos: PhotoStore;
+  mailer: Mailer | null;
+}
+
+export async function openServices(settings: Settings, clock: Clock): Promise<Services> {
+  const log = createLog(settings);
+  return {
+    settings,
+    clock,
+    log,
+    db: await openDatabase(settings, log),
+    photos: folderStore(settings.DATA_DIR),
+    mailer: createMailer(settings),
+  };
+}

@@ -1,0 +1,56 @@
+import { resolve } from 'node:path';
+import { z } from 'zod';
+
+const LOOPBACK_HOST = /^(localhost|127(\.\d{1,3}){3}|::1)$/;
+
+const wholeNumber = (min: number, max: number): z.ZodType<number> => {
+  const message = `must be a whole number from ${min} to ${max}`;
+  return z.coerce.number(message).int(message).min(min, message).max(max, message);
+};
+
+const urlWith = (protocol: RegExp, example: string): z.ZodURL =>
+  z.url({ protocol, error: `must be an address such as ${example}` });
+
+const settingsSchema = z
+  .object({
+    PORT: wholeNumber(0, 65_535).default(3000),
+    HOST: z.string().default('127.0.0.1'),
+    DATA_DIR: z
+      .string()
+      .default('data')
+      .transform((path) => resolve(path)),
+    DATABASE_URL: z
+      .string()
+      .regex(/^postgres(ql)?:\/\//, 'must be an address such as postgres://user@host/database')
+      .optional(),
+    PUBLIC_URL: urlWith(/^https?$/, 'https://train.example.com')
+      .transform((url) => new URL(url).origin)
+      .optional(),
+    SMTP_URL: urlWith(/^smtps?$/, 'smtps://user:password@mail.example.com').optional(),
+    MAIL_FROM: z.string().optional(),
+    RATE_LIMIT_PER_MINUTE: wholeNumber(1, Number.MAX_SAFE_INTEGER).default(1200),
+    TRUST_PROXY: z.string().optional(),
+    CORS_ORIGIN: z.string().optional(),
+    WEB_DIR: z.string().optional(),
+    LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+    DEMO_SIGN_IN: z.stringbool('must be 1 or 0').default(false),
+  })
+  .refine(
+    ({ DEMO_SIGN_IN, HOST, PUBLIC_URL }) => !DEMO_SIGN_IN || (LOOPBACK_HOST.test(HOST) && !PUBLIC_URL),
+    {
+      path: ['DEMO_SIGN_IN'],
+      error: 'lets anyone sign in as anyone, so it needs a loopback HOST and no PUBLIC_URL',
+    },
+  );
+
+export type Settings = z.infer<typeof settingsSchema>;
+
+/** A blank variable counts as unset. */
+export function readSettings(environment: Record<string, string | undefined>): Settings {
+  const given = Object.entries(environment)
+    .map(([name, value]) => [name, value?.trim()])
+    .filter(([, value]) => value);
+  const result = settingsSchema.safeParse(Object.fromEntries(given));
+  if (result.success) return result.data;
+  throw new Error(result.error.issues.map(({ path, message }) => `${path.join('.')} ${message}.`).join('\n'));
+}

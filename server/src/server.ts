@@ -1,0 +1,43 @@
+import { handlers, jobs } from './features';
+import { authenticate } from './features/account/sessions';
+import { type Clock, systemClock } from './platform/clock';
+import { createHttpApp } from './platform/http/app';
+import type { Caller } from './platform/http/handlers';
+import { JobRunner } from './platform/jobs';
+import { perMinuteLimiter } from './platform/rate-limits';
+import { type Services, openServices } from './platform/services';
+import type { Settings } from './platform/settings';
+
+export interface RunningServer {
+  url: string;
+  services: Services;
+  /** Not started, so that tests and the demo can decide when jobs run. */
+  jobs: JobRunner;
+  stop(): Promise<void>;
+}
+
+/** Migrates the database and listens. */
+export async function startServer(settings: Settings, clock: Clock = systemClock): Promise<RunningServer> {
+  const services = await openServices(settings, clock);
+  const countRequest = perMinuteLimiter(settings.RATE_LIMIT_PER_MINUTE, clock);
+  const admit = async (token: string): Promise<Caller> => {
+    const caller = await authenticate(services, token);
+    countRequest(caller.userId);
+    return caller;
+  };
+
+  const app = await createHttpApp(services, { handlers, admit });
+  const runner = new JobRunner(services, jobs);
+  const stop = async (): Promise<void> => {
+    await Promise.all([runner.stop(), app.close()]);
+    await services.db.destroy();
+  };
+
+  try {
+    const url = await app.listen({ port: settings.PORT, host: settings.HOST });
+    return { url, services, jobs: runner, stop };
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+}
