@@ -1,0 +1,26 @@
+import { type TestProjectInlineConfiguration, defineConfig } from 'vitest/config';
+
+// Generous, because each server test starts a real server and CI machines are slow.
+const TIMEOUT_MS = 60_000;
+
+const { TEST_DATABASE_URL } = process.env;
+
+const serverTests = (name: string, databaseUrl: string): TestProjectInlineConfiguration => ({
+  test: {
+    name,
+    include: ['server/src/**/*.test.ts'],
+    env: { TEST_DATABASE_URL: databaseUrl },
+    testTimeout: TIMEOUT_MS,
+    hookTimeout: TIMEOUT_MS,
+  },
+});
+
+export default defineConfig({
+  test: {
+    projects: [
+      { test: { name: 'core', include: ['core/src/**/*.test.ts'], testTimeout: TIMEOUT_MS } },
+      serverTests('server-sqlite', ''),
+      ...(TEST_DATABASE_URL ? [serverTests('server-postgres', TEST_DATABASE_URL)] : []),
+    ],
+  },
+});
