@@ -35,5 +35,11 @@
   <body>
     <noscript>Fitness Accountability needs JavaScript.</noscript>
     <div id="root"></div>
+    <script>
+      // Metro's bundle defines __DEV__. In development a service worker would serve stale code.
+      addEventListener('load', () => {
+        if (window.__DEV__ === false) navigator.serviceWorker?.register('/service-worker.js');
+      });
+    </script>
   </body>
 </html>

@@ -1,0 +1,68 @@
+import type { Browser, BrowserContextOptions, Page } from '@playwright/test';
+import { GYM, type Person } from '../../server/src/testing';
+
+const GOOD_ACCURACY_M = 10;
+const HEIGHT = 844;
+
+export interface Fix {
+  lat: number;
+  lng: number;
+  accuracyM?: number;
+}
+
+export interface PhoneOptions {
+  /** Who is signed in. Nobody, when left out. */
+  person?: Person;
+  path?: string;
+  /** At `GYM` unless changed. Null gives no fix at all. */
+  location?: Fix | null;
+  /** Camera and geolocation unless changed. Whatever is left out is denied. */
+  permissions?: string[];
+  timezone?: string;
+  colorScheme?: 'light' | 'dark';
+  width?: number;
+  /** Lets the service worker install and waits for it, so that the app can be reloaded offline. */
+  installed?: boolean;
+  /** Any other Playwright option, such as `reducedMotion`. */
+  context?: BrowserContextOptions;
+  /** Runs before the app loads, to add routes, listeners or scripts. */
+  prepare?(page: Page): Promise<unknown> | void;
+}
+
+/** Gives the phone a new GPS fix. Null takes the signal away. */
+export function moveTo(phone: Page, fix: Fix | null): Promise<void> {
+  return phone
+    .context()
+    .setGeolocation(
+      fix && { latitude: fix.lat, longitude: fix.lng, accuracy: fix.accuracyM ?? GOOD_ACCURACY_M },
+    );
+}
+
+function storageOf(origin: string, { token, id }: Person): BrowserContextOptions['storageState'] {
+  const session = { name: 'session', value: JSON.stringify({ token, userId: id }) };
+  return { cookies: [], origins: [{ origin, localStorage: [session] }] };
+}
+
+/** Opens the web app in a browser profile of its own, shaped like a phone. */
+export async function launchPhone(browser: Browser, serverUrl: string, options: PhoneOptions): Promise<Page> {
+  const { person, path = '/', location = GYM, installed } = options;
+  const context = await browser.newContext({
+    baseURL: serverUrl,
+    viewport: { width: options.width ?? 390, height: HEIGHT },
+    isMobile: true,
+    hasTouch: true,
+    locale: 'en-GB',
+    timezoneId: options.timezone ?? 'UTC',
+    colorScheme: options.colorScheme ?? 'light',
+    permissions: options.permissions ?? ['camera', 'geolocation'],
+    serviceWorkers: installed ? 'allow' : 'block',
+    storageState: person && storageOf(serverUrl, person),
+    ...options.context,
+  });
+  const phone = await context.newPage();
+  await moveTo(phone, location);
+  await options.prepare?.(phone);
+  await phone.goto(path);
+  if (installed) await phone.waitForFunction(() => navigator.serviceWorker.controller !== null);
+  return phone;
+}

@@ -1,0 +1,23 @@
+import { build } from 'esbuild';
+import manifest from '../../package.json';
+import { BUILT_SERVER, ROOT_DIR } from './paths';
+
+// The bundled CommonJS libraries still call `require` for Node's own modules.
+const BANNER = `#!/usr/bin/env node
+import { createRequire as createBundleRequire } from 'node:module';
+const require = createBundleRequire(import.meta.url);`;
+
+export async function buildServer(): Promise<void> {
+  await build({
+    absWorkingDir: ROOT_DIR,
+    entryPoints: ['server/src/main.ts'],
+    outfile: BUILT_SERVER,
+    bundle: true,
+    platform: 'node',
+    format: 'esm',
+    target: 'node20',
+    banner: { js: BANNER },
+    // The root package lists the libraries that cannot be bundled: they load native code or serve their own files.
+    external: Object.keys(manifest.dependencies),
+  });
+}

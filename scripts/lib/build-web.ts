@@ -1,0 +1,69 @@
+import { existsSync } from 'node:fs';
+import { cp, mkdtemp, readFile, readdir, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
+import { generateSW } from 'workbox-build';
+import { expoExport } from './run';
+
+const SERVICE_WORKER = 'service-worker.js';
+const COMPRESSIBLE = /\.(css|html|ico|js|json|svg|ttf)$/;
+// The top quality takes twenty times as long, for a tenth less.
+const BROTLI_OPTIONS = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
+const MAX_PRECACHED_BYTES = 20 * 1024 * 1024;
+
+async function writeServiceWorker(folder: string): Promise<void> {
+  const { warnings } = await generateSW({
+    swDest: join(folder, SERVICE_WORKER),
+    globDirectory: folder,
+    globPatterns: ['**/*'],
+    // The default leaves out node_modules, and Expo files the fonts under that name.
+    globIgnores: ['metadata.json'],
+    maximumFileSizeToCacheInBytes: MAX_PRECACHED_BYTES,
+    // These names hold a hash of the content, so the browser's own cache may supply them.
+    dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
+    navigateFallback: 'index.html',
+    navigateFallbackDenylist: [/^\/(api|socket\.io|\.well-known)([/?]|$)/],
+    inlineWorkboxRuntime: true,
+    skipWaiting: true,
+    clientsClaim: true,
+    cleanupOutdatedCaches: true,
+    sourcemap: false,
+    mode: 'production',
+  });
+  // A file left out would only show as a blank page, offline.
+  if (warnings.length > 0) throw new Error(warnings.join('\n'));
+}
+
+async function precompress(path: string): Promise<void> {
+  const content = await readFile(path);
+  await writeFile(`${path}.br`, await promisify(brotliCompress)(content, BROTLI_OPTIONS));
+  await writeFile(`${path}.gz`, await promisify(gzip)(content, { level: constants.Z_BEST_COMPRESSION }));
+}
+
+async function isReplaceable(folder: string): Promise<boolean> {
+  return !existsSync(folder) || existsSync(join(folder, '_expo')) || (await readdir(folder)).length === 0;
+}
+
+/** Replaces `folder` with the web app. A build that fails leaves the earlier one in place. */
+export async function buildWeb(folder: string): Promise<void> {
+  if (!(await isReplaceable(folder))) throw new Error(`${folder} holds other files. Name an empty folder.`);
+
+  const staging = await mkdtemp(join(tmpdir(), 'fitness-web-'));
+  try {
+    // With no address the app talks to the server that serves it, whatever a phone build has set.
+    await expoExport(['--platform', 'web', '--output-dir', staging], {
+      EXPO_PUBLIC_API_URL: undefined,
+      EXPO_NO_DOTENV: '1',
+    });
+    await writeServiceWorker(staging);
+    const files = (await readdir(staging, { recursive: true })).filter((file) => COMPRESSIBLE.test(file));
+    await Promise.all(files.map((file) => precompress(join(staging, file))));
+
+    await rm(folder, { recursive: true, force: true });
+    await cp(staging, folder, { recursive: true });
+  } finally {
+    await rm(staging, { recursive: true, force: true });
+  }
+}
