@@ -1,0 +1,9 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+
+// A screen opened from a link has the tabs beneath it.
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function TrainingLayout(): ReactElement {
+  return <Stack screenOptions={{ headerShown: false }} />;
+}

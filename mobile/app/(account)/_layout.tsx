@@ -1,0 +1,29 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Loaded } from '@/components/Loaded';
+import { useMe } from '@/lib/hooks/useMe';
+import { usePlaces } from '@/lib/hooks/usePlaces';
+import { useTraining } from '@/lib/hooks/useTraining';
+
+/** Everything that needs a session. Setting a routine is what ends onboarding. */
+export default function AccountLayout(): ReactElement {
+  const training = useTraining();
+  // Kept fresh from here, so that a check-in has them offline whichever screens were visited.
+  useMe();
+  usePlaces();
+
+  return (
+    <Loaded query={training}>
+      {({ ledger }) => (
+        <Stack screenOptions={{ headerShown: false }}>
+          <Stack.Protected guard={ledger.facts.routine !== null}>
+            <Stack.Screen name="(training)" />
+          </Stack.Protected>
+          <Stack.Protected guard={ledger.facts.routine === null}>
+            <Stack.Screen name="onboarding" />
+          </Stack.Protected>
+        </Stack>
+      )}
+    </Loaded>
+  );
+}

@@ -1,0 +1,76 @@
+import type { CheckIn, CheckInInput, RouteName, RouteRequest } from '@fitness/core';
+import { callApi } from '@/lib/api/client';
+import { discardPhoto, photoFile } from './photo-files';
+
+export interface QueuedCheckIn {
+  /** Its photo is stored under the check-in's id. `photoKey` is filled in once that is uploaded. */
+  body: Omit<CheckInInput, 'photoKey'> & { photoKey?: string };
+  /** What the app worked out, to show until the server has decided. */
+  expected: CheckIn;
+}
+
+type PlainKind = 'updateMe' | 'saveRoutine' | 'createPlace' | 'updatePlace' | 'deletePlace';
+
+/** What is stored for each kind of write. Released shapes must keep opening: they wait on users' phones. */
+export type WriteRequests = { [Kind in PlainKind]: RouteRequest<Kind> } & { createCheckIn: QueuedCheckIn };
+export type WriteKind = keyof WriteRequests;
+
+interface Delivery<Request> {
+  token: string;
+  /** Stores progress, so that a later attempt starts from it. */
+  amend(request: Request): Promise<void>;
+}
+
+export interface WritePolicy<Request> {
+  /** Names it to the user when it is waiting or was refused. */
+  title: string;
+  /** Writes keep their order within a lane, and a stuck lane holds up no other. */
+  lane(request: Request): string;
+  retries: number;
+  /** The routes whose answers it changes. */
+  outdates: readonly RouteName[];
+  deliver(request: Request, delivery: Delivery<Request>): Promise<unknown>;
+  /** Frees what was stored beside it. */
+  release?(request: Request): Promise<void>;
+}
+
+const STANDING_ROUTES: readonly RouteName[] = ['getHome', 'getCalendar', 'listWeeks'];
+
+function plain<Kind extends PlainKind>(
+  kind: Kind,
+  title: string,
+  lane: string,
+  outdates: readonly RouteName[],
+): WritePolicy<RouteRequest<Kind>> {
+  return {
+    title,
+    lane: () => lane,
+    retries: 1,
+    outdates,
+    deliver: (request, { token }) => callApi(kind, request, { token }),
+  };
+}
+
+export const WRITE_POLICIES: { [Kind in WriteKind]: WritePolicy<WriteRequests[Kind]> } = {
+  updateMe: plain('updateMe', 'Profile change', 'account', ['getMe', ...STANDING_ROUTES]),
+  saveRoutine: plain('saveRoutine', 'Routine change', 'account', STANDING_ROUTES),
+  // Places share the check-ins' lane, since each check-in is judged by the places saved before it.
+  createPlace: plain('createPlace', 'New place', 'check-ins', ['listPlaces']),
+  updatePlace: plain('updatePlace', 'Place change', 'check-ins', ['listPlaces']),
+  deletePlace: plain('deletePlace', 'Place removal', 'check-ins', ['listPlaces']),
+  createCheckIn: {
+    title: 'Check-in',
+    lane: () => 'check-ins',
+    retries: 3,
+    outdates: ['listCheckIns', ...STANDING_ROUTES],
+    async deliver({ body, expected }, { token, amend }) {
+      let { photoKey } = body;
+      if (!photoKey) {
+        ({ photoKey } = await callApi('uploadPhoto', {}, { token, file: await photoFile(body.id) }));
+        await amend({ body: { ...body, photoKey }, expected });
+      }
+      return callApi('createCheckIn', { body: { ...body, photoKey } }, { token });
+    },
+    release: ({ body }) => discardPhoto(body.id),
+  },
+};

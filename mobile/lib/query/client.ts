@@ -1,0 +1,34 @@
+import { type RouteName, SECOND_MS } from '@fitness/core';
+import { QueryClient } from '@tanstack/react-query';
+import { isRefusal } from '@/lib/api/errors';
+
+const retryOnce = (failures: number, error: Error): boolean => failures < 1 && !isRefusal(error);
+
+// "always": with no network a request should fail and say so, not wait unseen. `lib/sync.ts` refetches.
+const SHARED = { retry: retryOnce, retryDelay: SECOND_MS, networkMode: 'always' } as const;
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: { ...SHARED, staleTime: 30 * SECOND_MS, gcTime: Infinity, refetchOnWindowFocus: false },
+    mutations: { ...SHARED, gcTime: 0 },
+  },
+});
+
+/** Every key starts with the name of the route that fills it, so that a write can name what it outdates. */
+export const cacheKeys = {
+  all: (name: RouteName) => [name] as const,
+  one: (name: RouteName, request: object) => [name, request] as const,
+  pages: (name: RouteName, request: object) => [name, request, 'pages'] as const,
+};
+
+/** Refetches what is on screen from these routes, and marks the rest stale. */
+export async function refresh(names: readonly RouteName[]): Promise<void> {
+  await Promise.all(
+    names.map(async (name) => {
+      const filter = { queryKey: cacheKeys.all(name) };
+      // A first load in flight would be joined, not restarted, and it may have been answered before the change.
+      await queryClient.cancelQueries(filter);
+      await queryClient.invalidateQueries(filter);
+    }),
+  );
+}

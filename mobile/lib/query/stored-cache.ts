@@ -1,0 +1,71 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import {
+  type PersistedClient,
+  persistQueryClientRestore,
+  persistQueryClientSubscribe,
+} from '@tanstack/react-query-persist-client';
+import { queryClient } from './client';
+
+/** Raise it when an answer's shape changes: the cache is then dropped and fetched again. */
+const CACHE_FORMAT = '1';
+// Android reads at most about 2 MB from one entry, and a character may take three bytes.
+const MAX_CHARACTERS = 600_000;
+const SAVE_EVERY_MS = 250;
+
+/** Keeps the most recently fetched answers that fit. */
+function serialize(client: PersistedClient): string {
+  let room = MAX_CHARACTERS;
+  const queries = [...client.clientState.queries]
+    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+    .map((query) => ({
+      ...query,
+      // Whatever comes back from storage is shown at once, and fetched again.
+      state: {
+        ...query.state,
+        status: 'success',
+        error: null,
+        fetchFailureReason: null,
+        isInvalidated: true,
+      },
+    }))
+    .filter((query) => {
+      const size = JSON.stringify(query).length;
+      if (size > room) return false;
+      room -= size;
+      return true;
+    });
+  return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
+}
+
+/** Loads one account's answers and keeps them stored. The function that it returns erases them. */
+export async function openStoredCache(userId: string): Promise<() => Promise<void>> {
+  let open = true;
+  const persister = createAsyncStoragePersister({
+    key: `cache:${userId}`,
+    throttleTime: SAVE_EVERY_MS,
+    serialize,
+    storage: {
+      getItem: (key) => AsyncStorage.getItem(key),
+      // A throttled save may come due after sign-out.
+      setItem: async (key, value) => (open ? AsyncStorage.setItem(key, value) : undefined),
+      removeItem: (key) => AsyncStorage.removeItem(key),
+    },
+  });
+  const options = { queryClient, persister, buster: CACHE_FORMAT };
+
+  // An unreadable cache is dropped by the library, and the app starts without one.
+  await persistQueryClientRestore({ ...options, maxAge: Infinity }).catch(() => undefined);
+  const unsubscribe = persistQueryClientSubscribe({
+    ...options,
+    // By default a query whose last fetch failed is dropped, which would empty the cache just when offline.
+    dehydrateOptions: { shouldDehydrateQuery: ({ state }) => state.data !== undefined },
+  });
+
+  return async () => {
+    open = false;
+    unsubscribe();
+    queryClient.clear();
+    await persister.removeClient();
+  };
+}
