@@ -4,7 +4,7 @@ import { MOBILE_DIR, ROOT_DIR } from './paths';
 /** Runs a program, installed ones first, with its output shown. It throws if the program fails. */
 export const run = execa({ cwd: ROOT_DIR, preferLocal: true, localDir: ROOT_DIR, stdio: 'inherit' });
 
-export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
 export async function expoExport(args: string[], env: NodeJS.ProcessEnv = {}): Promise<void> {
   await run('expo', ['export', ...args], {

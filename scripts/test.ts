@@ -1,0 +1,50 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { ensureChromium } from './lib/chromium';
+import { MOBILE_DIR } from './lib/paths';
+import { expoExport, run, runScript, say } from './lib/run';
+import { chosenSteps } from './lib/steps';
+
+/** Quickest first. They run one at a time, because each already uses every core. */
+const STEPS: Record<string, () => Promise<unknown>> = {
+  lint: () => run`eslint . --max-warnings 0`,
+
+  async types() {
+    for (const project of ['core', 'server', 'mobile', '.']) await run`tsc --project ${project}`;
+  },
+
+  server: () => run`vitest run`,
+
+  app: () => run({ cwd: MOBILE_DIR })`jest`,
+
+  async bundles() {
+    const folder = await mkdtemp(join(tmpdir(), 'fitness-bundles-'));
+    // Hermes's compiler is not shipped for every processor.
+    const args = ['--platform', 'ios', '--platform', 'android', '--no-bytecode', '--output-dir', folder];
+    await expoExport(args).finally(() => rm(folder, { recursive: true, force: true }));
+  },
+
+  build: () => run`tsx scripts/build.ts`,
+
+  async browser() {
+    await ensureChromium();
+    await run`playwright test`;
+  },
+};
+
+// A shell's NODE_ENV=production would give the tests React's production build, which cannot run them.
+delete process.env.NODE_ENV;
+
+await runScript(async () => {
+  const timings: string[] = [];
+  for (const [name, step] of chosenSteps(STEPS)) {
+    say(`\n== ${name} ==`);
+    const startMs = performance.now();
+    await step();
+    timings.push(`${name} (${Math.round((performance.now() - startMs) / 1000)} s)`);
+  }
+  say(`\nPassed: ${timings.join(', ')}.`);
+  if (!process.env.TEST_DATABASE_URL)
+    say('PostgreSQL was left out. Set TEST_DATABASE_URL to test on it too.');
+});
