@@ -1,0 +1,28 @@
+import { FIX_TIMEOUT_MS } from '@fitness/core';
+import { LocationError, asLocationError } from './errors';
+import { type Fix, freshFixOf } from './fix';
+import { requireLocationAccess, watchGps } from './gps';
+
+/** The first fresh fix that is accurate enough. Throws only `LocationError`. Aborting switches the GPS off. */
+export async function getCurrentFix(signal?: AbortSignal): Promise<Fix> {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let stopWatching: (() => void) | undefined;
+  try {
+    await requireLocationAccess(true);
+    return await new Promise<Fix>((resolve, reject) => {
+      const giveUp = (): void => reject(new LocationError('no-fix'));
+      if (signal?.aborted) return giveUp();
+      signal?.addEventListener('abort', giveUp);
+      timer = setTimeout(giveUp, FIX_TIMEOUT_MS);
+      stopWatching = watchGps((reading) => {
+        const fix = freshFixOf(reading);
+        if (fix) resolve(fix);
+      }, reject);
+    });
+  } catch (error) {
+    throw asLocationError(error);
+  } finally {
+    clearTimeout(timer);
+    stopWatching?.();
+  }
+}
