@@ -1,0 +1,25 @@
+import { type ReactElement, useState } from 'react';
+import { CodeForm, type SentCode } from '@/components/welcome/CodeForm';
+import { EmailForm } from '@/components/welcome/EmailForm';
+import { Pitch } from '@/components/welcome/Pitch';
+import { Screen } from '@/components/ui/screen';
+import { useSystemBack } from '@/lib/hooks/useSystemBack';
+
+export default function WelcomeScreen(): ReactElement {
+  const [sent, setSent] = useState<SentCode | null>(null);
+  const [lastEmail, setLastEmail] = useState('');
+
+  function changeAddress(): void {
+    setLastEmail(sent?.email ?? '');
+    setSent(null);
+  }
+  useSystemBack(sent && changeAddress);
+
+  if (sent) return <CodeForm sent={sent} onChangeAddress={changeAddress} />;
+  return (
+    <Screen className="justify-center gap-8 p-6">
+      <Pitch />
+      <EmailForm initialEmail={lastEmail} onCodeSent={setSent} />
+    </Screen>
+  );
+}

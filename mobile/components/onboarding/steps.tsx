@@ -1,0 +1,85 @@
+import Globe from 'lucide-react-native/icons/globe';
+import type { ReactElement } from 'react';
+import { PlaceFields } from '@/components/places/PlaceFields';
+import { ReminderField } from '@/components/routine/ReminderField';
+import { ScheduleFields } from '@/components/routine/ScheduleFields';
+import { NameField } from '@/components/settings/NameField';
+import { Button } from '@/components/ui/button';
+import { ListRow } from '@/components/ui/list-row';
+import { signOut } from '@/lib/session/lifecycle';
+import { cityOf } from '@/lib/zones';
+import type { Onboarding } from './useOnboarding';
+
+interface StepActions {
+  next(): void;
+  chooseZone(): void;
+}
+
+interface Step {
+  id: string;
+  title: string;
+  text: string;
+  fields(answers: Onboarding, actions: StepActions): ReactElement;
+  /** Truthy when the wizard may go on. Otherwise the step shows what is wrong. */
+  check(answers: Onboarding): unknown;
+  optional?: boolean;
+}
+
+export const STEPS: readonly [Step, ...Step[]] = [
+  {
+    id: 'name',
+    title: 'What should we call you?',
+    text: 'A first name or a nickname is enough.',
+    fields: ({ name }, { next }) => (
+      <>
+        <NameField draft={name} onSubmit={next} />
+        <Button label="Use another account" variant="ghost" onPress={signOut} className="mt-auto" />
+      </>
+    ),
+    check: ({ name }) => name.check(),
+  },
+  {
+    id: 'schedule',
+    title: 'When do you train?',
+    text: 'Each week that reaches your target adds to your streak. A session on any day counts, planned or not.',
+    fields: ({ schedule, pickDays, pickTarget }) => (
+      <ScheduleFields
+        schedule={schedule.values}
+        error={schedule.errors.trainingDays}
+        onDaysChange={pickDays}
+        onTargetChange={pickTarget}
+      />
+    ),
+    check: ({ schedule }) => schedule.check(),
+  },
+  {
+    id: 'clock',
+    title: 'Set your clock',
+    text: 'Your week runs from Monday to Sunday in your time zone.',
+    fields: ({ reminder, timezone }, { chooseZone }) => (
+      <>
+        <ListRow
+          icon={Globe}
+          title={`Time zone: ${cityOf(timezone)}`}
+          subtitle={timezone}
+          onPress={chooseZone}
+          className="rounded-lg border border-border bg-card px-4"
+        />
+        <ReminderField
+          value={reminder.values.reminderTime}
+          error={reminder.errors.reminderTime}
+          onChange={(reminderTime) => reminder.change({ reminderTime })}
+        />
+      </>
+    ),
+    check: ({ reminder }) => reminder.check(),
+  },
+  {
+    id: 'place',
+    title: 'Where do you train?',
+    text: 'Once you save a place, check-ins count only at your places. Not there now? Skip this and add it later in Settings.',
+    fields: ({ place }) => <PlaceFields draft={place} />,
+    check: ({ place }) => place.check(),
+    optional: true,
+  },
+];

@@ -1,0 +1,1 @@
+export { RadiusDrawing as PlaceMap } from './RadiusDrawing';

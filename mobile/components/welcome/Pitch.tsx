@@ -1,0 +1,37 @@
+import Camera from 'lucide-react-native/icons/camera';
+import Flame from 'lucide-react-native/icons/flame';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Wordmark } from '@/components/Wordmark';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+
+const POINTS = [
+  { icon: Camera, text: 'Check in with a photo when you train' },
+  { icon: MapPin, text: 'Your location confirms that you were there' },
+  { icon: Flame, text: 'Reach your weekly target to grow a streak' },
+];
+
+export function Pitch(): ReactElement {
+  return (
+    <View className="items-center gap-6">
+      <Wordmark size="large" />
+      <Text variant="title" className="text-center">
+        Show up, week after week
+      </Text>
+      <View className="max-w-full gap-3">
+        {POINTS.map(({ icon, text }) => (
+          <View key={text} className="flex-row items-center gap-3">
+            <View className="rounded-full bg-primary-soft p-2">
+              <Icon as={icon} tone="primary" size={18} />
+            </View>
+            <Text variant="muted" className="shrink">
+              {text}
+            </Text>
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
