@@ -1,0 +1,20 @@
+import { Tabs } from 'expo-router/js-tabs';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import House from 'lucide-react-native/icons/house';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { tabOptions, useTabBarOptions } from '@/components/shell/tab-options';
+import { TabHeader } from '@/components/shell/TabHeader';
+
+export default function TabsLayout(): ReactElement {
+  const tabBarOptions = useTabBarOptions();
+  return (
+    <View className="flex-1">
+      <TabHeader />
+      <Tabs screenOptions={tabBarOptions}>
+        <Tabs.Screen name="index" options={tabOptions('Home', House)} />
+        <Tabs.Screen name="calendar" options={tabOptions('Calendar', CalendarDays)} />
+      </Tabs>
+    </View>
+  );
+}

@@ -1,0 +1,35 @@
+import { router } from 'expo-router';
+import Camera from 'lucide-react-native/icons/camera';
+import type { ReactElement } from 'react';
+import { StreakCard } from '@/components/home/StreakCard';
+import { ThisWeekCard } from '@/components/home/ThisWeekCard';
+import { TodaysCheckIns } from '@/components/home/TodaysCheckIns';
+import { Loaded } from '@/components/Loaded';
+import { Button } from '@/components/ui/button';
+import { Screen } from '@/components/ui/screen';
+import { usePullToRefresh } from '@/lib/hooks/usePullToRefresh';
+import { useTraining } from '@/lib/hooks/useTraining';
+
+export default function HomeTab(): ReactElement {
+  const query = useTraining();
+  const pullToRefresh = usePullToRefresh();
+  return (
+    <Screen edges={[]} {...pullToRefresh} className="pb-24">
+      <Loaded query={query}>
+        {(training) => (
+          <>
+            <StreakCard streak={training.streak} />
+            <ThisWeekCard training={training} />
+            <Button
+              label="Check in"
+              icon={Camera}
+              onPress={() => router.push('/check-in')}
+              className="min-h-14"
+            />
+            <TodaysCheckIns today={training.today} />
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,42 @@
+import type { CalendarDay, DateString } from '@fitness/core';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { CheckInCard } from '@/components/check-ins/CheckInCard';
+import { Loaded } from '@/components/Loaded';
+import { Text } from '@/components/ui/text';
+import { useCheckInsOn } from '@/lib/hooks/useCheckInsOn';
+import { dayMeaning, longDate } from '@/lib/wording/days';
+
+function DayCheckIns({ date }: { date: DateString }): ReactElement {
+  const query = useCheckInsOn(date);
+  return (
+    <Loaded query={query}>
+      {(checkIns) => (
+        <View className="gap-3">
+          {checkIns.map((checkIn) => (
+            <CheckInCard key={checkIn.id} checkIn={checkIn} />
+          ))}
+        </View>
+      )}
+    </Loaded>
+  );
+}
+
+interface DayDetailsProps {
+  date: DateString;
+  day: CalendarDay | undefined;
+  today: DateString;
+}
+
+export function DayDetails({ date, day, today }: DayDetailsProps): ReactElement {
+  return (
+    <View className="gap-3">
+      <View>
+        <Text variant="heading">{longDate(date)}</Text>
+        {day && <Text variant="muted">{dayMeaning(day)}</Text>}
+      </View>
+      {/* After a move west, a day that is done can still lie ahead. */}
+      {(date <= today || day?.state === 'done') && <DayCheckIns date={date} />}
+    </View>
+  );
+}

@@ -1,0 +1,81 @@
+import { type DateString, laterOf } from '@fitness/core';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Notice } from '@/components/ui/notice';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { messageOf } from '@/lib/api/errors';
+import { type CalendarSpan, isWithin, periodOf, wholeWeeksOf } from '@/lib/calendar';
+import { useCalendarDays } from '@/lib/hooks/useCalendarDays';
+import type { Training } from '@/lib/training';
+import { DayCell } from './DayCell';
+import { DayDetails } from './DayDetails';
+import { DayGrid } from './DayGrid';
+import { DayLegend } from './DayLegend';
+import { PeriodHeader } from './PeriodHeader';
+
+const SPANS = [
+  { value: 'week', label: 'Week' },
+  { value: 'month', label: 'Month' },
+] as const;
+
+export function TrainingCalendar({ training }: { training: Training }): ReactElement {
+  const { today } = training;
+  const startedOn = training.ledger.facts.routine?.startedOn ?? today;
+  const [span, setSpan] = useState<CalendarSpan>('month');
+  // Null follows today, also past midnight.
+  const [picked, setPicked] = useState<DateString | null>(null);
+  const selected = picked ?? today;
+
+  const period = periodOf(selected, span);
+  const { days, settled } = useCalendarDays(training, wholeWeeksOf(period));
+  const dayOn = (date: DateString) => days.find((day) => day.date === date);
+  const stepTo = (date: DateString): void =>
+    setPicked(isWithin(today, periodOf(date, span)) ? null : laterOf(date, startedOn));
+
+  return (
+    <>
+      <View className="flex-row gap-2">
+        <SegmentedControl label="View" options={SPANS} value={span} onChange={setSpan} className="flex-1" />
+        <Button label="Today" variant="outline" onPress={() => setPicked(null)} />
+      </View>
+      <Card className="gap-1 px-1.5 pb-3 pt-1">
+        <PeriodHeader date={selected} span={span} today={today} earliest={startedOn} onStep={stepTo} />
+        <View role="radiogroup" aria-label="Days" aria-busy={settled?.isFetching}>
+          <DayGrid
+            range={period}
+            renderDay={(date) => (
+              <DayCell
+                date={date}
+                mark={dayOn(date)}
+                isToday={date === today}
+                selected={date === selected}
+                onPress={() => setPicked(date)}
+              />
+            )}
+          />
+        </View>
+        <View className="mx-2.5 mt-1 border-t border-border pt-3">
+          <DayLegend />
+        </View>
+      </Card>
+      {settled?.error && !settled.data ? (
+        <Notice
+          tone="warning"
+          title="Earlier days are not loaded"
+          message={messageOf(settled.error)}
+          action={
+            <Button
+              label="Try again"
+              variant="outline"
+              loading={settled.isFetching}
+              onPress={() => settled.refetch()}
+            />
+          }
+        />
+      ) : null}
+      <DayDetails date={selected} day={dayOn(selected)} today={today} />
+    </>
+  );
+}

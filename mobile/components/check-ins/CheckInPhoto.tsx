@@ -1,0 +1,49 @@
+import { Image } from 'expo-image';
+import ImageIcon from 'lucide-react-native/icons/image';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { type ReactElement, useState } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import type { ShownCheckIn } from '@/lib/hooks/useCheckInsOn';
+import { type PhotoSize, usePhotoSource } from '@/lib/hooks/usePhotoSource';
+import { cn } from '@/lib/utils';
+import { PhotoViewer } from './PhotoViewer';
+
+const FRAME_CLASS = 'items-center justify-center gap-1 overflow-hidden rounded-md bg-muted';
+
+interface CheckInPhotoProps {
+  checkIn: ShownCheckIn;
+  size: PhotoSize;
+  /** Gives it a width and a height. */
+  className: string;
+}
+
+/** Opens full screen when tapped. The icon stays underneath, so it shows until the photo has loaded. */
+export function CheckInPhoto({ checkIn, size, className }: CheckInPhotoProps): ReactElement {
+  const source = usePhotoSource(checkIn, size);
+  const [enlarged, setEnlarged] = useState(false);
+
+  if (!checkIn.photoKey && !checkIn.outbox) {
+    return (
+      <View className={cn(FRAME_CLASS, className)}>
+        <Icon as={ImageOff} tone="muted" size={24} />
+        <Text variant="caption">No photo</Text>
+      </View>
+    );
+  }
+  return (
+    <>
+      <Pressable
+        role="button"
+        aria-label={`Open the photo taken at ${checkIn.localTime}`}
+        onPress={() => setEnlarged(true)}
+        className={cn(FRAME_CLASS, 'active:opacity-80', className)}
+      >
+        <Icon as={ImageIcon} tone="muted" size={24} />
+        <Image source={source} alt="" recyclingKey={checkIn.id} style={StyleSheet.absoluteFill} />
+      </Pressable>
+      {enlarged && <PhotoViewer checkIn={checkIn} onClose={() => setEnlarged(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,30 @@
+import type { BottomTabNavigationOptions } from 'expo-router/js-tabs';
+import type { LucideIcon } from 'lucide-react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '@/components/ui/icon';
+import { usePalette } from '@/lib/theme';
+
+const TAB_BAR_HEIGHT = 56;
+
+export function useTabBarOptions(): BottomTabNavigationOptions {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  return {
+    headerShown: false,
+    tabBarActiveTintColor: palette.primaryText,
+    tabBarInactiveTintColor: palette.mutedForeground,
+    tabBarLabelPosition: 'below-icon',
+    tabBarLabelStyle: { fontSize: 12, lineHeight: 16 },
+    tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, elevation: 0 },
+  };
+}
+
+export function tabOptions(title: string, icon: LucideIcon): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarAccessibilityLabel: title,
+    tabBarIcon: ({ focused }) => (
+      <Icon as={icon} size={24} tone={focused ? 'primary' : 'muted'} strokeWidth={focused ? 2.5 : 1.75} />
+    ),
+  };
+}

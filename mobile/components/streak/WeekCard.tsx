@@ -1,0 +1,39 @@
+import type { DateString, Week } from '@fitness/core';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleMinus from 'lucide-react-native/icons/circle-minus';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Pause from 'lucide-react-native/icons/pause';
+import Sprout from 'lucide-react-native/icons/sprout';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { WeekStrip } from '@/components/calendar/WeekStrip';
+import { Badge } from '@/components/ui/badge';
+import { Card } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import { isWithin, periodOf } from '@/lib/calendar';
+import { weekDates } from '@/lib/wording/days';
+import { scoreNote, weekReason, weekScore } from '@/lib/wording/weeks';
+
+const OUTCOME_BADGES = {
+  qualified: { label: 'Counted', tone: 'success', icon: CircleCheck },
+  open: { label: 'In progress', tone: 'primary', icon: Hourglass },
+  paused: { label: 'Paused', icon: Pause },
+  missed: { label: 'Not counted', icon: CircleMinus },
+} as const;
+const WARM_UP_BADGE = { label: 'Warm-up', icon: Sprout };
+
+export function WeekCard({ week, today }: { week: Week; today: DateString }): ReactElement {
+  const title = isWithin(today, periodOf(week.monday, 'week')) ? 'This week' : weekDates(week.monday, today);
+  const badge = week.warmUp && week.outcome === 'missed' ? WARM_UP_BADGE : OUTCOME_BADGES[week.outcome];
+  return (
+    <Card role="article" aria-label={title} className="mb-3 gap-3">
+      <View className="flex-row flex-wrap items-center gap-2">
+        <Text className="grow font-semibold">{title}</Text>
+        <Badge {...badge} className="self-center" />
+        <Text className="font-bold">{weekScore(week)}</Text>
+      </View>
+      <WeekStrip week={week} today={today} size="compact" />
+      <Text variant="muted">{[weekReason(week), scoreNote(week)].filter(Boolean).join(' ')}</Text>
+    </Card>
+  );
+}

@@ -1,0 +1,68 @@
+import type { Streak } from '@fitness/core';
+import { FlashList } from '@shopify/flash-list';
+import Flame from 'lucide-react-native/icons/flame';
+import Trophy from 'lucide-react-native/icons/trophy';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { DayLegend } from '@/components/calendar/DayLegend';
+import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
+import { Skeleton } from '@/components/ui/skeleton';
+import { StatTile } from '@/components/ui/stat-tile';
+import { Text } from '@/components/ui/text';
+import { messageOf } from '@/lib/api/errors';
+import { counted } from '@/lib/format';
+import { useWeekHistory } from '@/lib/hooks/useWeekHistory';
+import type { Training } from '@/lib/training';
+import { WeekCard } from './WeekCard';
+
+const GUTTER = 16;
+
+function StreakSummary({ streak }: { streak: Streak }): ReactElement {
+  return (
+    <View className="gap-3 pb-4">
+      <View className="flex-row gap-3">
+        <StatTile label="Current streak" value={counted(streak.current, 'week')} icon={Flame} />
+        <StatTile label="Best streak" value={counted(streak.best, 'week')} icon={Trophy} />
+      </View>
+      <Text variant="muted">
+        A week runs from Monday to Sunday, and counts once you reach its target. Any days will do.
+      </Text>
+    </View>
+  );
+}
+
+function OlderWeeks({ history }: { history: ReturnType<typeof useWeekHistory> }): ReactElement {
+  if (!history.hasOlder) return <DayLegend />;
+  if (!history.error) return <Skeleton className="h-36 rounded-lg" />;
+  return (
+    <Notice
+      tone="warning"
+      title="Earlier weeks are not loaded"
+      message={messageOf(history.error)}
+      action={
+        <Button
+          label="Try again"
+          variant="outline"
+          loading={history.isFetching}
+          onPress={history.loadOlder}
+        />
+      }
+    />
+  );
+}
+
+export function WeekHistory({ training }: { training: Training }): ReactElement {
+  const history = useWeekHistory(training);
+  return (
+    <FlashList
+      data={history.weeks}
+      keyExtractor={(week) => week.id}
+      renderItem={({ item }) => <WeekCard week={item} today={training.today} />}
+      ListHeaderComponent={<StreakSummary streak={training.streak} />}
+      ListFooterComponent={<OlderWeeks history={history} />}
+      onEndReached={history.loadOlder}
+      contentContainerStyle={{ padding: GUTTER }}
+    />
+  );
+}

@@ -1,0 +1,94 @@
+import type { Standing, Week } from '@fitness/core';
+import { counted, formatDate } from '@/lib/format';
+
+/** "2/3". An excused day counts as done. */
+export function weekScore({ sessions, excused, target }: Week): string {
+  return `${sessions + excused}/${target}`;
+}
+
+/** What is in the score besides sessions, or null. */
+export function scoreNote({ excused, holidays, sessionsPerWeek, target }: Week): string | null {
+  const notes = [
+    excused > 0 && `Includes ${counted(excused, 'excused day')}.`,
+    holidays > 0 &&
+      `Target lowered from ${sessionsPerWeek} to ${target} for ${counted(holidays, 'holiday day')}.`,
+  ];
+  return notes.filter(Boolean).join(' ') || null;
+}
+
+function sessionsMissing({ sessions, excused, shortfall }: Week): string {
+  return counted(shortfall, sessions + excused > 0 ? 'more session' : 'session');
+}
+
+function whenPaused({ week, paused }: Standing): string {
+  if (!paused) return 'Your paused days cover this week, so it cannot break your streak.';
+  if (week.outcome === 'qualified')
+    return 'This week counts, and your routine is paused until you resume it.';
+  if (week.outcome === 'paused') return 'Your routine is paused, so your streak stays as it is.';
+  return `Your routine is paused, but this week still needs ${sessionsMissing(week)} to count.`;
+}
+
+function whenOnTrack({ week, today }: Standing): string {
+  const missing = sessionsMissing(week);
+  const todayState = week.days.find(({ date }) => date === today)?.state;
+  const next = week.days.find(({ state }) => state === 'upcoming');
+  const nextUp = next ? `, next on ${formatDate(next.date, 'EEEE')}` : '';
+
+  if (todayState === 'done') return `Today is done: ${missing} to go${nextUp}.`;
+  if (todayState === 'holiday') return `Enjoy your holiday: ${missing} to go${nextUp}.`;
+  if (week.warmUp) return `Warm-up week: ${missing} will start your streak.`;
+  if (todayState === 'upcoming') return `Today is a training day, with ${missing} to go this week.`;
+  return `You are on track: ${missing} to go${nextUp}.`;
+}
+
+/** One sentence on what this week still needs. */
+export function weekNeeds(standing: Standing): string {
+  const { week, risk, today } = standing;
+  if (standing.paused || week.outcome === 'paused') return whenPaused(standing);
+  if (week.outcome === 'qualified') {
+    return week.target === 0
+      ? 'Your holiday covers this week, so it counts toward your streak.'
+      : 'This week counts toward your streak, and anything more is a bonus.';
+  }
+
+  const missing = sessionsMissing(week);
+  const freeDays = week.days.filter(
+    ({ date, state }) => date >= today && (state === 'upcoming' || state === 'rest'),
+  );
+  switch (risk) {
+    case 'out-of-reach':
+      return week.warmUp
+        ? 'This is your warm-up week, so train when you can and start your streak on Monday.'
+        : 'Too few days are left to reach this week’s target, and Monday is a fresh start.';
+    case 'last-chance': {
+      const days = freeDays.map(({ date }) => (date === today ? 'today' : formatDate(date, 'EEEE')));
+      const listed = [days.slice(0, -1).join(', '), days.at(-1)].filter(Boolean).join(' and ');
+      return `Check in ${listed} to make this week count.`;
+    }
+    case 'add-a-day':
+      return week.warmUp
+        ? `Warm-up week: ${missing} will start your streak, and rest days count too.`
+        : `This week needs ${missing}, so plan to train on a rest day too.`;
+    case null:
+      return whenOnTrack(standing);
+  }
+}
+
+/** Why a week counted or did not. */
+export function weekReason(week: Week): string {
+  const shortBy = `${counted(week.shortfall, 'session')} short`;
+  switch (week.outcome) {
+    case 'qualified':
+      return week.target === 0
+        ? 'A holiday covered the week, so it added to your streak.'
+        : 'You reached the target, so it added to your streak.';
+    case 'paused':
+      return 'Your routine was paused, so it neither added to your streak nor broke it.';
+    case 'open':
+      return `It needs ${sessionsMissing(week)} to count.`;
+    case 'missed':
+      return week.warmUp
+        ? `Your first week was ${shortBy}, with no streak to lose.`
+        : `It ended ${shortBy}, so the streak went back to 0.`;
+  }
+}
