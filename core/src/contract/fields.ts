@@ -9,10 +9,12 @@ export const byId = z.object({ id: idField });
 const DATE_MESSAGE = 'Use a real date between the years 2000 and 2999, written as YYYY-MM-DD.';
 export const dateField = z.iso.date(DATE_MESSAGE).startsWith('2', DATE_MESSAGE);
 
-export const instantField = z.iso.datetime({
-  offset: true,
-  error: 'Use an ISO 8601 time, such as 2027-01-04T18:30:00Z.',
-});
+const instantFormat = { offset: true, error: 'Use an ISO 8601 time, such as 2027-01-04T18:30:00Z.' };
+// ISO 8601 lets the seconds be left out, and zod's default format does not.
+export const instantField = z.union(
+  [z.iso.datetime(instantFormat), z.iso.datetime({ ...instantFormat, precision: z.TimePrecision.Minute })],
+  instantFormat.error,
+);
 
 export const timeField = z
   .string('Enter a time.')

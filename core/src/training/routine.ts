@@ -101,5 +101,8 @@ export function startedBy(history: RoutineHistory, date: DateString): RoutineHis
     startedOn: date,
     schedules: backdated(history.schedules, date),
     targets: backdated(history.targets, mondayOf(date)),
+    pauses: history.pauses.map((pause) =>
+      pause.start === history.startedOn ? { ...pause, start: date } : pause,
+    ),
   };
 }

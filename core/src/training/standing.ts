@@ -15,8 +15,8 @@ export interface Standing {
   risk: Risk | null;
 }
 
-function riskOf({ days, outcome, shortfall }: Week, today: string): Risk | null {
-  if (outcome !== 'open' || shortfall === 0) return null;
+function riskOf({ days, outcome, shortfall }: Week, { today, openFrom }: Moment): Risk | null {
+  if (outcome !== 'open' || shortfall === 0 || today < openFrom) return null;
   const trainingDaysLeft = days.filter(({ state }) => state === 'upcoming').length;
   if (trainingDaysLeft >= shortfall && weekdayOf(today) !== SUNDAY) return null;
 
@@ -36,6 +36,6 @@ export function standingOf(ledger: Ledger, moment: Moment): Standing {
     streak: streakIncluding(ledger, week, moment),
     week,
     paused,
-    risk: paused ? null : riskOf(week, today),
+    risk: paused ? null : riskOf(week, moment),
   };
 }

@@ -56,7 +56,8 @@ export function weekOf(facts: Facts, monday: DateString, moment: Moment): Week {
     if (isPausedThroughout(routine, monday, sunday)) return 'paused';
     if (shortfall === 0) return 'qualified';
     if (pausedDays >= shortfall) return 'paused';
-    return moment.today <= sunday ? 'open' : 'missed';
+    // Travelling west can put today back in a week that has closed.
+    return moment.today <= sunday && monday >= moment.openFrom ? 'open' : 'missed';
   };
 
   return {
