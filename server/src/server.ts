@@ -26,7 +26,11 @@ export async function startServer(settings: Settings, clock: Clock = systemClock
     return caller;
   };
 
-  const app = await createHttpApp(services, { handlers, admit });
+  const app = await createHttpApp(services, {
+    handlers,
+    admit,
+    disabled: settings.DEMO_SIGN_IN ? [] : ['signInAsDemo'],
+  });
   const runner = new JobRunner(services, jobs);
   const stop = async (): Promise<void> => {
     await Promise.all([runner.stop(), app.close()]);

@@ -65,13 +65,13 @@ export class JobRunner {
 
   private async drain(): Promise<void> {
     const { db, clock } = this.services;
-    const startMs = clock.nowMs();
-    const perpetual = [...this.jobs.values()].filter((job) => job.perpetual);
-    await db
-      .insertInto('jobs')
-      .values(perpetual.map(({ kind }) => ({ kind, subject: '', dueAtMs: startMs })))
-      .onConflict((row) => row.doNothing())
-      .execute();
+    for (const { kind } of [...this.jobs.values()].filter((job) => job.perpetual)) {
+      await db
+        .insertInto('jobs')
+        .values({ kind, subject: '', dueAtMs: clock.nowMs() })
+        .onConflict((row) => row.doNothing())
+        .execute();
+    }
 
     while (!this.stopped) {
       const batch = await db

@@ -29,19 +29,27 @@ export interface Allowance {
 /**
  * Counts one attempt at something guessable, across all processes, and refuses it past the allowance.
  * Call it outside the command's transaction, or a refused guess would be rolled back and go uncounted.
+ * Returns a way to give the attempt back.
  */
 export async function spendAttempt(
   { db, nowMs }: Reading,
   { key, perHour, message }: Allowance,
-): Promise<void> {
+): Promise<() => Promise<unknown>> {
   const hour = Math.floor(nowMs / HOUR_MS);
+  const hourKey = sha256(`${hour}:${key}`);
   const { count } = await db
     .insertInto('attempts')
-    .values({ key: sha256(`${hour}:${key}`), count: 1, windowEndsMs: (hour + 1) * HOUR_MS })
+    .values({ key: hourKey, count: 1, windowEndsMs: (hour + 1) * HOUR_MS })
     .onConflict((row) => row.column('key').doUpdateSet((eb) => ({ count: eb('attempts.count', '+', 1) })))
     .returning('count')
     .executeTakeFirstOrThrow();
   if (count > perHour) throw tooMany(message);
+  return () =>
+    db
+      .updateTable('attempts')
+      .set((row) => ({ count: row('count', '-', 1) }))
+      .where('key', '=', hourKey)
+      .execute();
 }
 
 export const forgetAttemptsJob: Job = {

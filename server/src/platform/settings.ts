@@ -11,6 +11,16 @@ const wholeNumber = (min: number, max: number): z.ZodType<number> => {
 const urlWith = (protocol: RegExp, example: string): z.ZodURL =>
   z.url({ protocol, error: `must be an address such as ${example}` });
 
+const listOf = (commaSeparated: string): string[] => commaSeparated.split(',').map((entry) => entry.trim());
+
+const proxyAddress = z.union([
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+]);
+
 const settingsSchema = z
   .object({
     PORT: wholeNumber(0, 65_535).default(3000),
@@ -29,8 +39,14 @@ const settingsSchema = z
     SMTP_URL: urlWith(/^smtps?$/, 'smtps://user:password@mail.example.com').optional(),
     MAIL_FROM: z.string().optional(),
     RATE_LIMIT_PER_MINUTE: wholeNumber(1, Number.MAX_SAFE_INTEGER).default(1200),
-    TRUST_PROXY: z.string().optional(),
-    CORS_ORIGIN: z.string().optional(),
+    TRUST_PROXY: z
+      .string()
+      .refine(
+        (proxies) => listOf(proxies).every((proxy) => proxyAddress.safeParse(proxy).success),
+        'must list the addresses of the proxies, such as loopback or 10.0.0.0/8',
+      )
+      .optional(),
+    CORS_ORIGIN: z.string().transform(listOf).optional(),
     WEB_DIR: z.string().optional(),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
     DEMO_SIGN_IN: z.stringbool('must be 1 or 0').default(false),

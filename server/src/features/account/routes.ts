@@ -2,7 +2,7 @@ import type { Me } from '@fitness/core';
 import { sql } from 'kysely';
 import type { Db } from '../../platform/database/tables';
 import type { Handlers } from '../../platform/http/handlers';
-import { notFound, signedOut } from '../../platform/refusal';
+import { signedOut } from '../../platform/refusal';
 import { transact } from '../../platform/transaction';
 import { listZones } from '../../platform/zones';
 import { changeZone } from '../training/commands';
@@ -28,12 +28,9 @@ export const accountHandlers = {
 
   signInWithCode: ({ body }, services) => signInWithCode(services, body.email, body.code),
 
-  async signInAsDemo({ body: { email } }, services) {
-    if (!services.settings.DEMO_SIGN_IN) throw notFound('address');
-    return transact(services, async (tx) =>
-      startSession(tx, await accountFor(tx, email), demoTokenFor(email)),
-    );
-  },
+  // Served only under DEMO_SIGN_IN, and `authenticate` refuses its tokens otherwise.
+  signInAsDemo: ({ body: { email } }, services) =>
+    transact(services, async (tx) => startSession(tx, await accountFor(tx, email), demoTokenFor(email))),
 
   async signOut({ tokenHash }, { db }) {
     await db.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();

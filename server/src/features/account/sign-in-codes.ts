@@ -14,24 +14,22 @@ const CODES_PER_HOUR = { personAtAddress: 5, person: 10, address: 300 };
 
 const hashOf = (email: string, code: string): string => sha256(`${email}:${code}`);
 
-async function spendCodeAllowance(services: Services, email: string, ip: string): Promise<void> {
-  const message = 'Too many codes were asked for. Use the last one, or try again in an hour.';
-  const spend = (key: string, perHour: number): Promise<void> =>
-    spendAttempt(reading(services), { key: `sign-in:${key}`, perHour, message });
-  await spend(`${email}:${ip}`, CODES_PER_HOUR.personAtAddress);
-  await spend(ip, CODES_PER_HOUR.address);
-  await spend(email, CODES_PER_HOUR.person);
-}
-
-export async function sendSignInCode(
+/** Returns a way to give the person their attempt back. The network address never gets its own back. */
+async function spendCodeAllowance(
   services: Services,
   email: string,
   ip: string,
-): Promise<RouteResponse<'requestSignInCode'>> {
-  const { db, clock, mailer } = services;
-  await spendCodeAllowance(services, email, ip);
+): Promise<() => Promise<unknown>> {
+  const message = 'Too many codes were asked for. Use the last one, or try again in an hour.';
+  const spend = (key: string, perHour: number): ReturnType<typeof spendAttempt> =>
+    spendAttempt(reading(services), { key: `sign-in:${key}`, perHour, message });
+  const refundAtAddress = await spend(`${email}:${ip}`, CODES_PER_HOUR.personAtAddress);
+  await spend(ip, CODES_PER_HOUR.address);
+  const refundPerson = await spend(email, CODES_PER_HOUR.person);
+  return () => Promise.all([refundAtAddress(), refundPerson()]);
+}
 
-  const code = String(randomInt(1_000_000)).padStart(6, '0');
+async function storeCode({ db, clock }: Services, email: string, code: string): Promise<void> {
   const stored = {
     codeHash: hashOf(email, code),
     tries: 0,
@@ -42,17 +40,32 @@ export async function sendSignInCode(
     .values({ email, ...stored })
     .onConflict((row) => row.column('email').doUpdateSet(stored))
     .execute();
+}
 
-  if (!mailer) {
-    process.stdout.write(`Sign-in code for ${email}: ${code}\n`);
-    return { sentBy: 'terminal' };
+export async function sendSignInCode(
+  services: Services,
+  email: string,
+  ip: string,
+): Promise<RouteResponse<'requestSignInCode'>> {
+  const { mailer } = services;
+  const refund = await spendCodeAllowance(services, email, ip);
+  const code = String(randomInt(1_000_000)).padStart(6, '0');
+
+  // Mailed before it is stored, so that an outage neither cancels the last code nor locks anyone out.
+  try {
+    await mailer?.send({
+      to: email,
+      subject: `${code} is your Fitness Accountability code`,
+      text: `Your sign-in code is ${code}. It works for ${CODE_MINUTES} minutes.\n\nIf you did not ask for it, ignore this message.`,
+    });
+  } catch (error) {
+    await refund();
+    throw error;
   }
-  await mailer.send({
-    to: email,
-    subject: `${code} is your Fitness Accountability code`,
-    text: `Your sign-in code is ${code}. It works for ${CODE_MINUTES} minutes.\n\nIf you did not ask for it, ignore this message.`,
-  });
-  return { sentBy: 'email' };
+  await storeCode(services, email, code);
+
+  if (!mailer) process.stdout.write(`Sign-in code for ${email}: ${code}\n`);
+  return { sentBy: mailer ? 'email' : 'terminal' };
 }
 
 export async function signInWithCode(services: Services, email: string, code: string): Promise<SignedIn> {

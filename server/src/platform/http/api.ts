@@ -3,6 +3,7 @@ import { API_PREFIX, LIMITS, type RouteName, type RouteSpec, routes } from '@fit
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { invalid } from '../refusal';
 import type { Services } from '../services';
+import { NOT_JSON } from './errors';
 import type { Caller, Download, Handlers } from './handlers';
 import { documentationOf } from './openapi';
 
@@ -14,21 +15,29 @@ declare module 'fastify' {
 
 export interface Api {
   handlers: Handlers;
+  /** Routes that this server's settings turn off. They answer 404. */
+  disabled: RouteName[];
   /** Resolves a token to its user and counts the request against their rate limit. */
   admit(token: string): Promise<Caller>;
 }
 
 type AnyHandler = (request: object, services: Services) => Promise<unknown>;
 
+function readJson(request: FastifyRequest): unknown {
+  // The multipart parser leaves no body, which would pass for an empty one.
+  if (request.isMultipart()) throw NOT_JSON;
+  return request.body === undefined ? {} : request.body;
+}
+
 async function readUpload(request: FastifyRequest, field: string): Promise<Buffer> {
   const missing = invalid('invalid-input', `Send the file as multipart form data, in the field "${field}".`);
-  try {
-    const part = await request.file();
-    if (part?.fieldname === field) return await part.toBuffer();
-  } catch (error) {
-    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) throw error;
-  }
-  throw missing;
+  const part = await request.file().catch(() => undefined);
+  if (part?.fieldname !== field) throw missing;
+  const bytes = await part.toBuffer().catch(() => undefined);
+  // The parser can cut a file off at the limit without failing, so its flag is what decides.
+  if (part.file.truncated) throw new request.server.multipartErrors.RequestFileTooLargeError();
+  if (!bytes) throw missing;
+  return bytes;
 }
 
 async function sendDownload(reply: FastifyReply, type: string, download: Download): Promise<FastifyReply> {
@@ -59,7 +68,7 @@ function addRoute(app: FastifyInstance, services: Services, { handlers, admit }:
           ...(request.caller ?? { ip: request.ip }),
           params: spec.params?.parse(request.params),
           query: spec.query?.parse(request.query),
-          body: spec.body?.parse(request.body ?? {}),
+          body: spec.body?.parse(readJson(request)),
           file: spec.upload && (await readUpload(request, spec.upload)),
         },
         services,
@@ -89,5 +98,7 @@ export async function serveApi(app: FastifyInstance, services: Services, api: Ap
   // A route's schema is its documentation. The contract's zod schemas do the checking, in the handler.
   app.setValidatorCompiler(() => () => true);
   app.setSerializerCompiler(() => (answer) => JSON.stringify(answer));
-  for (const name of Object.keys(routes) as RouteName[]) addRoute(app, services, api, name);
+  for (const name of Object.keys(routes) as RouteName[]) {
+    if (!api.disabled.includes(name)) addRoute(app, services, api, name);
+  }
 }

@@ -36,7 +36,7 @@ export async function createHttpApp(services: Services, api: Api): Promise<Fasti
 
   if (settings.CORS_ORIGIN) {
     await app.register(cors, {
-      origin: settings.CORS_ORIGIN.split(','),
+      origin: settings.CORS_ORIGIN,
       methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
       exposedHeaders: [SERVER_TIME_HEADER],
     });

@@ -6,6 +6,8 @@ import { Refusal, invalid, unavailable } from '../refusal';
 
 const megabytes = (bytes: number): number => bytes / 1024 / 1024;
 
+export const NOT_JSON = new Refusal(415, 'invalid-input', 'Send the request as application/json.');
+
 const FRAMEWORK_REFUSALS: Record<string, Refusal> = {
   FST_ERR_CTP_BODY_TOO_LARGE: new Refusal(
     413,
@@ -18,7 +20,8 @@ const FRAMEWORK_REFUSALS: Record<string, Refusal> = {
     `A photo can be at most ${megabytes(LIMITS.photoBytes)} MB.`,
   ),
   FST_ERR_CTP_INVALID_JSON_BODY: invalid('invalid-input', 'The request is not valid JSON.'),
-  FST_ERR_CTP_INVALID_MEDIA_TYPE: new Refusal(415, 'invalid-input', 'Send the request as application/json.'),
+  FST_ERR_CTP_INVALID_MEDIA_TYPE: NOT_JSON,
+  FST_ERR_BAD_URL: invalid('invalid-input', 'That address is not valid.'),
 };
 
 function describeIssue({ issues: [issue] }: ZodError): string {
