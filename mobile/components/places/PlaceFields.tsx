@@ -5,6 +5,7 @@ import { Stepper } from '@/components/ui/stepper';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import type { PlaceDraft } from '@/lib/hooks/usePlaceDraft';
+import { LocateButton } from './LocateButton';
 import { PlaceMap } from './PlaceMap';
 
 const RADIUS_STEP_M = 25;
@@ -22,6 +23,7 @@ export function PlaceFields({ draft: { values, errors, change } }: { draft: Plac
         onChangeText={(typed) => change({ name: typed })}
         autoCapitalize="words"
       />
+      <LocateButton onLocated={(found) => change({ pin: found })} />
       {errors.pin ? <Notice tone="error" message={errors.pin} /> : null}
       <PlaceMap pin={pin} radiusM={radiusM} onPinChange={(moved) => change({ pin: moved })} />
       <Stepper

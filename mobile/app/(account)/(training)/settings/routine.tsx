@@ -1,0 +1,16 @@
+import { latestRoutine } from '@fitness/core';
+import type { ReactElement } from 'react';
+import { RoutineEditor } from '@/components/routine/RoutineEditor';
+import { LoadedScreen } from '@/components/settings/LoadedScreen';
+import { useTraining } from '@/lib/hooks/useTraining';
+
+export default function RoutineScreen(): ReactElement {
+  return (
+    <LoadedScreen title="Routine" query={useTraining()}>
+      {(training) => {
+        const { routine } = training.ledger.facts;
+        return routine && <RoutineEditor training={training} saved={latestRoutine(routine)} />;
+      }}
+    </LoadedScreen>
+  );
+}

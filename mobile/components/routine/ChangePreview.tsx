@@ -1,0 +1,38 @@
+import type { Routine, Standing } from '@fitness/core';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Card } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import { counted } from '@/lib/format';
+import { previewRoutine } from '@/lib/routine/preview';
+import type { Training } from '@/lib/training';
+
+const FIGURES = [
+  { label: 'This week', of: ({ week }: Standing) => `${week.sessions}/${week.target}` },
+  { label: 'Streak', of: ({ streak }: Standing) => counted(streak.current, 'week') },
+];
+
+export function ChangePreview({ training, routine }: { training: Training; routine: Routine }): ReactElement {
+  const { standing, notes } = previewRoutine(training, routine);
+  return (
+    <Card role="status" aria-label="Preview" aria-live="polite" className="gap-3">
+      <Text variant="heading">With this routine</Text>
+      <View className="flex-row gap-4">
+        {FIGURES.map(({ label, of }) => (
+          <View key={label} accessible className="flex-1">
+            <Text variant="muted">{label}</Text>
+            <Text className="text-2xl font-bold">{of(standing)}</Text>
+            {of(standing) !== of(training) && <Text variant="caption">Now {of(training)}</Text>}
+          </View>
+        ))}
+      </View>
+      <View className="gap-1 border-t border-border pt-3">
+        {notes.map((note) => (
+          <Text key={note} className="text-sm">
+            {note}
+          </Text>
+        ))}
+      </View>
+    </Card>
+  );
+}

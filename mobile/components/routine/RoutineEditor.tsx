@@ -1,0 +1,44 @@
+import type { Routine } from '@fitness/core';
+import type { ReactElement } from 'react';
+import { Editor } from '@/components/settings/Editor';
+import { SwitchRow } from '@/components/ui/switch-row';
+import { useDraft } from '@/lib/hooks/useDraft';
+import { useSave } from '@/lib/hooks/useSave';
+import { typedRoutine } from '@/lib/routine/schemas';
+import type { Training } from '@/lib/training';
+import { ChangePreview } from './ChangePreview';
+import { ReminderField } from './ReminderField';
+import { ScheduleFields } from './ScheduleFields';
+
+export function RoutineEditor({ training, saved }: { training: Training; saved: Routine }): ReactElement {
+  const { values, errors, changed, change, check } = useDraft(typedRoutine, saved);
+  const saving = useSave('saveRoutine');
+
+  function save(): void {
+    const body = check();
+    if (body) saving.save({ body }, 'Routine saved');
+  }
+
+  return (
+    <Editor title="Routine" changed={changed} saving={saving} onSave={save}>
+      <ScheduleFields
+        schedule={values}
+        error={errors.trainingDays}
+        onDaysChange={(trainingDays) => change({ trainingDays })}
+        onTargetChange={(sessionsPerWeek) => change({ sessionsPerWeek })}
+      />
+      <ReminderField
+        value={values.reminderTime}
+        error={errors.reminderTime}
+        onChange={(reminderTime) => change({ reminderTime })}
+      />
+      <SwitchRow
+        title="Pause routine"
+        subtitle="Paused weeks neither add to your streak nor end it."
+        value={values.paused}
+        onChange={(paused) => change({ paused })}
+      />
+      <ChangePreview training={training} routine={values} />
+    </Editor>
+  );
+}

@@ -1,0 +1,64 @@
+import { useNavigation } from 'expo-router';
+import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { Button } from '@/components/ui/button';
+import { ConfirmDialog } from '@/components/ui/confirm-dialog';
+import { Notice } from '@/components/ui/notice';
+import { Screen, goBack } from '@/components/ui/screen';
+import { messageOf } from '@/lib/api/errors';
+import type { Saving } from '@/lib/hooks/useSave';
+
+interface EditorProps {
+  title: string;
+  changed: boolean;
+  saving: Saving;
+  /** Closes the screen without a question. By default, once saved. */
+  finished?: boolean;
+  onSave: () => void;
+  children: ReactNode;
+}
+
+/** A form screen. It closes once saved, and asks before any other way out would lose a change. */
+export function Editor({
+  title,
+  changed,
+  saving,
+  finished = saving.isSuccess,
+  onSave,
+  children,
+}: EditorProps): ReactElement {
+  const navigation = useNavigation();
+  const [heldExit, setHeldExit] = useState<NavigationAction | null>(null);
+  usePreventRemove(changed && !finished, ({ data }) => setHeldExit(data.action));
+
+  useEffect(() => {
+    if (finished) goBack();
+  }, [finished]);
+
+  return (
+    <Screen
+      title={title}
+      footer={
+        <>
+          {saving.error && <Notice tone="error" message={messageOf(saving.error)} />}
+          <Button label="Save" loading={saving.isPending} onPress={onSave} />
+        </>
+      }
+    >
+      {children}
+      <ConfirmDialog
+        open={heldExit !== null}
+        title="Discard your changes?"
+        message="They have not been saved."
+        confirmLabel="Discard"
+        cancelLabel="Keep editing"
+        destructive
+        onConfirm={() => {
+          setHeldExit(null);
+          if (heldExit) navigation.dispatch(heldExit);
+        }}
+        onClose={() => setHeldExit(null)}
+      />
+    </Screen>
+  );
+}

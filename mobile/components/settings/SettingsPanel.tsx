@@ -1,0 +1,69 @@
+import { router } from 'expo-router';
+import X from 'lucide-react-native/icons/x';
+import { type ReactElement, useEffect } from 'react';
+import { ScrollView, View } from 'react-native';
+import Animated, { SlideInLeft } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Avatar } from '@/components/ui/avatar';
+import { IconButton } from '@/components/ui/icon-button';
+import { ListRow } from '@/components/ui/list-row';
+import { Overlay } from '@/components/ui/overlay';
+import { Text } from '@/components/ui/text';
+import { useMe } from '@/lib/hooks/useMe';
+import { useSettingsPanel } from '@/stores/settings-panel';
+import { SignOutRow } from './SignOutRow';
+import { useSettingsRows } from './useSettingsRows';
+
+const SLIDE_MS = 200;
+
+const close = (): void => useSettingsPanel.setState({ open: false });
+
+export function SettingsPanel(): ReactElement {
+  const open = useSettingsPanel((state) => state.open);
+  const me = useMe().data;
+  const rows = useSettingsRows();
+  const insets = useSafeAreaInsets();
+  // Signing out unmounts the panel, and the next account must not find it open.
+  useEffect(() => close, []);
+
+  return (
+    <Overlay open={open} onClose={close} label="Settings" className="overflow-hidden">
+      <Animated.View entering={SlideInLeft.duration(SLIDE_MS)} style={{ flex: 1, width: '85%' }}>
+        <View className="flex-1 border-r border-border bg-card" style={{ paddingBottom: insets.bottom }}>
+          <View className="min-h-[60px] flex-row items-center border-b border-border pl-4 pr-2">
+            <Text variant="heading" className="flex-1">
+              Settings
+            </Text>
+            <IconButton icon={X} label="Close" tone="muted" onPress={close} />
+          </View>
+          <ScrollView contentContainerClassName="grow px-4">
+            {me && (
+              <View className="mb-2 flex-row items-center gap-3 border-b border-border py-4">
+                <Avatar name={me.displayName} url={me.avatarUrl} size={56} />
+                <View className="flex-1">
+                  <Text className="text-lg font-semibold">{me.displayName}</Text>
+                  <Text variant="muted" numberOfLines={1}>
+                    {me.email}
+                  </Text>
+                </View>
+              </View>
+            )}
+            {rows.map(({ href, ...row }) => (
+              <ListRow
+                key={row.title}
+                {...row}
+                onPress={() => {
+                  close();
+                  router.push(href);
+                }}
+              />
+            ))}
+            <View className="mt-auto border-t border-border py-2">
+              <SignOutRow />
+            </View>
+          </ScrollView>
+        </View>
+      </Animated.View>
+    </Overlay>
+  );
+}

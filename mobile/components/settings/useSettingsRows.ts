@@ -1,0 +1,44 @@
+import { latestRoutine } from '@fitness/core';
+import type { Href } from 'expo-router';
+import type { LucideIcon } from 'lucide-react-native';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import Globe from 'lucide-react-native/icons/globe';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { counted } from '@/lib/format';
+import { useMe } from '@/lib/hooks/useMe';
+import { usePlaces } from '@/lib/hooks/usePlaces';
+import { useTraining } from '@/lib/hooks/useTraining';
+import { listDays } from '@/lib/routine/weekdays';
+import { cityOf } from '@/lib/zones';
+
+interface SettingsRow {
+  title: string;
+  subtitle?: string;
+  icon: LucideIcon;
+  href: Href;
+}
+
+function useRoutineSummary(): string | undefined {
+  const history = useTraining().data?.ledger.facts.routine;
+  if (!history) return undefined;
+  const { paused, trainingDays, sessionsPerWeek } = latestRoutine(history);
+  return paused ? 'Paused' : `${listDays(trainingDays)} · ${sessionsPerWeek} a week`;
+}
+
+export function useSettingsRows(): SettingsRow[] {
+  const me = useMe().data;
+  const places = usePlaces().data;
+  const routine = useRoutineSummary();
+  return [
+    { title: 'Routine', subtitle: routine, icon: CalendarCheck, href: '/settings/routine' },
+    {
+      title: 'Places',
+      subtitle: places && counted(places.length, 'saved place'),
+      icon: MapPin,
+      href: '/settings/places',
+    },
+    { title: 'Name', subtitle: me?.displayName, icon: UserRound, href: '/settings/name' },
+    { title: 'Time zone', subtitle: me && cityOf(me.timezone), icon: Globe, href: '/settings/time-zone' },
+  ];
+}
