@@ -1,0 +1,41 @@
+import { PHOTO_KEPT_MS, type Place, SECOND_MS, SEND_WINDOW_MS } from '@fitness/core';
+import { useState } from 'react';
+import { useNow } from '@/lib/hooks/useNow';
+import type { Fix } from '@/lib/location/fix';
+import type { QueuedCheckIn } from '@/lib/outbox/kinds';
+import type { Training } from '@/lib/training';
+import { useSession } from '@/stores/session';
+import { draftCheckIn } from './draft';
+import type { Shot } from './shot';
+import { type Submission, useSubmission } from './useSubmission';
+import { useWhereabouts } from './useWhereabouts';
+
+interface Review {
+  fix: Fix | undefined;
+  search: ReturnType<typeof useWhereabouts>;
+  /** Null until there is a fix. */
+  draft: QueuedCheckIn | null;
+  /** How much longer the photo can be used. */
+  timeLeftMs: number;
+  submission: Submission;
+  pickPlace(placeId: string | null): void;
+}
+
+export function useReview(shot: Shot, places: Place[], training: Training): Review {
+  const userId = useSession(({ session }) => session?.userId);
+  const [pickedPlaceId, pickPlace] = useState<string | null>(null);
+  const search = useWhereabouts(shot, places);
+  const submission = useSubmission(shot);
+  const nowMs = useNow(SECOND_MS);
+
+  const { whereabouts } = search;
+  // Once queued it is among the facts, and judging it again would call it the day's second.
+  const draft =
+    submission.submitting ??
+    (whereabouts && userId
+      ? draftCheckIn({ ...whereabouts, shot, userId, pickedPlaceId, places, training })
+      : null);
+  const timeLeftMs = shot.capturedAtMs + (whereabouts ? SEND_WINDOW_MS : PHOTO_KEPT_MS) - nowMs;
+
+  return { fix: whereabouts?.fix, search, draft, timeLeftMs, submission, pickPlace };
+}
