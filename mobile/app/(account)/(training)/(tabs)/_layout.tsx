@@ -3,6 +3,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import House from 'lucide-react-native/icons/house';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { SettingsPanel } from '@/components/settings/SettingsPanel';
 import { tabOptions, useTabBarOptions } from '@/components/shell/tab-options';
 import { TabHeader } from '@/components/shell/TabHeader';
 
@@ -15,6 +16,7 @@ export default function TabsLayout(): ReactElement {
         <Tabs.Screen name="index" options={tabOptions('Home', House)} />
         <Tabs.Screen name="calendar" options={tabOptions('Calendar', CalendarDays)} />
       </Tabs>
+      <SettingsPanel />
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { StreakCard } from '@/components/home/StreakCard';
 import { ThisWeekCard } from '@/components/home/ThisWeekCard';
 import { TodaysCheckIns } from '@/components/home/TodaysCheckIns';
 import { Loaded } from '@/components/Loaded';
+import { ZoneOffer } from '@/components/settings/ZoneOffer';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { usePullToRefresh } from '@/lib/hooks/usePullToRefresh';
@@ -18,6 +19,7 @@ export default function HomeTab(): ReactElement {
       <Loaded query={query}>
         {(training) => (
           <>
+            <ZoneOffer />
             <StreakCard streak={training.streak} />
             <ThisWeekCard training={training} />
             <Button
