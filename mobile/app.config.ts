@@ -31,6 +31,8 @@ const config: ExpoConfig = {
     'expo-router',
     'expo-font',
     'expo-secure-store',
+    'expo-background-task',
+    ['expo-notifications', { icon: './assets/adaptive-icon.png', color: palettes.light.primary }],
     [
       'expo-splash-screen',
       {

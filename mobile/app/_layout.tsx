@@ -2,6 +2,7 @@ import '@/global.css';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
+import { NoConnectionStrip } from '@/components/outbox/NoConnectionStrip';
 import { AppFrame } from '@/components/ui/app-frame';
 import { queryClient } from '@/lib/query/client';
 import { startSyncing } from '@/lib/sync';
@@ -14,6 +15,7 @@ export default function RootLayout(): ReactElement {
   return (
     <QueryClientProvider client={queryClient}>
       <AppFrame ready={restored}>
+        <NoConnectionStrip />
         <Stack screenOptions={{ headerShown: false }}>
           <Stack.Protected guard={session !== null}>
             <Stack.Screen name="(account)" />

@@ -1,10 +1,12 @@
-import { SECOND_MS, routes, urlOf } from '@fitness/core';
-import NetInfo from '@react-native-community/netinfo';
+import { SECOND_MS } from '@fitness/core';
 import { AppState } from 'react-native';
+import { useClock } from '@/stores/clock';
 import { isOnline, useConnection } from '@/stores/connection';
 import { useSession } from '@/stores/session';
-import { SERVER_URL } from './api/address';
+import { watchExpiryAlerts } from './alerts/expiry';
+import { reapplyAlerts } from './alerts/schedule';
 import { callApi } from './api/client';
+import { watchNetwork } from './api/network';
 import { flushOutbox } from './outbox/sender';
 import { queryClient } from './query/client';
 import { restoreSession } from './session/lifecycle';
@@ -12,16 +14,17 @@ import { restoreSession } from './session/lifecycle';
 const PROBE_EVERY_MS = 5 * SECOND_MS;
 const RESEND_EVERY_MS = 60 * SECOND_MS;
 
-// At import, because `configure` drops earlier listeners. By default NetInfo would poll a Google address.
-NetInfo.configure({
-  reachabilityUrl: SERVER_URL + urlOf(routes.getHealth, {}),
-  reachabilityShouldRun: () => false,
-});
-
 /** Sends what is queued and fetches what is on screen. */
 export async function catchUp(): Promise<void> {
   if (!useSession.getState().session) return;
   await Promise.all([flushOutbox(), queryClient.invalidateQueries(undefined, { cancelRefetch: false })]);
+}
+
+/** Asks the server itself, since the system's word on the network may be old or wrong. Throws when it is silent. */
+export async function sendNow(): Promise<void> {
+  await callApi('getHealth', {});
+  useConnection.setState({ hasNetwork: true });
+  await flushOutbox();
 }
 
 function probeServer(): void {
@@ -33,15 +36,20 @@ function probeServer(): void {
 export function startSyncing(): () => void {
   void restoreSession();
   const foreground = AppState.addEventListener('change', (state) => {
-    if (state === 'active') void restoreSession().then(catchUp);
+    if (state !== 'active') return;
+    void restoreSession().then(catchUp);
+    // Alerts may have been allowed in the system's settings meanwhile.
+    void reapplyAlerts();
   });
   const timers = [
     setInterval(probeServer, PROBE_EVERY_MS),
     setInterval(() => void flushOutbox(), RESEND_EVERY_MS),
   ];
   const subscriptions = [
-    NetInfo.addEventListener(({ isConnected }) => {
-      useConnection.setState({ hasNetwork: isConnected !== false });
+    watchExpiryAlerts(),
+    useClock.subscribe(() => void reapplyAlerts()),
+    watchNetwork((hasNetwork) => {
+      useConnection.setState({ hasNetwork });
       probeServer();
     }),
     useConnection.subscribe((now, before) => {

@@ -6,6 +6,7 @@ import type { WriteKind, WriteRequests } from '@/lib/outbox/kinds';
  * - `stalled`: its retries ran out. It stays queued, and `problem` says why.
  * - `refused`: the server said no, in `problem`. It stays until the user dismisses it.
  * - `sent`: accepted. It stays until the cache shows it too, so that nothing flickers back.
+ *   With a `problem`, it did not end as the app had said, and it stays until the user dismisses it.
  */
 type WriteStatus = 'waiting' | 'stalled' | 'refused' | 'sent';
 
@@ -26,4 +27,9 @@ export const useOutbox = create<{ writes: QueuedWrite[] }>(() => ({ writes: [] }
 
 export function isUnsent({ status }: QueuedWrite): boolean {
   return status === 'waiting' || status === 'stalled';
+}
+
+/** Its retries ran out, it was refused, or it ended otherwise than the app had said. */
+export function needsAttention({ problem }: QueuedWrite): boolean {
+  return problem !== undefined;
 }

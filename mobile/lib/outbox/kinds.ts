@@ -1,5 +1,6 @@
-import type { CheckIn, CheckInInput, RouteName, RouteRequest } from '@fitness/core';
+import type { CheckIn, CheckInInput, RouteName, RouteRequest, RouteResponse } from '@fitness/core';
 import { callApi } from '@/lib/api/client';
+import { correctionOf, refuseIfExpired } from './check-in-rules';
 import { discardPhoto, photoFile } from './photo-files';
 
 export interface QueuedCheckIn {
@@ -30,6 +31,8 @@ export interface WritePolicy<Request> {
   /** The routes whose answers it changes. */
   outdates: readonly RouteName[];
   deliver(request: Request, delivery: Delivery<Request>): Promise<unknown>;
+  /** When the answer is not what the user was shown: the request put right, and what to tell them. */
+  correct?(request: Request, answer: unknown): { request: Request; problem: string } | undefined;
   /** Frees what was stored beside it. */
   release?(request: Request): Promise<void>;
 }
@@ -66,11 +69,13 @@ export const WRITE_POLICIES: { [Kind in WriteKind]: WritePolicy<WriteRequests[Ki
     async deliver({ body, expected }, { token, amend }) {
       let { photoKey } = body;
       if (!photoKey) {
+        await refuseIfExpired({ body, expected });
         ({ photoKey } = await callApi('uploadPhoto', {}, { token, file: await photoFile(body.id) }));
         await amend({ body: { ...body, photoKey }, expected });
       }
       return callApi('createCheckIn', { body: { ...body, photoKey } }, { token });
     },
+    correct: (request, answer) => correctionOf(request, answer as RouteResponse<'createCheckIn'>),
     release: ({ body }) => discardPhoto(body.id),
   },
 };

@@ -1,11 +1,11 @@
 import { SECOND_MS } from '@fitness/core';
 import { isFinalRefusal, isRefusal, messageOf } from '@/lib/api/errors';
-import { cacheKeys, queryClient, refresh } from '@/lib/query/client';
+import { refresh, showsFreshAnswers } from '@/lib/query/client';
 import { useConnection } from '@/stores/connection';
-import { type QueuedWrite, isUnsent, useOutbox } from '@/stores/outbox';
+import { type QueuedWrite, isUnsent, needsAttention, useOutbox } from '@/stores/outbox';
 import { type Session, useSession } from '@/stores/session';
 import { WRITE_POLICIES, type WriteKind, type WritePolicy, type WriteRequests } from './kinds';
-import { removeWrite, replaceWrite } from './storage';
+import { removeWrite, replaceWrite, wasRemoved } from './storage';
 
 const FIRST_BACKOFF_MS = SECOND_MS;
 
@@ -30,19 +30,19 @@ export async function discardWrite(write: QueuedWrite): Promise<void> {
   await policyOf(write).release?.(write.request);
 }
 
-async function retireOnceShown(write: QueuedWrite): Promise<void> {
-  const { outdates } = policyOf(write);
-  await refresh(outdates);
-  const isStillOutdated = outdates.some((name) =>
-    queryClient
-      .getQueryCache()
-      .findAll({ queryKey: cacheKeys.all(name), type: 'active' })
-      .some(({ state }) => state.status === 'error' && !isRefusal(state.error)),
-  );
-  if (!isStillOutdated) await discardWrite(write);
+/** Drops accepted writes once the cache shows them. All go together, or an older one would mask a newer. */
+async function retireSentWrites(): Promise<void> {
+  const sent = useOutbox.getState().writes.filter((write) => write.status === 'sent');
+  const outdated = [...new Set(sent.flatMap((write) => policyOf(write).outdates))];
+  await refresh(outdated);
+  if (!showsFreshAnswers(outdated)) return;
+  await Promise.allSettled(sent.filter((write) => !needsAttention(write)).map(discardWrite));
 }
 
-async function deliverWithRetries(queued: QueuedWrite, session: Session): Promise<[QueuedWrite, Result]> {
+/** `interrupted`: the network or the session went away before the retries ran out. */
+type Attempts = { write: QueuedWrite; result: Result; interrupted?: boolean };
+
+async function deliverWithRetries(queued: QueuedWrite, session: Session): Promise<Attempts> {
   const policy = policyOf(queued);
   let write = queued;
   const amend = (request: WriteRequests[WriteKind]): Promise<void> => {
@@ -53,36 +53,41 @@ async function deliverWithRetries(queued: QueuedWrite, session: Session): Promis
   for (let failures = 0; ; failures++) {
     try {
       const answer = await policy.deliver(write.request, { token: session.token, amend });
-      return [write, { answer }];
+      return { write, result: { answer } };
     } catch (error) {
-      if (isRefusal(error) || failures >= policy.retries) return [write, { error }];
-      await new Promise((resolve) => setTimeout(resolve, FIRST_BACKOFF_MS * 2 ** failures));
-      if (!maySend(session)) return [write, { error }];
+      const givesUp = isRefusal(error) || failures >= policy.retries;
+      if (!givesUp) await new Promise((resolve) => setTimeout(resolve, FIRST_BACKOFF_MS * 2 ** failures));
+      const interrupted = !maySend(session) || wasRemoved(write);
+      if (givesUp || interrupted) return { write, result: { error }, interrupted };
     }
   }
 }
 
 /** Resolves to whether the lane may go on. */
 async function send(queued: QueuedWrite, session: Session): Promise<boolean> {
-  const [write, result] = await deliverWithRetries(queued, session);
+  const { write, result, interrupted } = await deliverWithRetries(queued, session);
+  const policy = policyOf(write);
+  // Told before anything is awaited: a form that stopped waiting meanwhile would lose the refusal.
   const listener = listeners.get(write.id);
-  const stalls = 'error' in result && !isFinalRefusal(result.error);
+  listener?.(result);
 
   if ('answer' in result) {
-    const sent: QueuedWrite = { ...write, status: 'sent', problem: undefined };
-    await replaceWrite(sent);
-    void retireOnceShown(sent);
-  } else if (stalls) {
-    await replaceWrite({ ...write, status: 'stalled', problem: messageOf(result.error) });
-  } else {
-    await (listener
-      ? discardWrite(write)
-      : replaceWrite({ ...write, status: 'refused', problem: messageOf(result.error) }));
-    // A refusal often means that the app's picture was out of date.
-    void refresh(policyOf(write).outdates);
+    const correction = policy.correct?.(write.request, result.answer);
+    await replaceWrite({ ...write, status: 'sent', problem: undefined, ...correction } as QueuedWrite);
+    void retireSentWrites();
+    return true;
   }
-  listener?.(result);
-  return !stalls;
+
+  const problem = messageOf(result.error);
+  if (isFinalRefusal(result.error)) {
+    await (listener ? discardWrite(write) : replaceWrite({ ...write, status: 'refused', problem }));
+    // A refusal often means that the app's picture was out of date.
+    void refresh(policy.outdates);
+    return true;
+  }
+
+  if (!interrupted) await replaceWrite({ ...write, status: 'stalled', problem });
+  return wasRemoved(write);
 }
 
 async function drainLane(lane: string, session: Session): Promise<void> {
@@ -107,8 +112,5 @@ export function sendLaneOf(write: QueuedWrite): Promise<void> {
 /** Tries everything that is queued. Resolves when each lane is empty or has stalled. */
 export async function flushOutbox(): Promise<void> {
   const { writes } = useOutbox.getState();
-  await Promise.allSettled([
-    ...writes.filter(isUnsent).map(sendLaneOf),
-    ...writes.filter(({ status }) => status === 'sent').map(retireOnceShown),
-  ]);
+  await Promise.allSettled([...writes.filter(isUnsent).map(sendLaneOf), retireSentWrites()]);
 }

@@ -32,3 +32,13 @@ export async function refresh(names: readonly RouteName[]): Promise<void> {
     }),
   );
 }
+
+/** False while a screen holds an answer from before `refresh`, and when there is no screen to fetch a new one. */
+export function showsFreshAnswers(names: readonly RouteName[]): boolean {
+  const shown = queryClient.getQueryCache().findAll({ type: 'active' });
+  const outdated = shown.filter(
+    ({ queryKey, state }) =>
+      names.includes(queryKey[0] as RouteName) && state.isInvalidated && !isRefusal(state.error),
+  );
+  return shown.length > 0 && outdated.length === 0;
+}

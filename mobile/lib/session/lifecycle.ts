@@ -1,5 +1,6 @@
 import type { SignedIn } from '@fitness/core';
 import { Image } from 'expo-image';
+import { cancelAllAlerts } from '@/lib/alerts/schedule';
 import { callApi } from '@/lib/api/client';
 import { loadOutbox } from '@/lib/outbox/storage';
 import { cacheKeys, queryClient } from '@/lib/query/client';
@@ -10,11 +11,18 @@ import { type Session, useSession } from '@/stores/session';
 import { eraseSession, readSession, writeSession } from './vault';
 
 let restoring: Promise<void> | undefined;
+let closing: Promise<void> | undefined;
 
 /** The stored outbox stays, for when this account signs in again. */
 async function closeAccount(eraseCache: () => Promise<void>): Promise<void> {
   useOutbox.setState({ writes: [] });
-  await Promise.allSettled([eraseCache(), eraseSession(), Image.clearMemoryCache(), Image.clearDiskCache()]);
+  await Promise.allSettled([
+    eraseCache(),
+    eraseSession(),
+    cancelAllAlerts(),
+    Image.clearMemoryCache(),
+    Image.clearDiskCache(),
+  ]);
 }
 
 async function openAccount(session: Session): Promise<void> {
@@ -26,7 +34,7 @@ async function openAccount(session: Session): Promise<void> {
   const unsubscribe = useSession.subscribe((state) => {
     if (state.session === session) return;
     unsubscribe();
-    void closeAccount(eraseCache);
+    closing = closeAccount(eraseCache);
   });
 }
 
@@ -47,6 +55,10 @@ export function restoreSession(): Promise<void> {
 
 export async function beginSession({ token, user }: SignedIn): Promise<void> {
   const session = { token, userId: user.id };
+  // The last account must be gone first, or closing it would erase what this one stores.
+  await restoring;
+  useSession.setState({ session: null });
+  await closing;
   await writeSession(session);
   queryClient.setQueryData(cacheKeys.one('getMe', {}), user);
   await openAccount(session);

@@ -15,6 +15,8 @@ export async function readSession(): Promise<Session | null> {
 }
 
 export async function writeSession({ token, userId }: Session): Promise<void> {
+  // Stopping halfway must not pair this token with another account's outbox.
+  await AsyncStorage.removeItem(USER_ID_KEY);
   await SecureStore.setItemAsync(TOKEN_KEY, token, OPTIONS);
   await AsyncStorage.setItem(USER_ID_KEY, userId);
 }

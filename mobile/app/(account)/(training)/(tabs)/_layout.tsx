@@ -1,9 +1,10 @@
-import { Tabs } from 'expo-router/js-tabs';
+import { BottomTabBar, Tabs } from 'expo-router/js-tabs';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import House from 'lucide-react-native/icons/house';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { SettingsPanel } from '@/components/settings/SettingsPanel';
+import { OutboxBar } from '@/components/outbox/OutboxBar';
 import { tabOptions, useTabBarOptions } from '@/components/shell/tab-options';
 import { TabHeader } from '@/components/shell/TabHeader';
 
@@ -12,7 +13,15 @@ export default function TabsLayout(): ReactElement {
   return (
     <View className="flex-1">
       <TabHeader />
-      <Tabs screenOptions={tabBarOptions}>
+      <Tabs
+        screenOptions={tabBarOptions}
+        tabBar={(props) => (
+          <>
+            <OutboxBar />
+            <BottomTabBar {...props} />
+          </>
+        )}
+      >
         <Tabs.Screen name="index" options={tabOptions('Home', House)} />
         <Tabs.Screen name="calendar" options={tabOptions('Calendar', CalendarDays)} />
       </Tabs>

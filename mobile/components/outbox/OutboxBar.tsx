@@ -1,0 +1,59 @@
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import { type ReactElement, useEffect, useState } from 'react';
+import { Pressable, View } from 'react-native';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { askForAlerts } from '@/lib/alerts/schedule';
+import { useNow } from '@/lib/hooks/useNow';
+import { cn } from '@/lib/utils';
+import { type QueuedWrite, needsAttention } from '@/stores/outbox';
+import { OutboxSheet } from './OutboxSheet';
+import { useNoticeableWrites } from './useNoticeableWrites';
+import { headlineOf, timeLeftOf } from './wording';
+
+function Bar({ first, writes }: { first: QueuedWrite; writes: QueuedWrite[] }): ReactElement {
+  const [open, setOpen] = useState(false);
+  const nowMs = useNow();
+  const isError = needsAttention(first);
+  const headline = headlineOf(first) + (writes.length > 1 ? `, and ${writes.length - 1} more` : '');
+  const timeLeft = writes.map((write) => timeLeftOf(write, nowMs)).find(Boolean);
+
+  const hasDeadline = timeLeft !== undefined;
+  useEffect(() => {
+    if (hasDeadline) void askForAlerts();
+  }, [hasDeadline]);
+
+  return (
+    <View aria-live="polite" className="bg-background px-2.5 py-2">
+      <Pressable
+        role="button"
+        aria-label={timeLeft ? `${headline}, ${timeLeft}` : headline}
+        onPress={() => setOpen(true)}
+        className={cn(
+          'min-h-[44px] flex-row items-center gap-2 rounded-lg px-3 py-2 active:opacity-80',
+          isError ? 'bg-destructive' : 'bg-primary',
+        )}
+      >
+        <Icon as={isError ? CircleAlert : CloudUpload} tone="onPrimary" size={18} />
+        <Text variant="label" tone="onPrimary" numberOfLines={2} className="flex-1 font-semibold">
+          {headline}
+        </Text>
+        {timeLeft ? (
+          <Text variant="label" tone="onPrimary" className="max-w-[45%]">
+            {timeLeft}
+          </Text>
+        ) : null}
+        <Icon as={ChevronUp} tone="onPrimary" size={16} />
+      </Pressable>
+      <OutboxSheet open={open} onClose={() => setOpen(false)} writes={writes} nowMs={nowMs} />
+    </View>
+  );
+}
+
+/** Goes just above the tab bar. It takes its own room, so it covers nothing. */
+export function OutboxBar(): ReactElement | null {
+  const writes = useNoticeableWrites();
+  return writes[0] ? <Bar first={writes[0]} writes={writes} /> : null;
+}

@@ -1,0 +1,40 @@
+import { MINUTE_MS } from '@fitness/core';
+import { formatDate, formatDuration } from '@/lib/format';
+import { sendDeadlineMs } from '@/lib/outbox/check-in-rules';
+import { WRITE_POLICIES } from '@/lib/outbox/kinds';
+import { type QueuedWrite, isUnsent } from '@/stores/outbox';
+
+const STATES: Record<QueuedWrite['status'], string> = {
+  waiting: 'waiting to send',
+  stalled: 'not sent yet',
+  refused: 'not accepted',
+  sent: 'ended differently',
+};
+
+/** "Check-in waiting to send". */
+export function headlineOf({ kind, status }: QueuedWrite): string {
+  return `${WRITE_POLICIES[kind].title} ${STATES[status]}`;
+}
+
+/** Tells one write from another of its kind. */
+export function subjectOf(write: QueuedWrite): string | undefined {
+  switch (write.kind) {
+    case 'createCheckIn': {
+      const { placeName, date, localTime } = write.request.expected;
+      return `${placeName} · ${formatDate(date)}, ${localTime}`;
+    }
+    case 'createPlace':
+    case 'updatePlace':
+      return write.request.body.name;
+    default:
+      return undefined;
+  }
+}
+
+/** "5 h 12 min left", for a check-in that is still to be sent. */
+export function timeLeftOf(write: QueuedWrite, nowMs: number): string | undefined {
+  if (write.kind !== 'createCheckIn' || !isUnsent(write)) return undefined;
+  const leftMs = sendDeadlineMs(write.request) - nowMs;
+  if (leftMs <= 0) return 'Time ran out';
+  return leftMs < MINUTE_MS ? 'Under 1 min left' : `${formatDuration(leftMs)} left`;
+}

@@ -1,0 +1,3 @@
+import 'expo-router/entry';
+// Here, because the system starts the background task without rendering any screen.
+import './lib/background';

@@ -1,0 +1,105 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+import { serverNowMs, useClock } from '@/stores/clock';
+import { useSession } from '@/stores/session';
+import type { LocalAlert } from './alert';
+
+const CHANNEL_ID = 'reminders';
+const ASKED_KEY = 'asked-for-alerts';
+
+const wantedByGroup = new Map<string, readonly LocalAlert[]>();
+let lastChange = Promise.resolve();
+
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: false,
+    shouldSetBadge: false,
+  }),
+});
+
+/** One change at a time, since each reads the system's list first. One that fails blocks nothing. */
+function inTurn(change: () => Promise<unknown>): Promise<void> {
+  lastChange = lastChange.then(change).then(
+    () => undefined,
+    () => undefined,
+  );
+  return lastChange;
+}
+
+async function createChannel(): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name: 'Reminders',
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}
+
+function requestFor(group: string, { id, atMs, title, body, path }: LocalAlert) {
+  const date = atMs - useClock.getState().skewMs;
+  return {
+    identifier: `${group}:${id}`,
+    // The system reports a trigger in another shape than it was given, so alerts are compared by this.
+    content: { title, body, data: { path, fingerprint: JSON.stringify([date, title, body, path]) } },
+    trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date, channelId: CHANNEL_ID },
+  } satisfies Notifications.NotificationRequestInput;
+}
+
+async function applyGroup(group: string): Promise<void> {
+  const wanted = wantedByGroup.get(group);
+  if (!wanted) return;
+  const scheduled = (await Notifications.getAllScheduledNotificationsAsync()).filter(({ identifier }) =>
+    identifier.startsWith(`${group}:`),
+  );
+
+  const missing = new Map(wanted.map((alert) => [`${group}:${alert.id}`, alert]));
+  for (const { identifier, content } of scheduled) {
+    const alert = missing.get(identifier);
+    const isCurrent =
+      alert && requestFor(group, alert).content.data.fingerprint === content.data?.fingerprint;
+    if (isCurrent) missing.delete(identifier);
+    else await Notifications.cancelScheduledNotificationAsync(identifier);
+  }
+
+  const upcoming = [...missing.values()].filter(({ atMs }) => atMs > serverNowMs());
+  if (upcoming.length === 0 || !(await Notifications.getPermissionsAsync()).granted) return;
+  await createChannel();
+  for (const alert of upcoming) await Notifications.scheduleNotificationAsync(requestFor(group, alert));
+}
+
+/** Makes the group's scheduled alerts equal these, leaving other groups alone. Past ones are skipped. */
+export async function setAlerts(group: string, wanted: readonly LocalAlert[]): Promise<void> {
+  if (!useSession.getState().session) return;
+  wantedByGroup.set(group, wanted);
+  await inTurn(() => applyGroup(group));
+}
+
+/** For when the permission or the phone's clock may have changed. */
+export async function reapplyAlerts(): Promise<void> {
+  await Promise.all([...wantedByGroup.keys()].map((group) => inTurn(() => applyGroup(group))));
+}
+
+export function cancelAllAlerts(): Promise<void> {
+  wantedByGroup.clear();
+  return inTurn(async () => {
+    await Notifications.cancelAllScheduledNotificationsAsync();
+    await Notifications.dismissAllNotificationsAsync();
+  });
+}
+
+/** Shows the system's question, once for each install. Call it when an alert has just become useful. */
+export async function askForAlerts(): Promise<void> {
+  // Not in turn: the question may stay open for long, and signing out must not wait for it.
+  try {
+    if (await AsyncStorage.getItem(ASKED_KEY)) return;
+    await AsyncStorage.setItem(ASKED_KEY, '1');
+    // Android asks only for an app that has a channel.
+    await createChannel();
+    await Notifications.requestPermissionsAsync();
+  } catch {
+    return;
+  }
+  await reapplyAlerts();
+}

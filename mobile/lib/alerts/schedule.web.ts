@@ -1,0 +1,11 @@
+import type { LocalAlert } from './alert';
+
+// A browser cannot schedule a notification.
+
+export async function setAlerts(_group: string, _wanted: readonly LocalAlert[]): Promise<void> {}
+
+export async function reapplyAlerts(): Promise<void> {}
+
+export async function cancelAllAlerts(): Promise<void> {}
+
+export async function askForAlerts(): Promise<void> {}

@@ -1,0 +1,2 @@
+/** A browser has no alerts to tap. */
+export function useAlertTaps(): void {}

@@ -1,0 +1,26 @@
+import * as BackgroundTask from 'expo-background-task';
+import * as TaskManager from 'expo-task-manager';
+import { useSession } from '@/stores/session';
+import { updateExpiryAlerts } from './alerts/expiry';
+import { restoreSession } from './session/lifecycle';
+import { sendNow } from './sync';
+
+const TASK_NAME = 'catch-up';
+/** The shortest that either system allows. It decides when the task really runs. */
+const INTERVAL_MINUTES = 15;
+
+TaskManager.defineTask(TASK_NAME, async () => {
+  try {
+    await restoreSession();
+    if (useSession.getState().session) {
+      await sendNow();
+      await updateExpiryAlerts();
+    }
+    return BackgroundTask.BackgroundTaskResult.Success;
+  } catch {
+    return BackgroundTask.BackgroundTaskResult.Failed;
+  }
+});
+
+// Where background work is turned off, the outbox is sent when the app is next opened.
+BackgroundTask.registerTaskAsync(TASK_NAME, { minimumInterval: INTERVAL_MINUTES }).catch(() => undefined);

@@ -1,0 +1,37 @@
+import { type RouteResponse, SEND_WINDOW_MS, VERDICT_EXPLANATIONS } from '@fitness/core';
+import { callApi } from '@/lib/api/client';
+import { ApiError } from '@/lib/api/errors';
+import { formatDate } from '@/lib/format';
+import { serverNowMs } from '@/stores/clock';
+import type { QueuedCheckIn } from './kinds';
+
+/** On the server's clock. */
+export function sendDeadlineMs({ body }: QueuedCheckIn): number {
+  return Date.parse(body.capturedAt) + SEND_WINDOW_MS;
+}
+
+/** Without this, a photo that can never be uploaded would block its lane for good. */
+export async function refuseIfExpired(checkIn: QueuedCheckIn): Promise<void> {
+  const hasExpired = (): boolean => serverNowMs() > sendDeadlineMs(checkIn);
+  if (!hasExpired()) return;
+  // The phone's clock may have been changed since the server last answered.
+  await callApi('getHealth', {});
+  if (!hasExpired()) return;
+  throw new ApiError(400, {
+    code: 'too-late',
+    message: 'That check-in is more than six hours old, so it can no longer be sent.',
+  });
+}
+
+export function correctionOf(
+  { body, expected }: QueuedCheckIn,
+  { verdict, date, counted }: RouteResponse<'createCheckIn'>,
+): { request: QueuedCheckIn; problem: string } | undefined {
+  if (verdict === expected.verdict && date === expected.date) return undefined;
+  return {
+    request: { body, expected: { ...expected, verdict, date } },
+    problem: counted
+      ? `It counted for ${formatDate(date)}, which is not what the app first showed.`
+      : `It did not count. ${VERDICT_EXPLANATIONS[verdict]}`,
+  };
+}
