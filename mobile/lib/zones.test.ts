@@ -1,0 +1,25 @@
+import { searchZones, zonesDiffer } from './zones';
+
+const ZONES = ['America/New_York', 'America/Sao_Paulo', 'America/St_Johns', 'Europe/Berlin'].map((name) => ({
+  name,
+  offsetMinutes: 0,
+}));
+
+test.each([
+  [' new york', ['America/New_York']],
+  ['america/new_y', ['America/New_York']],
+  ['São Paulo', ['America/Sao_Paulo']],
+  ["St. John's", ['America/St_Johns']],
+  ['(', []],
+])('searching for "%s"', (typed, names) => {
+  expect(searchZones(ZONES, typed).map(({ name }) => name)).toEqual(names);
+});
+
+test.each([
+  ['another zone', 'Europe/Berlin', 60, true],
+  ['an alias', 'Asia/Calcutta', 330, false],
+  ['the same zone with stale rules', 'Asia/Kolkata', 300, false],
+])('%s', (_case, name, offsetMinutes, differs) => {
+  const account = { timezone: 'Asia/Kolkata', offsets: [{ fromMs: 0, minutes: 330 }] };
+  expect(zonesDiffer({ name, offsetMinutes }, account, Date.parse('2027-01-04T10:00Z'))).toBe(differs);
+});
