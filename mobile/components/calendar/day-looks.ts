@@ -1,7 +1,7 @@
 import type { CalendarDay, DayState } from '@fitness/core';
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
-import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import Circle from 'lucide-react-native/icons/circle';
 import Minus from 'lucide-react-native/icons/minus';
 import Pause from 'lucide-react-native/icons/pause';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -24,7 +24,7 @@ const DAY_LOOKS: Record<DayState, DayLook> = {
   holiday: { glyph: TreePalm, tone: 'warning', surface: 'bg-warning-soft' },
   paused: { glyph: Pause, tone: 'muted', surface: 'bg-muted' },
   missed: { glyph: X, tone: 'destructive', surface: 'bg-destructive-soft' },
-  upcoming: { glyph: Dumbbell, tone: 'primary', surface: 'bg-primary-soft' },
+  upcoming: { glyph: Circle, tone: 'primary', surface: 'bg-primary-soft' },
   rest: { glyph: Minus, tone: 'muted', surface: 'bg-transparent' },
 };
 

@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/text';
 import type { ShownCheckIn } from '@/lib/hooks/useCheckInsOn';
 import { type PhotoSize, usePhotoSource } from '@/lib/hooks/usePhotoSource';
 import { cn } from '@/lib/utils';
+import { isOnline, useConnection } from '@/stores/connection';
 import { PhotoViewer } from './PhotoViewer';
 
 const FRAME_CLASS = 'items-center justify-center gap-1 overflow-hidden rounded-md bg-muted';
@@ -23,6 +24,8 @@ interface CheckInPhotoProps {
 export function CheckInPhoto({ checkIn, size, className }: CheckInPhotoProps): ReactElement {
   const source = usePhotoSource(checkIn, size);
   const [enlarged, setEnlarged] = useState(false);
+  const [failed, setFailed] = useState(false);
+  const online = useConnection(isOnline);
 
   if (!checkIn.photoKey && !checkIn.outbox) {
     return (
@@ -41,7 +44,15 @@ export function CheckInPhoto({ checkIn, size, className }: CheckInPhotoProps): R
         className={cn(FRAME_CLASS, 'active:opacity-80', className)}
       >
         <Icon as={ImageIcon} tone="muted" size={24} />
-        <Image source={source} alt="" recyclingKey={checkIn.id} style={StyleSheet.absoluteFill} />
+        {/* The key makes a photo that failed load again once the connection is back. */}
+        <Image
+          key={String(failed && online)}
+          onError={() => setFailed(true)}
+          source={source}
+          accessibilityLabel=""
+          recyclingKey={checkIn.id}
+          style={StyleSheet.absoluteFill}
+        />
       </Pressable>
       {enlarged && <PhotoViewer checkIn={checkIn} onClose={() => setEnlarged(false)} />}
     </>

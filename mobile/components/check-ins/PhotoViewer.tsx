@@ -34,10 +34,15 @@ export function PhotoViewer({ checkIn, onClose }: PhotoViewerProps): ReactElemen
       </View>
       <View className="flex-1" style={{ marginBottom: insets.bottom }}>
         {/* The thumbnail is cached, so it shows at once, and offline. */}
-        <Image source={thumbnail} alt="" contentFit="contain" style={StyleSheet.absoluteFill} />
+        <Image
+          source={thumbnail}
+          accessibilityLabel=""
+          contentFit="contain"
+          style={StyleSheet.absoluteFill}
+        />
         <Image
           source={full}
-          alt={`Photo at ${checkIn.placeName}`}
+          accessibilityLabel={`Photo at ${checkIn.placeName}`}
           contentFit="contain"
           style={StyleSheet.absoluteFill}
         />

@@ -1,4 +1,4 @@
-import type { Standing, Week } from '@fitness/core';
+import type { DayState, Standing, Week } from '@fitness/core';
 import { counted, formatDate } from '@/lib/format';
 
 /** "2/3". An excused day counts as done. */
@@ -28,9 +28,14 @@ function whenPaused({ week, paused }: Standing): string {
   return `Your routine is paused, but this week still needs ${sessionsMissing(week)} to count.`;
 }
 
-function whenOnTrack({ week, today }: Standing): string {
+function todayStateOf({ week, today }: Standing): DayState | undefined {
+  return week.days.find(({ date }) => date === today)?.state;
+}
+
+function whenOnTrack(standing: Standing): string {
+  const { week } = standing;
   const missing = sessionsMissing(week);
-  const todayState = week.days.find(({ date }) => date === today)?.state;
+  const todayState = todayStateOf(standing);
   const next = week.days.find(({ state }) => state === 'upcoming');
   const nextUp = next ? `, next on ${formatDate(next.date, 'EEEE')}` : '';
 
@@ -66,6 +71,7 @@ export function weekNeeds(standing: Standing): string {
       return `Check in ${listed} to make this week count.`;
     }
     case 'add-a-day':
+      if (todayStateOf(standing) === 'done') return `Today is done: ${missing} to go, so use a rest day too.`;
       return week.warmUp
         ? `Warm-up week: ${missing} will start your streak, and rest days count too.`
         : `This week needs ${missing}, so plan to train on a rest day too.`;
@@ -81,7 +87,7 @@ export function weekReason(week: Week): string {
     case 'qualified':
       return week.target === 0
         ? 'A holiday covered the week, so it added to your streak.'
-        : 'You reached the target, so it added to your streak.';
+        : 'You reached the target.';
     case 'paused':
       return 'Your routine was paused, so it neither added to your streak nor broke it.';
     case 'open':

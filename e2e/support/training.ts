@@ -1,0 +1,28 @@
+import type { DateString } from '@fitness/core';
+import type { Person, TestServer } from '../../server/src/testing';
+import type { TickingClock } from './clock';
+
+type Server = TestServer<TickingClock>;
+
+/** The day on which a test's clock starts. */
+export const FIRST_MONDAY = '2027-01-04';
+
+/** Trains on Monday, Wednesday and Friday, at one saved place. */
+export async function signUpTrainee(server: Server): Promise<Person> {
+  const person = await server.signIn({ displayName: 'Maya Okafor' });
+  await person.saveRoutine();
+  await person.savePlace();
+  return person;
+}
+
+/** Moves the server's clock to 18:30 UTC on a date. */
+export function goToDay(server: Server, date: DateString): void {
+  server.clock.set(`${date}T18:30:00Z`);
+}
+
+export async function trainOn(server: Server, person: Person, dates: DateString[]): Promise<void> {
+  for (const date of dates) {
+    goToDay(server, date);
+    await person.checkIn();
+  }
+}
