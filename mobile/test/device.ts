@@ -1,0 +1,121 @@
+import { Blob } from 'node:buffer';
+import { randomUUID } from 'node:crypto';
+import { Platform } from 'react-native';
+
+interface ScheduledAlert {
+  identifier: string;
+  content: { title: string; data: { path: string } };
+  trigger: { date: number };
+}
+
+/** What a phone keeps while the app is closed, and stand-ins for the native modules that reach it. */
+export class Device {
+  storage = new Map<string, string>();
+  files = new Map<string, Uint8Array>();
+  keychain = new Map<string, string>();
+  keychainFails = false;
+  alerts = new Map<string, ScheduledAlert>();
+  alertsAllowed = true;
+  /** What the user answers when asked to allow alerts. */
+  agreesToAlerts = true;
+  timesAsked = 0;
+  tasks = new Map<string, () => Promise<unknown>>();
+  registeredTasks = new Set<string>();
+  private hasChannel = false;
+
+  /** As on iOS, the keychain outlives the app. */
+  uninstall() {
+    [this.storage, this.files, this.alerts].forEach((kept) => kept.clear());
+  }
+
+  mockNativeModules() {
+    jest.doMock('@react-native-async-storage/async-storage', () => this.asyncStorage());
+    jest.doMock('expo-secure-store', () => this.secureStore());
+    jest.doMock('expo-file-system', () => this.fileSystem());
+    jest.doMock('expo-notifications', () => this.notifications());
+    jest.doMock('expo-crypto', () => ({ randomUUID }));
+    jest.doMock('expo-image', () => ({ Image: { clearMemoryCache: jest.fn(), clearDiskCache: jest.fn() } }));
+    jest.doMock('expo-task-manager', () => ({ defineTask: this.tasks.set.bind(this.tasks) }));
+    jest.doMock('expo-background-task', () => ({
+      BackgroundTaskResult: { Success: 'success', Failed: 'failed' },
+      registerTaskAsync: async (name: string) => this.registeredTasks.add(name),
+    }));
+  }
+
+  private asyncStorage() {
+    const { storage } = this;
+    return {
+      getItem: async (key: string) => storage.get(key) ?? null,
+      setItem: async (key: string, value: string) => void storage.set(key, value),
+      removeItem: async (key: string) => void storage.delete(key),
+      getAllKeys: async () => [...storage.keys()].sort(),
+      multiGet: async (keys: string[]) => keys.map((key) => [key, storage.get(key) ?? null]),
+    };
+  }
+
+  private secureStore() {
+    const keychain = () => {
+      if (this.keychainFails) throw new Error('User interaction is not allowed');
+      return this.keychain;
+    };
+    return {
+      getItemAsync: async (key: string) => keychain().get(key) ?? null,
+      setItemAsync: async (key: string, value: string) => void keychain().set(key, value),
+      deleteItemAsync: async (key: string) => void keychain().delete(key),
+    };
+  }
+
+  private fileSystem() {
+    const { files } = this;
+    type Part = string | { uri: string };
+    const uriOf = (parts: Part[]) =>
+      parts.map((part) => (typeof part === 'string' ? part : part.uri)).join('/');
+
+    class Directory {
+      uri: string;
+      constructor(...parts: Part[]) {
+        this.uri = uriOf(parts);
+      }
+      create() {}
+    }
+    class File extends Blob {
+      uri: string;
+      constructor(...parts: Part[]) {
+        super([files.get(uriOf(parts)) ?? '']);
+        this.uri = uriOf(parts);
+      }
+      get exists() {
+        return files.has(this.uri);
+      }
+      async move(target: File) {
+        files.set(target.uri, files.get(this.uri)!);
+        this.delete();
+      }
+      delete() {
+        files.delete(this.uri);
+      }
+    }
+    return { Directory, File, Paths: { document: 'file:///documents' } };
+  }
+
+  private notifications() {
+    return {
+      AndroidImportance: { HIGH: 6 },
+      SchedulableTriggerInputTypes: { DATE: 'date' },
+      setNotificationHandler() {},
+      setNotificationChannelAsync: async () => void (this.hasChannel = true),
+      getPermissionsAsync: async () => ({ granted: this.alertsAllowed }),
+      requestPermissionsAsync: async () => {
+        if (Platform.OS === 'android' && !this.hasChannel) return;
+        this.timesAsked++;
+        this.alertsAllowed = this.agreesToAlerts;
+      },
+      getAllScheduledNotificationsAsync: async () => [...this.alerts.values()],
+      scheduleNotificationAsync: async (alert: ScheduledAlert) =>
+        void this.alerts.set(alert.identifier, alert),
+      cancelScheduledNotificationAsync: async (identifier: string) => void this.alerts.delete(identifier),
+      cancelAllScheduledNotificationsAsync: async () => this.alerts.clear(),
+      dismissAllNotificationsAsync: async () => undefined,
+    };
+  }
+}
