@@ -7,9 +7,9 @@ import { DayGlyph } from './DayGlyph';
 
 export function DayLegend(): ReactElement {
   return (
-    <View role="list" aria-label="Legend" className="flex-row flex-wrap gap-y-2">
+    <View role="list" aria-label="Legend" className="flex-row flex-wrap justify-center gap-2">
       {DAY_STATES.map((state) => (
-        <View key={state} role="listitem" className="min-w-[25%] flex-row items-center gap-1 pr-1">
+        <View key={state} role="listitem" className="flex-row items-center gap-1">
           <DayGlyph mark={{ state }} size={20} />
           <Text variant="caption">{DAY_STATE_NAMES[state]}</Text>
         </View>

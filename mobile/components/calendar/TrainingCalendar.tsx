@@ -56,7 +56,7 @@ export function TrainingCalendar({ training }: { training: Training }): ReactEle
             )}
           />
         </View>
-        <View className="mx-2.5 mt-1 border-t border-border pt-3">
+        <View className="mx-1 mt-1 border-t border-border pt-3">
           <DayLegend />
         </View>
       </Card>
