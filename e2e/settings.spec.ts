@@ -79,6 +79,17 @@ test('a pause on Sunday is too late, and leaving without saving asks first', asy
   expect((await person.call('getRoutine', {})).routine.paused).toBe(false);
 });
 
+test("the browser's back button also asks before losing a change", async ({ openPhone, server }) => {
+  const phone = await openPhone({ person: await member(server) });
+  await openRow(phone, 'Name');
+  await phone.getByLabel('Display name').click();
+  await phone.keyboard.type('x');
+  await phone.evaluate(() => history.back());
+  await button(phone, 'Discard').click();
+  await expect(phone).toHaveURL('/');
+  await expect(button(phone, 'Save')).toBeHidden();
+});
+
 test('a place is added, resized and deleted', async ({ openPhone, server }) => {
   const person = await member(server);
   const phone = await openPhone({ person });

@@ -1,6 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Loaded } from '@/components/Loaded';
+import { LoadedAccount } from '@/components/welcome/LoadedAccount';
 import { useMe } from '@/lib/hooks/useMe';
 import { usePlaces } from '@/lib/hooks/usePlaces';
 import { useTraining } from '@/lib/hooks/useTraining';
@@ -13,7 +13,7 @@ export default function AccountLayout(): ReactElement {
   usePlaces();
 
   return (
-    <Loaded query={training}>
+    <LoadedAccount query={training}>
       {({ ledger }) => (
         <Stack screenOptions={{ headerShown: false }}>
           <Stack.Protected guard={ledger.facts.routine !== null}>
@@ -24,6 +24,6 @@ export default function AccountLayout(): ReactElement {
           </Stack.Protected>
         </Stack>
       )}
-    </Loaded>
+    </LoadedAccount>
   );
 }

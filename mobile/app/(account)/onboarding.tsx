@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { Loaded } from '@/components/Loaded';
+import { LoadedAccount } from '@/components/welcome/LoadedAccount';
 import { Wizard } from '@/components/onboarding/Wizard';
 import { useMe } from '@/lib/hooks/useMe';
 
 export default function OnboardingScreen(): ReactElement {
-  return <Loaded query={useMe()}>{(me) => <Wizard me={me} />}</Loaded>;
+  return <LoadedAccount query={useMe()}>{(me) => <Wizard me={me} />}</LoadedAccount>;
 }

@@ -7,6 +7,7 @@ import { Notice } from '@/components/ui/notice';
 import { Screen, goBack } from '@/components/ui/screen';
 import { messageOf } from '@/lib/api/errors';
 import type { Saving } from '@/lib/hooks/useSave';
+import { useBrowserExit } from './useBrowserExit';
 
 interface EditorProps {
   title: string;
@@ -29,7 +30,14 @@ export function Editor({
 }: EditorProps): ReactElement {
   const navigation = useNavigation();
   const [heldExit, setHeldExit] = useState<NavigationAction | null>(null);
-  usePreventRemove(changed && !finished, ({ data }) => setHeldExit(data.action));
+  const [discarded, setDiscarded] = useState(false);
+  const guarded = changed && !finished && !discarded;
+  usePreventRemove(guarded, ({ data }) => setHeldExit(data.action));
+  useBrowserExit(guarded, () => setHeldExit({ type: 'GO_BACK' }));
+
+  useEffect(() => {
+    if (discarded && heldExit) navigation.dispatch(heldExit);
+  }, [discarded, heldExit, navigation]);
 
   useEffect(() => {
     if (finished) goBack();
@@ -47,16 +55,13 @@ export function Editor({
     >
       {children}
       <ConfirmDialog
-        open={heldExit !== null}
+        open={heldExit !== null && !discarded}
         title="Discard your changes?"
         message="They have not been saved."
         confirmLabel="Discard"
         cancelLabel="Keep editing"
         destructive
-        onConfirm={() => {
-          setHeldExit(null);
-          if (heldExit) navigation.dispatch(heldExit);
-        }}
+        onConfirm={() => setDiscarded(true)}
         onClose={() => setHeldExit(null)}
       />
     </Screen>
