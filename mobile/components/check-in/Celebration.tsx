@@ -1,4 +1,4 @@
-import { type ReactElement, memo, useEffect, useState } from 'react';
+import { type ReactElement, memo, useEffect } from 'react';
 import { View, useWindowDimensions } from 'react-native';
 import Animated, {
   Easing,
@@ -8,6 +8,7 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
+import { useHasElapsed } from '@/lib/hooks/useHasElapsed';
 import { usePalette } from '@/lib/theme';
 
 const START_DELAY_MS = 120;
@@ -69,10 +70,6 @@ function Burst(): ReactElement {
 /** Confetti. It starts just after the first frame, so that mounting it does not hold up the result. */
 export const Celebration = memo(function Celebration(): ReactElement | null {
   const reducedMotion = useReducedMotion();
-  const [started, setStarted] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setStarted(true), START_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const started = useHasElapsed(START_DELAY_MS);
   return started && !reducedMotion ? <Burst /> : null;
 });

@@ -4,6 +4,8 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ChoiceCard } from '@/components/ui/choice-card';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
 import { formatDistance } from '@/lib/check-in/distance';
 
 /** Places out of reach are listed only to explain the verdict, so the nearest few are enough. */
@@ -31,17 +33,30 @@ export function PlaceChoices({ fix, places, selectedId, areaName, onPick }: Plac
           onPress={() => onPick(null)}
         />
       )}
-      {shown.map(({ place, distanceM, inside }) => (
-        <ChoiceCard
-          key={place.id}
-          icon={MapPin}
-          title={place.name}
-          subtitle={`${formatDistance(distanceM)} away, ${inside ? 'within' : 'outside'} its ${place.radiusM} m`}
-          selected={place.id === selectedId}
-          disabled={!inside}
-          onPress={() => onPick(place.id)}
-        />
-      ))}
+      {shown.map(({ place, distanceM, inside }) =>
+        inside ? (
+          <ChoiceCard
+            key={place.id}
+            icon={MapPin}
+            title={place.name}
+            subtitle={`${formatDistance(distanceM)} away`}
+            selected={place.id === selectedId}
+            onPress={() => onPick(place.id)}
+          />
+        ) : (
+          <View key={place.id} accessible className="flex-row items-center gap-3 px-4 py-2">
+            <Icon as={MapPin} tone="muted" size={24} />
+            <View className="flex-1">
+              <Text tone="muted" className="font-medium">
+                {place.name}
+              </Text>
+              <Text variant="muted">
+                {formatDistance(distanceM)} away, outside its {place.radiusM} m radius
+              </Text>
+            </View>
+          </View>
+        ),
+      )}
     </View>
   );
 }

@@ -12,10 +12,18 @@ import { Screen, goBack } from '@/components/ui/screen';
 import { StatTile } from '@/components/ui/stat-tile';
 import { Text } from '@/components/ui/text';
 import { formatDate } from '@/lib/format';
+import { useHasElapsed } from '@/lib/hooks/useHasElapsed';
 import { usePalette } from '@/lib/theme';
 import type { Training } from '@/lib/training';
 import { Celebration } from './Celebration';
 import { DeliveryNotice } from './DeliveryNotice';
+
+const DOUBLE_TAP_MS = 400;
+
+/** It appears where Submit was, so the second half of a double tap must not close the result. */
+function DoneButton(): ReactElement {
+  return <Button label="Done" disabled={!useHasElapsed(DOUBLE_TAP_MS)} onPress={goBack} />;
+}
 
 export function ResultStep({ checkIn, training }: { checkIn: CheckIn; training: Training }): ReactElement {
   const palette = usePalette();
@@ -28,7 +36,7 @@ export function ResultStep({ checkIn, training }: { checkIn: CheckIn; training: 
 
   return (
     <View className="flex-1 overflow-hidden">
-      <Screen className="justify-center" footer={<Button label="Done" onPress={goBack} />}>
+      <Screen className="justify-center" footer={<DoneButton />}>
         <View className="items-center gap-2 pb-4">
           <Icon
             as={didCount ? Trophy : Camera}

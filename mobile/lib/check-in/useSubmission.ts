@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import type { QueuedCheckIn } from '@/lib/outbox/kinds';
 import { discardPhoto, keepPhoto } from '@/lib/outbox/photo-files';
 import { enqueue } from '@/lib/outbox/queue';
+import { discardAbandonedPhotos } from './abandoned-photos';
 import type { Shot } from './shot';
 import { shrinkPhoto } from './shrink-photo';
 
@@ -20,7 +21,8 @@ function succeeds(work: Promise<unknown>): Promise<boolean> {
   );
 }
 
-function storePhoto({ id, picture }: Shot): Promise<boolean> {
+async function storePhoto({ id, picture }: Shot): Promise<boolean> {
+  await succeeds(discardAbandonedPhotos());
   return succeeds(shrinkPhoto(picture).then((uri) => keepPhoto(id, uri)));
 }
 

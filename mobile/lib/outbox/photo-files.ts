@@ -22,3 +22,10 @@ export async function discardPhoto(checkInId: string): Promise<void> {
   const file = fileOf(checkInId);
   if (file.exists) file.delete();
 }
+
+/** The check-in ids of the photos that were kept before a time on the phone's clock. */
+export async function photosKeptBefore(instantMs: number): Promise<string[]> {
+  return (folder().exists ? folder().list() : [])
+    .filter((entry) => entry instanceof File && (entry.lastModified ?? instantMs) < instantMs)
+    .map(({ name }) => name.replace(/\.jpg$/, ''));
+}

@@ -1,10 +1,12 @@
-import { del, get, set } from 'idb-keyval';
+import { del, entries, get, set } from 'idb-keyval';
 
-const keyOf = (checkInId: string): string => `queued-photo:${checkInId}`;
+const KEY_PREFIX = 'queued-photo:';
+const keyOf = (checkInId: string): string => KEY_PREFIX + checkInId;
 
 /** The camera's address dies with the page, so the bytes are stored. */
 export async function keepPhoto(checkInId: string, uri: string): Promise<void> {
-  await set(keyOf(checkInId), await (await fetch(uri)).blob());
+  const bytes = await (await fetch(uri)).blob();
+  await set(keyOf(checkInId), new File([bytes], `${checkInId}.jpg`, { type: bytes.type }));
 }
 
 /** A photo that the browser has cleared is sent empty, so that the server refuses it and the user is told. */
@@ -18,4 +20,10 @@ export async function keptPhotoUri(checkInId: string): Promise<string> {
 
 export function discardPhoto(checkInId: string): Promise<void> {
   return del(keyOf(checkInId));
+}
+
+export async function photosKeptBefore(instantMs: number): Promise<string[]> {
+  return (await entries<string, File>())
+    .filter(([key, file]) => key.startsWith(KEY_PREFIX) && file.lastModified < instantMs)
+    .map(([key]) => key.slice(KEY_PREFIX.length));
 }
