@@ -2,7 +2,6 @@ import { handlers, jobs } from './features';
 import { authenticate } from './features/account/sessions';
 import { type Clock, systemClock } from './platform/clock';
 import { createHttpApp } from './platform/http/app';
-import type { Caller } from './platform/http/handlers';
 import { JobRunner } from './platform/jobs';
 import { perMinuteLimiter } from './platform/rate-limits';
 import { type Services, openServices } from './platform/services';
@@ -20,15 +19,10 @@ export interface RunningServer {
 export async function startServer(settings: Settings, clock: Clock = systemClock): Promise<RunningServer> {
   const services = await openServices(settings, clock);
   const countRequest = perMinuteLimiter(settings.RATE_LIMIT_PER_MINUTE, clock);
-  const admit = async (token: string): Promise<Caller> => {
-    const caller = await authenticate(services, token);
-    countRequest(caller.userId);
-    return caller;
-  };
-
   const app = await createHttpApp(services, {
     handlers,
-    admit,
+    authenticate,
+    countRequest,
     disabled: settings.DEMO_SIGN_IN ? [] : ['signInAsDemo'],
   });
   const runner = new JobRunner(services, jobs);

@@ -5,6 +5,9 @@ export const LIMITS = {
   nameCharacters: 40,
   /** A reverse-geocoded name comes from the phone's system, so it gets more room than a typed one. */
   areaNameCharacters: 120,
+  messageCharacters: 2000,
+  reasonCharacters: 280,
   places: 50,
+  partners: 50,
   calendarDays: 366,
 } as const;

@@ -1,6 +1,10 @@
 import { accountRoutes } from './account';
+import { chatRoutes } from './chats';
 import { checkInRoutes } from './check-ins';
+import { notificationRoutes } from './notifications';
+import { partnerRoutes } from './partners';
 import type { ParsedRequestOf, RequestOf, ResponseOf } from './route';
+import { skipRoutes } from './skips';
 import { trainingRoutes } from './training';
 
 /** The whole HTTP API. The server validates and documents with it, and the app's client is typed by it. */
@@ -8,6 +12,10 @@ export const routes = {
   ...accountRoutes,
   ...trainingRoutes,
   ...checkInRoutes,
+  ...partnerRoutes,
+  ...chatRoutes,
+  ...skipRoutes,
+  ...notificationRoutes,
 };
 
 export type Routes = typeof routes;

@@ -1,9 +1,11 @@
+import type { Server } from 'socket.io';
 import type { Clock } from './clock';
 import { openDatabase } from './database/open';
 import type { Db } from './database/tables';
 import { type Log, createLog } from './log';
 import { type Mailer, createMailer } from './mail';
 import { type PhotoStore, folderStore } from './photos/store';
+import { createRealtime } from './realtime';
 import type { Settings } from './settings';
 
 /** Everything outside the process that a feature may use. */
@@ -14,6 +16,7 @@ export interface Services {
   db: Db;
   photos: PhotoStore;
   mailer: Mailer | null;
+  io: Server;
 }
 
 export async function openServices(settings: Settings, clock: Clock): Promise<Services> {
@@ -25,5 +28,6 @@ export async function openServices(settings: Settings, clock: Clock): Promise<Se
     db: await openDatabase(settings, log),
     photos: folderStore(settings.DATA_DIR),
     mailer: createMailer(settings),
+    io: createRealtime(settings.CORS_ORIGIN),
   };
 }

@@ -47,6 +47,9 @@ const settingsSchema = z
       )
       .optional(),
     CORS_ORIGIN: z.string().transform(listOf).optional(),
+    APP_ID: z.string().default('app.fitnessaccountability'),
+    APPLE_TEAM_ID: z.string().optional(),
+    ANDROID_CERT_SHA256: z.string().transform(listOf).optional(),
     WEB_DIR: z.string().optional(),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
     DEMO_SIGN_IN: z.stringbool('must be 1 or 0').default(false),
@@ -60,6 +63,11 @@ const settingsSchema = z
   );
 
 export type Settings = z.infer<typeof settingsSchema>;
+
+/** What links in e-mails start with. */
+export function publicUrlOf({ PUBLIC_URL, PORT }: Settings): string {
+  return PUBLIC_URL ?? `http://localhost:${PORT}`;
+}
 
 /** A blank variable counts as unset. */
 export function readSettings(environment: Record<string, string | undefined>): Settings {

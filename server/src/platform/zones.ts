@@ -43,12 +43,10 @@ export function offsetsAround(timezone: string, nowMs: number): Home['offsets'] 
   const { untils, offsets } = zoneNamed(timezone);
   const first = untils.findIndex((untilMs) => untilMs > nowMs - PAST_OFFSETS_SENT_MS);
   const current = untils.findIndex((untilMs) => untilMs > nowMs);
-  return offsets
-    .slice(first, current + 2)
-    .map((minutesWest, index) => ({
-      fromMs: untils[first + index - 1] ?? 0,
-      minutes: eastward(minutesWest),
-    }));
+  return offsets.slice(first, current + 2).map((minutesWest, index) => ({
+    fromMs: untils[first + index - 1] ?? 0,
+    minutes: eastward(minutesWest),
+  }));
 }
 
 /** The zones that people live in, without the aliases. */

@@ -2,6 +2,7 @@ import type { Me } from '@fitness/core';
 import { sql } from 'kysely';
 import type { Db } from '../../platform/database/tables';
 import type { Handlers } from '../../platform/http/handlers';
+import { sessionRoom } from '../../platform/realtime';
 import { signedOut } from '../../platform/refusal';
 import { transact } from '../../platform/transaction';
 import { listZones } from '../../platform/zones';
@@ -32,8 +33,9 @@ export const accountHandlers = {
   signInAsDemo: ({ body: { email } }, services) =>
     transact(services, async (tx) => startSession(tx, await accountFor(tx, email), demoTokenFor(email))),
 
-  async signOut({ tokenHash }, { db }) {
+  async signOut({ tokenHash }, { db, io }) {
     await db.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
+    io.in(sessionRoom(tokenHash)).disconnectSockets(true);
   },
 
   getMe: ({ userId }, { db }) => readMe(db, userId),

@@ -12,10 +12,14 @@ import { type Tables, flagOf } from '../../platform/database/tables';
 import { idTaken, invalid } from '../../platform/refusal';
 import type { Tx } from '../../platform/transaction';
 import { wallClockIn } from '../../platform/zones';
+import { republishCards } from '../chats/posting';
 import { claimPhoto } from '../photos/photos';
 import { readPlaces } from '../places/places';
+import { withdrawForTraining } from '../skips/withdrawals';
 import { refreshLedger } from '../training/facts';
 import { type Trainee, lockTrainee } from '../training/trainee';
+import { shareCheckIn } from './sharing';
+import { checkInOf } from './views';
 
 type CheckInRow = Tables['checkIns'];
 type Answer = RouteResponse<'createCheckIn'>;
@@ -74,13 +78,15 @@ async function judgedRow(tx: Tx, trainee: Trainee, input: CheckInInput): Promise
 }
 
 /** The earliest capture of a date is the one that counts, even when it arrives last. */
-async function displaceLaterCapture({ db }: Tx, trainee: Trainee, date: string): Promise<void> {
+async function displaceLaterCapture(tx: Tx, trainee: Trainee, date: string): Promise<void> {
   if (!trainee.ledger.facts.sessions.some((session) => session.date === date)) return;
-  await db
+  const displaced = await tx.db
     .updateTable('checkIns')
     .set({ verdict: 'already-counted' })
     .where((row) => row.and({ userId: trainee.id, date, verdict: 'counted' }))
-    .execute();
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  await republishCards(tx, 'checkin', displaced.id);
 }
 
 export async function checkIn(tx: Tx, userId: string, input: CheckInInput): Promise<Answer> {
@@ -102,6 +108,10 @@ export async function checkIn(tx: Tx, userId: string, input: CheckInInput): Prom
     .onConflict((existing) => existing.column('id').doNothing())
     .returning('id')
     .executeTakeFirstOrThrow(idTaken);
-  if (counts) await refreshLedger(tx, trainee);
+  if (counts) {
+    await withdrawForTraining(tx, trainee, row.date);
+    await refreshLedger(tx, trainee);
+  }
+  await shareCheckIn(tx, checkInOf(row));
   return answerOf(row);
 }

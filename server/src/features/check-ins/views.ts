@@ -1,6 +1,7 @@
 import { type CheckIn, SENT_LATE_AFTER_MS } from '@fitness/core';
 import { isoOf } from '../../platform/clock';
-import type { Tables } from '../../platform/database/tables';
+import { idList } from '../../platform/database/lists';
+import type { Db, Tables } from '../../platform/database/tables';
 
 /** The columns that other people may see. Coordinates are not among them. */
 export const SHARED_CHECK_IN_COLUMNS = [
@@ -35,4 +36,13 @@ export function checkInOf(row: SharedCheckInRow): CheckIn {
     sentLate: row.receivedAtMs - row.capturedAtMs > SENT_LATE_AFTER_MS,
     fromBrowser: row.fromBrowser === 1,
   };
+}
+
+export async function readCheckIns(db: Db, ids: string[]): Promise<CheckIn[]> {
+  const rows = await db
+    .selectFrom('checkIns')
+    .select(SHARED_CHECK_IN_COLUMNS)
+    .where('id', 'in', idList(ids))
+    .execute();
+  return rows.map(checkInOf);
 }

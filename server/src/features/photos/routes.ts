@@ -1,6 +1,7 @@
 import type { Db } from '../../platform/database/tables';
 import type { Handlers } from '../../platform/http/handlers';
 import { notFound } from '../../platform/refusal';
+import { isVisibleToMember } from '../chats/queries';
 import { fileNameOf, storePhoto } from './photos';
 
 async function maySeePhoto(db: Db, userId: string, photoKey: string): Promise<boolean> {
@@ -9,7 +10,17 @@ async function maySeePhoto(db: Db, userId: string, photoKey: string): Promise<bo
       .selectFrom(table)
       .select('userId')
       .where((row) => row.and({ photoKey, userId }));
-  return (await owned('checkIns').unionAll(owned('uploads')).executeTakeFirst()) !== undefined;
+  const postedToUser = db
+    .selectFrom('checkIns')
+    .innerJoin('messages', (join) => join.onRef('subjectId', '=', 'checkIns.id').on('type', '=', 'checkin'))
+    .innerJoin('chatMembers', (join) => join.on(isVisibleToMember))
+    .select('chatMembers.userId')
+    .where('photoKey', '=', photoKey)
+    .where('chatMembers.userId', '=', userId);
+  return (
+    (await owned('checkIns').unionAll(owned('uploads')).unionAll(postedToUser).executeTakeFirst()) !==
+    undefined
+  );
 }
 
 export const photoHandlers = {

@@ -2,6 +2,8 @@ import { type Routine, type RoutineHistory, changeRoutine, startedBy } from '@fi
 import { invalid } from '../../platform/refusal';
 import type { Tx } from '../../platform/transaction';
 import { findZoneName } from '../../platform/zones';
+import { reviewAgain } from '../at-risk/schedule';
+import { announceStanding } from '../chats/members';
 import { readRoutineHistory, refreshLedger } from './facts';
 import { type Trainee, lockTrainee, momentIn } from './trainee';
 
@@ -13,6 +15,8 @@ async function storeRoutine(tx: Tx, trainee: Trainee, routine: RoutineHistory): 
     .execute();
   const { ledger } = trainee;
   await refreshLedger(tx, { ...trainee, ledger: { ...ledger, facts: { ...ledger.facts, routine } } });
+  await reviewAgain(tx, [trainee.id]);
+  await announceStanding(tx, trainee.id);
 }
 
 export async function saveRoutine(tx: Tx, userId: string, routine: Routine): Promise<void> {

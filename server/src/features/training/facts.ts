@@ -9,6 +9,13 @@ export interface DateRange {
   to: DateString;
 }
 
+interface FactRow {
+  kind: 'session' | 'excused' | 'unanswered';
+  date: DateString;
+  atMs: number;
+  detail: string;
+}
+
 const ALL_TIME: DateRange = { from: '0000-01-01', to: '9999-12-31' };
 
 export async function readRoutineHistory(db: Db, userId: string): Promise<RoutineHistory | null> {
@@ -22,14 +29,26 @@ export async function readFacts(
   routine: RoutineHistory | null,
   { from, to }: DateRange,
 ): Promise<Facts> {
-  const sessions = await db
-    .selectFrom('checkIns')
-    .select(['date', 'capturedAtMs', 'timezone'])
-    .where('userId', '=', userId)
-    .where('verdict', '=', sql.lit('counted'))
-    .where((row) => row.between('date', from, to))
-    .execute();
-  return { routine, sessions, excusedDates: [], unansweredSkips: [], holidays: [] };
+  // One round trip for every kind of fact: this is on the path of each check-in.
+  const { rows } = await sql<FactRow>`
+    select 'session' as "kind", "date", "capturedAtMs" as "atMs", "timezone" as "detail" from "checkIns"
+      where "userId" = ${userId} and "verdict" = 'counted' and "date" between ${from} and ${to}
+    union all
+    select case "status" when 'approved' then 'excused' else 'unanswered' end, "date", "expiresAtMs", '' from "skipRequests"
+      where "userId" = ${userId} and "status" in ('approved', 'pending', 'expired') and "date" between ${from} and ${to}
+  `.execute(db);
+  const all = (kind: FactRow['kind']): FactRow[] => rows.filter((row) => row.kind === kind);
+  return {
+    routine,
+    sessions: all('session').map(({ date, atMs, detail }) => ({
+      date,
+      capturedAtMs: atMs,
+      timezone: detail,
+    })),
+    excusedDates: all('excused').map(({ date }) => date),
+    unansweredSkips: all('unanswered').map(({ date, atMs }) => ({ date, expiresAtMs: atMs })),
+    holidays: [],
+  };
 }
 
 /** Works a locked trainee's ledger out again from the tables, keeping the weeks that are already settled. */

@@ -1,4 +1,4 @@
-import { type Ledger, type Moment, firstOpenMonday, laterOf } from '@fitness/core';
+import { type Ledger, type Moment, type Person, firstOpenMonday, laterOf } from '@fitness/core';
 import type { Tables } from '../../platform/database/tables';
 import { signedOut } from '../../platform/refusal';
 import type { Reading, Tx } from '../../platform/transaction';
@@ -37,6 +37,10 @@ export function traineeOf(row: TraineeRow, nowMs: number): Trainee {
   const { id, displayName, avatarUrl, timezone } = row;
   const ledger = JSON.parse(row.ledger) as Ledger;
   return { id, displayName, avatarUrl, timezone, ledger, moment: momentIn(timezone, row.openFrom, nowMs) };
+}
+
+export function personOf({ id, displayName, avatarUrl }: Trainee): Person {
+  return { userId: id, displayName, avatarUrl };
 }
 
 export async function readTrainee({ db, nowMs }: Reading, userId: string): Promise<Trainee> {

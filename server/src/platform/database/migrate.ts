@@ -1,10 +1,12 @@
 import { PostgresAdapter, sql } from 'kysely';
 import { checkInTables } from './migrations/001-check-ins';
+import { partnerTables } from './migrations/002-partners';
 import type { Db } from './tables';
 
 /** SQL that both databases accept, in order. A released migration is never edited or removed. */
 const MIGRATIONS: Record<string, string> = {
   '001-check-ins': checkInTables,
+  '002-partners': partnerTables,
 };
 
 const MIGRATION_LOCK_ID = 20_270_104;

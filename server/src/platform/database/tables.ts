@@ -1,4 +1,11 @@
-import type { Verdict } from '@fitness/core';
+import type {
+  AlertTopic,
+  MessageType,
+  NotificationKind,
+  SkipStatus,
+  Verdict,
+  WithdrawalCause,
+} from '@fitness/core';
 import type { Kysely } from 'kysely';
 
 // Columns keep to the types that SQLite and PostgreSQL share: text, integers and doubles.
@@ -59,6 +66,61 @@ export interface Tables {
     newPlace: Flag;
     fromBrowser: Flag;
   };
+  chats: { id: string; changeSeq: number };
+  /** `joinedOn` is the member's own date. */
+  chatMembers: { chatId: string; userId: string; joinedSeq: number; joinedOn: string; readSeq: number };
+  /** An active partnership is two rows, one from each side. */
+  partners: { userId: string; partnerId: string; chatId: string; createdAtMs: number };
+  invites: {
+    tokenHash: string;
+    inviterId: string;
+    expiresAtMs: number;
+    usedBy: string | null;
+    /** Where it took its user. */
+    chatId: string | null;
+  };
+  skipRequests: {
+    id: string;
+    userId: string;
+    partnerId: string | null;
+    chatId: string | null;
+    date: string;
+    /** May still say `pending` after `expiresAtMs`: read it through `skipStatusAt`. */
+    status: SkipStatus;
+    withdrawnBy: WithdrawalCause | null;
+    reason: string | null;
+    note: string | null;
+    position: number;
+    createdAtMs: number;
+    expiresAtMs: number;
+  };
+  messages: {
+    id: string;
+    chatId: string;
+    seq: number;
+    changeSeq: number;
+    type: MessageType;
+    senderId: string | null;
+    body: string | null;
+    replyToId: string | null;
+    /** What a card shows: the id of a check-in or of a skip request. */
+    subjectId: string | null;
+    createdAtMs: number;
+  };
+  reactions: { messageId: string; userId: string; emoji: string; changeSeq: number };
+  notifications: {
+    userId: string;
+    key: string;
+    position: number;
+    kind: NotificationKind;
+    aboutUserId: string | null;
+    title: string;
+    body: string;
+    path: string;
+    read: Flag;
+    createdAtMs: number;
+  };
+  mutedTopics: { userId: string; topic: AlertTopic };
 }
 
 /** The pool or a transaction. */

@@ -4,7 +4,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { invalid } from '../refusal';
 import type { Services } from '../services';
 import { NOT_JSON } from './errors';
-import type { Caller, Download, Handlers } from './handlers';
+import type { AnyHandler, Api, Caller, Download } from './handlers';
 import { documentationOf } from './openapi';
 
 declare module 'fastify' {
@@ -12,16 +12,6 @@ declare module 'fastify' {
     caller: Caller | null;
   }
 }
-
-export interface Api {
-  handlers: Handlers;
-  /** Routes that this server's settings turn off. They answer 404. */
-  disabled: RouteName[];
-  /** Resolves a token to its user and counts the request against their rate limit. */
-  admit(token: string): Promise<Caller>;
-}
-
-type AnyHandler = (request: object, services: Services) => Promise<unknown>;
 
 function readJson(request: FastifyRequest): unknown {
   // The multipart parser leaves no body, which would pass for an empty one.
@@ -49,9 +39,9 @@ async function sendDownload(reply: FastifyReply, type: string, download: Downloa
   return unchanged ? reply.code(304).send() : reply.type(type).send(bytes);
 }
 
-function addRoute(app: FastifyInstance, services: Services, { handlers, admit }: Api, name: RouteName): void {
+function addRoute(app: FastifyInstance, services: Services, api: Api, name: RouteName): void {
   const spec: RouteSpec = routes[name];
-  const handler = handlers[name] as AnyHandler;
+  const handler = api.handlers[name] as AnyHandler;
 
   app.route({
     method: spec.method,
@@ -60,7 +50,9 @@ function addRoute(app: FastifyInstance, services: Services, { handlers, admit }:
     // Before the body is read, so that a stranger's upload costs nothing.
     async onRequest(request) {
       if (spec.public) return;
-      request.caller = await admit(/^Bearer +(\S+)/i.exec(request.headers.authorization ?? '')?.[1] ?? '');
+      const token = /^Bearer +(\S+)/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
+      request.caller = await api.authenticate(services, token);
+      api.countRequest(request.caller.userId);
     },
     async handler(request, reply) {
       const answer = await handler(

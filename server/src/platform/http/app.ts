@@ -2,9 +2,12 @@ import cors from '@fastify/cors';
 import { LIMITS, SERVER_TIME_HEADER } from '@fitness/core';
 import Fastify, { type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
 import type { Services } from '../services';
-import { type Api, serveApi } from './api';
+import { serveApi } from './api';
+import { serveAppLinks } from './app-links';
 import { explain } from './errors';
+import type { Api } from './handlers';
 import { serveDocumentation } from './openapi';
+import { serveSockets } from './sockets';
 import { serveWebApp } from './web-app';
 
 const REQUEST_TIMEOUT_MS = 120_000;
@@ -43,6 +46,8 @@ export async function createHttpApp(services: Services, api: Api): Promise<Fasti
   }
   await serveDocumentation(app);
   await serveApi(app, services, api);
+  serveSockets(app, services, api);
+  serveAppLinks(app, settings);
   await serveWebApp(app, settings.WEB_DIR);
   return app;
 }

@@ -27,3 +27,15 @@ type Answer<Name extends RouteName> = Routes[Name] extends { download: string }
 export type Handlers = {
   [Name in RouteName]: (request: Incoming<Name>, services: Services) => Promise<Answer<Name>>;
 };
+
+export type AnyHandler = (request: object, services: Services) => Promise<unknown>;
+
+/** What the features give to HTTP and to the sockets. */
+export interface Api {
+  handlers: Handlers;
+  /** Routes that this server's settings turn off. They answer 404. */
+  disabled: RouteName[];
+  authenticate: Authenticate;
+  /** Refuses a user who is over their rate limit. */
+  countRequest(userId: string): void;
+}

@@ -1,0 +1,31 @@
+import { z } from 'zod';
+import { messageSchema } from './chats';
+import { checkInSchema } from './check-ins';
+import { notificationSchema } from './notifications';
+import type { RouteName } from './routes';
+import { skipRequestSchema } from './skips';
+
+/** Each event that the app sends is a route's body, and is acknowledged with its answer or with `{ error }`. */
+export const clientEvents = {
+  'message:send': 'sendMessage',
+  'reaction:add': 'addReaction',
+  'reaction:remove': 'removeReaction',
+} as const satisfies Record<string, RouteName>;
+export type ClientEventName = keyof typeof clientEvents;
+
+/** Events are hints that arrive at most once. The routes are the truth. */
+export const serverEvents = {
+  'message:new': messageSchema,
+  /** A reaction, a decision or anything else changed a message. */
+  'message:updated': messageSchema,
+  'checkin:posted': checkInSchema,
+  /** A request left the pending state, or an approved one was withdrawn. */
+  'skip:decided': skipRequestSchema,
+  /** Someone's days or streak changed by other means than a check-in. */
+  'standing:changed': z.object({ userId: z.string() }),
+  /** Someone came into, or went from, one of my chats. */
+  'members:changed': z.object({ chatId: z.string() }),
+  'notification:new': notificationSchema,
+};
+export type ServerEventName = keyof typeof serverEvents;
+export type ServerEvent<Name extends ServerEventName> = z.infer<(typeof serverEvents)[Name]>;

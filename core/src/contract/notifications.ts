@@ -1,0 +1,68 @@
+import { z } from 'zod';
+import { integerBetween, queryInteger } from './fields';
+import type { RouteTable } from './route';
+
+/** What a user can switch off. Messages and check-ins are in the chats, so the app raises those itself. */
+export const ALERT_TOPICS = [
+  'own-risk',
+  'partner-risk',
+  'skips',
+  'skip-mail',
+  'partners',
+  'messages',
+  'check-ins',
+] as const;
+export type AlertTopic = (typeof ALERT_TOPICS)[number];
+
+const NOTIFICATION_KINDS = [
+  'at-risk',
+  'skip-requested',
+  'skip-reminder',
+  'skip-decided',
+  'skip-expired',
+  'partner-joined',
+] as const;
+export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
+
+export const notificationSchema = z.object({
+  /** Rises with time, and identifies it within one inbox. */
+  position: z.number(),
+  kind: z.enum(NOTIFICATION_KINDS),
+  aboutUserId: z.string().nullable(),
+  title: z.string(),
+  body: z.string(),
+  /** Where in the app it leads. */
+  path: z.string(),
+  createdAt: z.string(),
+  read: z.boolean(),
+});
+export type InboxItem = z.infer<typeof notificationSchema>;
+
+export const notificationRoutes = {
+  listNotifications: {
+    method: 'GET',
+    path: '/notifications',
+    summary: 'Read my inbox, newest first',
+    query: z.object({ before: queryInteger('The cursor', 0, Number.MAX_SAFE_INTEGER).optional() }),
+    response: z.object({ notifications: z.array(notificationSchema), nextBefore: z.number().nullable() }),
+  },
+  markNotificationsRead: {
+    method: 'PUT',
+    path: '/notifications/read',
+    summary: 'Mark my inbox read up to a position',
+    body: z.object({ position: integerBetween('The position', 0, Number.MAX_SAFE_INTEGER) }),
+  },
+  listMutedTopics: {
+    method: 'GET',
+    path: '/notifications/topics',
+    summary: 'List the kinds of alert that I have switched off',
+    response: z.object({ muted: z.array(z.enum(ALERT_TOPICS)) }),
+  },
+  switchTopic: {
+    method: 'PUT',
+    path: '/notifications/topics/:topic',
+    summary: 'Switch a kind of alert on or off',
+    params: z.object({ topic: z.enum(ALERT_TOPICS) }),
+    body: z.object({ enabled: z.boolean('Enabled must be true or false.') }),
+  },
+} as const satisfies RouteTable;

@@ -1,0 +1,54 @@
+import { z } from 'zod';
+import { personSchema, sharedStandingSchema } from '../social/member';
+import { chatPreviewSchema } from './chats';
+import { idField } from './fields';
+import type { RouteTable } from './route';
+
+export const INVITE_DAYS = 14;
+
+const partnerSchema = z.object({
+  ...personSchema.shape,
+  ...sharedStandingSchema.shape,
+  ...chatPreviewSchema.shape,
+});
+export type Partner = z.infer<typeof partnerSchema>;
+
+const byToken = z.object({ token: z.string().trim() });
+export const byUserId = z.object({ userId: idField });
+
+export const partnerRoutes = {
+  listPartners: {
+    method: 'GET',
+    path: '/partners',
+    summary: 'List my partners, most recent chat first',
+    response: z.object({ partners: z.array(partnerSchema) }),
+  },
+  endPartnership: {
+    method: 'DELETE',
+    path: '/partners/:userId',
+    summary: 'End a partnership',
+    params: byUserId,
+  },
+  createInvite: {
+    method: 'POST',
+    path: '/invites',
+    summary: 'Make an invite for one person',
+    body: z.object({}),
+    response: z.object({ token: z.string(), expiresAt: z.string() }),
+  },
+  getInvite: {
+    method: 'GET',
+    path: '/invites/:token',
+    summary: 'See who an unused invite is from, without using it',
+    public: true,
+    params: byToken,
+    response: z.object({ inviter: personSchema }),
+  },
+  acceptInvite: {
+    method: 'POST',
+    path: '/invites/:token/accept',
+    summary: 'Accept an invite. Whoever used it gets the same chat again',
+    params: byToken,
+    response: z.object({ chatId: z.string() }),
+  },
+} as const satisfies RouteTable;

@@ -1,0 +1,51 @@
+import {
+  AT_RISK_ALERT_TIME,
+  addDays,
+  appPaths,
+  describeOwnRisk,
+  describePartnerRisk,
+  standingOf,
+} from '@fitness/core';
+import type { Job } from '../../platform/jobs';
+import type { Tx } from '../../platform/transaction';
+import { instantIn } from '../../platform/zones';
+import { notify } from '../notifications/inbox';
+import { readPairings } from '../partners/pairings';
+import { type Trainee, readTrainee } from '../training/trainee';
+import { DAILY_REVIEW } from './schedule';
+
+async function alertIfAtRisk(tx: Tx, { id, displayName, ledger, moment }: Trainee): Promise<void> {
+  const { risk, week } = standingOf(ledger, moment);
+  if (!risk) return;
+
+  const alert = { kind: 'at-risk', key: `at-risk:${id}:${moment.today}`, aboutUserId: id } as const;
+  await notify(tx, [id], {
+    ...alert,
+    topic: 'own-risk',
+    path: appPaths.home,
+    ...describeOwnRisk(risk, week.shortfall),
+  });
+  const wording = describePartnerRisk(risk, week.shortfall, displayName);
+  for (const { partnerId, chatId } of await readPairings(tx.db, id)) {
+    await notify(tx, [partnerId], {
+      ...alert,
+      topic: 'partner-risk',
+      path: appPaths.chat(chatId),
+      ...wording,
+    });
+  }
+}
+
+/** It looks only at the user's today, so days lost to downtime are not sent. */
+export const dailyReviewJob: Job = {
+  kind: DAILY_REVIEW,
+  async run(tx, userId) {
+    const trainee = await readTrainee(tx, userId);
+    const { timezone, moment } = trainee;
+    const dueTodayMs = instantIn(timezone, moment.today, AT_RISK_ALERT_TIME);
+    if (tx.nowMs < dueTodayMs) return dueTodayMs;
+
+    await alertIfAtRisk(tx, trainee);
+    return instantIn(timezone, addDays(moment.today, 1), AT_RISK_ALERT_TIME);
+  },
+};

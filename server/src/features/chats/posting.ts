@@ -1,0 +1,98 @@
+import { randomUUID } from 'node:crypto';
+import type { Message } from '@fitness/core';
+import type { Tables } from '../../platform/database/tables';
+import { tell } from '../../platform/realtime';
+import type { Tx } from '../../platform/transaction';
+import { type Member, type Viewer, nextSeq, readMembers } from './members';
+import {
+  type Attachments,
+  type MessageRow,
+  maySee,
+  messageOf,
+  seenBy,
+  selectMessages,
+  withAttachments,
+} from './views';
+
+/** Sends each member what they may see of a message. */
+export function broadcast(
+  tx: Tx,
+  event: 'message:new' | 'message:updated',
+  message: Message,
+  members: Viewer[],
+): void {
+  const audience = members.filter((member) => member.chatId === message.chatId && maySee(member, message));
+  const seeingAll = audience.filter((member) => seenBy(member, message) === message);
+  tell(
+    tx,
+    seeingAll.map(({ userId }) => userId),
+    event,
+    message,
+  );
+  for (const member of audience) {
+    if (!seeingAll.includes(member)) tell(tx, [member.userId], event, seenBy(member, message));
+  }
+}
+
+export type Draft = Pick<Tables['messages'], 'type' | 'senderId'> &
+  Partial<Pick<Tables['messages'], 'id' | 'body' | 'replyToId' | 'subjectId'>>;
+
+interface Destination {
+  /** Each with the number just taken from it. */
+  chats: { id: string; changeSeq: number }[];
+  members: Member[];
+}
+
+export async function destinationOf(tx: Tx, chatId: string): Promise<Destination> {
+  const changeSeq = await nextSeq(tx, chatId);
+  return { chats: [{ id: chatId, changeSeq }], members: await readMembers(tx.db, [chatId]) };
+}
+
+/** The one way into a chat, for text and cards alike. An id that is already taken posts nothing. */
+export async function post(
+  tx: Tx,
+  { chats, members }: Destination,
+  draft: Draft,
+  attachments: Attachments,
+): Promise<Message[]> {
+  const rows = chats.map(({ id: chatId, changeSeq }) => ({
+    id: draft.id ?? randomUUID(),
+    chatId,
+    seq: changeSeq,
+    changeSeq,
+    type: draft.type,
+    senderId: draft.senderId,
+    body: draft.body ?? null,
+    replyToId: draft.replyToId ?? null,
+    subjectId: draft.subjectId ?? null,
+    createdAtMs: tx.nowMs,
+  }));
+  const { numInsertedOrUpdatedRows } = await tx.db
+    .insertInto('messages')
+    .values(rows)
+    .onConflict((row) => row.column('id').doNothing())
+    .executeTakeFirstOrThrow();
+  if (!numInsertedOrUpdatedRows) return [];
+
+  const senderName = members.find(({ userId }) => userId === draft.senderId)?.displayName ?? null;
+  const messages = rows.map((row) => messageOf({ ...row, senderName }, attachments));
+  for (const message of messages) broadcast(tx, 'message:new', message, members);
+  return messages;
+}
+
+/** Renumbers a changed message, so that catching up finds it, and sends it out again. */
+export async function republish(tx: Tx, row: MessageRow, changeSeq: number): Promise<Message> {
+  await tx.db.updateTable('messages').set({ changeSeq }).where('id', '=', row.id).execute();
+  const [message] = (await withAttachments(tx, [{ ...row, changeSeq }])) as [Message];
+  broadcast(tx, 'message:updated', message, await readMembers(tx.db, [row.chatId]));
+  return message;
+}
+
+/** Call after changing a check-in or a skip request that has cards. */
+export async function republishCards(tx: Tx, type: Message['type'], subjectId: string): Promise<void> {
+  const cards = await selectMessages(tx.db)
+    .where((row) => row.and({ subjectId, type }))
+    .orderBy('chatId')
+    .execute();
+  for (const card of cards) await republish(tx, card, await nextSeq(tx, card.chatId));
+}

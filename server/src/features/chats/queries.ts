@@ -1,0 +1,115 @@
+import { type Chat, type ChatPreview, DELETED_USER, type Message, type RouteResponse } from '@fitness/core';
+import type { ExpressionBuilder, ExpressionWrapper, SqlBool } from 'kysely';
+import { idList } from '../../platform/database/lists';
+import type { Db, Tables } from '../../platform/database/tables';
+import type { Reading } from '../../platform/transaction';
+import { type Viewer, noSuchChat, readMembers, readViewer } from './members';
+import { type MessageRow, excerptOf, maySee, seenBy, selectMessages, withAttachments } from './views';
+
+const CHANGES_PER_ANSWER = 200;
+const UNREAD_COUNTED = 100;
+
+export async function readChat(db: Db, chatId: string, viewerId: string): Promise<Chat> {
+  const members = (await readMembers(db, [chatId]))
+    .sort((first, second) => first.joinedSeq - second.joinedSeq)
+    .map(({ userId, displayName, avatarUrl }) => ({ userId, displayName, avatarUrl }));
+  if (!members.some(({ userId }) => userId === viewerId)) throw noSuchChat();
+  const partner = members.find(({ userId }) => userId !== viewerId);
+  return { id: chatId, kind: 'pair', title: partner?.displayName ?? DELETED_USER, members };
+}
+
+async function shownTo(source: Reading, viewer: Viewer, rows: MessageRow[]): Promise<Message[]> {
+  const messages = await withAttachments(
+    source,
+    rows.filter((row) => maySee(viewer, row)),
+  );
+  return messages.map((message) => seenBy(viewer, message));
+}
+
+// Both readers take the chat's number first, so that catching up from it can repeat a change but never miss one.
+
+export async function readPage(
+  source: Reading,
+  chatId: string,
+  userId: string,
+  { limit, before }: { limit: number; before: number },
+): Promise<RouteResponse<'listMessages'>> {
+  const viewer = await readViewer(source.db, chatId, userId);
+  const rows = await selectMessages(source.db)
+    .where('chatId', '=', chatId)
+    .where('seq', '>', viewer.joinedSeq)
+    .where('seq', '<', before)
+    .orderBy('seq', 'desc')
+    .limit(limit + 1)
+    .execute();
+  const messages = await shownTo(source, viewer, rows.slice(0, limit).reverse());
+  return { messages, hasOlder: rows.length > limit, changeSeq: viewer.changeSeq };
+}
+
+export async function readChanges(
+  source: Reading,
+  chatId: string,
+  userId: string,
+  after: number,
+): Promise<RouteResponse<'listChatChanges'>> {
+  const viewer = await readViewer(source.db, chatId, userId);
+  const rows = await selectMessages(source.db)
+    .where('chatId', '=', chatId)
+    .where('changeSeq', '>', Math.max(after, viewer.joinedSeq))
+    .orderBy('changeSeq')
+    .limit(CHANGES_PER_ANSWER)
+    .execute();
+  const lastOfFullAnswer = rows[CHANGES_PER_ANSWER - 1];
+  return {
+    messages: await shownTo(source, viewer, rows),
+    hasMore: lastOfFullAnswer !== undefined,
+    changeSeq: lastOfFullAnswer?.changeSeq ?? viewer.changeSeq,
+  };
+}
+
+type MembersMessages = 'messages' | 'chatMembers';
+
+/** `maySee`, for a query that has both tables at hand. */
+export function isVisibleToMember(
+  row: ExpressionBuilder<Tables, MembersMessages>,
+): ExpressionWrapper<Tables, MembersMessages, SqlBool> {
+  return row.and([
+    row('messages.chatId', '=', row.ref('chatMembers.chatId')),
+    row('messages.seq', '>', row.ref('chatMembers.joinedSeq')),
+  ]);
+}
+
+/** Returns a lookup of the user's chats by id. */
+export async function readPreviews(db: Db, userId: string): Promise<(chatId: string) => ChatPreview> {
+  const chats = await db
+    .selectFrom('chatMembers')
+    .select((chat) => {
+      const visible = chat.selectFrom('messages').select('messages.id').where(isVisibleToMember);
+      const unread = visible
+        .whereRef('messages.seq', '>', 'chatMembers.readSeq')
+        .where('messages.senderId', 'is distinct from', userId)
+        .limit(UNREAD_COUNTED);
+      return [
+        'chatId',
+        visible.orderBy('messages.seq', 'desc').limit(1).as('lastId'),
+        chat
+          .selectFrom(unread.as('unread'))
+          .select((row) => row.fn.countAll<number>().as('count'))
+          .as('unread'),
+      ];
+    })
+    .where('userId', '=', userId)
+    .execute();
+  const lastIds = chats.flatMap(({ lastId }) => lastId ?? []);
+  const lastMessages = await selectMessages(db).where('id', 'in', idList(lastIds)).execute();
+
+  return (chatId) => {
+    const last = lastMessages.find((message) => message.chatId === chatId);
+    const unread = chats.find((chat) => chat.chatId === chatId)?.unread ?? 0;
+    return { chatId, unread, lastMessage: last ? excerptOf(last) : null };
+  };
+}
+
+export function byLatestMessage(first: ChatPreview, second: ChatPreview): number {
+  return (second.lastMessage?.createdAt ?? '').localeCompare(first.lastMessage?.createdAt ?? '');
+}

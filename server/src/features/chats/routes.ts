@@ -1,0 +1,26 @@
+import type { Handlers } from '../../platform/http/handlers';
+import { reading, transact } from '../../platform/transaction';
+import { addReaction, markRead, removeReaction, sendMessage } from './commands';
+import { readChanges, readChat, readPage } from './queries';
+
+export const chatHandlers = {
+  getChat: ({ userId, params }, { db }) => readChat(db, params.chatId, userId),
+
+  listMessages: ({ userId, params, query }, services) =>
+    readPage(reading(services), params.chatId, userId, query),
+
+  listChatChanges: ({ userId, params, query }, services) =>
+    readChanges(reading(services), params.chatId, userId, query.after),
+
+  markChatRead: ({ userId, params, body }, services) =>
+    transact(services, (tx) => markRead(tx, params.chatId, userId, body.seq)),
+
+  sendMessage: ({ userId, body }, services) =>
+    transact(services, async (tx) => ({ message: await sendMessage(tx, userId, body) })),
+
+  addReaction: ({ userId, body }, services) =>
+    transact(services, async (tx) => ({ message: await addReaction(tx, { ...body, userId }) })),
+
+  removeReaction: ({ userId, body }, services) =>
+    transact(services, async (tx) => ({ message: await removeReaction(tx, { ...body, userId }) })),
+} satisfies Partial<Handlers>;

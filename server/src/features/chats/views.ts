@@ -1,0 +1,114 @@
+import type { Excerpt, Message } from '@fitness/core';
+import type { SelectQueryBuilder } from 'kysely';
+import { isoOf } from '../../platform/clock';
+import { idList } from '../../platform/database/lists';
+import type { Db, Tables } from '../../platform/database/tables';
+import type { Reading } from '../../platform/transaction';
+import { readCheckIns } from '../check-ins/views';
+import { readSkipRequests } from '../skips/views';
+import type { Viewer } from './members';
+
+const EXCERPT_CHARACTERS = 120;
+
+export type MessageRow = Tables['messages'] & { senderName: string | null };
+
+export function selectMessages(db: Db): SelectQueryBuilder<Tables, 'messages', MessageRow> {
+  return db
+    .selectFrom('messages')
+    .selectAll('messages')
+    .select((row) =>
+      row
+        .selectFrom('users')
+        .select('displayName')
+        .whereRef('users.id', '=', 'messages.senderId')
+        .as('senderName'),
+    );
+}
+
+export function excerptOf({ id, seq, type, senderId, senderName, body, createdAtMs }: MessageRow): Excerpt {
+  const opening = body && [...body].slice(0, EXCERPT_CHARACTERS).join('');
+  return { id, seq, type, senderId, senderName, body: opening, createdAt: isoOf(createdAtMs) };
+}
+
+/** What a message refers to. Whoever has just written it already knows this. */
+export type Attachments = Partial<Pick<Message, 'replyTo' | 'reactions' | 'checkIn' | 'skipRequest'>>;
+
+export function messageOf(row: MessageRow, attachments: Attachments): Message {
+  return {
+    id: row.id,
+    chatId: row.chatId,
+    seq: row.seq,
+    changeSeq: row.changeSeq,
+    type: row.type,
+    senderId: row.senderId,
+    senderName: row.senderName,
+    body: row.body,
+    createdAt: isoOf(row.createdAtMs),
+    replyToId: row.replyToId,
+    replyTo: attachments.replyTo ?? null,
+    reactions: attachments.reactions ?? [],
+    checkIn: attachments.checkIn ?? null,
+    skipRequest: attachments.skipRequest ?? null,
+  };
+}
+
+/** Looks things up by id, with no query when there is nothing to look up. */
+async function lookUp<Found extends { id: string }>(
+  wanted: (string | null)[],
+  read: (ids: string[]) => Promise<Found[]>,
+): Promise<(id: string | null) => Found | undefined> {
+  const ids = wanted.filter((id) => id !== null);
+  const found = new Map<string | null, Found>(
+    (ids.length > 0 ? await read(ids) : []).map((each) => [each.id, each]),
+  );
+  return (id) => found.get(id);
+}
+
+async function readReactions(
+  db: Db,
+  messageIds: string[],
+): Promise<{ id: string; list: Message['reactions'] }[]> {
+  const rows = await db
+    .selectFrom('reactions')
+    .select(['messageId', 'userId', 'emoji'])
+    .where('messageId', 'in', idList(messageIds))
+    .orderBy('changeSeq')
+    .execute();
+  return messageIds.map((id) => ({
+    id,
+    list: rows.filter(({ messageId }) => messageId === id).map(({ emoji, userId }) => ({ emoji, userId })),
+  }));
+}
+
+export async function withAttachments(source: Reading, rows: MessageRow[]): Promise<Message[]> {
+  const { db } = source;
+  const subjectsOf = (type: Message['type']): (string | null)[] =>
+    rows.filter((row) => row.type === type).map((row) => row.subjectId);
+  // A message that never changed has no reactions.
+  const changedIds = rows.filter((row) => row.changeSeq !== row.seq).map((row) => row.id);
+
+  const checkIn = await lookUp(subjectsOf('checkin'), (ids) => readCheckIns(db, ids));
+  const skipRequest = await lookUp(subjectsOf('skip'), (ids) => readSkipRequests(source, ids));
+  const reactions = await lookUp(changedIds, (ids) => readReactions(db, ids));
+  const quoted = await lookUp(
+    rows.map((row) => row.replyToId),
+    async (ids) => (await selectMessages(db).where('id', 'in', idList(ids)).execute()).map(excerptOf),
+  );
+  return rows.map((row) =>
+    messageOf(row, {
+      replyTo: quoted(row.replyToId),
+      reactions: reactions(row.id)?.list,
+      checkIn: row.type === 'checkin' ? checkIn(row.subjectId) : null,
+      skipRequest: row.type === 'skip' ? skipRequest(row.subjectId) : null,
+    }),
+  );
+}
+
+export function maySee(viewer: Viewer, { seq }: Pick<Excerpt, 'seq' | 'senderId'>): boolean {
+  return seq > viewer.joinedSeq;
+}
+
+/** A reply must not show a member what was said before they joined. */
+export function seenBy(viewer: Viewer, message: Message): Message {
+  return message.replyTo && !maySee(viewer, message.replyTo) ? { ...message, replyTo: null } : message;
+}

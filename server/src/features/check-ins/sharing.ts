@@ -1,0 +1,27 @@
+import type { CheckIn } from '@fitness/core';
+import { tell } from '../../platform/realtime';
+import type { Tx } from '../../platform/transaction';
+import { nextSeqInChatsOf, readMembers } from '../chats/members';
+import { post } from '../chats/posting';
+
+/** Posts a card in every chat that its author is in. */
+export async function shareCheckIn(tx: Tx, checkIn: CheckIn): Promise<void> {
+  const { id: subjectId, userId: senderId } = checkIn;
+  const locked = await nextSeqInChatsOf(tx, senderId);
+  const everyone =
+    locked.length > 0
+      ? await readMembers(
+          tx.db,
+          locked.map(({ id }) => id),
+        )
+      : [];
+  // Membership is read after the locks, since the author may have been removed while waiting for them.
+  const chats = locked.filter(({ id }) =>
+    everyone.some(({ chatId, userId }) => chatId === id && userId === senderId),
+  );
+  const members = everyone.filter(({ chatId }) => chats.some(({ id }) => id === chatId));
+
+  if (chats.length > 0)
+    await post(tx, { chats, members }, { type: 'checkin', senderId, subjectId }, { checkIn });
+  tell(tx, [senderId, ...members.map(({ userId }) => userId)], 'checkin:posted', checkIn);
+}

@@ -1,0 +1,12 @@
+import type { Handlers } from '../../platform/http/handlers';
+import { reading, transact } from '../../platform/transaction';
+import { acceptInvite, createInvite, previewInvite } from './invites';
+
+export const inviteHandlers = {
+  createInvite: ({ userId }, services) => transact(services, (tx) => createInvite(tx, userId)),
+
+  getInvite: ({ params }, services) => previewInvite(reading(services), params.token),
+
+  acceptInvite: ({ userId, params }, services) =>
+    transact(services, async (tx) => ({ chatId: await acceptInvite(tx, userId, params.token) })),
+} satisfies Partial<Handlers>;

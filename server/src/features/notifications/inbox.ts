@@ -1,0 +1,73 @@
+import type { AlertTopic, InboxItem, RouteResponse } from '@fitness/core';
+import { isoOf } from '../../platform/clock';
+import { PAGE_SIZE, idList, nextPosition, pageOf } from '../../platform/database/lists';
+import type { Db, Tables } from '../../platform/database/tables';
+import { tell } from '../../platform/realtime';
+import type { Tx } from '../../platform/transaction';
+
+type Row = Tables['notifications'];
+
+export type Alert = Pick<Row, 'kind' | 'aboutUserId' | 'title' | 'body' | 'path'> & {
+  topic: AlertTopic;
+  /** An inbox takes each key once, however often it is sent. */
+  key: string;
+};
+
+function itemOf({ position, kind, aboutUserId, title, body, path, createdAtMs, read }: Row): InboxItem {
+  return { position, kind, aboutUserId, title, body, path, createdAt: isoOf(createdAtMs), read: read === 1 };
+}
+
+/** Those of the users who have not switched the topic off. */
+export async function listeningTo(db: Db, topic: AlertTopic, userIds: string[]): Promise<string[]> {
+  const muted = await db
+    .selectFrom('mutedTopics')
+    .select('userId')
+    .where('userId', 'in', idList(userIds))
+    .where('topic', '=', topic)
+    .execute();
+  return userIds.filter((id) => !muted.some(({ userId }) => userId === id));
+}
+
+export async function notify(tx: Tx, userIds: string[], { topic, ...alert }: Alert): Promise<void> {
+  if (userIds.length === 0) return;
+  for (const userId of await listeningTo(tx.db, topic, userIds)) {
+    const row = {
+      ...alert,
+      userId,
+      position: nextPosition(tx.nowMs),
+      read: 0,
+      createdAtMs: tx.nowMs,
+    } as const;
+    const { numInsertedOrUpdatedRows } = await tx.db
+      .insertInto('notifications')
+      .values(row)
+      .onConflict((existing) => existing.doNothing())
+      .executeTakeFirstOrThrow();
+    if (numInsertedOrUpdatedRows) tell(tx, [userId], 'notification:new', itemOf(row));
+  }
+}
+
+export async function forgetAlertsAbout({ db }: Tx, userId: string, aboutUserId: string): Promise<void> {
+  await db
+    .deleteFrom('notifications')
+    .where((row) => row.and({ userId, aboutUserId }))
+    .execute();
+}
+
+export async function readInbox(
+  db: Db,
+  userId: string,
+  before = Number.MAX_SAFE_INTEGER,
+): Promise<RouteResponse<'listNotifications'>> {
+  const { page, nextBefore } = pageOf(
+    await db
+      .selectFrom('notifications')
+      .selectAll()
+      .where('userId', '=', userId)
+      .where('position', '<', before)
+      .orderBy('position', 'desc')
+      .limit(PAGE_SIZE + 1)
+      .execute(),
+  );
+  return { notifications: page.map(itemOf), nextBefore };
+}

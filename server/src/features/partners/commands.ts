@@ -1,0 +1,65 @@
+import { LIMITS, appPaths } from '@fitness/core';
+import { conflict } from '../../platform/refusal';
+import type { Tx } from '../../platform/transaction';
+import { reviewAgain } from '../at-risk/schedule';
+import { addMember, announceMembers, createChat } from '../chats/members';
+import { forgetAlertsAbout, notify } from '../notifications/inbox';
+import { withdrawPendingBetween } from '../skips/withdrawals';
+import { type Trainee, lockTrainee } from '../training/trainee';
+import { findPairing, readPairings } from './pairings';
+
+/** Always in the same order, so that two people acting on each other cannot deadlock. */
+export async function lockBoth(tx: Tx, userId: string, otherId: string): Promise<[Trainee, Trainee]> {
+  if (userId < otherId) return [await lockTrainee(tx, userId), await lockTrainee(tx, otherId)];
+  const other = await lockTrainee(tx, otherId);
+  return [await lockTrainee(tx, userId), other];
+}
+
+/** Both must be locked, and not partners yet. Each partnership has a new chat, so nothing old comes back. */
+export async function pairUp(tx: Tx, accepter: Trainee, asker: Trainee): Promise<string> {
+  const chatId = await createChat(tx);
+  const sides = [
+    [asker, accepter],
+    [accepter, asker],
+  ] as const;
+  for (const [user, partner] of sides) {
+    if ((await readPairings(tx.db, user.id)).length >= LIMITS.partners) {
+      const who = user === accepter ? 'You already have' : `${user.displayName} already has`;
+      throw conflict('too-many-partners', `${who} ${LIMITS.partners} partners, which is the most allowed.`);
+    }
+    await tx.db
+      .insertInto('partners')
+      .values({ userId: user.id, partnerId: partner.id, chatId, createdAtMs: tx.nowMs })
+      .execute();
+    await addMember(tx, chatId, user);
+  }
+
+  await announceMembers(tx, chatId);
+  await reviewAgain(tx, [asker.id, accepter.id]);
+  await notify(tx, [asker.id], {
+    kind: 'partner-joined',
+    topic: 'partners',
+    key: `partner-joined:${chatId}`,
+    aboutUserId: accepter.id,
+    title: `${accepter.displayName} is now your partner`,
+    body: "You will see each other's check-ins, and can ask each other for a skip.",
+    path: appPaths.chat(chatId),
+  });
+  return chatId;
+}
+
+export async function endPartnership(tx: Tx, userId: string, partnerId: string): Promise<void> {
+  if (!(await findPairing(tx.db, userId, partnerId))) return;
+  const [user, partner] = await lockBoth(tx, userId, partnerId);
+  // The other side may have ended it while this waited for the locks.
+  const pairing = await findPairing(tx.db, userId, partnerId);
+  if (!pairing) return;
+
+  await withdrawPendingBetween(tx, user, partnerId);
+  await withdrawPendingBetween(tx, partner, userId);
+  await forgetAlertsAbout(tx, userId, partnerId);
+  await forgetAlertsAbout(tx, partnerId, userId);
+  await announceMembers(tx, pairing.chatId);
+  // The partnership, its members and its messages all go with the chat.
+  await tx.db.deleteFrom('chats').where('id', '=', pairing.chatId).execute();
+}

@@ -1,0 +1,15 @@
+import type { Db } from '../../platform/database/tables';
+
+/** One side of an active partnership. */
+export interface Pairing {
+  partnerId: string;
+  chatId: string;
+}
+
+export function readPairings(db: Db, userId: string): Promise<Pairing[]> {
+  return db.selectFrom('partners').select(['partnerId', 'chatId']).where('userId', '=', userId).execute();
+}
+
+export async function findPairing(db: Db, userId: string, partnerId: string): Promise<Pairing | undefined> {
+  return (await readPairings(db, userId)).find((pairing) => pairing.partnerId === partnerId);
+}

@@ -1,0 +1,36 @@
+import { type Partner, sharedStandingOf } from '@fitness/core';
+import type { Handlers } from '../../platform/http/handlers';
+import { type Reading, reading, transact } from '../../platform/transaction';
+import { byLatestMessage, readPreviews } from '../chats/queries';
+import { TRAINEE_COLUMNS, personOf, traineeOf } from '../training/trainee';
+import { endPartnership } from './commands';
+
+async function readPartners({ db, nowMs }: Reading, userId: string): Promise<Partner[]> {
+  const rows = await db
+    .selectFrom('partners')
+    .innerJoin('users', 'users.id', 'partnerId')
+    .select([...TRAINEE_COLUMNS, 'chatId'])
+    .where('userId', '=', userId)
+    .orderBy('partners.createdAtMs', 'desc')
+    .execute();
+  if (rows.length === 0) return [];
+
+  const previewOf = await readPreviews(db, userId);
+  return rows
+    .map((row) => {
+      const partner = traineeOf(row, nowMs);
+      return {
+        ...personOf(partner),
+        ...sharedStandingOf(partner.ledger, partner.moment),
+        ...previewOf(row.chatId),
+      };
+    })
+    .sort(byLatestMessage);
+}
+
+export const partnerHandlers = {
+  listPartners: async ({ userId }, services) => ({ partners: await readPartners(reading(services), userId) }),
+
+  endPartnership: ({ userId, params }, services) =>
+    transact(services, (tx) => endPartnership(tx, userId, params.userId)),
+} satisfies Partial<Handlers>;

@@ -1,0 +1,47 @@
+import { type ParsedRouteRequest, type RouteResponse, addWeeks, skipOutlookOf } from '@fitness/core';
+import { PAGE_SIZE, pageOf } from '../../platform/database/lists';
+import type { Reading } from '../../platform/transaction';
+import { readTrainee } from '../training/trainee';
+import { type SkipRow, readOwnSkipRequest, selectSkips, skipRequestOf } from './views';
+
+const RECENT_WEEKS = 4;
+
+export async function readWithOutlook(
+  source: Reading,
+  id: string,
+  viewerId: string,
+): Promise<RouteResponse<'getSkipRequest'>> {
+  const skipRequest = await readOwnSkipRequest(source, id, viewerId);
+  if (skipRequest.status !== 'pending') return { skipRequest, outlook: null };
+
+  const { userId, date } = skipRequest;
+  const { ledger, moment } = await readTrainee(source, userId);
+  const { count } = await source.db
+    .selectFrom('skipRequests')
+    .select((row) => row.fn.countAll<number>().as('count'))
+    .where((row) => row.and({ userId, status: 'approved' }))
+    .where('date', '>', addWeeks(moment.today, -RECENT_WEEKS))
+    .executeTakeFirstOrThrow();
+  return { skipRequest, outlook: { ...skipOutlookOf(ledger, date, moment), skipsInLastFourWeeks: count } };
+}
+
+export async function readHistory(
+  { db, nowMs }: Reading,
+  viewerId: string,
+  { status, before = Number.MAX_SAFE_INTEGER }: ParsedRouteRequest<'listSkipRequests'>['query'],
+): Promise<RouteResponse<'listSkipRequests'>> {
+  // Each side has its own index, so two short reads beat sorting a whole history.
+  const newestAs = (side: 'userId' | 'partnerId'): Promise<SkipRow[]> =>
+    selectSkips(db)
+      .where(side, '=', viewerId)
+      .where('position', '<', before)
+      .$if(status === 'pending', (query) =>
+        query.where('status', '=', 'pending').where('expiresAtMs', '>', nowMs),
+      )
+      .orderBy('position', 'desc')
+      .limit(PAGE_SIZE + 1)
+      .execute();
+  const rows = [...(await newestAs('userId')), ...(await newestAs('partnerId'))];
+  const { page, nextBefore } = pageOf(rows.sort((first, second) => second.position - first.position));
+  return { skipRequests: page.map((row) => skipRequestOf(row, nowMs)), nextBefore };
+}

@@ -1,0 +1,18 @@
+import type { Handlers } from '../../platform/http/handlers';
+import { reading, transact } from '../../platform/transaction';
+import { decideSkip, requestSkip, withdrawSkip } from './commands';
+import { readHistory, readWithOutlook } from './queries';
+
+export const skipHandlers = {
+  requestSkip: ({ userId, body }, services) => transact(services, (tx) => requestSkip(tx, userId, body)),
+
+  decideSkip: ({ userId, params, body }, services) =>
+    transact(services, (tx) => decideSkip(tx, userId, params.id, body)),
+
+  withdrawSkip: ({ userId, params }, services) =>
+    transact(services, (tx) => withdrawSkip(tx, userId, params.id)),
+
+  getSkipRequest: ({ userId, params }, services) => readWithOutlook(reading(services), params.id, userId),
+
+  listSkipRequests: ({ userId, query }, services) => readHistory(reading(services), userId, query),
+} satisfies Partial<Handlers>;

@@ -1,0 +1,37 @@
+import { type SkipRequest, appPaths, formatDate } from '@fitness/core';
+import { tell } from '../../platform/realtime';
+import type { Tx } from '../../platform/transaction';
+import { republishCards } from '../chats/posting';
+import { type Alert, notify } from '../notifications/inbox';
+
+type Change = Pick<SkipRequest, 'status'> & Partial<Pick<SkipRequest, 'note' | 'withdrawnBy'>>;
+
+/** Records a request's new state, and shows it on both phones. The requester must be locked. */
+export async function moveRequest(tx: Tx, request: SkipRequest, change: Change): Promise<SkipRequest> {
+  await tx.db.updateTable('skipRequests').set(change).where('id', '=', request.id).execute();
+  await republishCards(tx, 'skip', request.id);
+
+  const moved = { ...request, ...change };
+  const partners = moved.chatId && moved.partnerId ? [moved.partnerId] : [];
+  tell(tx, [moved.userId, ...partners], 'skip:decided', moved);
+  return moved;
+}
+
+export const dayOf = ({ date }: SkipRequest): string => formatDate(date, 'EEEE d MMMM');
+
+/** Alerts one side of a request, about the other. */
+export function alertAbout(
+  tx: Tx,
+  { id, userId, partnerId }: SkipRequest,
+  to: 'requester' | 'partner',
+  alert: Pick<Alert, 'kind' | 'title' | 'body'>,
+): Promise<void> {
+  const [recipientId, aboutUserId] = to === 'requester' ? [userId, partnerId] : [partnerId, userId];
+  return notify(tx, recipientId ? [recipientId] : [], {
+    ...alert,
+    topic: 'skips',
+    key: `${alert.kind}:${id}`,
+    aboutUserId,
+    path: appPaths.skipRequest(id),
+  });
+}

@@ -1,0 +1,60 @@
+import { DELETED_USER, type SkipRequest, skipStatusAt } from '@fitness/core';
+import type { SelectQueryBuilder } from 'kysely';
+import { isoOf } from '../../platform/clock';
+import { idList } from '../../platform/database/lists';
+import type { Db, Tables } from '../../platform/database/tables';
+import { notFound } from '../../platform/refusal';
+import type { Reading } from '../../platform/transaction';
+
+export type SkipRow = Tables['skipRequests'] & { userName: string | null; partnerName: string | null };
+
+export const noSuchRequest = (): Error => notFound('skip request');
+
+export function selectSkips(db: Db): SelectQueryBuilder<Tables, 'skipRequests', SkipRow> {
+  return db
+    .selectFrom('skipRequests')
+    .selectAll('skipRequests')
+    .select((row) => {
+      const names = row.selectFrom('users').select('displayName');
+      return [
+        names.whereRef('users.id', '=', 'skipRequests.userId').as('userName'),
+        names.whereRef('users.id', '=', 'skipRequests.partnerId').as('partnerName'),
+      ];
+    });
+}
+
+export function skipRequestOf(row: SkipRow, nowMs: number): SkipRequest {
+  // What was said belongs to the pair's chat, and goes when that does.
+  const hasChat = row.chatId !== null;
+  return {
+    id: row.id,
+    userId: row.userId,
+    userName: row.userName ?? DELETED_USER,
+    partnerId: row.partnerId,
+    partnerName: row.partnerName ?? DELETED_USER,
+    chatId: row.chatId,
+    date: row.date,
+    status: skipStatusAt(row.status, row.expiresAtMs, nowMs),
+    withdrawnBy: row.withdrawnBy,
+    reason: hasChat ? row.reason : null,
+    note: hasChat ? row.note : null,
+    createdAt: isoOf(row.createdAtMs),
+    expiresAt: isoOf(row.expiresAtMs),
+  };
+}
+
+export async function readSkipRequests({ db, nowMs }: Reading, ids: string[]): Promise<SkipRequest[]> {
+  const rows = await selectSkips(db).where('id', 'in', idList(ids)).execute();
+  return rows.map((row) => skipRequestOf(row, nowMs));
+}
+
+/** A request that this user sent or received. */
+export async function readOwnSkipRequest(
+  source: Reading,
+  id: string,
+  viewerId: string,
+): Promise<SkipRequest> {
+  const [request] = await readSkipRequests(source, [id]);
+  if (!request || (request.userId !== viewerId && request.partnerId !== viewerId)) throw noSuchRequest();
+  return request;
+}

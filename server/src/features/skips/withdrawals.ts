@@ -1,0 +1,39 @@
+import type { DateString } from '@fitness/core';
+import type { Tx } from '../../platform/transaction';
+import { refreshLedger } from '../training/facts';
+import type { Trainee } from '../training/trainee';
+import { moveRequest } from './transitions';
+import { selectSkips, skipRequestOf } from './views';
+
+/** Training on a day frees its slot. The caller refreshes the ledger. */
+export async function withdrawForTraining(
+  tx: Tx,
+  { id: userId, ledger }: Trainee,
+  date: DateString,
+): Promise<void> {
+  const { excusedDates, unansweredSkips } = ledger.facts;
+  if (!excusedDates.includes(date) && !unansweredSkips.some((skip) => skip.date === date)) return;
+
+  const rows = await selectSkips(tx.db)
+    .where((row) => row.and({ userId, date }))
+    .execute();
+  for (const request of rows.map((row) => skipRequestOf(row, tx.nowMs))) {
+    if (request.status === 'pending' || request.status === 'approved') {
+      await moveRequest(tx, request, { status: 'withdrawn', withdrawnBy: 'trained' });
+    }
+  }
+}
+
+export async function withdrawPendingBetween(tx: Tx, requester: Trainee, partnerId: string): Promise<void> {
+  const rows = await selectSkips(tx.db)
+    .where((row) => row.and({ userId: requester.id, partnerId, status: 'pending' }))
+    .where('expiresAtMs', '>', tx.nowMs)
+    .execute();
+  for (const row of rows) {
+    await moveRequest(tx, skipRequestOf(row, tx.nowMs), {
+      status: 'withdrawn',
+      withdrawnBy: 'partnership-ended',
+    });
+  }
+  if (rows.length > 0) await refreshLedger(tx, requester);
+}
