@@ -9,6 +9,7 @@ import { callApi } from './api/client';
 import { watchNetwork } from './api/network';
 import { flushOutbox } from './outbox/sender';
 import { queryClient } from './query/client';
+import { keepSocketOpen } from './realtime/socket';
 import { restoreSession } from './session/lifecycle';
 
 const PROBE_EVERY_MS = 5 * SECOND_MS;
@@ -46,6 +47,7 @@ export function startSyncing(): () => void {
     setInterval(() => void flushOutbox(), RESEND_EVERY_MS),
   ];
   const subscriptions = [
+    keepSocketOpen(catchUp),
     watchExpiryAlerts(),
     useClock.subscribe(() => void reapplyAlerts()),
     watchNetwork((hasNetwork) => {

@@ -1,10 +1,9 @@
-import type { DateString } from '@fitness/core';
+import { type DateString, formatDate } from '@fitness/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Selectable } from '@/components/ui/selectable';
 import { Text } from '@/components/ui/text';
-import { formatDate } from '@/lib/format';
 import { cn } from '@/lib/utils';
 import { dayLabel } from '@/lib/wording/days';
 import { type DayMark, lookOf } from './day-looks';

@@ -1,9 +1,8 @@
-import { type DateString, datesBetween, mondayOf, sundayOf } from '@fitness/core';
+import { type DateString, datesBetween, formatDate, mondayOf, sundayOf } from '@fitness/core';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { type DateRange, isWithin, mondaysIn } from '@/lib/calendar';
-import { formatDate } from '@/lib/format';
 
 interface DayGridProps {
   /** A week, a month or any other range. Days outside it are left blank. */

@@ -1,4 +1,4 @@
-import type { DateString } from '@fitness/core';
+import { type DateString, formatDate } from '@fitness/core';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
@@ -6,7 +6,6 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { type CalendarSpan, periodOf, stepPeriod } from '@/lib/calendar';
-import { formatDate } from '@/lib/format';
 import { weekDates } from '@/lib/wording/days';
 
 interface PeriodHeaderProps {

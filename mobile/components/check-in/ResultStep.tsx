@@ -1,4 +1,4 @@
-import { type CheckIn, VERDICT_EXPLANATIONS, isVerified, mondayOf, weekOf } from '@fitness/core';
+import { type CheckIn, VERDICT_EXPLANATIONS, formatDate, isVerified, mondayOf, weekOf } from '@fitness/core';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Camera from 'lucide-react-native/icons/camera';
 import Flame from 'lucide-react-native/icons/flame';
@@ -11,7 +11,6 @@ import { Notice } from '@/components/ui/notice';
 import { Screen, goBack } from '@/components/ui/screen';
 import { StatTile } from '@/components/ui/stat-tile';
 import { Text } from '@/components/ui/text';
-import { formatDate } from '@/lib/format';
 import { useHasElapsed } from '@/lib/hooks/useHasElapsed';
 import { usePalette } from '@/lib/theme';
 import type { Training } from '@/lib/training';

@@ -1,4 +1,4 @@
-import { type CheckIn, MINUTE_MS, type Place } from '@fitness/core';
+import { type CheckIn, MINUTE_MS, type Place, counted } from '@fitness/core';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Timer from 'lucide-react-native/icons/timer';
 import { type ReactElement, useEffect } from 'react';
@@ -12,7 +12,6 @@ import { Text } from '@/components/ui/text';
 import { announceCheckIn } from '@/lib/check-in/announce';
 import type { Shot } from '@/lib/check-in/shot';
 import { useReview } from '@/lib/check-in/useReview';
-import { counted } from '@/lib/format';
 import type { Training } from '@/lib/training';
 import { showToast } from '@/stores/toasts';
 import { PlaceChoices } from './PlaceChoices';

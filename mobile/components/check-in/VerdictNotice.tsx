@@ -1,7 +1,6 @@
-import { type CheckIn, VERDICT_EXPLANATIONS, isVerified } from '@fitness/core';
+import { type CheckIn, VERDICT_EXPLANATIONS, formatDate, isVerified } from '@fitness/core';
 import type { ReactElement } from 'react';
 import { Notice } from '@/components/ui/notice';
-import { formatDate } from '@/lib/format';
 
 function adviceFor({ verdict, atSavedPlace }: CheckIn): string {
   if (verdict === 'outside-places') return ' Places are added in Settings.';

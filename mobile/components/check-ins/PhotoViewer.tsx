@@ -1,3 +1,4 @@
+import { formatDate } from '@fitness/core';
 import { Image } from 'expo-image';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
@@ -6,7 +7,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui/icon-button';
 import { Overlay } from '@/components/ui/overlay';
 import { Text } from '@/components/ui/text';
-import { formatDate } from '@/lib/format';
 import type { ShownCheckIn } from '@/lib/hooks/useCheckInsOn';
 import { usePhotoSource } from '@/lib/hooks/usePhotoSource';
 

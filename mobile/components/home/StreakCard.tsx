@@ -1,4 +1,4 @@
-import type { Streak } from '@fitness/core';
+import { type Streak, counted } from '@fitness/core';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Flame from 'lucide-react-native/icons/flame';
@@ -8,7 +8,6 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { counted } from '@/lib/format';
 import { cn } from '@/lib/utils';
 
 export function StreakCard({ streak: { current, best } }: { streak: Streak }): ReactElement {

@@ -1,5 +1,5 @@
-import { MINUTE_MS } from '@fitness/core';
-import { formatDate, formatDuration } from '@/lib/format';
+import { MINUTE_MS, formatDate } from '@fitness/core';
+import { formatDuration } from '@/lib/format';
 import { sendDeadlineMs } from '@/lib/outbox/check-in-rules';
 import { WRITE_POLICIES } from '@/lib/outbox/kinds';
 import { type QueuedWrite, isUnsent } from '@/stores/outbox';

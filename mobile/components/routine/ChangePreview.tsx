@@ -1,9 +1,8 @@
-import type { Routine, Standing } from '@fitness/core';
+import { type Routine, type Standing, counted } from '@fitness/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
-import { counted } from '@/lib/format';
 import { previewRoutine } from '@/lib/routine/preview';
 import type { Training } from '@/lib/training';
 

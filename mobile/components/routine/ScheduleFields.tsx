@@ -1,11 +1,10 @@
-import { DAYS_IN_WEEK } from '@fitness/core';
+import { DAYS_IN_WEEK, counted } from '@fitness/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Chip } from '@/components/ui/chip';
 import { Notice } from '@/components/ui/notice';
 import { Stepper } from '@/components/ui/stepper';
 import { Text } from '@/components/ui/text';
-import { counted } from '@/lib/format';
 import type { Schedule } from '@/lib/routine/schemas';
 import { WEEKDAYS } from '@/lib/routine/weekdays';
 

@@ -1,8 +1,8 @@
+import { counted } from '@fitness/core';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { type ReactElement, useState } from 'react';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { ListRow } from '@/components/ui/list-row';
-import { counted } from '@/lib/format';
 import { signOut } from '@/lib/session/lifecycle';
 import { isUnsent, useOutbox } from '@/stores/outbox';
 

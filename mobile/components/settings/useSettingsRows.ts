@@ -1,11 +1,10 @@
-import { latestRoutine } from '@fitness/core';
+import { counted, latestRoutine } from '@fitness/core';
 import type { Href } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Globe from 'lucide-react-native/icons/globe';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import UserRound from 'lucide-react-native/icons/user-round';
-import { counted } from '@/lib/format';
 import { useMe } from '@/lib/hooks/useMe';
 import { usePlaces } from '@/lib/hooks/usePlaces';
 import { useTraining } from '@/lib/hooks/useTraining';

@@ -1,4 +1,4 @@
-import type { Streak } from '@fitness/core';
+import { type Streak, counted } from '@fitness/core';
 import { FlashList } from '@shopify/flash-list';
 import Flame from 'lucide-react-native/icons/flame';
 import Trophy from 'lucide-react-native/icons/trophy';
@@ -11,7 +11,6 @@ import { Skeleton } from '@/components/ui/skeleton';
 import { StatTile } from '@/components/ui/stat-tile';
 import { Text } from '@/components/ui/text';
 import { messageOf } from '@/lib/api/errors';
-import { counted } from '@/lib/format';
 import { useWeekHistory } from '@/lib/hooks/useWeekHistory';
 import type { Training } from '@/lib/training';
 import { WeekCard } from './WeekCard';

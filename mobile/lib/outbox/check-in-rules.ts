@@ -1,7 +1,6 @@
-import { type RouteResponse, SEND_WINDOW_MS, VERDICT_EXPLANATIONS } from '@fitness/core';
+import { type RouteResponse, SEND_WINDOW_MS, VERDICT_EXPLANATIONS, formatDate } from '@fitness/core';
 import { callApi } from '@/lib/api/client';
 import { ApiError } from '@/lib/api/errors';
-import { formatDate } from '@/lib/format';
 import { serverNowMs } from '@/stores/clock';
 import type { QueuedCheckIn } from './kinds';
 

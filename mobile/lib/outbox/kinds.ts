@@ -1,5 +1,6 @@
 import type { CheckIn, CheckInInput, RouteName, RouteRequest, RouteResponse } from '@fitness/core';
 import { callApi } from '@/lib/api/client';
+import { SKIP_ROUTES, STANDING_ROUTES } from '@/lib/query/outdated';
 import { correctionOf, refuseIfExpired } from './check-in-rules';
 import { discardPhoto, photoFile } from './photo-files';
 
@@ -10,7 +11,16 @@ export interface QueuedCheckIn {
   expected: CheckIn;
 }
 
-type PlainKind = 'updateMe' | 'saveRoutine' | 'createPlace' | 'updatePlace' | 'deletePlace';
+type PlainKind =
+  | 'updateMe'
+  | 'saveRoutine'
+  | 'createPlace'
+  | 'updatePlace'
+  | 'deletePlace'
+  | 'requestSkip'
+  | 'decideSkip'
+  | 'withdrawSkip'
+  | 'switchTopic';
 
 /** What is stored for each kind of write. Released shapes must keep opening: they wait on users' phones. */
 export type WriteRequests = { [Kind in PlainKind]: RouteRequest<Kind> } & { createCheckIn: QueuedCheckIn };
@@ -37,8 +47,6 @@ export interface WritePolicy<Request> {
   release?(request: Request): Promise<void>;
 }
 
-const STANDING_ROUTES: readonly RouteName[] = ['getHome', 'getCalendar', 'listWeeks'];
-
 function plain<Kind extends PlainKind>(
   kind: Kind,
   title: string,
@@ -61,6 +69,10 @@ export const WRITE_POLICIES: { [Kind in WriteKind]: WritePolicy<WriteRequests[Ki
   createPlace: plain('createPlace', 'New place', 'check-ins', ['listPlaces']),
   updatePlace: plain('updatePlace', 'Place change', 'check-ins', ['listPlaces']),
   deletePlace: plain('deletePlace', 'Place removal', 'check-ins', ['listPlaces']),
+  switchTopic: plain('switchTopic', 'Notification switch', 'account', ['listMutedTopics']),
+  requestSkip: plain('requestSkip', 'Skip request', 'skips', SKIP_ROUTES),
+  decideSkip: plain('decideSkip', 'Skip decision', 'skips', SKIP_ROUTES),
+  withdrawSkip: plain('withdrawSkip', 'Skip withdrawal', 'skips', SKIP_ROUTES),
   createCheckIn: {
     title: 'Check-in',
     lane: () => 'check-ins',

@@ -1,5 +1,11 @@
-import { type Routine, type Standing, changeRoutine, latestRoutine } from '@fitness/core';
-import { counted, formatDate } from '@/lib/format';
+import {
+  type Routine,
+  type Standing,
+  changeRoutine,
+  counted,
+  formatDate,
+  latestRoutine,
+} from '@fitness/core';
 import { type Training, standingWith } from '@/lib/training';
 
 export interface RoutinePreview {

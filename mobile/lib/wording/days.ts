@@ -1,5 +1,4 @@
-import { type CalendarDay, type DateString, type DayState, sundayOf } from '@fitness/core';
-import { formatDate } from '@/lib/format';
+import { type CalendarDay, type DateString, type DayState, formatDate, sundayOf } from '@fitness/core';
 
 export const DAY_STATE_NAMES: Record<DayState, string> = {
   done: 'Done',

@@ -1,5 +1,4 @@
-import type { DayState, Standing, Week } from '@fitness/core';
-import { counted, formatDate } from '@/lib/format';
+import { type DayState, type Standing, type Week, counted, formatDate } from '@fitness/core';
 
 /** "2/3". An excused day counts as done. */
 export function weekScore({ sessions, excused, target }: Week): string {

@@ -21,7 +21,10 @@ function answerEvents(socket: Socket, services: Services, { handlers, countReque
     };
     previous = previous
       .then(handle)
-      .catch((error: unknown) => explain(error, services.log, event).body)
+      .catch((error: unknown) => {
+        const { body, status } = explain(error, services.log, event);
+        return { ...body, status };
+      })
       .then((answer) => typeof acknowledge === 'function' && acknowledge(answer));
   });
 }

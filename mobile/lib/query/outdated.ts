@@ -1,0 +1,24 @@
+import type { RouteName, ServerEventName } from '@fitness/core';
+
+/** The routes that show the user's own days and streak. */
+export const STANDING_ROUTES: readonly RouteName[] = ['getHome', 'getCalendar', 'listWeeks'];
+
+export const SKIP_ROUTES: readonly RouteName[] = ['listSkipRequests', 'getSkipRequest', ...STANDING_ROUTES];
+
+const CHAT_LIST_ROUTES: readonly RouteName[] = ['listPartners'];
+
+/** The routes that show other people's days and streaks. */
+const COMPANION_ROUTES: readonly RouteName[] = [...CHAT_LIST_ROUTES, 'getSkipRequest'];
+
+const ANYONES_STANDING: readonly RouteName[] = [...STANDING_ROUTES, 'listCheckIns', ...COMPANION_ROUTES];
+
+/** What to fetch again when each event arrives. */
+export const OUTDATED_BY_EVENT: Record<ServerEventName, readonly RouteName[]> = {
+  'message:new': CHAT_LIST_ROUTES,
+  'message:updated': [],
+  'checkin:posted': ANYONES_STANDING,
+  'standing:changed': ANYONES_STANDING,
+  'skip:decided': SKIP_ROUTES,
+  'members:changed': [...COMPANION_ROUTES, 'getChat', 'listSkipRequests', 'listNotifications'],
+  'notification:new': ['listNotifications'],
+};
