@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { CheckInCard } from '@/components/check-ins/CheckInCard';
 import { Loaded } from '@/components/Loaded';
+import { AskToSkipButton } from '@/components/skips/AskToSkipButton';
 import { Text } from '@/components/ui/text';
 import { useCheckInsOn } from '@/lib/hooks/useCheckInsOn';
 import { dayMeaning, longDate } from '@/lib/wording/days';
@@ -35,6 +36,7 @@ export function DayDetails({ date, day, today }: DayDetailsProps): ReactElement 
         <Text variant="heading">{longDate(date)}</Text>
         {day && <Text variant="muted">{dayMeaning(day)}</Text>}
       </View>
+      <AskToSkipButton label="Ask to skip this day" date={date} />
       {/* After a move west, a day that is done can still lie ahead. */}
       {(date <= today || day?.state === 'done') && <DayCheckIns date={date} />}
     </View>

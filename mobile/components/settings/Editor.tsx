@@ -11,6 +11,7 @@ import { useBrowserExit } from './useBrowserExit';
 
 interface EditorProps {
   title: string;
+  saveLabel?: string;
   changed: boolean;
   saving: Saving;
   /** Closes the screen without a question. By default, once saved. */
@@ -22,6 +23,7 @@ interface EditorProps {
 /** A form screen. It closes once saved, and asks before any other way out would lose a change. */
 export function Editor({
   title,
+  saveLabel = 'Save',
   changed,
   saving,
   finished = saving.isSuccess,
@@ -49,7 +51,7 @@ export function Editor({
       footer={
         <>
           {saving.error && <Notice tone="error" message={messageOf(saving.error)} />}
-          <Button label="Save" loading={saving.isPending} onPress={onSave} />
+          <Button label={saveLabel} loading={saving.isPending} onPress={onSave} />
         </>
       }
     >

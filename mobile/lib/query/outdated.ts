@@ -14,11 +14,18 @@ const ANYONES_STANDING: readonly RouteName[] = [...STANDING_ROUTES, 'listCheckIn
 
 /** What to fetch again when each event arrives. */
 export const OUTDATED_BY_EVENT: Record<ServerEventName, readonly RouteName[]> = {
-  'message:new': CHAT_LIST_ROUTES,
+  // A new skip request arrives as a card in the chat.
+  'message:new': [...CHAT_LIST_ROUTES, 'listSkipRequests'],
   'message:updated': [],
   'checkin:posted': ANYONES_STANDING,
   'standing:changed': ANYONES_STANDING,
   'skip:decided': SKIP_ROUTES,
-  'members:changed': [...COMPANION_ROUTES, 'getChat', 'listSkipRequests', 'listNotifications'],
+  'members:changed': [
+    ...COMPANION_ROUTES,
+    'getChat',
+    'listMessages',
+    'listSkipRequests',
+    'listNotifications',
+  ],
   'notification:new': ['listNotifications'],
 };

@@ -1,0 +1,88 @@
+import { type Partner, SKIPS_PER_WEEK, skipOutlookOf, skipRoutes } from '@fitness/core';
+import { randomUUID } from 'expo-crypto';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import { Editor } from '@/components/settings/Editor';
+import { Chip } from '@/components/ui/chip';
+import { Notice } from '@/components/ui/notice';
+import { Text } from '@/components/ui/text';
+import { TextField } from '@/components/ui/text-field';
+import { useDraft } from '@/lib/hooks/useDraft';
+import { useSave } from '@/lib/hooks/useSave';
+import type { Training } from '@/lib/training';
+import { SkipDayPicker } from './SkipDayPicker';
+import { useSkipDays } from './useSkipDays';
+import { approvalEffect } from './wording';
+
+const reasonSchema = skipRoutes.requestSkip.body.pick({ reason: true });
+
+interface SkipFormProps {
+  training: Training;
+  partners: Partner[];
+  initial: { date?: string; partnerId?: string };
+}
+
+export function SkipForm({ training, partners, initial }: SkipFormProps): ReactElement {
+  const [id] = useState(() => randomUUID());
+  const [pickedDate, setPickedDate] = useState(initial.date);
+  const [pickedPartnerId, setPickedPartnerId] = useState(initial.partnerId);
+  const [hasTried, setHasTried] = useState(false);
+  const draft = useDraft(reasonSchema, { reason: '' });
+  const saving = useSave('requestSkip');
+  const days = useSkipDays(training);
+
+  const date = days.find((day) => day.date === pickedDate && !day.obstacle)?.date;
+  const partner = partners.find(({ userId }) => userId === pickedPartnerId) ?? partners[0];
+  const outlook = date ? skipOutlookOf(training.ledger, date, training.moment) : null;
+
+  function send(): void {
+    const parsed = draft.check();
+    setHasTried(!date);
+    if (!parsed || !date || !partner) return;
+    saving.save(
+      { body: { id, date, partnerId: partner.userId, ...parsed } },
+      `You asked ${partner.displayName}`,
+    );
+  }
+
+  return (
+    <Editor
+      title="Ask to skip"
+      saveLabel="Send request"
+      changed={draft.changed}
+      saving={saving}
+      onSave={send}
+    >
+      <Text variant="heading">Which day?</Text>
+      <SkipDayPicker days={days} value={date} onChange={setPickedDate} />
+      {outlook ? (
+        <Notice
+          tone={outlook.weekIfApproved.outcome === 'qualified' ? 'success' : 'info'}
+          title={approvalEffect(outlook, 'your')}
+          message={`Skips ${outlook.laterWeek ? 'that' : 'this'} week: ${outlook.skipsLeft} of ${SKIPS_PER_WEEK} left.`}
+        />
+      ) : (
+        <Notice tone={hasTried ? 'error' : 'info'} message="Pick a day to see what approval would do." />
+      )}
+      <Text variant="heading">Who decides?</Text>
+      <View role="radiogroup" aria-label="Partner" className="flex-row flex-wrap gap-2">
+        {partners.map(({ userId, displayName }) => (
+          <Chip
+            key={userId}
+            role="radio"
+            label={displayName}
+            selected={userId === partner?.userId}
+            onPress={() => setPickedPartnerId(userId)}
+          />
+        ))}
+      </View>
+      <TextField
+        label="Reason (optional)"
+        multiline
+        value={draft.values.reason}
+        error={draft.errors.reason}
+        onChangeText={(reason) => draft.change({ reason })}
+      />
+    </Editor>
+  );
+}

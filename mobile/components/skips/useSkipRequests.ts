@@ -1,0 +1,31 @@
+import { type SkipRequest, skipStatusAt } from '@fitness/core';
+import { useNow } from '@/lib/hooks/useNow';
+import { useRouteQuery } from '@/lib/hooks/useRoute';
+import { useSession } from '@/stores/session';
+
+function requestAt(request: SkipRequest, nowMs: number): SkipRequest {
+  return { ...request, status: skipStatusAt(request.status, Date.parse(request.expiresAt), nowMs) };
+}
+
+/** Expires on time, with or without word from the server. */
+export function useCurrentRequest(request: SkipRequest): SkipRequest {
+  return requestAt(request, useNow());
+}
+
+export function useIsMine({ userId }: SkipRequest): boolean {
+  return useSession((state) => state.session?.userId === userId);
+}
+
+/** The pending requests, soonest deadline first. */
+export function usePendingSkips(): { received: SkipRequest[]; sent: SkipRequest[] } {
+  const { data } = useRouteQuery('listSkipRequests', { query: { status: 'pending' } });
+  const myId = useSession((state) => state.session?.userId);
+  const nowMs = useNow();
+  const pending = (data?.skipRequests ?? [])
+    .filter((request) => requestAt(request, nowMs).status === 'pending')
+    .sort((first, second) => first.expiresAt.localeCompare(second.expiresAt));
+  return {
+    received: pending.filter(({ userId }) => userId !== myId),
+    sent: pending.filter(({ userId }) => userId === myId),
+  };
+}
