@@ -1,0 +1,124 @@
+import { randomUUID } from 'node:crypto';
+import { clientEvents, routes } from '@fitness/core';
+import { expect, test } from 'vitest';
+import { GYM, MON_WED_FRI, makePhoto } from '../testing';
+import { askToSkip, pair } from '../testing/partners';
+import { listen } from '../testing/sockets';
+import { serverForTest } from '../testing/vitest';
+
+const SECRET = 'Confidential';
+const HOME = { lat: 48.13579, lng: 11.24681 };
+
+/** A valid value for each required field in the contract. Ids are filled in by the walk. */
+const SAMPLES = {
+  ...GYM,
+  ...MON_WED_FRI,
+  email: 'visitor@example.com',
+  code: '123456',
+  name: 'Visitor',
+  body: 'Hello',
+  emoji: '💪',
+  from: '2027-01-01',
+  to: '2027-01-31',
+  date: '2027-01-07',
+  capturedAt: '2027-01-04T12:00:00Z',
+  accuracyM: 10,
+  after: '0',
+  seq: 1,
+  position: 1,
+  decision: 'approved',
+  topic: 'skips',
+  enabled: true,
+};
+
+/** The route's request with each of the ids in turn. A field named like a known id always gets that one. */
+function requestsFor(name, ids) {
+  const uuids = Object.values(ids).filter((id) => id !== ids.token);
+  const requests = [...uuids, randomUUID()].map((id) => {
+    const parts = ['params', 'query', 'body']
+      .filter((part) => routes[name][part])
+      .map((part) => {
+        const schema = routes[name][part];
+        const fields = Object.keys(schema.shape).map((key) => [
+          key,
+          ids[key] ?? (/^id$|Id$/.test(key) ? id : SAMPLES[key]),
+        ]);
+        const value = Object.fromEntries(fields);
+        expect(schema.safeParse(value).error, `Add the fields of ${name} to SAMPLES`).toBeUndefined();
+        return [part, value];
+      });
+    return JSON.stringify(Object.fromEntries(parts));
+  });
+  return [...new Set(requests)].map((request) => JSON.parse(request));
+}
+
+test.each(['a stranger', 'an ex-partner'])(
+  'no route or event lets %s see or change anything',
+  async (who) => {
+    const server = await serverForTest();
+    const [ada, ben, outsider] = await Promise.all([server.signIn(), server.signIn(), server.signIn()]);
+    await ada.saveRoutine();
+    await outsider.saveRoutine();
+      const { token } = await ada.call('createInvite', { body: {} });
+    const wasPartner = who === 'an ex-partner';
+    const old = await (wasPartner ? outsider : ben).call('acceptInvite', { params: { token } });
+    const chatId = await pair(ada, ben);
+  const place = await ada.savePlace({ name: SECRET, ...HOME });
+    const photoKey = await ada.uploadPhoto();
+    const checkIn = await ada.checkIn({ photoKey, ...HOME });
+    const say = async (chatId) =>
+      (await ada.call('sendMessage', { body: { id: randomUUID(), chatId, body: SECRET } })).message.id;
+    const chats = [
+      { chatId, messageId: await say(chatId) },
+      { chatId: old.chatId, messageId: await say(old.chatId) },
+    ];
+    if (wasPartner) await ada.call('endPartnership', { params: { userId: outsider.id } });
+
+    const { socket, heard } = await listen(server, outsider);
+    const skip = await askToSkip(ada, ben, '2027-01-08', SECRET);
+    await say(chatId);
+    const known = {
+      token,
+      photoKey,
+      userId: ada.id,
+      partnerId: ada.id,
+      placeId: place.id,
+      checkInId: checkIn.id,
+      skipId: skip.id,
+    };
+    const requestsTo = (name) => chats.flatMap((chat) => requestsFor(name, { ...known, ...chat }));
+    const adasView = () =>
+      Promise.all([
+        ada.call('getHome'),
+        ada.call('listPlaces'),
+        ada.call('listPartners'),
+        ada.call('listSkipRequests', { query: {} }),
+        ada.call('listMessages', { params: { chatId }, query: {} }),
+      ]);
+    const before = await adasView();
+    const secrets = new RegExp([SECRET, ada.email, ben.id, photoKey, HOME.lat, HOME.lng].join('|'));
+
+    for (const [event, name] of Object.entries(clientEvents)) {
+      for (const { body } of requestsTo(name)) {
+        const answer = await socket.emitWithAck(event, body);
+        expect(answer, event).toMatchObject({ status: 404 });
+        expect(JSON.stringify(answer), event).not.toMatch(secrets);
+      }
+    }
+    const file = await makePhoto();
+    // Signing out would leave the rest of the walk without a token.
+    for (const name of [...Object.keys(routes).filter((name) => name !== 'signOut'), 'signOut']) {
+      for (const request of requestsTo(name).slice(0, name === 'signOut' ? 1 : undefined)) {
+        const response = await outsider.send(name, { ...request, file });
+        expect(response.status, name).toBeLessThan(500);
+        if (!routes[name].public) expect(response.status, name).not.toBe(401);
+        if (routes[name].download) expect(response.ok, name).toBe(false);
+        expect(await response.text(), name).not.toMatch(secrets);
+      }
+    }
+    expect(JSON.stringify(heard)).not.toMatch(secrets);
+    expect(JSON.stringify(heard)).not.toContain(ada.id);
+    expect(await adasView()).toEqual(before);
+  },
+  60_000,
+);
