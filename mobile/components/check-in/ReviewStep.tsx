@@ -4,6 +4,7 @@ import Timer from 'lucide-react-native/icons/timer';
 import { type ReactElement, useEffect } from 'react';
 import { View } from 'react-native';
 import { LocationProblem } from '@/components/location/LocationProblem';
+import { CheckInAudience } from '@/components/partners/CheckInAudience';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
@@ -81,6 +82,7 @@ export function ReviewStep({ shot, places, training, onRetake, onQueued }: Revie
       {draft && fix ? (
         <>
           <VerdictNotice checkIn={draft.expected} />
+          <CheckInAudience />
           <Text variant="heading">Place</Text>
           <PlaceChoices
             fix={fix}

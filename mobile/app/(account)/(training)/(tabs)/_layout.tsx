@@ -5,15 +5,24 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { SettingsPanel } from '@/components/settings/SettingsPanel';
 import { OutboxBar } from '@/components/outbox/OutboxBar';
+import { useResumeInvite } from '@/components/invites/useResumeInvite';
+import { usePartnersTabOptions } from '@/components/partners/usePartnersTabOptions';
 import { tabOptions, useTabBarOptions } from '@/components/shell/tab-options';
 import { TabHeader } from '@/components/shell/TabHeader';
 
+// Home is not the first tab, but it is where the app opens and where Back leads.
+export const unstable_settings = { anchor: 'index' };
+
 export default function TabsLayout(): ReactElement {
   const tabBarOptions = useTabBarOptions();
+  const partnersOptions = usePartnersTabOptions();
+  useResumeInvite();
   return (
     <View className="flex-1">
       <TabHeader />
       <Tabs
+        initialRouteName="index"
+        backBehavior="initialRoute"
         screenOptions={tabBarOptions}
         tabBar={(props) => (
           <>
@@ -22,6 +31,7 @@ export default function TabsLayout(): ReactElement {
           </>
         )}
       >
+        <Tabs.Screen name="partners" options={partnersOptions} />
         <Tabs.Screen name="index" options={tabOptions('Home', House)} />
         <Tabs.Screen name="calendar" options={tabOptions('Calendar', CalendarDays)} />
       </Tabs>

@@ -1,11 +1,14 @@
 import { router } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
 import type { ReactElement } from 'react';
+import { RiskBanners } from '@/components/at-risk/RiskBanners';
 import { StreakCard } from '@/components/home/StreakCard';
 import { ThisWeekCard } from '@/components/home/ThisWeekCard';
 import { TodaysCheckIns } from '@/components/home/TodaysCheckIns';
 import { Loaded } from '@/components/Loaded';
+import { NoPartnersCard } from '@/components/partners/NoPartnersCard';
 import { ZoneOffer } from '@/components/settings/ZoneOffer';
+import { MySkips, SkipsToDecide } from '@/components/skips/HomeSkips';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { usePullToRefresh } from '@/lib/hooks/usePullToRefresh';
@@ -19,6 +22,7 @@ export default function HomeTab(): ReactElement {
       <Loaded query={query}>
         {(training) => (
           <>
+            <SkipsToDecide />
             <ZoneOffer />
             <StreakCard streak={training.streak} />
             <ThisWeekCard training={training} />
@@ -28,7 +32,10 @@ export default function HomeTab(): ReactElement {
               onPress={() => router.push('/check-in')}
               className="min-h-14"
             />
+            <RiskBanners training={training} />
             <TodaysCheckIns today={training.today} />
+            <MySkips />
+            <NoPartnersCard />
           </>
         )}
       </Loaded>

@@ -1,0 +1,51 @@
+import { appPaths } from '@fitness/core';
+import { type Href, router } from 'expo-router';
+import Link from 'lucide-react-native/icons/link';
+import { type ReactElement, useState } from 'react';
+import { Button } from '@/components/ui/button';
+import { ListRow } from '@/components/ui/list-row';
+import { Sheet } from '@/components/ui/sheet';
+import { TextField } from '@/components/ui/text-field';
+
+// People paste the whole message, not only its link.
+const TOKEN_IN_TEXT = /\/invite\/([\w-]+)/i;
+
+export function PasteInviteRow(): ReactElement {
+  const [open, setOpen] = useState(false);
+  const [text, setText] = useState('');
+  const [tried, setTried] = useState(false);
+  const token = TOKEN_IN_TEXT.exec(text)?.[1];
+
+  function openInvite(): void {
+    setTried(!token);
+    if (!token) return;
+    setOpen(false);
+    setText('');
+    router.push(appPaths.invite(token) as Href);
+  }
+
+  return (
+    <>
+      <ListRow title="Paste an invite link" icon={Link} onPress={() => setOpen(true)} />
+      <Sheet
+        open={open}
+        onClose={() => setOpen(false)}
+        title="Paste an invite link"
+        footer={<Button label="Open invite" onPress={openInvite} />}
+      >
+        <TextField
+          label="Link from your partner"
+          value={text}
+          onChangeText={setText}
+          onSubmitEditing={openInvite}
+          inputMode="url"
+          autoCapitalize="none"
+          autoCorrect={false}
+          error={
+            tried && !token ? 'That is not an invite link. Paste the whole link that you were sent.' : null
+          }
+        />
+      </Sheet>
+    </>
+  );
+}

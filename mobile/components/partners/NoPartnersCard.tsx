@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { InviteButton } from '@/components/invites/InviteButton';
+import { Card } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import { useRouteQuery } from '@/lib/hooks/useRoute';
+
+export function NoPartnersCard(): ReactElement | null {
+  const { data } = useRouteQuery('listPartners', {});
+  if (data?.partners.length !== 0) return null;
+  return (
+    <Card className="gap-3">
+      <Text variant="heading">No partners yet</Text>
+      <Text variant="muted">A partner sees your check-ins and can excuse a day when you cannot train.</Text>
+      <InviteButton variant="outline" />
+    </Card>
+  );
+}
