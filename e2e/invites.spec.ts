@@ -1,0 +1,65 @@
+import { expect, test } from './support';
+import { signUpTrainee } from './support/training';
+
+const button = (phone, name) => phone.getByRole('button', { name, exact: true });
+
+test('acceptance 5: an invite survives sign-up and a restart, pairs two people and works once', async ({
+  openPhone,
+  server,
+}) => {
+  const maya = await openPhone({
+    person: await signUpTrainee(server),
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
+  await expect(maya.getByText('No partners yet')).toBeVisible();
+  await button(maya, 'Invite a partner').click();
+  const link = await maya.getByTestId('invite-link').innerText();
+  await button(maya, 'Share link').click();
+  await expect(maya.getByText('Link copied')).toBeVisible();
+  expect(await maya.evaluate('navigator.clipboard.readText()')).toContain(link);
+
+  const ada = await openPhone({ path: link, colorScheme: 'dark', width: 360 });
+  await expect(ada.getByText('Maya Okafor invited you')).toBeVisible();
+  await button(ada, 'Accept invite').click();
+  await ada.getByLabel('E-mail address').fill('ada@example.com');
+  await button(ada, 'Continue').click();
+  await expect(ada.getByLabel('Display name')).toBeVisible();
+  await ada.reload();
+  await ada.getByLabel('Display name').fill('Ada');
+  await button(ada, 'Next').click();
+  await ada.getByRole('checkbox', { name: 'Monday' }).click();
+  for (const name of ['Next', 'Next', 'Skip']) await button(ada, name).click();
+  await expect(ada).toHaveURL(/\/chat\/.+/);
+  const chatUrl = new RegExp(new URL(ada.url()).pathname);
+
+  await expect(maya.getByText('No partners yet')).toBeHidden();
+  await maya.getByLabel(/^Partners/).click();
+  await maya.getByRole('button', { name: /Ada.*0\/1 this week/ }).click();
+  await expect(maya).toHaveURL(chatUrl);
+
+  await ada.goto(link);
+  await expect(ada).toHaveURL(chatUrl);
+  for (const person of [undefined, await signUpTrainee(server)]) {
+    const latecomer = await openPhone({ person, path: link });
+    await expect(latecomer.getByText('Link no longer valid')).toBeVisible();
+  }
+});
+
+test('a pasted link pairs, and a check-in then badges the tab', async ({ openPhone, server }) => {
+  const inviter = await signUpTrainee(server);
+  const { token } = await inviter.call('createInvite', { body: {} });
+  const phone = await openPhone({ person: await signUpTrainee(server), path: '/partners', width: 360 });
+  await button(phone, 'Paste an invite link').click();
+  await phone.getByLabel('Link from your partner').fill('hello');
+  await button(phone, 'Open invite').click();
+  await expect(phone.getByText('That is not an invite link.')).toBeVisible();
+  await phone.getByLabel('Link from your partner').fill(` Join me: ${server.url}/invite/${token}. `);
+  await button(phone, 'Open invite').click();
+  await button(phone, 'Accept invite').click();
+  await expect(phone).toHaveURL(/\/chat\/.+/);
+
+  await phone.goto('/partners');
+  await inviter.checkIn();
+  await expect(phone.getByLabel('Partners, 1 waiting')).toBeVisible();
+  await expect(phone.getByRole('button', { name: /Maya Okafor.*1\/3 this week.*1 new/ })).toBeVisible();
+});
