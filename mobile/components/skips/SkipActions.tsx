@@ -11,6 +11,7 @@ import { useWrite } from '@/lib/hooks/useWrite';
 import { shareLink } from '@/lib/share-link';
 import { longDate } from '@/lib/wording/days';
 import { type QueuedWrite, isUnsent, useOutbox } from '@/stores/outbox';
+import { showToast } from '@/stores/toasts';
 
 const noteSchema = skipRoutes.decideSkip.body.pick({ note: true });
 
@@ -50,6 +51,11 @@ function DecisionButtons({
   );
 }
 
+/** Home drops a card once its request has ended, and would take the inline message with it. */
+function announceRefusal(error: Error): void {
+  showToast({ tone: 'error', message: messageOf(error) });
+}
+
 function actionOf(write: QueuedWrite): string {
   if (write.kind !== 'decideSkip') return 'withdrawal';
   return write.request.body.decision === 'approved' ? 'approval' : 'answer';
@@ -87,7 +93,9 @@ export function SkipActions({ request, isMine }: { request: SkipRequest; isMine:
       )}
       {isPending && !underWay && !isMine && (
         <DecisionButtons
-          onDecide={(answer, note) => decision.mutate({ params, body: { decision: answer, note } })}
+          onDecide={(answer, note) =>
+            decision.mutateAsync({ params, body: { decision: answer, note } }).catch(announceRefusal)
+          }
         />
       )}
       {isPending && !underWay && isMine && (
