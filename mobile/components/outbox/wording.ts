@@ -26,6 +26,8 @@ export function subjectOf(write: QueuedWrite): string | undefined {
     case 'createPlace':
     case 'updatePlace':
       return write.request.body.name;
+    case 'sendMessage':
+      return write.request.body.body;
     default:
       return undefined;
   }

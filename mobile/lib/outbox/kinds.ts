@@ -1,6 +1,7 @@
 import type { CheckIn, CheckInInput, RouteName, RouteRequest, RouteResponse } from '@fitness/core';
 import { callApi } from '@/lib/api/client';
 import { SKIP_ROUTES, STANDING_ROUTES } from '@/lib/query/outdated';
+import { emitEvent } from '@/lib/realtime/socket';
 import { correctionOf, refuseIfExpired } from './check-in-rules';
 import { discardPhoto, photoFile } from './photo-files';
 
@@ -22,8 +23,15 @@ type PlainKind =
   | 'withdrawSkip'
   | 'switchTopic';
 
+type ChatKind = 'sendMessage' | 'addReaction' | 'removeReaction';
+
+/** A reaction's body names no chat, and its lane needs one. */
+type ChatWrite<Kind extends ChatKind> = RouteRequest<Kind> & { chatId: string };
+
 /** What is stored for each kind of write. Released shapes must keep opening: they wait on users' phones. */
-export type WriteRequests = { [Kind in PlainKind]: RouteRequest<Kind> } & { createCheckIn: QueuedCheckIn };
+export type WriteRequests = { [Kind in PlainKind]: RouteRequest<Kind> } & {
+  [Kind in ChatKind]: ChatWrite<Kind>;
+} & { createCheckIn: QueuedCheckIn };
 export type WriteKind = keyof WriteRequests;
 
 interface Delivery<Request> {
@@ -62,6 +70,12 @@ function plain<Kind extends PlainKind>(
   };
 }
 
+const IN_CHAT = {
+  lane: ({ chatId }: { chatId: string }) => `chat:${chatId}`,
+  retries: 3,
+  outdates: ['listMessages'],
+} as const;
+
 export const WRITE_POLICIES: { [Kind in WriteKind]: WritePolicy<WriteRequests[Kind]> } = {
   updateMe: plain('updateMe', 'Profile change', 'account', ['getMe', ...STANDING_ROUTES]),
   saveRoutine: plain('saveRoutine', 'Routine change', 'account', STANDING_ROUTES),
@@ -73,6 +87,21 @@ export const WRITE_POLICIES: { [Kind in WriteKind]: WritePolicy<WriteRequests[Ki
   requestSkip: plain('requestSkip', 'Skip request', 'skips', SKIP_ROUTES),
   decideSkip: plain('decideSkip', 'Skip decision', 'skips', SKIP_ROUTES),
   withdrawSkip: plain('withdrawSkip', 'Skip withdrawal', 'skips', SKIP_ROUTES),
+  sendMessage: {
+    ...IN_CHAT,
+    title: 'Message',
+    deliver: ({ body }, { token }) => emitEvent('message:send', { body }, token),
+  },
+  addReaction: {
+    ...IN_CHAT,
+    title: 'Reaction',
+    deliver: ({ body }, { token }) => emitEvent('reaction:add', { body }, token),
+  },
+  removeReaction: {
+    ...IN_CHAT,
+    title: 'Reaction removal',
+    deliver: ({ body }, { token }) => emitEvent('reaction:remove', { body }, token),
+  },
   createCheckIn: {
     title: 'Check-in',
     lane: () => 'check-ins',

@@ -1,0 +1,107 @@
+import { randomUUID } from 'node:crypto';
+import type { Page } from '@playwright/test';
+import type { Person } from '../server/src/testing';
+import { expect, test as base } from './support';
+import { button, checkInByPhone } from './support/check-in';
+import { signUpTrainee } from './support/training';
+
+const test = base.extend<{ pair: { maya: Person; sam: Person; chatId: string; path: string } }>({
+  async pair({ server }, provide) {
+    const maya = await signUpTrainee(server);
+    const sam = await server.signIn({ displayName: 'Sam Reyes' });
+    await sam.saveRoutine();
+    const { token } = await maya.call('createInvite', { body: {} });
+    const { chatId } = await sam.call('acceptInvite', { params: { token } });
+    await provide({ maya, sam, chatId, path: `/chat/${chatId}` });
+  },
+});
+
+async function say(phone: Page, text: string) {
+  await phone.getByRole('textbox', { name: 'Message' }).fill(text);
+  await button(phone, 'Send').click();
+}
+
+test("acceptance 2: a check-in card appears live in the partner's chat", async ({
+  openPhone,
+  pair: { maya, sam, path },
+}) => {
+  const chat = await openPhone({ person: sam, path });
+  await expect(chat.getByText('No messages yet')).toBeVisible();
+  const phone = await openPhone({ person: maya });
+  await checkInByPhone(phone);
+  await expect(chat.getByRole('article')).toContainText('Iron Works');
+
+  await phone.goto(path);
+  await button(chat, 'React').click();
+  await chat.getByRole('checkbox', { name: '🔥' }).click();
+  await expect(phone.getByRole('checkbox', { name: '🔥 1' })).toBeVisible();
+  await button(chat, 'Reply').click();
+  await say(chat, 'Strong start');
+  await expect(phone.getByTestId('post').filter({ hasText: 'Strong start' })).toContainText(
+    'Replying to Maya',
+  );
+  await expect.poll(() => maya.call('listPartners', {})).toMatchObject({ partners: [{ unread: 0 }] });
+  await phone.screenshot({ path: test.info().outputPath('chat.png') });
+  await chat.getByRole('checkbox', { name: '🔥 1' }).click();
+  await expect(phone.getByRole('checkbox')).toHaveCount(0);
+});
+
+test('three messages written offline arrive once each, in order, after a restart', async ({
+  openPhone,
+  pair: { maya, sam, chatId, path },
+}) => {
+  const texts = ['First', 'Second', 'Third'];
+  const phone = await openPhone({ person: maya, path, installed: true });
+  await phone.waitForFunction(() => Object.values(localStorage).join().includes('hasOlder'));
+  await phone.context().setOffline(true);
+  for (const text of texts) await say(phone, text);
+  await phone.reload();
+  await expect(phone.getByText('Waiting to send', { exact: true })).toHaveCount(3);
+  await sam.call('sendMessage', { body: { id: randomUUID(), chatId, body: 'Missed' } });
+
+  await phone.context().setOffline(false);
+  await expect(phone.getByText('Missed')).toBeVisible();
+  await expect(phone.getByText('Waiting to send', { exact: true })).toHaveCount(0);
+  await expect(phone.getByTestId('post')).toHaveCount(4);
+  const { messages } = await sam.call('listMessages', { params: { chatId }, query: {} });
+  expect(messages.map(({ body }) => body)).toEqual(['Missed', ...texts]);
+});
+
+test('ending a partnership hides the messages that the partner had loaded', async ({
+  openPhone,
+  pair: { maya, sam, path },
+}) => {
+  const chat = await openPhone({ person: sam, path });
+  const phone = await openPhone({ person: maya, path });
+  await say(phone, 'Goodbye');
+  await expect(chat.getByText('Goodbye')).toBeVisible();
+  await button(phone, 'End partnership').click();
+  await phone.getByText('End partnership', { exact: true }).click();
+  await expect(chat.getByText('This chat is closed')).toBeVisible();
+  await expect.poll(() => chat.evaluate(() => Object.values(localStorage).join())).not.toContain('Goodbye');
+});
+
+test('scrolling up loads older pages', async ({ openPhone, server, pair: { maya, sam, chatId, path } }) => {
+  for (let count = 1; count <= 60; count++) {
+    server.clock.advance(5000);
+    await sam.call('sendMessage', { body: { id: randomUUID(), chatId, body: `Note ${count}` } });
+  }
+  const phone = await openPhone({ person: maya, path });
+  await expect(phone.getByText('Note 60')).toBeInViewport();
+  await phone.mouse.move(200, 400);
+  await expect(async () => {
+    await phone.mouse.wheel(0, -3000);
+    await expect(phone.getByText('Note 1', { exact: true })).toBeVisible({ timeout: 300 });
+  }).toPass({ timeout: 15_000 });
+});
+
+test('a skip request is decided on its card', async ({ openPhone, pair: { maya, sam, chatId, path } }) => {
+  const chat = await openPhone({ person: sam, chatId, path });
+  await expect(chat.getByText('No messages yet')).toBeVisible();
+  await maya.call('requestSkip', { body: { id: randomUUID(), partnerId: sam.id, date: '2027-01-08' } });
+  await chat.getByRole('button', { name: /^Approve/ }).click();
+  await expect(chat.getByTestId('post')).toContainText('Approved');
+  await expect
+    .poll(() => maya.call('listMessages', { params: { chatId }, query: {} }))
+    .toMatchObject({ messages: [{ skipRequest: { status: 'approved' } }] });
+});

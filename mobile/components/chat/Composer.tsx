@@ -1,0 +1,70 @@
+import { routes } from '@fitness/core';
+import { randomUUID } from 'expo-crypto';
+import Send from 'lucide-react-native/icons/send';
+import X from 'lucide-react-native/icons/x';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import { IconButton } from '@/components/ui/icon-button';
+import { Input } from '@/components/ui/input';
+import { Notice } from '@/components/ui/notice';
+import type { Post } from '@/lib/chat/posts';
+import { enqueue } from '@/lib/outbox/queue';
+import { Quote } from './Quote';
+
+interface ComposerProps {
+  chatId: string;
+  replyTo?: Post;
+  onReplyEnd: () => void;
+}
+
+export function Composer({ chatId, replyTo, onReplyEnd }: ComposerProps): ReactElement {
+  const [text, setText] = useState('');
+  const [problem, setProblem] = useState<string>();
+
+  function send(): void {
+    const input = routes.sendMessage.body.safeParse({
+      id: randomUUID(),
+      chatId,
+      body: text,
+      replyToId: replyTo?.id,
+    });
+    setProblem(input.error?.issues[0]?.message);
+    if (!input.success) return;
+    setText('');
+    enqueue('sendMessage', { chatId, body: input.data }).then(onReplyEnd, () => {
+      setText((typedSince) => text + typedSince);
+      setProblem('The message could not be saved. Try again.');
+    });
+  }
+
+  return (
+    <>
+      {replyTo && (
+        <View className="flex-row items-center justify-between">
+          <Quote message={replyTo} />
+          <IconButton icon={X} label="Cancel reply" tone="muted" onPress={onReplyEnd} />
+        </View>
+      )}
+      {problem ? <Notice tone="error" message={problem} /> : null}
+      <View className="flex-row items-end gap-2">
+        <Input
+          multiline
+          aria-label="Message"
+          placeholder="Message"
+          value={text}
+          onChangeText={setText}
+          invalid={Boolean(problem)}
+          className="max-h-32 min-h-12 flex-1"
+        />
+        <IconButton
+          icon={Send}
+          label="Send"
+          tone="onPrimary"
+          disabled={!text.trim()}
+          onPress={send}
+          className="bg-primary"
+        />
+      </View>
+    </>
+  );
+}

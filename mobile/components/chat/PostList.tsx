@@ -1,0 +1,87 @@
+import type { Person } from '@fitness/core';
+import { FlashList } from '@shopify/flash-list';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { Chip } from '@/components/ui/chip';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Notice } from '@/components/ui/notice';
+import { Sheet } from '@/components/ui/sheet';
+import type { Post } from '@/lib/chat/posts';
+import type { OpenChat } from '@/lib/chat/useChat';
+import { PostRow } from './PostRow';
+
+const EMOJIS = ['💪', '🔥', '👏', '❤️', '😂', '👍'];
+const FOLLOW_LATEST = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: 0.3,
+  animateAutoScrollToBottom: false,
+};
+
+interface PostListProps {
+  posts: Post[];
+  chat: OpenChat;
+  members?: Person[];
+  onReply: (post: Post) => void;
+}
+
+export function PostList({ posts, chat, members, onReply }: PostListProps): ReactElement {
+  const [reactingTo, setReactingTo] = useState<Post>();
+  if (posts.length === 0) {
+    return (
+      <EmptyState
+        icon={MessageCircle}
+        title="No messages yet"
+        text="Say hello. Check-ins appear here too."
+        className="flex-1"
+      />
+    );
+  }
+  return (
+    <>
+      {chat.olderError && (
+        <Notice
+          tone="error"
+          message="Older messages could not be loaded."
+          className="m-4"
+          action={<Button label="Try again" variant="outline" onPress={chat.loadOlder} />}
+        />
+      )}
+      <FlashList
+        data={posts}
+        keyExtractor={({ id }) => id}
+        getItemType={({ type }) => type}
+        maintainVisibleContentPosition={FOLLOW_LATEST}
+        onStartReached={chat.loadOlder}
+        keyboardShouldPersistTaps="handled"
+        renderItem={({ item }) => (
+          <PostRow
+            post={item}
+            chat={chat}
+            avatarUrl={members?.find(({ userId }) => userId === item.senderId)?.avatarUrl}
+            onReply={onReply}
+            onReact={setReactingTo}
+          />
+        )}
+      />
+      {reactingTo && (
+        <Sheet open title="React" onClose={() => setReactingTo(undefined)}>
+          <View className="flex-row flex-wrap gap-2">
+            {EMOJIS.map((emoji) => (
+              <Chip
+                key={emoji}
+                label={emoji}
+                selected={chat.isMyReaction(reactingTo, emoji)}
+                onPress={() => {
+                  chat.toggleReaction(reactingTo, emoji);
+                  setReactingTo(undefined);
+                }}
+              />
+            ))}
+          </View>
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import { format } from 'date-fns';
+import Reply from 'lucide-react-native/icons/reply';
+import SmilePlus from 'lucide-react-native/icons/smile-plus';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { CheckInCard } from '@/components/check-ins/CheckInCard';
+import { SkipCard } from '@/components/skips/SkipCard';
+import { Avatar } from '@/components/ui/avatar';
+import { Chip } from '@/components/ui/chip';
+import { IconButton } from '@/components/ui/icon-button';
+import { Text } from '@/components/ui/text';
+import { type Post, authorOf, summaryOf } from '@/lib/chat/posts';
+import type { OpenChat } from '@/lib/chat/useChat';
+import { Quote } from './Quote';
+
+interface PostRowProps {
+  post: Post;
+  chat: OpenChat;
+  avatarUrl?: string | null;
+  onReply: (post: Post) => void;
+  onReact: (post: Post) => void;
+}
+
+function timeOf({ createdAt, unsent }: Post): string {
+  if (createdAt) return format(createdAt, 'EEE d MMM, HH:mm');
+  return unsent ? 'Waiting to send' : 'Sent';
+}
+
+function Content({ post }: { post: Post }): ReactElement {
+  if (post.checkIn) return <CheckInCard key={post.id} checkIn={post.checkIn} />;
+  if (post.skipRequest) return <SkipCard key={post.id} request={post.skipRequest} />;
+  return <Text selectable>{summaryOf(post)}</Text>;
+}
+
+export function PostRow({ post, chat, avatarUrl, onReply, onReact }: PostRowProps): ReactElement {
+  const emojis = post.reactions.map(({ emoji }) => emoji);
+  return (
+    <View testID="post" className="gap-2 border-b border-border px-4 pb-3 pt-2">
+      <View className="flex-row items-center">
+        <Avatar name={authorOf(post)} url={avatarUrl} size={36} />
+        <View className="flex-1 pl-3">
+          <Text numberOfLines={1} className="font-semibold">
+            {authorOf(post)}
+          </Text>
+          <Text variant="caption">{timeOf(post)}</Text>
+        </View>
+        <IconButton icon={Reply} label="Reply" tone="muted" size={18} onPress={() => onReply(post)} />
+        <IconButton icon={SmilePlus} label="React" tone="muted" size={18} onPress={() => onReact(post)} />
+      </View>
+      <View className="gap-2 pl-12">
+        {post.replyTo && <Quote message={post.replyTo} />}
+        <Content post={post} />
+        {emojis.length > 0 && (
+          <View className="flex-row flex-wrap gap-2">
+            {[...new Set(emojis)].map((emoji) => (
+              <Chip
+                key={emoji}
+                label={`${emoji} ${emojis.filter((each) => each === emoji).length}`}
+                selected={chat.isMyReaction(post, emoji)}
+                onPress={() => chat.toggleReaction(post, emoji)}
+              />
+            ))}
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
