@@ -1,6 +1,7 @@
 import { counted, latestRoutine } from '@fitness/core';
 import type { Href } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
+import Bell from 'lucide-react-native/icons/bell';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Globe from 'lucide-react-native/icons/globe';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -37,6 +38,7 @@ export function useSettingsRows(): SettingsRow[] {
       icon: MapPin,
       href: '/settings/places',
     },
+    { title: 'Notifications', icon: Bell, href: '/settings/notifications' },
     { title: 'Name', subtitle: me?.displayName, icon: UserRound, href: '/settings/name' },
     { title: 'Time zone', subtitle: me && cityOf(me.timezone), icon: Globe, href: '/settings/time-zone' },
   ];

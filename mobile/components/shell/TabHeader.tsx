@@ -2,6 +2,7 @@ import { DEFAULT_DISPLAY_NAME } from '@fitness/core';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { InboxBell } from '@/components/inbox/InboxBell';
 import { Avatar } from '@/components/ui/avatar';
 import { Wordmark } from '@/components/Wordmark';
 import { useMe } from '@/lib/hooks/useMe';
@@ -22,6 +23,7 @@ export function TabHeader(): ReactElement {
           <Avatar name={me?.displayName ?? DEFAULT_DISPLAY_NAME} url={me?.avatarUrl} size={36} />
         </Pressable>
         <Wordmark />
+        <InboxBell className="absolute right-3 top-2" />
       </View>
     </View>
   );

@@ -1,0 +1,45 @@
+import { type Partner, appPaths, describeOwnRisk, describePartnerRisk } from '@fitness/core';
+import { type Href, router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
+import { useRouteQuery } from '@/lib/hooks/useRoute';
+import type { Training } from '@/lib/training';
+
+function OwnRisk({ risk, week }: Training): ReactElement | null {
+  if (!risk) return null;
+  const { title, body } = describeOwnRisk(risk, week.shortfall);
+  const actions = (
+    <View className="flex-row flex-wrap gap-2">
+      <Button label="Ask for a skip" variant="outline" onPress={() => router.push('/skips/new' as Href)} />
+      <Button label="Pause" variant="ghost" onPress={() => router.push('/settings/routine')} />
+    </View>
+  );
+  return <Notice tone="warning" title={title} message={body} action={actions} />;
+}
+
+function PartnerRisk({ risk, week, displayName, chatId }: Partner): ReactElement | null {
+  if (!risk) return null;
+  const { title, body } = describePartnerRisk(risk, week.shortfall, displayName);
+  const openChat = (): void => router.push(appPaths.chat(chatId) as Href);
+  return (
+    <Notice
+      title={title}
+      message={body}
+      action={<Button label={`Message ${displayName}`} variant="outline" onPress={openChat} />}
+    />
+  );
+}
+
+export function RiskBanners({ training }: { training: Training }): ReactElement {
+  const partners = useRouteQuery('listPartners', {}).data?.partners;
+  return (
+    <>
+      <OwnRisk {...training} />
+      {partners?.map((partner) => (
+        <PartnerRisk key={partner.userId} {...partner} />
+      ))}
+    </>
+  );
+}
