@@ -35,6 +35,7 @@ export async function readHistory(
     selectSkips(db)
       .where(side, '=', viewerId)
       .where('position', '<', before)
+      .$if(side === 'partnerId', (query) => query.where('chatId', 'is not', null))
       .$if(status === 'pending', (query) =>
         query.where('status', '=', 'pending').where('expiresAtMs', '>', nowMs),
       )

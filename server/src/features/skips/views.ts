@@ -8,6 +8,8 @@ import type { Reading } from '../../platform/transaction';
 
 export type SkipRow = Tables['skipRequests'] & { userName: string | null; partnerName: string | null };
 
+const FORMER_PARTNER = 'A former partner';
+
 export const noSuchRequest = (): Error => notFound('skip request');
 
 export function selectSkips(db: Db): SelectQueryBuilder<Tables, 'skipRequests', SkipRow> {
@@ -31,7 +33,7 @@ export function skipRequestOf(row: SkipRow, nowMs: number): SkipRequest {
     userId: row.userId,
     userName: row.userName ?? DELETED_USER,
     partnerId: row.partnerId,
-    partnerName: row.partnerName ?? DELETED_USER,
+    partnerName: hasChat ? (row.partnerName ?? DELETED_USER) : FORMER_PARTNER,
     chatId: row.chatId,
     date: row.date,
     status: skipStatusAt(row.status, row.expiresAtMs, nowMs),
@@ -48,13 +50,14 @@ export async function readSkipRequests({ db, nowMs }: Reading, ids: string[]): P
   return rows.map((row) => skipRequestOf(row, nowMs));
 }
 
-/** A request that this user sent or received. */
+/** A request that this user sent, or received from someone who is still their partner. */
 export async function readOwnSkipRequest(
   source: Reading,
   id: string,
   viewerId: string,
 ): Promise<SkipRequest> {
   const [request] = await readSkipRequests(source, [id]);
-  if (!request || (request.userId !== viewerId && request.partnerId !== viewerId)) throw noSuchRequest();
+  const isDecider = request?.partnerId === viewerId && request.chatId !== null;
+  if (!request || (request.userId !== viewerId && !isDecider)) throw noSuchRequest();
   return request;
 }
