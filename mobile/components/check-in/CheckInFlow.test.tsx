@@ -1,4 +1,5 @@
 import { EMPTY_LEDGER, changeRoutine, standingOf } from '@fitness/core';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
 import { File, Paths } from 'expo-file-system';
@@ -7,6 +8,7 @@ import * as Location from 'expo-location';
 import { AppState, Linking, Platform } from 'react-native';
 import { keptPhotoUri } from '@/lib/outbox/photo-files';
 import { enqueue } from '@/lib/outbox/queue';
+import { cacheKeys, queryClient } from '@/lib/query/client';
 import { useSession } from '@/stores/session';
 import { CheckInFlow } from './CheckInFlow';
 
@@ -71,7 +73,12 @@ async function openFlow() {
   const ledger = { ...EMPTY_LEDGER, facts };
   const offsets = [{ fromMs: 0, minutes: 0 }];
   const training = { ...standingOf(ledger, moment), ledger, moment, timezone: 'UTC', offsets };
-  render(<CheckInFlow places={[GYM]} training={training} focused />);
+  queryClient.setQueryData(cacheKeys.one('listPartners', {}), { partners: [] });
+  render(
+    <QueryClientProvider client={queryClient}>
+      <CheckInFlow places={[GYM]} training={training} focused />
+    </QueryClientProvider>,
+  );
   await act(async () => undefined);
 }
 
