@@ -83,6 +83,8 @@ test('a declined request shows its note, and can be asked again and withdrawn', 
   await button(hers, 'Ask again').click();
   await button(hers, 'Send request').click();
   await expect(card(his)).toContainText('Pending');
+  // The form leaves by going back, which would cancel a navigation begun meanwhile.
+  await expect(hers).toHaveURL(new RegExp(`/skips/${id}`));
   await hers.goto('/');
   await hers.getByRole('button', { name: /You asked Ben Adler.*Pending/ }).click();
   await button(hers, 'Withdraw').click();
