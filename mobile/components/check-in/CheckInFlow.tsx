@@ -5,7 +5,7 @@ import type { Shot } from '@/lib/check-in/shot';
 import type { Training } from '@/lib/training';
 import { CaptureStep } from './CaptureStep';
 import { ResultStep } from './ResultStep';
-import { ReviewStep } from './ReviewStep';
+import { ConfirmStep } from './ConfirmStep';
 
 interface CheckInFlowProps {
   places: Place[];
@@ -22,7 +22,7 @@ export function CheckInFlow({ places, training, focused }: CheckInFlowProps): Re
   if (queued) return <ResultStep checkIn={queued} training={training} />;
   if (shot) {
     return (
-      <ReviewStep
+      <ConfirmStep
         key={shot.id}
         shot={shot}
         places={places}

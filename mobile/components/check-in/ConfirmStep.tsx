@@ -19,7 +19,7 @@ import { PlaceChoices } from './PlaceChoices';
 import { ShotPreview } from './ShotPreview';
 import { VerdictNotice } from './VerdictNotice';
 
-interface ReviewStepProps {
+interface ConfirmStepProps {
   shot: Shot;
   places: Place[];
   training: Training;
@@ -27,7 +27,7 @@ interface ReviewStepProps {
   onQueued: (checkIn: CheckIn) => void;
 }
 
-export function ReviewStep({ shot, places, training, onRetake, onQueued }: ReviewStepProps): ReactElement {
+export function ConfirmStep({ shot, places, training, onRetake, onQueued }: ConfirmStepProps): ReactElement {
   const { fix, search, draft, timeLeftMs, submission, pickPlace } = useReview(shot, places, training);
   const expired = timeLeftMs <= 0;
 
