@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import type { Person } from '../server/src/testing';
+import { pair as pairUp } from '../server/src/testing/partners';
 import { expect, test as base } from './support';
 import { button, checkInByPhone } from './support/check-in';
 import { signUpTrainee } from './support/training';
@@ -10,8 +11,7 @@ const test = base.extend<{ pair: { maya: Person; sam: Person; chatId: string; pa
     const maya = await signUpTrainee(server);
     const sam = await server.signIn({ displayName: 'Sam Reyes' });
     await sam.saveRoutine();
-    const { token } = await maya.call('createInvite', { body: {} });
-    const { chatId } = await sam.call('acceptInvite', { params: { token } });
+    const chatId = await pairUp(maya, sam);
     await provide({ maya, sam, chatId, path: `/chat/${chatId}` });
   },
 });
@@ -41,7 +41,6 @@ test("acceptance 2: a check-in card appears live in the partner's chat", async (
     'Replying to Maya',
   );
   await expect.poll(() => maya.call('listPartners', {})).toMatchObject({ partners: [{ unread: 0 }] });
-  await phone.screenshot({ path: test.info().outputPath('chat.png') });
   await chat.getByRole('checkbox', { name: '🔥 1' }).click();
   await expect(phone.getByRole('checkbox')).toHaveCount(0);
 });
@@ -75,10 +74,42 @@ test('ending a partnership hides the messages that the partner had loaded', asyn
   const phone = await openPhone({ person: maya, path });
   await say(phone, 'Goodbye');
   await expect(chat.getByText('Goodbye')).toBeVisible();
+  await phone.goto('/partners');
+  await expect(phone.getByText('You: Goodbye')).toBeVisible();
+  await button(phone, 'Partner options').click();
   await button(phone, 'End partnership').click();
-  await phone.getByText('End partnership', { exact: true }).click();
+  await phone
+    .getByLabel('End your partnership with Sam Reyes?')
+    .getByRole('button', { name: 'End partnership' })
+    .click();
+  await expect(phone.getByText('Train with someone')).toBeVisible();
   await expect(chat.getByText('This chat is closed')).toBeVisible();
   await expect.poll(() => chat.evaluate(() => Object.values(localStorage).join())).not.toContain('Goodbye');
+});
+
+test('a draft stays with its chat through a restart, until sign-out', async ({
+  openPhone,
+  server,
+  pair: { maya, path },
+}) => {
+  await pairUp(maya, await server.signIn({ displayName: 'Ben Adler' }));
+  const phone = await openPhone({ person: maya, path: '/partners' });
+  const message = phone.getByRole('textbox', { name: 'Message' });
+  const stored = () => phone.evaluate(() => Object.values(localStorage).join());
+  await phone.getByRole('button', { name: /Sam Reyes/ }).click();
+  await message.fill('Half a thought');
+  await button(phone, 'Back').click();
+  await phone.getByRole('button', { name: /Ben Adler/ }).click();
+  await expect(message).toHaveValue('');
+  await phone.goto(path);
+  await expect(message).toHaveValue('Half a thought');
+  expect(await stored()).toContain('Half a thought');
+
+  await phone.goto('/');
+  await phone.getByRole('button', { name: /settings/i }).click();
+  await button(phone, 'Sign out').click();
+  await phone.getByLabel('Sign out?').getByRole('button', { name: 'Sign out' }).click();
+  await expect.poll(stored).not.toContain('Half a thought');
 });
 
 test('scrolling up loads older pages', async ({ openPhone, server, pair: { maya, sam, chatId, path } }) => {
@@ -96,7 +127,7 @@ test('scrolling up loads older pages', async ({ openPhone, server, pair: { maya,
 });
 
 test('a skip request is decided on its card', async ({ openPhone, pair: { maya, sam, chatId, path } }) => {
-  const chat = await openPhone({ person: sam, chatId, path });
+  const chat = await openPhone({ person: sam, path });
   await expect(chat.getByText('No messages yet')).toBeVisible();
   await maya.call('requestSkip', { body: { id: randomUUID(), partnerId: sam.id, date: '2027-01-08' } });
   await chat.getByRole('button', { name: /^Approve/ }).click();

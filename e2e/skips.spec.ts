@@ -1,5 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
+import type { Person } from '../server/src/testing';
+import { askToSkip, pair } from '../server/src/testing/partners';
 import { expect, test } from './support';
 import { button } from './support/check-in';
 import { goToDay, signUpTrainee, trainOn } from './support/training';
@@ -7,17 +8,24 @@ import { goToDay, signUpTrainee, trainOn } from './support/training';
 const FRIDAY = '2027-01-08';
 const card = (phone: Page) => phone.getByRole('article', { name: 'Skip request for Friday 8 January' });
 
+type Server = Parameters<typeof signUpTrainee>[0];
+
+async function partnerOf(server: Server, person: Person) {
+  const cleo = await server.signIn({ displayName: 'Cleo' });
+  await cleo.saveRoutine();
+  await pair(person, cleo);
+  return cleo;
+}
+
 /** Friday evening, with Maya at 2/3 and Ben as her partner. */
-async function pairOnFriday(server: Parameters<typeof signUpTrainee>[0]) {
+async function pairOnFriday(server: Server) {
   const maya = await signUpTrainee(server);
   const ben = await server.signIn({ displayName: 'Ben Adler' });
   await ben.saveRoutine();
-  const { token } = await maya.call('createInvite', { body: {} });
-  await ben.call('acceptInvite', { params: { token } });
+  const chatId = await pair(maya, ben);
   await trainOn(server, maya, ['2027-01-04', '2027-01-06']);
   goToDay(server, FRIDAY);
-  const ask = () => maya.call('requestSkip', { body: { id: randomUUID(), partnerId: ben.id, date: FRIDAY } });
-  return { maya, ben, ask };
+  return { maya, ben, chatId, ask: () => askToSkip(maya, ben, FRIDAY) };
 }
 
 test('acceptance 6: an approved skip excuses the day and grows the streak, live', async ({
@@ -32,7 +40,7 @@ test('acceptance 6: an approved skip excuses the day and grows the streak, live'
   await button(hers, 'Ask to skip a day').click();
   await hers.getByRole('radio', { name: /^Friday 8 January/ }).click();
   await expect(hers.getByText('Approval makes it 3/3 and your streak 1.')).toBeVisible();
-  await expect(hers.getByText('2 of 2 left')).toBeVisible();
+  await expect(hers.getByRole('radiogroup', { name: 'Day' })).toContainText('This week2 of 2 left');
   await hers.getByLabel('Reason (optional)').fill('Night shift');
   await button(hers, 'Send request').click();
 
@@ -86,7 +94,7 @@ test('a declined request shows its note, and can be asked again and withdrawn', 
   // The form leaves by going back, which would cancel a navigation begun meanwhile.
   await expect(hers).toHaveURL(new RegExp(`/skips/${id}`));
   await hers.goto('/');
-  await hers.getByRole('button', { name: /You asked Ben Adler.*Pending/ }).click();
+  await hers.getByRole('button', { name: /You asked Ben Adler, pending/ }).click();
   await button(hers, 'Withdraw').click();
   await expect(card(hers)).toContainText('You withdrew it.');
   await expect(card(his)).toBeHidden();
@@ -96,5 +104,102 @@ test('someone with no partner is told why, and can pause instead', async ({ serv
   const phone = await openPhone({ person: await signUpTrainee(server), path: '/skips/new' });
   await expect(phone.getByText('A skip needs a partner')).toBeVisible();
   await button(phone, 'Pause my routine').click();
-  await expect(phone).toHaveURL(/settings\/routine/);
+  await button(phone, 'Pause routine').click();
+  await expect(phone.getByText('so no day is missed meanwhile')).toBeVisible();
+});
+
+test('a week at risk offers one way to ask, and pauses after saying what that does', async ({
+  server,
+  openPhone,
+}) => {
+  const maya = await signUpTrainee(server);
+  goToDay(server, '2027-01-05');
+  const phone = await openPhone({ person: maya });
+  await expect(button(phone, 'Ask for a skip')).toBeVisible();
+  await expect(phone.getByRole('button', { name: /^Ask/ })).toHaveCount(1);
+  await button(phone, 'Pause').click();
+  await expect(phone.getByText('The pause covers this week, so your streak is held.')).toBeVisible();
+  await button(phone, 'Pause routine').click();
+  await expect(button(phone, 'Resume routine')).toBeVisible();
+  await expect(button(phone, 'Ask for a skip')).toBeHidden();
+  const cleo = await partnerOf(server, maya);
+  await expect.poll(() => cleo.call('listPartners', {})).toMatchObject({ partners: [{ paused: true }] });
+});
+
+test('after a decline another partner is asked, and the link opens their card', async ({
+  server,
+  openPhone,
+}) => {
+  const { maya, ben, ask } = await pairOnFriday(server);
+  const cleo = await partnerOf(server, maya);
+  const { id } = await ask();
+  await ben.call('decideSkip', { params: { id }, body: { decision: 'declined' } });
+  const hers = await openPhone({
+    person: maya,
+    path: `/skips/${id}`,
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
+
+  await button(hers, 'Ask another partner').click();
+  await expect(hers.getByRole('radio', { name: /Cleo/ })).toBeChecked();
+  await hers.getByRole('radio', { name: /Ben/ }).click();
+  await expect(hers.getByRole('radio', { name: /Cleo/ })).not.toBeChecked();
+  await hers.getByRole('radio', { name: /Cleo/ }).click();
+  await button(hers, 'Send request').click();
+  await expect(hers).toHaveURL(new RegExp(`/skips/${id}`));
+  await hers.goto('/');
+  await hers.getByRole('button', { name: /You asked Cleo, pending/ }).click();
+  await button(hers, 'Share link').click();
+  await expect(hers.getByText('Link copied')).toBeVisible();
+
+  const shared = await hers.evaluate(() => navigator.clipboard.readText());
+  const theirs = await openPhone({ person: cleo, path: shared.split(' ').at(-1) });
+  await button(theirs, 'Approve').click();
+  await expect(card(hers)).toContainText('Cleo approved it');
+});
+
+test('the picker says why a day is closed, and training gives a slot back', async ({ server, openPhone }) => {
+  const { maya, ben } = await pairOnFriday(server);
+  for (const date of [FRIDAY, '2027-01-09']) {
+    const { id } = await askToSkip(maya, ben, date);
+    await ben.call('decideSkip', { params: { id }, body: { decision: 'approved' } });
+  }
+  await askToSkip(maya, ben, '2027-01-11');
+  const phone = await openPhone({ person: maya, path: '/skips/new' });
+  const picker = phone.getByRole('radiogroup', { name: 'Day' });
+  const day = (name: string) => picker.getByRole('radio', { name });
+
+  await expect(picker).toContainText(/This week0 of 2 left.*Next week2 of 2 left/);
+  await expect(day('Friday 8 January, Already excused')).toBeDisabled();
+  await expect(day('Sunday 10 January, No skips left')).toBeDisabled();
+  await expect(day('Monday 11 January, Already asked')).toBeDisabled();
+
+  await maya.checkIn();
+  await expect(day('Friday 8 January, Already trained')).toBeDisabled();
+  await expect(day('Sunday 10 January, Rest day')).toBeEnabled();
+  await expect(picker).toContainText('This week1 of 2 left');
+});
+
+test('the note of a refused decline is not lost', async ({ server, openPhone }) => {
+  const { maya, ben, chatId, ask } = await pairOnFriday(server);
+  await ask();
+  const later = await askToSkip(maya, ben, '2027-01-09');
+  const his = await openPhone({ person: ben });
+  await card(his).getByRole('button', { name: 'Decline' }).click();
+  await his.getByLabel('Note (optional)').fill('Go on Saturday');
+  goToDay(server, '2027-01-09');
+  await button(his, 'Decline request').click();
+  await expect(his.getByText('Your note is kept as a draft in the chat.')).toBeVisible();
+  await his.goto(`/chat/${chatId}`);
+  await expect(his.getByRole('textbox', { name: 'Message' })).toHaveValue('Go on Saturday');
+
+  await his.goto(`/skips/${later.id}`);
+  await button(his, 'Decline').click();
+  await his.getByLabel('Note (optional)').fill('Sunday, then');
+  await his.context().setOffline(true);
+  await button(his, 'Decline request').click();
+  await expect(his.getByRole('article')).toContainText('Your answer is saved on this phone');
+  goToDay(server, '2027-01-10');
+  await his.context().setOffline(false);
+  await expect(his.getByRole('article')).toContainText('Your note was not sent: “Sunday, then”');
 });

@@ -1,7 +1,7 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button } from '@/components/ui/button';
+import { RetryButton } from '@/components/RetryButton';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Skeleton } from '@/components/ui/skeleton';
 import { messageOf } from '@/lib/api/errors';
@@ -21,14 +21,7 @@ export function Loaded<Data>({ query, children }: LoadedProps<Data>): ReactEleme
         icon={CloudOff}
         title="This could not be loaded"
         text={messageOf(query.error)}
-        action={
-          <Button
-            label="Try again"
-            variant="outline"
-            loading={query.isFetching}
-            onPress={() => query.refetch()}
-          />
-        }
+        action={<RetryButton loading={query.isFetching} onRetry={query.refetch} />}
       />
     );
   }

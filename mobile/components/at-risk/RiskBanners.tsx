@@ -2,18 +2,21 @@ import { type Partner, appPaths, describeOwnRisk, describePartnerRisk } from '@f
 import { type Href, router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { PauseRoutineButton } from '@/components/home/PauseRoutineButton';
+import { AskToSkipButton } from '@/components/skips/AskToSkipButton';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { useRouteQuery } from '@/lib/hooks/useRoute';
 import type { Training } from '@/lib/training';
 
-function OwnRisk({ risk, week }: Training): ReactElement | null {
+function OwnRisk({ training }: { training: Training }): ReactElement | null {
+  const { risk, week } = training;
   if (!risk) return null;
   const { title, body } = describeOwnRisk(risk, week.shortfall);
   const actions = (
     <View className="flex-row flex-wrap gap-2">
-      <Button label="Ask for a skip" variant="outline" onPress={() => router.push('/skips/new' as Href)} />
-      <Button label="Pause" variant="ghost" onPress={() => router.push('/settings/routine')} />
+      <AskToSkipButton label="Ask for a skip" />
+      <PauseRoutineButton training={training} label="Pause" />
     </View>
   );
   return <Notice tone="warning" title={title} message={body} action={actions} />;
@@ -36,7 +39,7 @@ export function RiskBanners({ training }: { training: Training }): ReactElement 
   const partners = useRouteQuery('listPartners', {}).data?.partners;
   return (
     <>
-      <OwnRisk {...training} />
+      <OwnRisk training={training} />
       {partners?.map((partner) => (
         <PartnerRisk key={partner.userId} {...partner} />
       ))}

@@ -1,6 +1,7 @@
 import { type DateString, laterOf } from '@fitness/core';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
+import { RetryButton } from '@/components/RetryButton';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
@@ -65,14 +66,7 @@ export function TrainingCalendar({ training }: { training: Training }): ReactEle
           tone="warning"
           title="Earlier days are not loaded"
           message={messageOf(settled.error)}
-          action={
-            <Button
-              label="Try again"
-              variant="outline"
-              loading={settled.isFetching}
-              onPress={() => settled.refetch()}
-            />
-          }
+          action={<RetryButton loading={settled.isFetching} onRetry={settled.refetch} />}
         />
       ) : null}
       <DayDetails date={selected} day={dayOn(selected)} today={today} />

@@ -9,6 +9,7 @@ import { Input } from '@/components/ui/input';
 import { Notice } from '@/components/ui/notice';
 import type { Post } from '@/lib/chat/posts';
 import { enqueue } from '@/lib/outbox/queue';
+import { returnToChatDraft, setChatDraft, useChatDraft } from '@/stores/chat-drafts';
 import { Quote } from './Quote';
 
 interface ComposerProps {
@@ -18,7 +19,7 @@ interface ComposerProps {
 }
 
 export function Composer({ chatId, replyTo, onReplyEnd }: ComposerProps): ReactElement {
-  const [text, setText] = useState('');
+  const text = useChatDraft(chatId);
   const [problem, setProblem] = useState<string>();
 
   function send(): void {
@@ -30,9 +31,9 @@ export function Composer({ chatId, replyTo, onReplyEnd }: ComposerProps): ReactE
     });
     setProblem(input.error?.issues[0]?.message);
     if (!input.success) return;
-    setText('');
+    setChatDraft(chatId, '');
     enqueue('sendMessage', { chatId, body: input.data }).then(onReplyEnd, () => {
-      setText((typedSince) => text + typedSince);
+      returnToChatDraft(chatId, text);
       setProblem('The message could not be saved. Try again.');
     });
   }
@@ -52,7 +53,7 @@ export function Composer({ chatId, replyTo, onReplyEnd }: ComposerProps): ReactE
           aria-label="Message"
           placeholder="Message"
           value={text}
-          onChangeText={setText}
+          onChangeText={(typed) => setChatDraft(chatId, typed)}
           invalid={Boolean(problem)}
           className="max-h-32 min-h-12 flex-1"
         />

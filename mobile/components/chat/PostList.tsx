@@ -3,7 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import { Button } from '@/components/ui/button';
+import { RetryButton } from '@/components/RetryButton';
 import { Chip } from '@/components/ui/chip';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Notice } from '@/components/ui/notice';
@@ -45,7 +45,7 @@ export function PostList({ posts, chat, members, onReply }: PostListProps): Reac
           tone="error"
           message="Older messages could not be loaded."
           className="m-4"
-          action={<Button label="Try again" variant="outline" onPress={chat.loadOlder} />}
+          action={<RetryButton onRetry={chat.loadOlder} />}
         />
       )}
       <FlashList

@@ -11,6 +11,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { type Post, authorOf, summaryOf } from '@/lib/chat/posts';
 import type { OpenChat } from '@/lib/chat/useChat';
+import { cn } from '@/lib/utils';
 import { Quote } from './Quote';
 
 interface PostRowProps {
@@ -47,7 +48,8 @@ export function PostRow({ post, chat, avatarUrl, onReply, onReact }: PostRowProp
         <IconButton icon={Reply} label="Reply" tone="muted" size={18} onPress={() => onReply(post)} />
         <IconButton icon={SmilePlus} label="React" tone="muted" size={18} onPress={() => onReact(post)} />
       </View>
-      <View className="gap-2 pl-12">
+      {/* A skip card needs the whole width for its figures and buttons. */}
+      <View className={cn('gap-2', !post.skipRequest && 'pl-12')}>
         {post.replyTo && <Quote message={post.replyTo} />}
         <Content post={post} />
         {emojis.length > 0 && (

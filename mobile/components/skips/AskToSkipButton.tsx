@@ -5,21 +5,19 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import { useTraining } from '@/lib/hooks/useTraining';
 
-interface AskToSkipButtonProps {
-  label: string;
-  /** With a date, the button shows only while that day can be asked for. */
+export interface SkipFormStart {
   date?: DateString;
+  partnerId?: string;
 }
 
-export function AskToSkipButton({ label, date }: AskToSkipButtonProps): ReactElement | null {
+export function openSkipForm(start: SkipFormStart): void {
+  router.push({ pathname: '/skips/new', params: { ...start } });
+}
+
+/** With a date, the button shows only while that day can be asked for. */
+export function AskToSkipButton({ label, ...start }: SkipFormStart & { label: string }): ReactElement | null {
   const training = useTraining().data;
-  if (!training || (date && skipObstacleOf(training.ledger.facts, date, training.moment))) return null;
-  return (
-    <Button
-      label={label}
-      icon={CalendarOff}
-      variant="outline"
-      onPress={() => router.push({ pathname: '/skips/new', params: date ? { date } : {} })}
-    />
-  );
+  if (!training || (start.date && skipObstacleOf(training.ledger.facts, start.date, training.moment)))
+    return null;
+  return <Button label={label} icon={CalendarOff} variant="outline" onPress={() => openSkipForm(start)} />;
 }

@@ -11,14 +11,15 @@ export function SkipsToDecide(): ReactElement[] {
   return usePendingSkips().received.map((request) => <SkipCard key={request.id} request={request} />);
 }
 
-export function MySkips(): ReactElement {
+/** A week at risk has its own way to ask, in the banner. */
+export function MySkips({ isAtRisk }: { isAtRisk: boolean }): ReactElement {
   const { sent } = usePendingSkips();
   return (
     <View className="gap-2">
       {sent.map((request) => (
         <SkipRow key={request.id} request={request} />
       ))}
-      <AskToSkipButton label="Ask to skip a day" />
+      {!isAtRisk && <AskToSkipButton label="Ask to skip a day" />}
       <Button label="Skip history" variant="ghost" onPress={() => router.push('/skips')} />
     </View>
   );

@@ -1,24 +1,24 @@
-import { router } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
-import { Button } from '@/components/ui/button';
+import { PauseRoutineButton } from '@/components/home/PauseRoutineButton';
+import { InviteButton } from '@/components/invites/InviteButton';
 import { EmptyState } from '@/components/ui/empty-state';
+import type { Training } from '@/lib/training';
 
-export function NobodyToAsk(): ReactElement {
+export function NobodyToAsk({ training }: { training: Training }): ReactElement {
+  const pause = training.paused
+    ? 'Your routine is paused, so no day is missed meanwhile.'
+    : 'For a longer break, you can pause your routine.';
   return (
     <EmptyState
       icon={Users}
       title="A skip needs a partner"
-      text="Only a partner can excuse a day, and you have none yet. For a longer break, you can pause your routine."
+      text={`Only a partner can excuse a day, and you have none yet. ${pause}`}
       className="flex-1"
       action={
         <>
-          <Button label="Invite a partner" onPress={() => router.dismissTo('/partners')} />
-          <Button
-            label="Pause my routine"
-            variant="outline"
-            onPress={() => router.push('/settings/routine')}
-          />
+          <InviteButton />
+          <PauseRoutineButton training={training} label="Pause my routine" />
         </>
       }
     />

@@ -1,59 +1,33 @@
-import { type SkipRequest, appPaths, skipRoutes } from '@fitness/core';
+import { type SkipRequest, appPaths } from '@fitness/core';
 import Share2 from 'lucide-react-native/icons/share-2';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
-import { TextField } from '@/components/ui/text-field';
-import { messageOf } from '@/lib/api/errors';
-import { useDraft } from '@/lib/hooks/useDraft';
+import { isRefusal, messageOf } from '@/lib/api/errors';
 import { useWrite } from '@/lib/hooks/useWrite';
 import { shareLink } from '@/lib/share-link';
 import { longDate } from '@/lib/wording/days';
+import { returnToChatDraft } from '@/stores/chat-drafts';
 import { type QueuedWrite, isUnsent, useOutbox } from '@/stores/outbox';
 import { showToast } from '@/stores/toasts';
+import { DecisionButtons } from './DecisionButtons';
 
-const noteSchema = skipRoutes.decideSkip.body.pick({ note: true });
-
-function DecisionButtons({
-  onDecide,
-}: {
-  onDecide: (decision: 'approved' | 'declined', note?: string | null) => void;
-}): ReactElement {
-  const [isDeclining, setIsDeclining] = useState(false);
-  const draft = useDraft(noteSchema, { note: '' });
-
-  function decline(): void {
-    const parsed = draft.check();
-    if (parsed) onDecide('declined', parsed.note);
-  }
-
-  if (!isDeclining) {
-    return (
-      <View className="flex-row gap-2">
-        <Button label="Decline" variant="outline" onPress={() => setIsDeclining(true)} className="flex-1" />
-        <Button label="Approve" onPress={() => onDecide('approved')} className="flex-1" />
-      </View>
-    );
-  }
-  return (
-    <View className="gap-2">
-      <TextField
-        label="Note (optional)"
-        multiline
-        value={draft.values.note}
-        error={draft.errors.note}
-        onChangeText={(note) => draft.change({ note })}
-      />
-      <Button label="Decline request" variant="destructive" onPress={decline} />
-      <Button label="Not now" variant="ghost" onPress={() => setIsDeclining(false)} />
-    </View>
-  );
+/** Home drops a card once its request has ended, so the news goes to a toast and the note to the chat. */
+function announceRefusal(error: Error, { chatId }: SkipRequest, note?: string | null): void {
+  const keepsNote = note && chatId && isRefusal(error);
+  if (keepsNote) returnToChatDraft(chatId, note);
+  showToast({
+    tone: 'error',
+    message: `${messageOf(error)}${keepsNote ? ' Your note is kept as a draft in the chat.' : ''}`,
+  });
 }
 
-/** Home drops a card once its request has ended, and would take the inline message with it. */
-function announceRefusal(error: Error): void {
-  showToast({ tone: 'error', message: messageOf(error) });
+/** Why a write that waited in the outbox was refused, with the note that it carried. */
+function lateRefusalOf(write: QueuedWrite | undefined): string | undefined {
+  if (write?.status !== 'refused') return undefined;
+  const note = write.kind === 'decideSkip' && write.request.body.note;
+  return note ? `${write.problem} Your note was not sent: “${note}”` : write.problem;
 }
 
 function actionOf(write: QueuedWrite): string {
@@ -74,7 +48,7 @@ export function SkipActions({ request, isMine }: { request: SkipRequest; isMine:
     ),
   );
   const error = decision.error ?? withdrawal.error;
-  const refusal = error ? messageOf(error) : queued?.status === 'refused' && queued.problem;
+  const refusal = error ? messageOf(error) : lateRefusalOf(queued);
   const isPending = request.status === 'pending';
   const isSending = decision.isPending || withdrawal.isPending;
   const underWay = queued?.status === 'refused' ? undefined : queued;
@@ -91,10 +65,13 @@ export function SkipActions({ request, isMine }: { request: SkipRequest; isMine:
           }
         />
       )}
-      {isPending && !underWay && !isMine && (
+      {isPending && !isMine && (
         <DecisionButtons
+          hidden={underWay !== undefined}
           onDecide={(answer, note) =>
-            decision.mutateAsync({ params, body: { decision: answer, note } }).catch(announceRefusal)
+            decision
+              .mutateAsync({ params, body: { decision: answer, note } })
+              .catch((failure: Error) => announceRefusal(failure, request, note))
           }
         />
       )}

@@ -1,12 +1,15 @@
 import type { SkipRequest } from '@fitness/core';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useRouteQuery } from '@/lib/hooks/useRoute';
 import { useTraining } from '@/lib/hooks/useTraining';
 import { longDate } from '@/lib/wording/days';
-import { AskToSkipButton } from './AskToSkipButton';
+import { AskAgainButton } from './AskAgainButton';
 import { SkipActions } from './SkipActions';
 import { SkipOutlookPanel } from './SkipOutlookPanel';
 import { SkipStatusBadge } from './SkipStatusBadge';
@@ -22,31 +25,48 @@ export function SkipCard({ request: given }: { request: SkipRequest }): ReactEle
 
   return (
     <Card role="article" aria-label={`Skip request for ${longDate(request.date)}`} className="gap-3">
-      <View className="flex-row items-start gap-2">
-        <View className="flex-1">
-          <Text variant="muted">{whoAsked(request, isMine)} to excuse</Text>
-          <Text variant="heading">{longDate(request.date)}</Text>
+      <View className="gap-1">
+        <View className="flex-row items-center gap-2">
+          <Icon as={CalendarOff} tone="primary" size={16} />
+          <Text variant="label" tone="primary" className="flex-1">
+            Skip request
+          </Text>
+          <SkipStatusBadge status={request.status} />
         </View>
-        <SkipStatusBadge status={request.status} />
+        <Text variant="heading">{longDate(request.date)}</Text>
+        <Text variant="muted">{whoAsked(request, isMine)}</Text>
       </View>
       {request.reason ? <Text>“{request.reason}”</Text> : null}
       {request.status === 'pending' ? (
         <>
           {data?.outlook && <SkipOutlookPanel outlook={data.outlook} isMine={isMine} />}
-          {offsets && <Text variant="muted">{deadlineOf(request, offsets)}</Text>}
+          {offsets && (
+            <View className="flex-row items-center gap-2">
+              <Icon as={Hourglass} tone="muted" size={14} />
+              <Text variant="caption" className="flex-1">
+                {deadlineOf(request, offsets)}
+              </Text>
+            </View>
+          )}
         </>
       ) : (
-        <Text variant="muted" aria-live="polite">
+        <Text
+          variant="label"
+          tone={request.status === 'approved' ? 'success' : 'default'}
+          aria-live="polite"
+          className="border-t border-border pt-3"
+        >
           {endingOf(request, isMine)}
         </Text>
       )}
       {request.note ? (
-        <Text>
-          {isMine ? request.partnerName : 'You'}: “{request.note}”
-        </Text>
+        <View className="rounded-md bg-muted p-3">
+          <Text variant="caption">{isMine ? 'Their note' : 'Your note'}</Text>
+          <Text>“{request.note}”</Text>
+        </View>
       ) : null}
       <SkipActions key={request.id} request={request} isMine={isMine} />
-      {isMine && request.status !== 'pending' && <AskToSkipButton label="Ask again" date={request.date} />}
+      {isMine && request.status !== 'pending' && <AskAgainButton request={request} />}
     </Card>
   );
 }

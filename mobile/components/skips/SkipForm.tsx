@@ -1,15 +1,17 @@
-import { type Partner, SKIPS_PER_WEEK, skipOutlookOf, skipRoutes } from '@fitness/core';
+import { type Partner, skipOutlookOf, skipRoutes } from '@fitness/core';
 import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { Editor } from '@/components/settings/Editor';
-import { Chip } from '@/components/ui/chip';
+import { Avatar } from '@/components/ui/avatar';
+import { ChoiceCard } from '@/components/ui/choice-card';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { useDraft } from '@/lib/hooks/useDraft';
 import { useSave } from '@/lib/hooks/useSave';
 import type { Training } from '@/lib/training';
+import type { SkipFormStart } from './AskToSkipButton';
 import { SkipDayPicker } from './SkipDayPicker';
 import { useSkipDays } from './useSkipDays';
 import { approvalEffect } from './wording';
@@ -19,7 +21,7 @@ const reasonSchema = skipRoutes.requestSkip.body.pick({ reason: true });
 interface SkipFormProps {
   training: Training;
   partners: Partner[];
-  initial: { date?: string; partnerId?: string };
+  initial: SkipFormStart;
 }
 
 export function SkipForm({ training, partners, initial }: SkipFormProps): ReactElement {
@@ -34,6 +36,10 @@ export function SkipForm({ training, partners, initial }: SkipFormProps): ReactE
   const date = days.find((day) => day.date === pickedDate && !day.obstacle)?.date;
   const partner = partners.find(({ userId }) => userId === pickedPartnerId) ?? partners[0];
   const outlook = date ? skipOutlookOf(training.ledger, date, training.moment) : null;
+
+  const prompt = days.some((day) => !day.obstacle)
+    ? 'Pick a day to see what approval would do.'
+    : 'None of these days can be skipped. Each one says why.';
 
   function send(): void {
     const parsed = draft.check();
@@ -58,19 +64,18 @@ export function SkipForm({ training, partners, initial }: SkipFormProps): ReactE
       {outlook ? (
         <Notice
           tone={outlook.weekIfApproved.outcome === 'qualified' ? 'success' : 'info'}
-          title={approvalEffect(outlook, 'your')}
-          message={`Skips ${outlook.laterWeek ? 'that' : 'this'} week: ${outlook.skipsLeft} of ${SKIPS_PER_WEEK} left.`}
+          message={approvalEffect(outlook, 'your')}
         />
       ) : (
-        <Notice tone={hasTried ? 'error' : 'info'} message="Pick a day to see what approval would do." />
+        <Notice tone={hasTried ? 'error' : 'info'} message={prompt} />
       )}
       <Text variant="heading">Who decides?</Text>
-      <View role="radiogroup" aria-label="Partner" className="flex-row flex-wrap gap-2">
-        {partners.map(({ userId, displayName }) => (
-          <Chip
+      <View role="radiogroup" aria-label="Partner" className="gap-2">
+        {partners.map(({ userId, displayName, avatarUrl }) => (
+          <ChoiceCard
             key={userId}
-            role="radio"
-            label={displayName}
+            title={displayName}
+            leading={<Avatar name={displayName} url={avatarUrl} size={28} />}
             selected={userId === partner?.userId}
             onPress={() => setPickedPartnerId(userId)}
           />

@@ -6,6 +6,7 @@ import {
   datesBetween,
   dayStateOf,
   skipObstacleOf,
+  skipsLeft,
 } from '@fitness/core';
 import { usePendingWrites } from '@/lib/hooks/useWrite';
 import type { Training } from '@/lib/training';
@@ -14,6 +15,9 @@ export interface SkipDay {
   date: DateString;
   obstacle: SkipObstacle | null;
   isRestDay: boolean;
+  isToday: boolean;
+  /** In this day's week. */
+  skipsLeft: number;
 }
 
 /** Today and the week ahead. A request that is still in the outbox holds its day. */
@@ -25,5 +29,7 @@ export function useSkipDays({ ledger: { facts }, moment, today }: Training): Ski
     date,
     obstacle: skipObstacleOf(facts, date, moment) ?? (queuedDates.includes(date) ? 'pending' : null),
     isRestDay: dayStateOf(facts, date, moment) === 'rest',
+    isToday: date === today,
+    skipsLeft: skipsLeft(facts, date),
   }));
 }

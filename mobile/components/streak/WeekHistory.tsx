@@ -5,7 +5,7 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { DayLegend } from '@/components/calendar/DayLegend';
-import { Button } from '@/components/ui/button';
+import { RetryButton } from '@/components/RetryButton';
 import { Notice } from '@/components/ui/notice';
 import { Skeleton } from '@/components/ui/skeleton';
 import { StatTile } from '@/components/ui/stat-tile';
@@ -39,14 +39,7 @@ function OlderWeeks({ history }: { history: ReturnType<typeof useWeekHistory> })
       tone="warning"
       title="Earlier weeks are not loaded"
       message={messageOf(history.error)}
-      action={
-        <Button
-          label="Try again"
-          variant="outline"
-          loading={history.isFetching}
-          onPress={history.loadOlder}
-        />
-      }
+      action={<RetryButton loading={history.isFetching} onRetry={history.loadOlder} />}
     />
   );
 }

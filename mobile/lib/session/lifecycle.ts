@@ -5,6 +5,7 @@ import { callApi } from '@/lib/api/client';
 import { loadOutbox } from '@/lib/outbox/storage';
 import { cacheKeys, queryClient } from '@/lib/query/client';
 import { openStoredCache } from '@/lib/query/stored-cache';
+import { eraseChatDrafts } from '@/stores/chat-drafts';
 import { useClock } from '@/stores/clock';
 import { useOutbox } from '@/stores/outbox';
 import { type Session, useSession } from '@/stores/session';
@@ -16,6 +17,7 @@ let closing: Promise<void> | undefined;
 /** The stored outbox stays, for when this account signs in again. */
 async function closeAccount(eraseCache: () => Promise<void>): Promise<void> {
   useOutbox.setState({ writes: [] });
+  eraseChatDrafts();
   await Promise.allSettled([
     eraseCache(),
     eraseSession(),

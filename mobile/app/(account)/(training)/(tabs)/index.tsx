@@ -34,7 +34,7 @@ export default function HomeTab(): ReactElement {
             />
             <RiskBanners training={training} />
             <TodaysCheckIns today={training.today} />
-            <MySkips />
+            <MySkips isAtRisk={Boolean(training.risk)} />
             <NoPartnersCard />
           </>
         )}

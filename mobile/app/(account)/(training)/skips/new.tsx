@@ -17,7 +17,9 @@ export default function NewSkipScreen(): ReactElement {
   }
   return (
     <Screen title="Ask to skip">
-      <Loaded query={training}>{() => <Loaded query={partners}>{() => <NobodyToAsk />}</Loaded>}</Loaded>
+      <Loaded query={training}>
+        {(loaded) => <Loaded query={partners}>{() => <NobodyToAsk training={loaded} />}</Loaded>}
+      </Loaded>
     </Screen>
   );
 }
