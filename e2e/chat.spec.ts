@@ -36,6 +36,7 @@ test("acceptance 2: a check-in card appears live in the partner's chat", async (
   await chat.getByRole('checkbox', { name: '🔥' }).click();
   await expect(phone.getByRole('checkbox', { name: '🔥 1' })).toBeVisible();
   await button(chat, 'Reply').click();
+  await expect(chat.getByRole('textbox', { name: 'Message' })).toBeFocused();
   await say(chat, 'Strong start');
   await expect(phone.getByTestId('post').filter({ hasText: 'Strong start' })).toContainText(
     'Replying to Maya',
@@ -112,7 +113,11 @@ test('a draft stays with its chat through a restart, until sign-out', async ({
   await expect.poll(stored).not.toContain('Half a thought');
 });
 
-test('scrolling up loads older pages', async ({ openPhone, server, pair: { maya, sam, chatId, path } }) => {
+test('scrolling up loads older pages, and sending returns to the end', async ({
+  openPhone,
+  server,
+  pair: { maya, sam, chatId, path },
+}) => {
   for (let count = 1; count <= 60; count++) {
     server.clock.advance(5000);
     await sam.call('sendMessage', { body: { id: randomUUID(), chatId, body: `Note ${count}` } });
@@ -124,13 +129,22 @@ test('scrolling up loads older pages', async ({ openPhone, server, pair: { maya,
     await phone.mouse.wheel(0, -3000);
     await expect(phone.getByText('Note 1', { exact: true })).toBeVisible({ timeout: 300 });
   }).toPass({ timeout: 15_000 });
+  await say(phone, 'Caught up');
+  await expect(phone.getByTestId('post').filter({ hasText: 'Caught up' })).toBeInViewport();
 });
 
-test('a skip request is decided on its card', async ({ openPhone, pair: { maya, sam, chatId, path } }) => {
+test('a skip request is made from the chat and decided on its card', async ({
+  openPhone,
+  pair: { maya, sam, chatId, path },
+}) => {
   const chat = await openPhone({ person: sam, path });
   await expect(chat.getByText('No messages yet')).toBeVisible();
-  await maya.call('requestSkip', { body: { id: randomUUID(), partnerId: sam.id, date: '2027-01-08' } });
-  await chat.getByRole('button', { name: /^Approve/ }).click();
+  const phone = await openPhone({ person: maya, path });
+  await button(phone, 'Ask for a skip').click();
+  await phone.getByRole('radio', { name: /^Friday/ }).click();
+  await button(phone, 'Send request').click();
+  await button(chat, 'Approve').dblclick();
+  await expect(phone.getByTestId('post')).toContainText('Sam Reyes approved it');
   await expect(chat.getByTestId('post')).toContainText('Approved');
   await expect
     .poll(() => maya.call('listMessages', { params: { chatId }, query: {} }))

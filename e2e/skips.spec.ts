@@ -46,7 +46,10 @@ test('acceptance 6: an approved skip excuses the day and grows the streak, live'
 
   await expect(card(his)).toContainText('Night shift');
   await expect(card(his)).toContainText('Approval makes it 3/3 and their streak 1.');
+  // Two check-ins and the request, counted once.
+  await expect(his.getByLabel('Partners, 3 waiting')).toBeVisible();
   await button(his, 'Approve').click();
+  await expect(his.getByText('You approved Maya Okafor’s skip')).toBeVisible();
 
   await expect(hers.getByTestId('streak')).toHaveText('1');
   await expect(hers.getByTestId('week-score')).toHaveText('3/3');
@@ -165,11 +168,14 @@ test('the picker says why a day is closed, and training gives a slot back', asyn
     await ben.call('decideSkip', { params: { id }, body: { decision: 'approved' } });
   }
   await askToSkip(maya, ben, '2027-01-11');
-  const phone = await openPhone({ person: maya, path: '/skips/new' });
+  const phone = await openPhone({ person: maya, path: '/calendar' });
+  await phone.getByLabel(/^Tuesday 12 January/).click();
+  await button(phone, 'Ask to skip this day').click();
   const picker = phone.getByRole('radiogroup', { name: 'Day' });
   const day = (name: string) => picker.getByRole('radio', { name });
 
   await expect(picker).toContainText(/This week0 of 2 left.*Next week2 of 2 left/);
+  await expect(day('Tuesday 12 January')).toBeChecked();
   await expect(day('Friday 8 January, Already excused')).toBeDisabled();
   await expect(day('Sunday 10 January, No skips left')).toBeDisabled();
   await expect(day('Monday 11 January, Already asked')).toBeDisabled();

@@ -2,8 +2,8 @@ import { routes } from '@fitness/core';
 import { randomUUID } from 'expo-crypto';
 import Send from 'lucide-react-native/icons/send';
 import X from 'lucide-react-native/icons/x';
-import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type TextInput, View } from 'react-native';
 import { IconButton } from '@/components/ui/icon-button';
 import { Input } from '@/components/ui/input';
 import { Notice } from '@/components/ui/notice';
@@ -21,6 +21,11 @@ interface ComposerProps {
 export function Composer({ chatId, replyTo, onReplyEnd }: ComposerProps): ReactElement {
   const text = useChatDraft(chatId);
   const [problem, setProblem] = useState<string>();
+  const field = useRef<TextInput>(null);
+
+  useEffect(() => {
+    if (replyTo) field.current?.focus();
+  }, [replyTo]);
 
   function send(): void {
     const input = routes.sendMessage.body.safeParse({
@@ -49,6 +54,7 @@ export function Composer({ chatId, replyTo, onReplyEnd }: ComposerProps): ReactE
       {problem ? <Notice tone="error" message={problem} /> : null}
       <View className="flex-row items-end gap-2">
         <Input
+          ref={field}
           multiline
           aria-label="Message"
           placeholder="Message"

@@ -1,7 +1,7 @@
 import type { Person } from '@fitness/core';
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { RetryButton } from '@/components/RetryButton';
 import { Chip } from '@/components/ui/chip';
@@ -28,6 +28,14 @@ interface PostListProps {
 
 export function PostList({ posts, chat, members, onReply }: PostListProps): ReactElement {
   const [reactingTo, setReactingTo] = useState<Post>();
+  const list = useRef<FlashListRef<Post>>(null);
+  const justWrittenId = posts.findLast(({ createdAt }) => !createdAt)?.id;
+
+  // The list follows new posts only from near its end, and my own may be written from far above.
+  useEffect(() => {
+    if (justWrittenId) list.current?.scrollToEnd({ animated: false });
+  }, [justWrittenId]);
+
   if (posts.length === 0) {
     return (
       <EmptyState
@@ -49,6 +57,7 @@ export function PostList({ posts, chat, members, onReply }: PostListProps): Reac
         />
       )}
       <FlashList
+        ref={list}
         data={posts}
         keyExtractor={({ id }) => id}
         getItemType={({ type }) => type}

@@ -1,11 +1,13 @@
 import type { BottomTabNavigationOptions } from 'expo-router/js-tabs';
 import Users from 'lucide-react-native/icons/users';
 import { tabOptions } from '@/components/shell/tab-options';
+import { usePendingSkips } from '@/components/skips/useSkipRequests';
 import { useRouteQuery } from '@/lib/hooks/useRoute';
 import { usePalette } from '@/lib/theme';
-import { useSession } from '@/stores/session';
 
 const MAX_BADGE_COUNT = 99;
+// The default position covers half of the icon.
+const BADGE_END_OFFSET = -10;
 
 export function badgeCount(count: number): string {
   return count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(count);
@@ -14,13 +16,14 @@ export function badgeCount(count: number): string {
 /** The badge counts unread messages and the skip requests that wait for my decision. */
 export function usePartnersTabOptions(): BottomTabNavigationOptions {
   const palette = usePalette();
-  const myId = useSession((state) => state.session?.userId);
   const partners = useRouteQuery('listPartners', {}).data?.partners ?? [];
-  const pending =
-    useRouteQuery('listSkipRequests', { query: { status: 'pending' } }).data?.skipRequests ?? [];
-  const waiting =
-    partners.reduce((sum, { unread }) => sum + unread, 0) +
-    pending.filter(({ partnerId }) => partnerId === myId).length;
+  const { received } = usePendingSkips();
+  // A new request is an unread message too, and must not count twice.
+  const waiting = partners.reduce(
+    (sum, { userId, unread }) =>
+      sum + Math.max(unread, received.filter((request) => request.userId === userId).length),
+    0,
+  );
 
   const options = tabOptions('Partners', Users);
   if (waiting === 0) return options;
@@ -28,6 +31,10 @@ export function usePartnersTabOptions(): BottomTabNavigationOptions {
     ...options,
     tabBarAccessibilityLabel: `Partners, ${badgeCount(waiting)} waiting`,
     tabBarBadge: badgeCount(waiting),
-    tabBarBadgeStyle: { backgroundColor: palette.primary, color: palette.primaryForeground },
+    tabBarBadgeStyle: {
+      backgroundColor: palette.primary,
+      color: palette.primaryForeground,
+      end: BADGE_END_OFFSET,
+    },
   };
 }

@@ -53,6 +53,14 @@ export function SkipActions({ request, isMine }: { request: SkipRequest; isMine:
   const isSending = decision.isPending || withdrawal.isPending;
   const underWay = queued?.status === 'refused' ? undefined : queued;
 
+  function decide(answer: 'approved' | 'declined', note?: string | null): void {
+    const confirmation = `You ${answer} ${request.userName}’s skip`;
+    decision.mutateAsync({ params, body: { decision: answer, note } }).then(
+      ({ sent }) => sent && showToast({ tone: 'success', message: confirmation }),
+      (failure: Error) => announceRefusal(failure, request, note),
+    );
+  }
+
   return (
     <>
       {refusal ? <Notice tone="error" message={refusal} /> : null}
@@ -65,16 +73,7 @@ export function SkipActions({ request, isMine }: { request: SkipRequest; isMine:
           }
         />
       )}
-      {isPending && !isMine && (
-        <DecisionButtons
-          hidden={underWay !== undefined}
-          onDecide={(answer, note) =>
-            decision
-              .mutateAsync({ params, body: { decision: answer, note } })
-              .catch((failure: Error) => announceRefusal(failure, request, note))
-          }
-        />
-      )}
+      {isPending && !isMine && <DecisionButtons hidden={underWay !== undefined} onDecide={decide} />}
       {isPending && !underWay && isMine && (
         <View className="flex-row flex-wrap gap-2">
           <Button

@@ -19,7 +19,7 @@ export function SkipRow({ request }: { request: SkipRequest }): ReactElement {
       className="flex-row items-center gap-3 border-b border-border py-3 active:opacity-60"
     >
       <Avatar name={isMine ? request.partnerName : request.userName} />
-      <View className="flex-1">
+      <View className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <Text className="font-semibold">{formatDate(request.date)}</Text>
           <SkipStatusBadge status={status} />

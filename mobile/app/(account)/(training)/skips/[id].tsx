@@ -1,4 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
 import { Loaded } from '@/components/Loaded';
 import { SkipCard } from '@/components/skips/SkipCard';
@@ -14,7 +15,12 @@ export default function SkipRequestScreen(): ReactElement {
     <Screen title="Skip request">
       <Loaded query={query}>{({ skipRequest }) => <SkipCard request={skipRequest} />}</Loaded>
       {chatId ? (
-        <Button label="Open the chat" variant="ghost" onPress={() => router.push(`/chat/${chatId}`)} />
+        <Button
+          label="Open the chat"
+          icon={MessageCircle}
+          variant="secondary"
+          onPress={() => router.push(`/chat/${chatId}`)}
+        />
       ) : null}
     </Screen>
   );
