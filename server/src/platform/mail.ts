@@ -1,5 +1,6 @@
 import { createTransport } from 'nodemailer';
-import { unavailable } from './refusal';
+import type SMTPConnection from 'nodemailer/lib/smtp-connection';
+import { invalid, unavailable } from './refusal';
 import type { Settings } from './settings';
 
 export interface Mailer {
@@ -7,6 +8,17 @@ export interface Mailer {
 }
 
 const SMTP_TIMEOUT_MS = 8000;
+
+export const ADDRESS_REJECTED = 'address-rejected';
+
+const BAD_MAILBOX_REPLIES = [501, 550, 551, 553];
+/** Such as "relaying denied", which is about our account with the mail server and not about the address. */
+const POLICY_STATUS = /\b5\.7\.\d/;
+
+function isAddressRejected(error: unknown): boolean {
+  const { command, responseCode = 0, response = '' } = error as SMTPConnection.SMTPError;
+  return command === 'RCPT TO' && BAD_MAILBOX_REPLIES.includes(responseCode) && !POLICY_STATUS.test(response);
+}
 
 /** Null when no mail server is set. */
 export function createMailer({ SMTP_URL, MAIL_FROM, PUBLIC_URL }: Settings): Mailer | null {
@@ -23,6 +35,8 @@ export function createMailer({ SMTP_URL, MAIL_FROM, PUBLIC_URL }: Settings): Mai
       try {
         await transport.sendMail({ from, to: { name: '', address: to }, subject, text });
       } catch (error) {
+        if (isAddressRejected(error))
+          throw invalid(ADDRESS_REJECTED, 'That address does not accept e-mail. Check it and try again.');
         throw unavailable('The e-mail could not be sent just now. Try again in a moment.', error);
       }
     },

@@ -1,31 +1,16 @@
-import { once } from 'node:events';
-import { text } from 'node:stream/consumers';
 import { HOUR_MS, MINUTE_MS } from '@fitness/core';
-import { SMTPServer } from 'smtp-server';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { Client } from '../../testing';
+import { mailServerForTest } from '../../testing/mail';
 import { serverForTest } from '../../testing/vitest';
 
 const ADA = 'ada@example.com';
 const otherThan = (code) => (code === '000000' ? '111111' : '000000');
 
 async function setUp() {
-  const mail = { inbox: [], failing: false };
-  const smtp = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
-    disableReverseLookup: true,
-    onConnect: (_session, done) => done(mail.failing ? new Error('Out of service') : undefined),
-    async onData(stream, { envelope }, done) {
-      mail.inbox.push({ to: envelope.rcptTo.map(({ address }) => address), message: await text(stream) });
-      done();
-    },
-  });
-  await once(smtp.listen(0, '127.0.0.1'), 'listening');
-  const stopMail = () => new Promise((resolve) => smtp.close(resolve));
-  onTestFinished(stopMail);
-
+  const mail = await mailServerForTest();
   const server = await serverForTest({
-    SMTP_URL: `smtp://127.0.0.1:${smtp.server.address().port}`,
+    SMTP_URL: mail.url,
     DEMO_SIGN_IN: '0',
     LOG_LEVEL: 'silent',
   });
@@ -34,7 +19,7 @@ async function setUp() {
     return /code is (\d{6})/.exec(mail.inbox.at(-1).message)[1];
   }
   const enter = (code, email = ADA) => server.stranger.call('signInWithCode', { body: { email, code } });
-  return { server, mail, stopMail, askForCode, enter };
+  return { server, mail, askForCode, enter };
 }
 
 test('a mailed code signs in once, however the address and the code are typed', async () => {
@@ -99,9 +84,9 @@ test('asking too often stops one person for the hour, and not their gym', async 
 });
 
 test('a dead mail server is reported, and the code already sent still works', async () => {
-  const { stopMail, askForCode, enter } = await setUp();
+  const { mail, askForCode, enter } = await setUp();
   const code = await askForCode();
-  await stopMail();
+  await mail.stop();
   await expect(askForCode()).rejects.toMatchObject({
     status: 503,
     message: expect.stringContaining('could not be sent'),
@@ -116,4 +101,14 @@ test('tries during a mail outage do not lock the person out afterwards', async (
     await expect(askForCode()).rejects.toMatchObject({ status: 503 });
   mail.failing = false;
   expect((await enter(await askForCode())).user.email).toBe(ADA);
+});
+
+test.each([
+  [550, '5.1.1 No such user', 400, 'Check it'],
+  [450, '4.2.0 Greylisted', 503, 'Try again in a moment'],
+  [550, '5.7.1 Relaying denied', 503, 'Try again in a moment'],
+])('a recipient refused with %i %s gives %i', async (responseCode, message, status, advice) => {
+  const { mail, askForCode } = await setUp();
+  mail.recipientReply = { responseCode, message };
+  await expect(askForCode()).rejects.toMatchObject({ status, message: expect.stringContaining(advice) });
 });
