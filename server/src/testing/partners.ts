@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { SkipRequest } from '@fitness/core';
+import type { InboxItem, SkipRequest } from '@fitness/core';
 import type { Person } from './person';
 
 /** Returns the id of the new partners' chat. */
@@ -15,4 +15,22 @@ export function askToSkip(
   reason?: string,
 ): Promise<SkipRequest> {
   return asker.call('requestSkip', { body: { id: randomUUID(), partnerId: partner.id, date, reason } });
+}
+
+export function decide(
+  partner: Person,
+  { id }: SkipRequest,
+  decision: 'approved' | 'declined' = 'approved',
+): Promise<SkipRequest> {
+  return partner.call('decideSkip', { params: { id }, body: { decision } });
+}
+
+export async function stateOf(person: Person, { id }: SkipRequest): Promise<SkipRequest['status']> {
+  return (await person.call('getSkipRequest', { params: { id } })).skipRequest.status;
+}
+
+/** Newest first. */
+export async function alerts(person: Person, kind: InboxItem['kind']): Promise<InboxItem[]> {
+  const { notifications } = await person.call('listNotifications', { query: {} });
+  return notifications.filter((item) => item.kind === kind);
 }

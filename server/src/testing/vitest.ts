@@ -10,3 +10,8 @@ export async function serverForTest(settings?: Environment): Promise<TestServer<
   onTestFinished(() => server.dispose());
   return server;
 }
+
+export function runJobsAt(server: TestServer<MovableClock>, instant: string | number): Promise<void> {
+  server.clock.set(instant);
+  return server.runJobs();
+}

@@ -11,7 +11,7 @@ import type { Tx } from '../../platform/transaction';
 import { instantIn } from '../../platform/zones';
 import { notify } from '../notifications/inbox';
 import { readPairings } from '../partners/pairings';
-import { type Trainee, readTrainee } from '../training/trainee';
+import { type Trainee, lockTrainee, readTrainee } from '../training/trainee';
 import { DAILY_REVIEW } from './schedule';
 
 async function alertIfAtRisk(tx: Tx, { id, displayName, ledger, moment }: Trainee): Promise<void> {
@@ -25,6 +25,8 @@ async function alertIfAtRisk(tx: Tx, { id, displayName, ledger, moment }: Traine
     path: appPaths.home,
     ...describeOwnRisk(risk, week.shortfall),
   });
+  // Ending a partnership takes this lock too, so that no alert reaches someone who has just left.
+  await lockTrainee(tx, id);
   const wording = describePartnerRisk(risk, week.shortfall, displayName);
   for (const { partnerId, chatId } of await readPairings(tx.db, id)) {
     await notify(tx, [partnerId], {

@@ -6,6 +6,8 @@ import {
   appPaths,
 } from '@fitness/core';
 import { type Job, schedule } from '../../platform/jobs';
+import { ADDRESS_REJECTED } from '../../platform/mail';
+import { Refusal } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
 import { publicUrlOf } from '../../platform/settings';
 import type { Tx } from '../../platform/transaction';
@@ -23,6 +25,10 @@ async function findPending(tx: Tx, id: string): Promise<SkipRequest | undefined>
 const reminderJob: Job = {
   kind: 'skip-reminder',
   async run(tx, id) {
+    const found = await findPending(tx, id);
+    if (!found) return;
+    // Under the requester's lock, so that no reminder outlives a partnership that is ending.
+    await lockTrainee(tx, found.userId);
     const request = await findPending(tx, id);
     if (!request) return;
     await alertAbout(tx, request, 'partner', {
@@ -66,6 +72,7 @@ async function mailRequest(
       ].join('\n\n'),
     });
   } catch (error) {
+    if (error instanceof Refusal && error.code === ADDRESS_REJECTED) return;
     await schedule(db, mailJob.kind, [request.id], clock.nowMs() + MAIL_RETRY_MS);
     throw error;
   }
