@@ -88,6 +88,8 @@ export async function readPreviews(db: Db, userId: string): Promise<(chatId: str
       const unread = visible
         .whereRef('messages.seq', '>', 'chatMembers.readSeq')
         .where('messages.senderId', 'is distinct from', userId)
+        // Unordered, PostgreSQL may scan every chat's messages in the hope of filling the limit early.
+        .orderBy('messages.seq')
         .limit(UNREAD_COUNTED);
       return [
         'chatId',
