@@ -2,6 +2,7 @@ import * as BackgroundTask from 'expo-background-task';
 import * as TaskManager from 'expo-task-manager';
 import { useSession } from '@/stores/session';
 import { updateExpiryAlerts } from './alerts/expiry';
+import { pollInbox } from './push/inbox';
 import { restoreSession } from './session/lifecycle';
 import { sendNow } from './sync';
 
@@ -10,16 +11,14 @@ const TASK_NAME = 'catch-up';
 const INTERVAL_MINUTES = 15;
 
 TaskManager.defineTask(TASK_NAME, async () => {
-  try {
-    await restoreSession();
-    if (useSession.getState().session) {
-      await sendNow();
-      await updateExpiryAlerts();
-    }
-    return BackgroundTask.BackgroundTaskResult.Success;
-  } catch {
-    return BackgroundTask.BackgroundTaskResult.Failed;
-  }
+  await restoreSession();
+  const { session } = useSession.getState();
+  // Together, since a slow upload may use all the time that the system gives.
+  const results = await Promise.allSettled(
+    session ? [pollInbox(session), sendNow().then(updateExpiryAlerts)] : [],
+  );
+  const { Success, Failed } = BackgroundTask.BackgroundTaskResult;
+  return results.every(({ status }) => status === 'fulfilled') ? Success : Failed;
 });
 
 // Where background work is turned off, the outbox is sent when the app is next opened.

@@ -3,7 +3,8 @@ import { create } from 'zustand';
 export interface Toast {
   message: string;
   tone?: 'info' | 'success' | 'warning' | 'error';
-  onPress?: () => void;
+  /** The screen that a tap opens. */
+  path?: string;
 }
 
 const MAX_VISIBLE_TOASTS = 3;

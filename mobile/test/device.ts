@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 
 interface ScheduledAlert {
   identifier: string;
-  content: { title: string; data: { path: string } };
+  content: { title: string; body: string; data: { path: string } };
   trigger: { date: number };
 }
 
@@ -15,6 +15,10 @@ export class Device {
   keychain = new Map<string, string>();
   keychainFails = false;
   alerts = new Map<string, ScheduledAlert>();
+  /** The alerts that were shown at once. */
+  raised: ScheduledAlert['content'][] = [];
+  tapped?: ScheduledAlert['content'];
+  sharedFiles: { bytes?: Uint8Array; mimeType: string }[] = [];
   alertsAllowed = true;
   /** What the user answers when asked to allow alerts. */
   agreesToAlerts = true;
@@ -33,6 +37,10 @@ export class Device {
     jest.doMock('expo-secure-store', () => this.secureStore());
     jest.doMock('expo-file-system', () => this.fileSystem());
     jest.doMock('expo-notifications', () => this.notifications());
+    jest.doMock('expo-sharing', () => ({
+      shareAsync: async (uri: string, { mimeType }: { mimeType: string }) =>
+        void this.sharedFiles.push({ bytes: this.files.get(uri), mimeType }),
+    }));
     jest.doMock('expo-crypto', () => ({ randomUUID }));
     jest.doMock('expo-image', () => ({ Image: { clearMemoryCache: jest.fn(), clearDiskCache: jest.fn() } }));
     jest.doMock('expo-task-manager', () => ({ defineTask: this.tasks.set.bind(this.tasks) }));
@@ -87,6 +95,9 @@ export class Device {
       get exists() {
         return files.has(this.uri);
       }
+      write(content: string, options?: { encoding: BufferEncoding }) {
+        files.set(this.uri, Buffer.from(content, options?.encoding));
+      }
       async move(target: File) {
         files.set(target.uri, files.get(this.uri)!);
         this.delete();
@@ -95,7 +106,7 @@ export class Device {
         files.delete(this.uri);
       }
     }
-    return { Directory, File, Paths: { document: 'file:///documents' } };
+    return { Directory, File, Paths: { document: 'file:///documents', cache: 'file:///cache' } };
   }
 
   private notifications() {
@@ -112,7 +123,12 @@ export class Device {
       },
       getAllScheduledNotificationsAsync: async () => [...this.alerts.values()],
       scheduleNotificationAsync: async (alert: ScheduledAlert) =>
-        void this.alerts.set(alert.identifier, alert),
+        void (alert.trigger?.date
+          ? this.alerts.set(alert.identifier, alert)
+          : this.raised.push(alert.content)),
+      useLastNotificationResponse: () =>
+        this.tapped && { notification: { request: { content: this.tapped } } },
+      clearLastNotificationResponse: () => (this.tapped = undefined),
       cancelScheduledNotificationAsync: async (identifier: string) => void this.alerts.delete(identifier),
       cancelAllScheduledNotificationsAsync: async () => this.alerts.clear(),
       dismissAllNotificationsAsync: async () => undefined,

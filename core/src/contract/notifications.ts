@@ -44,7 +44,12 @@ export const notificationRoutes = {
     path: '/notifications',
     summary: 'Read my inbox, newest first',
     query: z.object({ before: queryInteger('The cursor', 0, Number.MAX_SAFE_INTEGER).optional() }),
-    response: z.object({ notifications: z.array(notificationSchema), nextBefore: z.number().nullable() }),
+    response: z.object({
+      notifications: z.array(notificationSchema),
+      nextBefore: z.number().nullable(),
+      /** In the whole inbox, not only this page. */
+      unread: z.number(),
+    }),
   },
   markNotificationsRead: {
     method: 'PUT',

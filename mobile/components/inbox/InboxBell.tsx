@@ -5,7 +5,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { useInbox } from './useInbox';
 
 export function InboxBell({ className }: { className?: string }): ReactElement {
-  const unread = useInbox().data?.filter(({ read }) => !read).length;
+  const { unread } = useInbox();
   return (
     <IconButton
       icon={Bell}

@@ -1,16 +1,14 @@
 import { DELETED_USER, appPaths } from '@fitness/core';
-import { type Href, router, usePathname } from 'expo-router';
+import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
+import { useOnForeground } from '@/lib/hooks/useOnForeground';
+import { pushGateway } from '@/lib/push/gateway';
+import { watchInbox } from '@/lib/push/inbox';
 import { onServerEvent } from '@/lib/realtime/events';
 import { useSession } from '@/stores/session';
-import { showToast } from '@/stores/toasts';
 import { useMutedTopics } from './useMutedTopics';
 
 const MAX_QUOTED_CHARACTERS = 80;
-
-function showBanner(message: string, path: string): void {
-  showToast({ message, tone: 'info', onPress: () => router.navigate(path as Href) });
-}
 
 function shorten(text: string): string {
   const characters = [...text.replace(/\s+/g, ' ')];
@@ -22,17 +20,26 @@ function shorten(text: string): string {
 export function useBanners(): void {
   const openPath = usePathname();
   const muted = useMutedTopics().data;
+  const session = useSession((state) => state.session);
 
-  useEffect(() => onServerEvent('notification:new', ({ title, path }) => showBanner(title, path)), []);
+  useOnForeground(() => session && void pushGateway.registerDevice(session.token));
+  useEffect(() => {
+    if (!session) return;
+    void pushGateway.registerDevice(session.token);
+    return watchInbox(session);
+  }, [session]);
+
   useEffect(
     () =>
       onServerEvent('message:new', ({ type, chatId, senderId, senderName, body }) => {
         const path = appPaths.chat(chatId);
-        if (path === openPath || senderId === useSession.getState().session?.userId) return;
+        if (!session || path === openPath || senderId === session.userId) return;
+        const showBanner = (title: string): void =>
+          void pushGateway.send(session.userId, title, 'Open the chat to reply.', path);
         const name = senderName ?? DELETED_USER;
-        if (type === 'text' && !muted?.has('messages')) showBanner(`${name}: ${shorten(body ?? '')}`, path);
-        if (type === 'checkin' && !muted?.has('check-ins')) showBanner(`${name} checked in`, path);
+        if (type === 'text' && !muted?.has('messages')) showBanner(`${name}: ${shorten(body ?? '')}`);
+        if (type === 'checkin' && !muted?.has('check-ins')) showBanner(`${name} checked in`);
       }),
-    [openPath, muted],
+    [openPath, muted, session],
   );
 }

@@ -5,7 +5,7 @@ import { type Loadable, withData } from '@/lib/hooks/loadable';
 import { cacheKeys } from '@/lib/query/client';
 
 /** Newest first, a page at a time. */
-export function useInbox(): Loadable<InboxItem[]> & { loadOlder(): void } {
+export function useInbox(): Loadable<InboxItem[]> & { unread: number | undefined; loadOlder(): void } {
   const query = useInfiniteQuery({
     queryKey: cacheKeys.pages('listNotifications', {}),
     queryFn: ({ pageParam }) => callApi('listNotifications', { query: { before: pageParam } }),
@@ -17,6 +17,7 @@ export function useInbox(): Loadable<InboxItem[]> & { loadOlder(): void } {
       query,
       query.data?.pages.flatMap((page) => page.notifications),
     ),
+    unread: query.data?.pages[0]?.unread,
     loadOlder() {
       if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
     },

@@ -1,3 +1,4 @@
+import { type Href, router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, Pressable, View } from 'react-native';
@@ -16,14 +17,14 @@ function ToastCard({ toast }: { toast: Toast }): ReactElement {
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const needsAttention = toast.tone === 'error' || toast.onPress;
+    const needsAttention = toast.tone === 'error' || toast.path;
     const timer = setTimeout(() => dismissToast(toast), needsAttention ? ATTENTION_VISIBLE_MS : VISIBLE_MS);
     return () => clearTimeout(timer);
   }, [toast]);
 
   function handlePress(): void {
     dismissToast(toast);
-    toast.onPress?.();
+    if (toast.path) router.navigate(toast.path as Href);
   }
 
   return (
@@ -36,7 +37,7 @@ function ToastCard({ toast }: { toast: Toast }): ReactElement {
       <Text variant="label" className="flex-1">
         {toast.message}
       </Text>
-      {toast.onPress && <Icon as={ChevronRight} tone="muted" />}
+      {toast.path && <Icon as={ChevronRight} tone="muted" />}
     </Pressable>
   );
 }

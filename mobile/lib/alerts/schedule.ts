@@ -32,7 +32,7 @@ function inTurn(change: () => Promise<unknown>): Promise<void> {
 async function createChannel(): Promise<void> {
   if (Platform.OS !== 'android') return;
   await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-    name: 'Reminders',
+    name: 'Reminders and news',
     importance: Notifications.AndroidImportance.HIGH,
   });
 }
@@ -74,6 +74,16 @@ export async function setAlerts(group: string, wanted: readonly LocalAlert[]): P
   if (!useSession.getState().session) return;
   wantedByGroup.set(group, wanted);
   await inTurn(() => applyGroup(group));
+}
+
+/** Shows an alert now, if alerts are allowed. */
+export function raiseAlert({ title, body, path }: Omit<LocalAlert, 'id' | 'atMs'>): Promise<void> {
+  return inTurn(async () => {
+    if (!(await Notifications.getPermissionsAsync()).granted) return;
+    await createChannel();
+    const trigger = Platform.OS === 'android' ? { channelId: CHANNEL_ID } : null;
+    await Notifications.scheduleNotificationAsync({ content: { title, body, data: { path } }, trigger });
+  });
 }
 
 /** For when the permission or the phone's clock may have changed. */

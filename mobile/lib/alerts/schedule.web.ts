@@ -4,6 +4,8 @@ import type { LocalAlert } from './alert';
 
 export async function setAlerts(_group: string, _wanted: readonly LocalAlert[]): Promise<void> {}
 
+export async function raiseAlert(_alert: Omit<LocalAlert, 'id' | 'atMs'>): Promise<void> {}
+
 export async function reapplyAlerts(): Promise<void> {}
 
 export async function cancelAllAlerts(): Promise<void> {}

@@ -69,5 +69,12 @@ export async function readInbox(
       .limit(PAGE_SIZE + 1)
       .execute(),
   );
-  return { notifications: page.map(itemOf), nextBefore };
+  const { unread } = await db
+    .selectFrom('notifications')
+    .select((row) => row.fn.countAll().as('unread'))
+    .where('userId', '=', userId)
+    // A literal, or the index of unread rows would not be used.
+    .where((row) => row('read', '=', row.lit(0)))
+    .executeTakeFirstOrThrow();
+  return { notifications: page.map(itemOf), nextBefore, unread: Number(unread) };
 }

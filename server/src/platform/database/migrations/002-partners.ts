@@ -94,6 +94,7 @@ create table "notifications" (
   primary key ("userId", "key")
 );
 create index "notificationsInOrder" on "notifications" ("userId", "position");
+create index "notificationsUnread" on "notifications" ("userId") where "read" = 0;
 create index "notificationsByAbout" on "notifications" ("aboutUserId");
 
 create table "mutedTopics" (

@@ -1,0 +1,33 @@
+import { AppState } from 'react-native';
+import { askForAlerts, raiseAlert } from '@/lib/alerts/schedule';
+import { callApi } from '@/lib/api/client';
+import { useSession } from '@/stores/session';
+import { showToast } from '@/stores/toasts';
+import { claimUnannounced } from './announced';
+
+/** Everything that announces news goes through this, so that a push service can take its place. */
+export interface PushGateway {
+  /** Makes this device announce what reaches the token's account from now on. It never throws. */
+  registerDevice(token: string): Promise<void>;
+  /** `path` is the screen that a tap opens. */
+  send(userId: string, title: string, body: string, path?: string): Promise<void>;
+}
+
+/** The version with no vendor. Its token is the session's, and it reaches only whoever is signed in here. */
+export const pushGateway: PushGateway = {
+  async registerDevice(token) {
+    const { session } = useSession.getState();
+    if (session?.token !== token) return;
+    void askForAlerts();
+    // The bell shows what is there already. Offline it cannot, so the poll announces that later.
+    await callApi('listNotifications', { query: {} }, { token })
+      .then(({ notifications }) => claimUnannounced(session.userId, notifications))
+      .catch(() => undefined);
+  },
+
+  async send(userId, title, body, path = '/') {
+    if (useSession.getState().session?.userId !== userId) return;
+    if (AppState.currentState !== 'active') return raiseAlert({ title, body, path });
+    showToast({ message: title, tone: 'info', path });
+  },
+};

@@ -1,0 +1,24 @@
+import type { InboxItem } from '@fitness/core';
+import { callApi } from '@/lib/api/client';
+import { onServerEvent } from '@/lib/realtime/events';
+import type { Session } from '@/stores/session';
+import { claimUnannounced } from './announced';
+import { pushGateway } from './gateway';
+
+async function announce(userId: string, items: InboxItem[]): Promise<void> {
+  for (const { title, body, path } of await claimUnannounced(userId, items)) {
+    await pushGateway.send(userId, title, body, path);
+  }
+}
+
+/** Announces, oldest first, what is unread and new to this device. */
+export async function pollInbox({ userId, token }: Session): Promise<void> {
+  const { notifications } = await callApi('listNotifications', { query: {} }, { token });
+  await announce(userId, notifications.filter(({ read }) => !read).reverse());
+}
+
+/** Announces what the socket brings. Returns a function that stops it. */
+export function watchInbox({ userId }: Session): () => void {
+  // If storage fails, the bell still counts it.
+  return onServerEvent('notification:new', (item) => void announce(userId, [item]).catch(() => undefined));
+}
