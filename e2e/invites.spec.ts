@@ -1,6 +1,9 @@
+import jsQR from 'jsqr';
+import sharp from 'sharp';
 import { expect, test } from './support';
 import { signUpTrainee } from './support/training';
 
+const CHAT_URL = /\/chat\/[\w-]+$/;
 const button = (phone, name) => phone.getByRole('button', { name, exact: true });
 
 test('acceptance 5: an invite survives sign-up and a restart, pairs two people and works once', async ({
@@ -17,6 +20,16 @@ test('acceptance 5: an invite survives sign-up and a restart, pairs two people a
   await button(maya, 'Share link').click();
   await expect(maya.getByText('Link copied')).toBeVisible();
   expect(await maya.evaluate('navigator.clipboard.readText()')).toContain(link);
+  const [download] = await Promise.all([
+    maya.waitForEvent('download'),
+    button(maya, 'Download QR code').click(),
+  ]);
+  const { data, info } = await sharp(await download.path())
+    .ensureAlpha()
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  expect(jsQR(new Uint8ClampedArray(data), info.width, info.height)?.data).toBe(link);
+  await button(maya, 'Close').last().click();
 
   const ada = await openPhone({ path: link, colorScheme: 'dark', width: 360 });
   await expect(ada.getByText('Maya Okafor invited you')).toBeVisible();
@@ -28,9 +41,10 @@ test('acceptance 5: an invite survives sign-up and a restart, pairs two people a
   await ada.getByLabel('Display name').fill('Ada');
   await button(ada, 'Next').click();
   await ada.getByRole('checkbox', { name: 'Monday' }).click();
+  await expect(ada.getByText('Step 2 of 4')).toBeVisible();
   for (const name of ['Next', 'Next', 'Skip']) await button(ada, name).click();
-  await expect(ada).toHaveURL(/\/chat\/.+/);
-  const chatUrl = new RegExp(new URL(ada.url()).pathname);
+  await expect(ada).toHaveURL(CHAT_URL);
+  const chatUrl = ada.url();
 
   await expect(maya.getByText('No partners yet')).toBeHidden();
   await maya.getByLabel(/^Partners/).click();
@@ -39,6 +53,8 @@ test('acceptance 5: an invite survives sign-up and a restart, pairs two people a
 
   await ada.goto(link);
   await expect(ada).toHaveURL(chatUrl);
+  await button(ada, 'Back').click();
+  await expect(ada.getByTestId('week-score')).toBeVisible();
   for (const person of [undefined, await signUpTrainee(server)]) {
     const latecomer = await openPhone({ person, path: link });
     await expect(latecomer.getByText('Link no longer valid')).toBeVisible();
@@ -56,7 +72,7 @@ test('a pasted link pairs, and a check-in then badges the tab', async ({ openPho
   await phone.getByLabel('Link from your partner').fill(` Join me: ${server.url}/invite/${token}. `);
   await button(phone, 'Open invite').click();
   await button(phone, 'Accept invite').click();
-  await expect(phone).toHaveURL(/\/chat\/.+/);
+  await expect(phone).toHaveURL(CHAT_URL);
 
   await phone.goto('/partners');
   await inviter.checkIn();

@@ -30,6 +30,8 @@ test('acceptance 1: a new user picks Mon/Wed/Fri and sees 0/3 and a streak of 0'
   await expect(phone.getByText('Time zone: Berlin')).toBeVisible();
   await button(phone, 'Next').click();
   await button(phone, 'Skip').click();
+  await expect(phone.getByText('Step 5 of 5')).toBeVisible();
+  await button(phone, 'Skip').click();
 
   await expect(phone.getByTestId('week-score')).toHaveText('0/3');
   await expect(phone.getByTestId('streak')).toHaveText('0');
@@ -42,7 +44,10 @@ test('acceptance 1: a new user picks Mon/Wed/Fri and sees 0/3 and a streak of 0'
   await expect(phone.getByTestId('week-score')).toHaveText('0/3');
 });
 
-test('each step explains bad input, and going back loses nothing', async ({ openPhone, server }) => {
+test('each step explains bad input, nothing is lost by going back or reloading, and the last step invites', async ({
+  openPhone,
+  server,
+}) => {
   const person = await server.signIn();
   const phone = await openPhone({ person });
   await button(phone, 'Next').click();
@@ -67,14 +72,22 @@ test('each step explains bad input, and going back loses nothing', async ({ open
   await button(phone, 'Next').click();
 
   await phone.getByLabel('Place name').fill('Iron Works');
-  await button(phone, 'Finish').click();
+  await button(phone, 'Next').click();
   await expect(phone.getByText('Set where this place is.')).toBeVisible();
   await button(phone, 'Use my current location').click();
   await expect(phone.getByText('Pinned at 52.5200, 13.4050')).toBeVisible();
+  await phone.waitForFunction(`localStorage.getItem('cache:${person.id}').includes('13.405')`);
+  await phone.reload();
+  await expect(phone.getByLabel('Place name')).toHaveValue('Iron Works');
   for (let step = 0; step < 3; step++) await button(phone, 'Back').click();
   await expect(phone.getByLabel('Display name')).toHaveValue('Ada');
-  for (let step = 0; step < 3; step++) await button(phone, 'Next').click();
-  await button(phone, 'Finish').click();
+  for (let step = 0; step < 4; step++) await button(phone, 'Next').click();
+  await button(phone, 'Invite a partner').click();
+  const token = (await phone.getByTestId('invite-link').innerText()).split('/').at(-1);
+  expect(await person.call('getInvite', { params: { token } })).toMatchObject({
+    inviter: { displayName: 'Ada' },
+  });
+  await button(phone, 'Close').last().click();
 
   await expect(phone.getByTestId('week-score')).toHaveText('0/2');
   await expect

@@ -1,11 +1,17 @@
 import type { ExpoConfig } from 'expo/config';
 import palettes from './lib/theme/palettes.json';
 
-const APP_ID = 'app.fitnessaccountability';
+const APP_ID = process.env.APP_ID || 'app.fitnessaccountability';
+// The same as in the server's `.well-known` files.
+const LINKED_PATHS = ['/invite/', '/join/', '/chat/', '/skips/'];
 const LOCATION_PURPOSE = 'Your location confirms where you trained when you check in or save a place.';
 
 const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
 const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_KEY;
+
+// Both systems verify app links only over https.
+const serverUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
+const linkHost = /^https:/i.test(serverUrl) ? new URL(serverUrl).hostname : undefined;
 
 const config: ExpoConfig = {
   name: 'Fitness Accountability',
@@ -15,9 +21,19 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APP_ID },
+  ios: { bundleIdentifier: APP_ID, associatedDomains: linkHost ? [`applinks:${linkHost}`] : [] },
   android: {
     package: APP_ID,
+    intentFilters: linkHost
+      ? [
+          {
+            action: 'VIEW',
+            autoVerify: true,
+            category: ['BROWSABLE', 'DEFAULT'],
+            data: LINKED_PATHS.map((pathPrefix) => ({ scheme: 'https', host: linkHost, pathPrefix })),
+          },
+        ]
+      : [],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',

@@ -10,3 +10,12 @@ export async function shareLink(path: string, message: string): Promise<void> {
     showToast({ tone: 'warning', message: `This browser would not copy the link: ${linkTo(path)}` });
   }
 }
+
+export const SHARE_IMAGE_VERB: string = 'Download';
+
+export async function shareImage(pngBase64: string, fileName: string): Promise<void> {
+  const link = document.createElement('a');
+  link.href = `data:image/png;base64,${pngBase64}`;
+  link.download = fileName;
+  link.click();
+}

@@ -1,6 +1,6 @@
 import { type Person, appPaths } from '@fitness/core';
 import { useQuery } from '@tanstack/react-query';
-import { type Href, router } from 'expo-router';
+import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { callApi } from '@/lib/api/client';
 import { isFinalRefusal } from '@/lib/api/errors';
@@ -8,6 +8,7 @@ import { type Loadable, withData } from '@/lib/hooks/loadable';
 import { useRouteCall } from '@/lib/hooks/useRoute';
 import { cacheKeys } from '@/lib/query/client';
 import { forgetInvite, keepInvite, usePendingInvite } from '@/stores/pending-invite';
+import { landOverTabs } from './useResumeInvite';
 
 export type Reader = 'signed-out' | 'onboarding' | 'ready';
 
@@ -52,7 +53,7 @@ export function useInvite(token: string, reader: Reader): Invite {
   useEffect(() => {
     if (!chatId) return;
     forgetInvite(token);
-    router.dismissTo(appPaths.chat(chatId) as Href, { withAnchor: true });
+    landOverTabs(appPaths.chat(chatId));
   }, [chatId, token]);
 
   function accept(): void {

@@ -1,12 +1,30 @@
 import { appPaths } from '@fitness/core';
-import { type Href, router } from 'expo-router';
-import { useEffect } from 'react';
+import { type Href, router, useFocusEffect } from 'expo-router';
+import { useCallback, useEffect } from 'react';
+import { create } from 'zustand';
 import { usePendingInvite } from '@/stores/pending-invite';
 
-/** Reopens the invite that sign-up and onboarding interrupted. */
+const useLanding = create<{ path: string | null }>(() => ({ path: null }));
+
+/** Leaves a link's screen for `path`, with the tabs beneath. `withAnchor` would leave `?initial=false` in the URL. */
+export function landOverTabs(path: string): void {
+  useLanding.setState({ path });
+  router.dismissTo('/');
+}
+
+/** For the tabs: reopens the invite that sign-up and onboarding interrupted, and then where it leads. */
 export function useResumeInvite(): void {
   const token = usePendingInvite((state) => state.token);
   useEffect(() => {
     if (token) router.push(appPaths.invite(token) as Href);
   }, [token]);
+
+  useFocusEffect(
+    useCallback(() => {
+      const { path } = useLanding.getState();
+      if (!path) return;
+      useLanding.setState({ path: null });
+      router.push(path as Href);
+    }, []),
+  );
 }

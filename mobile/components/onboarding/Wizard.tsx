@@ -9,30 +9,33 @@ import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { messageOf } from '@/lib/api/errors';
 import { useSystemBack } from '@/lib/hooks/useSystemBack';
-import { STEPS } from './steps';
+import { usePendingInvite } from '@/stores/pending-invite';
+import { OWN_STEPS, STEPS_WITH_INVITE } from './steps';
 import { useOnboarding } from './useOnboarding';
 
 export function Wizard({ me }: { me: Me }): ReactElement {
   const answers = useOnboarding(me);
-  const [index, setIndex] = useState(0);
+  const wasInvited = usePendingInvite((state) => state.token !== null);
+  const steps = wasInvited ? OWN_STEPS : STEPS_WITH_INVITE;
   const [choosingZone, setChoosingZone] = useState(false);
-  const [skipped, setSkipped] = useState<string[]>([]);
-  const { finish } = answers;
-  const step = STEPS[index] ?? STEPS[0];
-  const isLast = index === STEPS.length - 1;
-  const position = `Step ${index + 1} of ${STEPS.length}`;
+  const { finish, moveTo } = answers;
+  const { skipped } = answers.position;
+  // An invite opened on the last step takes that step away.
+  const index = Math.min(answers.position.index, steps.length - 1);
+  const step = steps[index] ?? steps[0];
+  const isLast = index === steps.length - 1;
+  const position = `Step ${index + 1} of ${steps.length}`;
 
-  const back = (): void => (choosingZone ? setChoosingZone(false) : setIndex(index - 1));
+  const back = (): void => (choosingZone ? setChoosingZone(false) : moveTo({ index: index - 1, skipped }));
   useSystemBack(index > 0 ? back : null);
 
   function next(): void {
-    if (step.check(answers)) advance(skipped.filter((id) => id !== step.id));
+    if (!step.check || step.check(answers)) advance(skipped.filter((id) => id !== step.id));
   }
 
   function advance(nowSkipped: string[]): void {
-    setSkipped(nowSkipped);
+    moveTo({ index: isLast ? index : index + 1, skipped: nowSkipped });
     if (isLast) finish.mutate({ skipped: nowSkipped });
-    else setIndex(index + 1);
   }
 
   function pickZone(zoneName: string): void {
@@ -40,6 +43,7 @@ export function Wizard({ me }: { me: Me }): ReactElement {
     back();
   }
 
+  const actions = { next, chooseZone: () => setChoosingZone(true) };
   if (choosingZone) {
     return (
       <Screen title="Time zone" onBack={back} scroll={false}>
@@ -65,16 +69,18 @@ export function Wizard({ me }: { me: Me }): ReactElement {
       footer={
         <>
           {finish.error && <Notice tone="error" message={messageOf(finish.error)} />}
-          <Button label={isLast ? 'Finish' : 'Next'} loading={finish.isPending} onPress={next} />
+          {step.action?.(answers, actions) ?? (
+            <Button label={isLast ? 'Finish' : 'Next'} loading={finish.isPending} onPress={next} />
+          )}
         </>
       }
     >
-      <ProgressBar label={position} value={index + 1} max={STEPS.length} className="h-1.5" />
+      <ProgressBar label={position} value={index + 1} max={steps.length} className="h-1.5" />
       <View className="gap-1 py-2">
         <Text variant="title">{step.title}</Text>
         <Text tone="muted">{step.text}</Text>
       </View>
-      {step.fields(answers, { next, chooseZone: () => setChoosingZone(true) })}
+      {step.fields(answers, actions)}
     </Screen>
   );
 }

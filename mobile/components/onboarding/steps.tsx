@@ -1,5 +1,6 @@
 import Globe from 'lucide-react-native/icons/globe';
 import type { ReactElement } from 'react';
+import { InviteButton } from '@/components/invites/InviteButton';
 import { PlaceFields } from '@/components/places/PlaceFields';
 import { ReminderField } from '@/components/routine/ReminderField';
 import { ScheduleFields } from '@/components/routine/ScheduleFields';
@@ -8,6 +9,7 @@ import { Button } from '@/components/ui/button';
 import { ListRow } from '@/components/ui/list-row';
 import { signOut } from '@/lib/session/lifecycle';
 import { cityOf } from '@/lib/zones';
+import { PartnerBenefits } from './PartnerBenefits';
 import type { Onboarding } from './useOnboarding';
 
 interface StepActions {
@@ -21,11 +23,15 @@ interface Step {
   text: string;
   fields(answers: Onboarding, actions: StepActions): ReactElement;
   /** Truthy when the wizard may go on. Otherwise the step shows what is wrong. */
-  check(answers: Onboarding): unknown;
+  check?(answers: Onboarding): unknown;
+  /** Takes the place of the Next button. */
+  action?(answers: Onboarding, actions: StepActions): ReactElement;
   optional?: boolean;
 }
 
-export const STEPS: readonly [Step, ...Step[]] = [
+type Steps = readonly [Step, ...Step[]];
+
+export const OWN_STEPS: Steps = [
   {
     id: 'name',
     title: 'What should we call you?',
@@ -80,6 +86,20 @@ export const STEPS: readonly [Step, ...Step[]] = [
     text: 'Once you save a place, check-ins count only at your places. Not there now? Skip this and add it later in Settings.',
     fields: ({ place }) => <PlaceFields draft={place} />,
     check: ({ place }) => place.check(),
+    optional: true,
+  },
+];
+
+export const STEPS_WITH_INVITE: Steps = [
+  ...OWN_STEPS,
+  {
+    id: 'partner',
+    title: 'Who keeps you going?',
+    text: 'Invite a friend, partner or coworker. The app works solo too, and you can invite someone later.',
+    fields: () => <PartnerBenefits />,
+    action: ({ saveName, finish }, { next }) => (
+      <InviteButton prepare={saveName} onInvited={next} loading={finish.isPending} />
+    ),
     optional: true,
   },
 ];

@@ -19,7 +19,7 @@ function valuesOf(place?: Place): PlaceValues {
   return { ...rest, pin: { lat, lng } };
 }
 
-/** A saved place being edited, or a new one. */
-export function usePlaceDraft(place?: Place): PlaceDraft {
-  return useDraft(pinnedPlace, valuesOf(place));
+/** A saved place being edited, or a new one. `unsaved` resumes an interrupted form. */
+export function usePlaceDraft(place?: Place, unsaved?: PlaceValues): PlaceDraft {
+  return useDraft(pinnedPlace, unsaved ?? valuesOf(place));
 }
