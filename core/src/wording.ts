@@ -11,3 +11,11 @@ export function formatDate(date: DateString, pattern = 'EEE d MMM'): string {
 export function counted(count: number, singular: string, plural = `${singular}s`): string {
   return `${count} ${count === 1 ? singular : plural}`;
 }
+
+const ORDINAL_SUFFIXES = ['th', 'st', 'nd', 'rd'];
+
+/** "1st", "12th". */
+export function ordinal(rank: number): string {
+  const isTeen = Math.floor(rank / 10) % 10 === 1;
+  return `${rank}${(!isTeen && ORDINAL_SUFFIXES[rank % 10]) || 'th'}`;
+}

@@ -6,7 +6,7 @@ import { LIMITS } from './limits';
 import type { RouteTable } from './route';
 import { skipRequestSchema } from './skips';
 
-export const MESSAGE_TYPES = ['text', 'checkin', 'skip'] as const;
+export const MESSAGE_TYPES = ['text', 'checkin', 'skip', 'winner'] as const;
 export type MessageType = (typeof MESSAGE_TYPES)[number];
 
 const MAX_SEQ = 2 ** 31 - 1;
@@ -23,6 +23,15 @@ const excerptSchema = z.object({
 });
 export type Excerpt = z.infer<typeof excerptSchema>;
 
+const winnerSchema = z.object({
+  id: z.string(),
+  week: z.string(),
+  userId: z.string().nullable(),
+  displayName: z.string(),
+  checkIns: z.number(),
+});
+export type Winner = z.infer<typeof winnerSchema>;
+
 export const messageSchema = excerptSchema.extend({
   chatId: z.string(),
   /** A chat numbers its changes in commit order. `seq` is the one that posted this, and this its latest. */
@@ -33,6 +42,7 @@ export const messageSchema = excerptSchema.extend({
   reactions: z.array(z.object({ emoji: z.string(), userId: z.string() })),
   checkIn: checkInSchema.nullable(),
   skipRequest: skipRequestSchema.nullable(),
+  winner: winnerSchema.nullable(),
 });
 export type Message = z.infer<typeof messageSchema>;
 
@@ -46,7 +56,8 @@ export type ChatPreview = z.infer<typeof chatPreviewSchema>;
 
 const chatSchema = z.object({
   id: z.string(),
-  kind: z.enum(['pair', 'group']),
+  /** Null for a pair's chat. */
+  groupId: z.string().nullable(),
   title: z.string(),
   members: z.array(personSchema),
 });

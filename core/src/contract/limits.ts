@@ -9,5 +9,7 @@ export const LIMITS = {
   reasonCharacters: 280,
   places: 50,
   partners: 50,
+  groups: 50,
+  groupMembers: 20,
   calendarDays: 366,
 } as const;

@@ -11,6 +11,7 @@ export const ALERT_TOPICS = [
   'partners',
   'messages',
   'check-ins',
+  'leaderboard',
 ] as const;
 export type AlertTopic = (typeof ALERT_TOPICS)[number];
 
@@ -21,6 +22,8 @@ const NOTIFICATION_KINDS = [
   'skip-decided',
   'skip-expired',
   'partner-joined',
+  'overtaken',
+  'week-won',
 ] as const;
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
 

@@ -32,8 +32,8 @@ export const partnerRoutes = {
   createInvite: {
     method: 'POST',
     path: '/invites',
-    summary: 'Make an invite for one person',
-    body: z.object({}),
+    summary: 'Invite one person to be my partner, or to join a group',
+    body: z.object({ groupId: idField.nullish() }),
     response: z.object({ token: z.string(), expiresAt: z.string() }),
   },
   getInvite: {
@@ -42,7 +42,7 @@ export const partnerRoutes = {
     summary: 'See who an unused invite is from, without using it',
     public: true,
     params: byToken,
-    response: z.object({ inviter: personSchema }),
+    response: z.object({ inviter: personSchema, groupName: z.string().nullable() }),
   },
   acceptInvite: {
     method: 'POST',

@@ -1,6 +1,7 @@
 import { accountRoutes } from './account';
 import { chatRoutes } from './chats';
 import { checkInRoutes } from './check-ins';
+import { groupRoutes } from './groups';
 import { notificationRoutes } from './notifications';
 import { partnerRoutes } from './partners';
 import type { ParsedRequestOf, RequestOf, ResponseOf } from './route';
@@ -15,6 +16,7 @@ export const routes = {
   ...partnerRoutes,
   ...chatRoutes,
   ...skipRoutes,
+  ...groupRoutes,
   ...notificationRoutes,
 };
 

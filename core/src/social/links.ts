@@ -3,5 +3,7 @@ export const appPaths = {
   home: '/',
   chat: (chatId: string): string => `/chat/${chatId}`,
   invite: (token: string): string => `/invite/${token}`,
+  join: (code: string): string => `/join/${code}`,
+  leaderboard: (chatId: string, week: string): string => `/chat/${chatId}/leaderboard?week=${week}`,
   skipRequest: (id: string): string => `/skips/${id}`,
 };

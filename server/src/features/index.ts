@@ -5,7 +5,10 @@ import { accountHandlers } from './account/routes';
 import { dailyReviewJob } from './at-risk/daily-review';
 import { chatHandlers } from './chats/routes';
 import { checkInHandlers } from './check-ins/routes';
+import { groupHandlers } from './groups/routes';
 import { inviteHandlers } from './invites/routes';
+import { finaliseWeeksJob } from './leaderboard/finals';
+import { leaderboardHandlers } from './leaderboard/routes';
 import { notificationHandlers } from './notifications/routes';
 import { partnerHandlers } from './partners/routes';
 import { erasePhotoJob, sweepUploadsJob } from './photos/photos';
@@ -25,7 +28,16 @@ export const handlers: Handlers = {
   ...inviteHandlers,
   ...chatHandlers,
   ...skipHandlers,
+  ...groupHandlers,
+  ...leaderboardHandlers,
   ...notificationHandlers,
 };
 
-export const jobs: Job[] = [forgetAttemptsJob, sweepUploadsJob, erasePhotoJob, dailyReviewJob, ...skipJobs];
+export const jobs: Job[] = [
+  forgetAttemptsJob,
+  sweepUploadsJob,
+  erasePhotoJob,
+  dailyReviewJob,
+  finaliseWeeksJob,
+  ...skipJobs,
+];

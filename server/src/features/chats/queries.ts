@@ -14,8 +14,18 @@ export async function readChat(db: Db, chatId: string, viewerId: string): Promis
     .sort((first, second) => first.joinedSeq - second.joinedSeq)
     .map(({ userId, displayName, avatarUrl }) => ({ userId, displayName, avatarUrl }));
   if (!members.some(({ userId }) => userId === viewerId)) throw noSuchChat();
+  const group = await db
+    .selectFrom('groups')
+    .select(['id', 'name'])
+    .where('chatId', '=', chatId)
+    .executeTakeFirst();
   const partner = members.find(({ userId }) => userId !== viewerId);
-  return { id: chatId, kind: 'pair', title: partner?.displayName ?? DELETED_USER, members };
+  return {
+    id: chatId,
+    groupId: group?.id ?? null,
+    title: group?.name ?? partner?.displayName ?? DELETED_USER,
+    members,
+  };
 }
 
 async function shownTo(source: Reading, viewer: Viewer, rows: MessageRow[]): Promise<Message[]> {

@@ -5,6 +5,7 @@ import { idList } from '../../platform/database/lists';
 import type { Db, Tables } from '../../platform/database/tables';
 import type { Reading } from '../../platform/transaction';
 import { readCheckIns } from '../check-ins/views';
+import { readWinners } from '../leaderboard/final-rows';
 import { readSkipRequests } from '../skips/views';
 import type { Viewer } from './members';
 
@@ -31,7 +32,9 @@ export function excerptOf({ id, seq, type, senderId, senderName, body, createdAt
 }
 
 /** What a message refers to. Whoever has just written it already knows this. */
-export type Attachments = Partial<Pick<Message, 'replyTo' | 'reactions' | 'checkIn' | 'skipRequest'>>;
+export type Attachments = Partial<
+  Pick<Message, 'replyTo' | 'reactions' | 'checkIn' | 'skipRequest' | 'winner'>
+>;
 
 export function messageOf(row: MessageRow, attachments: Attachments): Message {
   return {
@@ -49,6 +52,7 @@ export function messageOf(row: MessageRow, attachments: Attachments): Message {
     reactions: attachments.reactions ?? [],
     checkIn: attachments.checkIn ?? null,
     skipRequest: attachments.skipRequest ?? null,
+    winner: attachments.winner ?? null,
   };
 }
 
@@ -89,6 +93,7 @@ export async function withAttachments(source: Reading, rows: MessageRow[]): Prom
 
   const checkIn = await lookUp(subjectsOf('checkin'), (ids) => readCheckIns(db, ids));
   const skipRequest = await lookUp(subjectsOf('skip'), (ids) => readSkipRequests(source, ids));
+  const winner = await lookUp(subjectsOf('winner'), (ids) => readWinners(db, ids));
   const reactions = await lookUp(changedIds, (ids) => readReactions(db, ids));
   const quoted = await lookUp(
     rows.map((row) => row.replyToId),
@@ -100,6 +105,7 @@ export async function withAttachments(source: Reading, rows: MessageRow[]): Prom
       reactions: reactions(row.id)?.list,
       checkIn: row.type === 'checkin' ? checkIn(row.subjectId) : null,
       skipRequest: row.type === 'skip' ? skipRequest(row.subjectId) : null,
+      winner: row.type === 'winner' ? winner(row.subjectId) : null,
     }),
   );
 }

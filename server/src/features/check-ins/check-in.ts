@@ -13,6 +13,7 @@ import { idTaken, invalid } from '../../platform/refusal';
 import type { Tx } from '../../platform/transaction';
 import { wallClockIn } from '../../platform/zones';
 import { republishCards } from '../chats/posting';
+import { alertOvertaken } from '../leaderboard/overtaking';
 import { claimPhoto } from '../photos/photos';
 import { readPlaces } from '../places/places';
 import { withdrawForTraining } from '../skips/withdrawals';
@@ -113,5 +114,6 @@ export async function checkIn(tx: Tx, userId: string, input: CheckInInput): Prom
     await refreshLedger(tx, trainee);
   }
   await shareCheckIn(tx, checkInOf(row));
+  if (counts) await alertOvertaken(tx, trainee, row.date);
   return answerOf(row);
 }

@@ -4,9 +4,12 @@ import type { Tables } from '../../platform/database/tables';
 import { randomToken, sha256 } from '../../platform/hashing';
 import { Refusal, conflict } from '../../platform/refusal';
 import type { Reading, Tx } from '../../platform/transaction';
+import { findCrew, findMember, readCrewAs } from '../groups/crews';
+import { joinCrew } from '../groups/membership';
+import { lockFinalised } from '../leaderboard/finals';
 import { lockBoth, pairUp } from '../partners/commands';
 import { findPairing } from '../partners/pairings';
-import { personOf, readTrainee } from '../training/trainee';
+import { lockTrainee, personOf, readTrainee } from '../training/trainee';
 
 type Invite = Tables['invites'];
 
@@ -15,14 +18,17 @@ const TOKEN_BYTES = 18;
 const noLongerValid = (): Refusal => new Refusal(410, 'invite-invalid', 'Link no longer valid');
 
 export async function createInvite(
-  { db, nowMs }: Tx,
+  tx: Tx,
   inviterId: string,
+  groupId: string | null,
 ): Promise<RouteResponse<'createInvite'>> {
+  const { db, nowMs } = tx;
+  if (groupId) await readCrewAs(tx, groupId, inviterId);
   const token = randomToken(TOKEN_BYTES);
   const expiresAtMs = nowMs + INVITE_DAYS * DAY_MS;
   await db
     .insertInto('invites')
-    .values({ tokenHash: sha256(token), inviterId, expiresAtMs })
+    .values({ tokenHash: sha256(token), inviterId, groupId, expiresAtMs })
     .execute();
   return { token, expiresAt: isoOf(expiresAtMs) };
 }
@@ -42,27 +48,48 @@ function refuseIfSpent({ usedBy, expiresAtMs }: Invite, nowMs: number): void {
 export async function previewInvite(source: Reading, token: string): Promise<RouteResponse<'getInvite'>> {
   const invite = await readInvite(source, token);
   refuseIfSpent(invite, source.nowMs);
-  return { inviter: personOf(await readTrainee(source, invite.inviterId)) };
+  const crew = invite.groupId ? await findCrew(source, invite.groupId) : undefined;
+  return { inviter: personOf(await readTrainee(source, invite.inviterId)), groupName: crew?.name ?? null };
+}
+
+/** Where an invite leads, with that place locked. */
+interface Way {
+  existingChatId: string | undefined;
+  enter(): Promise<string>;
+}
+
+async function wayIntoPartnership(tx: Tx, userId: string, inviterId: string): Promise<Way> {
+  const [accepter, inviter] = await lockBoth(tx, userId, inviterId);
+  const existing = await findPairing(tx.db, userId, inviterId);
+  return { existingChatId: existing?.chatId, enter: () => pairUp(tx, accepter, inviter) };
+}
+
+async function wayIntoGroup(tx: Tx, userId: string, groupId: string): Promise<Way> {
+  const newcomer = await lockTrainee(tx, userId);
+  const crew = await lockFinalised(tx, groupId);
+  if (!crew) throw noLongerValid();
+  return {
+    existingChatId: findMember(crew, userId) && crew.chatId,
+    enter: () => joinCrew(tx, crew, newcomer).then(() => crew.chatId),
+  };
 }
 
 export async function acceptInvite(tx: Tx, userId: string, token: string): Promise<string> {
-  const { inviterId } = await readInvite(tx, token);
-  const [accepter, inviter] = await lockBoth(tx, userId, inviterId);
-  // Read again under the inviter's lock, which everyone accepting it must take.
+  const { inviterId, groupId, tokenHash } = await readInvite(tx, token);
+  const way = await (groupId ? wayIntoGroup(tx, userId, groupId) : wayIntoPartnership(tx, userId, inviterId));
+  // Read again under the inviter's or the group's lock, which everyone accepting it must take.
   const invite = await readInvite(tx, token);
   if (invite.usedBy === userId && invite.chatId) return invite.chatId;
   refuseIfSpent(invite, tx.nowMs);
-  if (inviterId === userId) throw conflict('own-invite', 'This is your own invite. Send it to your partner.');
+  if (inviterId === userId) throw conflict('own-invite', 'This is your own invite. Send it to someone else.');
+  // Someone who is already in leaves the invite for whoever it was meant for.
+  if (way.existingChatId) return way.existingChatId;
 
-  // Someone who is already a partner leaves the invite for whoever it was meant for.
-  const existing = await findPairing(tx.db, userId, inviterId);
-  if (existing) return existing.chatId;
-
-  const chatId = await pairUp(tx, accepter, inviter);
+  const chatId = await way.enter();
   await tx.db
     .updateTable('invites')
     .set({ usedBy: userId, chatId })
-    .where('tokenHash', '=', invite.tokenHash)
+    .where('tokenHash', '=', tokenHash)
     .execute();
   return chatId;
 }

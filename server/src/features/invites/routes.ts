@@ -3,7 +3,8 @@ import { reading, transact } from '../../platform/transaction';
 import { acceptInvite, createInvite, previewInvite } from './invites';
 
 export const inviteHandlers = {
-  createInvite: ({ userId }, services) => transact(services, (tx) => createInvite(tx, userId)),
+  createInvite: ({ userId, body }, services) =>
+    transact(services, (tx) => createInvite(tx, userId, body.groupId ?? null)),
 
   getInvite: ({ params }, services) => previewInvite(reading(services), params.token),
 

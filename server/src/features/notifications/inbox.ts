@@ -1,4 +1,4 @@
-import type { AlertTopic, InboxItem, RouteResponse } from '@fitness/core';
+import { type AlertTopic, type InboxItem, type RouteResponse, appPaths } from '@fitness/core';
 import { isoOf } from '../../platform/clock';
 import { PAGE_SIZE, idList, nextPosition, pageOf } from '../../platform/database/lists';
 import type { Db, Tables } from '../../platform/database/tables';
@@ -51,6 +51,14 @@ export async function forgetAlertsAbout({ db }: Tx, userId: string, aboutUserId:
   await db
     .deleteFrom('notifications')
     .where((row) => row.and({ userId, aboutUserId }))
+    .execute();
+}
+
+export async function forgetAlertsOfChat({ db }: Tx, userId: string, chatId: string): Promise<void> {
+  await db
+    .deleteFrom('notifications')
+    .where('userId', '=', userId)
+    .where('path', 'like', `${appPaths.chat(chatId)}%`)
     .execute();
 }
 

@@ -1,26 +1,23 @@
 import type { Db } from '../../platform/database/tables';
 import type { Handlers } from '../../platform/http/handlers';
 import { notFound } from '../../platform/refusal';
-import { isVisibleToMember } from '../chats/queries';
+import { isVisibleTo } from '../check-ins/visibility';
 import { fileNameOf, storePhoto } from './photos';
 
 async function maySeePhoto(db: Db, userId: string, photoKey: string): Promise<boolean> {
-  const owned = (table: 'checkIns' | 'uploads') =>
-    db
-      .selectFrom(table)
-      .select('userId')
-      .where((row) => row.and({ photoKey, userId }));
-  const postedToUser = db
+  const found = await db
     .selectFrom('checkIns')
-    .innerJoin('messages', (join) => join.onRef('subjectId', '=', 'checkIns.id').on('type', '=', 'checkin'))
-    .innerJoin('chatMembers', (join) => join.on(isVisibleToMember))
-    .select('chatMembers.userId')
+    .select('userId')
     .where('photoKey', '=', photoKey)
-    .where('chatMembers.userId', '=', userId);
-  return (
-    (await owned('checkIns').unionAll(owned('uploads')).unionAll(postedToUser).executeTakeFirst()) !==
-    undefined
-  );
+    .where(isVisibleTo(userId))
+    .unionAll(
+      db
+        .selectFrom('uploads')
+        .select('userId')
+        .where((row) => row.and({ photoKey, userId })),
+    )
+    .executeTakeFirst();
+  return found !== undefined;
 }
 
 export const photoHandlers = {

@@ -4,6 +4,7 @@ import type { Tx } from '../../platform/transaction';
 import { findZoneName } from '../../platform/zones';
 import { reviewAgain } from '../at-risk/schedule';
 import { announceStanding } from '../chats/members';
+import { finaliseCrewsOf } from '../leaderboard/finals';
 import { readRoutineHistory, refreshLedger } from './facts';
 import { type Trainee, lockTrainee, momentIn } from './trainee';
 
@@ -31,6 +32,7 @@ export async function changeZone(tx: Tx, userId: string, typedZone: string): Pro
     throw invalid('unknown-timezone', 'That is not a time zone. Use a name such as Europe/Berlin.');
 
   const trainee = await lockTrainee(tx, userId);
+  await finaliseCrewsOf(tx, userId);
   const routine = await readRoutineHistory(tx.db, userId);
   // Weeks that closed in the old zone stay closed. Before a routine is set, there are none.
   const openFrom = routine && trainee.moment.openFrom;

@@ -51,6 +51,17 @@ export async function readFacts(
   };
 }
 
+/** The trainee with a ledger that has the facts of `monday`'s week, even if that week is long settled. */
+export async function reachingBackTo<Each extends Trainee>(
+  db: Db,
+  trainee: Each,
+  monday: DateString,
+): Promise<Each> {
+  if ((trainee.ledger.settled?.before ?? monday) <= monday) return trainee;
+  const facts = await readFacts(db, trainee.id, await readRoutineHistory(db, trainee.id), ALL_TIME);
+  return { ...trainee, ledger: { settled: null, facts } };
+}
+
 /** Works a locked trainee's ledger out again from the tables, keeping the weeks that are already settled. */
 export async function refreshLedger({ db }: Tx, trainee: Trainee): Promise<Trainee> {
   const { settled, facts } = trainee.ledger;

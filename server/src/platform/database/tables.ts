@@ -74,6 +74,7 @@ export interface Tables {
   invites: {
     tokenHash: string;
     inviterId: string;
+    groupId: string | null;
     expiresAtMs: number;
     usedBy: string | null;
     /** Where it took its user. */
@@ -103,7 +104,7 @@ export interface Tables {
     senderId: string | null;
     body: string | null;
     replyToId: string | null;
-    /** What a card shows: the id of a check-in or of a skip request. */
+    /** What a card shows: the id of a check-in, a skip request or a win. */
     subjectId: string | null;
     createdAtMs: number;
   };
@@ -121,6 +122,26 @@ export interface Tables {
     createdAtMs: number;
   };
   mutedTopics: { userId: string; topic: AlertTopic };
+  /** Its members are its chat's. */
+  groups: {
+    id: string;
+    name: string;
+    code: string;
+    ownerId: string;
+    chatId: string;
+    firstMonday: string;
+    /** Weeks before this Monday are final, and are in `finalRows`. */
+    openFrom: string;
+  };
+  finalRows: {
+    groupId: string;
+    monday: string;
+    position: number;
+    userId: string | null;
+    /** On the winner's row: the id by which the chat's card finds it. */
+    winId: string | null;
+    figures: Json;
+  };
 }
 
 /** The pool or a transaction. */

@@ -1,0 +1,137 @@
+import { z } from 'zod';
+import { TIE_BREAKS } from '../leaderboard/ranking';
+import { personSchema } from '../social/member';
+import { mondayOfWeek, weekIdOf } from '../time/dates';
+import { daySchema } from '../training/weeks';
+import { chatPreviewSchema } from './chats';
+import { checkInSchema } from './check-ins';
+import { byId, idField, nameField } from './fields';
+import type { RouteTable } from './route';
+
+/** No 0, O, 1, I or L, nor 5 and S, 2 and Z, 8 and B, or U and V. */
+export const GROUP_CODE_ALPHABET = 'ACDEFGHJKMNPQRTWXY34679';
+export const GROUP_CODE_LENGTH = 6;
+
+export const groupCodeField = z
+  .string('Enter the group code.')
+  .overwrite((code) => code.replace(/[\s\u2010-\u2015-]/g, '').toUpperCase())
+  .regex(new RegExp(`^[A-Z0-9]{${GROUP_CODE_LENGTH}}$`), 'A group code has six letters and digits.');
+
+const WEEK_MESSAGE = 'Use a real week, written like 2027-W01.';
+const weekField = z
+  .string(WEEK_MESSAGE)
+  .trim()
+  .toUpperCase()
+  .refine((week) => /^2\d{3}-W\d{2}$/.test(week) && weekIdOf(mondayOfWeek(week)) === week, WEEK_MESSAGE);
+
+const leaderboardRowSchema = z.object({
+  /** Null in a final table, for someone who has deleted their account. */
+  userId: z.string().nullable(),
+  displayName: z.string(),
+  avatarUrl: z.string().nullable(),
+  rank: z.number().nullable(),
+  checkIns: z.number(),
+  lastCapturedAtMs: z.number().nullable(),
+  lostTieBy: z.enum(TIE_BREAKS).nullable(),
+  days: z.array(daySchema),
+  /** Their own, after holidays. */
+  target: z.number(),
+  /** At the end of that week, or now if it is still going. */
+  streak: z.number(),
+  absence: z.enum(['paused', 'away']).nullable(),
+});
+export type LeaderboardRow = z.infer<typeof leaderboardRowSchema>;
+
+const leaderboardSchema = z.object({
+  week: z.string(),
+  rows: z.array(leaderboardRowSchema),
+  /** When the week becomes final. Null once it is, and the table then never changes. */
+  finalAt: z.string().nullable(),
+  /** When the week ends in the viewer's own zone. */
+  endsAt: z.string(),
+  /** The range that the viewer can page through. */
+  firstWeek: z.string(),
+  currentWeek: z.string(),
+  asOf: z.string(),
+});
+export type Leaderboard = z.infer<typeof leaderboardSchema>;
+
+const groupMemberSchema = personSchema.extend({ streak: z.number() });
+
+const groupSummarySchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  members: z.array(groupMemberSchema),
+  /** My current week's table, enough to show my rank and to work out the next. */
+  scores: z.array(
+    leaderboardRowSchema.pick({ userId: true, rank: true, checkIns: true, lastCapturedAtMs: true }),
+  ),
+  ...chatPreviewSchema.shape,
+});
+export type GroupSummary = z.infer<typeof groupSummarySchema>;
+
+const groupSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  code: z.string(),
+  chatId: z.string(),
+  ownerId: z.string(),
+  /** In joining order. */
+  members: z.array(groupMemberSchema.extend({ wins: z.number() })),
+});
+export type Group = z.infer<typeof groupSchema>;
+
+const byMember = byId.extend({ userId: idField });
+const inWeek = z.object({ week: weekField.optional() });
+
+export const groupRoutes = {
+  listGroups: {
+    method: 'GET',
+    path: '/groups',
+    summary: 'List my groups, most recent chat first',
+    response: z.object({ groups: z.array(groupSummarySchema) }),
+  },
+  createGroup: {
+    method: 'POST',
+    path: '/groups',
+    summary: 'Start a group',
+    body: z.object({ id: idField, name: nameField }),
+    response: z.object({ id: z.string(), code: z.string(), chatId: z.string() }),
+  },
+  joinGroup: {
+    method: 'POST',
+    path: '/groups/join',
+    summary: 'Join a group by its code',
+    body: z.object({ code: groupCodeField }),
+    response: z.object({ id: z.string(), chatId: z.string() }),
+  },
+  getGroup: {
+    method: 'GET',
+    path: '/groups/:id',
+    summary: "Read a group's code, its members and their wins",
+    params: byId,
+    response: groupSchema,
+  },
+  removeGroupMember: {
+    method: 'DELETE',
+    path: '/groups/:id/members/:userId',
+    summary: 'Leave a group or, as its owner, remove a member, which changes the code',
+    params: byMember,
+  },
+  getLeaderboard: {
+    method: 'GET',
+    path: '/groups/:id/leaderboard',
+    summary: "Read a week's table, by default my current week's",
+    params: byId,
+    query: inWeek,
+    response: leaderboardSchema,
+  },
+  listMemberCheckIns: {
+    method: 'GET',
+    path: '/groups/:id/members/:userId/checkins',
+    summary: "List those of a member's check-ins in a week that I may see, counted or not",
+    params: byMember,
+    query: inWeek,
+    response: z.object({ checkIns: z.array(checkInSchema) }),
+  },
+} as const satisfies RouteTable;

@@ -1,0 +1,45 @@
+import type { CheckIn } from '@fitness/core';
+import type { ExpressionBuilder, ExpressionWrapper, SqlBool } from 'kysely';
+import type { Db, Tables } from '../../platform/database/tables';
+import { isVisibleToMember } from '../chats/queries';
+import type { DateRange } from '../training/facts';
+import { SHARED_CHECK_IN_COLUMNS, checkInOf } from './views';
+
+type CheckInFilter = (
+  row: ExpressionBuilder<Tables, 'checkIns'>,
+) => ExpressionWrapper<Tables, 'checkIns', SqlBool>;
+
+/** A check-in is seen by its author, and by current members of a chat that it was posted in since they joined. */
+export function isVisibleTo(viewerId: string): CheckInFilter {
+  return (row) =>
+    row.or([
+      row('checkIns.userId', '=', viewerId),
+      row.exists(
+        row
+          .selectFrom('messages')
+          .innerJoin('chatMembers', (join) => join.on(isVisibleToMember))
+          .select('messages.id')
+          .whereRef('subjectId', '=', 'checkIns.id')
+          .where('type', '=', 'checkin')
+          .where('chatMembers.userId', '=', viewerId),
+      ),
+    ]);
+}
+
+/** Oldest first. */
+export async function readVisibleCheckIns(
+  db: Db,
+  viewerId: string,
+  authorId: string,
+  { from, to }: DateRange,
+): Promise<CheckIn[]> {
+  const rows = await db
+    .selectFrom('checkIns')
+    .select(SHARED_CHECK_IN_COLUMNS)
+    .where('userId', '=', authorId)
+    .where((row) => row.between('date', from, to))
+    .where(isVisibleTo(viewerId))
+    .orderBy('capturedAtMs')
+    .execute();
+  return rows.map(checkInOf);
+}

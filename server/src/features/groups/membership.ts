@@ -1,0 +1,128 @@
+import { randomInt } from 'node:crypto';
+import { GROUP_CODE_ALPHABET, GROUP_CODE_LENGTH, LIMITS, type RouteResponse, mondayOf } from '@fitness/core';
+import type { Db } from '../../platform/database/tables';
+import { Refusal, conflict, idTaken } from '../../platform/refusal';
+import type { Tx } from '../../platform/transaction';
+import { addMember, announceMembers, createChat } from '../chats/members';
+import { checkFinalityAgain, lockFinalised } from '../leaderboard/finals';
+import { forgetAlertsOfChat } from '../notifications/inbox';
+import { type Trainee, lockTrainee } from '../training/trainee';
+import { type Crew, findCrew, findMember, noSuchGroup } from './crews';
+
+export function findGroupByCode(db: Db, code: string): Promise<{ id: string } | undefined> {
+  return db.selectFrom('groups').select('id').where('code', '=', code).executeTakeFirst();
+}
+
+async function unusedCode(db: Db): Promise<string> {
+  const pick = (): string => GROUP_CODE_ALPHABET.charAt(randomInt(GROUP_CODE_ALPHABET.length));
+  const code = Array.from({ length: GROUP_CODE_LENGTH }, pick).join('');
+  return (await findGroupByCode(db, code)) ? unusedCode(db) : code;
+}
+
+async function admit(tx: Tx, { id, chatId }: Pick<Crew, 'id' | 'chatId'>, newcomer: Trainee): Promise<void> {
+  const joined = await tx.db
+    .selectFrom('chatMembers')
+    .innerJoin('groups', 'groups.chatId', 'chatMembers.chatId')
+    .select('groups.id')
+    .where('userId', '=', newcomer.id)
+    .execute();
+  if (joined.length >= LIMITS.groups) {
+    throw conflict('too-many-groups', `You can be in at most ${LIMITS.groups} groups. Leave one first.`);
+  }
+  await addMember(tx, chatId, newcomer);
+  await announceMembers(tx, chatId);
+  await checkFinalityAgain(tx, [id]);
+}
+
+export async function createGroup(
+  tx: Tx,
+  userId: string,
+  { id, name }: { id: string; name: string },
+): Promise<RouteResponse<'createGroup'>> {
+  const founder = await lockTrainee(tx, userId);
+  const earlier = await findCrew(tx, id);
+  if (earlier && !findMember(earlier, userId)) throw idTaken();
+  if (earlier) return { id, code: earlier.code, chatId: earlier.chatId };
+
+  const group = { id, code: await unusedCode(tx.db), chatId: await createChat(tx) };
+  const monday = mondayOf(founder.moment.today);
+  await tx.db
+    .insertInto('groups')
+    .values({ ...group, name, ownerId: userId, firstMonday: monday, openFrom: monday })
+    .execute();
+  await admit(tx, group, founder);
+  return group;
+}
+
+/** The newcomer must be locked, and the crew too: that is what holds the cap when people join at once. */
+export async function joinCrew(tx: Tx, crew: Crew, newcomer: Trainee): Promise<void> {
+  if (crew.members.length >= LIMITS.groupMembers) {
+    throw conflict('group-full', `This group is full: it has ${LIMITS.groupMembers} members.`);
+  }
+  await admit(tx, crew, newcomer);
+}
+
+export const wrongCode = (): Refusal =>
+  new Refusal(404, 'wrong-code', 'No group has that code. Check it and try again.');
+
+export async function joinByCode(
+  tx: Tx,
+  userId: string,
+  groupId: string,
+  code: string,
+): Promise<RouteResponse<'joinGroup'>> {
+  const newcomer = await lockTrainee(tx, userId);
+  const crew = await lockFinalised(tx, groupId);
+  if (crew?.code !== code) throw wrongCode();
+  if (!findMember(crew, userId)) await joinCrew(tx, crew, newcomer);
+  return { id: crew.id, chatId: crew.chatId };
+}
+
+/** The crew must be locked. The last member takes the group with them. */
+export async function dropMember(tx: Tx, crew: Crew, userId: string): Promise<void> {
+  const { db } = tx;
+  const { id: groupId, chatId } = crew;
+  await announceMembers(tx, chatId);
+  await forgetAlertsOfChat(tx, userId, chatId);
+
+  const longestStanding = crew.members.find(({ id }) => id !== userId);
+  if (!longestStanding) return void (await db.deleteFrom('chats').where('id', '=', chatId).execute());
+
+  await db
+    .deleteFrom('chatMembers')
+    .where((row) => row.and({ chatId, userId }))
+    .execute();
+  // Their links must not let them, or anyone in their name, back in.
+  await db
+    .deleteFrom('invites')
+    .where('groupId', '=', groupId)
+    .where((row) =>
+      row.or([row('usedBy', '=', userId), row('inviterId', '=', userId).and('usedBy', 'is', null)]),
+    )
+    .execute();
+  if (crew.ownerId === userId) {
+    await db.updateTable('groups').set({ ownerId: longestStanding.id }).where('id', '=', groupId).execute();
+  }
+  await checkFinalityAgain(tx, [groupId]);
+}
+
+export async function removeMember(tx: Tx, callerId: string, groupId: string, userId: string): Promise<void> {
+  const crew = await lockFinalised(tx, groupId);
+  const isLeaving = callerId === userId;
+  if (!crew || !findMember(crew, callerId)) {
+    if (isLeaving) return;
+    throw noSuchGroup();
+  }
+  if (!isLeaving && crew.ownerId !== callerId) {
+    throw new Refusal(403, 'not-owner', "Only the group's owner can remove a member.");
+  }
+  if (!findMember(crew, userId)) return;
+
+  await dropMember(tx, crew, userId);
+  if (!isLeaving)
+    await tx.db
+      .updateTable('groups')
+      .set({ code: await unusedCode(tx.db) })
+      .where('id', '=', groupId)
+      .execute();
+}

@@ -1,0 +1,58 @@
+import {
+  type Contender,
+  type DateString,
+  type LeaderboardRow,
+  type Placing,
+  type Week,
+  addWeeks,
+  isOnHoliday,
+  isPaused,
+  mondayOf,
+  rankContenders,
+  scoreIn,
+  standingOf,
+  streakIncluding,
+  weekOf,
+} from '@fitness/core';
+import type { CrewMember } from '../groups/crews';
+import { personOf } from '../training/trainee';
+
+export type RankedMember = Contender & Placing & { member: CrewMember };
+
+/** The week in which a member joined counts whole, and they are absent from earlier ones. */
+export function rankCrew(members: CrewMember[], monday: DateString): RankedMember[] {
+  const nextMonday = addWeeks(monday, 1);
+  return rankContenders(
+    members
+      .filter(({ joinedOn }) => joinedOn < nextMonday)
+      .map((member) => ({ member, joinOrder: member.joinedSeq, ...scoreIn(member.ledger.facts, monday) })),
+  );
+}
+
+/** In a member's current week the badge says how things are today; in any other, how the week went. */
+function absenceOf({ ledger, moment }: CrewMember, week: Week): LeaderboardRow['absence'] {
+  const isCurrent = week.monday === mondayOf(moment.today);
+  if (isCurrent ? isOnHoliday(ledger, moment) : week.holidays > 0) return 'away';
+  return (isCurrent ? isPaused(ledger.facts.routine) : week.outcome === 'paused') ? 'paused' : null;
+}
+
+/** Each member's ledger must reach back to `monday`. */
+export function tableOf(members: CrewMember[], monday: DateString): LeaderboardRow[] {
+  return rankCrew(members, monday).map(({ member, rank, checkIns, lastCapturedAtMs, lostTieBy }) => {
+    const { ledger, moment } = member;
+    const week = weekOf(ledger.facts, monday, moment);
+    const streak =
+      monday > moment.today ? standingOf(ledger, moment).streak : streakIncluding(ledger, week, moment);
+    return {
+      ...personOf(member),
+      rank,
+      checkIns,
+      lastCapturedAtMs,
+      lostTieBy,
+      days: week.days,
+      target: week.target,
+      streak: streak.current,
+      absence: absenceOf(member, week),
+    };
+  });
+}
