@@ -7,10 +7,15 @@ export interface Post extends Omit<Message, 'seq' | 'changeSeq' | 'createdAt' | 
   unsent?: boolean;
 }
 
-const CARD_SUMMARIES = { text: '', checkin: 'Checked in', skip: 'Asked for a skip' };
+const CARD_SUMMARIES = {
+  text: '',
+  checkin: 'Checked in',
+  skip: 'Asked for a skip',
+  winner: 'The week’s winner is in',
+};
 
-export function authorOf({ senderName }: Pick<Excerpt, 'senderName'>): string {
-  return senderName ?? DELETED_USER;
+export function authorOf({ type, senderName }: Pick<Excerpt, 'type' | 'senderName'>): string {
+  return type === 'winner' ? 'Leaderboard' : (senderName ?? DELETED_USER);
 }
 
 export function summaryOf({ type, body }: Pick<Excerpt, 'type' | 'body'>): string {
@@ -34,6 +39,7 @@ export function postsOf(chatId: string, messages: Message[], writes: QueuedWrite
         reactions: [],
         checkIn: null,
         skipRequest: null,
+        winner: null,
         unsent: isUnsent(write),
       });
     } else if (write.kind === 'addReaction' || write.kind === 'removeReaction') {

@@ -6,6 +6,7 @@ import { useMe } from '@/lib/hooks/useMe';
 import { useRouteCall } from '@/lib/hooks/useRoute';
 import { usePendingWrites } from '@/lib/hooks/useWrite';
 import { enqueue } from '@/lib/outbox/queue';
+import { CHAT_LIST_ROUTES } from '@/lib/query/outdated';
 import { onServerEvent } from '@/lib/realtime/events';
 import { useSession } from '@/stores/session';
 import { showToast } from '@/stores/toasts';
@@ -25,7 +26,7 @@ export interface OpenChat {
 export function useChat(chatId: string): OpenChat {
   const query = useQuery({ queryKey: historyKey(chatId), queryFn: () => fetchHistory(chatId), staleTime: 0 });
   const older = useMutation({ mutationFn: () => fetchOlderPage(chatId) });
-  const { mutate: markRead } = useRouteCall('markChatRead', ['listPartners']);
+  const { mutate: markRead } = useRouteCall('markChatRead', CHAT_LIST_ROUTES);
   const myId = useSession((state) => state.session?.userId);
   const me = useMe().data;
   const writes = usePendingWrites();

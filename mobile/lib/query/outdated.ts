@@ -5,10 +5,12 @@ export const STANDING_ROUTES: readonly RouteName[] = ['getHome', 'getCalendar', 
 
 export const SKIP_ROUTES: readonly RouteName[] = ['listSkipRequests', 'getSkipRequest', ...STANDING_ROUTES];
 
-const CHAT_LIST_ROUTES: readonly RouteName[] = ['listPartners'];
+export const CHAT_LIST_ROUTES: readonly RouteName[] = ['listPartners', 'listGroups'];
+
+export const LEADERBOARD_ROUTES: readonly RouteName[] = ['getLeaderboard', 'listMemberCheckIns', 'getGroup'];
 
 /** The routes that show other people's days and streaks. */
-const COMPANION_ROUTES: readonly RouteName[] = [...CHAT_LIST_ROUTES, 'getSkipRequest'];
+const COMPANION_ROUTES: readonly RouteName[] = [...CHAT_LIST_ROUTES, ...LEADERBOARD_ROUTES, 'getSkipRequest'];
 
 const ANYONES_STANDING: readonly RouteName[] = [...STANDING_ROUTES, 'listCheckIns', ...COMPANION_ROUTES];
 
@@ -19,7 +21,7 @@ export const OUTDATED_BY_EVENT: Record<ServerEventName, readonly RouteName[]> = 
   'message:updated': [],
   'checkin:posted': ANYONES_STANDING,
   'standing:changed': ANYONES_STANDING,
-  'skip:decided': SKIP_ROUTES,
+  'skip:decided': [...SKIP_ROUTES, 'getLeaderboard'],
   'members:changed': [
     ...COMPANION_ROUTES,
     'getChat',

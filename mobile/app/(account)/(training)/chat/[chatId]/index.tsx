@@ -19,7 +19,7 @@ export default function ChatScreen(): ReactElement {
   const details = useRouteQuery('getChat', { params: { chatId } }).data;
   const myId = useSession((state) => state.session?.userId);
   const [replyTo, setReplyTo] = useState<Post>();
-  const partner = details?.kind === 'pair' && details.members.find(({ userId }) => userId !== myId);
+  const partner = details?.groupId === null && details.members.find(({ userId }) => userId !== myId);
 
   if (chat.isClosed) {
     return (
