@@ -19,6 +19,7 @@ export default defineConfig({
   test: {
     projects: [
       { test: { name: 'core', include: ['core/src/**/*.test.ts'], testTimeout: TIMEOUT_MS } },
+      { test: { name: 'tools', include: ['{scripts,bench}/**/*.test.ts'], testTimeout: 2 * TIMEOUT_MS } },
       serverTests('server-sqlite', ''),
       ...(TEST_DATABASE_URL ? [serverTests('server-postgres', TEST_DATABASE_URL)] : []),
     ],

@@ -5,6 +5,9 @@ import type { RouteTable } from './route';
 /** Shown until the user picks a name. It is never taken from their e-mail address, which is private. */
 export const DEFAULT_DISPLAY_NAME = 'New member';
 
+/** The member of the demo's crew whom a visitor signs in as. */
+export const DEMO_EMAIL = 'demo@example.com';
+
 const meSchema = z.object({
   id: z.string(),
   email: z.string().nullable(),
@@ -29,7 +32,11 @@ export const accountRoutes = {
     path: '/auth/methods',
     summary: 'List the ways to sign in that this server offers',
     public: true,
-    response: z.object({ demo: z.boolean() }),
+    response: z.object({
+      demo: z.boolean(),
+      /** Only where the demo's crew is there to meet. */
+      demoEmail: z.string().optional(),
+    }),
   },
   requestSignInCode: {
     method: 'POST',

@@ -15,6 +15,12 @@ interface EmailFormProps {
   onCodeSent: (sent: SentCode) => void;
 }
 
+function demoHint(demoEmail?: string): string {
+  return demoEmail
+    ? `Sign in as ${demoEmail} to meet a made-up crew. Any other address starts afresh, with no code.`
+    : 'Any e-mail address signs in, with no code.';
+}
+
 export function EmailForm({ initialEmail, onCodeSent }: EmailFormProps): ReactElement {
   const draft = useDraft(routes.requestSignInCode.body, { email: initialEmail });
   const methods = useRouteQuery('getSignInMethods', {});
@@ -35,7 +41,7 @@ export function EmailForm({ initialEmail, onCodeSent }: EmailFormProps): ReactEl
 
   return (
     <View className="gap-4">
-      {demo && <Notice title="This is a demo" message="Any e-mail address signs in, with no code." />}
+      {demo && <Notice title="This is a demo" message={demoHint(methods.data?.demoEmail)} />}
       <TextField
         label="E-mail address"
         placeholder="name@example.com"

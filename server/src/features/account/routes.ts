@@ -1,4 +1,4 @@
-import type { Me } from '@fitness/core';
+import { DEMO_EMAIL, type Me } from '@fitness/core';
 import { sql } from 'kysely';
 import type { Db } from '../../platform/database/tables';
 import type { Handlers } from '../../platform/http/handlers';
@@ -23,7 +23,15 @@ export const accountHandlers = {
     await sql`select 1`.execute(db);
   },
 
-  getSignInMethods: async (_request, { settings }) => ({ demo: settings.DEMO_SIGN_IN }),
+  async getSignInMethods(_request, { db, settings }) {
+    if (!settings.DEMO_SIGN_IN) return { demo: false };
+    const visitor = await db
+      .selectFrom('users')
+      .select('id')
+      .where('email', '=', DEMO_EMAIL)
+      .executeTakeFirst();
+    return { demo: true, demoEmail: visitor && DEMO_EMAIL };
+  },
 
   requestSignInCode: ({ body, ip }, services) => sendSignInCode(services, body.email, ip),
 

@@ -1,0 +1,70 @@
+import { mkdir, readdir } from 'node:fs/promises';
+import { join } from 'node:path';
+import { DAY_MS, DEMO_EMAIL, addWeeks, weekIdOf } from '@fitness/core';
+import { expect, onTestFinished, test } from 'vitest';
+import { createStorage, northOfGym } from '../../server/src/testing';
+import { serverForTest } from '../../server/src/testing/vitest';
+import { findFreshCrew, makeCrew } from './folder';
+import { FRESH_FOR_DAYS } from './seed';
+
+async function emptyFolder() {
+  const storage = await createStorage('');
+  onTestFinished(storage.remove);
+  return storage.environment.DATA_DIR;
+}
+
+// Seeding takes seconds, so only the week's two edges run by default.
+const STARTS = [
+  ['2027-01-04T00:10:00Z', 'Europe/London'],
+  ['2027-03-15T06:50:00Z', 'America/Los_Angeles'],
+  ...(process.env.EVERY_WEEKDAY
+    ? [5, 6, 7, 8, 9].map((day) => [`2027-01-0${day}T${day + 14}:00:00Z`, 'UTC'])
+    : []),
+];
+
+test.each(STARTS)('a demo made at %s in %s has a lived-in crew', async (instant, zone) => {
+  const root = await emptyFolder();
+  const nowMs = Date.parse(instant);
+  await mkdir(join(root, 'unfinished-by-an-interrupted-run'));
+  expect(await findFreshCrew(root, nowMs)).toBeUndefined();
+
+  const folder = await makeCrew(root, nowMs, zone);
+  expect(await readdir(root)).toHaveLength(1);
+  expect(await findFreshCrew(root, nowMs + 2 * DAY_MS)).toBe(folder);
+  expect(await findFreshCrew(root, nowMs + FRESH_FOR_DAYS * DAY_MS)).toBeUndefined();
+
+  const server = await serverForTest({ DATA_DIR: folder, DATABASE_URL: '' });
+  server.clock.set(nowMs);
+  expect(await server.stranger.call('getSignInMethods')).toEqual({ demo: true, demoEmail: DEMO_EMAIL });
+  const me = await server.signIn({ email: DEMO_EMAIL });
+  const home = await me.call('getHome');
+  expect(home.timezone).toBe(zone);
+  expect(home.streak.current).toBeGreaterThanOrEqual(11);
+  expect((await me.call('listPartners')).partners).toHaveLength(3);
+
+  const [{ id, chatId }] = (await me.call('listGroups')).groups;
+  const { name, members } = await me.call('getGroup', { params: { id } });
+  expect(members).toHaveLength(8);
+  for (const label of [name, ...members.map((member) => member.displayName)]) expect(label).toMatch(/demo/i);
+  expect(members.filter(({ wins }) => wins > 0).length).toBeGreaterThan(2);
+  const zones = await server.services.db.selectFrom('users').select('timezone').distinct().execute();
+  expect(zones).toHaveLength(3);
+  const query = { week: weekIdOf(addWeeks(home.today, -10)) };
+  const table = await me.call('getLeaderboard', { params: { id }, query });
+  expect(table.finalAt).toBeNull();
+  expect(table.rows[0].checkIns).toBeGreaterThan(2);
+
+  const { messages } = await me.call('listMessages', { params: { chatId }, query: { limit: 100 } });
+  expect(new Set(messages.map(({ type }) => type))).toEqual(new Set(['text', 'checkin', 'winner']));
+  expect(messages.some(({ replyTo, reactions }) => replyTo && reactions.length > 0)).toBe(true);
+  const { photoKey, capturedAt } = messages.findLast(({ checkIn }) => checkIn).checkIn;
+  expect(nowMs - Date.parse(capturedAt)).toBeLessThan(2 * DAY_MS);
+  expect((await me.call('getPhoto', { params: { photoKey }, query: {} })).length).toBeGreaterThan(5000);
+
+  expect(await me.checkIn(northOfGym(50_000))).toMatchObject({ counted: true });
+
+  server.clock.advance(FRESH_FOR_DAYS * DAY_MS);
+  const { skipRequests } = await me.call('listSkipRequests', { query: {} });
+  expect(skipRequests).toContainEqual(expect.objectContaining({ userId: me.id, status: 'approved' }));
+  expect(skipRequests[0]).toMatchObject({ partnerId: me.id, status: 'pending' });
+});

@@ -1,0 +1,141 @@
+import { randomUUID } from 'node:crypto';
+import {
+  DAYS_IN_WEEK,
+  DAY_MS,
+  type DateString,
+  HOUR_MS,
+  MINUTE_MS,
+  addDays,
+  datesBetween,
+  daysBetween,
+  mondayOf,
+  weekdayOf,
+} from '@fitness/core';
+import { instantIn, wallClockIn } from '../../server/src/platform/zones';
+import { askToSkip } from '../../server/src/testing/partners';
+import { type Chance, inTurn } from './chance';
+import { type Chat, type Crew, type Member, othersIn, partnersOf } from './crew';
+import { CHEERS, CREW_TALK, type Exchange, PARTNER_TALK, SKIP_NOTES, SKIP_REASONS } from './lines';
+import type { Happening } from './timeline';
+
+const CREW_TALKS_EVERY_MS = 1.5 * DAY_MS;
+const PARTNERS_TALK_EVERY_MS = 9 * DAY_MS;
+/** What came later than this before the end is left unread. */
+const UNREAD_FOR_MS = 14 * HOUR_MS;
+const MOST_CHEERS = 2;
+const ANSWERS = ['approved', 'approved', 'declined', 'approved', 'unanswered'] as const;
+
+export interface Life {
+  crew: Crew;
+  chance: Chance;
+  fromMs: number;
+  untilMs: number;
+  photoOf(member: Member): Buffer;
+  /** Has not trained yet on the last day. */
+  leavesTodayOpen?: Member;
+}
+
+const soonAfter = ({ chance }: Life, atMs: number): number => atMs + chance.between(3, 40) * MINUTE_MS;
+
+async function train({ crew, chance, photoOf }: Life, member: Member): Promise<void> {
+  const { person } = member;
+  await person.checkIn({ photoKey: await person.uploadPhoto(photoOf(member)) });
+  const { messages } = await person.call('listMessages', { params: crew, query: { limit: 1 } });
+  for (let cheers = chance.between(0, MOST_CHEERS); cheers > 0; cheers -= 1) {
+    const body = { messageId: inTurn(messages, 0).id, emoji: chance.pick(CHEERS) };
+    await chance.pick(othersIn(crew, member)).person.call('addReaction', { body });
+  }
+}
+
+function skip(life: Life, member: Member, date: DateString, atMs: number): Happening {
+  const { crew, chance } = life;
+  const partner = chance.pick(partnersOf(crew, member)).person;
+  // Someone who never misses has earned a yes.
+  const decision = member.misses === 0 ? 'approved' : chance.pick(ANSWERS);
+  return {
+    atMs,
+    async act() {
+      const { id } = await askToSkip(member.person, partner, date, chance.pick(SKIP_REASONS));
+      if (decision === 'unanswered') return;
+      const body = { decision, note: SKIP_NOTES[decision] };
+      return {
+        atMs: soonAfter(life, atMs),
+        act: async () => void (await partner.call('decideSkip', { params: { id }, body })),
+      };
+    },
+  };
+}
+
+/** From the day after they signed up. */
+function trainingOf(life: Life, member: Member): Happening[] {
+  const { chance, fromMs, untilMs } = life;
+  const { timezone, trainingDays } = member;
+  const firstDate = addDays(wallClockIn(timezone, fromMs).date, 1);
+  const lastDate = addDays(wallClockIn(timezone, untilMs).date, member === life.leavesTodayOpen ? -1 : 0);
+  return datesBetween(firstDate, lastDate).flatMap((date) => {
+    const atMs = soonAfter(life, instantIn(timezone, date, member.trainsAt));
+    const week = 1 + daysBetween(mondayOf(firstDate), mondayOf(date)) / DAYS_IN_WEEK;
+    if (week % member.skipsEveryWeeks === 0 && weekdayOf(date) === trainingDays[1])
+      return [skip(life, member, date, atMs)];
+    const trains = trainingDays.includes(weekdayOf(date))
+      ? !chance.happens(member.misses)
+      : chance.happens(member.extras);
+    return trains ? [{ atMs, act: () => train(life, member) }] : [];
+  });
+}
+
+function exchange(life: Life, chat: Chat, [opener, reply]: Exchange, atMs: number): Happening {
+  const speaker = life.chance.pick(chat.members);
+  const replier = life.chance.pick(othersIn(chat, speaker));
+  const send = async ({ person }: Member, body: string, replyToId?: string): Promise<string> => {
+    const id = randomUUID();
+    await person.call('sendMessage', { body: { id, chatId: chat.chatId, body, replyToId } });
+    return id;
+  };
+  return {
+    atMs,
+    async act() {
+      const openerId = await send(speaker, opener);
+      return {
+        atMs: soonAfter(life, atMs),
+        async act() {
+          const messageId = await send(replier, reply, openerId);
+          await speaker.person.call('addReaction', { body: { messageId, emoji: '❤️' } });
+        },
+      };
+    },
+  };
+}
+
+/** Counted back from the end, so that every chat has something recent. */
+function talkIn(life: Life, chat: Chat, lines: Exchange[], everyMs: number): Happening[] {
+  const { chance, fromMs, untilMs } = life;
+  const firstLine = chance.between(0, lines.length);
+  return Array.from({ length: Math.floor((untilMs - fromMs) / everyMs) }, (_, turn) => {
+    const atMs = untilMs - turn * everyMs - chance.between(60, 300) * MINUTE_MS;
+    return exchange(life, chat, inTurn(lines, firstLine + turn), atMs);
+  });
+}
+
+async function readEverything(crew: Crew): Promise<void> {
+  for (const { chatId, members } of [crew, ...crew.partnerships]) {
+    for (const { person } of members) {
+      const params = { chatId };
+      const { changeSeq } = await person.call('listMessages', { params, query: { limit: 1 } });
+      await person.call('markChatRead', { params, body: { seq: changeSeq } });
+    }
+  }
+  for (const { person } of crew.members)
+    await person.call('markNotificationsRead', { body: { position: Number.MAX_SAFE_INTEGER } });
+}
+
+/** What a crew does over a stretch of time, all of it through the API. */
+export function happeningsOf(life: Life): Happening[] {
+  const { crew, untilMs } = life;
+  return [
+    ...crew.members.flatMap((member) => trainingOf(life, member)),
+    ...talkIn(life, crew, CREW_TALK, CREW_TALKS_EVERY_MS),
+    ...crew.partnerships.flatMap((chat) => talkIn(life, chat, PARTNER_TALK, PARTNERS_TALK_EVERY_MS)),
+    { atMs: untilMs - UNREAD_FOR_MS, act: () => readEverything(crew) },
+  ];
+}

@@ -1,0 +1,38 @@
+/** A message, and someone else's reply to it. */
+export type Exchange = readonly [opener: string, reply: string];
+
+export const CREW_TALK: Exchange[] = [
+  ['Who else nearly hit snooze today?', 'Twice. Then I remembered you would all see it.'],
+  ['New personal best this week 🎉', 'All those early starts are paying off.'],
+  ['Stairs are not my friend today.', 'Walk down backwards. Nobody will ask.'],
+  ['Any playlist tips? Mine has gone stale.', 'Nineties dance. Trust me.'],
+  ['I am coming for first place, just so you know.', 'You said that last week 😄'],
+  ['Only had twenty minutes, but I went.', 'Those are the ones that count most.'],
+  ['What does everyone eat before training?', 'A banana and misplaced confidence.'],
+  ['Longest I have ever kept a routine going.', 'Same here. I blame this chat.'],
+  ['Packed my bag the night before. Life changing.', 'Next level: remembering the towel.'],
+  ['Reminder to stretch, from someone who did not.', 'Noted. Get well soon, hamstrings.'],
+  ['Did not feel like it at all. Glad I went.', 'Never regretted one yet.'],
+];
+
+export const PARTNER_TALK: Exchange[] = [
+  ['Still on for this week?', 'Bag is already by the door.'],
+  ['How is the knee?', 'Much better. Keeping it light for now.'],
+  ['Nudge me if I go quiet, busy week ahead.', 'With pleasure.'],
+  ['That streak is looking good.', 'Too long to lose now!'],
+  ['Thinking of adding a day. Bad idea?', 'Try it for two weeks and see.'],
+];
+
+export const CHEERS = ['💪', '🔥', '👏'];
+
+export const SKIP_REASONS = [
+  'Stuck at work until late.',
+  'Sore throat. Resting so that it stays small.',
+  'Travelling all day.',
+  'Family dinner that I cannot get out of.',
+];
+
+export const SKIP_NOTES = {
+  approved: 'Of course. Back at it next time.',
+  declined: 'Even twenty minutes counts!',
+};

@@ -1,0 +1,73 @@
+import { DAYS_IN_WEEK, DAY_MS, DEMO_EMAIL, MINUTE_MS, addDays, datesBetween, weekdayOf } from '@fitness/core';
+import { wallClockIn } from '../../server/src/platform/zones';
+import type { MovableClock, TestServer } from '../../server/src/testing';
+import { askToSkip } from '../../server/src/testing/partners';
+import { CAST, zonesAround } from './cast';
+import { Chance, inTurn } from './chance';
+import { type CrewPlan, type Member, foundCrew } from './crew';
+import { happeningsOf } from './life';
+import { drawPhotos } from './photos';
+import { type Happening, play } from './timeline';
+
+/** A crew is used for this long, and the request that waits for the visitor outlasts it. */
+export const FRESH_FOR_DAYS = 3;
+
+const SEED = 7;
+const HISTORY_WEEKS = 13;
+const ASKED_AGO_MS = 25 * MINUTE_MS;
+
+function crewPlan(homeZone: string): CrewPlan {
+  const zones = zonesAround(homeZone);
+  return {
+    name: 'Demo Crew',
+    roles: CAST.map((habits, index) => ({
+      ...habits,
+      email: index === 0 ? DEMO_EMAIL : `${habits.firstName.toLowerCase()}.${DEMO_EMAIL}`,
+      displayName: `${habits.firstName} (demo)`,
+      timezone: inTurn(zones, habits.zone),
+    })),
+    // prettier-ignore
+    partners: [[0, 1], [0, 3], [0, 5], [2, 7], [4, 6], [1, 2]],
+  };
+}
+
+function waitingRequest(asker: Member, visitor: Member, untilMs: number): Happening {
+  const earliest = addDays(wallClockIn(asker.timezone, untilMs).date, FRESH_FOR_DAYS);
+  const dates = datesBetween(earliest, addDays(earliest, 2));
+  const date = inTurn(
+    dates.filter((each) => asker.trainingDays.includes(weekdayOf(each))),
+    0,
+  );
+  const reason = 'Helping my sister move house. That is a workout too, right?';
+  return {
+    atMs: untilMs - ASKED_AGO_MS,
+    act: async () => void (await askToSkip(asker.person, visitor.person, date, reason)),
+  };
+}
+
+/** Lives the crew's last months on an empty server, up to the time on its clock. */
+export async function seedDemo(server: TestServer<MovableClock>, homeZone: string): Promise<void> {
+  const untilMs = server.clock.nowMs();
+  const fromMs = untilMs - HISTORY_WEEKS * DAYS_IN_WEEK * DAY_MS;
+  server.clock.set(fromMs);
+
+  const chance = new Chance(SEED);
+  const crew = await foundCrew(server, crewPlan(homeZone));
+  const [visitor, partner] = [inTurn(crew.members, 0), inTurn(crew.members, 1)];
+  const albums = await Promise.all(crew.members.map(({ scene }) => drawPhotos(scene, chance)));
+  const happenings = happeningsOf({
+    crew,
+    chance,
+    fromMs,
+    untilMs,
+    photoOf: (member) => chance.pick(inTurn(albums, crew.members.indexOf(member))),
+    leavesTodayOpen: visitor,
+  });
+  await play(server, [...happenings, waitingRequest(partner, visitor, untilMs)], untilMs);
+
+  // With no saved place, the visitor's own check-in counts wherever they are.
+  for (const { id } of (await visitor.person.call('listPlaces')).places)
+    await visitor.person.call('deletePlace', { params: { id } });
+  // An address always gets the same token, so a browser left signed in to an earlier crew must be turned away.
+  for (const { person } of crew.members) await person.call('signOut');
+}
