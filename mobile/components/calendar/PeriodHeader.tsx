@@ -14,12 +14,21 @@ interface PeriodHeaderProps {
   today: DateString;
   /** Periods that end before this date cannot be reached. */
   earliest: DateString;
+  /** Nor can those that start after this one. */
+  latest?: DateString;
   /** Called with the first day of the period stepped to. */
   onStep: (date: DateString) => void;
 }
 
-export function PeriodHeader({ date, span, today, earliest, onStep }: PeriodHeaderProps): ReactElement {
-  const { from } = periodOf(date, span);
+export function PeriodHeader({
+  date,
+  span,
+  today,
+  earliest,
+  latest,
+  onStep,
+}: PeriodHeaderProps): ReactElement {
+  const { from, to } = periodOf(date, span);
   return (
     <View className="flex-row items-center">
       <IconButton
@@ -34,6 +43,7 @@ export function PeriodHeader({ date, span, today, earliest, onStep }: PeriodHead
       <IconButton
         icon={ChevronRight}
         label={`Next ${span}`}
+        disabled={latest !== undefined && to >= latest}
         onPress={() => onStep(stepPeriod(date, span, 1))}
       />
     </View>

@@ -1,18 +1,21 @@
 import { format } from 'date-fns';
 import Reply from 'lucide-react-native/icons/reply';
 import SmilePlus from 'lucide-react-native/icons/smile-plus';
+import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { CheckInCard } from '@/components/check-ins/CheckInCard';
 import { SkipCard } from '@/components/skips/SkipCard';
 import { Avatar } from '@/components/ui/avatar';
 import { Chip } from '@/components/ui/chip';
+import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { type Post, authorOf, summaryOf } from '@/lib/chat/posts';
 import type { OpenChat } from '@/lib/chat/useChat';
 import { cn } from '@/lib/utils';
 import { Quote } from './Quote';
+import { WinnerCard } from './WinnerCard';
 
 interface PostRowProps {
   post: Post;
@@ -30,6 +33,7 @@ function timeOf({ createdAt, unsent }: Post): string {
 function Content({ post }: { post: Post }): ReactElement {
   if (post.checkIn) return <CheckInCard key={post.id} checkIn={post.checkIn} />;
   if (post.skipRequest) return <SkipCard key={post.id} request={post.skipRequest} />;
+  if (post.winner) return <WinnerCard winner={post.winner} />;
   return <Text selectable>{summaryOf(post)}</Text>;
 }
 
@@ -38,7 +42,13 @@ export function PostRow({ post, chat, avatarUrl, onReply, onReact }: PostRowProp
   return (
     <View testID="post" className="gap-2 border-b border-border px-4 pb-3 pt-2">
       <View className="flex-row items-center">
-        <Avatar name={authorOf(post)} url={avatarUrl} size={36} />
+        {post.winner ? (
+          <View className="h-9 w-9 items-center justify-center rounded-full bg-warning-soft">
+            <Icon as={Trophy} tone="warning" size={18} />
+          </View>
+        ) : (
+          <Avatar name={authorOf(post)} url={avatarUrl} size={36} />
+        )}
         <View className="flex-1 pl-3">
           <Text numberOfLines={1} className="font-semibold">
             {authorOf(post)}

@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { type UseQueryResult, useMutation, useQuery } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect } from 'react';
 import { type Loadable, withData } from '@/lib/hooks/loadable';
@@ -10,21 +10,29 @@ import { CHAT_LIST_ROUTES } from '@/lib/query/outdated';
 import { onServerEvent } from '@/lib/realtime/events';
 import { useSession } from '@/stores/session';
 import { showToast } from '@/stores/toasts';
-import { fetchHistory, fetchOlderPage, historyKey, receiveMessage } from './history';
+import { type History, fetchHistory, fetchOlderPage, historyKey, receiveMessage } from './history';
 import { type Post, postsOf } from './posts';
 
 export interface OpenChat {
   posts: Loadable<Post[]>;
-  isClosed: boolean;
   olderError: Error | null;
   loadOlder(): void;
   isMyReaction(post: Post, emoji: string): boolean;
   toggleReaction(post: Post, emoji: string): void;
 }
 
+function useHistory(chatId: string): UseQueryResult<History | null> {
+  return useQuery({ queryKey: historyKey(chatId), queryFn: () => fetchHistory(chatId), staleTime: 0 });
+}
+
+/** True once the chat has ended, or I have left it or been removed. */
+export function useIsChatClosed(chatId: string): boolean {
+  return useHistory(chatId).data === null;
+}
+
 /** A chat's messages, kept live, and marked as read while its screen is in front. */
 export function useChat(chatId: string): OpenChat {
-  const query = useQuery({ queryKey: historyKey(chatId), queryFn: () => fetchHistory(chatId), staleTime: 0 });
+  const query = useHistory(chatId);
   const older = useMutation({ mutationFn: () => fetchOlderPage(chatId) });
   const { mutate: markRead } = useRouteCall('markChatRead', CHAT_LIST_ROUTES);
   const myId = useSession((state) => state.session?.userId);
@@ -51,7 +59,6 @@ export function useChat(chatId: string): OpenChat {
 
   return {
     posts: withData(query, history && me ? postsOf(chatId, history.messages, writes, me) : undefined),
-    isClosed: history === null,
     olderError: older.error,
     loadOlder() {
       if (history?.hasOlder && !older.isPending) older.mutate();

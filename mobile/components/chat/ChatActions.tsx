@@ -1,0 +1,32 @@
+import type { Chat } from '@fitness/core';
+import { router } from 'expo-router';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { PartnerMenu } from '@/components/partners/PartnerMenu';
+import { openSkipForm } from '@/components/skips/AskToSkipButton';
+import { IconButton } from '@/components/ui/icon-button';
+import { goBack } from '@/components/ui/screen';
+import { useSession } from '@/stores/session';
+
+/** The buttons in a chat's header. */
+export function ChatActions({ chat: { groupId, members } }: { chat: Chat }): ReactElement | null {
+  const myId = useSession((state) => state.session?.userId);
+  if (groupId) {
+    return (
+      <IconButton icon={Users} label="Group details" onPress={() => router.push(`/groups/${groupId}`)} />
+    );
+  }
+  const partner = members.find(({ userId }) => userId !== myId);
+  if (!partner) return null;
+  return (
+    <>
+      <IconButton
+        icon={CalendarOff}
+        label="Ask for a skip"
+        onPress={() => openSkipForm({ partnerId: partner.userId })}
+      />
+      <PartnerMenu partner={partner} onEnded={goBack} />
+    </>
+  );
+}

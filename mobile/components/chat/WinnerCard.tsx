@@ -1,0 +1,24 @@
+import { type Winner, appPaths, counted, formatDate, mondayOfWeek } from '@fitness/core';
+import { router } from 'expo-router';
+import { type ReactElement, use } from 'react';
+import { Card } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import { ChatIdContext } from '@/lib/chat/context';
+
+export function WinnerCard({ winner: { week, displayName, checkIns } }: { winner: Winner }): ReactElement {
+  const chatId = use(ChatIdContext);
+  return (
+    <Card
+      onPress={() => router.navigate(appPaths.leaderboard(chatId, week))}
+      className="gap-1 border-warning bg-warning-soft"
+    >
+      <Text className="text-lg font-bold">{displayName} won the week</Text>
+      <Text variant="muted">
+        {counted(checkIns, 'check-in')} in the week of {formatDate(mondayOfWeek(week), 'd MMM')}
+      </Text>
+      <Text variant="label" tone="warning" className="pt-1 font-semibold">
+        See the final table
+      </Text>
+    </Card>
+  );
+}

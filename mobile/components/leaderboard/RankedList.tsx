@@ -1,0 +1,88 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { type LayoutChangeEvent, RefreshControl, ScrollView, View } from 'react-native';
+import Animated, { LinearTransition, ReduceMotion } from 'react-native-reanimated';
+import { usePullToRefresh } from '@/lib/hooks/usePullToRefresh';
+import type { Entry } from '@/lib/leaderboard/useEntries';
+import { usePalette } from '@/lib/theme';
+import { cn } from '@/lib/utils';
+
+const REORDER = LinearTransition.duration(450).reduceMotion(ReduceMotion.System);
+const SCROLL_REPORT_MS = 32;
+
+interface PinningScrollViewProps {
+  /** Where the row to keep in view lies in the content. */
+  top: number;
+  height: number;
+  pinned: ReactNode;
+  children: ReactNode;
+}
+
+/** Holds the scroll position itself, so that scrolling does not render the rows again. */
+function PinningScrollView({ top, height, pinned, children }: PinningScrollViewProps): ReactElement {
+  const [scrolled, setScrolled] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const pull = usePullToRefresh();
+  const palette = usePalette();
+  const isAbove = top < scrolled;
+  // Rounded, or the last row would stay pinned at the very end of the list.
+  const isBelow = Math.floor(top + height) > Math.ceil(scrolled + viewportHeight);
+
+  return (
+    <View className="flex-1" onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}>
+      <ScrollView
+        scrollEventThrottle={SCROLL_REPORT_MS}
+        onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y)}
+        refreshControl={
+          <RefreshControl {...pull} tintColor={palette.primaryText} colors={[palette.primary]} />
+        }
+        contentContainerClassName="pb-4"
+      >
+        {children}
+      </ScrollView>
+      {pinned && (isAbove || isBelow) && (
+        <View
+          testID="pinned-row"
+          className={cn(
+            'absolute inset-x-0 border-primary-text',
+            isAbove ? 'top-0 border-b' : 'bottom-0 border-t',
+          )}
+        >
+          {pinned}
+        </View>
+      )}
+    </View>
+  );
+}
+
+interface RankedListProps {
+  entries: Entry[];
+  header: ReactNode;
+  footer: ReactNode;
+  renderRow: (entry: Entry, isPinned: boolean) => ReactNode;
+}
+
+/** Rows slide to their new places, and mine sticks to whichever edge it would leave by. */
+export function RankedList({ entries, header, footer, renderRow }: RankedListProps): ReactElement {
+  // Positions are added up from heights, since browsers report a layout only when its size changes.
+  const [heights, setHeights] = useState<Record<string, number>>({});
+  const measure = (key: string, { nativeEvent }: LayoutChangeEvent): void =>
+    setHeights((known) => ({ ...known, [key]: nativeEvent.layout.height }));
+  const heightOf = (key = ''): number => heights[key] ?? 0;
+  const myPosition = entries.findIndex(({ isMine }) => isMine);
+  const mine = entries[myPosition];
+  const top = entries.slice(0, myPosition).reduce((sum, { key }) => sum + heightOf(key), heightOf('header'));
+
+  return (
+    <PinningScrollView top={top} height={heightOf(mine?.key)} pinned={mine && renderRow(mine, true)}>
+      <View onLayout={(event) => measure('header', event)}>{header}</View>
+      <View testID="table">
+        {entries.map((entry) => (
+          <Animated.View key={entry.key} layout={REORDER} onLayout={(event) => measure(entry.key, event)}>
+            {renderRow(entry, false)}
+          </Animated.View>
+        ))}
+      </View>
+      {footer}
+    </PinningScrollView>
+  );
+}

@@ -1,0 +1,53 @@
+import { type WeekId, mondayOfWeek, weekIdOf } from '@fitness/core';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Loaded } from '@/components/Loaded';
+import { PeriodHeader } from '@/components/calendar/PeriodHeader';
+import { useTraining } from '@/lib/hooks/useTraining';
+import { useLeaderboard } from '@/lib/leaderboard/useLeaderboard';
+import { WeekTable } from './WeekTable';
+
+interface WeekPagerProps {
+  groupId: string;
+  week: string | undefined;
+  /** Called with undefined for the current week, so that the screen moves on when a new one starts. */
+  onTurn: (week: WeekId | undefined) => void;
+}
+
+export function WeekPager({ groupId, week: linkedWeek, onTurn }: WeekPagerProps): ReactElement {
+  const { current, shown, week } = useLeaderboard(groupId, linkedWeek);
+  const training = useTraining();
+  const range = current.data;
+
+  return (
+    <Loaded query={training}>
+      {({ today }) => (
+        <>
+          {range && (
+            <View className="px-2 pt-1">
+              <PeriodHeader
+                span="week"
+                date={mondayOfWeek(week ?? range.week)}
+                today={today}
+                earliest={mondayOfWeek(range.firstWeek)}
+                latest={mondayOfWeek(range.week)}
+                onStep={(date) => onTurn(weekIdOf(date) === range.week ? undefined : weekIdOf(date))}
+              />
+            </View>
+          )}
+          <Loaded query={shown}>
+            {(table) => (
+              <WeekTable
+                key={table.week}
+                groupId={groupId}
+                table={table}
+                today={today}
+                failed={shown.error !== null}
+              />
+            )}
+          </Loaded>
+        </>
+      )}
+    </Loaded>
+  );
+}
