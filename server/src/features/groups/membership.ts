@@ -49,7 +49,9 @@ export async function createGroup(
   await tx.db
     .insertInto('groups')
     .values({ ...group, name, ownerId: userId, firstMonday: monday, openFrom: monday })
-    .execute();
+    .onConflict((existing) => existing.column('id').doNothing())
+    .returning('id')
+    .executeTakeFirstOrThrow(idTaken);
   await admit(tx, group, founder);
   return group;
 }

@@ -1,13 +1,27 @@
-import { type Group, type GroupSummary, mondayOf, standingOf } from '@fitness/core';
+import { type DateString, type Group, type GroupSummary, mondayOf, standingOf } from '@fitness/core';
 import type { Reading } from '../../platform/transaction';
 import { byLatestMessage, readPreviews } from '../chats/queries';
-import { countWins } from '../leaderboard/final-rows';
+import { countWins, readFinalTable } from '../leaderboard/final-rows';
 import { rankCrew } from '../leaderboard/table';
 import { personOf } from '../training/trainee';
-import { type CrewMember, findMember, readCrewAs, readCrewsOf } from './crews';
+import { type Crew, type CrewMember, findMember, readCrewAs, readCrewsOf } from './crews';
 
 function withStreak(member: CrewMember): GroupSummary['members'][number] {
   return { ...personOf(member), streak: standingOf(member.ledger, member.moment).streak.current };
+}
+
+/** Someone who joins from further west, or flies there, can find their current week already final. */
+async function readScores({ db }: Reading, crew: Crew, monday: DateString): Promise<GroupSummary['scores']> {
+  const rows =
+    monday < crew.openFrom
+      ? await readFinalTable(db, crew.id, monday)
+      : rankCrew(crew.members, monday).map((row) => ({ ...row, userId: row.member.id }));
+  return rows.map(({ userId, rank, checkIns, lastCapturedAtMs }) => ({
+    userId,
+    rank,
+    checkIns,
+    lastCapturedAtMs,
+  }));
 }
 
 export async function readGroups(source: Reading, userId: string): Promise<GroupSummary[]> {
@@ -16,22 +30,14 @@ export async function readGroups(source: Reading, userId: string): Promise<Group
   if (!viewer) return [];
 
   const previewOf = await readPreviews(source.db, userId);
-  return crews
-    .map(({ id, name, chatId, members }) => ({
-      id,
-      name,
-      members: members.map(withStreak),
-      scores: rankCrew(members, mondayOf(viewer.moment.today)).map(
-        ({ member, rank, checkIns, lastCapturedAtMs }) => ({
-          userId: member.id,
-          rank,
-          checkIns,
-          lastCapturedAtMs,
-        }),
-      ),
-      ...previewOf(chatId),
-    }))
-    .sort(byLatestMessage);
+  const summaries = crews.map(async (crew) => ({
+    id: crew.id,
+    name: crew.name,
+    members: crew.members.map(withStreak),
+    scores: await readScores(source, crew, mondayOf(viewer.moment.today)),
+    ...previewOf(crew.chatId),
+  }));
+  return (await Promise.all(summaries)).sort(byLatestMessage);
 }
 
 export async function readGroup(source: Reading, groupId: string, userId: string): Promise<Group> {

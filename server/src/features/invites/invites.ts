@@ -4,7 +4,7 @@ import type { Tables } from '../../platform/database/tables';
 import { randomToken, sha256 } from '../../platform/hashing';
 import { Refusal, conflict } from '../../platform/refusal';
 import type { Reading, Tx } from '../../platform/transaction';
-import { findCrew, findMember, readCrewAs } from '../groups/crews';
+import { findCrew, findMember, lockCrew, noSuchGroup } from '../groups/crews';
 import { joinCrew } from '../groups/membership';
 import { lockFinalised } from '../leaderboard/finals';
 import { lockBoth, pairUp } from '../partners/commands';
@@ -23,7 +23,11 @@ export async function createInvite(
   groupId: string | null,
 ): Promise<RouteResponse<'createInvite'>> {
   const { db, nowMs } = tx;
-  if (groupId) await readCrewAs(tx, groupId, inviterId);
+  if (groupId) {
+    // Locked, or an invite made during its maker's removal would outlive it.
+    const crew = await lockCrew(tx, groupId);
+    if (!crew || !findMember(crew, inviterId)) throw noSuchGroup();
+  }
   const token = randomToken(TOKEN_BYTES);
   const expiresAtMs = nowMs + INVITE_DAYS * DAY_MS;
   await db
