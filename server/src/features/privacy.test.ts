@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { clientEvents, routes } from '@fitness/core';
 import { expect, test } from 'vitest';
 import { GYM, MON_WED_FRI, makePhoto } from '../testing';
+import { formGroup, inviteTo, leaderboardOf, remove } from '../testing/groups';
 import { askToSkip, pair } from '../testing/partners';
 import { listen } from '../testing/sockets';
 import { serverForTest } from '../testing/vitest';
@@ -23,6 +24,7 @@ const SAMPLES = {
   date: '2027-01-07',
   capturedAt: '2027-01-04T12:00:00Z',
   accuracyM: 10,
+  week: '2027-W01',
   after: '0',
   seq: 1,
   position: 1,
@@ -33,7 +35,8 @@ const SAMPLES = {
 
 /** The route's request with each of the ids in turn. A field named like a known id always gets that one. */
 function requestsFor(name, ids) {
-  const uuids = Object.values(ids).filter((id) => id !== ids.token);
+  // A group made with the photo's key as its id would echo a secret that the walk itself sent.
+  const uuids = Object.values(ids).filter((id) => id !== ids.token && id !== ids.photoKey);
   const requests = [...uuids, randomUUID()].map((id) => {
     const parts = ['params', 'query', 'body']
       .filter((part) => routes[name][part])
@@ -52,18 +55,22 @@ function requestsFor(name, ids) {
   return [...new Set(requests)].map((request) => JSON.parse(request));
 }
 
-test.each(['a stranger', 'an ex-partner'])(
+test.each(['a stranger', 'an ex-partner', 'an ex-member'])(
   'no route or event lets %s see or change anything',
   async (who) => {
     const server = await serverForTest();
     const [ada, ben, outsider] = await Promise.all([server.signIn(), server.signIn(), server.signIn()]);
     await ada.saveRoutine();
     await outsider.saveRoutine();
-      const { token } = await ada.call('createInvite', { body: {} });
+    const { token } = await ada.call('createInvite', { body: {} });
     const wasPartner = who === 'an ex-partner';
     const old = await (wasPartner ? outsider : ben).call('acceptInvite', { params: { token } });
     const chatId = await pair(ada, ben);
-  const place = await ada.savePlace({ name: SECRET, ...HOME });
+    const wasMember = who === 'an ex-member';
+    const group = await formGroup(ada, ben, ...(wasMember ? [outsider] : []));
+    const groupInvite = await inviteTo(wasMember ? outsider : ben, group);
+    if (!wasMember) await (await server.signIn()).call('acceptInvite', { params: groupInvite });
+    const place = await ada.savePlace({ name: SECRET, ...HOME });
     const photoKey = await ada.uploadPhoto();
     const checkIn = await ada.checkIn({ photoKey, ...HOME });
     const say = async (chatId) =>
@@ -71,12 +78,16 @@ test.each(['a stranger', 'an ex-partner'])(
     const chats = [
       { chatId, messageId: await say(chatId) },
       { chatId: old.chatId, messageId: await say(old.chatId) },
+      { chatId: group.chatId, messageId: await say(group.chatId), token: groupInvite.token },
     ];
     if (wasPartner) await ada.call('endPartnership', { params: { userId: outsider.id } });
+    if (wasMember) await remove(ada, group, outsider);
+    const { code } = await ada.call('getGroup', { params: group });
 
     const { socket, heard } = await listen(server, outsider);
     const skip = await askToSkip(ada, ben, '2027-01-08', SECRET);
     await say(chatId);
+    await say(group.chatId);
     const known = {
       token,
       photoKey,
@@ -85,6 +96,7 @@ test.each(['a stranger', 'an ex-partner'])(
       placeId: place.id,
       checkInId: checkIn.id,
       skipId: skip.id,
+      groupId: group.id,
     };
     const requestsTo = (name) => chats.flatMap((chat) => requestsFor(name, { ...known, ...chat }));
     const adasView = () =>
@@ -94,9 +106,12 @@ test.each(['a stranger', 'an ex-partner'])(
         ada.call('listPartners'),
         ada.call('listSkipRequests', { query: {} }),
         ada.call('listMessages', { params: { chatId }, query: {} }),
+        ada.call('getGroup', { params: group }),
+        ada.call('listGroups'),
+        leaderboardOf(ada, group),
       ]);
     const before = await adasView();
-    const secrets = new RegExp([SECRET, ada.email, ben.id, photoKey, HOME.lat, HOME.lng].join('|'));
+    const secrets = new RegExp([SECRET, code, ada.email, ben.id, photoKey, HOME.lat, HOME.lng].join('|'));
 
     for (const [event, name] of Object.entries(clientEvents)) {
       for (const { body } of requestsTo(name)) {
