@@ -66,10 +66,10 @@ test('a pasted link pairs, and a check-in then badges the tab', async ({ openPho
   const { token } = await inviter.call('createInvite', { body: {} });
   const phone = await openPhone({ person: await signUpTrainee(server), path: '/partners', width: 360 });
   await button(phone, 'Paste an invite link').click();
-  await phone.getByLabel('Link from your partner').fill('hello');
+  await phone.getByLabel('Invite or group link').fill('hello');
   await button(phone, 'Open invite').click();
   await expect(phone.getByText('That is not an invite link.')).toBeVisible();
-  await phone.getByLabel('Link from your partner').fill(` Join me: ${server.url}/invite/${token}. `);
+  await phone.getByLabel('Invite or group link').fill(` Join me: ${server.url}/invite/${token}. `);
   await button(phone, 'Open invite').click();
   await button(phone, 'Accept invite').click();
   await expect(phone).toHaveURL(CHAT_URL);

@@ -3,24 +3,24 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 interface PendingInvite {
-  token: string | null;
+  /** Of an invite link or a group's join link. */
+  path: string | null;
   /** They pressed Accept, so they need not be asked again. */
   accepted: boolean;
 }
 
-/** An invite opened before its reader had an account and a routine. */
+/** A link opened before its reader had an account and a routine. */
 export const usePendingInvite = create(
-  persist((): PendingInvite => ({ token: null, accepted: false }), {
+  persist((): PendingInvite => ({ path: null, accepted: false }), {
     name: 'pending-invite',
     storage: createJSONStorage(() => AsyncStorage),
   }),
 );
 
-export function keepInvite(token: string): void {
-  if (usePendingInvite.getState().token !== token) usePendingInvite.setState({ token, accepted: false });
+export function keepInvite(path: string): void {
+  if (usePendingInvite.getState().path !== path) usePendingInvite.setState({ path, accepted: false });
 }
 
-export function forgetInvite(token: string): void {
-  if (usePendingInvite.getState().token === token)
-    usePendingInvite.setState({ token: null, accepted: false });
+export function forgetInvite(path: string): void {
+  if (usePendingInvite.getState().path === path) usePendingInvite.setState({ path: null, accepted: false });
 }

@@ -5,6 +5,7 @@ import Flame from 'lucide-react-native/icons/flame';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { GroupRanks } from '@/components/groups/GroupRanks';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Notice } from '@/components/ui/notice';
@@ -72,6 +73,7 @@ export function ResultStep({ checkIn, training }: { checkIn: CheckIn; training: 
             message={VERDICT_EXPLANATIONS[verdict]}
           />
         )}
+        {isThisWeek && <GroupRanks training={training} />}
         <DeliveryNotice checkInId={checkIn.id} />
       </Screen>
       {didCount && <Celebration />}

@@ -51,7 +51,7 @@ export function InboxList({
         <EmptyState
           icon={Bell}
           title="Nothing here yet"
-          text="Skip requests, new partners and weeks at risk will show up here."
+          text="Skip requests, new partners, leaderboard news and weeks at risk will show up here."
         />
       }
     />

@@ -14,6 +14,7 @@ const TOPIC_LABELS: Record<AlertTopic, { title: string; subtitle: string }> = {
   partners: { title: 'New partners', subtitle: 'When someone accepts your invite.' },
   messages: { title: 'Messages', subtitle: 'From chats that you do not have open.' },
   'check-ins': { title: 'Check-ins', subtitle: 'When someone in your chats checks in.' },
+  leaderboard: { title: 'Leaderboard', subtitle: 'When you are overtaken, and who won the week.' },
 };
 
 function switchTopic(topic: AlertTopic, enabled: boolean): void {

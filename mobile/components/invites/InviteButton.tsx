@@ -1,4 +1,4 @@
-import { INVITE_DAYS, appPaths } from '@fitness/core';
+import { type Group, INVITE_DAYS, appPaths } from '@fitness/core';
 import { useMutation } from '@tanstack/react-query';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { type ComponentProps, type ReactElement, useState } from 'react';
@@ -6,7 +6,11 @@ import { ShareLinkSheet } from '@/components/share/ShareLinkSheet';
 import { Button } from '@/components/ui/button';
 import { callApi } from '@/lib/api/client';
 
-interface InviteButtonProps extends Pick<ComponentProps<typeof Button>, 'variant' | 'loading'> {
+interface InviteButtonProps extends Partial<
+  Pick<ComponentProps<typeof Button>, 'label' | 'variant' | 'loading' | 'className'>
+> {
+  /** Invites to this group, not to a partnership. */
+  group?: Pick<Group, 'id' | 'name'>;
   /** Must succeed before the link is made. */
   prepare?(): Promise<unknown>;
   /** The sheet was closed after showing a link. */
@@ -14,12 +18,12 @@ interface InviteButtonProps extends Pick<ComponentProps<typeof Button>, 'variant
 }
 
 /** Each press makes a new link, since a link serves one person. */
-export function InviteButton({ prepare, onInvited, ...look }: InviteButtonProps): ReactElement {
+export function InviteButton({ group, prepare, onInvited, ...look }: InviteButtonProps): ReactElement {
   const [open, setOpen] = useState(false);
   const { mutate, data, error } = useMutation({
     async mutationFn() {
       await prepare?.();
-      return callApi('createInvite', { body: {} });
+      return callApi('createInvite', { body: { groupId: group?.id } });
     },
   });
 
@@ -39,9 +43,9 @@ export function InviteButton({ prepare, onInvited, ...look }: InviteButtonProps)
       <ShareLinkSheet
         open={open}
         onClose={close}
-        title="Invite a partner"
+        title={group ? `Invite to ${group.name}` : 'Invite a partner'}
         explanation={`This link works for one person, for ${INVITE_DAYS} days. They will see your check-ins and your streak.`}
-        message="Be my training partner:"
+        message={group ? `Join ${group.name}:` : 'Be my training partner:'}
         path={data && appPaths.invite(data.token)}
         failure={error && { error, retry: invite }}
       />

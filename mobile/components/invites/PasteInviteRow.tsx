@@ -1,4 +1,3 @@
-import { appPaths } from '@fitness/core';
 import { type Href, router } from 'expo-router';
 import Link from 'lucide-react-native/icons/link';
 import { type ReactElement, useState } from 'react';
@@ -6,22 +5,20 @@ import { Button } from '@/components/ui/button';
 import { ListRow } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
 import { TextField } from '@/components/ui/text-field';
-
-// People paste the whole message, not only its link.
-const TOKEN_IN_TEXT = /\/invite\/([\w-]+)/i;
+import { linkedPathIn } from './pasted-links';
 
 export function PasteInviteRow(): ReactElement {
   const [open, setOpen] = useState(false);
   const [text, setText] = useState('');
   const [tried, setTried] = useState(false);
-  const token = TOKEN_IN_TEXT.exec(text)?.[1];
+  const path = linkedPathIn(text);
 
   function openInvite(): void {
-    setTried(!token);
-    if (!token) return;
+    setTried(!path);
+    if (!path) return;
     setOpen(false);
     setText('');
-    router.push(appPaths.invite(token) as Href);
+    router.push(path as Href);
   }
 
   return (
@@ -34,7 +31,7 @@ export function PasteInviteRow(): ReactElement {
         footer={<Button label="Open invite" onPress={openInvite} />}
       >
         <TextField
-          label="Link from your partner"
+          label="Invite or group link"
           value={text}
           onChangeText={setText}
           onSubmitEditing={openInvite}
@@ -42,7 +39,7 @@ export function PasteInviteRow(): ReactElement {
           autoCapitalize="none"
           autoCorrect={false}
           error={
-            tried && !token ? 'That is not an invite link. Paste the whole link that you were sent.' : null
+            tried && !path ? 'That is not an invite link. Paste the whole link that you were sent.' : null
           }
         />
       </Sheet>

@@ -1,4 +1,3 @@
-import { appPaths } from '@fitness/core';
 import { type Href, router, useFocusEffect } from 'expo-router';
 import { useCallback, useEffect } from 'react';
 import { create } from 'zustand';
@@ -14,10 +13,10 @@ export function landOverTabs(path: string): void {
 
 /** For the tabs: reopens the invite that sign-up and onboarding interrupted, and then where it leads. */
 export function useResumeInvite(): void {
-  const token = usePendingInvite((state) => state.token);
+  const invitePath = usePendingInvite((state) => state.path);
   useEffect(() => {
-    if (token) router.push(appPaths.invite(token) as Href);
-  }, [token]);
+    if (invitePath) router.push(invitePath as Href);
+  }, [invitePath]);
 
   useFocusEffect(
     useCallback(() => {

@@ -15,7 +15,7 @@ import { useOnboarding } from './useOnboarding';
 
 export function Wizard({ me }: { me: Me }): ReactElement {
   const answers = useOnboarding(me);
-  const wasInvited = usePendingInvite((state) => state.token !== null);
+  const wasInvited = usePendingInvite((state) => state.path !== null);
   const steps = wasInvited ? OWN_STEPS : STEPS_WITH_INVITE;
   const [choosingZone, setChoosingZone] = useState(false);
   const { finish, moveTo } = answers;

@@ -17,12 +17,13 @@ export function badgeCount(count: number): string {
 export function usePartnersTabOptions(): BottomTabNavigationOptions {
   const palette = usePalette();
   const partners = useRouteQuery('listPartners', {}).data?.partners ?? [];
+  const groups = useRouteQuery('listGroups', {}).data?.groups ?? [];
   const { received } = usePendingSkips();
   // A new request is an unread message too, and must not count twice.
   const waiting = partners.reduce(
     (sum, { userId, unread }) =>
       sum + Math.max(unread, received.filter((request) => request.userId === userId).length),
-    0,
+    groups.reduce((sum, { unread }) => sum + unread, 0),
   );
 
   const options = tabOptions('Partners', Users);

@@ -1,0 +1,53 @@
+import { appPaths } from '@fitness/core';
+import { type Href, router, useLocalSearchParams } from 'expo-router';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { GroupCodeCard } from '@/components/groups/GroupCodeCard';
+import { LeaveGroupRow } from '@/components/groups/LeaveGroupRow';
+import { MemberList } from '@/components/groups/MemberList';
+import { LoadedScreen } from '@/components/settings/LoadedScreen';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { ListRow } from '@/components/ui/list-row';
+import { Screen } from '@/components/ui/screen';
+import { isFinalRefusal } from '@/lib/api/errors';
+import { useRouteQuery } from '@/lib/hooks/useRoute';
+import { useSession } from '@/stores/session';
+
+export default function GroupScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useRouteQuery('getGroup', { params: { id } });
+  const myId = useSession((state) => state.session?.userId);
+
+  if (!myId || isFinalRefusal(query.error)) {
+    return (
+      <Screen title="Group">
+        <EmptyState
+          icon={Users}
+          title="You are not in this group"
+          text="To join it, ask a member for its code."
+          action={
+            <Button label="Go to Partners" variant="outline" onPress={() => router.dismissTo('/partners')} />
+          }
+        />
+      </Screen>
+    );
+  }
+  return (
+    <LoadedScreen title="Group" query={query}>
+      {(group) => (
+        <Screen title={group.name}>
+          <GroupCodeCard group={group} />
+          <ListRow
+            title="Chat and leaderboard"
+            icon={MessageCircle}
+            onPress={() => router.dismissTo(appPaths.chat(group.chatId) as Href)}
+          />
+          <MemberList group={group} myId={myId} />
+          <LeaveGroupRow group={group} myId={myId} />
+        </Screen>
+      )}
+    </LoadedScreen>
+  );
+}

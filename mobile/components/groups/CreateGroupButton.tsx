@@ -1,0 +1,60 @@
+import { groupRoutes } from '@fitness/core';
+import { randomUUID } from 'expo-crypto';
+import { type Href, router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactElement, useState } from 'react';
+import { Button } from '@/components/ui/button';
+import { Sheet } from '@/components/ui/sheet';
+import { TextField } from '@/components/ui/text-field';
+import { messageOf } from '@/lib/api/errors';
+import { useDraft } from '@/lib/hooks/useDraft';
+import { useRouteCall } from '@/lib/hooks/useRoute';
+
+export function CreateGroupButton({ className }: { className?: string }): ReactElement {
+  const [open, setOpen] = useState(false);
+  // The id outlives a failure, so that trying again cannot make a second group.
+  const draft = useDraft(groupRoutes.createGroup.body, { id: '', name: '' });
+  const creating = useRouteCall('createGroup', ['listGroups']);
+
+  function start(): void {
+    if (creating.isSuccess || !draft.values.id) draft.change({ id: randomUUID(), name: '' });
+    creating.reset();
+    setOpen(true);
+  }
+
+  function create(): void {
+    const body = draft.check();
+    if (!body || creating.isPending || creating.isSuccess) return;
+    creating.mutate(
+      { body },
+      {
+        onSuccess({ id }) {
+          setOpen(false);
+          router.push(`/groups/${id}` as Href);
+        },
+      },
+    );
+  }
+
+  return (
+    <>
+      <Button label="Create group" icon={Plus} variant="outline" onPress={start} className={className} />
+      <Sheet
+        open={open}
+        onClose={() => setOpen(false)}
+        title="Create a group"
+        footer={<Button label="Create" loading={creating.isPending} onPress={create} />}
+      >
+        <TextField
+          label="Group name"
+          hint="You will get a code to invite people with."
+          value={draft.values.name}
+          onChangeText={(name) => draft.change({ name })}
+          onSubmitEditing={create}
+          autoCapitalize="words"
+          error={draft.errors.name ?? (creating.error && messageOf(creating.error))}
+        />
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,73 @@
+import { appPaths, groupCodeField } from '@fitness/core';
+import { type Href, router } from 'expo-router';
+import LogIn from 'lucide-react-native/icons/log-in';
+import { type ReactElement, useState } from 'react';
+import { z } from 'zod';
+import { linkedCodeIn } from '@/components/invites/pasted-links';
+import { Button } from '@/components/ui/button';
+import { Sheet } from '@/components/ui/sheet';
+import { TextField } from '@/components/ui/text-field';
+import { messageOf } from '@/lib/api/errors';
+import { useDraft } from '@/lib/hooks/useDraft';
+import { useRouteCall } from '@/lib/hooks/useRoute';
+
+const typedCodeSchema = z.object({
+  code: z
+    .string()
+    .overwrite((text) => linkedCodeIn(text) ?? text)
+    .pipe(groupCodeField),
+});
+
+export function JoinGroupButton({ className }: { className?: string }): ReactElement {
+  const [open, setOpen] = useState(false);
+  const draft = useDraft(typedCodeSchema, { code: '' });
+  const joining = useRouteCall('joinGroup', ['listGroups']);
+
+  function start(): void {
+    if (joining.isSuccess) draft.change({ code: '' });
+    joining.reset();
+    setOpen(true);
+  }
+
+  function type(code: string): void {
+    if (joining.isError) joining.reset();
+    draft.change({ code });
+  }
+
+  function join(): void {
+    const body = draft.check();
+    if (!body || joining.isPending || joining.isSuccess) return;
+    joining.mutate(
+      { body },
+      {
+        onSuccess({ chatId }) {
+          setOpen(false);
+          router.push(appPaths.chat(chatId) as Href);
+        },
+      },
+    );
+  }
+
+  return (
+    <>
+      <Button label="Join group" icon={LogIn} variant="outline" onPress={start} className={className} />
+      <Sheet
+        open={open}
+        onClose={() => setOpen(false)}
+        title="Join a group"
+        footer={<Button label="Join" loading={joining.isPending} onPress={join} />}
+      >
+        <TextField
+          label="Group code"
+          hint="Type it, or paste the group’s link. Members will see your check-in photos, places and streak."
+          value={draft.values.code}
+          onChangeText={type}
+          onSubmitEditing={join}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          error={draft.errors.code ?? (joining.error && messageOf(joining.error))}
+        />
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,81 @@
+import LinkOff from 'lucide-react-native/icons/link-2-off';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Notice } from '@/components/ui/notice';
+import { Screen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { messageOf } from '@/lib/api/errors';
+import type { Offer, Reader } from './useOffer';
+
+export function DeadLink({ text, offer }: { text: string; offer: Offer }): ReactElement {
+  return (
+    <Screen className="justify-center">
+      <EmptyState
+        icon={LinkOff}
+        title="Link no longer valid"
+        text={text}
+        action={<Button label="Open the app" onPress={offer.leave} />}
+      />
+    </Screen>
+  );
+}
+
+interface OfferScreenProps {
+  offer: Offer;
+  /** Undefined until there is something to accept. */
+  acceptLabel: string | undefined;
+  children: ReactNode;
+}
+
+export function OfferScreen({ offer, acceptLabel, children }: OfferScreenProps): ReactElement {
+  const footer = (
+    <>
+      {acceptLabel ? (
+        <>
+          {offer.error && <Notice tone="error" message={messageOf(offer.error)} />}
+          <Button label={acceptLabel} loading={offer.accepting} onPress={offer.accept} />
+        </>
+      ) : null}
+      <Button label="Not now" variant="ghost" onPress={offer.leave} />
+    </>
+  );
+  return (
+    <Screen className="justify-center" footer={footer}>
+      {children}
+    </Screen>
+  );
+}
+
+const TERMS = {
+  partners: 'Partners see each other’s check-in photos, places and streaks, and can excuse a missed day.',
+  group:
+    'Members share a chat and a weekly leaderboard, and see each other’s check-in photos, places and streaks.',
+};
+
+interface OfferTermsProps {
+  picture: ReactNode;
+  title: string;
+  kind: keyof typeof TERMS;
+  reader: Reader;
+}
+
+export function OfferTerms({ picture, title, kind, reader }: OfferTermsProps): ReactElement {
+  return (
+    <View className="items-center gap-4">
+      {picture}
+      <Text variant="title" className="max-w-full text-center">
+        {title}
+      </Text>
+      <Text tone="muted" className="text-center">
+        {TERMS[kind]}
+      </Text>
+      {reader === 'signed-out' && (
+        <Text variant="muted" className="text-center">
+          You will sign in next. If you install the app first, paste this link in its Partners tab.
+        </Text>
+      )}
+    </View>
+  );
+}

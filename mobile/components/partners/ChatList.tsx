@@ -1,0 +1,40 @@
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { GroupCard } from '@/components/groups/GroupCard';
+import { useRankedGroups } from '@/components/groups/useRankedGroups';
+import { Loaded } from '@/components/Loaded';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Text } from '@/components/ui/text';
+import { useRouteQuery } from '@/lib/hooks/useRoute';
+import { useTraining } from '@/lib/hooks/useTraining';
+import { PartnerCard } from './PartnerCard';
+
+export function ChatList(): ReactElement {
+  const partnersQuery = useRouteQuery('listPartners', {});
+  const groupsQuery = useRankedGroups(useTraining().data);
+  if (partnersQuery.data?.partners.length === 0 && groupsQuery.data?.length === 0) {
+    return (
+      <EmptyState
+        icon={Users}
+        title="Train with someone"
+        text="Invite a friend to share check-ins and decide skip requests, or start a group with a weekly leaderboard."
+      />
+    );
+  }
+  return (
+    <Loaded query={partnersQuery}>
+      {({ partners }) => (
+        <>
+          {partners.length > 0 && <Text variant="heading">Your partners</Text>}
+          {partners.map((partner) => (
+            <PartnerCard key={partner.userId} partner={partner} />
+          ))}
+          {Boolean(groupsQuery.data?.length) && <Text variant="heading">Your groups</Text>}
+          <Loaded query={groupsQuery}>
+            {(groups) => groups.map((group) => <GroupCard key={group.id} group={group} />)}
+          </Loaded>
+        </>
+      )}
+    </Loaded>
+  );
+}
