@@ -22,6 +22,8 @@ const CREW_TALKS_EVERY_MS = 1.5 * DAY_MS;
 const PARTNERS_TALK_EVERY_MS = 9 * DAY_MS;
 /** What came later than this before the end is left unread. */
 const UNREAD_FOR_MS = 14 * HOUR_MS;
+/** Photos are the slow part, so several upload at once. An unclaimed one is kept for a day. */
+const UPLOAD_AHEAD_MS = 20 * HOUR_MS;
 const MOST_CHEERS = 2;
 const ANSWERS = ['approved', 'approved', 'declined', 'approved', 'unanswered'] as const;
 
@@ -37,14 +39,24 @@ export interface Life {
 
 const soonAfter = ({ chance }: Life, atMs: number): number => atMs + chance.between(3, 40) * MINUTE_MS;
 
-async function train({ crew, chance, photoOf }: Life, member: Member): Promise<void> {
+async function checkIn({ crew, chance }: Life, member: Member, photoKey: string): Promise<void> {
   const { person } = member;
-  await person.checkIn({ photoKey: await person.uploadPhoto(photoOf(member)) });
+  await person.checkIn({ photoKey });
   const { messages } = await person.call('listMessages', { params: crew, query: { limit: 1 } });
   for (let cheers = chance.between(0, MOST_CHEERS); cheers > 0; cheers -= 1) {
     const body = { messageId: inTurn(messages, 0).id, emoji: chance.pick(CHEERS) };
     await chance.pick(othersIn(crew, member)).person.call('addReaction', { body });
   }
+}
+
+function train(life: Life, member: Member, atMs: number): Happening {
+  return {
+    atMs: Math.max(life.fromMs, atMs - UPLOAD_AHEAD_MS),
+    async act() {
+      const upload = member.person.uploadPhoto(life.photoOf(member));
+      return { atMs, act: async () => checkIn(life, member, await upload) };
+    },
+  };
 }
 
 function skip(life: Life, member: Member, date: DateString, atMs: number): Happening {
@@ -80,7 +92,7 @@ function trainingOf(life: Life, member: Member): Happening[] {
     const trains = trainingDays.includes(weekdayOf(date))
       ? !chance.happens(member.misses)
       : chance.happens(member.extras);
-    return trains ? [{ atMs, act: () => train(life, member) }] : [];
+    return trains && atMs <= untilMs ? [train(life, member, atMs)] : [];
   });
 }
 
