@@ -25,6 +25,8 @@ const signInCodeField = z
   .overwrite((code) => code.replace(/[\s-]/g, ''))
   .regex(/^\d{6}$/, 'The code has six digits.');
 
+const providerField = z.enum(['apple', 'google'], 'The provider must be "apple" or "google".');
+
 export const accountRoutes = {
   getHealth: { method: 'GET', path: '/health', summary: 'Check that the server is up', public: true },
   getSignInMethods: {
@@ -33,6 +35,7 @@ export const accountRoutes = {
     summary: 'List the ways to sign in that this server offers',
     public: true,
     response: z.object({
+      providers: z.array(providerField),
       demo: z.boolean(),
       /** Only where the demo's crew is there to meet. */
       demoEmail: z.string().optional(),
@@ -52,6 +55,21 @@ export const accountRoutes = {
     summary: 'Exchange a sign-in code for a token',
     public: true,
     body: z.object({ email: emailField, code: signInCodeField }),
+    response: signedInSchema,
+  },
+  signInWithProvider: {
+    method: 'POST',
+    path: '/auth/social',
+    summary: "Exchange Apple's or Google's ID token for a token",
+    public: true,
+    body: z.object({
+      provider: providerField,
+      idToken: z.string('Send the ID token.').max(8192, 'That ID token is too long.'),
+      /** As it stands in the token, if the app asked for one. */
+      nonce: z.string().optional(),
+      /** Apple gives the name to the app, once, and not in the token. */
+      displayName: z.string().optional(),
+    }),
     response: signedInSchema,
   },
   signInAsDemo: {
@@ -74,6 +92,13 @@ export const accountRoutes = {
     }),
     response: meSchema,
   },
+  exportMe: {
+    method: 'GET',
+    path: '/me/export',
+    summary: 'Download my data and photos',
+    download: 'application/zip',
+  },
+  deleteMe: { method: 'DELETE', path: '/me', summary: 'Delete my account and everything in it' },
   listTimezones: {
     method: 'GET',
     path: '/timezones',

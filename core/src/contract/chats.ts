@@ -102,7 +102,19 @@ export const chatRoutes = {
     summary: 'Catch up on the messages posted or changed after a `changeSeq`',
     params: byChatId,
     query: z.object({ after: queryInteger('The cursor', 0, MAX_SEQ) }),
-    response: z.object({ messages: z.array(messageSchema), hasMore: z.boolean(), changeSeq: z.number() }),
+    response: z.object({
+      messages: z.array(messageSchema),
+      hasMore: z.boolean(),
+      changeSeq: z.number(),
+      /** An account was deleted since: drop what is stored of this chat, and read it again. */
+      erased: z.boolean(),
+    }),
+  },
+  deleteClosedChat: {
+    method: 'DELETE',
+    path: '/chats/:chatId',
+    summary: 'Delete the chat with a partner who has deleted their account',
+    params: byChatId,
   },
   markChatRead: {
     method: 'PUT',

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { PLACE_RADIUS_M } from '../check-ins/places';
 import { MAX_ACCURACY_M, VERDICTS } from '../check-ins/verdict';
+import { personSchema } from '../social/member';
 import {
   byId,
   coordinateFields,
@@ -59,6 +60,9 @@ export const checkInSchema = z.object({
 });
 export type CheckIn = z.infer<typeof checkInSchema>;
 
+const storySchema = personSchema.extend({ checkIns: z.array(checkInSchema) });
+export type Story = z.infer<typeof storySchema>;
+
 export const checkInRoutes = {
   listPlaces: {
     method: 'GET',
@@ -109,5 +113,17 @@ export const checkInRoutes = {
     summary: 'List my check-ins in a range of dates, oldest first',
     query: dateRangeQuery,
     response: z.object({ checkIns: z.array(checkInSchema) }),
+  },
+  removeCheckInPhoto: {
+    method: 'DELETE',
+    path: '/checkins/:id/photo',
+    summary: "Remove a check-in's photo and keep the session",
+    params: byId,
+  },
+  listStories: {
+    method: 'GET',
+    path: '/stories',
+    summary: "List my partners' check-ins of the last 24 hours",
+    response: z.object({ stories: z.array(storySchema) }),
   },
 } as const satisfies RouteTable;

@@ -9,6 +9,7 @@ export const LIMITS = {
   reasonCharacters: 280,
   places: 50,
   partners: 50,
+  contactHashes: 10_000,
   groups: 50,
   groupMembers: 20,
   calendarDays: 366,

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { integerBetween, queryInteger } from './fields';
 import type { RouteTable } from './route';
 
-/** What a user can switch off. Messages and check-ins are in the chats, so the app raises those itself. */
+/** What a user can switch off. The app raises reminders itself, and alerts for what is posted in chats. */
 export const ALERT_TOPICS = [
   'own-risk',
   'partner-risk',
@@ -12,6 +12,8 @@ export const ALERT_TOPICS = [
   'messages',
   'check-ins',
   'leaderboard',
+  'progress',
+  'reminders',
 ] as const;
 export type AlertTopic = (typeof ALERT_TOPICS)[number];
 
@@ -24,6 +26,9 @@ const NOTIFICATION_KINDS = [
   'partner-joined',
   'overtaken',
   'week-won',
+  'partner-requested',
+  'medal',
+  'wrap',
 ] as const;
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
 

@@ -21,7 +21,11 @@ export const partnerRoutes = {
     method: 'GET',
     path: '/partners',
     summary: 'List my partners, most recent chat first',
-    response: z.object({ partners: z.array(partnerSchema) }),
+    response: z.object({
+      partners: z.array(partnerSchema),
+      /** Chats with partners who have deleted their accounts. */
+      closedChats: z.array(chatPreviewSchema),
+    }),
   },
   endPartnership: {
     method: 'DELETE',

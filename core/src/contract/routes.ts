@@ -1,11 +1,15 @@
 import { accountRoutes } from './account';
 import { chatRoutes } from './chats';
 import { checkInRoutes } from './check-ins';
+import { contactRoutes } from './contacts';
 import { groupRoutes } from './groups';
+import { holidayRoutes } from './holidays';
 import { notificationRoutes } from './notifications';
 import { partnerRoutes } from './partners';
+import { progressRoutes } from './progress';
 import type { ParsedRequestOf, RequestOf, ResponseOf } from './route';
 import { skipRoutes } from './skips';
+import { supportRoutes } from './support';
 import { trainingRoutes } from './training';
 
 /** The whole HTTP API. The server validates and documents with it, and the app's client is typed by it. */
@@ -17,6 +21,10 @@ export const routes = {
   ...chatRoutes,
   ...skipRoutes,
   ...groupRoutes,
+  ...holidayRoutes,
+  ...progressRoutes,
+  ...contactRoutes,
+  ...supportRoutes,
   ...notificationRoutes,
 };
 

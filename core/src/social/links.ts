@@ -1,6 +1,9 @@
 /** Paths in the app. On the server's address they open the app, or the web app for someone without it. */
 export const appPaths = {
   home: '/',
+  partners: '/partners',
+  medals: '/progress/medals',
+  wrap: '/progress/wrap',
   chat: (chatId: string): string => `/chat/${chatId}`,
   invite: (token: string): string => `/invite/${token}`,
   join: (code: string): string => `/join/${code}`,

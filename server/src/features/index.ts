@@ -3,20 +3,29 @@ import type { Job } from '../platform/jobs';
 import { forgetAttemptsJob } from '../platform/rate-limits';
 import { accountHandlers } from './account/routes';
 import { dailyReviewJob } from './at-risk/daily-review';
+import { blockHandlers } from './blocks/routes';
+import { challengeHandlers } from './challenge/routes';
 import { chatHandlers } from './chats/routes';
 import { checkInHandlers } from './check-ins/routes';
+import { contactHandlers } from './contacts/routes';
 import { groupHandlers } from './groups/routes';
+import { holidayHandlers } from './holidays/routes';
 import { inviteHandlers } from './invites/routes';
 import { finaliseWeeksJob } from './leaderboard/finals';
 import { leaderboardHandlers } from './leaderboard/routes';
+import { medalHandlers } from './medals/routes';
 import { notificationHandlers } from './notifications/routes';
+import { offerHandlers } from './offers/routes';
 import { partnerHandlers } from './partners/routes';
 import { erasePhotoJob, sweepUploadsJob } from './photos/photos';
 import { photoHandlers } from './photos/routes';
 import { placeHandlers } from './places/routes';
 import { skipJobs } from './skips/follow-ups';
 import { skipHandlers } from './skips/routes';
+import { supportHandlers } from './support/routes';
 import { trainingHandlers } from './training/routes';
+import { wrapHandlers } from './wraps/routes';
+import { weeklyReviewJob } from './wraps/weekly-review';
 
 export const handlers: Handlers = {
   ...accountHandlers,
@@ -31,6 +40,14 @@ export const handlers: Handlers = {
   ...groupHandlers,
   ...leaderboardHandlers,
   ...notificationHandlers,
+  ...blockHandlers,
+  ...challengeHandlers,
+  ...contactHandlers,
+  ...holidayHandlers,
+  ...medalHandlers,
+  ...offerHandlers,
+  ...supportHandlers,
+  ...wrapHandlers,
 };
 
 export const jobs: Job[] = [
@@ -38,6 +55,7 @@ export const jobs: Job[] = [
   sweepUploadsJob,
   erasePhotoJob,
   dailyReviewJob,
+  weeklyReviewJob,
   finaliseWeeksJob,
   ...skipJobs,
 ];

@@ -1,6 +1,8 @@
 import { resolve } from 'node:path';
 import { z } from 'zod';
 
+const APPLE_KEYS_URL = 'https://appleid.apple.com/auth/keys';
+const GOOGLE_KEYS_URL = 'https://www.googleapis.com/oauth2/v3/certs';
 const LOOPBACK_HOST = /^(localhost|127(\.\d{1,3}){3}|::1)$/;
 
 const wholeNumber = (min: number, max: number): z.ZodType<number> => {
@@ -50,6 +52,11 @@ const settingsSchema = z
     APP_ID: z.string().default('app.fitnessaccountability'),
     APPLE_TEAM_ID: z.string().optional(),
     ANDROID_CERT_SHA256: z.string().transform(listOf).optional(),
+    APPLE_CLIENT_IDS: z.string().transform(listOf).optional(),
+    APPLE_KEYS_URL: urlWith(/^https?$/, APPLE_KEYS_URL).default(APPLE_KEYS_URL),
+    GOOGLE_CLIENT_IDS: z.string().transform(listOf).optional(),
+    GOOGLE_KEYS_URL: urlWith(/^https?$/, GOOGLE_KEYS_URL).default(GOOGLE_KEYS_URL),
+    CONTACT_SECRET: z.string().min(16, 'must be at least 16 characters').optional(),
     WEB_DIR: z.string().optional(),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
     DEMO_SIGN_IN: z.stringbool('must be 1 or 0').default(false),

@@ -7,8 +7,11 @@ import { signedOut } from '../../platform/refusal';
 import { transact } from '../../platform/transaction';
 import { listZones } from '../../platform/zones';
 import { changeZone } from '../training/commands';
+import { deleteAccount } from './deletion';
+import { exportAccount } from './export';
 import { ME_COLUMNS, accountFor, demoTokenFor, startSession } from './sessions';
 import { sendSignInCode, signInWithCode } from './sign-in-codes';
+import { providersOf, signInWithProvider } from './social';
 
 function readMe(db: Db, userId: string): Promise<Me> {
   return db
@@ -24,18 +27,21 @@ export const accountHandlers = {
   },
 
   async getSignInMethods(_request, { db, settings }) {
-    if (!settings.DEMO_SIGN_IN) return { demo: false };
+    const providers = providersOf(settings);
+    if (!settings.DEMO_SIGN_IN) return { providers, demo: false };
     const visitor = await db
       .selectFrom('users')
       .select('id')
       .where('email', '=', DEMO_EMAIL)
       .executeTakeFirst();
-    return { demo: true, demoEmail: visitor && DEMO_EMAIL };
+    return { providers, demo: true, demoEmail: visitor && DEMO_EMAIL };
   },
 
   requestSignInCode: ({ body, ip }, services) => sendSignInCode(services, body.email, ip),
 
   signInWithCode: ({ body }, services) => signInWithCode(services, body.email, body.code),
+
+  signInWithProvider: ({ body }, services) => signInWithProvider(services, body),
 
   // Served only under DEMO_SIGN_IN, and `authenticate` refuses its tokens otherwise.
   signInAsDemo: ({ body: { email } }, services) =>
@@ -55,6 +61,10 @@ export const accountHandlers = {
         await tx.db.updateTable('users').set({ displayName }).where('id', '=', userId).execute();
       return readMe(tx.db, userId);
     }),
+
+  exportMe: async ({ userId }, services) => ({ read: () => exportAccount(services, userId) }),
+
+  deleteMe: ({ userId }, services) => deleteAccount(services, userId),
 
   listTimezones: async (_request, { clock }) => ({ timezones: listZones(clock.nowMs()) }),
 } satisfies Partial<Handlers>;

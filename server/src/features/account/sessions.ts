@@ -15,8 +15,8 @@ export function demoTokenFor(email: string): string {
   return DEMO_TOKEN_PREFIX + sha256(email);
 }
 
-/** The account with this proven address, made now if there is none. */
-export async function accountFor({ db, nowMs }: Tx, email: string): Promise<Me> {
+/** The account with this proven address, made now if there is none. With no address, always a new one. */
+export async function accountFor({ db, nowMs }: Tx, email: string | null): Promise<Me> {
   return db
     .insertInto('users')
     .values({

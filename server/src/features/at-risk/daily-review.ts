@@ -12,7 +12,7 @@ import { instantIn } from '../../platform/zones';
 import { notify } from '../notifications/inbox';
 import { readPairings } from '../partners/pairings';
 import { type Trainee, lockTrainee, readTrainee } from '../training/trainee';
-import { DAILY_REVIEW } from './schedule';
+import { DAILY_REVIEW } from '../training/reviews';
 
 async function alertIfAtRisk(tx: Tx, { id, displayName, ledger, moment }: Trainee): Promise<void> {
   const { risk, week } = standingOf(ledger, moment);

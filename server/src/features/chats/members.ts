@@ -4,6 +4,7 @@ import type { Db } from '../../platform/database/tables';
 import { tell } from '../../platform/realtime';
 import { notFound } from '../../platform/refusal';
 import type { Tx } from '../../platform/transaction';
+import { blockedIdsOf } from '../blocks/queries';
 import type { Trainee } from '../training/trainee';
 
 /** A member sees only the messages numbered after `joinedSeq`. */
@@ -11,6 +12,12 @@ export interface Viewer {
   chatId: string;
   userId: string;
   joinedSeq: number;
+  /** Those whose posts are hidden from this member, joined by commas. */
+  blockedIds: string | null;
+}
+
+export function hides({ blockedIds }: Viewer, userId: string | null): boolean {
+  return blockedIds !== null && userId !== null && blockedIds.includes(userId);
 }
 
 export type Member = Viewer & { displayName: string; avatarUrl: string | null };
@@ -23,15 +30,27 @@ export function readMembers(db: Db, chatIds: string[]): Promise<Member[]> {
     .selectFrom('chatMembers')
     .innerJoin('users', 'users.id', 'userId')
     .select(['chatId', 'userId', 'joinedSeq', 'displayName', 'avatarUrl'])
+    .select((row) => blockedIdsOf(row.ref('chatMembers.userId')).as('blockedIds'))
     .where('chatId', 'in', idList(chatIds))
     .execute();
 }
 
-export function readViewer(db: Db, chatId: string, userId: string): Promise<Viewer & { changeSeq: number }> {
+export function readViewer(
+  db: Db,
+  chatId: string,
+  userId: string,
+): Promise<Viewer & { changeSeq: number; erasedSeq: number }> {
   return db
     .selectFrom('chatMembers')
     .innerJoin('chats', 'chats.id', 'chatId')
-    .select(['chatId', 'userId', 'joinedSeq', 'changeSeq'])
+    .select([
+      'chatId',
+      'userId',
+      'joinedSeq',
+      'changeSeq',
+      'erasedSeq',
+      blockedIdsOf(userId).as('blockedIds'),
+    ])
     .where((row) => row.and({ chatId, userId }))
     .executeTakeFirstOrThrow(noSuchChat);
 }

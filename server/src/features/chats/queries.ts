@@ -3,6 +3,7 @@ import type { ExpressionBuilder, ExpressionWrapper, SqlBool } from 'kysely';
 import { idList } from '../../platform/database/lists';
 import type { Db, Tables } from '../../platform/database/tables';
 import type { Reading } from '../../platform/transaction';
+import { hasBlocked } from '../blocks/queries';
 import { type Viewer, noSuchChat, readMembers, readViewer } from './members';
 import { type MessageRow, excerptOf, maySee, seenBy, selectMessages, withAttachments } from './views';
 
@@ -49,6 +50,9 @@ export async function readPage(
     .where('chatId', '=', chatId)
     .where('seq', '>', viewer.joinedSeq)
     .where('seq', '<', before)
+    .$if(viewer.blockedIds !== null, (query) =>
+      query.where((row) => row.not(hasBlocked(userId, row.ref('senderId')))),
+    )
     .orderBy('seq', 'desc')
     .limit(limit + 1)
     .execute();
@@ -72,6 +76,7 @@ export async function readChanges(
   const lastOfFullAnswer = rows[CHANGES_PER_ANSWER - 1];
   return {
     messages: await shownTo(source, viewer, rows),
+    erased: after < viewer.erasedSeq,
     hasMore: lastOfFullAnswer !== undefined,
     changeSeq: lastOfFullAnswer?.changeSeq ?? viewer.changeSeq,
   };
@@ -86,6 +91,7 @@ export function isVisibleToMember(
   return row.and([
     row('messages.chatId', '=', row.ref('chatMembers.chatId')),
     row('messages.seq', '>', row.ref('chatMembers.joinedSeq')),
+    row.not(hasBlocked(row.ref('chatMembers.userId'), row.ref('messages.senderId'))),
   ]);
 }
 
@@ -120,6 +126,20 @@ export async function readPreviews(db: Db, userId: string): Promise<(chatId: str
     const unread = chats.find((chat) => chat.chatId === chatId)?.unread ?? 0;
     return { chatId, unread, lastMessage: last ? excerptOf(last) : null };
   };
+}
+
+/** A user's chats that are neither a group's nor a partnership's any more, since the partner deleted their account. */
+export async function readClosedChatIds(db: Db, userId: string): Promise<string[]> {
+  const rows = await db
+    .selectFrom('chatMembers')
+    .leftJoin('groups', 'groups.chatId', 'chatMembers.chatId')
+    .leftJoin('partners', 'partners.chatId', 'chatMembers.chatId')
+    .select('chatMembers.chatId')
+    .where('chatMembers.userId', '=', userId)
+    .where('groups.id', 'is', null)
+    .where('partners.userId', 'is', null)
+    .execute();
+  return rows.map(({ chatId }) => chatId);
 }
 
 export function byLatestMessage(first: ChatPreview, second: ChatPreview): number {

@@ -1,6 +1,7 @@
 import type { Handlers } from '../../platform/http/handlers';
 import { reading, transact } from '../../platform/transaction';
 import { addReaction, markRead, removeReaction, sendMessage } from './commands';
+import { deleteClosedChat } from './erasure';
 import { readChanges, readChat, readPage } from './queries';
 
 export const chatHandlers = {
@@ -11,6 +12,9 @@ export const chatHandlers = {
 
   listChatChanges: ({ userId, params, query }, services) =>
     readChanges(reading(services), params.chatId, userId, query.after),
+
+  deleteClosedChat: ({ userId, params }, services) =>
+    transact(services, (tx) => deleteClosedChat(tx, userId, params.chatId)),
 
   markChatRead: ({ userId, params, body }, services) =>
     transact(services, (tx) => markRead(tx, params.chatId, userId, body.seq)),

@@ -7,7 +7,7 @@ import type { Reading } from '../../platform/transaction';
 import { readCheckIns } from '../check-ins/views';
 import { readWinners } from '../leaderboard/final-rows';
 import { readSkipRequests } from '../skips/views';
-import type { Viewer } from './members';
+import { type Viewer, hides } from './members';
 
 const EXCERPT_CHARACTERS = 120;
 
@@ -110,11 +110,14 @@ export async function withAttachments(source: Reading, rows: MessageRow[]): Prom
   );
 }
 
-export function maySee(viewer: Viewer, { seq }: Pick<Excerpt, 'seq' | 'senderId'>): boolean {
-  return seq > viewer.joinedSeq;
+export function maySee(viewer: Viewer, { seq, senderId }: Pick<Excerpt, 'seq' | 'senderId'>): boolean {
+  return seq > viewer.joinedSeq && !hides(viewer, senderId);
 }
 
-/** A reply must not show a member what was said before they joined. */
+/** Without a quote or reactions that the viewer may not see. The same object, if there are none. */
 export function seenBy(viewer: Viewer, message: Message): Message {
-  return message.replyTo && !maySee(viewer, message.replyTo) ? { ...message, replyTo: null } : message;
+  const replyTo = message.replyTo && maySee(viewer, message.replyTo) ? message.replyTo : null;
+  const reactions = message.reactions.filter(({ userId }) => !hides(viewer, userId));
+  const isWhole = replyTo === message.replyTo && reactions.length === message.reactions.length;
+  return isWhole ? message : { ...message, replyTo, reactions };
 }

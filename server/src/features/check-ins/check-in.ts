@@ -12,8 +12,10 @@ import { type Tables, flagOf } from '../../platform/database/tables';
 import { idTaken, invalid } from '../../platform/refusal';
 import type { Tx } from '../../platform/transaction';
 import { wallClockIn } from '../../platform/zones';
+import { tallyCheckIn } from '../challenge/challenge';
 import { republishCards } from '../chats/posting';
 import { alertOvertaken } from '../leaderboard/overtaking';
+import { awardMedals } from '../medals/medals';
 import { claimPhoto } from '../photos/photos';
 import { readPlaces } from '../places/places';
 import { withdrawForTraining } from '../skips/withdrawals';
@@ -79,12 +81,11 @@ async function judgedRow(tx: Tx, trainee: Trainee, input: CheckInInput): Promise
 }
 
 /** The earliest capture of a date is the one that counts, even when it arrives last. */
-async function displaceLaterCapture(tx: Tx, trainee: Trainee, date: string): Promise<void> {
-  if (!trainee.ledger.facts.sessions.some((session) => session.date === date)) return;
+async function displaceLaterCapture(tx: Tx, userId: string, date: string): Promise<void> {
   const displaced = await tx.db
     .updateTable('checkIns')
     .set({ verdict: 'already-counted' })
-    .where((row) => row.and({ userId: trainee.id, date, verdict: 'counted' }))
+    .where((row) => row.and({ userId, date, verdict: 'counted' }))
     .returning('id')
     .executeTakeFirstOrThrow();
   await republishCards(tx, 'checkin', displaced.id);
@@ -101,8 +102,9 @@ export async function checkIn(tx: Tx, userId: string, input: CheckInInput): Prom
 
   const row = await judgedRow(tx, trainee, input);
   const counts = row.verdict === 'counted';
+  const displaces = counts && trainee.ledger.facts.sessions.some(({ date }) => date === row.date);
   await claimPhoto(tx, userId, input.photoKey);
-  if (counts) await displaceLaterCapture(tx, trainee, row.date);
+  if (displaces) await displaceLaterCapture(tx, userId, row.date);
   await tx.db
     .insertInto('checkIns')
     .values(row)
@@ -111,9 +113,10 @@ export async function checkIn(tx: Tx, userId: string, input: CheckInInput): Prom
     .executeTakeFirstOrThrow(idTaken);
   if (counts) {
     await withdrawForTraining(tx, trainee, row.date);
-    await refreshLedger(tx, trainee);
+    await awardMedals(tx, await refreshLedger(tx, trainee));
   }
   await shareCheckIn(tx, checkInOf(row));
   if (counts) await alertOvertaken(tx, trainee, row.date);
+  if (counts && !displaces) await tallyCheckIn(tx.db, userId, row.date);
   return answerOf(row);
 }

@@ -1,6 +1,8 @@
 import type { Handlers } from '../../platform/http/handlers';
-import { transact } from '../../platform/transaction';
+import { reading, transact } from '../../platform/transaction';
 import { checkIn } from './check-in';
+import { removePhoto } from './remove-photo';
+import { readStories } from './stories';
 import { readVisibleCheckIns } from './visibility';
 
 export const checkInHandlers = {
@@ -9,4 +11,9 @@ export const checkInHandlers = {
   listCheckIns: async ({ userId, query }, { db }) => ({
     checkIns: await readVisibleCheckIns(db, userId, userId, query),
   }),
+
+  removeCheckInPhoto: ({ userId, params }, services) =>
+    transact(services, (tx) => removePhoto(tx, userId, params.id)),
+
+  listStories: async ({ userId }, services) => ({ stories: await readStories(reading(services), userId) }),
 } satisfies Partial<Handlers>;

@@ -1,7 +1,7 @@
 import type { CheckIn } from '@fitness/core';
 import { tell } from '../../platform/realtime';
 import type { Tx } from '../../platform/transaction';
-import { nextSeqInChatsOf, readMembers } from '../chats/members';
+import { hides, nextSeqInChatsOf, readMembers } from '../chats/members';
 import { post } from '../chats/posting';
 
 /** Posts a card in every chat that its author is in. */
@@ -23,5 +23,6 @@ export async function shareCheckIn(tx: Tx, checkIn: CheckIn): Promise<void> {
 
   if (chats.length > 0)
     await post(tx, { chats, members }, { type: 'checkin', senderId, subjectId }, { checkIn });
-  tell(tx, [senderId, ...members.map(({ userId }) => userId)], 'checkin:posted', checkIn);
+  const audience = members.filter((member) => !hides(member, senderId));
+  tell(tx, [senderId, ...audience.map(({ userId }) => userId)], 'checkin:posted', checkIn);
 }

@@ -17,20 +17,26 @@ function itemOf({ position, kind, aboutUserId, title, body, path, createdAtMs, r
   return { position, kind, aboutUserId, title, body, path, createdAt: isoOf(createdAtMs), read: read === 1 };
 }
 
-/** Those of the users who have not switched the topic off. */
-export async function listeningTo(db: Db, topic: AlertTopic, userIds: string[]): Promise<string[]> {
+/** Those of the users who have neither switched the topic off nor blocked the person whom it is about. */
+export async function listeningTo(
+  db: Db,
+  topic: AlertTopic,
+  userIds: string[],
+  aboutUserId: string | null,
+): Promise<string[]> {
   const muted = await db
     .selectFrom('mutedTopics')
     .select('userId')
     .where('userId', 'in', idList(userIds))
     .where('topic', '=', topic)
+    .unionAll(db.selectFrom('blocks').select('userId').where('blockedId', '=', aboutUserId))
     .execute();
   return userIds.filter((id) => !muted.some(({ userId }) => userId === id));
 }
 
 export async function notify(tx: Tx, userIds: string[], { topic, ...alert }: Alert): Promise<void> {
   if (userIds.length === 0) return;
-  for (const userId of await listeningTo(tx.db, topic, userIds)) {
+  for (const userId of await listeningTo(tx.db, topic, userIds, alert.aboutUserId)) {
     const row = {
       ...alert,
       userId,

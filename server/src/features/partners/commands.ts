@@ -1,12 +1,13 @@
 import { LIMITS, appPaths } from '@fitness/core';
 import { conflict } from '../../platform/refusal';
 import type { Tx } from '../../platform/transaction';
-import { reviewAgain } from '../at-risk/schedule';
+import { isBlockedEitherWay } from '../blocks/queries';
 import { addMember, announceMembers, createChat } from '../chats/members';
 import { forgetAlertsAbout, notify } from '../notifications/inbox';
 import { withdrawPendingBetween } from '../skips/withdrawals';
+import { reviewAgain } from '../training/reviews';
 import { type Trainee, lockTrainee } from '../training/trainee';
-import { findPairing, readPairings } from './pairings';
+import { dropRequestsBetween, findPairing, readPairings } from './pairings';
 
 /** Always in the same order, so that two people acting on each other cannot deadlock. */
 export async function lockBoth(tx: Tx, userId: string, otherId: string): Promise<[Trainee, Trainee]> {
@@ -17,6 +18,12 @@ export async function lockBoth(tx: Tx, userId: string, otherId: string): Promise
 
 /** Both must be locked, and not partners yet. Each partnership has a new chat, so nothing old comes back. */
 export async function pairUp(tx: Tx, accepter: Trainee, asker: Trainee): Promise<string> {
+  const { blocked } = await tx.db
+    .selectNoFrom(isBlockedEitherWay(accepter.id, asker.id).as('blocked'))
+    .executeTakeFirstOrThrow();
+  if (blocked) throw conflict('cannot-pair', 'You cannot become partners with this person.');
+  await dropRequestsBetween(tx.db, accepter.id, asker.id);
+
   const chatId = await createChat(tx);
   const sides = [
     [asker, accepter],

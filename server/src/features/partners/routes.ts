@@ -1,11 +1,11 @@
-import { type Partner, sharedStandingOf } from '@fitness/core';
+import { type RouteResponse, sharedStandingOf } from '@fitness/core';
 import type { Handlers } from '../../platform/http/handlers';
 import { type Reading, reading, transact } from '../../platform/transaction';
-import { byLatestMessage, readPreviews } from '../chats/queries';
+import { byLatestMessage, readClosedChatIds, readPreviews } from '../chats/queries';
 import { TRAINEE_COLUMNS, personOf, traineeOf } from '../training/trainee';
 import { endPartnership } from './commands';
 
-async function readPartners({ db, nowMs }: Reading, userId: string): Promise<Partner[]> {
+async function readPartners({ db, nowMs }: Reading, userId: string): Promise<RouteResponse<'listPartners'>> {
   const rows = await db
     .selectFrom('partners')
     .innerJoin('users', 'users.id', 'partnerId')
@@ -13,10 +13,9 @@ async function readPartners({ db, nowMs }: Reading, userId: string): Promise<Par
     .where('userId', '=', userId)
     .orderBy('partners.createdAtMs', 'desc')
     .execute();
-  if (rows.length === 0) return [];
 
   const previewOf = await readPreviews(db, userId);
-  return rows
+  const partners = rows
     .map((row) => {
       const partner = traineeOf(row, nowMs);
       return {
@@ -26,10 +25,11 @@ async function readPartners({ db, nowMs }: Reading, userId: string): Promise<Par
       };
     })
     .sort(byLatestMessage);
+  return { partners, closedChats: (await readClosedChatIds(db, userId)).map(previewOf) };
 }
 
 export const partnerHandlers = {
-  listPartners: async ({ userId }, services) => ({ partners: await readPartners(reading(services), userId) }),
+  listPartners: ({ userId }, services) => readPartners(reading(services), userId),
 
   endPartnership: ({ userId, params }, services) =>
     transact(services, (tx) => endPartnership(tx, userId, params.userId)),

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, MINUTE_MS } from '@fitness/core';
+import type { Db } from '../../platform/database/tables';
 import { type Job, schedule } from '../../platform/jobs';
 import { PHOTO_SIZES, type PhotoSize, developPhoto } from '../../platform/photos/develop';
 import { invalid, unavailable } from '../../platform/refusal';
@@ -41,12 +42,19 @@ export async function claimPhoto({ db }: Tx, userId: string, photoKey: string): 
     );
 }
 
-export const erasePhotoJob: Job = {
-  kind: 'erase-photo',
-  async prepare({ photos }, photoKey) {
-    await Promise.all(PHOTO_SIZES.map((size) => photos.remove(fileNameOf(photoKey, size))));
-  },
-};
+/** Of a user's check-ins and unclaimed uploads. */
+export async function readPhotoKeys(db: Db, userId: string): Promise<string[]> {
+  const keysIn = (table: 'checkIns' | 'uploads') =>
+    db.selectFrom(table).select('photoKey').where('userId', '=', userId);
+  const rows = await keysIn('checkIns').unionAll(keysIn('uploads')).execute();
+  return rows.flatMap(({ photoKey }) => photoKey ?? []);
+}
+
+export async function removePhotoFiles({ photos }: Services, photoKey: string): Promise<void> {
+  await Promise.all(PHOTO_SIZES.map((size) => photos.remove(fileNameOf(photoKey, size))));
+}
+
+export const erasePhotoJob: Job = { kind: 'erase-photo', prepare: removePhotoFiles };
 
 /** Files cannot be rolled back, so they go by a job that commits with the rows' removal. */
 export async function erasePhotos({ db, nowMs }: Tx, photoKeys: string[]): Promise<void> {

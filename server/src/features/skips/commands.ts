@@ -13,6 +13,7 @@ import type { Tx } from '../../platform/transaction';
 import { instantIn } from '../../platform/zones';
 import { announceStanding } from '../chats/members';
 import { destinationOf, post } from '../chats/posting';
+import { awardMedals } from '../medals/medals';
 import { findPairing } from '../partners/pairings';
 import { refreshLedger } from '../training/facts';
 import { lockTrainee } from '../training/trainee';
@@ -106,8 +107,11 @@ export async function decideSkip(
     );
   }
   const decided = await moveRequest(tx, request, { status: decision, note: note || null });
-  await refreshLedger(tx, requester);
-  if (approves) await announceStanding(tx, userId);
+  const refreshed = await refreshLedger(tx, requester);
+  if (approves) {
+    await awardMedals(tx, refreshed);
+    await announceStanding(tx, userId);
+  }
   await alertAbout(tx, decided, 'requester', {
     kind: 'skip-decided',
     title: `${request.partnerName} ${decision} your skip`,

@@ -82,7 +82,9 @@ const mailJob: Job = {
   kind: 'skip-mail',
   async run(tx, id) {
     const request = await findPending(tx, id);
-    const [deciderId] = request?.partnerId ? await listeningTo(tx.db, 'skip-mail', [request.partnerId]) : [];
+    const [deciderId] = request?.partnerId
+      ? await listeningTo(tx.db, 'skip-mail', [request.partnerId], request.userId)
+      : [];
     const address = deciderId && (await addressIfUnseen(tx, id, deciderId));
     if (request && address) tx.afterCommit((services) => mailRequest(services, address, request));
   },

@@ -2,11 +2,19 @@ import { type Routine, type RoutineHistory, changeRoutine, startedBy } from '@fi
 import { invalid } from '../../platform/refusal';
 import type { Tx } from '../../platform/transaction';
 import { findZoneName } from '../../platform/zones';
-import { reviewAgain } from '../at-risk/schedule';
 import { announceStanding } from '../chats/members';
 import { finaliseCrewsOf } from '../leaderboard/finals';
+import { awardMedals } from '../medals/medals';
 import { readRoutineHistory, refreshLedger } from './facts';
+import { planWeeklyReview, reviewAgain } from './reviews';
 import { type Trainee, lockTrainee, momentIn } from './trainee';
+
+/** All that follows from a stored change to a locked trainee's routine, zone or holidays. */
+export async function applyPlanChange(tx: Tx, trainee: Trainee): Promise<void> {
+  await awardMedals(tx, await refreshLedger(tx, trainee));
+  await reviewAgain(tx, [trainee.id]);
+  await announceStanding(tx, trainee.id);
+}
 
 async function storeRoutine(tx: Tx, trainee: Trainee, routine: RoutineHistory): Promise<void> {
   await tx.db
@@ -15,9 +23,8 @@ async function storeRoutine(tx: Tx, trainee: Trainee, routine: RoutineHistory): 
     .where('id', '=', trainee.id)
     .execute();
   const { ledger } = trainee;
-  await refreshLedger(tx, { ...trainee, ledger: { ...ledger, facts: { ...ledger.facts, routine } } });
-  await reviewAgain(tx, [trainee.id]);
-  await announceStanding(tx, trainee.id);
+  await applyPlanChange(tx, { ...trainee, ledger: { ...ledger, facts: { ...ledger.facts, routine } } });
+  await planWeeklyReview(tx, trainee.id);
 }
 
 export async function saveRoutine(tx: Tx, userId: string, routine: Routine): Promise<void> {

@@ -10,7 +10,7 @@ export interface DateRange {
 }
 
 interface FactRow {
-  kind: 'session' | 'excused' | 'unanswered';
+  kind: 'session' | 'excused' | 'unanswered' | 'holiday';
   date: DateString;
   atMs: number;
   detail: string;
@@ -36,6 +36,9 @@ export async function readFacts(
     union all
     select case "status" when 'approved' then 'excused' else 'unanswered' end, "date", "expiresAtMs", '' from "skipRequests"
       where "userId" = ${userId} and "status" in ('approved', 'pending', 'expired') and "date" between ${from} and ${to}
+    union all
+    select 'holiday', "start", 0, "end" from "holidays"
+      where "userId" = ${userId} and "end" >= ${from} and "start" <= ${to}
   `.execute(db);
   const all = (kind: FactRow['kind']): FactRow[] => rows.filter((row) => row.kind === kind);
   return {
@@ -47,7 +50,7 @@ export async function readFacts(
     })),
     excusedDates: all('excused').map(({ date }) => date),
     unansweredSkips: all('unanswered').map(({ date, atMs }) => ({ date, expiresAtMs: atMs })),
-    holidays: [],
+    holidays: all('holiday').map(({ date, detail }) => ({ start: date, end: detail })),
   };
 }
 

@@ -2,6 +2,7 @@ import { PostgresAdapter, sql } from 'kysely';
 import { checkInTables } from './migrations/001-check-ins';
 import { partnerTables } from './migrations/002-partners';
 import { groupTables } from './migrations/003-groups';
+import { progressAndSafetyTables } from './migrations/004-progress-and-safety';
 import type { Db } from './tables';
 
 /** SQL that both databases accept, in order. A released migration is never edited or removed. */
@@ -9,6 +10,7 @@ const MIGRATIONS: Record<string, string> = {
   '001-check-ins': checkInTables,
   '002-partners': partnerTables,
   '003-groups': groupTables,
+  '004-progress-and-safety': progressAndSafetyTables,
 };
 
 const MIGRATION_LOCK_ID = 20_270_104;

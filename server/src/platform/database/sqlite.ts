@@ -58,6 +58,8 @@ async function openFile(dataDir: string): Promise<SqliteDatabase> {
   await switchToWal(file);
   file.pragma('synchronous = FULL');
   file.pragma('foreign_keys = ON');
+  // A deleted account's rows are overwritten, not just unlinked.
+  file.pragma('secure_delete = ON');
   const prepared = perStatement((sql) => file.prepare(sql));
   return { close: () => file.close(), prepare: (sql) => prepared(sql) ?? file.prepare(sql) };
 }

@@ -1,12 +1,13 @@
 import type {
   AlertTopic,
+  MedalCode,
   MessageType,
   NotificationKind,
   SkipStatus,
   Verdict,
   WithdrawalCause,
 } from '@fitness/core';
-import type { Kysely } from 'kysely';
+import type { Generated, Kysely } from 'kysely';
 
 // Columns keep to the types that SQLite and PostgreSQL share: text, integers and doubles.
 export type Flag = 0 | 1;
@@ -25,6 +26,7 @@ export interface Tables {
     email: string | null;
     displayName: string;
     avatarUrl: string | null;
+    phoneHash: string | null;
     timezone: string;
     /** Weeks before this Monday closed under an earlier zone. */
     openFrom: string | null;
@@ -66,7 +68,8 @@ export interface Tables {
     newPlace: Flag;
     fromBrowser: Flag;
   };
-  chats: { id: string; changeSeq: number };
+  /** `erasedSeq` is the change at which a deleted account last left it. */
+  chats: { id: string; changeSeq: number; erasedSeq: Generated<number> };
   /** `joinedOn` is the member's own date. */
   chatMembers: { chatId: string; userId: string; joinedSeq: number; joinedOn: string; readSeq: number };
   /** An active partnership is two rows, one from each side. */
@@ -142,6 +145,27 @@ export interface Tables {
     winId: string | null;
     figures: Json;
   };
+  holidays: { id: string; userId: string; start: string; end: string };
+  medals: { userId: string; code: MedalCode; earnedAtMs: number };
+  wraps: { userId: string; monday: string; wrap: Json };
+  challenges: { monday: string; goal: number };
+  checkInTallies: { date: string; shard: string; count: number };
+  offers: { id: string; brand: string; text: string; code: string; expiresAtMs: number };
+  secrets: { name: string; value: string };
+  contactHashes: { ownerId: string; hash: string };
+  /** Pending partnerships. */
+  partnerRequests: { fromId: string; toId: string; createdAtMs: number };
+  blocks: { userId: string; blockedId: string };
+  /** `aboutUserId` is set on a report. */
+  tickets: {
+    id: string;
+    userId: string;
+    aboutUserId: string | null;
+    text: string;
+    diagnostics: Json;
+    createdAtMs: number;
+  };
+  identities: { provider: string; subject: string; userId: string };
 }
 
 /** The pool or a transaction. */

@@ -31,6 +31,11 @@ async function readUpload(request: FastifyRequest, field: string): Promise<Buffe
 }
 
 async function sendDownload(reply: FastifyReply, type: string, download: Download): Promise<FastifyReply> {
+  if (!download.etag)
+    return reply
+      .header('cache-control', 'no-store')
+      .type(type)
+      .send(await download.read());
   const etag = `"${download.etag}"`;
   const unchanged = reply.request.headers['if-none-match'] === etag;
   const bytes = unchanged ? undefined : await download.read();

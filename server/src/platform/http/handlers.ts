@@ -1,3 +1,4 @@
+import type { Readable } from 'node:stream';
 import type { ParsedRouteRequest, RouteName, RouteResponse, Routes } from '@fitness/core';
 import type { Services } from '../services';
 
@@ -9,10 +10,10 @@ export interface Caller {
 /** Resolves a bearer token, or refuses it. */
 export type Authenticate = (services: Services, token: string) => Promise<Caller>;
 
-/** A file that never changes. It is read only if the client does not already hold `etag`. */
+/** A file. One with an `etag` never changes, and is read only if the client does not already hold it. */
 export interface Download {
-  etag: string;
-  read(): Promise<Buffer>;
+  etag?: string;
+  read(): Promise<Buffer | Readable>;
 }
 
 type Incoming<Name extends RouteName> = ParsedRouteRequest<Name> &

@@ -1,0 +1,30 @@
+import { daysBetween } from '../time/dates';
+import type { Facts, Moment } from '../training/facts';
+import { firstChangeableDate } from '../training/routine';
+import { formatDate } from '../wording';
+
+export const MAX_HOLIDAY_DAYS = 30;
+
+type Span = Facts['holidays'][number];
+
+/** Why a holiday cannot be booked, or null. Both ends are included. */
+export function holidayProblemOf(
+  { start, end }: Span,
+  booked: readonly Span[],
+  moment: Moment,
+): { code: string; message: string } | null {
+  if (end < start) return { code: 'holiday-backwards', message: 'A holiday cannot end before it starts.' };
+  if (start < firstChangeableDate(moment))
+    return { code: 'holiday-in-past', message: 'A holiday cannot start in the past.' };
+  if (daysBetween(start, end) >= MAX_HOLIDAY_DAYS) {
+    return { code: 'holiday-too-long', message: `A holiday can last at most ${MAX_HOLIDAY_DAYS} days.` };
+  }
+  const clash = booked.find((other) => other.start <= end && start <= other.end);
+  return clash
+    ? { code: 'holiday-overlap', message: `That overlaps your holiday of ${formatSpan(clash)}.` }
+    : null;
+}
+
+export function formatSpan({ start, end }: Span): string {
+  return start === end ? formatDate(start) : `${formatDate(start)} to ${formatDate(end)}`;
+}

@@ -1,0 +1,100 @@
+import { z } from 'zod';
+import { type Week, weekSchema } from '../training/weeks';
+import { counted, formatDate } from '../wording';
+
+export const WRAP_PUBLISHED_AT = '08:00';
+
+const TIPS_SHOWN = 2;
+const NOON = '12:00';
+
+export const wrapSchema = z.object({
+  week: weekSchema,
+  streakBefore: z.number(),
+  streakAfter: z.number(),
+  topPlace: z.object({ name: z.string(), sessions: z.number() }).nullable(),
+  tips: z.array(z.string()),
+});
+export type Wrap = z.infer<typeof wrapSchema>;
+
+interface Visit {
+  placeName: string;
+  localTime: string;
+}
+
+export interface WeekInReview {
+  week: Week;
+  streakBefore: number;
+  streakAfter: number;
+  /** The counted check-ins. */
+  visits: Visit[];
+  /** Check-ins made outside every saved place. */
+  outsidePlaces: number;
+  hasPartner: boolean;
+}
+
+const firstMissedDay = ({ days }: Week): string | undefined =>
+  days.find(({ state }) => state === 'missed')?.date;
+
+/** Most useful first. The last two fit any week, so there are always enough. */
+const TIP_RULES: ((review: WeekInReview) => string | false | undefined)[] = [
+  ({ outsidePlaces }) =>
+    outsidePlaces > 0 &&
+    `${counted(outsidePlaces, 'check-in')} fell outside your saved places. Add that place in Settings, and the next will count.`,
+  ({ week }) =>
+    week.outcome === 'paused' &&
+    'Your pause held your streak. When you are ready, resume with a target that feels easy.',
+  ({ week }) =>
+    week.outcome === 'missed' &&
+    week.sessions === 0 &&
+    'Start small: plan one short session early in the week, and pack your bag the night before.',
+  ({ week }) =>
+    week.outcome === 'missed' &&
+    week.shortfall === 1 &&
+    'You were one session short. Any day counts, so keep the weekend as a spare.',
+  ({ week }) =>
+    week.outcome === 'missed' &&
+    week.shortfall > 1 &&
+    `A target of ${week.sessionsPerWeek} may be too many for now. A lower one that you hit builds a streak.`,
+  ({ week }) => {
+    const missed = week.sessions > 0 && firstMissedDay(week);
+    return (
+      missed &&
+      `You missed ${formatDate(missed, 'EEEE')}. If that day is often hard, swap it for another in your routine.`
+    );
+  },
+  ({ week }) => week.holidays > 0 && 'After time away, make your first session back an easy one.',
+  ({ week }) =>
+    week.excused > 0 && 'A skip covered a day. Training early in the week leaves room for surprises later.',
+  ({ week }) =>
+    week.sessions === week.days.length && 'You trained on all seven days. A rest day helps you recover.',
+  ({ week }) =>
+    week.sessions > week.sessionsPerWeek &&
+    `You beat your target by ${week.sessions - week.sessionsPerWeek}. If that felt easy, raise it by one.`,
+  ({ hasPartner }) =>
+    !hasPartner &&
+    'Invite a partner. They see your check-ins, and can excuse a day when life gets in the way.',
+  ({ visits }) =>
+    visits.length > 1 &&
+    visits.every(({ localTime }) => localTime < NOON) &&
+    'All your sessions were in the morning. Keep that slot free this week.',
+  ({ streakAfter }) =>
+    streakAfter > 0
+      ? `Meet your target again to make it ${counted(streakAfter + 1, 'week')} in a row.`
+      : 'One full week is all that a new streak takes.',
+  () => "Put this week's sessions in your diary today, like any other appointment.",
+];
+
+/** A tie goes to the place visited first. */
+function topPlaceOf(visits: Visit[]): Wrap['topPlace'] {
+  const tallies = visits.map(({ placeName: name }) => ({
+    name,
+    sessions: visits.filter(({ placeName }) => placeName === name).length,
+  }));
+  return tallies.sort((first, second) => second.sessions - first.sessions)[0] ?? null;
+}
+
+export function wrapOf(review: WeekInReview): Wrap {
+  const { week, streakBefore, streakAfter, visits } = review;
+  const tips = TIP_RULES.flatMap((rule) => rule(review) || []).slice(0, TIPS_SHOWN);
+  return { week, streakBefore, streakAfter, topPlace: topPlaceOf(visits), tips };
+}

@@ -1,0 +1,55 @@
+import { userRoom } from '../../platform/realtime';
+import type { Services } from '../../platform/services';
+import { type Tx, transact } from '../../platform/transaction';
+import { untallyCheckInsOf } from '../challenge/challenge';
+import { eraseFromChats } from '../chats/erasure';
+import { readCrewsOf } from '../groups/crews';
+import { dropMember } from '../groups/membership';
+import { lockFinalised } from '../leaderboard/finals';
+import { readPairings } from '../partners/pairings';
+import { erasePhotos, readPhotoKeys, removePhotoFiles } from '../photos/photos';
+import { withdrawPendingBetween } from '../skips/withdrawals';
+import { lockTrainee } from '../training/trainee';
+
+async function leaveEveryone(tx: Tx, userId: string): Promise<void> {
+  for (const { partnerId } of await readPairings(tx.db, userId)) {
+    await withdrawPendingBetween(tx, await lockTrainee(tx, partnerId), userId);
+  }
+  for (const { id } of await readCrewsOf(tx, userId)) {
+    const crew = await lockFinalised(tx, id);
+    if (crew) await dropMember(tx, crew, userId);
+  }
+  // Skips that they approved stay, so that nobody's streak changes, but without their words.
+  await tx.db.updateTable('skipRequests').set({ note: null }).where('partnerId', '=', userId).execute();
+  await eraseFromChats(tx, userId);
+}
+
+/** Removes what no foreign key would, and then the user, with whom the rest goes. Returns their photos' keys. */
+async function deleteRows(tx: Tx, userId: string): Promise<string[]> {
+  const { db } = tx;
+  await lockTrainee(tx, userId);
+  await leaveEveryone(tx, userId);
+  await untallyCheckInsOf(db, userId);
+
+  const photoKeys = await readPhotoKeys(db, userId);
+  await erasePhotos(tx, photoKeys);
+  const skipIds = db.selectFrom('skipRequests').select('id').where('userId', '=', userId);
+  await db
+    .deleteFrom('jobs')
+    .where((row) => row.or([row('subject', '=', userId), row('subject', 'in', skipIds)]))
+    .execute();
+  const { email } = await db
+    .deleteFrom('users')
+    .where('id', '=', userId)
+    .returning('email')
+    .executeTakeFirstOrThrow();
+  await db.deleteFrom('signInCodes').where('email', '=', email).execute();
+  return photoKeys;
+}
+
+export async function deleteAccount(services: Services, userId: string): Promise<void> {
+  const photoKeys = await transact(services, (tx) => deleteRows(tx, userId));
+  services.io.in(userRoom(userId)).disconnectSockets(true);
+  // The files go now if they can. If not, the job that was committed with the rows keeps trying.
+  await Promise.allSettled(photoKeys.map((photoKey) => removePhotoFiles(services, photoKey)));
+}

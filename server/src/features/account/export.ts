@@ -1,0 +1,85 @@
+import { Readable } from 'node:stream';
+import { ZipFile } from 'yazl';
+import type { Db } from '../../platform/database/tables';
+import type { Services } from '../../platform/services';
+import { fileNameOf } from '../photos/photos';
+import { readRoutineHistory } from '../training/facts';
+import { ME_COLUMNS } from './sessions';
+
+const OWN_TABLES = [
+  'places',
+  'holidays',
+  'skipRequests',
+  'medals',
+  'reactions',
+  'mutedTopics',
+  'notifications',
+  'partners',
+  'blocks',
+  'identities',
+] as const;
+
+async function readOwnRows(db: Db, userId: string): Promise<Record<string, unknown>> {
+  const rows: Record<string, unknown> = {
+    profile: await db
+      .selectFrom('users')
+      .select([...ME_COLUMNS, 'createdAtMs'])
+      .where('id', '=', userId)
+      .executeTakeFirst(),
+    routine: await readRoutineHistory(db, userId),
+    messages: await db
+      .selectFrom('messages')
+      .select(['id', 'chatId', 'type', 'body', 'createdAtMs'])
+      .where('senderId', '=', userId)
+      .orderBy('createdAtMs')
+      .execute(),
+    groups: await db
+      .selectFrom('chatMembers')
+      .innerJoin('groups', 'groups.chatId', 'chatMembers.chatId')
+      .select(['name', 'joinedOn'])
+      .where('userId', '=', userId)
+      .execute(),
+    tickets: await db
+      .selectFrom('tickets')
+      .select(['text', 'createdAtMs'])
+      .where('userId', '=', userId)
+      .execute(),
+    wraps: (await db.selectFrom('wraps').select('wrap').where('userId', '=', userId).execute()).map(
+      ({ wrap }): unknown => JSON.parse(wrap),
+    ),
+  };
+  for (const table of OWN_TABLES)
+    rows[table] = await db.selectFrom(table).selectAll().where('userId', '=', userId).execute();
+  return rows;
+}
+
+/** A zip of `data.json` and the photos. Photos are read one at a time, as the download goes. */
+export async function exportAccount({ db, photos, clock }: Services, userId: string): Promise<Readable> {
+  const checkIns = await db
+    .selectFrom('checkIns')
+    .selectAll()
+    .where('userId', '=', userId)
+    .orderBy('capturedAtMs')
+    .execute();
+  const data = { ...(await readOwnRows(db, userId)), checkIns };
+
+  const zip = new ZipFile();
+  const output = zip.outputStream as Readable;
+  zip.on('error', (error: Error) => output.destroy(error));
+  zip.addBuffer(Buffer.from(JSON.stringify(data, null, 2)), 'data.json', { mtime: new Date(clock.nowMs()) });
+  for (const { photoKey, date, capturedAtMs } of checkIns) {
+    if (!photoKey) continue;
+    zip.addReadStreamLazy(
+      `photos/${date}-${photoKey}.jpg`,
+      { compress: false, mtime: new Date(capturedAtMs) },
+      (ready) => {
+        photos.get(fileNameOf(photoKey, 'full')).then(
+          (bytes) => ready(null, Readable.from(bytes)),
+          (error: Error) => output.destroy(error),
+        );
+      },
+    );
+  }
+  zip.end();
+  return output;
+}

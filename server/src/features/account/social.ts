@@ -1,0 +1,126 @@
+import {
+  DEFAULT_DISPLAY_NAME,
+  LIMITS,
+  type Me,
+  type ParsedRouteRequest,
+  type SignedIn,
+  emailField,
+  nameField,
+} from '@fitness/core';
+import { type JWTPayload, type JWTVerifyGetKey, createRemoteJWKSet, errors, jwtVerify } from 'jose';
+import { z } from 'zod';
+import { invalid, unavailable } from '../../platform/refusal';
+import type { Services } from '../../platform/services';
+import type { Settings } from '../../platform/settings';
+import { type Tx, transact } from '../../platform/transaction';
+import { ME_COLUMNS, accountFor, startSession } from './sessions';
+
+type SocialInput = ParsedRouteRequest<'signInWithProvider'>['body'];
+
+function providerOf(
+  settings: Settings,
+  provider: SocialInput['provider'],
+): { audience?: string[]; issuer: string[]; keysUrl: string } {
+  return provider === 'apple'
+    ? {
+        audience: settings.APPLE_CLIENT_IDS,
+        issuer: ['https://appleid.apple.com'],
+        keysUrl: settings.APPLE_KEYS_URL,
+      }
+    : {
+        audience: settings.GOOGLE_CLIENT_IDS,
+        issuer: ['https://accounts.google.com', 'accounts.google.com'],
+        keysUrl: settings.GOOGLE_KEYS_URL,
+      };
+}
+
+export function providersOf(settings: Settings): SocialInput['provider'][] {
+  return (['apple', 'google'] as const).filter((provider) => providerOf(settings, provider).audience);
+}
+
+// A key set caches the provider's keys, so there is one for each address.
+const keySets = new Map<string, JWTVerifyGetKey>();
+
+function keySetAt(url: string): JWTVerifyGetKey {
+  const remote = keySets.get(url) ?? createRemoteJWKSet(new URL(url));
+  keySets.set(url, remote);
+  return async (header, token) => {
+    try {
+      return await remote(header, token);
+    } catch (error) {
+      if (error instanceof errors.JWKSNoMatchingKey) throw error;
+      throw unavailable('The sign-in provider cannot be reached just now. Try again in a moment.', error);
+    }
+  };
+}
+
+async function verifiedClaims(
+  { settings, clock }: Services,
+  { provider, idToken, nonce }: SocialInput,
+): Promise<JWTPayload> {
+  const { audience, issuer, keysUrl } = providerOf(settings, provider);
+  if (!audience) throw invalid('provider-off', 'This server does not offer that way to sign in.');
+
+  const rejected = invalid('bad-id-token', 'That sign-in could not be confirmed. Try again.');
+  const { payload } = await jwtVerify(idToken, keySetAt(keysUrl), {
+    audience,
+    issuer,
+    algorithms: ['RS256'],
+    requiredClaims: ['sub', 'exp'],
+    currentDate: new Date(clock.nowMs()),
+  }).catch((error: unknown) => {
+    throw error instanceof errors.JOSEError ? rejected : error;
+  });
+  if (payload.nonce !== nonce) throw rejected;
+  return payload;
+}
+
+/** What the provider says of the person fills only what they have not set themselves. */
+async function withProfile(
+  { db }: Tx,
+  user: Me,
+  claims: JWTPayload,
+  givenName: string | undefined,
+): Promise<Me> {
+  const fullName = z.string().safeParse(givenName ?? claims.name).data ?? '';
+  const name = nameField.safeParse([...fullName].slice(0, LIMITS.nameCharacters).join('')).data;
+  const picture = z.url({ protocol: /^https$/ }).safeParse(claims.picture).data;
+  return db
+    .updateTable('users')
+    .set({
+      displayName: (user.displayName === DEFAULT_DISPLAY_NAME && name) || user.displayName,
+      avatarUrl: picture ?? user.avatarUrl,
+    })
+    .where('id', '=', user.id)
+    .returning(ME_COLUMNS)
+    .executeTakeFirstOrThrow();
+}
+
+async function accountOf(tx: Tx, provider: string, claims: JWTPayload): Promise<Me> {
+  const identity = { provider, subject: String(claims.sub) };
+  const known = await tx.db
+    .selectFrom('identities')
+    .innerJoin('users', 'users.id', 'userId')
+    .select(ME_COLUMNS)
+    .where((row) => row.and(identity))
+    .executeTakeFirst();
+  if (known) return known;
+
+  // An unverified address is dropped, or it would open someone else's account. Apple may send the flag as text.
+  const email =
+    String(claims.email_verified) === 'true' ? emailField.safeParse(claims.email).data : undefined;
+  const user = await accountFor(tx, email ?? null);
+  await tx.db
+    .insertInto('identities')
+    .values({ ...identity, userId: user.id })
+    .execute();
+  return user;
+}
+
+export async function signInWithProvider(services: Services, input: SocialInput): Promise<SignedIn> {
+  const claims = await verifiedClaims(services, input);
+  return transact(services, async (tx) => {
+    const user = await accountOf(tx, input.provider, claims);
+    return startSession(tx, await withProfile(tx, user, claims, input.displayName));
+  });
+}

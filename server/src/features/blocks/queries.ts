@@ -1,0 +1,32 @@
+import { type Expression, type RawBuilder, sql } from 'kysely';
+import type { Db } from '../../platform/database/tables';
+
+type UserId = string | Expression<string | null>;
+
+export function hasBlocked(userId: UserId, blockedId: UserId): RawBuilder<boolean> {
+  return sql`exists (select 1 from "blocks" where "blocks"."userId" = ${userId} and "blocks"."blockedId" = ${blockedId})`;
+}
+
+export function isBlockedEitherWay(userId: UserId, otherId: UserId): RawBuilder<boolean> {
+  return sql`(${hasBlocked(userId, otherId)} or ${hasBlocked(otherId, userId)})`;
+}
+
+/** The ids that a user has blocked, joined by commas, so that a list of members needs no second query. */
+export function blockedIdsOf(userId: UserId): RawBuilder<string | null> {
+  return sql`(select string_agg("blockedId", ',') from "blocks" where "blocks"."userId" = ${userId})`;
+}
+
+/** Whether one user has had dealings with another: only such a person can be reported or blocked. */
+export async function hasMet(db: Db, userId: string, otherId: string): Promise<boolean> {
+  const { rows } = await sql`
+    select 1 from "users" where "id" = ${otherId} and "id" != ${userId} and (
+      exists (select 1 from "chatMembers" as "mine" where "mine"."userId" = ${userId} and (
+        exists (select 1 from "chatMembers" where "chatId" = "mine"."chatId" and "userId" = ${otherId}) or
+        exists (select 1 from "messages" where "chatId" = "mine"."chatId" and "senderId" = ${otherId})
+      ))
+      or exists (select 1 from "partnerRequests" where "fromId" = ${otherId} and "toId" = ${userId})
+      or ${hasBlocked(userId, otherId)}
+    )
+  `.execute(db);
+  return rows.length > 0;
+}

@@ -1,0 +1,41 @@
+import type { Handlers } from '../../platform/http/handlers';
+import { notFound } from '../../platform/refusal';
+import { type Tx, transact } from '../../platform/transaction';
+import { forgetAlertsAbout } from '../notifications/inbox';
+import { endPartnership, lockBoth } from '../partners/commands';
+import { dropRequestsBetween } from '../partners/pairings';
+import { hasMet } from './queries';
+
+async function block(tx: Tx, userId: string, blockedId: string): Promise<void> {
+  if (!(await hasMet(tx.db, userId, blockedId))) throw notFound('person');
+  await lockBoth(tx, userId, blockedId);
+  await tx.db
+    .insertInto('blocks')
+    .values({ userId, blockedId })
+    .onConflict((row) => row.doNothing())
+    .execute();
+  await endPartnership(tx, userId, blockedId);
+  await dropRequestsBetween(tx.db, userId, blockedId);
+  await forgetAlertsAbout(tx, userId, blockedId);
+}
+
+export const blockHandlers = {
+  listBlocked: async ({ userId }, { db }) => ({
+    blocked: await db
+      .selectFrom('blocks')
+      .innerJoin('users', 'users.id', 'blockedId')
+      .select(['users.id as userId', 'displayName', 'avatarUrl'])
+      .where('blocks.userId', '=', userId)
+      .orderBy('displayName')
+      .execute(),
+  }),
+
+  blockUser: ({ userId, params }, services) => transact(services, (tx) => block(tx, userId, params.userId)),
+
+  async unblockUser({ userId, params }, { db }) {
+    await db
+      .deleteFrom('blocks')
+      .where((row) => row.and({ userId, blockedId: params.userId }))
+      .execute();
+  },
+} satisfies Partial<Handlers>;

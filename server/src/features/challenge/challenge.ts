@@ -1,0 +1,101 @@
+import {
+  ACTIVE_WITHIN_WEEKS,
+  type DateString,
+  type RouteResponse,
+  addWeeks,
+  challengeGoalFor,
+  standingOf,
+  sundayOf,
+} from '@fitness/core';
+import { sql } from 'kysely';
+import type { Db } from '../../platform/database/tables';
+import type { Reading } from '../../platform/transaction';
+import { readTrainee } from '../training/trainee';
+
+// A running count keeps the challenge as cheap for a million users as for ten. It is split by the first
+// character of the user's id, so that everyone's check-ins do not queue for one row.
+const shardOf = (userId: string): string => userId.charAt(0);
+
+export async function tallyCheckIn(db: Db, userId: string, date: DateString): Promise<void> {
+  await db
+    .insertInto('checkInTallies')
+    .values({ date, shard: shardOf(userId), count: 1 })
+    .onConflict((row) =>
+      row.columns(['date', 'shard']).doUpdateSet((eb) => ({ count: eb('checkInTallies.count', '+', 1) })),
+    )
+    .execute();
+}
+
+export async function untallyCheckInsOf(db: Db, userId: string): Promise<void> {
+  await db
+    .updateTable('checkInTallies')
+    .set((row) => ({ count: row('count', '-', 1) }))
+    .where('shard', '=', shardOf(userId))
+    .where(
+      'date',
+      'in',
+      db
+        .selectFrom('checkIns')
+        .select('date')
+        .where((row) => row.and({ userId, verdict: 'counted' })),
+    )
+    .execute();
+}
+
+async function countActivePeople(db: Db, monday: DateString): Promise<number> {
+  const since = addWeeks(monday, -ACTIVE_WITHIN_WEEKS);
+  const { count } = await db
+    .selectFrom('users')
+    .select((row) => row.fn.countAll<number>().as('count'))
+    .where((user) =>
+      user.or([
+        user('createdAtMs', '>=', Date.parse(since)),
+        user.exists(
+          user
+            .selectFrom('checkIns')
+            .select('date')
+            .whereRef('userId', '=', 'users.id')
+            .where('date', '>=', since),
+        ),
+      ]),
+    )
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
+/** A week's goal is fixed when someone first looks at it, so that it does not run away during the week. */
+async function goalOf(db: Db, monday: DateString): Promise<number> {
+  const stored = await db
+    .selectFrom('challenges')
+    .select('goal')
+    .where('monday', '=', monday)
+    .executeTakeFirst();
+  if (stored) return stored.goal;
+  const goal = challengeGoalFor(await countActivePeople(db, monday));
+  await db
+    .insertInto('challenges')
+    .values({ monday, goal })
+    .onConflict((row) => row.doNothing())
+    .execute();
+  return goalOf(db, monday);
+}
+
+export async function setGoal(db: Db, monday: DateString, goal: number): Promise<void> {
+  await db
+    .insertInto('challenges')
+    .values({ monday, goal })
+    .onConflict((row) => row.column('monday').doUpdateSet({ goal }))
+    .execute();
+}
+
+export async function readChallenge(source: Reading, userId: string): Promise<RouteResponse<'getChallenge'>> {
+  const { db } = source;
+  const { ledger, moment } = await readTrainee(source, userId);
+  const { id, monday, sessions } = standingOf(ledger, moment).week;
+  const { progress } = await db
+    .selectFrom('checkInTallies')
+    .select(sql<number>`coalesce(sum("count"), 0)`.as('progress'))
+    .where((row) => row.between('date', monday, sundayOf(monday)))
+    .executeTakeFirstOrThrow();
+  return { week: id, goal: await goalOf(db, monday), progress, contribution: sessions };
+}

@@ -1,0 +1,50 @@
+import { notFound } from '../../platform/refusal';
+import type { Tx } from '../../platform/transaction';
+import { announceMembers, nextSeq, readMembers } from './members';
+import { readClosedChatIds } from './queries';
+
+/** Empties all that a user wrote, in chats that they have left too, and tells each chat's apps to reload it. */
+export async function eraseFromChats(tx: Tx, userId: string): Promise<void> {
+  const { db } = tx;
+  const chats = await db
+    .selectFrom('chatMembers')
+    .select('chatId')
+    .where('userId', '=', userId)
+    .union(db.selectFrom('messages').select('chatId').where('senderId', '=', userId))
+    .union(
+      db
+        .selectFrom('reactions')
+        .innerJoin('messages', 'messages.id', 'messageId')
+        .select('chatId')
+        .where('userId', '=', userId),
+    )
+    .union(
+      db
+        .selectFrom('finalRows')
+        .innerJoin('groups', 'groups.id', 'groupId')
+        .select('chatId')
+        .where('userId', '=', userId),
+    )
+    .orderBy('chatId')
+    .execute();
+
+  for (const { chatId } of chats) {
+    const erasedSeq = await nextSeq(tx, chatId);
+    const hasOthers = (await readMembers(db, [chatId])).some((member) => member.userId !== userId);
+    await announceMembers(tx, chatId);
+    const chat = hasOthers
+      ? db.updateTable('chats').set({ erasedSeq }).where('id', '=', chatId)
+      : db.deleteFrom('chats').where('id', '=', chatId);
+    await chat.execute();
+  }
+  await db
+    .updateTable('messages')
+    .set({ body: null, subjectId: null, replyToId: null })
+    .where('senderId', '=', userId)
+    .execute();
+}
+
+export async function deleteClosedChat({ db }: Tx, userId: string, chatId: string): Promise<void> {
+  if (!(await readClosedChatIds(db, userId)).includes(chatId)) throw notFound('closed chat');
+  await db.deleteFrom('chats').where('id', '=', chatId).execute();
+}

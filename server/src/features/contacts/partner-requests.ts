@@ -1,0 +1,62 @@
+import { type Person, appPaths } from '@fitness/core';
+import type { Db } from '../../platform/database/tables';
+import { notFound } from '../../platform/refusal';
+import type { Tx } from '../../platform/transaction';
+import { notify } from '../notifications/inbox';
+import { lockBoth, pairUp } from '../partners/commands';
+import { findPairing } from '../partners/pairings';
+import { readMatches } from './matching';
+
+export function readPartnerRequests(
+  db: Db,
+  userId: string,
+  direction: 'sent' | 'received',
+): Promise<Person[]> {
+  const [mine, theirs] = direction === 'sent' ? (['fromId', 'toId'] as const) : (['toId', 'fromId'] as const);
+  return db
+    .selectFrom('partnerRequests')
+    .innerJoin('users', 'users.id', theirs)
+    .select(['users.id as userId', 'displayName', 'avatarUrl'])
+    .where(mine, '=', userId)
+    .orderBy('partnerRequests.createdAtMs', 'desc')
+    .execute();
+}
+
+async function hasAsked(db: Db, fromId: string, toId: string): Promise<boolean> {
+  return (await readPartnerRequests(db, toId, 'received')).some(({ userId }) => userId === fromId);
+}
+
+/** Two people who ask each other are partners at once. */
+export async function requestPartnership(tx: Tx, fromId: string, toId: string): Promise<void> {
+  if (!(await readMatches(tx.db, fromId)).some(({ userId }) => userId === toId)) throw notFound('contact');
+  const [asker, asked] = await lockBoth(tx, fromId, toId);
+  if (await findPairing(tx.db, fromId, toId)) return;
+  if (await hasAsked(tx.db, toId, fromId)) return void (await pairUp(tx, asker, asked));
+
+  await tx.db
+    .insertInto('partnerRequests')
+    .values({ fromId, toId, createdAtMs: tx.nowMs })
+    .onConflict((row) => row.doNothing())
+    .execute();
+  await notify(tx, [toId], {
+    kind: 'partner-requested',
+    topic: 'partners',
+    key: `partner-requested:${fromId}`,
+    aboutUserId: fromId,
+    title: `${asker.displayName} wants to be your partner`,
+    body: 'They have your number in their contacts. Nothing is shared unless you accept.',
+    path: appPaths.partners,
+  });
+}
+
+export async function acceptPartnership(tx: Tx, userId: string, askerId: string): Promise<string> {
+  const existing = await findPairing(tx.db, userId, askerId);
+  if (existing) return existing.chatId;
+  if (!(await hasAsked(tx.db, askerId, userId))) throw notFound('request');
+
+  const [accepter, asker] = await lockBoth(tx, userId, askerId);
+  // Whatever ended the request while this waited for the locks decides the answer.
+  return (await hasAsked(tx.db, askerId, userId))
+    ? pairUp(tx, accepter, asker)
+    : acceptPartnership(tx, userId, askerId);
+}

@@ -1,0 +1,17 @@
+import type { Handlers } from '../../platform/http/handlers';
+import { reading, transact } from '../../platform/transaction';
+import { bookHoliday, deleteHoliday, endHoliday, previewRemoval, readHolidays } from './holidays';
+
+export const holidayHandlers = {
+  listHolidays: async ({ userId }, { db }) => ({ holidays: await readHolidays(db, userId) }),
+
+  bookHoliday: ({ userId, body }, services) => transact(services, (tx) => bookHoliday(tx, userId, body)),
+
+  endHoliday: ({ userId, params }, services) => transact(services, (tx) => endHoliday(tx, userId, params.id)),
+
+  previewHolidayRemoval: ({ userId, params }, services) =>
+    previewRemoval(reading(services), userId, params.id),
+
+  deleteHoliday: ({ userId, params }, services) =>
+    transact(services, (tx) => deleteHoliday(tx, userId, params.id)),
+} satisfies Partial<Handlers>;

@@ -1,0 +1,69 @@
+import {
+  type Achievements,
+  MEDALS,
+  MEDAL_CODES,
+  type Medal,
+  appPaths,
+  medalsFor,
+  standingOf,
+} from '@fitness/core';
+import { sql } from 'kysely';
+import { isoOf } from '../../platform/clock';
+import type { Db } from '../../platform/database/tables';
+import type { Tx } from '../../platform/transaction';
+import { notify } from '../notifications/inbox';
+import type { Trainee } from '../training/trainee';
+
+// Counting stops at the last goal, so that it costs the same after ten years.
+const CHECK_INS_COUNTED = MEDALS['check-ins-50'].goal;
+
+async function readRecord(
+  db: Db,
+  { id, ledger, moment }: Trainee,
+): Promise<{ achievements: Achievements; earnedAtMs: Map<string, number> }> {
+  const { rows } = await sql<{ code: string; value: number }>`
+    select "code", "earnedAtMs" as "value" from "medals" where "userId" = ${id}
+    union all
+    select 'check-ins', count(*) from (
+      select 1 from "checkIns" where "userId" = ${id} and "verdict" = 'counted' limit ${sql.lit(CHECK_INS_COUNTED)}
+    ) as "counted"
+  `.execute(db);
+  const values = new Map(rows.map(({ code, value }) => [code, value]));
+  const achievements = {
+    checkIns: values.get('check-ins') ?? 0,
+    bestStreak: standingOf(ledger, moment).streak.best,
+  };
+  return { achievements, earnedAtMs: values };
+}
+
+export async function readMedals(db: Db, trainee: Trainee): Promise<Medal[]> {
+  const { achievements, earnedAtMs } = await readRecord(db, trainee);
+  return MEDAL_CODES.map((code) => {
+    const { measure, goal } = MEDALS[code];
+    const atMs = earnedAtMs.get(code);
+    return atMs === undefined
+      ? { code, progress: Math.min(goal, achievements[measure]), earnedAt: null }
+      : { code, progress: goal, earnedAt: isoOf(atMs) };
+  });
+}
+
+/** Call with a fresh ledger. A medal is awarded once and kept, whatever happens to the streak. */
+export async function awardMedals(tx: Tx, trainee: Trainee): Promise<void> {
+  const { achievements, earnedAtMs } = await readRecord(tx.db, trainee);
+  for (const code of medalsFor(achievements).filter((each) => !earnedAtMs.has(each))) {
+    await tx.db
+      .insertInto('medals')
+      .values({ userId: trainee.id, code, earnedAtMs: tx.nowMs })
+      .onConflict((row) => row.doNothing())
+      .execute();
+    await notify(tx, [trainee.id], {
+      kind: 'medal',
+      topic: 'progress',
+      key: `medal:${code}`,
+      aboutUserId: trainee.id,
+      title: `New medal: ${MEDALS[code].name}`,
+      body: `${MEDALS[code].criterion}: done.`,
+      path: appPaths.medals,
+    });
+  }
+}

@@ -1,0 +1,92 @@
+import {
+  type DateString,
+  WRAP_PUBLISHED_AT,
+  type Wrap,
+  addWeeks,
+  appPaths,
+  counted,
+  laterOf,
+  mondayOf,
+  streakBefore,
+  streakIncluding,
+  sundayOf,
+  weekOf,
+  wrapOf,
+} from '@fitness/core';
+import type { Job } from '../../platform/jobs';
+import type { Tx } from '../../platform/transaction';
+import { instantIn } from '../../platform/zones';
+import { readVisibleCheckIns } from '../check-ins/visibility';
+import { awardMedals } from '../medals/medals';
+import { notify } from '../notifications/inbox';
+import { readPairings } from '../partners/pairings';
+import { reachingBackTo, refreshLedger } from '../training/facts';
+import { WEEKLY_REVIEW } from '../training/reviews';
+import { type Trainee, lockTrainee } from '../training/trainee';
+
+const WEEKS_CAUGHT_UP = 8;
+
+async function writeWrap({ db }: Tx, trainee: Trainee, monday: DateString): Promise<Wrap> {
+  const { id, ledger, moment } = await reachingBackTo(db, trainee, monday);
+  const week = weekOf(ledger.facts, monday, moment);
+  const checkIns = await readVisibleCheckIns(db, id, id, { from: monday, to: sundayOf(monday) });
+  const wrap = wrapOf({
+    week,
+    streakBefore: streakBefore(ledger, monday, moment).current,
+    streakAfter: streakIncluding(ledger, week, moment).current,
+    visits: checkIns.filter(({ verdict }) => verdict === 'counted'),
+    outsidePlaces: checkIns.filter(({ verdict }) => verdict === 'outside-places').length,
+    hasPartner: (await readPairings(db, id)).length > 0,
+  });
+  await db
+    .insertInto('wraps')
+    .values({ userId: id, monday, wrap: JSON.stringify(wrap) })
+    .execute();
+  return wrap;
+}
+
+/** After downtime every missing wrap is written, and only the newest is announced. */
+async function publishWrapsBefore(tx: Tx, trainee: Trainee, endMonday: DateString): Promise<void> {
+  const { routine } = trainee.ledger.facts;
+  if (!routine) return;
+  const { last } = await tx.db
+    .selectFrom('wraps')
+    .select((row) => row.fn.max<string | null>('monday').as('last'))
+    .where('userId', '=', trainee.id)
+    .executeTakeFirstOrThrow();
+  const first = laterOf(
+    last ? addWeeks(last, 1) : mondayOf(routine.startedOn),
+    addWeeks(endMonday, -WEEKS_CAUGHT_UP),
+  );
+
+  let newest: Wrap | undefined;
+  for (let monday = first; monday < endMonday; monday = addWeeks(monday, 1))
+    newest = await writeWrap(tx, trainee, monday);
+  if (!newest) return;
+  await notify(tx, [trainee.id], {
+    kind: 'wrap',
+    topic: 'progress',
+    key: `wrap:${newest.week.id}`,
+    aboutUserId: trainee.id,
+    title: 'Your weekly wrap is here',
+    body: `${counted(newest.week.sessions, 'session')} last week, against a target of ${newest.week.target}.`,
+    path: appPaths.wrap,
+  });
+}
+
+/** The Monday job. */
+export const weeklyReviewJob: Job = {
+  kind: WEEKLY_REVIEW,
+  async run(tx, userId) {
+    const trainee = await lockTrainee(tx, userId);
+    const publishAtMs = (monday: DateString): number =>
+      instantIn(trainee.timezone, monday, WRAP_PUBLISHED_AT);
+    const thisMonday = mondayOf(trainee.moment.today);
+    const lastDue = tx.nowMs >= publishAtMs(thisMonday) ? thisMonday : addWeeks(thisMonday, -1);
+
+    await publishWrapsBefore(tx, trainee, lastDue);
+    // Settles the weeks of someone who has stopped using the app, and awards a streak that grew by a holiday alone.
+    await awardMedals(tx, await refreshLedger(tx, trainee));
+    return publishAtMs(addWeeks(lastDue, 1));
+  },
+};
