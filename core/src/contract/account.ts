@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { emailField, nameField } from './fields';
+import { emailField, nameField, optionalText } from './fields';
 import type { RouteTable } from './route';
 
 /** Shown until the user picks a name. It is never taken from their e-mail address, which is private. */
@@ -69,6 +69,8 @@ export const accountRoutes = {
       nonce: z.string().optional(),
       /** Apple gives the name to the app, once, and not in the token. */
       displayName: z.string().optional(),
+      /** Apple's, so that its token can be revoked when the account is deleted. */
+      authorizationCode: optionalText('The authorization code', 1024).nullish(),
     }),
     response: signedInSchema,
   },

@@ -1,6 +1,7 @@
 import type { Handlers } from '../platform/http/handlers';
 import type { Job } from '../platform/jobs';
 import { forgetAttemptsJob } from '../platform/rate-limits';
+import { appleGrantJob } from './account/apple-grants';
 import { accountHandlers } from './account/routes';
 import { dailyReviewJob } from './at-risk/daily-review';
 import { blockHandlers } from './blocks/routes';
@@ -54,6 +55,7 @@ export const jobs: Job[] = [
   forgetAttemptsJob,
   sweepUploadsJob,
   erasePhotoJob,
+  appleGrantJob,
   dailyReviewJob,
   weeklyReviewJob,
   finaliseWeeksJob,

@@ -1,7 +1,10 @@
+import { createPrivateKey } from 'node:crypto';
 import { resolve } from 'node:path';
 import { z } from 'zod';
 
 const APPLE_KEYS_URL = 'https://appleid.apple.com/auth/keys';
+const APPLE_TOKEN_URL = 'https://appleid.apple.com/auth/token';
+const APPLE_REVOKE_URL = 'https://appleid.apple.com/auth/revoke';
 const GOOGLE_KEYS_URL = 'https://www.googleapis.com/oauth2/v3/certs';
 const LOOPBACK_HOST = /^(localhost|127(\.\d{1,3}){3}|::1)$/;
 
@@ -22,6 +25,16 @@ const proxyAddress = z.union([
   z.cidrv6(),
   z.enum(['loopback', 'linklocal', 'uniquelocal']),
 ]);
+
+const privateKey = z.string().transform((pem, context) => {
+  try {
+    // A setting is often kept on one line, with its line breaks written out.
+    return createPrivateKey(pem.replaceAll('\\n', '\n'));
+  } catch {
+    context.addIssue('must be the text of a .p8 key file');
+    return z.NEVER;
+  }
+});
 
 const settingsSchema = z
   .object({
@@ -54,12 +67,20 @@ const settingsSchema = z
     ANDROID_CERT_SHA256: z.string().transform(listOf).optional(),
     APPLE_CLIENT_IDS: z.string().transform(listOf).optional(),
     APPLE_KEYS_URL: urlWith(/^https?$/, APPLE_KEYS_URL).default(APPLE_KEYS_URL),
+    APPLE_KEY_ID: z.string().optional(),
+    APPLE_PRIVATE_KEY: privateKey.optional(),
+    APPLE_TOKEN_URL: urlWith(/^https?$/, APPLE_TOKEN_URL).default(APPLE_TOKEN_URL),
+    APPLE_REVOKE_URL: urlWith(/^https?$/, APPLE_REVOKE_URL).default(APPLE_REVOKE_URL),
     GOOGLE_CLIENT_IDS: z.string().transform(listOf).optional(),
     GOOGLE_KEYS_URL: urlWith(/^https?$/, GOOGLE_KEYS_URL).default(GOOGLE_KEYS_URL),
     CONTACT_SECRET: z.string().min(16, 'must be at least 16 characters').optional(),
     WEB_DIR: z.string().optional(),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
     DEMO_SIGN_IN: z.stringbool('must be 1 or 0').default(false),
+  })
+  .refine((given) => !given.APPLE_PRIVATE_KEY || (given.APPLE_KEY_ID && given.APPLE_TEAM_ID), {
+    path: ['APPLE_PRIVATE_KEY'],
+    error: 'needs APPLE_KEY_ID and APPLE_TEAM_ID too',
   })
   .refine(
     ({ DEMO_SIGN_IN, HOST, PUBLIC_URL }) => !DEMO_SIGN_IN || (LOOPBACK_HOST.test(HOST) && !PUBLIC_URL),

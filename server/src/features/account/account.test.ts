@@ -16,10 +16,10 @@ test('demo sign-in gives each address one account and a fixed token', async () =
 test('without the setting there is no demo sign-in, and its tokens stop working', async () => {
   const server = await serverForTest();
   const ada = await server.signIn();
-  expect(await server.stranger.call('getSignInMethods')).toEqual({ demo: true });
+  expect(await server.stranger.call('getSignInMethods')).toEqual({ demo: true, providers: [] });
 
   await server.restart({ DEMO_SIGN_IN: '0' });
-  expect(await server.stranger.call('getSignInMethods')).toEqual({ demo: false });
+  expect(await server.stranger.call('getSignInMethods')).toEqual({ demo: false, providers: [] });
   await expect(server.signIn()).rejects.toMatchObject({ status: 404 });
   expect((await server.stranger.send('signInAsDemo')).status).toBe(404);
   await expect(ada.call('getMe')).rejects.toMatchObject({ status: 401 });

@@ -13,6 +13,7 @@ import { invalid, unavailable } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
 import type { Settings } from '../../platform/settings';
 import { type Tx, transact } from '../../platform/transaction';
+import { APPLE_ISSUER, keepAppleCode } from './apple-grants';
 import { ME_COLUMNS, accountFor, startSession } from './sessions';
 
 type SocialInput = ParsedRouteRequest<'signInWithProvider'>['body'];
@@ -24,7 +25,7 @@ function providerOf(
   return provider === 'apple'
     ? {
         audience: settings.APPLE_CLIENT_IDS,
-        issuer: ['https://appleid.apple.com'],
+        issuer: [APPLE_ISSUER],
         keysUrl: settings.APPLE_KEYS_URL,
       }
     : {
@@ -48,7 +49,9 @@ function keySetAt(url: string): JWTVerifyGetKey {
     try {
       return await remote(header, token);
     } catch (error) {
-      if (error instanceof errors.JWKSNoMatchingKey) throw error;
+      // These two are the token's fault, not the provider's.
+      if (error instanceof errors.JWKSNoMatchingKey || error instanceof errors.JWKSMultipleMatchingKeys)
+        throw error;
       throw unavailable('The sign-in provider cannot be reached just now. Try again in a moment.', error);
     }
   };
@@ -82,7 +85,7 @@ async function withProfile(
   claims: JWTPayload,
   givenName: string | undefined,
 ): Promise<Me> {
-  const fullName = z.string().safeParse(givenName ?? claims.name).data ?? '';
+  const fullName = z.string().safeParse(givenName?.trim() || claims.name).data ?? '';
   const name = nameField.safeParse([...fullName].slice(0, LIMITS.nameCharacters).join('')).data;
   const picture = z.url({ protocol: /^https$/ }).safeParse(claims.picture).data;
   return db
@@ -103,6 +106,7 @@ async function accountOf(tx: Tx, provider: string, claims: JWTPayload): Promise<
     .innerJoin('users', 'users.id', 'userId')
     .select(ME_COLUMNS)
     .where((row) => row.and(identity))
+    .forNoKeyUpdate()
     .executeTakeFirst();
   if (known) return known;
 
@@ -110,17 +114,24 @@ async function accountOf(tx: Tx, provider: string, claims: JWTPayload): Promise<
   const email =
     String(claims.email_verified) === 'true' ? emailField.safeParse(claims.email).data : undefined;
   const user = await accountFor(tx, email ?? null);
-  await tx.db
+  const { numInsertedOrUpdatedRows } = await tx.db
     .insertInto('identities')
     .values({ ...identity, userId: user.id })
-    .execute();
-  return user;
+    .onConflict((row) => row.doNothing())
+    .executeTakeFirstOrThrow();
+  if (numInsertedOrUpdatedRows) return user;
+
+  // Another first sign-in of the same person got there first.
+  if (!email) await tx.db.deleteFrom('users').where('id', '=', user.id).execute();
+  return accountOf(tx, provider, claims);
 }
 
 export async function signInWithProvider(services: Services, input: SocialInput): Promise<SignedIn> {
   const claims = await verifiedClaims(services, input);
   return transact(services, async (tx) => {
     const user = await accountOf(tx, input.provider, claims);
+    if (input.provider === 'apple' && input.authorizationCode && services.settings.APPLE_PRIVATE_KEY)
+      await keepAppleCode(tx, user.id, String(claims.aud), input.authorizationCode);
     return startSession(tx, await withProfile(tx, user, claims, input.displayName));
   });
 }

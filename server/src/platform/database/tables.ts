@@ -166,6 +166,14 @@ export interface Tables {
     createdAtMs: number;
   };
   identities: { provider: string; subject: string; userId: string };
+  /** A sign-in's code, and then the token that it was exchanged for. With no user, it waits to be revoked. */
+  appleGrants: {
+    id: string;
+    userId: string | null;
+    clientId: string;
+    kind: 'code' | 'token';
+    secret: string;
+  };
 }
 
 /** The pool or a transaction. */

@@ -56,6 +56,7 @@ create table "contactHashes" (
   "hash" text not null,
   primary key ("ownerId", "hash")
 );
+create index "contactHashesByHash" on "contactHashes" ("hash");
 
 create table "partnerRequests" (
   "fromId" text not null references "users" on delete cascade,
@@ -90,6 +91,15 @@ create table "identities" (
   primary key ("provider", "subject")
 );
 create index "identitiesByUser" on "identities" ("userId");
+
+create table "appleGrants" (
+  "id" text primary key,
+  "userId" text references "users",
+  "clientId" text not null,
+  "kind" text not null,
+  "secret" text not null
+);
+create index "appleGrantsByUser" on "appleGrants" ("userId");
 
 alter table "chats" add column "erasedSeq" integer not null default 0;
 
