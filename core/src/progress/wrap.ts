@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { UNKNOWN_PLACE } from '../check-ins/verdict';
 import { type Week, weekSchema } from '../training/weeks';
 import { counted, formatDate } from '../wording';
 
@@ -29,30 +30,42 @@ export interface WeekInReview {
   visits: Visit[];
   /** Check-ins made outside every saved place. */
   outsidePlaces: number;
+  stillPaused: boolean;
   hasPartner: boolean;
 }
 
 const firstMissedDay = ({ days }: Week): string | undefined =>
   days.find(({ state }) => state === 'missed')?.date;
 
+/** The first week is often only a few days long, so falling short in it says nothing about the target. */
+const fellShort = ({ outcome, warmUp }: Week): boolean => outcome === 'missed' && !warmUp;
+
+const isYetToReturn = ({ days }: Week): boolean =>
+  days.findLast(({ state }) => state === 'holiday' || state === 'done')?.state === 'holiday';
+
 /** Most useful first. The last two fit any week, so there are always enough. */
 const TIP_RULES: ((review: WeekInReview) => string | false | undefined)[] = [
   ({ outsidePlaces }) =>
     outsidePlaces > 0 &&
     `${counted(outsidePlaces, 'check-in')} fell outside your saved places. Add that place in Settings, and the next will count.`,
-  ({ week }) =>
-    week.outcome === 'paused' &&
-    'Your pause held your streak. When you are ready, resume with a target that feels easy.',
+  ({ stillPaused }) =>
+    stillPaused && 'Your routine is paused. When you are ready, resume with a target that feels easy.',
+  ({ week, stillPaused }) =>
+    week.outcome === 'paused' && !stillPaused && 'After a pause, make your first week back a gentle one.',
   ({ week }) =>
     week.outcome === 'missed' &&
+    week.warmUp &&
+    'That was your warm-up week. This is your first full one, so train early in it.',
+  ({ week }) =>
+    fellShort(week) &&
     week.sessions === 0 &&
     'Start small: plan one short session early in the week, and pack your bag the night before.',
   ({ week }) =>
-    week.outcome === 'missed' &&
+    fellShort(week) &&
     week.shortfall === 1 &&
-    'You were one session short. Any day counts, so keep the weekend as a spare.',
+    'You were one session short. Any day counts, planned or not, so a missed one can be made up.',
   ({ week }) =>
-    week.outcome === 'missed' &&
+    fellShort(week) &&
     week.shortfall > 1 &&
     `A target of ${week.sessionsPerWeek} may be too many for now. A lower one that you hit builds a streak.`,
   ({ week }) => {
@@ -62,13 +75,14 @@ const TIP_RULES: ((review: WeekInReview) => string | false | undefined)[] = [
       `You missed ${formatDate(missed, 'EEEE')}. If that day is often hard, swap it for another in your routine.`
     );
   },
-  ({ week }) => week.holidays > 0 && 'After time away, make your first session back an easy one.',
+  ({ week }) => isYetToReturn(week) && 'After time away, make your first session back an easy one.',
   ({ week }) =>
     week.excused > 0 && 'A skip covered a day. Training early in the week leaves room for surprises later.',
   ({ week }) =>
     week.sessions === week.days.length && 'You trained on all seven days. A rest day helps you recover.',
   ({ week }) =>
     week.sessions > week.sessionsPerWeek &&
+    week.sessions < week.days.length &&
     `You beat your target by ${week.sessions - week.sessionsPerWeek}. If that felt easy, raise it by one.`,
   ({ hasPartner }) =>
     !hasPartner &&
@@ -79,18 +93,29 @@ const TIP_RULES: ((review: WeekInReview) => string | false | undefined)[] = [
     'All your sessions were in the morning. Keep that slot free this week.',
   ({ streakAfter }) =>
     streakAfter > 0
-      ? `Meet your target again to make it ${counted(streakAfter + 1, 'week')} in a row.`
+      ? `Meet your next target to make it ${counted(streakAfter + 1, 'week')} in a row.`
       : 'One full week is all that a new streak takes.',
-  () => "Put this week's sessions in your diary today, like any other appointment.",
+  () => 'Put your next sessions in your diary, like any other appointment.',
 ];
 
 /** A tie goes to the place visited first. */
 function topPlaceOf(visits: Visit[]): Wrap['topPlace'] {
-  const tallies = visits.map(({ placeName: name }) => ({
-    name,
-    sessions: visits.filter(({ placeName }) => placeName === name).length,
-  }));
+  const tallies = visits
+    .filter(({ placeName }) => placeName !== UNKNOWN_PLACE)
+    .map(({ placeName: name }) => ({
+      name,
+      sessions: visits.filter(({ placeName }) => placeName === name).length,
+    }));
   return tallies.sort((first, second) => second.sessions - first.sessions)[0] ?? null;
+}
+
+/** The week in one line, for the wrap's notification. */
+export function describeWeek({ outcome, sessions, target }: Week): string {
+  const trained = `${counted(sessions, 'session')} last week`;
+  if (outcome === 'paused') return `${trained}, and your pause covered the rest.`;
+  return target === 0
+    ? `${trained}, and your holiday covered the target.`
+    : `${trained}, against a target of ${target}.`;
 }
 
 export function wrapOf(review: WeekInReview): Wrap {

@@ -4,7 +4,8 @@ import {
   type Wrap,
   addWeeks,
   appPaths,
-  counted,
+  describeWeek,
+  isPaused,
   laterOf,
   mondayOf,
   streakBefore,
@@ -36,6 +37,7 @@ async function writeWrap({ db }: Tx, trainee: Trainee, monday: DateString): Prom
     streakAfter: streakIncluding(ledger, week, moment).current,
     visits: checkIns.filter(({ verdict }) => verdict === 'counted'),
     outsidePlaces: checkIns.filter(({ verdict }) => verdict === 'outside-places').length,
+    stillPaused: isPaused(ledger.facts.routine),
     hasPartner: (await readPairings(db, id)).length > 0,
   });
   await db
@@ -45,7 +47,7 @@ async function writeWrap({ db }: Tx, trainee: Trainee, monday: DateString): Prom
   return wrap;
 }
 
-/** After downtime every missing wrap is written, and only the newest is announced. */
+/** After downtime the latest missing wraps are written, and only the newest is announced. */
 async function publishWrapsBefore(tx: Tx, trainee: Trainee, endMonday: DateString): Promise<void> {
   const { routine } = trainee.ledger.facts;
   if (!routine) return;
@@ -69,7 +71,7 @@ async function publishWrapsBefore(tx: Tx, trainee: Trainee, endMonday: DateStrin
     key: `wrap:${newest.week.id}`,
     aboutUserId: trainee.id,
     title: 'Your weekly wrap is here',
-    body: `${counted(newest.week.sessions, 'session')} last week, against a target of ${newest.week.target}.`,
+    body: describeWeek(newest.week),
     path: appPaths.wrap,
   });
 }
