@@ -1,7 +1,9 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { program } from 'commander';
-import { serve } from './cli/serve';
+import { challengeCommand } from './cli/challenge';
+import { offersCommand } from './cli/offers';
+import { ticketsCommand } from './cli/tickets';
 import { type Settings, readSettings } from './platform/settings';
 
 // The build puts the web app beside the bundled server.
@@ -13,10 +15,20 @@ function settings(): Settings {
 
 program
   .name('fitness-accountability')
-  .description('Serves the API and the web app. Settings come from the environment.')
-  .action(() => serve(settings()));
+  .description('Settings come from the environment. The commands work while the server runs.')
+  .addCommand(offersCommand)
+  .addCommand(ticketsCommand)
+  .addCommand(challengeCommand)
+  .command('serve')
+  .description('serve the API and the web app (the default)')
+  // Loaded late, so that the other commands start without the whole server.
+  .action(async () => (await import('./cli/serve')).serve(settings()));
 
-program.parseAsync().catch((error: NodeJS.ErrnoException) => {
-  process.stderr.write(`${error.message || error.code}\n`);
-  process.exitCode = 1;
-});
+// Commander's own default command would swallow a mistyped one, and suggest nothing.
+const typed = process.argv.slice(2);
+program
+  .parseAsync(typed.length > 0 ? typed : ['serve'], { from: 'user' })
+  .catch((error: NodeJS.ErrnoException) => {
+    process.stderr.write(`${error.message || error.code}\n`);
+    process.exitCode = 1;
+  });
