@@ -1,5 +1,5 @@
 import { Blob } from 'node:buffer';
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import { Platform } from 'react-native';
 
 interface ScheduledAlert {
@@ -23,6 +23,8 @@ export class Device {
   /** What the user answers when asked to allow alerts. */
   agreesToAlerts = true;
   timesAsked = 0;
+  /** What `app.config.ts` put in the build. */
+  appConfig: object = {};
   tasks = new Map<string, () => Promise<unknown>>();
   registeredTasks = new Set<string>();
   private hasChannel = false;
@@ -41,8 +43,16 @@ export class Device {
       shareAsync: async (uri: string, { mimeType }: { mimeType: string }) =>
         void this.sharedFiles.push({ bytes: this.files.get(uri), mimeType }),
     }));
-    jest.doMock('expo-crypto', () => ({ randomUUID }));
-    jest.doMock('expo-image', () => ({ Image: { clearMemoryCache: jest.fn(), clearDiskCache: jest.fn() } }));
+    jest.doMock('expo-crypto', () => ({
+      randomUUID,
+      CryptoDigestAlgorithm: { SHA256: 'sha256' },
+      digestStringAsync: async (algorithm: string, text: string) =>
+        createHash(algorithm).update(text).digest('hex'),
+    }));
+    jest.doMock('expo-constants', () => ({ __esModule: true, default: { expoConfig: this.appConfig } }));
+    jest.doMock('expo-image', () => ({
+      Image: Object.assign(() => null, { clearMemoryCache: jest.fn(), clearDiskCache: jest.fn() }),
+    }));
     jest.doMock('expo-task-manager', () => ({ defineTask: this.tasks.set.bind(this.tasks) }));
     jest.doMock('expo-background-task', () => ({
       BackgroundTaskResult: { Success: 'success', Failed: 'failed' },
@@ -85,12 +95,31 @@ export class Device {
         this.uri = uriOf(parts);
       }
       create() {}
+      exists = true;
+      list() {
+        return [...files.keys()].filter((uri) => uri.startsWith(`${this.uri}/`)).map((uri) => new File(uri));
+      }
     }
     class File extends Blob {
       uri: string;
       constructor(...parts: Part[]) {
         super([files.get(uriOf(parts)) ?? '']);
         this.uri = uriOf(parts);
+      }
+      static async downloadFileAsync(
+        url: string,
+        target: File,
+        options: { headers: Record<string, string>; idempotent?: boolean },
+      ) {
+        if (target.exists && !options.idempotent) throw new Error('DestinationAlreadyExists');
+        const response = await fetch(url, { headers: options.headers });
+        if (!response.ok) throw new Error(`UnableToDownload: ${response.status}`);
+        files.set(target.uri, new Uint8Array(await response.arrayBuffer()));
+        return target;
+      }
+      lastModified = Date.now();
+      get name() {
+        return this.uri.split('/').at(-1);
       }
       get exists() {
         return files.has(this.uri);

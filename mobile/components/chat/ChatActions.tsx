@@ -8,9 +8,10 @@ import { openSkipForm } from '@/components/skips/AskToSkipButton';
 import { IconButton } from '@/components/ui/icon-button';
 import { goBack } from '@/components/ui/screen';
 import { useSession } from '@/stores/session';
+import { DeleteChatButton } from './DeleteChatButton';
 
 /** The buttons in a chat's header. */
-export function ChatActions({ chat: { groupId, members } }: { chat: Chat }): ReactElement | null {
+export function ChatActions({ chat: { id, groupId, members } }: { chat: Chat }): ReactElement {
   const myId = useSession((state) => state.session?.userId);
   if (groupId) {
     return (
@@ -18,7 +19,7 @@ export function ChatActions({ chat: { groupId, members } }: { chat: Chat }): Rea
     );
   }
   const partner = members.find(({ userId }) => userId !== myId);
-  if (!partner) return null;
+  if (!partner) return <DeleteChatButton chatId={id} onDeleted={goBack} />;
   return (
     <>
       <IconButton

@@ -4,6 +4,8 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { RetryButton } from '@/components/RetryButton';
+import type { SafetyTarget } from '@/components/safety/SafetyRows';
+import { SafetySheet } from '@/components/safety/SafetySheet';
 import { Chip } from '@/components/ui/chip';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Notice } from '@/components/ui/notice';
@@ -23,11 +25,13 @@ interface PostListProps {
   posts: Post[];
   chat: OpenChat;
   members?: Person[];
+  readOnly: boolean;
   onReply: (post: Post) => void;
 }
 
-export function PostList({ posts, chat, members, onReply }: PostListProps): ReactElement {
+export function PostList({ posts, chat, members, readOnly, onReply }: PostListProps): ReactElement {
   const [reactingTo, setReactingTo] = useState<Post>();
+  const [safetyTarget, setSafetyTarget] = useState<SafetyTarget>();
   const list = useRef<FlashListRef<Post>>(null);
   const justWrittenId = posts.findLast(({ createdAt }) => !createdAt)?.id;
 
@@ -40,8 +44,8 @@ export function PostList({ posts, chat, members, onReply }: PostListProps): Reac
     return (
       <EmptyState
         icon={MessageCircle}
-        title="No messages yet"
-        text="Say hello. Check-ins appear here too."
+        title={readOnly ? 'No messages' : 'No messages yet'}
+        text={readOnly ? undefined : 'Say hello. Check-ins appear here too.'}
         className="flex-1"
       />
     );
@@ -69,11 +73,14 @@ export function PostList({ posts, chat, members, onReply }: PostListProps): Reac
             post={item}
             chat={chat}
             avatarUrl={members?.find(({ userId }) => userId === item.senderId)?.avatarUrl}
+            readOnly={readOnly}
             onReply={onReply}
             onReact={setReactingTo}
+            onOptions={setSafetyTarget}
           />
         )}
       />
+      {safetyTarget && <SafetySheet target={safetyTarget} onClose={() => setSafetyTarget(undefined)} />}
       {reactingTo && (
         <Sheet open title="React" onClose={() => setReactingTo(undefined)}>
           <View className="flex-row flex-wrap gap-2">

@@ -31,7 +31,9 @@ export function CheckInPhoto({ checkIn, size, className }: CheckInPhotoProps): R
     return (
       <View className={cn(FRAME_CLASS, className)}>
         <Icon as={ImageOff} tone="muted" size={24} />
-        <Text variant="caption">No photo</Text>
+        <Text variant="caption" className="px-2 text-center">
+          Photo removed
+        </Text>
       </View>
     );
   }

@@ -1,7 +1,7 @@
 import { formatDate } from '@fitness/core';
 import { Image } from 'expo-image';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui/icon-button';
@@ -9,20 +9,31 @@ import { Overlay } from '@/components/ui/overlay';
 import { Text } from '@/components/ui/text';
 import type { ShownCheckIn } from '@/lib/hooks/useCheckInsOn';
 import { usePhotoSource } from '@/lib/hooks/usePhotoSource';
+import { useSession } from '@/stores/session';
+import { RemovePhotoButton } from './RemovePhotoButton';
 
 interface PhotoViewerProps {
   checkIn: ShownCheckIn;
+  author?: string;
   onClose: () => void;
+  /** Goes beneath the photo. */
+  children?: ReactNode;
 }
 
-export function PhotoViewer({ checkIn, onClose }: PhotoViewerProps): ReactElement {
+export function PhotoViewer({ checkIn, author, onClose, children }: PhotoViewerProps): ReactElement {
   const insets = useSafeAreaInsets();
   const thumbnail = usePhotoSource(checkIn, 'thumbnail');
   const full = usePhotoSource(checkIn, 'full');
+  const isMine = useSession((state) => state.session?.userId === checkIn.userId);
   return (
     <Overlay open onClose={onClose} label="Check-in photo" className="bg-scrim">
       <View className="flex-row items-center gap-2 py-2 pl-4 pr-2">
         <View className="flex-1">
+          {author ? (
+            <Text variant="heading" tone="onPrimary" numberOfLines={2}>
+              {author}
+            </Text>
+          ) : null}
           <Text tone="onPrimary" numberOfLines={2} className="font-semibold">
             {checkIn.placeName}
           </Text>
@@ -30,9 +41,13 @@ export function PhotoViewer({ checkIn, onClose }: PhotoViewerProps): ReactElemen
             {formatDate(checkIn.date)}, {checkIn.localTime}
           </Text>
         </View>
+        {isMine && !checkIn.outbox && <RemovePhotoButton checkInId={checkIn.id} />}
         <IconButton icon={X} label="Close" tone="onPrimary" size={24} onPress={onClose} />
       </View>
-      <View className="flex-1" style={{ marginBottom: insets.bottom }}>
+      <View key={checkIn.id} className="flex-1 items-center justify-center">
+        <Text aria-hidden variant="muted" tone="onPrimary">
+          {thumbnail ? 'The photo has not loaded yet.' : 'No photo'}
+        </Text>
         {/* The thumbnail is cached, so it shows at once, and offline. */}
         <Image
           source={thumbnail}
@@ -47,6 +62,7 @@ export function PhotoViewer({ checkIn, onClose }: PhotoViewerProps): ReactElemen
           style={StyleSheet.absoluteFill}
         />
       </View>
+      <View style={{ marginBottom: insets.bottom }}>{children}</View>
     </Overlay>
   );
 }

@@ -1,7 +1,9 @@
 import { type Group, LIMITS, counted } from '@fitness/core';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
+import { SafetySheet } from '@/components/safety/SafetySheet';
 import { Avatar } from '@/components/ui/avatar';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { IconButton } from '@/components/ui/icon-button';
@@ -22,6 +24,7 @@ export function MemberList({ group, myId }: { group: Group; myId: string }): Rea
   const { id, members, ownerId } = group;
   const [chosen, setChosen] = useState<Member>();
   const [confirming, setConfirming] = useState(false);
+  const [safetyTarget, setSafetyTarget] = useState<Member>();
   const removal = useRouteCall('removeGroupMember', ['getGroup', 'listGroups']);
 
   function ask(member: Member): void {
@@ -49,7 +52,6 @@ export function MemberList({ group, myId }: { group: Group; myId: string }): Rea
       </Text>
       {members.map((member) => {
         const { userId, displayName, avatarUrl } = member;
-        const isRemovable = ownerId === myId && userId !== myId;
         return (
           <ListRow
             key={userId}
@@ -57,18 +59,29 @@ export function MemberList({ group, myId }: { group: Group; myId: string }): Rea
             title={userId === myId ? `${displayName} (you)` : displayName}
             subtitle={recordOf(member, userId === ownerId)}
             trailing={
-              isRemovable && (
-                <IconButton
-                  icon={UserMinus}
-                  label={`Remove ${displayName}`}
-                  tone="muted"
-                  onPress={() => ask(member)}
-                />
+              userId !== myId && (
+                <View className="flex-row">
+                  {ownerId === myId && (
+                    <IconButton
+                      icon={UserMinus}
+                      label={`Remove ${displayName}`}
+                      tone="muted"
+                      onPress={() => ask(member)}
+                    />
+                  )}
+                  <IconButton
+                    icon={EllipsisVertical}
+                    label={`Report or block ${displayName}`}
+                    tone="muted"
+                    onPress={() => setSafetyTarget(member)}
+                  />
+                </View>
               )
             }
           />
         );
       })}
+      {safetyTarget && <SafetySheet target={safetyTarget} onClose={() => setSafetyTarget(undefined)} />}
       {chosen && (
         <ConfirmDialog
           destructive

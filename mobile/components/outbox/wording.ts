@@ -1,4 +1,4 @@
-import { MINUTE_MS, formatDate } from '@fitness/core';
+import { MINUTE_MS, formatDate, formatSpan } from '@fitness/core';
 import { formatDuration } from '@/lib/format';
 import { sendDeadlineMs } from '@/lib/outbox/check-in-rules';
 import { WRITE_POLICIES } from '@/lib/outbox/kinds';
@@ -23,11 +23,19 @@ export function subjectOf(write: QueuedWrite): string | undefined {
       const { placeName, date, localTime } = write.request.expected;
       return `${placeName} · ${formatDate(date)}, ${localTime}`;
     }
+    case 'bookHoliday':
+      return formatSpan(write.request.body);
+    case 'endHoliday':
+    case 'deleteHoliday':
+      return formatSpan(write.request.span);
     case 'createPlace':
     case 'updatePlace':
       return write.request.body.name;
     case 'sendMessage':
       return write.request.body.body;
+    case 'sendTicket':
+    case 'reportUser':
+      return write.request.body.text;
     default:
       return undefined;
   }

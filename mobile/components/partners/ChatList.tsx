@@ -1,5 +1,6 @@
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
+import { ClosedChatCard } from '@/components/chat/ClosedChatCard';
 import { GroupCard } from '@/components/groups/GroupCard';
 import { useRankedGroups } from '@/components/groups/useRankedGroups';
 import { Loaded } from '@/components/Loaded';
@@ -12,7 +13,12 @@ import { PartnerCard } from './PartnerCard';
 export function ChatList(): ReactElement {
   const partnersQuery = useRouteQuery('listPartners', {});
   const groupsQuery = useRankedGroups(useTraining().data);
-  if (partnersQuery.data?.partners.length === 0 && groupsQuery.data?.length === 0) {
+  const closedChats = partnersQuery.data?.closedChats ?? [];
+  if (
+    partnersQuery.data?.partners.length === 0 &&
+    closedChats.length === 0 &&
+    groupsQuery.data?.length === 0
+  ) {
     return (
       <EmptyState
         icon={Users}
@@ -33,6 +39,10 @@ export function ChatList(): ReactElement {
           <Loaded query={groupsQuery}>
             {(groups) => groups.map((group) => <GroupCard key={group.id} group={group} />)}
           </Loaded>
+          {closedChats.length > 0 && <Text variant="heading">Closed chats</Text>}
+          {closedChats.map((chat) => (
+            <ClosedChatCard key={chat.chatId} chat={chat} />
+          ))}
         </>
       )}
     </Loaded>

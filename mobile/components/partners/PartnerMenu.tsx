@@ -4,6 +4,7 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
+import { SafetyRows } from '@/components/safety/SafetyRows';
 import { openSkipForm } from '@/components/skips/AskToSkipButton';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { IconButton } from '@/components/ui/icon-button';
@@ -51,6 +52,11 @@ export function PartnerMenu({ partner: { userId, displayName }, onEnded }: Partn
               setStep('closed');
               openSkipForm({ partnerId: userId });
             }}
+          />
+          <SafetyRows
+            target={{ userId, displayName }}
+            onClose={() => setStep('closed')}
+            onBlocked={onEnded}
           />
           <ListRow
             title="End partnership"

@@ -1,4 +1,5 @@
-import { router } from 'expo-router';
+import { type Href, router } from 'expo-router';
+import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useEffect } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -17,6 +18,11 @@ import { useSettingsRows } from './useSettingsRows';
 const SLIDE_MS = 200;
 
 const close = (): void => useSettingsPanel.setState({ open: false });
+
+function leaveFor(href: Href): void {
+  close();
+  router.push(href);
+}
 
 export function SettingsPanel(): ReactElement {
   const open = useSettingsPanel((state) => state.open);
@@ -49,17 +55,16 @@ export function SettingsPanel(): ReactElement {
               </View>
             )}
             {rows.map(({ href, ...row }) => (
-              <ListRow
-                key={row.title}
-                {...row}
-                onPress={() => {
-                  close();
-                  router.push(href);
-                }}
-              />
+              <ListRow key={row.title} {...row} onPress={() => leaveFor(href)} />
             ))}
             <View className="mt-auto border-t border-border py-2">
               <SignOutRow />
+              <ListRow
+                icon={Trash}
+                title="Delete account"
+                tone="destructive"
+                onPress={() => leaveFor('/delete-account')}
+              />
             </View>
           </ScrollView>
         </View>

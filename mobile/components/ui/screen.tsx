@@ -6,6 +6,7 @@ import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '@/lib/theme';
 import { cn } from '@/lib/utils';
+import { useSession } from '@/stores/session';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 
@@ -28,10 +29,10 @@ interface ScreenProps {
   children: ReactNode;
 }
 
-/** A screen opened from a link has no history, so it leaves for Home. */
+/** A screen opened from a link has no history, so it leaves for Home, or Welcome when signed out. */
 export function goBack(): void {
   if (router.canGoBack()) router.back();
-  else router.replace('/');
+  else router.replace(useSession.getState().session ? '/' : '/welcome');
 }
 
 export function Screen({

@@ -30,10 +30,10 @@ async function catchUp(chatId: string): Promise<History> {
   if (known) {
     const changes = await callApi('listChatChanges', { params, query: { after: known.changeSeq } });
     // The cache is read again, since events and older pages may have landed meanwhile.
-    if (!changes.hasMore)
+    if (!changes.hasMore && !changes.erased)
       return { ...merge(cached(chatId) ?? known, changes.messages), changeSeq: changes.changeSeq };
   }
-  // After a long absence, the latest page is cheaper than every change.
+  // After a long absence, the latest page is cheaper than every change. An erasure changes posts of any age.
   const page = await callApi('listMessages', { params, query: {} });
   return merge(page, cached(chatId)?.messages.filter(({ changeSeq }) => changeSeq > page.changeSeq) ?? []);
 }

@@ -18,8 +18,13 @@ export function authorOf({ type, senderName }: Pick<Excerpt, 'type' | 'senderNam
   return type === 'winner' ? 'Leaderboard' : (senderName ?? DELETED_USER);
 }
 
-export function summaryOf({ type, body }: Pick<Excerpt, 'type' | 'body'>): string {
-  return body ?? CARD_SUMMARIES[type];
+/** The empty entry that a deleted account's post becomes. */
+export function isErased({ type, senderName }: Pick<Excerpt, 'type' | 'senderName'>): boolean {
+  return type !== 'winner' && senderName === null;
+}
+
+export function summaryOf(post: Pick<Excerpt, 'type' | 'body' | 'senderName'>): string {
+  return isErased(post) ? 'Message deleted' : (post.body ?? CARD_SUMMARIES[post.type]);
 }
 
 /** Lays my queued messages and reactions over what the server has said. */

@@ -10,6 +10,7 @@ import { CHAT_LIST_ROUTES } from '@/lib/query/outdated';
 import { onServerEvent } from '@/lib/realtime/events';
 import { useSession } from '@/stores/session';
 import { showToast } from '@/stores/toasts';
+import { useBlocked } from './blocks';
 import { type History, fetchHistory, fetchOlderPage, historyKey, receiveMessage } from './history';
 import { type Post, postsOf } from './posts';
 
@@ -38,6 +39,8 @@ export function useChat(chatId: string): OpenChat {
   const myId = useSession((state) => state.session?.userId);
   const me = useMe().data;
   const writes = usePendingWrites();
+  // Kept fresh from here, so that a block made on another device hides stored posts too.
+  useBlocked();
   const history = query.data;
   const latestSeq = history?.messages.at(-1)?.seq;
 

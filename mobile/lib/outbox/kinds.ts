@@ -1,6 +1,7 @@
 import type { CheckIn, CheckInInput, RouteName, RouteRequest, RouteResponse } from '@fitness/core';
 import { callApi } from '@/lib/api/client';
-import { SKIP_ROUTES, STANDING_ROUTES } from '@/lib/query/outdated';
+import type { HolidaySpan } from '@/lib/holidays';
+import { HOLIDAY_ROUTES, PROGRESS_ROUTES, SKIP_ROUTES, STANDING_ROUTES } from '@/lib/query/outdated';
 import { emitEvent } from '@/lib/realtime/socket';
 import { correctionOf, refuseIfExpired } from './check-in-rules';
 import { discardPhoto, photoFile } from './photo-files';
@@ -12,6 +13,8 @@ export interface QueuedCheckIn {
   expected: CheckIn;
 }
 
+type HolidayChange = 'endHoliday' | 'deleteHoliday';
+
 type PlainKind =
   | 'updateMe'
   | 'saveRoutine'
@@ -21,6 +24,10 @@ type PlainKind =
   | 'requestSkip'
   | 'decideSkip'
   | 'withdrawSkip'
+  | 'bookHoliday'
+  | HolidayChange
+  | 'sendTicket'
+  | 'reportUser'
   | 'switchTopic';
 
 type ChatKind = 'sendMessage' | 'addReaction' | 'removeReaction';
@@ -31,6 +38,9 @@ type ChatWrite<Kind extends ChatKind> = RouteRequest<Kind> & { chatId: string };
 /** What is stored for each kind of write. Released shapes must keep opening: they wait on users' phones. */
 export type WriteRequests = { [Kind in PlainKind]: RouteRequest<Kind> } & {
   [Kind in ChatKind]: ChatWrite<Kind>;
+} & {
+  // The dates as an ending leaves them, or as they were deleted. The facts know holidays by date only.
+  [Kind in HolidayChange]: { span: HolidaySpan };
 } & { createCheckIn: QueuedCheckIn };
 export type WriteKind = keyof WriteRequests;
 
@@ -84,9 +94,14 @@ export const WRITE_POLICIES: { [Kind in WriteKind]: WritePolicy<WriteRequests[Ki
   updatePlace: plain('updatePlace', 'Place change', 'check-ins', ['listPlaces']),
   deletePlace: plain('deletePlace', 'Place removal', 'check-ins', ['listPlaces']),
   switchTopic: plain('switchTopic', 'Notification switch', 'account', ['listMutedTopics']),
+  bookHoliday: plain('bookHoliday', 'Holiday', 'holidays', HOLIDAY_ROUTES),
+  endHoliday: plain('endHoliday', 'Holiday change', 'holidays', HOLIDAY_ROUTES),
+  deleteHoliday: plain('deleteHoliday', 'Holiday removal', 'holidays', HOLIDAY_ROUTES),
   requestSkip: plain('requestSkip', 'Skip request', 'skips', SKIP_ROUTES),
   decideSkip: plain('decideSkip', 'Skip decision', 'skips', SKIP_ROUTES),
   withdrawSkip: plain('withdrawSkip', 'Skip withdrawal', 'skips', SKIP_ROUTES),
+  sendTicket: plain('sendTicket', 'Help message', 'support', []),
+  reportUser: plain('reportUser', 'Report', 'support', []),
   sendMessage: {
     ...IN_CHAT,
     title: 'Message',
@@ -106,7 +121,7 @@ export const WRITE_POLICIES: { [Kind in WriteKind]: WritePolicy<WriteRequests[Ki
     title: 'Check-in',
     lane: () => 'check-ins',
     retries: 3,
-    outdates: ['listCheckIns', ...STANDING_ROUTES],
+    outdates: ['listCheckIns', ...STANDING_ROUTES, ...PROGRESS_ROUTES],
     async deliver({ body, expected }, { token, amend }) {
       let { photoKey } = body;
       if (!photoKey) {

@@ -9,6 +9,7 @@ import { eraseChatDrafts } from '@/stores/chat-drafts';
 import { useClock } from '@/stores/clock';
 import { useOutbox } from '@/stores/outbox';
 import { type Session, useSession } from '@/stores/session';
+import { discardArchive } from './archive';
 import { eraseSession, readSession, writeSession } from './vault';
 
 let restoring: Promise<void> | undefined;
@@ -22,6 +23,7 @@ async function closeAccount(eraseCache: () => Promise<void>): Promise<void> {
     eraseCache(),
     eraseSession(),
     cancelAllAlerts(),
+    discardArchive(),
     Image.clearMemoryCache(),
     Image.clearDiskCache(),
   ]);
@@ -55,12 +57,17 @@ export function restoreSession(): Promise<void> {
   return restoring;
 }
 
+/** Resolves once the account's cache, token and alerts are gone from this device. */
+export async function endSession(): Promise<void> {
+  useSession.setState({ session: null });
+  await closing;
+}
+
 export async function beginSession({ token, user }: SignedIn): Promise<void> {
   const session = { token, userId: user.id };
   // The last account must be gone first, or closing it would erase what this one stores.
   await restoring;
-  useSession.setState({ session: null });
-  await closing;
+  await endSession();
   await writeSession(session);
   queryClient.setQueryData(cacheKeys.one('getMe', {}), user);
   await openAccount(session);

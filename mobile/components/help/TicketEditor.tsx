@@ -1,0 +1,61 @@
+import { useMutation } from '@tanstack/react-query';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import type { z } from 'zod';
+import { Editor } from '@/components/settings/Editor';
+import { TextField } from '@/components/ui/text-field';
+import { setChatDraft, useChatDraft } from '@/stores/chat-drafts';
+import { showToast } from '@/stores/toasts';
+
+interface TicketEditorProps {
+  title: string;
+  /** What it is called in the button and the confirmation. */
+  noun: 'message' | 'report';
+  label: string;
+  hint: string;
+  /** Unsent words are stored under this, like a chat's, so leaving needs no question. */
+  draftId: string;
+  schema: z.ZodType<string>;
+  send: (text: string) => Promise<{ sent: boolean }>;
+  children?: ReactNode;
+}
+
+/** A form that writes to the server's operator. */
+export function TicketEditor(props: TicketEditorProps): ReactElement {
+  const { title, noun, label, hint, draftId, schema, send, children } = props;
+  const text = useChatDraft(draftId);
+  const [showsProblem, setShowsProblem] = useState(false);
+  const { data, error } = schema.safeParse(text);
+  const sending = useMutation({
+    mutationFn: send,
+    retry: false,
+    onSuccess({ sent }) {
+      setChatDraft(draftId, '');
+      showToast(
+        sent
+          ? { tone: 'success', message: `Your ${noun} was sent` }
+          : { message: `Your ${noun} is saved, and will be sent when the server can be reached.` },
+      );
+    },
+  });
+
+  function save(): void {
+    setShowsProblem(data === undefined);
+    if (data !== undefined) sending.mutate(data);
+  }
+
+  return (
+    <Editor title={title} saveLabel={`Send ${noun}`} changed={false} saving={sending} onSave={save}>
+      <TextField
+        multiline
+        label={label}
+        hint={hint}
+        value={text}
+        editable={!sending.isPending}
+        error={showsProblem ? error?.issues[0]?.message : undefined}
+        onChangeText={(typed) => setChatDraft(draftId, typed)}
+        inputClassName="min-h-32"
+      />
+      {children}
+    </Editor>
+  );
+}

@@ -1,0 +1,5 @@
+import { Platform } from 'react-native';
+
+export function systemName(): string {
+  return `${Platform.OS} ${Platform.Version}`;
+}

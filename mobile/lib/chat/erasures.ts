@@ -1,0 +1,56 @@
+import type { RouteName } from '@fitness/core';
+import { Image } from 'expo-image';
+import { cacheKeys, queryClient, refresh } from '@/lib/query/client';
+import { onServerEvent } from '@/lib/realtime/events';
+import { fetchHistory, historyKey } from './history';
+
+const PHOTO_ROUTES: readonly RouteName[] = [
+  'listCheckIns',
+  'listMemberCheckIns',
+  'listStories',
+  'listMessages',
+];
+
+/** Takes a removed photo out of every stored answer, on screen or not, and out of the image caches. */
+export function forgetPhoto(checkInId: string): void {
+  let wasStored = false;
+  function withoutPhoto(_key: string, value: { id?: unknown; photoKey?: unknown } | null): unknown {
+    if (value?.id !== checkInId || !value.photoKey) return value;
+    wasStored = true;
+    return { ...value, photoKey: null };
+  }
+
+  for (const name of PHOTO_ROUTES) {
+    for (const [queryKey, data] of queryClient.getQueriesData({ queryKey: cacheKeys.all(name) })) {
+      const json = JSON.stringify(data ?? null);
+      const changed = JSON.stringify(data ?? null, withoutPhoto);
+      if (changed !== json) queryClient.setQueryData(queryKey, JSON.parse(changed));
+    }
+  }
+  if (!wasStored) return;
+  // Writing an answer marks it fresh, which it may not be. expo-image cannot drop a single picture.
+  void Promise.allSettled([refresh(PHOTO_ROUTES), Image.clearMemoryCache(), Image.clearDiskCache()]);
+}
+
+/** An open chat catches up by itself. */
+async function catchUpIfStored(chatId: string): Promise<void> {
+  const queryKey = historyKey(chatId);
+  const stored = queryClient.getQueryCache().find({ queryKey, type: 'inactive' });
+  if (!stored?.state.data) return;
+  const history = await fetchHistory(chatId);
+  // Not if the chat was dropped meanwhile, by a block or by signing out.
+  if (queryClient.getQueryData(queryKey)) queryClient.setQueryData(queryKey, history);
+}
+
+/** Erases removed photos and deleted accounts' posts from screens that are not open. Returns a function that stops it. */
+export function watchErasures(): () => void {
+  const stops = [
+    onServerEvent(
+      'message:updated',
+      ({ checkIn }) => checkIn && !checkIn.photoKey && forgetPhoto(checkIn.id),
+    ),
+    // After a failure, the chat catches up when it is next opened.
+    onServerEvent('members:changed', ({ chatId }) => catchUpIfStored(chatId).catch(() => undefined)),
+  ];
+  return () => stops.forEach((stop) => stop());
+}
