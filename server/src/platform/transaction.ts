@@ -14,7 +14,13 @@ export interface Tx extends Reading {
 }
 
 const POSTGRES_DEADLOCK = '40P01';
-const DEADLOCK_RETRIES = 3;
+const FOREIGN_KEY_FAILURES = ['23503', 'SQLITE_CONSTRAINT_FOREIGNKEY'];
+const RACE_RETRIES = 3;
+
+const codeOf = (error: unknown): string => (error as NodeJS.ErrnoException).code ?? '';
+
+/** A write referred to a row, such as a user's, that was deleted after the command had read it. */
+export const lostToDeletion = (error: unknown): boolean => FOREIGN_KEY_FAILURES.includes(codeOf(error));
 
 export function reading({ db, clock }: Services): Reading {
   return { db, nowMs: clock.nowMs() };
@@ -23,7 +29,7 @@ export function reading({ db, clock }: Services): Reading {
 export async function transact<Result>(
   services: Services,
   command: (tx: Tx) => Promise<Result>,
-  retriesLeft = DEADLOCK_RETRIES,
+  retriesLeft = RACE_RETRIES,
 ): Promise<Result> {
   const effects: Parameters<Tx['afterCommit']>[0][] = [];
   let result: Result;
@@ -34,7 +40,8 @@ export async function transact<Result>(
         command({ db, nowMs: services.clock.nowMs(), afterCommit: (effect) => effects.push(effect) }),
       );
   } catch (error) {
-    if (retriesLeft === 0 || (error as NodeJS.ErrnoException).code !== POSTGRES_DEADLOCK) throw error;
+    const lostRace = codeOf(error) === POSTGRES_DEADLOCK || lostToDeletion(error);
+    if (retriesLeft === 0 || !lostRace) throw error;
     return transact(services, command, retriesLeft - 1);
   }
 

@@ -1,5 +1,6 @@
 import { onTestFinished } from 'vitest';
 import { MovableClock } from './clock';
+import { type IdentityProvider, startIdentityProvider } from './identity-provider';
 import { type Environment, TestServer } from './server';
 
 export const MONDAY_NOON = '2027-01-04T12:00:00Z';
@@ -9,6 +10,19 @@ export async function serverForTest(settings?: Environment): Promise<TestServer<
   const server = await TestServer.start(new MovableClock(MONDAY_NOON), settings);
   onTestFinished(() => server.dispose());
   return server;
+}
+
+/** The same, with Apple's and Google's sign-in turned on and answered by a stand-in. */
+export async function serverWithProviders(): Promise<{
+  server: TestServer<MovableClock>;
+  provider: IdentityProvider;
+}> {
+  const clock = new MovableClock(MONDAY_NOON);
+  const provider = await startIdentityProvider(clock);
+  onTestFinished(provider.stop);
+  const server = await TestServer.start(clock, provider.settings);
+  onTestFinished(() => server.dispose());
+  return { server, provider };
 }
 
 export function runJobsAt(server: TestServer<MovableClock>, instant: string | number): Promise<void> {

@@ -1,4 +1,6 @@
+import { MINUTE_MS } from '@fitness/core';
 import { userRoom } from '../../platform/realtime';
+import { signedOut } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
 import { type Tx, transact } from '../../platform/transaction';
 import { untallyCheckInsOf } from '../challenge/challenge';
@@ -10,6 +12,24 @@ import { readPairings } from '../partners/pairings';
 import { erasePhotos, readPhotoKeys, removePhotoFiles } from '../photos/photos';
 import { withdrawPendingBetween } from '../skips/withdrawals';
 import { lockTrainee } from '../training/trainee';
+import { revokeAppleGrants } from './apple-grants';
+
+// An upload that is under way may write its files after the deletion, so they are removed again this much later.
+const ERASE_AGAIN_AFTER_MS = MINUTE_MS;
+
+/** In the order that `lockBoth` uses, so that partners who act at the same moment cannot deadlock. */
+async function lockWithPartners({ db }: Tx, userId: string): Promise<void> {
+  const partnerIds = db.selectFrom('partners').select('partnerId as id').where('userId', '=', userId);
+  const ownId = db.selectFrom('users').select('id').where('id', '=', userId);
+  const locked = await db
+    .selectFrom('users')
+    .select('id')
+    .where('id', 'in', partnerIds.unionAll(ownId))
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+  if (!locked.some(({ id }) => id === userId)) throw signedOut();
+}
 
 async function leaveEveryone(tx: Tx, userId: string): Promise<void> {
   for (const { partnerId } of await readPairings(tx.db, userId)) {
@@ -27,22 +47,28 @@ async function leaveEveryone(tx: Tx, userId: string): Promise<void> {
 /** Removes what no foreign key would, and then the user, with whom the rest goes. Returns their photos' keys. */
 async function deleteRows(tx: Tx, userId: string): Promise<string[]> {
   const { db } = tx;
-  await lockTrainee(tx, userId);
+  await lockWithPartners(tx, userId);
   await leaveEveryone(tx, userId);
   await untallyCheckInsOf(db, userId);
 
+  // Unlike a trainee's lock, this one also holds back any new row that refers to the user, such as an upload.
+  const { email, phoneHash } = await db
+    .selectFrom('users')
+    .select(['email', 'phoneHash'])
+    .where('id', '=', userId)
+    .forUpdate()
+    .executeTakeFirstOrThrow();
   const photoKeys = await readPhotoKeys(db, userId);
-  await erasePhotos(tx, photoKeys);
+  await erasePhotos(tx, photoKeys, ERASE_AGAIN_AFTER_MS);
+  await revokeAppleGrants(tx, userId);
   const skipIds = db.selectFrom('skipRequests').select('id').where('userId', '=', userId);
   await db
     .deleteFrom('jobs')
     .where((row) => row.or([row('subject', '=', userId), row('subject', 'in', skipIds)]))
     .execute();
-  const { email } = await db
-    .deleteFrom('users')
-    .where('id', '=', userId)
-    .returning('email')
-    .executeTakeFirstOrThrow();
+  await db.deleteFrom('users').where('id', '=', userId).execute();
+  // Their number, in other people's contacts.
+  await db.deleteFrom('contactHashes').where('hash', '=', phoneHash).execute();
   await db.deleteFrom('signInCodes').where('email', '=', email).execute();
   return photoKeys;
 }

@@ -1,15 +1,15 @@
 import { Readable } from 'node:stream';
 import { ZipFile } from 'yazl';
-import type { Db } from '../../platform/database/tables';
 import type { Services } from '../../platform/services';
+import type { Reading } from '../../platform/transaction';
 import { fileNameOf } from '../photos/photos';
+import { selectSkips, skipRequestOf } from '../skips/views';
 import { readRoutineHistory } from '../training/facts';
 import { ME_COLUMNS } from './sessions';
 
 const OWN_TABLES = [
   'places',
   'holidays',
-  'skipRequests',
   'medals',
   'reactions',
   'mutedTopics',
@@ -17,9 +17,10 @@ const OWN_TABLES = [
   'partners',
   'blocks',
   'identities',
+  'finalRows',
 ] as const;
 
-async function readOwnRows(db: Db, userId: string): Promise<Record<string, unknown>> {
+async function readOwnRows({ db, nowMs }: Reading, userId: string): Promise<Record<string, unknown>> {
   const rows: Record<string, unknown> = {
     profile: await db
       .selectFrom('users')
@@ -32,6 +33,21 @@ async function readOwnRows(db: Db, userId: string): Promise<Record<string, unkno
       .select(['id', 'chatId', 'type', 'body', 'createdAtMs'])
       .where('senderId', '=', userId)
       .orderBy('createdAtMs')
+      .execute(),
+    // A former partner's note went with their chat. The user's own reason is still theirs.
+    skipRequests: (await selectSkips(db).where('userId', '=', userId).execute()).map((row) => ({
+      ...skipRequestOf(row, nowMs),
+      reason: row.reason,
+    })),
+    skipDecisions: await db
+      .selectFrom('skipRequests')
+      .select(['id', 'status', 'note'])
+      .where('partnerId', '=', userId)
+      .execute(),
+    partnerRequests: await db
+      .selectFrom('partnerRequests')
+      .selectAll()
+      .where('fromId', '=', userId)
       .execute(),
     groups: await db
       .selectFrom('chatMembers')
@@ -61,7 +77,7 @@ export async function exportAccount({ db, photos, clock }: Services, userId: str
     .where('userId', '=', userId)
     .orderBy('capturedAtMs')
     .execute();
-  const data = { ...(await readOwnRows(db, userId)), checkIns };
+  const data = { ...(await readOwnRows({ db, nowMs: clock.nowMs() }, userId)), checkIns };
 
   const zip = new ZipFile();
   const output = zip.outputStream as Readable;

@@ -101,11 +101,15 @@ async function withProfile(
 
 async function accountOf(tx: Tx, provider: string, claims: JWTPayload): Promise<Me> {
   const identity = { provider, subject: String(claims.sub) };
-  const known = await tx.db
+  const ownerId = tx.db
     .selectFrom('identities')
-    .innerJoin('users', 'users.id', 'userId')
+    .select('userId')
+    .where((row) => row.and(identity));
+  // Locked, so that an account which is being deleted is not found.
+  const known = await tx.db
+    .selectFrom('users')
     .select(ME_COLUMNS)
-    .where((row) => row.and(identity))
+    .where('id', '=', ownerId)
     .forNoKeyUpdate()
     .executeTakeFirst();
   if (known) return known;

@@ -11,7 +11,7 @@ import type { Tx } from '../../platform/transaction';
 import { instantIn } from '../../platform/zones';
 import { notify } from '../notifications/inbox';
 import { readPairings } from '../partners/pairings';
-import { type Trainee, lockTrainee, readTrainee } from '../training/trainee';
+import { type Trainee, findTrainee, lockTrainee } from '../training/trainee';
 import { DAILY_REVIEW } from '../training/reviews';
 
 async function alertIfAtRisk(tx: Tx, { id, displayName, ledger, moment }: Trainee): Promise<void> {
@@ -42,7 +42,9 @@ async function alertIfAtRisk(tx: Tx, { id, displayName, ledger, moment }: Traine
 export const dailyReviewJob: Job = {
   kind: DAILY_REVIEW,
   async run(tx, userId) {
-    const trainee = await readTrainee(tx, userId);
+    const trainee = await findTrainee(tx, userId);
+    // A review that ran during its user's deletion has scheduled one more.
+    if (!trainee) return;
     const { timezone, moment } = trainee;
     const dueTodayMs = instantIn(timezone, moment.today, AT_RISK_ALERT_TIME);
     if (tx.nowMs < dueTodayMs) return dueTodayMs;

@@ -1,13 +1,12 @@
 import type { Handlers } from '../../platform/http/handlers';
-import { notFound } from '../../platform/refusal';
 import { type Tx, transact } from '../../platform/transaction';
 import { forgetAlertsAbout } from '../notifications/inbox';
-import { endPartnership, lockBoth } from '../partners/commands';
+import { endPartnership, lockBoth, noSuchPerson } from '../partners/commands';
 import { dropRequestsBetween } from '../partners/pairings';
 import { hasMet } from './queries';
 
 async function block(tx: Tx, userId: string, blockedId: string): Promise<void> {
-  if (!(await hasMet(tx.db, userId, blockedId))) throw notFound('person');
+  if (!(await hasMet(tx.db, userId, blockedId))) throw noSuchPerson();
   await lockBoth(tx, userId, blockedId);
   await tx.db
     .insertInto('blocks')

@@ -3,7 +3,7 @@ import type { Db } from '../../platform/database/tables';
 import { notFound } from '../../platform/refusal';
 import type { Tx } from '../../platform/transaction';
 import { notify } from '../notifications/inbox';
-import { lockBoth, pairUp } from '../partners/commands';
+import { lockBoth, noSuchPerson, pairUp } from '../partners/commands';
 import { findPairing } from '../partners/pairings';
 import { readMatches } from './matching';
 
@@ -28,8 +28,9 @@ async function hasAsked(db: Db, fromId: string, toId: string): Promise<boolean> 
 
 /** Two people who ask each other are partners at once. */
 export async function requestPartnership(tx: Tx, fromId: string, toId: string): Promise<void> {
-  if (!(await readMatches(tx.db, fromId)).some(({ userId }) => userId === toId)) throw notFound('contact');
   const [asker, asked] = await lockBoth(tx, fromId, toId);
+  // Under the locks, so that no request slips past a block.
+  if (!(await readMatches(tx.db, fromId)).some(({ userId }) => userId === toId)) throw noSuchPerson();
   if (await findPairing(tx.db, fromId, toId)) return;
   if (await hasAsked(tx.db, toId, fromId)) return void (await pairUp(tx, asker, asked));
 

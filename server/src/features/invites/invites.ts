@@ -53,7 +53,10 @@ export async function previewInvite(source: Reading, token: string): Promise<Rou
   const invite = await readInvite(source, token);
   refuseIfSpent(invite, source.nowMs);
   const crew = invite.groupId ? await findCrew(source, invite.groupId) : undefined;
-  return { inviter: personOf(await readTrainee(source, invite.inviterId)), groupName: crew?.name ?? null };
+  return {
+    inviter: personOf(await readTrainee(source, invite.inviterId, noLongerValid)),
+    groupName: crew?.name ?? null,
+  };
 }
 
 /** Where an invite leads, with that place locked. */

@@ -1,5 +1,5 @@
 import { LIMITS, appPaths } from '@fitness/core';
-import { conflict } from '../../platform/refusal';
+import { conflict, notFound } from '../../platform/refusal';
 import type { Tx } from '../../platform/transaction';
 import { isBlockedEitherWay } from '../blocks/queries';
 import { addMember, announceMembers, createChat } from '../chats/members';
@@ -9,10 +9,12 @@ import { reviewAgain } from '../training/reviews';
 import { type Trainee, lockTrainee } from '../training/trainee';
 import { dropRequestsBetween, findPairing, readPairings } from './pairings';
 
+export const noSuchPerson = (): Error => notFound('person');
+
 /** Always in the same order, so that two people acting on each other cannot deadlock. */
 export async function lockBoth(tx: Tx, userId: string, otherId: string): Promise<[Trainee, Trainee]> {
-  if (userId < otherId) return [await lockTrainee(tx, userId), await lockTrainee(tx, otherId)];
-  const other = await lockTrainee(tx, otherId);
+  if (userId < otherId) return [await lockTrainee(tx, userId), await lockTrainee(tx, otherId, noSuchPerson)];
+  const other = await lockTrainee(tx, otherId, noSuchPerson);
   return [await lockTrainee(tx, userId), other];
 }
 

@@ -57,8 +57,8 @@ export async function removePhotoFiles({ photos }: Services, photoKey: string): 
 export const erasePhotoJob: Job = { kind: 'erase-photo', prepare: removePhotoFiles };
 
 /** Files cannot be rolled back, so they go by a job that commits with the rows' removal. */
-export async function erasePhotos({ db, nowMs }: Tx, photoKeys: string[]): Promise<void> {
-  for (const photoKey of photoKeys) await schedule(db, erasePhotoJob.kind, [photoKey], nowMs);
+export async function erasePhotos({ db, nowMs }: Tx, photoKeys: string[], afterMs = 0): Promise<void> {
+  for (const photoKey of photoKeys) await schedule(db, erasePhotoJob.kind, [photoKey], nowMs + afterMs);
 }
 
 export const sweepUploadsJob: Job = {

@@ -19,7 +19,7 @@ import { refreshLedger } from '../training/facts';
 import { lockTrainee } from '../training/trainee';
 import { scheduleFollowUps } from './follow-ups';
 import { alertAbout, dayOf, moveRequest } from './transitions';
-import { readOwnSkipRequest, readSkipRequests } from './views';
+import { noSuchRequest, readOwnSkipRequest, readSkipRequests } from './views';
 
 // A request changes only under its requester's lock, so racing commands take turns and the later one
 // is told what the earlier one did.
@@ -94,7 +94,7 @@ export async function decideSkip(
 ): Promise<SkipRequest> {
   const { userId } = await readOwnSkipRequest(tx, id, deciderId);
   if (userId === deciderId) throw notYours('Only the partner whom you asked can decide.');
-  const requester = await lockTrainee(tx, userId);
+  const requester = await lockTrainee(tx, userId, noSuchRequest);
   const request = await readOwnSkipRequest(tx, id, deciderId);
   if (request.status === decision) return request;
   refuseUnlessPending(request, deciderId);

@@ -2,7 +2,7 @@ import { type ParsedRouteRequest, type RouteResponse, addWeeks, skipOutlookOf } 
 import { PAGE_SIZE, pageOf } from '../../platform/database/lists';
 import type { Reading } from '../../platform/transaction';
 import { readTrainee } from '../training/trainee';
-import { type SkipRow, readOwnSkipRequest, selectSkips, skipRequestOf } from './views';
+import { type SkipRow, noSuchRequest, readOwnSkipRequest, selectSkips, skipRequestOf } from './views';
 
 const RECENT_WEEKS = 4;
 
@@ -15,7 +15,7 @@ export async function readWithOutlook(
   if (skipRequest.status !== 'pending') return { skipRequest, outlook: null };
 
   const { userId, date } = skipRequest;
-  const { ledger, moment } = await readTrainee(source, userId);
+  const { ledger, moment } = await readTrainee(source, userId, noSuchRequest);
   const { count } = await source.db
     .selectFrom('skipRequests')
     .select((row) => row.fn.countAll<number>().as('count'))

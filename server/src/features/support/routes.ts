@@ -1,9 +1,9 @@
 import type { Db, Tables } from '../../platform/database/tables';
 import type { Handlers } from '../../platform/http/handlers';
-import { notFound } from '../../platform/refusal';
+import { idTaken, notFound } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
 import { hasMet } from '../blocks/queries';
-import { isVisibleToMember } from '../chats/queries';
+import { noSuchPerson } from '../partners/commands';
 
 type Ticket = Pick<Tables['tickets'], 'id' | 'userId' | 'aboutUserId' | 'text'>;
 
@@ -11,17 +11,25 @@ async function fileTicket({ db, clock }: Services, ticket: Ticket, diagnostics: 
   await db
     .insertInto('tickets')
     .values({ ...ticket, diagnostics: JSON.stringify(diagnostics), createdAtMs: clock.nowMs() })
-    .onConflict((row) => row.doNothing())
-    .execute();
+    // Its sender may repeat a ticket, which changes nothing.
+    .onConflict((row) =>
+      row.column('id').doUpdateSet({ id: ticket.id }).where('tickets.userId', '=', ticket.userId),
+    )
+    .returning('id')
+    .executeTakeFirstOrThrow(idTaken);
 }
 
-/** Copied into the ticket, since the chat may be gone by the time that the operator reads it. */
+/**
+ * Copied into the ticket, since the chat may be gone by the time that the operator reads it.
+ * A message that a block now hides can still be reported.
+ */
 function readReportedMessage(db: Db, reporterId: string, senderId: string, id: string): Promise<object> {
   return db
     .selectFrom('messages')
-    .innerJoin('chatMembers', (join) => join.on(isVisibleToMember))
+    .innerJoin('chatMembers', 'chatMembers.chatId', 'messages.chatId')
     .select(['id as messageId', 'type', 'body', 'subjectId'])
     .where((row) => row.and({ id, senderId, userId: reporterId }))
+    .whereRef('seq', '>', 'joinedSeq')
     .executeTakeFirstOrThrow(() => notFound('message'));
 }
 
@@ -30,7 +38,7 @@ export const supportHandlers = {
     fileTicket(services, { id, userId, aboutUserId: null, text }, diagnostics),
 
   async reportUser({ userId, body: { id, userId: aboutUserId, messageId, text } }, services) {
-    if (!(await hasMet(services.db, userId, aboutUserId))) throw notFound('person');
+    if (!(await hasMet(services.db, userId, aboutUserId))) throw noSuchPerson();
     const message = messageId ? await readReportedMessage(services.db, userId, aboutUserId, messageId) : {};
     await fileTicket(services, { id, userId, aboutUserId, text }, message);
   },

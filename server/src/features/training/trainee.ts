@@ -43,13 +43,32 @@ export function personOf({ id, displayName, avatarUrl }: Trainee): Person {
   return { userId: id, displayName, avatarUrl };
 }
 
-export async function readTrainee({ db, nowMs }: Reading, userId: string): Promise<Trainee> {
-  const query = db.selectFrom('users').select(TRAINEE_COLUMNS).where('id', '=', userId);
-  return traineeOf(await query.executeTakeFirstOrThrow(signedOut), nowMs);
+export async function findTrainee({ db, nowMs }: Reading, userId: string): Promise<Trainee | undefined> {
+  const row = await db
+    .selectFrom('users')
+    .select(TRAINEE_COLUMNS)
+    .where('id', '=', userId)
+    .executeTakeFirst();
+  return row && traineeOf(row, nowMs);
+}
+
+/** For anyone but the caller, give `ifDeleted`: the default would sign the caller out. */
+export async function readTrainee(
+  source: Reading,
+  userId: string,
+  ifDeleted: () => Error = signedOut,
+): Promise<Trainee> {
+  const trainee = await findTrainee(source, userId);
+  if (!trainee) throw ifDeleted();
+  return trainee;
 }
 
 /** Every command that changes a user's facts starts here, so such commands run one at a time for each user. */
-export async function lockTrainee({ db, nowMs }: Tx, userId: string): Promise<Trainee> {
+export async function lockTrainee(
+  { db, nowMs }: Tx,
+  userId: string,
+  ifDeleted: () => Error = signedOut,
+): Promise<Trainee> {
   const query = db.selectFrom('users').select(TRAINEE_COLUMNS).where('id', '=', userId).forNoKeyUpdate();
-  return traineeOf(await query.executeTakeFirstOrThrow(signedOut), nowMs);
+  return traineeOf(await query.executeTakeFirstOrThrow(ifDeleted), nowMs);
 }

@@ -18,6 +18,7 @@ import { perStatement } from './statement-cache';
 export const SQLITE_FILE = 'fitness.sqlite';
 
 const BUSY_TIMEOUT_MS = 10_000;
+const ROW_LOCKS: SelectModifierNode['modifier'][] = ['ForUpdate', 'ForNoKeyUpdate', 'SkipLocked'];
 const WAL_TRIES = 50;
 const WAL_RETRY_MS = 40;
 
@@ -36,7 +37,7 @@ class WriteLockingDriver extends SqliteDriver {
 /** A transaction here already locks every row, so row locks written for PostgreSQL are left out. */
 class LockFreeCompiler extends SqliteQueryCompiler {
   protected override visitSelectModifier(node: SelectModifierNode): void {
-    if (node.modifier !== 'ForNoKeyUpdate' && node.modifier !== 'SkipLocked') super.visitSelectModifier(node);
+    if (!ROW_LOCKS.includes(node.modifier)) super.visitSelectModifier(node);
   }
 }
 

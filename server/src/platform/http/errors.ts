@@ -2,7 +2,8 @@ import { LIMITS } from '@fitness/core';
 import type { FastifyError } from 'fastify';
 import { ZodError } from 'zod';
 import type { Log } from '../log';
-import { Refusal, invalid, unavailable } from '../refusal';
+import { Refusal, conflict, invalid, unavailable } from '../refusal';
+import { lostToDeletion } from '../transaction';
 
 const megabytes = (bytes: number): number => bytes / 1024 / 1024;
 
@@ -34,6 +35,7 @@ function describeIssue({ issues: [issue] }: ZodError): string {
 function refusalOf(error: unknown): Refusal {
   if (error instanceof Refusal) return error;
   if (error instanceof ZodError) return invalid('invalid-input', describeIssue(error));
+  if (lostToDeletion(error)) return conflict('just-deleted', 'That has just been deleted.');
 
   const { code, statusCode = 500, message } = error as FastifyError;
   const known = FRAMEWORK_REFUSALS[code];
