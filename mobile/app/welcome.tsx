@@ -1,7 +1,9 @@
+import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { CodeForm, type SentCode } from '@/components/welcome/CodeForm';
 import { EmailForm } from '@/components/welcome/EmailForm';
 import { Pitch } from '@/components/welcome/Pitch';
+import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { useSystemBack } from '@/lib/hooks/useSystemBack';
 
@@ -20,6 +22,12 @@ export default function WelcomeScreen(): ReactElement {
     <Screen className="justify-center gap-8 p-6">
       <Pitch />
       <EmailForm initialEmail={lastEmail} onCodeSent={setSent} />
+      <Button
+        label="Privacy"
+        variant="ghost"
+        className="-mt-4 self-center"
+        onPress={() => router.push('/privacy')}
+      />
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import { watchExpiryAlerts } from './alerts/expiry';
 import { reapplyAlerts } from './alerts/schedule';
 import { callApi } from './api/client';
 import { watchNetwork } from './api/network';
+import { watchErasures } from './chat/erasures';
 import { flushOutbox } from './outbox/sender';
 import { queryClient } from './query/client';
 import { keepSocketOpen } from './realtime/socket';
@@ -49,6 +50,7 @@ export function startSyncing(): () => void {
   const subscriptions = [
     keepSocketOpen(catchUp),
     watchExpiryAlerts(),
+    watchErasures(),
     useClock.subscribe(() => void reapplyAlerts()),
     watchNetwork((hasNetwork) => {
       useConnection.setState({ hasNetwork });

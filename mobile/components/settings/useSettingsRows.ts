@@ -1,10 +1,13 @@
 import { counted, latestRoutine } from '@fitness/core';
 import type { Href } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
+import Ban from 'lucide-react-native/icons/ban';
 import Bell from 'lucide-react-native/icons/bell';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Globe from 'lucide-react-native/icons/globe';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Shield from 'lucide-react-native/icons/shield';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useMe } from '@/lib/hooks/useMe';
 import { usePlaces } from '@/lib/hooks/usePlaces';
@@ -41,5 +44,8 @@ export function useSettingsRows(): SettingsRow[] {
     { title: 'Notifications', icon: Bell, href: '/settings/notifications' },
     { title: 'Name', subtitle: me?.displayName, icon: UserRound, href: '/settings/name' },
     { title: 'Time zone', subtitle: me && cityOf(me.timezone), icon: Globe, href: '/settings/time-zone' },
+    { title: 'Blocked', icon: Ban, href: '/settings/blocked' },
+    { title: 'Help', icon: LifeBuoy, href: '/settings/help' },
+    { title: 'Privacy', icon: Shield, href: '/privacy' },
   ];
 }
