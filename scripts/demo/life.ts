@@ -12,6 +12,7 @@ import {
   weekdayOf,
 } from '@fitness/core';
 import { instantIn, wallClockIn } from '../../server/src/platform/zones';
+import { bookHoliday } from '../../server/src/testing/holidays';
 import { askToSkip } from '../../server/src/testing/partners';
 import { type Chance, inTurn } from './chance';
 import { type Chat, type Crew, type Member, othersIn, partnersOf } from './crew';
@@ -24,6 +25,8 @@ const PARTNERS_TALK_EVERY_MS = 9 * DAY_MS;
 const UNREAD_FOR_MS = 14 * HOUR_MS;
 /** Photos are the slow part, so several upload at once. An unclaimed one is kept for a day. */
 const UPLOAD_AHEAD_MS = 20 * HOUR_MS;
+const HOLIDAY_DAYS = 6;
+const HOLIDAY_EVERY_DAYS = 182;
 const MOST_CHEERS = 2;
 const ANSWERS = ['approved', 'approved', 'declined', 'approved', 'unanswered'] as const;
 
@@ -78,13 +81,27 @@ function skip(life: Life, member: Member, date: DateString, atMs: number): Happe
   };
 }
 
+/** Booked the day before. */
+function goAway({ person, timezone }: Member, start: DateString): Happening {
+  return {
+    atMs: instantIn(timezone, addDays(start, -1), '23:59'),
+    act: async () => void (await bookHoliday(person, start, addDays(start, HOLIDAY_DAYS - 1))),
+  };
+}
+
 /** From the day after they signed up. */
 function trainingOf(life: Life, member: Member): Happening[] {
   const { chance, fromMs, untilMs } = life;
   const { timezone, trainingDays } = member;
   const firstDate = addDays(wallClockIn(timezone, fromMs).date, 1);
   const lastDate = addDays(wallClockIn(timezone, untilMs).date, member === life.leavesTodayOpen ? -1 : 0);
-  return datesBetween(firstDate, lastDate).flatMap((date) => {
+  const dates = datesBetween(firstDate, lastDate);
+  const departures = dates.filter(
+    (date) => daysBetween(date, lastDate) % HOLIDAY_EVERY_DAYS === member.awayDaysAgo,
+  );
+  return dates.flatMap((date) => {
+    if (departures.includes(date)) return [goAway(member, date)];
+    if (departures.some((start) => start < date && daysBetween(start, date) < HOLIDAY_DAYS)) return [];
     const atMs = soonAfter(life, instantIn(timezone, date, member.trainsAt));
     const week = 1 + daysBetween(mondayOf(firstDate), mondayOf(date)) / DAYS_IN_WEEK;
     if (week % member.skipsEveryWeeks === 0 && weekdayOf(date) === trainingDays[1])

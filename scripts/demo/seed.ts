@@ -1,4 +1,5 @@
 import { DAYS_IN_WEEK, DAY_MS, DEMO_EMAIL, MINUTE_MS, addDays, datesBetween, weekdayOf } from '@fitness/core';
+import { addOffer } from '../../server/src/features/offers/offers';
 import { wallClockIn } from '../../server/src/platform/zones';
 import type { MovableClock, TestServer } from '../../server/src/testing';
 import { askToSkip } from '../../server/src/testing/partners';
@@ -15,6 +16,14 @@ export const FRESH_FOR_DAYS = 3;
 const SEED = 7;
 const HISTORY_WEEKS = 13;
 const ASKED_AGO_MS = 25 * MINUTE_MS;
+const OFFERS_LAST_MS = 60 * DAY_MS;
+/** One of the visitor's partners, who left yesterday and so shows as covered. */
+const ON_HOLIDAY = 'Priya';
+
+const OFFERS = [
+  { brand: 'Made-Up Socks (demo)', text: '15% off socks that do not exist', code: 'DEMO-SOCKS' },
+  { brand: 'Imaginary Oats (demo)', text: 'A free bag of make-believe porridge', code: 'DEMO-OATS' },
+];
 
 function crewPlan(homeZone: string): CrewPlan {
   const zones = zonesAround(homeZone);
@@ -22,6 +31,7 @@ function crewPlan(homeZone: string): CrewPlan {
     name: 'Demo Crew',
     roles: CAST.map((habits, index) => ({
       ...habits,
+      awayDaysAgo: habits.firstName === ON_HOLIDAY ? 1 : habits.awayDaysAgo,
       email: index === 0 ? DEMO_EMAIL : `${habits.firstName.toLowerCase()}.${DEMO_EMAIL}`,
       displayName: `${habits.firstName} (demo)`,
       timezone: inTurn(zones, habits.zone),
@@ -64,6 +74,9 @@ export async function seedDemo(server: TestServer<MovableClock>, homeZone: strin
     leavesTodayOpen: visitor,
   });
   await play(server, [...happenings, waitingRequest(partner, visitor, untilMs)], untilMs);
+
+  for (const offer of OFFERS)
+    await addOffer(server.services.db, { ...offer, expiresAtMs: untilMs + OFFERS_LAST_MS });
 
   // With no saved place, the visitor's own check-in counts wherever they are.
   for (const { id } of (await visitor.person.call('listPlaces')).places)
