@@ -9,6 +9,19 @@ const LOCATION_PURPOSE = 'Your location confirms where you trained when you chec
 const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
 const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_KEY;
 
+const appleSignIn = process.env.APPLE_SIGN_IN === '1';
+const webClientId = process.env.GOOGLE_WEB_CLIENT_ID || undefined;
+const iosClientId = process.env.GOOGLE_IOS_CLIENT_ID || undefined;
+// The plugin throws without this scheme, which is the iOS client id back to front. Android needs no plugin.
+const googlePlugins: ExpoConfig['plugins'] = iosClientId
+  ? [
+      [
+        '@react-native-google-signin/google-signin',
+        { iosUrlScheme: iosClientId.split('.').reverse().join('.') },
+      ],
+    ]
+  : [];
+
 // Both systems verify app links only over https.
 const serverUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
 const linkHost = /^https:/i.test(serverUrl) ? new URL(serverUrl).hostname : undefined;
@@ -21,7 +34,11 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APP_ID, associatedDomains: linkHost ? [`applinks:${linkHost}`] : [] },
+  ios: {
+    bundleIdentifier: APP_ID,
+    usesAppleSignIn: appleSignIn,
+    associatedDomains: linkHost ? [`applinks:${linkHost}`] : [],
+  },
   android: {
     package: APP_ID,
     intentFilters: linkHost
@@ -77,9 +94,19 @@ const config: ExpoConfig = {
       },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey, iosGoogleMapsApiKey }],
+    [
+      'expo-contacts',
+      {
+        contactsPermission: 'Finds contacts who use the app. Only hashes of their numbers leave your phone.',
+      },
+    ],
+    ...googlePlugins,
   ],
   extra: {
     hasMapsKey: { android: Boolean(androidGoogleMapsApiKey), ios: Boolean(iosGoogleMapsApiKey) },
+    appleSignIn,
+    googleSignIn: { webClientId, iosClientId },
+    bugsnag: { apiKey: process.env.BUGSNAG_API_KEY, notifyUrl: process.env.BUGSNAG_NOTIFY_URL || undefined },
   },
 };
 

@@ -28,6 +28,7 @@ export * from './social/member';
 export * from './time/dates';
 export * from './time/durations';
 export * from './time/wall-clock';
+export * from './training/alert-plan';
 export * from './training/days';
 export * from './training/facts';
 export * from './training/ledger';

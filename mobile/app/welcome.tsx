@@ -1,9 +1,11 @@
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
 import { CodeForm, type SentCode } from '@/components/welcome/CodeForm';
 import { EmailForm } from '@/components/welcome/EmailForm';
 import { Pitch } from '@/components/welcome/Pitch';
 import { Button } from '@/components/ui/button';
+import { SocialButtons } from '@/components/welcome/SocialButtons';
 import { Screen } from '@/components/ui/screen';
 import { useSystemBack } from '@/lib/hooks/useSystemBack';
 
@@ -21,7 +23,10 @@ export default function WelcomeScreen(): ReactElement {
   return (
     <Screen className="justify-center gap-8 p-6">
       <Pitch />
-      <EmailForm initialEmail={lastEmail} onCodeSent={setSent} />
+      <View className="gap-3">
+        <EmailForm initialEmail={lastEmail} onCodeSent={setSent} />
+        <SocialButtons />
+      </View>
       <Button
         label="Privacy"
         variant="ghost"

@@ -2,6 +2,7 @@ import * as BackgroundTask from 'expo-background-task';
 import * as TaskManager from 'expo-task-manager';
 import { useSession } from '@/stores/session';
 import { updateExpiryAlerts } from './alerts/expiry';
+import { fetchAndUpdateReminders } from './alerts/reminders';
 import { pollInbox } from './push/inbox';
 import { restoreSession } from './session/lifecycle';
 import { sendNow } from './sync';
@@ -15,7 +16,7 @@ TaskManager.defineTask(TASK_NAME, async () => {
   const { session } = useSession.getState();
   // Together, since a slow upload may use all the time that the system gives.
   const results = await Promise.allSettled(
-    session ? [pollInbox(session), sendNow().then(updateExpiryAlerts)] : [],
+    session ? [pollInbox(session), sendNow().then(updateExpiryAlerts).finally(fetchAndUpdateReminders)] : [],
   );
   const { Success, Failed } = BackgroundTask.BackgroundTaskResult;
   return results.every(({ status }) => status === 'fulfilled') ? Success : Failed;

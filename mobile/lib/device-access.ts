@@ -1,8 +1,8 @@
 import { Linking, Platform } from 'react-native';
 
-export type Blocker = 'camera' | 'denied' | 'approximate' | 'services-off';
+export type Blocker = 'camera' | 'contacts' | 'denied' | 'approximate' | 'services-off';
 
-/** How the user lifts a block on the camera or the location. */
+/** How the user lifts a block on the camera, the contacts or the location. */
 export interface Remedy {
   steps: string;
   openSettings?(): Promise<void>;
@@ -13,6 +13,8 @@ export function remedyFor(blocker: Blocker): Remedy {
   switch (blocker) {
     case 'camera':
       return { steps: 'Allow the camera in Settings, then come back.', openSettings };
+    case 'contacts':
+      return { steps: 'Allow contacts in Settings, then try again.', openSettings };
     case 'denied':
       return { steps: 'In Settings, allow location while using the app, then come back.', openSettings };
     case 'approximate':

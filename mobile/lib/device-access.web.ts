@@ -5,6 +5,7 @@ const allowInBrowser = (permission: string): string =>
 
 const STEPS: Record<Blocker, string> = {
   camera: allowInBrowser('Camera'),
+  contacts: 'A browser cannot read contacts. Use the phone app.',
   denied: allowInBrowser('Location'),
   approximate: 'Turn on precise location for this browser in the device’s settings, then try again.',
   'services-off': 'Turn on location in the device’s settings, or use another browser.',

@@ -152,7 +152,10 @@ describe('the session', () => {
 });
 
 describe('while the app is closed', () => {
-  const alertTimes = () => [...phone.device.alerts.values()].map(({ trigger }) => trigger.date);
+  const alertTimes = () =>
+    [...phone.device.alerts.values()]
+      .filter(({ identifier }) => !identifier.startsWith('training:'))
+      .map(({ trigger }) => trigger.date);
 
   test('the background task sends the outbox and withdraws the warning', async () => {
     phone.setOnline(false);

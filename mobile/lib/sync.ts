@@ -4,6 +4,7 @@ import { useClock } from '@/stores/clock';
 import { isOnline, useConnection } from '@/stores/connection';
 import { useSession } from '@/stores/session';
 import { watchExpiryAlerts } from './alerts/expiry';
+import { updateReminders, watchReminders } from './alerts/reminders';
 import { reapplyAlerts } from './alerts/schedule';
 import { callApi } from './api/client';
 import { watchNetwork } from './api/network';
@@ -40,8 +41,8 @@ export function startSyncing(): () => void {
   const foreground = AppState.addEventListener('change', (state) => {
     if (state !== 'active') return;
     void restoreSession().then(catchUp);
-    // Alerts may have been allowed in the system's settings meanwhile.
-    void reapplyAlerts();
+    // Days may have passed, and alerts may have been allowed in the system's settings.
+    void updateReminders().then(reapplyAlerts);
   });
   const timers = [
     setInterval(probeServer, PROBE_EVERY_MS),
@@ -50,6 +51,7 @@ export function startSyncing(): () => void {
   const subscriptions = [
     keepSocketOpen(catchUp),
     watchExpiryAlerts(),
+    watchReminders(),
     watchErasures(),
     useClock.subscribe(() => void reapplyAlerts()),
     watchNetwork((hasNetwork) => {

@@ -9,21 +9,39 @@ export interface RealServer {
   url: string;
   /** Puts the server's clock this far ahead of the phone's. */
   setClockAhead(aheadMs: number): Promise<void>;
+  runJobs(): Promise<void>;
+  rowsOf(table: 'users' | 'contactHashes'): Promise<Record<string, unknown>[]>;
+  // With `social`, from the stand-in for Apple and Google:
+  idToken(provider: 'apple' | 'google', claims: object): Promise<string>;
+  authorizationCode(): Promise<string>;
+  appleTokensIssued(): Promise<number>;
 }
 
 /** The real server, in a child process on loopback, for the tests of one file. */
-export function serverForFile(): RealServer {
+export function serverForFile({ social = false } = {}): RealServer {
   let child: ReturnType<typeof fork>;
+  const command =
+    (name: keyof RealServer) =>
+    async (...args: unknown[]) => {
+      child.send({ name, args });
+      const [{ result }] = await once(child, 'message');
+      return result;
+    };
   const server: RealServer = {
     url: '',
-    async setClockAhead(aheadMs) {
-      child.send({ aheadMs });
-      await once(child, 'message');
-    },
+    setClockAhead: command('setClockAhead'),
+    runJobs: command('runJobs'),
+    rowsOf: command('rowsOf'),
+    idToken: command('idToken'),
+    authorizationCode: command('authorizationCode'),
+    appleTokensIssued: command('appleTokensIssued'),
   };
 
   beforeAll(async () => {
-    child = fork(ENTRY, { execArgv: ['--import', 'tsx'], cwd: join(__dirname, '../..') });
+    child = fork(ENTRY, social ? ['--social'] : [], {
+      execArgv: ['--import', 'tsx'],
+      cwd: join(__dirname, '../..'),
+    });
     server.url = await new Promise((resolve, reject) => {
       child.once('message', resolve);
       child.once('exit', (code) => reject(new Error(`The server exited with code ${code}`)));

@@ -27,6 +27,16 @@ export function wallClockAt(offsets: ZoneOffsets, instantMs: number): WallClock 
   return wallClockWithOffset(instantMs, offsetMinutesAt(offsets, instantMs));
 }
 
+/** A time that the clocks skip falls after the change, and one that they repeat falls the first time. */
+export function instantAt(offsets: ZoneOffsets, date: DateString, time: TimeString): number {
+  const asUtcMs = Date.parse(`${date}T${time}Z`);
+  const offset = offsets.findLast(({ fromMs, minutes }, index) => {
+    const furthestEast = Math.max(minutes, offsets[index - 1]?.minutes ?? minutes);
+    return asUtcMs - furthestEast * MINUTE_MS >= fromMs;
+  });
+  return asUtcMs - ((offset ?? offsets[0])?.minutes ?? 0) * MINUTE_MS;
+}
+
 /** The Monday of the earliest week that has not closed by this local time. */
 export function firstOpenMonday({ date, time }: WallClock): DateString {
   const monday = mondayOf(date);

@@ -5,6 +5,8 @@ import { useMe } from '@/lib/hooks/useMe';
 import { usePlaces } from '@/lib/hooks/usePlaces';
 import { useTraining } from '@/lib/hooks/useTraining';
 
+export { CrashScreen as ErrorBoundary } from '@/components/CrashScreen';
+
 /** Everything that needs a session. Setting a routine is what ends onboarding. */
 export default function AccountLayout(): ReactElement {
   const training = useTraining();

@@ -13,17 +13,18 @@ export function badgeCount(count: number): string {
   return count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(count);
 }
 
-/** The badge counts unread messages and the skip requests that wait for my decision. */
+/** The badge counts unread messages and the skip and partner requests that wait for my decision. */
 export function usePartnersTabOptions(): BottomTabNavigationOptions {
   const palette = usePalette();
   const partners = useRouteQuery('listPartners', {}).data?.partners ?? [];
   const groups = useRouteQuery('listGroups', {}).data?.groups ?? [];
   const { received } = usePendingSkips();
-  // A new request is an unread message too, and must not count twice.
+  const askers = useRouteQuery('listPartnerRequests', {}).data?.received ?? [];
+  // A new skip request is an unread message too, and must not count twice.
   const waiting = partners.reduce(
     (sum, { userId, unread }) =>
       sum + Math.max(unread, received.filter((request) => request.userId === userId).length),
-    groups.reduce((sum, { unread }) => sum + unread, 0),
+    groups.reduce((sum, { unread }) => sum + unread, askers.length),
   );
 
   const options = tabOptions('Partners', Users);

@@ -8,6 +8,8 @@ import Globe from 'lucide-react-native/icons/globe';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Shield from 'lucide-react-native/icons/shield';
+import Phone from 'lucide-react-native/icons/phone';
+import TreePalm from 'lucide-react-native/icons/tree-palm';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useMe } from '@/lib/hooks/useMe';
 import { usePlaces } from '@/lib/hooks/usePlaces';
@@ -41,9 +43,11 @@ export function useSettingsRows(): SettingsRow[] {
       icon: MapPin,
       href: '/settings/places',
     },
+    { title: 'Holidays', icon: TreePalm, href: '/holidays' },
     { title: 'Notifications', icon: Bell, href: '/settings/notifications' },
     { title: 'Name', subtitle: me?.displayName, icon: UserRound, href: '/settings/name' },
     { title: 'Time zone', subtitle: me && cityOf(me.timezone), icon: Globe, href: '/settings/time-zone' },
+    { title: 'Phone number', subtitle: 'For contact matching', icon: Phone, href: '/settings/phone-number' },
     { title: 'Blocked', icon: Ban, href: '/settings/blocked' },
     { title: 'Help', icon: LifeBuoy, href: '/settings/help' },
     { title: 'Privacy', icon: Shield, href: '/privacy' },

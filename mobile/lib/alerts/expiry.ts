@@ -1,8 +1,7 @@
-import { HOUR_MS } from '@fitness/core';
+import { HOUR_MS, type LocalAlert } from '@fitness/core';
 import { sendDeadlineMs } from '@/lib/outbox/check-in-rules';
 import { type QueuedWrite, isUnsent, useOutbox } from '@/stores/outbox';
 import { useSession } from '@/stores/session';
-import type { LocalAlert } from './alert';
 import { setAlerts } from './schedule';
 
 function warningsFor(write: QueuedWrite): LocalAlert[] {

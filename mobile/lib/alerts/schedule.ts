@@ -1,13 +1,13 @@
+import type { LocalAlert } from '@fitness/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { serverNowMs, useClock } from '@/stores/clock';
 import { useSession } from '@/stores/session';
-import type { LocalAlert } from './alert';
+import { eraseDueTimes, readDueTimes, storeDueTimes } from './due-times';
 
 const CHANNEL_ID = 'reminders';
 const ASKED_KEY = 'asked-for-alerts';
-
 const wantedByGroup = new Map<string, readonly LocalAlert[]>();
 let lastChange = Promise.resolve();
 
@@ -47,6 +47,10 @@ function requestFor(group: string, { id, atMs, title, body, path }: LocalAlert) 
   } satisfies Notifications.NotificationRequestInput;
 }
 
+function isPast(atMs: number | undefined): boolean {
+  return atMs !== undefined && atMs <= serverNowMs();
+}
+
 async function applyGroup(group: string): Promise<void> {
   const wanted = wantedByGroup.get(group);
   if (!wanted) return;
@@ -54,22 +58,42 @@ async function applyGroup(group: string): Promise<void> {
     identifier.startsWith(`${group}:`),
   );
 
+  const dueTimes = await readDueTimes();
   const missing = new Map(wanted.map((alert) => [`${group}:${alert.id}`, alert]));
   for (const { identifier, content } of scheduled) {
     const alert = missing.get(identifier);
     const isCurrent =
       alert && requestFor(group, alert).content.data.fingerprint === content.data?.fingerprint;
-    if (isCurrent) missing.delete(identifier);
-    else await Notifications.cancelScheduledNotificationAsync(identifier);
+    if (isCurrent) {
+      missing.delete(identifier);
+    } else {
+      await Notifications.cancelScheduledNotificationAsync(identifier);
+      delete dueTimes[identifier];
+    }
   }
 
-  const upcoming = [...missing.values()].filter(({ atMs }) => atMs > serverNowMs());
-  if (upcoming.length === 0 || !(await Notifications.getPermissionsAsync()).granted) return;
-  await createChannel();
-  for (const alert of upcoming) await Notifications.scheduleNotificationAsync(requestFor(group, alert));
+  const upcoming = [...missing].filter(
+    ([identifier, { atMs }]) => !isPast(atMs) && !isPast(dueTimes[identifier]),
+  );
+  if (upcoming.length > 0 && (await Notifications.getPermissionsAsync()).granted) {
+    await createChannel();
+    for (const [identifier, alert] of upcoming) {
+      await Notifications.scheduleNotificationAsync(requestFor(group, alert));
+      dueTimes[identifier] = alert.atMs;
+    }
+  }
+  await storeDueTimes(dueTimes, serverNowMs());
 }
 
-/** Makes the group's scheduled alerts equal these, leaving other groups alone. Past ones are skipped. */
+/** When the group's alerts whose ids start this way fired, or will. Empty while alerts are not allowed. */
+export async function dueTimesOf(group: string, idPrefix: string): Promise<number[]> {
+  if (!(await Notifications.getPermissionsAsync()).granted) return [];
+  return Object.entries(await readDueTimes())
+    .filter(([identifier]) => identifier.startsWith(`${group}:${idPrefix}`))
+    .map(([, atMs]) => atMs);
+}
+
+/** Makes the group's scheduled alerts equal these, leaving other groups alone. Each id fires once at most. */
 export async function setAlerts(group: string, wanted: readonly LocalAlert[]): Promise<void> {
   if (!useSession.getState().session) return;
   wantedByGroup.set(group, wanted);
@@ -96,6 +120,7 @@ export function cancelAllAlerts(): Promise<void> {
   return inTurn(async () => {
     await Notifications.cancelAllScheduledNotificationsAsync();
     await Notifications.dismissAllNotificationsAsync();
+    await eraseDueTimes();
   });
 }
 

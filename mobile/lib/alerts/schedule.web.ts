@@ -1,8 +1,12 @@
-import type { LocalAlert } from './alert';
+import type { LocalAlert } from '@fitness/core';
 
 // A browser cannot schedule a notification.
 
 export async function setAlerts(_group: string, _wanted: readonly LocalAlert[]): Promise<void> {}
+
+export async function dueTimesOf(_group: string, _idPrefix: string): Promise<number[]> {
+  return [];
+}
 
 export async function raiseAlert(_alert: Omit<LocalAlert, 'id' | 'atMs'>): Promise<void> {}
 

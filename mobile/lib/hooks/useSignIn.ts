@@ -3,7 +3,7 @@ import type { RouteRequest, SignedIn } from '@fitness/core';
 import { callApi } from '@/lib/api/client';
 import { beginSession } from '@/lib/session/lifecycle';
 
-type SignInRoute = 'signInWithCode' | 'signInAsDemo';
+type SignInRoute = 'signInWithCode' | 'signInAsDemo' | 'signInWithProvider';
 
 /** Stays pending until the session is stored, and is never retried: a code works once. */
 export function useSignIn<Name extends SignInRoute>(

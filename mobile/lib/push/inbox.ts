@@ -1,4 +1,5 @@
 import type { InboxItem } from '@fitness/core';
+import { repeatsLocalAlert } from '@/lib/alerts/reminders';
 import { callApi } from '@/lib/api/client';
 import { onServerEvent } from '@/lib/realtime/events';
 import type { Session } from '@/stores/session';
@@ -6,8 +7,9 @@ import { claimUnannounced } from './announced';
 import { pushGateway } from './gateway';
 
 async function announce(userId: string, items: InboxItem[]): Promise<void> {
-  for (const { title, body, path } of await claimUnannounced(userId, items)) {
-    await pushGateway.send(userId, title, body, path);
+  for (const item of await claimUnannounced(userId, items)) {
+    if (await repeatsLocalAlert(userId, item)) continue;
+    await pushGateway.send(userId, item.title, item.body, item.path);
   }
 }
 

@@ -5,14 +5,29 @@ export const STANDING_ROUTES: readonly RouteName[] = ['getHome', 'getCalendar', 
 
 export const SKIP_ROUTES: readonly RouteName[] = ['listSkipRequests', 'getSkipRequest', ...STANDING_ROUTES];
 
+export const HOLIDAY_ROUTES: readonly RouteName[] = ['listHolidays', ...SKIP_ROUTES];
+
+/** The routes that a check-in moves on, besides the user's standing. */
+export const PROGRESS_ROUTES: readonly RouteName[] = ['listMedals', 'getChallenge'];
+
 export const CHAT_LIST_ROUTES: readonly RouteName[] = ['listPartners', 'listGroups'];
 
 export const LEADERBOARD_ROUTES: readonly RouteName[] = ['getLeaderboard', 'listMemberCheckIns', 'getGroup'];
 
 /** The routes that show other people's days and streaks. */
-const COMPANION_ROUTES: readonly RouteName[] = [...CHAT_LIST_ROUTES, ...LEADERBOARD_ROUTES, 'getSkipRequest'];
+const COMPANION_ROUTES: readonly RouteName[] = [
+  ...CHAT_LIST_ROUTES,
+  ...LEADERBOARD_ROUTES,
+  'getSkipRequest',
+  'listStories',
+];
 
-const ANYONES_STANDING: readonly RouteName[] = [...STANDING_ROUTES, 'listCheckIns', ...COMPANION_ROUTES];
+const ANYONES_STANDING: readonly RouteName[] = [
+  ...STANDING_ROUTES,
+  'listCheckIns',
+  ...PROGRESS_ROUTES,
+  ...COMPANION_ROUTES,
+];
 
 /** What to fetch again when each event arrives. */
 export const OUTDATED_BY_EVENT: Record<ServerEventName, readonly RouteName[]> = {
@@ -20,14 +35,15 @@ export const OUTDATED_BY_EVENT: Record<ServerEventName, readonly RouteName[]> = 
   'message:new': [...CHAT_LIST_ROUTES, 'listSkipRequests'],
   'message:updated': [],
   'checkin:posted': ANYONES_STANDING,
-  'standing:changed': ANYONES_STANDING,
-  'skip:decided': [...SKIP_ROUTES, 'getLeaderboard'],
+  'standing:changed': [...ANYONES_STANDING, 'listHolidays'],
+  'skip:decided': [...SKIP_ROUTES, 'listMedals', 'getLeaderboard'],
   'members:changed': [
     ...COMPANION_ROUTES,
     'getChat',
+    'listPartnerRequests',
     'listMessages',
     'listSkipRequests',
     'listNotifications',
   ],
-  'notification:new': ['listNotifications'],
+  'notification:new': ['listWraps', ...PROGRESS_ROUTES, 'listNotifications', 'listPartnerRequests'],
 };

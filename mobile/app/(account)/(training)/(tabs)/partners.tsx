@@ -1,12 +1,15 @@
 import { type Href, router } from 'expo-router';
+import BookUser from 'lucide-react-native/icons/book-user';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { PartnerRequests } from '@/components/contacts/PartnerRequests';
 import { CreateGroupButton } from '@/components/groups/CreateGroupButton';
 import { JoinGroupButton } from '@/components/groups/JoinGroupButton';
 import { InviteButton } from '@/components/invites/InviteButton';
 import { PasteInviteRow } from '@/components/invites/PasteInviteRow';
 import { ChatList } from '@/components/partners/ChatList';
+import { Button } from '@/components/ui/button';
 import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
 import { usePullToRefresh } from '@/lib/hooks/usePullToRefresh';
@@ -17,12 +20,21 @@ export default function PartnersTab(): ReactElement {
   const pullToRefresh = usePullToRefresh();
   return (
     <Screen edges={[]} {...pullToRefresh} className="pb-24">
+      <PartnerRequests direction="received" />
       <View className="flex-row flex-wrap gap-2">
         <CreateGroupButton className={ACTION_CLASS} />
         <JoinGroupButton className={ACTION_CLASS} />
+        <Button
+          label="Find contacts"
+          icon={BookUser}
+          variant="outline"
+          onPress={() => router.push('/find-contacts')}
+          className={ACTION_CLASS}
+        />
         <InviteButton label="Invite link" className={ACTION_CLASS} />
       </View>
       <ChatList />
+      <PartnerRequests direction="sent" />
       <View>
         <PasteInviteRow />
         <ListRow
