@@ -14,6 +14,7 @@ import {
   withSession,
 } from '@fitness/core';
 import type { QueuedWrite } from '@/stores/outbox';
+import { holidaysAfter } from './holidays';
 
 /** The user's own standing, and what is needed to preview a change to it. */
 export interface Training extends Standing {
@@ -33,6 +34,10 @@ function withWrite(facts: Facts, write: QueuedWrite, moment: Moment, timezone: s
       if (verdict !== 'counted') return facts;
       return withSession(facts, { date, capturedAtMs: Date.parse(capturedAt), timezone });
     }
+    case 'bookHoliday':
+    case 'endHoliday':
+    case 'deleteHoliday':
+      return { ...facts, holidays: holidaysAfter(facts.holidays, write) };
     default:
       return facts;
   }

@@ -2,6 +2,7 @@ import { type Partner, appPaths, describeOwnRisk, describePartnerRisk } from '@f
 import { type Href, router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { BookHolidayButton } from '@/components/holidays/BookHolidayButton';
 import { PauseRoutineButton } from '@/components/home/PauseRoutineButton';
 import { AskToSkipButton } from '@/components/skips/AskToSkipButton';
 import { Button } from '@/components/ui/button';
@@ -16,6 +17,7 @@ function OwnRisk({ training }: { training: Training }): ReactElement | null {
   const actions = (
     <View className="flex-row flex-wrap gap-2">
       <AskToSkipButton label="Ask for a skip" />
+      <BookHolidayButton variant="outline" />
       <PauseRoutineButton training={training} label="Pause" />
     </View>
   );

@@ -1,5 +1,4 @@
 import { type Group, LIMITS, appPaths } from '@fitness/core';
-import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { type ReactElement, useState } from 'react';
@@ -11,16 +10,7 @@ import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
-import { showToast } from '@/stores/toasts';
-
-async function copyCode(code: string): Promise<void> {
-  const copied = await setStringAsync(code).catch(() => false);
-  showToast(
-    copied
-      ? { tone: 'success', message: 'Code copied' }
-      : { tone: 'warning', message: `The code could not be copied. It is ${code}.` },
-  );
-}
+import { copyCode } from '@/lib/copy-code';
 
 export function GroupCodeCard({ group }: { group: Group }): ReactElement {
   const { code, name, members } = group;

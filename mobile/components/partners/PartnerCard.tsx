@@ -11,7 +11,7 @@ import { PartnerMenu } from './PartnerMenu';
 
 function thisWeek({ paused, covered, week }: Partner): string {
   if (paused) return 'Paused';
-  return covered ? 'On holiday' : `${weekScore(week)} this week`;
+  return covered ? 'Covered: on holiday' : `${weekScore(week)} this week`;
 }
 
 export function PartnerCard({ partner }: { partner: Partner }): ReactElement {

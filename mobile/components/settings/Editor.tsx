@@ -14,6 +14,8 @@ interface EditorProps {
   saveLabel?: string;
   changed: boolean;
   saving: Saving;
+  /** What stops it being saved. Shown beside the button, which stays in view. */
+  problem?: string;
   /** Closes the screen without a question. By default, once saved. */
   finished?: boolean;
   onSave: () => void;
@@ -26,6 +28,7 @@ export function Editor({
   saveLabel = 'Save',
   changed,
   saving,
+  problem,
   finished = saving.isSuccess,
   onSave,
   children,
@@ -33,6 +36,7 @@ export function Editor({
   const navigation = useNavigation();
   const [heldExit, setHeldExit] = useState<NavigationAction | null>(null);
   const [discarded, setDiscarded] = useState(false);
+  const error = problem ?? (saving.error && messageOf(saving.error));
   const guarded = changed && !finished && !discarded;
   usePreventRemove(guarded, ({ data }) => setHeldExit(data.action));
   useBrowserExit(guarded, () => setHeldExit({ type: 'GO_BACK' }));
@@ -50,7 +54,7 @@ export function Editor({
       title={title}
       footer={
         <>
-          {saving.error && <Notice tone="error" message={messageOf(saving.error)} />}
+          {error ? <Notice tone="error" message={error} /> : null}
           <Button label={saveLabel} loading={saving.isPending} onPress={onSave} />
         </>
       }

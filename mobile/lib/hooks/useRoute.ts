@@ -7,9 +7,13 @@ import { cacheKeys, refresh } from '@/lib/query/client';
 export function useRouteQuery<Name extends RouteName>(
   name: Name,
   request: RouteRequest<Name>,
-  { enabled = true } = {},
+  options: { enabled?: boolean; staleTime?: number } = {},
 ): UseQueryResult<RouteResponse<Name>> {
-  return useQuery({ queryKey: cacheKeys.one(name, request), queryFn: () => callApi(name, request), enabled });
+  return useQuery({
+    queryKey: cacheKeys.one(name, request),
+    queryFn: () => callApi(name, request),
+    ...options,
+  });
 }
 
 /** For a call that is no use without its answer, such as signing in. Other writes go through `useWrite`. */

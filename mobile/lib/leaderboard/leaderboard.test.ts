@@ -77,7 +77,7 @@ test('a row is spoken with its rank, wins and absence', () => {
   const { rowOf } = tableOf([1, 0]);
   expect(rowLabel(rowOf('Ana'), 2)).toBe('1st, Ana, 1 check-in, target 3, 4-week streak, 2 wins');
   expect(rowLabel({ ...rowOf('Ben'), absence: 'away' }, 0)).toBe(
-    'No rank, Ben, 0 check-ins, target 3, 4-week streak, away',
+    'No rank, Ben, 0 check-ins, target 3, 4-week streak, covered',
   );
 });
 

@@ -15,7 +15,7 @@ import { formatDuration } from '@/lib/format';
 
 type Rows = readonly LeaderboardRow[];
 
-export const ABSENCE_NAMES = { paused: 'Paused', away: 'Away' };
+export const ABSENCE_NAMES = { paused: 'Paused', away: 'Covered' };
 
 /** "4 d 5 h left", "5 h 12 min left". */
 export function timeLeft(leftMs: number): string {
@@ -72,7 +72,7 @@ export function rowLabel(row: LeaderboardRow, wins: number): string {
     `target ${row.target}`,
     `${row.streak}-week streak`,
     wins > 0 && counted(wins, 'win'),
-    row.absence,
+    row.absence && ABSENCE_NAMES[row.absence].toLowerCase(),
   ]
     .filter(Boolean)
     .join(', ');

@@ -70,13 +70,13 @@ function plain<Kind extends PlainKind>(
   title: string,
   lane: string,
   outdates: readonly RouteName[],
-): WritePolicy<RouteRequest<Kind>> {
+): WritePolicy<WriteRequests[Kind]> {
   return {
     title,
     lane: () => lane,
     retries: 1,
     outdates,
-    deliver: (request, { token }) => callApi(kind, request, { token }),
+    deliver: (request, { token }) => callApi(kind, request as RouteRequest<Kind>, { token }),
   };
 }
 

@@ -1,5 +1,7 @@
 import { BottomTabBar, Tabs } from 'expo-router/js-tabs';
+import Award from 'lucide-react-native/icons/award';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Gift from 'lucide-react-native/icons/gift';
 import House from 'lucide-react-native/icons/house';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -31,9 +33,11 @@ export default function TabsLayout(): ReactElement {
           </>
         )}
       >
+        <Tabs.Screen name="progress" options={tabOptions('Progress', Award)} />
         <Tabs.Screen name="partners" options={partnersOptions} />
         <Tabs.Screen name="index" options={tabOptions('Home', House)} />
         <Tabs.Screen name="calendar" options={tabOptions('Calendar', CalendarDays)} />
+        <Tabs.Screen name="rewards" options={tabOptions('Rewards', Gift)} />
       </Tabs>
       <SettingsPanel />
     </View>

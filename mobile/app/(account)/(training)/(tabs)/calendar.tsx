@@ -1,16 +1,25 @@
+import { router } from 'expo-router';
+import TreePalm from 'lucide-react-native/icons/tree-palm';
 import type { ReactElement } from 'react';
 import { TrainingCalendar } from '@/components/calendar/TrainingCalendar';
-import { Loaded } from '@/components/Loaded';
-import { Screen } from '@/components/ui/screen';
-import { usePullToRefresh } from '@/lib/hooks/usePullToRefresh';
+import { LoadedTab } from '@/components/shell/LoadedTab';
+import { ListRow } from '@/components/ui/list-row';
 import { useTraining } from '@/lib/hooks/useTraining';
 
 export default function CalendarTab(): ReactElement {
-  const query = useTraining();
-  const pullToRefresh = usePullToRefresh();
   return (
-    <Screen edges={[]} {...pullToRefresh} className="pb-24">
-      <Loaded query={query}>{(training) => <TrainingCalendar training={training} />}</Loaded>
-    </Screen>
+    <LoadedTab query={useTraining()}>
+      {(training) => (
+        <>
+          <TrainingCalendar training={training} />
+          <ListRow
+            title="Holidays"
+            subtitle="Book time away"
+            icon={TreePalm}
+            onPress={() => router.push('/holidays')}
+          />
+        </>
+      )}
+    </LoadedTab>
   );
 }

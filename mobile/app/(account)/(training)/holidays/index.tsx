@@ -1,0 +1,26 @@
+import { firstChangeableDate } from '@fitness/core';
+import type { ReactElement } from 'react';
+import { BookHolidayButton } from '@/components/holidays/BookHolidayButton';
+import { HolidayList } from '@/components/holidays/HolidayList';
+import { useHolidays } from '@/components/holidays/useHolidays';
+import { Loaded } from '@/components/Loaded';
+import { Screen } from '@/components/ui/screen';
+import { usePullToRefresh } from '@/lib/hooks/usePullToRefresh';
+import { useTraining } from '@/lib/hooks/useTraining';
+
+export default function HolidaysScreen(): ReactElement {
+  const training = useTraining();
+  const query = useHolidays();
+  const pullToRefresh = usePullToRefresh();
+  return (
+    <Screen title="Holidays" {...pullToRefresh} footer={<BookHolidayButton />}>
+      <Loaded query={training}>
+        {({ moment }) => (
+          <Loaded query={query}>
+            {(holidays) => <HolidayList holidays={holidays} today={firstChangeableDate(moment)} />}
+          </Loaded>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,80 @@
+import { MEDALS, type Medal, type MedalCode } from '@fitness/core';
+import type { LucideIcon } from 'lucide-react-native';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Crown from 'lucide-react-native/icons/crown';
+import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import Flame from 'lucide-react-native/icons/flame';
+import Footprints from 'lucide-react-native/icons/footprints';
+import Lock from 'lucide-react-native/icons/lock';
+import Trophy from 'lucide-react-native/icons/trophy';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Badge } from '@/components/ui/badge';
+import { Card } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { ProgressBar } from '@/components/ui/progress-bar';
+import { Text } from '@/components/ui/text';
+import { cn } from '@/lib/utils';
+
+const GLYPHS: Record<MedalCode, LucideIcon> = {
+  'first-check-in': Footprints,
+  'streak-4': Flame,
+  'streak-12': Trophy,
+  'streak-26': Crown,
+  'check-ins-50': Dumbbell,
+};
+
+function MedalCard({ code, progress, earnedAt }: Medal): ReactElement {
+  const { name, criterion, goal } = MEDALS[code];
+  return (
+    <Card role="article" aria-label={name} className="grow items-center gap-2 p-3">
+      <View
+        className={cn(
+          'h-14 w-14 items-center justify-center rounded-full',
+          earnedAt ? 'bg-primary' : 'bg-muted',
+        )}
+      >
+        <Icon as={GLYPHS[code]} tone={earnedAt ? 'onPrimary' : 'muted'} size={28} />
+      </View>
+      <View className="grow">
+        <Text className="text-center font-semibold">{name}</Text>
+        <Text variant="muted" className="text-center">
+          {criterion}
+        </Text>
+      </View>
+      {earnedAt ? (
+        <Badge label="Earned" tone="success" icon={CircleCheck} className="self-center" />
+      ) : (
+        <>
+          <ProgressBar label={`Progress to ${name}`} value={progress} max={goal} className="self-stretch" />
+          <Badge label={`Locked · ${progress}/${goal}`} icon={Lock} className="self-center" />
+        </>
+      )}
+    </Card>
+  );
+}
+
+export function MedalGrid({ medals }: { medals: Medal[] }): ReactElement {
+  const earned = medals.filter(({ earnedAt }) => earnedAt).length;
+  return (
+    <>
+      <View>
+        <Text variant="heading">
+          {earned} of {medals.length} earned
+        </Text>
+        <Text variant="muted">
+          {earned > 0
+            ? 'A medal is yours to keep, even if a streak ends.'
+            : 'Check in at a saved place to earn your first.'}
+        </Text>
+      </View>
+      <View className="-m-1.5 flex-row flex-wrap">
+        {medals.map((medal) => (
+          <View key={medal.code} className="w-1/2 p-1.5">
+            <MedalCard {...medal} />
+          </View>
+        ))}
+      </View>
+    </>
+  );
+}
