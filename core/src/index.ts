@@ -19,6 +19,7 @@ export * from './contract/support';
 export * from './contract/training';
 export * from './holidays/rules';
 export * from './leaderboard/ranking';
+export * from './memoized';
 export * from './progress/challenge';
 export * from './progress/medals';
 export * from './progress/wrap';

@@ -46,9 +46,9 @@ function tieBreakBetween(above: Contender | undefined, below: Contender): Placin
 /** In table order. No rank is shared, and members on 0 have none. */
 export function rankContenders<Each extends Contender>(contenders: readonly Each[]): (Each & Placing)[] {
   return [...contenders].sort(byPlace).map((contender, index, table) => ({
-    ...contender,
     rank: contender.checkIns > 0 ? index + 1 : null,
     lostTieBy: tieBreakBetween(table[index - 1], contender),
+    ...contender,
   }));
 }
 

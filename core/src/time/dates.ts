@@ -1,6 +1,7 @@
 import { UTCDate } from '@date-fns/utc';
 import { getISOWeek } from 'date-fns/getISOWeek';
 import { getISOWeekYear } from 'date-fns/getISOWeekYear';
+import { memoized } from '../memoized';
 import { DAY_MS } from './durations';
 
 /** `YYYY-MM-DD`. Such strings sort in date order, so they are compared directly. */
@@ -12,14 +13,16 @@ export const DAYS_IN_WEEK = 7;
 export const SUNDAY = 0;
 
 // Dates are labels with no zone. Stepping them on the UTC line is exact, since UTC has no short or long days.
-const dayNumberOf = (date: DateString): number => Date.parse(date) / DAY_MS;
+// A leaderboard converts the same twenty dates a thousand times, so the conversions are remembered.
+const dayNumberOf = memoized((date: DateString) => Date.parse(date) / DAY_MS);
+const dateOfDay = memoized((dayNumber: number) => new Date(dayNumber * DAY_MS).toISOString().slice(0, 10));
 
 export function utcDateOf(instantMs: number): DateString {
-  return new Date(instantMs).toISOString().slice(0, 10);
+  return dateOfDay(Math.floor(instantMs / DAY_MS));
 }
 
 export function addDays(date: DateString, days: number): DateString {
-  return utcDateOf((dayNumberOf(date) + days) * DAY_MS);
+  return dateOfDay(dayNumberOf(date) + days);
 }
 
 export function addWeeks(date: DateString, weeks: number): DateString {
@@ -32,13 +35,13 @@ export function daysBetween(from: DateString, to: DateString): number {
 
 /** Both ends included. */
 export function datesBetween(from: DateString, to: DateString): DateString[] {
-  return Array.from({ length: daysBetween(from, to) + 1 }, (_, index) => addDays(from, index));
+  const dates: DateString[] = [];
+  for (let day = dayNumberOf(from), last = dayNumberOf(to); day <= last; day += 1) dates.push(dateOfDay(day));
+  return dates;
 }
 
 /** 0 for Sunday to 6 for Saturday. */
-export function weekdayOf(date: DateString): number {
-  return new Date(date).getUTCDay();
-}
+export const weekdayOf = memoized((date: DateString): number => new Date(date).getUTCDay());
 
 export function mondayOf(date: DateString): DateString {
   return addDays(date, -((weekdayOf(date) + 6) % DAYS_IN_WEEK));
@@ -48,10 +51,10 @@ export function sundayOf(date: DateString): DateString {
   return addDays(mondayOf(date), DAYS_IN_WEEK - 1);
 }
 
-export function weekIdOf(date: DateString): WeekId {
+export const weekIdOf = memoized((date: DateString): WeekId => {
   const day = new UTCDate(date);
   return `${getISOWeekYear(day)}-W${String(getISOWeek(day)).padStart(2, '0')}`;
-}
+});
 
 export function mondayOfWeek(week: WeekId): DateString {
   // 4 January is always in week 1.

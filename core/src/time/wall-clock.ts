@@ -1,5 +1,6 @@
+import { memoized } from '../memoized';
 import { type DateString, addWeeks, mondayOf, utcDateOf } from './dates';
-import { MINUTE_MS } from './durations';
+import { DAY_MS, MINUTE_MS } from './durations';
 
 /** `HH:mm`. */
 export type TimeString = string;
@@ -14,9 +15,11 @@ export interface WallClock {
 
 export const WEEK_CLOSES_AT: TimeString = '06:00';
 
+const timeOfMinute = memoized((minute: number) => new Date(minute * MINUTE_MS).toISOString().slice(11, 16));
+
 export function wallClockWithOffset(instantMs: number, offsetMinutes: number): WallClock {
   const shiftedMs = instantMs + offsetMinutes * MINUTE_MS;
-  return { date: utcDateOf(shiftedMs), time: new Date(shiftedMs).toISOString().slice(11, 16) };
+  return { date: utcDateOf(shiftedMs), time: timeOfMinute(Math.floor((shiftedMs % DAY_MS) / MINUTE_MS)) };
 }
 
 function offsetMinutesAt(offsets: ZoneOffsets, instantMs: number): number {

@@ -1,3 +1,5 @@
+import { MINUTE_MS, wallClockWithOffset } from '@fitness/core';
+
 export interface Clock {
   nowMs(): number;
 }
@@ -5,6 +7,9 @@ export interface Clock {
 /** The only place where the server reads the time. Tests and the demo's history pass a clock of their own. */
 export const systemClock: Clock = { nowMs: () => Date.now() };
 
+/** As `toISOString`, which took a tenth of the time of a page of messages. */
 export function isoOf(instantMs: number): string {
-  return new Date(instantMs).toISOString();
+  const { date, time } = wallClockWithOffset(instantMs, 0);
+  const rest = String(instantMs % MINUTE_MS).padStart(5, '0');
+  return `${date}T${time}:${rest.slice(0, 2)}.${rest.slice(2)}Z`;
 }

@@ -4,6 +4,7 @@ import {
   type Home,
   type TimeString,
   type WallClock,
+  memoized,
   wallClockWithOffset,
 } from '@fitness/core';
 // The runtime's own zone data is stale on Node 20, so every conversion goes through this package's.
@@ -19,11 +20,11 @@ export function findZoneName(typed: string): string | undefined {
   return zoneNames.get(spellingOf(typed));
 }
 
-function zoneNamed(name: string): moment.MomentZone {
+const zoneNamed = memoized((name: string): moment.MomentZone => {
   const zone = moment.tz.zone(name);
   if (!zone) throw new Error(`Unknown time zone: ${name}`);
   return zone;
-}
+});
 
 // Moment counts minutes west of UTC.
 const eastward = (minutesWest: number): number => 0 - minutesWest;

@@ -8,6 +8,7 @@ import {
   sundayOf,
 } from '@fitness/core';
 import { sql } from 'kysely';
+import { prepared } from '../../platform/database/prepared';
 import type { Db } from '../../platform/database/tables';
 import type { Reading } from '../../platform/transaction';
 import { readTrainee } from '../training/trainee';
@@ -16,14 +17,17 @@ import { readTrainee } from '../training/trainee';
 // character of the user's id, so that everyone's check-ins do not queue for one row.
 const shardOf = (userId: string): string => userId.charAt(0);
 
-export async function tallyCheckIn(db: Db, userId: string, date: DateString): Promise<void> {
-  await db
+const raiseTally = prepared((db, { date, shard }: { date: DateString; shard: string }) =>
+  db
     .insertInto('checkInTallies')
-    .values({ date, shard: shardOf(userId), count: 1 })
+    .values({ date, shard, count: 1 })
     .onConflict((row) =>
       row.columns(['date', 'shard']).doUpdateSet((eb) => ({ count: eb('checkInTallies.count', '+', 1) })),
-    )
-    .execute();
+    ),
+);
+
+export async function tallyCheckIn(db: Db, userId: string, date: DateString): Promise<void> {
+  await raiseTally(db, { date, shard: shardOf(userId) });
 }
 
 export async function untallyCheckInsOf(db: Db, userId: string): Promise<void> {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { idList } from '../../platform/database/lists';
+import { found, prepared } from '../../platform/database/prepared';
 import type { Db } from '../../platform/database/tables';
 import { tell } from '../../platform/realtime';
 import { notFound } from '../../platform/refusal';
@@ -25,22 +26,21 @@ export type Member = Viewer & { displayName: string; avatarUrl: string | null };
 // The same answer whether a chat is missing or someone else's.
 export const noSuchChat = (): Error => notFound('chat');
 
-export function readMembers(db: Db, chatIds: string[]): Promise<Member[]> {
-  return db
+const selectMembers = prepared((db, chatIds: string[]) =>
+  db
     .selectFrom('chatMembers')
     .innerJoin('users', 'users.id', 'userId')
     .select(['chatId', 'userId', 'joinedSeq', 'displayName', 'avatarUrl'])
     .select((row) => blockedIdsOf(row.ref('chatMembers.userId')).as('blockedIds'))
-    .where('chatId', 'in', idList(chatIds))
-    .execute();
+    .where('chatId', 'in', chatIds),
+);
+
+export function readMembers(db: Db, chatIds: string[]): Promise<Member[]> {
+  return selectMembers(db, idList(chatIds));
 }
 
-export function readViewer(
-  db: Db,
-  chatId: string,
-  userId: string,
-): Promise<Viewer & { changeSeq: number; erasedSeq: number }> {
-  return db
+const selectViewer = prepared((db, { chatId, userId }: { chatId: string; userId: string }) =>
+  db
     .selectFrom('chatMembers')
     .innerJoin('chats', 'chats.id', 'chatId')
     .select([
@@ -51,23 +51,32 @@ export function readViewer(
       'erasedSeq',
       blockedIdsOf(userId).as('blockedIds'),
     ])
-    .where((row) => row.and({ chatId, userId }))
-    .executeTakeFirstOrThrow(noSuchChat);
+    .where((row) => row.and({ chatId, userId })),
+);
+
+export async function readViewer(
+  db: Db,
+  chatId: string,
+  userId: string,
+): Promise<Viewer & { changeSeq: number; erasedSeq: number }> {
+  return found(await selectViewer(db, { chatId, userId }), noSuchChat);
 }
 
-/** Takes a chat's next number, which also locks the chat until the commit: numbers follow commit order. */
-export async function nextSeq({ db }: Tx, chatId: string): Promise<number> {
-  const { changeSeq } = await db
+const advanceChat = prepared((db, chatId: string) =>
+  db
     .updateTable('chats')
     .set((row) => ({ changeSeq: row('changeSeq', '+', 1) }))
     .where('id', '=', chatId)
-    .returning('changeSeq')
-    .executeTakeFirstOrThrow(noSuchChat);
-  return changeSeq;
+    .returning('changeSeq'),
+);
+
+/** Takes a chat's next number, which also locks the chat until the commit: numbers follow commit order. */
+export async function nextSeq({ db }: Tx, chatId: string): Promise<number> {
+  return found(await advanceChat(db, chatId), noSuchChat).changeSeq;
 }
 
 /** The same for every chat that a user is in. They are locked in one order, so that two users cannot deadlock. */
-export function nextSeqInChatsOf({ db }: Tx, userId: string): Promise<{ id: string; changeSeq: number }[]> {
+export const nextSeqInChatsOf = prepared((db, userId: string) => {
   const memberships = db.selectFrom('chatMembers').select('chatId').where('userId', '=', userId);
   const locked = db
     .selectFrom('chats')
@@ -79,9 +88,8 @@ export function nextSeqInChatsOf({ db }: Tx, userId: string): Promise<{ id: stri
     .updateTable('chats')
     .set((row) => ({ changeSeq: row('changeSeq', '+', 1) }))
     .where('id', 'in', locked)
-    .returning(['id', 'changeSeq'])
-    .execute();
-}
+    .returning(['id', 'changeSeq']);
+});
 
 export async function createChat({ db }: Tx): Promise<string> {
   const id = randomUUID();
@@ -107,13 +115,16 @@ export async function addMember(tx: Tx, chatId: string, { id: userId, moment }: 
     .execute();
 }
 
-/** Tells a user's other devices, and everyone who shares a chat with them, that their standing changed. */
-export async function announceStanding(tx: Tx, userId: string): Promise<void> {
-  const companions = await tx.db
+const selectCompanions = prepared((db, userId: string) =>
+  db
     .selectFrom('chatMembers as mine')
     .innerJoin('chatMembers as theirs', 'theirs.chatId', 'mine.chatId')
     .select('theirs.userId')
-    .where('mine.userId', '=', userId)
-    .execute();
+    .where('mine.userId', '=', userId),
+);
+
+/** Tells a user's other devices, and everyone who shares a chat with them, that their standing changed. */
+export async function announceStanding(tx: Tx, userId: string): Promise<void> {
+  const companions = await selectCompanions(tx.db, userId);
   tell(tx, [userId, ...companions.map((companion) => companion.userId)], 'standing:changed', { userId });
 }

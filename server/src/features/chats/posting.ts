@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Message } from '@fitness/core';
+import { prepared } from '../../platform/database/prepared';
 import type { Tables } from '../../platform/database/tables';
 import { tell } from '../../platform/realtime';
 import type { Tx } from '../../platform/transaction';
@@ -44,9 +45,17 @@ interface Destination {
 }
 
 export async function destinationOf(tx: Tx, chatId: string): Promise<Destination> {
-  const changeSeq = await nextSeq(tx, chatId);
-  return { chats: [{ id: chatId, changeSeq }], members: await readMembers(tx.db, [chatId]) };
+  const [changeSeq, members] = await Promise.all([nextSeq(tx, chatId), readMembers(tx.db, [chatId])]);
+  return { chats: [{ id: chatId, changeSeq }], members };
 }
+
+const insertMessages = prepared((db, rows: Tables['messages'][]) =>
+  db
+    .insertInto('messages')
+    .values(rows)
+    .onConflict((row) => row.column('id').doNothing())
+    .returning('seq'),
+);
 
 /** The one way into a chat, for text and cards alike. An id that is already taken posts nothing. */
 export async function post(
@@ -67,32 +76,37 @@ export async function post(
     subjectId: draft.subjectId ?? null,
     createdAtMs: tx.nowMs,
   }));
-  const { numInsertedOrUpdatedRows } = await tx.db
-    .insertInto('messages')
-    .values(rows)
-    .onConflict((row) => row.column('id').doNothing())
-    .executeTakeFirstOrThrow();
-  if (!numInsertedOrUpdatedRows) return [];
+  if ((await insertMessages(tx.db, rows)).length === 0) return [];
 
   const senderName = members.find(({ userId }) => userId === draft.senderId)?.displayName ?? null;
-  const messages = rows.map((row) => messageOf({ ...row, senderName }, attachments));
+  const messages = rows.map((row) => messageOf({ senderName, ...row }, attachments));
   for (const message of messages) broadcast(tx, 'message:new', message, members);
   return messages;
 }
 
+const renumber = prepared((db, { id, changeSeq }: { id: string; changeSeq: number }) =>
+  db.updateTable('messages').set({ changeSeq }).where('id', '=', id),
+);
+
 /** Renumbers a changed message, so that catching up finds it, and sends it out again. */
 export async function republish(tx: Tx, row: MessageRow, changeSeq: number): Promise<Message> {
-  await tx.db.updateTable('messages').set({ changeSeq }).where('id', '=', row.id).execute();
+  const [members] = await Promise.all([
+    readMembers(tx.db, [row.chatId]),
+    renumber(tx.db, { id: row.id, changeSeq }),
+  ]);
   const [message] = (await withAttachments(tx, [{ ...row, changeSeq }])) as [Message];
-  broadcast(tx, 'message:updated', message, await readMembers(tx.db, [row.chatId]));
+  broadcast(tx, 'message:updated', message, members);
   return message;
 }
 
+const selectCards = prepared((db, subject: { type: Message['type']; subjectId: string }) =>
+  selectMessages(db)
+    .where((row) => row.and(subject))
+    .orderBy('chatId'),
+);
+
 /** Call after changing a check-in or a skip request that has cards. */
 export async function republishCards(tx: Tx, type: Message['type'], subjectId: string): Promise<void> {
-  const cards = await selectMessages(tx.db)
-    .where((row) => row.and({ subjectId, type }))
-    .orderBy('chatId')
-    .execute();
+  const cards = await selectCards(tx.db, { type, subjectId });
   for (const card of cards) await republish(tx, card, await nextSeq(tx, card.chatId));
 }

@@ -1,6 +1,7 @@
 import { type Chat, type ChatPreview, DELETED_USER, type Message, type RouteResponse } from '@fitness/core';
 import type { ExpressionBuilder, ExpressionWrapper, SqlBool } from 'kysely';
 import { idList } from '../../platform/database/lists';
+import { prepared } from '../../platform/database/prepared';
 import type { Db, Tables } from '../../platform/database/tables';
 import type { Reading } from '../../platform/transaction';
 import { hasBlocked } from '../blocks/queries';
@@ -37,6 +38,16 @@ async function shownTo(source: Reading, viewer: Viewer, rows: MessageRow[]): Pro
   return messages.map((message) => seenBy(viewer, message));
 }
 
+const selectPage = prepared((db, page: Viewer & { before: number; limit: number }) =>
+  selectMessages(db)
+    .where('chatId', '=', page.chatId)
+    .where('seq', '>', page.joinedSeq)
+    .where('seq', '<', page.before)
+    .where((row) => row.not(hasBlocked(page.userId, row.ref('senderId'))))
+    .orderBy('seq', 'desc')
+    .limit(page.limit),
+);
+
 // Both readers take the chat's number first, so that catching up from it can repeat a change but never miss one.
 
 export async function readPage(
@@ -46,16 +57,7 @@ export async function readPage(
   { limit, before }: { limit: number; before: number },
 ): Promise<RouteResponse<'listMessages'>> {
   const viewer = await readViewer(source.db, chatId, userId);
-  const rows = await selectMessages(source.db)
-    .where('chatId', '=', chatId)
-    .where('seq', '>', viewer.joinedSeq)
-    .where('seq', '<', before)
-    .$if(viewer.blockedIds !== null, (query) =>
-      query.where((row) => row.not(hasBlocked(userId, row.ref('senderId')))),
-    )
-    .orderBy('seq', 'desc')
-    .limit(limit + 1)
-    .execute();
+  const rows = await selectPage(source.db, { before, limit: limit + 1, ...viewer });
   const messages = await shownTo(source, viewer, rows.slice(0, limit).reverse());
   return { messages, hasOlder: rows.length > limit, changeSeq: viewer.changeSeq };
 }

@@ -8,6 +8,7 @@ import {
   isVerified,
   judgeCheckIn,
 } from '@fitness/core';
+import { found, prepared } from '../../platform/database/prepared';
 import { type Tables, flagOf } from '../../platform/database/tables';
 import { idTaken, invalid } from '../../platform/refusal';
 import type { Tx } from '../../platform/transaction';
@@ -17,7 +18,7 @@ import { republishCards } from '../chats/posting';
 import { alertOvertaken } from '../leaderboard/overtaking';
 import { awardMedals } from '../medals/medals';
 import { claimPhoto } from '../photos/photos';
-import { readPlaces } from '../places/places';
+import { type SavedPlace, readPlaces } from '../places/places';
 import { withdrawForTraining } from '../skips/withdrawals';
 import { refreshLedger } from '../training/facts';
 import { type Trainee, lockTrainee } from '../training/trainee';
@@ -46,13 +47,12 @@ function refuseUntimely(capturedAtMs: number, nowMs: number): void {
   }
 }
 
-async function judgedRow(tx: Tx, trainee: Trainee, input: CheckInInput): Promise<CheckInRow> {
+function judgedRow(trainee: Trainee, places: SavedPlace[], input: CheckInInput): CheckInRow {
   const { timezone, ledger, moment } = trainee;
   const capturedAtMs = Date.parse(input.capturedAt);
-  refuseUntimely(capturedAtMs, tx.nowMs);
+  refuseUntimely(capturedAtMs, moment.nowMs);
 
   const { date, time } = wallClockIn(timezone, capturedAtMs);
-  const places = await readPlaces(tx.db, trainee.id);
   const { verdict, place } = judgeCheckIn(
     { ...input, date, capturedAtMs, timezone },
     places,
@@ -72,7 +72,7 @@ async function judgedRow(tx: Tx, trainee: Trainee, input: CheckInInput): Promise
     localTime: time,
     timezone,
     capturedAtMs,
-    receivedAtMs: tx.nowMs,
+    receivedAtMs: moment.nowMs,
     verdict,
     firstVerdict: verdict,
     newPlace: flagOf(place !== null && capturedAtMs - place.drawnAtMs < NEW_PLACE_FOR_MS),
@@ -91,26 +91,35 @@ async function displaceLaterCapture(tx: Tx, userId: string, date: string): Promi
   await republishCards(tx, 'checkin', displaced.id);
 }
 
-export async function checkIn(tx: Tx, userId: string, input: CheckInInput): Promise<Answer> {
-  const trainee = await lockTrainee(tx, userId);
-  const earlier = await tx.db
+const selectOwn = prepared((db, own: { id: string; userId: string }) =>
+  db
     .selectFrom('checkIns')
     .select(['id', 'date', 'firstVerdict'])
-    .where((row) => row.and({ id: input.id, userId }))
-    .executeTakeFirst();
+    .where((row) => row.and(own)),
+);
+
+const insertCheckIn = prepared((db, row: CheckInRow) =>
+  db
+    .insertInto('checkIns')
+    .values(row)
+    .onConflict((existing) => existing.column('id').doNothing())
+    .returning('id'),
+);
+
+export async function checkIn(tx: Tx, userId: string, input: CheckInInput): Promise<Answer> {
+  const [trainee, [earlier], places] = await Promise.all([
+    lockTrainee(tx, userId),
+    selectOwn(tx.db, { id: input.id, userId }),
+    readPlaces(tx.db, userId),
+  ]);
   if (earlier) return answerOf(earlier);
 
-  const row = await judgedRow(tx, trainee, input);
+  const row = judgedRow(trainee, places, input);
   const counts = row.verdict === 'counted';
   const displaces = counts && trainee.ledger.facts.sessions.some(({ date }) => date === row.date);
   await claimPhoto(tx, userId, input.photoKey);
   if (displaces) await displaceLaterCapture(tx, userId, row.date);
-  await tx.db
-    .insertInto('checkIns')
-    .values(row)
-    .onConflict((existing) => existing.column('id').doNothing())
-    .returning('id')
-    .executeTakeFirstOrThrow(idTaken);
+  found(await insertCheckIn(tx.db, row), idTaken);
   if (counts) {
     await withdrawForTraining(tx, trainee, row.date);
     await awardMedals(tx, await refreshLedger(tx, trainee));

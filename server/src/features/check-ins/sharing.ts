@@ -7,7 +7,7 @@ import { post } from '../chats/posting';
 /** Posts a card in every chat that its author is in. */
 export async function shareCheckIn(tx: Tx, checkIn: CheckIn): Promise<void> {
   const { id: subjectId, userId: senderId } = checkIn;
-  const locked = await nextSeqInChatsOf(tx, senderId);
+  const locked = await nextSeqInChatsOf(tx.db, senderId);
   const everyone =
     locked.length > 0
       ? await readMembers(

@@ -1,6 +1,7 @@
 import { type CheckIn, SENT_LATE_AFTER_MS } from '@fitness/core';
 import { isoOf } from '../../platform/clock';
 import { idList } from '../../platform/database/lists';
+import { prepared } from '../../platform/database/prepared';
 import type { Db, Tables } from '../../platform/database/tables';
 
 /** The columns that other people may see. Coordinates are not among them. */
@@ -38,11 +39,10 @@ export function checkInOf(row: SharedCheckInRow): CheckIn {
   };
 }
 
+const selectByIds = prepared((db, ids: string[]) =>
+  db.selectFrom('checkIns').select(SHARED_CHECK_IN_COLUMNS).where('id', 'in', ids),
+);
+
 export async function readCheckIns(db: Db, ids: string[]): Promise<CheckIn[]> {
-  const rows = await db
-    .selectFrom('checkIns')
-    .select(SHARED_CHECK_IN_COLUMNS)
-    .where('id', 'in', idList(ids))
-    .execute();
-  return rows.map(checkInOf);
+  return (await selectByIds(db, idList(ids))).map(checkInOf);
 }

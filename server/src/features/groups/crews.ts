@@ -1,5 +1,5 @@
-import type { ExpressionBuilder, ExpressionWrapper, SqlBool } from 'kysely';
-import type { Tables } from '../../platform/database/tables';
+import { prepared } from '../../platform/database/prepared';
+import type { Db, Tables } from '../../platform/database/tables';
 import { notFound } from '../../platform/refusal';
 import type { Reading, Tx } from '../../platform/transaction';
 import { TRAINEE_COLUMNS, type Trainee, traineeOf } from '../training/trainee';
@@ -9,51 +9,49 @@ export type CrewMember = Trainee & { joinedSeq: number; joinedOn: string };
 /** A group with its members, in joining order. */
 export type Crew = Tables['groups'] & { members: CrewMember[] };
 
-type GroupFilter = (row: ExpressionBuilder<Tables, 'groups'>) => ExpressionWrapper<Tables, 'groups', SqlBool>;
-
 // The same answer whether a group is missing or someone else's.
 export const noSuchGroup = (): Error => notFound('group');
 
 /** One query, since each member's ledger is in their row. */
-async function readCrews({ db, nowMs }: Reading, filter: GroupFilter): Promise<Crew[]> {
-  const rows = await db
+const selectCrews = (db: Db) =>
+  db
     .selectFrom('groups')
-    .where(filter)
     .innerJoin('chatMembers', 'chatMembers.chatId', 'groups.chatId')
     .innerJoin('users', 'users.id', 'chatMembers.userId')
     .select([...TRAINEE_COLUMNS, 'joinedSeq', 'joinedOn'])
     .select(['groups.id as groupId', 'groups.openFrom as groupOpenFrom', 'groups.chatId'])
     .select(['name', 'code', 'ownerId', 'firstMonday'])
-    .orderBy('joinedSeq')
-    .execute();
+    .orderBy('joinedSeq');
 
+const selectCrew = prepared((db, groupId: string) => selectCrews(db).where('groups.id', '=', groupId));
+
+const selectCrewsOf = prepared((db, userId: string) =>
+  selectCrews(db).where(
+    'groups.chatId',
+    'in',
+    db.selectFrom('chatMembers').select('chatId').where('userId', '=', userId),
+  ),
+);
+
+function crewsIn(rows: Awaited<ReturnType<typeof selectCrew>>, nowMs: number): Crew[] {
   const crews = new Map<string, Crew>();
   for (const row of rows) {
-    const {
-      groupId: id,
-      groupOpenFrom: openFrom,
-      name,
-      code,
-      ownerId,
-      chatId,
-      firstMonday,
-      joinedSeq,
-      joinedOn,
-    } = row;
+    const { groupId: id, groupOpenFrom: openFrom, name, code, ownerId, chatId, firstMonday } = row;
     const crew = crews.get(id) ?? { id, name, code, ownerId, chatId, firstMonday, openFrom, members: [] };
-    crew.members.push({ ...traineeOf(row, nowMs), joinedSeq, joinedOn });
+    crew.members.push(
+      Object.assign(traineeOf(row, nowMs), { joinedSeq: row.joinedSeq, joinedOn: row.joinedOn }),
+    );
     crews.set(id, crew);
   }
   return [...crews.values()];
 }
 
-export async function findCrew(source: Reading, groupId: string): Promise<Crew | undefined> {
-  return (await readCrews(source, (row) => row('groups.id', '=', groupId)))[0];
+export async function findCrew({ db, nowMs }: Reading, groupId: string): Promise<Crew | undefined> {
+  return crewsIn(await selectCrew(db, groupId), nowMs)[0];
 }
 
-export function readCrewsOf(source: Reading, userId: string): Promise<Crew[]> {
-  const chatIds = source.db.selectFrom('chatMembers').select('chatId').where('userId', '=', userId);
-  return readCrews(source, (row) => row('groups.chatId', 'in', chatIds));
+export async function readCrewsOf({ db, nowMs }: Reading, userId: string): Promise<Crew[]> {
+  return crewsIn(await selectCrewsOf(db, userId), nowMs);
 }
 
 export function findMember(crew: Crew, userId: string): CrewMember | undefined {

@@ -1,6 +1,7 @@
 import { type AlertTopic, type InboxItem, type RouteResponse, appPaths } from '@fitness/core';
 import { isoOf } from '../../platform/clock';
 import { PAGE_SIZE, idList, nextPosition, pageOf } from '../../platform/database/lists';
+import { prepared } from '../../platform/database/prepared';
 import type { Db, Tables } from '../../platform/database/tables';
 import { tell } from '../../platform/realtime';
 import type { Tx } from '../../platform/transaction';
@@ -34,6 +35,14 @@ export async function listeningTo(
   return userIds.filter((id) => !muted.some(({ userId }) => userId === id));
 }
 
+const insertAlert = prepared((db, row: Row) =>
+  db
+    .insertInto('notifications')
+    .values(row)
+    .onConflict((existing) => existing.doNothing())
+    .returning('key'),
+);
+
 export async function notify(tx: Tx, userIds: string[], { topic, ...alert }: Alert): Promise<void> {
   if (userIds.length === 0) return;
   for (const userId of await listeningTo(tx.db, topic, userIds, alert.aboutUserId)) {
@@ -44,12 +53,7 @@ export async function notify(tx: Tx, userIds: string[], { topic, ...alert }: Ale
       read: 0,
       createdAtMs: tx.nowMs,
     } as const;
-    const { numInsertedOrUpdatedRows } = await tx.db
-      .insertInto('notifications')
-      .values(row)
-      .onConflict((existing) => existing.doNothing())
-      .executeTakeFirstOrThrow();
-    if (numInsertedOrUpdatedRows) tell(tx, [userId], 'notification:new', itemOf(row));
+    if ((await insertAlert(tx.db, row)).length > 0) tell(tx, [userId], 'notification:new', itemOf(row));
   }
 }
 

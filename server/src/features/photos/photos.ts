@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, MINUTE_MS } from '@fitness/core';
+import { found, prepared } from '../../platform/database/prepared';
 import type { Db } from '../../platform/database/tables';
 import { type Job, schedule } from '../../platform/jobs';
 import { PHOTO_SIZES, type PhotoSize, developPhoto } from '../../platform/photos/develop';
@@ -28,18 +29,21 @@ export async function storePhoto(
   return photoKey;
 }
 
+const deleteUpload = prepared((db, upload: { photoKey: string; userId: string }) =>
+  db
+    .deleteFrom('uploads')
+    .where((row) => row.and(upload))
+    .returning('photoKey'),
+);
+
 /** An upload can be claimed once, by the user who made it. */
 export async function claimPhoto({ db }: Tx, userId: string, photoKey: string): Promise<void> {
-  await db
-    .deleteFrom('uploads')
-    .where((row) => row.and({ photoKey, userId }))
-    .returning('photoKey')
-    .executeTakeFirstOrThrow(() =>
-      invalid(
-        'photo-unavailable',
-        'That photo is not yours, or already belongs to a check-in. Take a new one.',
-      ),
-    );
+  found(await deleteUpload(db, { photoKey, userId }), () =>
+    invalid(
+      'photo-unavailable',
+      'That photo is not yours, or already belongs to a check-in. Take a new one.',
+    ),
+  );
 }
 
 /** Of a user's check-ins and unclaimed uploads. */

@@ -1,4 +1,5 @@
 import { LIMITS, type Place, isMovedOrWidened } from '@fitness/core';
+import { prepared } from '../../platform/database/prepared';
 import type { Db } from '../../platform/database/tables';
 import { conflict, idTaken, notFound } from '../../platform/refusal';
 import type { Tx } from '../../platform/transaction';
@@ -6,14 +7,13 @@ import { lockTrainee } from '../training/trainee';
 
 export type SavedPlace = Place & { drawnAtMs: number };
 
-export function readPlaces(db: Db, userId: string): Promise<SavedPlace[]> {
-  return db
+export const readPlaces: (db: Db, userId: string) => Promise<SavedPlace[]> = prepared((db, userId) =>
+  db
     .selectFrom('places')
     .select(['id', 'name', 'lat', 'lng', 'radiusM', 'drawnAtMs'])
     .where('userId', '=', userId)
-    .orderBy('name')
-    .execute();
-}
+    .orderBy('name'),
+);
 
 export async function createPlace(tx: Tx, userId: string, place: Place): Promise<void> {
   await lockTrainee(tx, userId);

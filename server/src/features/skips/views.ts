@@ -2,6 +2,7 @@ import { DELETED_USER, type SkipRequest, skipStatusAt } from '@fitness/core';
 import type { SelectQueryBuilder } from 'kysely';
 import { isoOf } from '../../platform/clock';
 import { idList } from '../../platform/database/lists';
+import { prepared } from '../../platform/database/prepared';
 import type { Db, Tables } from '../../platform/database/tables';
 import { notFound } from '../../platform/refusal';
 import type { Reading } from '../../platform/transaction';
@@ -45,8 +46,10 @@ export function skipRequestOf(row: SkipRow, nowMs: number): SkipRequest {
   };
 }
 
+const selectByIds = prepared((db, ids: string[]) => selectSkips(db).where('id', 'in', ids));
+
 export async function readSkipRequests({ db, nowMs }: Reading, ids: string[]): Promise<SkipRequest[]> {
-  const rows = await selectSkips(db).where('id', 'in', idList(ids)).execute();
+  const rows = await selectByIds(db, idList(ids));
   return rows.map((row) => skipRequestOf(row, nowMs));
 }
 

@@ -1,5 +1,6 @@
 import { type DateString, type Facts, type RoutineHistory, settle } from '@fitness/core';
 import { sql } from 'kysely';
+import { prepared } from '../../platform/database/prepared';
 import type { Db } from '../../platform/database/tables';
 import type { Tx } from '../../platform/transaction';
 import type { Trainee } from './trainee';
@@ -65,6 +66,10 @@ export async function reachingBackTo<Each extends Trainee>(
   return { ...trainee, ledger: { settled: null, facts } };
 }
 
+const storeLedger = prepared((db, { id, ledger }: { id: string; ledger: string }) =>
+  db.updateTable('users').set({ ledger }).where('id', '=', id),
+);
+
 /** Works a locked trainee's ledger out again from the tables, keeping the weeks that are already settled. */
 export async function refreshLedger({ db }: Tx, trainee: Trainee): Promise<Trainee> {
   const { settled, facts } = trainee.ledger;
@@ -73,10 +78,6 @@ export async function refreshLedger({ db }: Tx, trainee: Trainee): Promise<Train
     { settled, facts: await readFacts(db, trainee.id, facts.routine, range) },
     trainee.moment,
   );
-  await db
-    .updateTable('users')
-    .set({ ledger: JSON.stringify(ledger) })
-    .where('id', '=', trainee.id)
-    .execute();
+  await storeLedger(db, { id: trainee.id, ledger: JSON.stringify(ledger) });
   return { ...trainee, ledger };
 }

@@ -1,5 +1,6 @@
-import { type Ledger, type Moment, type Person, firstOpenMonday, laterOf } from '@fitness/core';
-import type { Tables } from '../../platform/database/tables';
+import { type Ledger, type Moment, type Person, firstOpenMonday, laterOf, memoized } from '@fitness/core';
+import { found, prepared } from '../../platform/database/prepared';
+import type { Db, Tables } from '../../platform/database/tables';
 import { signedOut } from '../../platform/refusal';
 import type { Reading, Tx } from '../../platform/transaction';
 import { wallClockIn } from '../../platform/zones';
@@ -33,9 +34,12 @@ export function momentIn(timezone: string, closedBefore: string | null, nowMs: n
   return { today: wallClock.date, nowMs, openFrom: laterOf(firstOpenMonday(wallClock), closedBefore ?? '') };
 }
 
+// Keyed by the text just read, so it cannot be stale. A crew reads the same ledgers after each check-in.
+const ledgerIn = memoized((json: string) => JSON.parse(json) as Ledger);
+
 export function traineeOf(row: TraineeRow, nowMs: number): Trainee {
   const { id, displayName, avatarUrl, timezone } = row;
-  const ledger = JSON.parse(row.ledger) as Ledger;
+  const ledger = ledgerIn(row.ledger);
   return { id, displayName, avatarUrl, timezone, ledger, moment: momentIn(timezone, row.openFrom, nowMs) };
 }
 
@@ -43,12 +47,13 @@ export function personOf({ id, displayName, avatarUrl }: Trainee): Person {
   return { userId: id, displayName, avatarUrl };
 }
 
+const selectTrainee = (db: Db, userId: string) =>
+  db.selectFrom('users').select(TRAINEE_COLUMNS).where('id', '=', userId);
+const readRow = prepared(selectTrainee);
+const lockRow = prepared((db, userId: string) => selectTrainee(db, userId).forNoKeyUpdate());
+
 export async function findTrainee({ db, nowMs }: Reading, userId: string): Promise<Trainee | undefined> {
-  const row = await db
-    .selectFrom('users')
-    .select(TRAINEE_COLUMNS)
-    .where('id', '=', userId)
-    .executeTakeFirst();
+  const [row] = await readRow(db, userId);
   return row && traineeOf(row, nowMs);
 }
 
@@ -69,6 +74,5 @@ export async function lockTrainee(
   userId: string,
   ifDeleted: () => Error = signedOut,
 ): Promise<Trainee> {
-  const query = db.selectFrom('users').select(TRAINEE_COLUMNS).where('id', '=', userId).forNoKeyUpdate();
-  return traineeOf(await query.executeTakeFirstOrThrow(ifDeleted), nowMs);
+  return traineeOf(found(await lockRow(db, userId), ifDeleted), nowMs);
 }

@@ -1,20 +1,23 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { type Dialect, PostgresDialect, type PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 import type { Log } from '../log';
 import { perStatement } from './statement-cache';
 
-const POOL_SIZE = 10;
+const POOL_SIZE = 20;
 const CONNECT_TIMEOUT_MS = 10_000;
 
-export function createPool(connectionString: string, log: Log): pg.Pool {
+export function createPool(connectionString: string, log: Log, changes: pg.PoolConfig = {}): pg.Pool {
   const types = new pg.TypeOverrides();
   // Instants and counts fit a double, and SQLite returns them as numbers too.
   types.setTypeParser(pg.types.builtins.INT8, Number);
   const pool = new pg.Pool({
     connectionString,
     types,
+    pipeline: true,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    ...changes,
   });
 
   // Without both listeners, a restart of PostgreSQL ends this process.
@@ -25,20 +28,66 @@ export function createPool(connectionString: string, log: Log): pg.Pool {
   return pool;
 }
 
-/** Statements are named, so that each connection parses and plans them once. */
-export function postgresDialect(pool: pg.Pool): Dialect {
-  const nameOf = perStatement((_, index) => `s${index}`);
-  const preparing = new WeakMap<pg.PoolClient, PostgresPoolClient>();
+type Answer = Promise<pg.QueryResult>;
+type Statement = (client: pg.PoolClient) => Answer;
 
-  const connect = async (): Promise<PostgresPoolClient> => {
+const nameOf = perStatement((_, index) => `s${index}`);
+
+/** It is named, so that each connection parses and plans it once. */
+function statementOf(text: string, values: unknown[]): Statement {
+  return (client) =>
+    new Promise((resolve, reject) => {
+      // Given a config object instead, `pg` would copy it, slowly.
+      const query = new pg.Query(text, values, (error, result) => (error ? reject(error) : resolve(result)));
+      client.query(Object.assign(query, { name: values.length > 0 ? nameOf(text) : undefined }));
+    });
+}
+
+/** Statements that are started together leave in one packet, since sending costs more than answering. */
+function send(client: pg.PoolClient, statement: Statement): Answer {
+  const { stream } = client.connection;
+  stream.cork();
+  process.nextTick(() => stream.uncork());
+  return statement(client);
+}
+
+/** The reads of one turn of the event loop, whoever they are for, share a connection. */
+function readingTogether(pool: pg.Pool): (read: Statement) => Answer {
+  let batch: { reads: Statement[]; answers: Promise<Answer[]> } | undefined;
+
+  const sendAll = async (reads: Statement[]): Promise<Answer[]> => {
+    await nextTurn();
+    batch = undefined;
     const client = await pool.connect();
-    const wrapper = preparing.get(client) ?? {
-      query: ((text: string, values: unknown[]) =>
-        client.query({ name: values.length > 0 ? nameOf(text) : undefined, text, values })) as never,
-      release: () => client.release(),
+    const answers = reads.map((read) => send(client, read));
+    void Promise.allSettled(answers).then(() => client.release());
+    return answers;
+  };
+
+  return async (read) => {
+    const reads = batch?.reads ?? [];
+    const index = reads.push(read) - 1;
+    batch ??= { reads, answers: sendAll(reads) };
+    return (await batch.answers)[index] as Answer;
+  };
+}
+
+export function postgresDialect(pool: pg.Pool): Dialect {
+  const readTogether = readingTogether(pool);
+
+  // A transaction or a write takes a connection of its own at its first statement.
+  const connect = async (): Promise<PostgresPoolClient> => {
+    let own: pg.PoolClient | undefined;
+    const query = async (text: string, values: unknown[]): Promise<Partial<pg.QueryResult>> => {
+      const statement = statementOf(text, values);
+      if (!own && text.startsWith('select')) return readTogether(statement);
+      const answer = send((own ??= await pool.connect()), statement);
+      if (text !== 'begin') return answer;
+      // BEGIN leaves with the next statement. It fails only with its connection, and then so does that one.
+      answer.catch(() => undefined);
+      return {};
     };
-    preparing.set(client, wrapper);
-    return wrapper;
+    return { query: query as never, release: () => own?.release() };
   };
   return new PostgresDialect({ pool: { connect, end: () => pool.end() } });
 }

@@ -62,11 +62,11 @@ function addRoute(app: FastifyInstance, services: Services, api: Api, name: Rout
     async handler(request, reply) {
       const answer = await handler(
         {
-          ...(request.caller ?? { ip: request.ip }),
           params: spec.params?.parse(request.params),
           query: spec.query?.parse(request.query),
           body: spec.body?.parse(readJson(request)),
           file: spec.upload && (await readUpload(request, spec.upload)),
+          ...(request.caller ?? { ip: request.ip }),
         },
         services,
       );

@@ -17,7 +17,7 @@ function answerEvents(socket: Socket, services: Services, { handlers, countReque
     const spec: RouteSpec = routes[name];
     const handle = async (): Promise<unknown> => {
       countRequest(caller.userId);
-      return (handlers[name] as AnyHandler)({ ...caller, body: spec.body?.parse(payload) }, services);
+      return (handlers[name] as AnyHandler)({ body: spec.body?.parse(payload), ...caller }, services);
     };
     previous = previous
       .then(handle)
