@@ -1,6 +1,7 @@
 import { handlers, jobs } from './features';
 import { authenticate } from './features/account/sessions';
 import { type Clock, systemClock } from './platform/clock';
+import { joinCluster } from './platform/cluster';
 import { createHttpApp } from './platform/http/app';
 import { JobRunner } from './platform/jobs';
 import { perMinuteLimiter } from './platform/rate-limits';
@@ -18,6 +19,8 @@ export interface RunningServer {
 /** Migrates the database and listens. */
 export async function startServer(settings: Settings, clock: Clock = systemClock): Promise<RunningServer> {
   const services = await openServices(settings, clock);
+  const { DATABASE_URL } = settings;
+  const leaveCluster = DATABASE_URL ? await joinCluster(services.io, DATABASE_URL, services.log) : undefined;
   const countRequest = perMinuteLimiter(settings.RATE_LIMIT_PER_MINUTE, clock);
   const app = await createHttpApp(services, {
     handlers,
@@ -28,7 +31,7 @@ export async function startServer(settings: Settings, clock: Clock = systemClock
   const runner = new JobRunner(services, jobs);
   const stop = async (): Promise<void> => {
     await Promise.all([runner.stop(), app.close()]);
-    await services.db.destroy();
+    await Promise.all([leaveCluster?.(), services.db.destroy()]);
   };
 
   try {

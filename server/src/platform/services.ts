@@ -4,6 +4,7 @@ import { openDatabase } from './database/open';
 import type { Db } from './database/tables';
 import { type Log, createLog } from './log';
 import { type Mailer, createMailer } from './mail';
+import { bucketStore } from './photos/bucket-store';
 import { type PhotoStore, folderStore } from './photos/store';
 import { createRealtime } from './realtime';
 import type { Settings } from './settings';
@@ -19,6 +20,10 @@ export interface Services {
   io: Server;
 }
 
+export function photoStoreOf(settings: Settings): PhotoStore {
+  return settings.S3_URL ? bucketStore(settings.S3_URL, settings) : folderStore(settings.DATA_DIR);
+}
+
 export async function openServices(settings: Settings, clock: Clock): Promise<Services> {
   const log = createLog(settings);
   return {
@@ -26,7 +31,7 @@ export async function openServices(settings: Settings, clock: Clock): Promise<Se
     clock,
     log,
     db: await openDatabase(settings, log),
-    photos: folderStore(settings.DATA_DIR),
+    photos: photoStoreOf(settings),
     mailer: createMailer(settings),
     io: createRealtime(settings.CORS_ORIGIN),
   };

@@ -48,6 +48,12 @@ const settingsSchema = z
       .string()
       .regex(/^postgres(ql)?:\/\//, 'must be an address such as postgres://user@host/database')
       .optional(),
+    S3_URL: urlWith(/^https?$/, 'http://store.internal:8333/photos')
+      .transform((url) => url.replace(/\/+$/, ''))
+      .optional(),
+    S3_ACCESS_KEY_ID: z.string().optional(),
+    S3_SECRET_ACCESS_KEY: z.string().optional(),
+    S3_REGION: z.string().default('us-east-1'),
     PUBLIC_URL: urlWith(/^https?$/, 'https://train.example.com')
       .transform((url) => new URL(url).origin)
       .optional(),
@@ -88,7 +94,11 @@ const settingsSchema = z
       path: ['DEMO_SIGN_IN'],
       error: 'lets anyone sign in as anyone, so it needs a loopback HOST and no PUBLIC_URL',
     },
-  );
+  )
+  .refine((given) => !given.S3_URL || (given.S3_ACCESS_KEY_ID && given.S3_SECRET_ACCESS_KEY), {
+    path: ['S3_URL'],
+    error: 'needs S3_ACCESS_KEY_ID and S3_SECRET_ACCESS_KEY too',
+  });
 
 export type Settings = z.infer<typeof settingsSchema>;
 

@@ -17,27 +17,42 @@ const DEFAULTS: Environment = {
   RATE_LIMIT_PER_MINUTE: '1000000000',
 };
 
+/** Each has its own connections, sockets and jobs, and they share only the storage and the clock. */
+async function startAll(environment: Environment, ports: string[], clock: Clock): Promise<RunningServer[]> {
+  const running: RunningServer[] = [];
+  try {
+    for (const PORT of ports) running.push(await startServer(readSettings({ ...environment, PORT }), clock));
+    return running;
+  } catch (error) {
+    await Promise.all(running.map((server) => server.stop()));
+    throw error;
+  }
+}
+
 /** The real server on a loopback port, with throwaway storage. Its jobs run only when asked. */
 export class TestServer<ServerClock extends Clock = Clock> {
   /** Has no token. */
   readonly stranger = new Client(this);
 
+  private turn = 0;
+
   private constructor(
     readonly clock: ServerClock,
     private readonly storage: ThrowawayStorage,
     private environment: Environment,
-    private running: RunningServer,
+    private running: RunningServer[],
   ) {}
 
-  /** On PostgreSQL when `TEST_DATABASE_URL` is set. */
+  /** On PostgreSQL when `TEST_DATABASE_URL` is set. With `TEST_S3_URL` too it is two servers, used in turn. */
   static async start<ServerClock extends Clock>(
     clock: ServerClock,
     settings: Environment = {},
   ): Promise<TestServer<ServerClock>> {
     const storage = await createStorage();
     const environment = { ...DEFAULTS, ...storage.environment, ...settings };
+    const ports = [environment.PORT ?? '0', ...(environment.S3_URL ? ['0'] : [])];
     try {
-      return new TestServer(clock, storage, environment, await startServer(readSettings(environment), clock));
+      return new TestServer(clock, storage, environment, await startAll(environment, ports, clock));
     } catch (error) {
       await storage.remove();
       throw error;
@@ -45,31 +60,36 @@ export class TestServer<ServerClock extends Clock = Clock> {
   }
 
   get url(): string {
-    return this.running.url;
+    return (this.running[this.turn++ % this.running.length] as RunningServer).url;
   }
 
   get services(): Services {
-    return this.running.services;
+    return (this.running[0] as RunningServer).services;
+  }
+
+  get servicesOfEach(): Services[] {
+    return this.running.map(({ services }) => services);
   }
 
   signIn(profile?: Profile): Promise<Person> {
     return Person.signIn(this, profile);
   }
 
-  runJobs(): Promise<void> {
-    return this.running.jobs.runDue();
+  async runJobs(): Promise<void> {
+    await Promise.all(this.running.map(({ jobs }) => jobs.runDue()));
   }
 
   /** Goes down and keeps its data, for `restart`. */
-  halt(): Promise<void> {
-    return this.running.stop();
+  async halt(): Promise<void> {
+    await Promise.all(this.running.map((server) => server.stop()));
   }
 
   /** Comes back at the same address, with the same data. */
   async restart(changes: Environment = {}): Promise<void> {
     await this.halt();
-    this.environment = { ...this.environment, PORT: new URL(this.url).port, ...changes };
-    this.running = await startServer(readSettings(this.environment), this.clock);
+    this.environment = { ...this.environment, ...changes };
+    const ports = this.running.map(({ url }) => new URL(url).port);
+    this.running = await startAll(this.environment, ports, this.clock);
   }
 
   /** Stops for good, and removes its data. */

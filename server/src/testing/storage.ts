@@ -3,16 +3,28 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pg from 'pg';
+import type { Environment } from './server';
 
 export interface ThrowawayStorage {
-  environment: { DATA_DIR: string; DATABASE_URL?: string };
+  environment: Environment & { DATA_DIR: string };
   remove(): Promise<void>;
 }
 
-async function administer(connectionString: string, statement: string): Promise<void> {
+export async function administer(connectionString: string, statement: string): Promise<void> {
   const client = new pg.Client({ connectionString });
   await client.connect();
   await client.query(statement).finally(() => client.end());
+}
+
+/** A folder of its own in the bucket at `TEST_S3_URL`, whose user and password are the keys. */
+function bucketFolder(name: string): Environment {
+  if (!process.env.TEST_S3_URL) return {};
+  const { origin, pathname, username, password } = new URL(process.env.TEST_S3_URL);
+  return {
+    S3_URL: `${origin}${pathname}/${name}`,
+    S3_ACCESS_KEY_ID: username,
+    S3_SECRET_ACCESS_KEY: password,
+  };
 }
 
 /** An empty data folder and, when given a PostgreSQL server, an empty database of its own there. */
@@ -26,7 +38,7 @@ export async function createStorage(postgresUrl = process.env.TEST_DATABASE_URL)
   const url = new URL(postgresUrl);
   url.pathname = name;
   return {
-    environment: { DATA_DIR, DATABASE_URL: url.href },
+    environment: { DATA_DIR, DATABASE_URL: url.href, ...bucketFolder(name) },
     async remove() {
       await Promise.all([removeFolder(), administer(postgresUrl, `drop database ${name} with (force)`)]);
     },

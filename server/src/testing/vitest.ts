@@ -13,14 +13,14 @@ export async function serverForTest(settings?: Environment): Promise<TestServer<
 }
 
 /** The same, with Apple's and Google's sign-in turned on and answered by a stand-in. */
-export async function serverWithProviders(): Promise<{
+export async function serverWithProviders(settings?: Environment): Promise<{
   server: TestServer<MovableClock>;
   provider: IdentityProvider;
 }> {
   const clock = new MovableClock(MONDAY_NOON);
   const provider = await startIdentityProvider(clock);
   onTestFinished(provider.stop);
-  const server = await TestServer.start(clock, provider.settings);
+  const server = await TestServer.start(clock, { ...provider.settings, ...settings });
   onTestFinished(() => server.dispose());
   return { server, provider };
 }

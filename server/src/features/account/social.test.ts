@@ -102,7 +102,7 @@ test("the provider's name and picture fill what the user has not set", async () 
 test("deleting an account revokes Apple's token, and waits out an outage", async () => {
   const { server, provider, signIn } = await scene();
   await server.restart({ LOG_LEVEL: 'silent' });
-  const errors = vi.spyOn(server.services.log, 'error');
+  const errors = server.servicesOfEach.map(({ log }) => vi.spyOn(log, 'error'));
   const withCode = () => signIn('apple', {}, { authorizationCode: provider.authorizationCode() });
   const grants = async () => (await readEveryTable(server)).appleGrants.map(({ kind }) => kind);
   const aMinuteLater = async (read, expected) => {
@@ -116,7 +116,7 @@ test("deleting an account revokes Apple's token, and waits out an outage", async
   provider.failing = true;
   // The second leaves before their code is even exchanged.
   for (const { token } of [ada, await withCode()]) await new Client(server, token).call('deleteMe');
-  await aMinuteLater(() => errors.mock.calls.length, 2);
+  await aMinuteLater(() => errors.flatMap(({ mock }) => mock.calls).length, 2);
   expect(provider.refreshTokens.size).toBe(2);
 
   provider.failing = false;

@@ -1,9 +1,10 @@
-import { readdir, writeFile } from 'node:fs/promises';
+import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { DAY_MS, LIMITS, MINUTE_MS } from '@fitness/core';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { makePhoto } from '../../testing';
+import { listPhotoFiles } from '../../testing/contents';
 import { serverForTest } from '../../testing/vitest';
 
 async function setUp(settings) {
@@ -17,8 +18,7 @@ async function setUp(settings) {
     download,
     photosPath: join(DATA_DIR, 'photos'),
     roundTrip: async (file, size) => sharp(await download(await ada.uploadPhoto(file), size)),
-    storedFiles: async () =>
-      (await readdir(DATA_DIR, { recursive: true })).filter((path) => path.endsWith('.jpg')),
+    storedFiles: () => listPhotoFiles(server),
   };
 }
 
@@ -163,7 +163,7 @@ test('an upload that no check-in claims is cleared after 24 hours', async () => 
 });
 
 test('a disk that cannot be written is a fault to retry, not a refusal', async () => {
-  const { ada, photosPath } = await setUp({ LOG_LEVEL: 'silent' });
+  const { ada, photosPath } = await setUp({ LOG_LEVEL: 'silent', S3_URL: '' });
   await writeFile(photosPath, 'a file where the folder belongs');
   await expect(ada.uploadPhoto()).rejects.toMatchObject({ status: 503, code: 'unavailable' });
 });

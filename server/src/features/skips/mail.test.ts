@@ -12,13 +12,14 @@ async function setUp() {
   await ada.saveRoutine();
   const chatId = await pair(ada, ben);
   const request = await askToSkip(ada, ben, FRIDAY, 'Dentist');
-  const send = vi.spyOn(server.services.mailer, 'send');
+  const sends = server.servicesOfEach.map(({ mailer }) => vi.spyOn(mailer, 'send'));
+  const tries = () => sends.flatMap(({ mock }) => mock.results);
   // Mail leaves after the job's commit, so the job's end is not the mail's.
   async function triesBy(time) {
     await runJobsAt(server, `2027-01-04T${time}Z`);
-    await Promise.allSettled(send.mock.results.map(({ value }) => value));
+    await Promise.allSettled(tries().map(({ value }) => value));
     await ada.call('getMe');
-    return send.mock.calls.length;
+    return tries().length;
   }
   return { server, mail, ada, ben, chatId, request, triesBy };
 }
@@ -66,11 +67,11 @@ test('a mail that met an outage is sent once afterwards, even across a restart',
 
   mail.failing = false;
   await server.restart();
-  const send = vi.spyOn(server.services.mailer, 'send');
+  const sends = server.servicesOfEach.map(({ mailer }) => vi.spyOn(mailer, 'send'));
   await runJobsAt(server, '2027-01-04T12:20Z');
   await expect.poll(() => mail.inbox, { timeout: 5000 }).toMatchObject([{ to: [ben.email] }]);
   await runJobsAt(server, '2027-01-04T18:00Z');
-  expect(send).toHaveBeenCalledOnce();
+  expect(sends.flatMap(({ mock }) => mock.calls)).toHaveLength(1);
 });
 
 test('an address that the mail server rejects is not tried again', async () => {

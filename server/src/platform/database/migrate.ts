@@ -3,7 +3,7 @@ import { checkInTables } from './migrations/001-check-ins';
 import { partnerTables } from './migrations/002-partners';
 import { groupTables } from './migrations/003-groups';
 import { progressAndSafetyTables } from './migrations/004-progress-and-safety';
-import type { Db } from './tables';
+import type { Db, Tables } from './tables';
 
 /** SQL that both databases accept, in order. A released migration is never edited or removed. */
 const MIGRATIONS: Record<string, string> = {
@@ -13,13 +13,31 @@ const MIGRATIONS: Record<string, string> = {
   '004-progress-and-safety': progressAndSafetyTables,
 };
 
+export const TABLE_NAMES = Object.values(MIGRATIONS).flatMap((script) =>
+  [...script.matchAll(/create table "(\w+)"/g)].map(([, name]) => name as keyof Tables),
+);
+
 const MIGRATION_LOCK_ID = 20_270_104;
+
+// Socket.IO's adapter passes an event through this when it is too large for a notification.
+const EVENT_ATTACHMENTS = sql`create unlogged table if not exists "socket_io_attachments" (
+  "id" bigserial unique, "created_at" timestamptz default now(), "payload" bytea
+)`;
+
+async function readApplied(db: Db): Promise<string[]> {
+  return (await db.selectFrom('migrations').select('name').orderBy('name').execute()).map(({ name }) => name);
+}
+
+export async function isUpToDate(db: Db): Promise<boolean> {
+  return (await readApplied(db)).join() === Object.keys(MIGRATIONS).join();
+}
 
 // Kysely's migrator takes no lock and no transaction on SQLite, and two processes may start at once.
 export async function migrate(db: Db): Promise<void> {
   await db.transaction().execute(async (tx) => {
     if (tx.getExecutor().adapter instanceof PostgresAdapter) {
       await sql`select pg_advisory_xact_lock(${sql.lit(MIGRATION_LOCK_ID)})`.execute(tx);
+      await EVENT_ATTACHMENTS.execute(tx);
     }
     await tx.schema
       .createTable('migrations')
@@ -27,7 +45,7 @@ export async function migrate(db: Db): Promise<void> {
       .addColumn('name', 'text', (column) => column.primaryKey())
       .execute();
 
-    const applied = (await tx.selectFrom('migrations').select('name').execute()).map(({ name }) => name);
+    const applied = await readApplied(tx);
     if (applied.some((name) => !(name in MIGRATIONS))) {
       throw new Error(
         'This database was written by a newer release. Upgrade the server, or restore a backup.',

@@ -1,9 +1,12 @@
 import { mkdir, open, readFile, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 
+export class MissingPhoto extends Error {}
+
 export interface PhotoStore {
   /** Resolves once the bytes would survive a power cut. */
   put(name: string, bytes: Uint8Array): Promise<void>;
+  /** Throws `MissingPhoto` if it is not there. */
   get(name: string): Promise<Buffer>;
   /** Removing what is not there succeeds. */
   remove(name: string): Promise<void>;
@@ -27,7 +30,10 @@ export function folderStore(dataDir: string): PhotoStore {
       await syncFolder(dirname(path));
       if (firstCreated) await syncFolder(dirname(firstCreated));
     },
-    get: (name) => readFile(pathOf(name)),
+    get: (name) =>
+      readFile(pathOf(name)).catch((error: NodeJS.ErrnoException) => {
+        throw error.code === 'ENOENT' ? new MissingPhoto(name) : error;
+      }),
     remove: (name) => rm(pathOf(name), { force: true }),
   };
 }
