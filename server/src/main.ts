@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { program } from 'commander';
+import { backupCommand, moveCommand, restoreCommand } from './cli/backups';
 import { challengeCommand } from './cli/challenge';
 import { offersCommand } from './cli/offers';
 import { ticketsCommand } from './cli/tickets';
@@ -15,10 +16,15 @@ function settings(): Settings {
 
 program
   .name('fitness-accountability')
-  .description('Settings come from the environment. The commands work while the server runs.')
+  .description(
+    'Settings come from the environment. Offers, tickets, the challenge and backups work while the server runs.',
+  )
   .addCommand(offersCommand)
   .addCommand(ticketsCommand)
   .addCommand(challengeCommand)
+  .addCommand(backupCommand)
+  .addCommand(restoreCommand)
+  .addCommand(moveCommand)
   .command('serve')
   .description('serve the API and the web app (the default)')
   // Loaded late, so that the other commands start without the whole server.

@@ -1,32 +1,19 @@
-import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
-import { join } from 'node:path';
 import { DAY_MS, addWeeks, utcDateOf } from '@fitness/core';
 import { expect, onTestFinished, test } from 'vitest';
 import { createStorage } from '../testing';
+import { runCommand } from '../testing/command';
 import { pair } from '../testing/partners';
 import { serverForTest } from '../testing/vitest';
 import { typedCount, typedDate } from './fields';
-
-function run(environment, ...words) {
-  const command = ['--import', 'tsx', join(import.meta.dirname, '../main.ts'), ...words];
-  return new Promise<{ code: unknown; out: string; err: string }>((resolve) => {
-    execFile(
-      process.execPath,
-      command,
-      { env: { PATH: process.env.PATH, ...environment } },
-      (error, out, err) => resolve({ code: error?.code ?? 0, out, err }),
-    );
-  });
-}
 
 async function runningServer() {
   const server = await serverForTest();
   server.clock.set(Date.now());
   const { DATA_DIR, DATABASE_URL } = server.services.settings;
   const ada = await server.signIn({ displayName: 'Ada', email: 'ada@example.com' });
-  return { server, ada, operator: (...words) => run({ DATA_DIR, DATABASE_URL }, ...words) };
+  return { server, ada, operator: (...words) => runCommand({ DATA_DIR, DATABASE_URL }, ...words) };
 }
 
 const failure = (cause) => ({ code: 1, out: '', err: expect.stringContaining(cause) });
@@ -135,9 +122,9 @@ test('help, a mistyped command and a wrong folder each say what to do, and creat
   const { environment, remove } = await createStorage('');
   onTestFinished(remove);
   const [help, mistyped, misplaced] = await Promise.all([
-    run(environment, 'offers', 'add', '--help'),
-    run(environment, 'ofers'),
-    run(environment, 'offers', 'list'),
+    runCommand(environment, 'offers', 'add', '--help'),
+    runCommand(environment, 'ofers'),
+    runCommand(environment, 'offers', 'list'),
   ]);
   expect(help).toMatchObject({ code: 0, out: expect.stringContaining('--expires <date>') });
   expect([mistyped, misplaced]).toEqual([

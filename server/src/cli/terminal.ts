@@ -16,6 +16,10 @@ function harmless(line: string): string {
   return line.replace(CONTROLS, (control) => `\\u${control.charCodeAt(0).toString(16).padStart(4, '0')}`);
 }
 
+export function print(lines: string[]): void {
+  process.stdout.write(`${lines.map(harmless).join('\n')}\n`);
+}
+
 /** Runs an operator's command on the server's database, and prints the lines that it returns. */
 export async function operate(command: (db: Db) => Promise<string[]>): Promise<void> {
   const settings = readSettings(process.env);
@@ -26,8 +30,7 @@ export async function operate(command: (db: Db) => Promise<string[]>): Promise<v
     );
   }
   const db = await openDatabase(settings, createLog(settings));
-  const lines = await command(db).finally(() => db.destroy());
-  process.stdout.write(`${lines.map(harmless).join('\n')}\n`);
+  print(await command(db).finally(() => db.destroy()));
 }
 
 /** Makes a schema the parser of an argument or option. */

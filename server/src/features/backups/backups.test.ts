@@ -1,0 +1,113 @@
+import { randomUUID } from 'node:crypto';
+import { readdir } from 'node:fs/promises';
+import { join } from 'node:path';
+import { expect, onTestFinished, test } from 'vitest';
+import { TABLE_NAMES } from '../../platform/database/migrate';
+import { Client, createStorage } from '../../testing';
+import { runCommand } from '../../testing/command';
+import { listPhotoFiles, readEveryTable } from '../../testing/contents';
+import { useEveryFeature } from '../../testing/every-feature';
+import { pair } from '../../testing/partners';
+import { serverForTest, serverWithProviders } from '../../testing/vitest';
+import { fileNameOf } from '../photos/photos';
+
+const done = (words) => ({ code: 0, out: expect.stringContaining(words), err: '' });
+const failed = (words) => ({ code: 1, out: '', err: expect.stringContaining(words) });
+
+function storageOf({ services: { settings } }) {
+  const { DATA_DIR, DATABASE_URL, S3_URL, S3_ACCESS_KEY_ID, S3_SECRET_ACCESS_KEY } = settings;
+  return { DATA_DIR, DATABASE_URL, S3_URL, S3_ACCESS_KEY_ID, S3_SECRET_ACCESS_KEY };
+}
+
+async function newFolder() {
+  const { environment, remove } = await createStorage('');
+  onTestFinished(remove);
+  return { parent: environment.DATA_DIR, folder: join(environment.DATA_DIR, 'backup') };
+}
+
+async function contentsOf(server) {
+  const tables = Object.entries(await readEveryTable(server));
+  const files = await listPhotoFiles(server);
+  return {
+    tables: Object.fromEntries(
+      tables.map(([name, rows]) => [name, rows.map((row) => JSON.stringify(row)).sort()]),
+    ),
+    photos: await Promise.all(files.map(async (name) => [name, await server.services.photos.get(name)])),
+  };
+}
+
+test('a restored backup has every row and photo, and is never laid over accounts', async () => {
+  const { server, provider } = await serverWithProviders();
+  await useEveryFeature(server, provider);
+  const [{ folder }, replacement] = [await newFolder(), await serverForTest()];
+  const tables = (await server.services.db.introspection.getTables()).map(({ name }) => name);
+  expect(tables.filter((name) => !/^(migrations|socket_io)/.test(name)).sort()).toEqual(
+    TABLE_NAMES.toSorted(),
+  );
+
+  expect(await runCommand(storageOf(server), 'backup', folder)).toEqual(done('Backed up'));
+  await replacement.runJobs();
+  expect(await runCommand(storageOf(replacement), 'restore', folder)).toEqual(done('Restored'));
+  const original = await contentsOf(server);
+  expect(await contentsOf(replacement)).toEqual(original);
+
+  expect(
+    await Promise.all([
+      runCommand(storageOf(server), 'backup', folder),
+      runCommand(storageOf(server), 'restore', folder),
+      runCommand(storageOf(replacement), 'restore', join(folder, 'mistyped')),
+    ]),
+  ).toEqual([failed('already exists'), failed('already has accounts'), failed('There is no fitness.sqlite')]);
+  expect(await contentsOf(server)).toEqual(original);
+});
+
+test('a backup taken during writes is of one instant, and the writes go on', async () => {
+  const [server, { folder }] = [await serverForTest(), await newFolder()];
+  const [ada, ben] = [await server.signIn(), await server.signIn()];
+  const chatId = await pair(ada, ben);
+  await ada.checkIn();
+
+  let answer;
+  void runCommand(storageOf(server), 'backup', folder).then((ended) => (answer = ended));
+  while (!answer)
+    await Promise.all([
+      ada.checkIn(),
+      ben.call('sendMessage', { body: { id: randomUUID(), chatId, body: 'Hi' } }),
+    ]);
+  expect(answer).toEqual(done('Backed up 2 accounts'));
+
+  const copy = await serverForTest({ DATA_DIR: folder, DATABASE_URL: '', S3_URL: '' });
+  const { checkIns, messages, chats } = await readEveryTable(copy);
+  expect(checkIns.length).toBeGreaterThan(1);
+  expect(messages.filter(({ type }) => type === 'checkin')).toHaveLength(checkIns.length);
+  expect(chats).toMatchObject([{ changeSeq: Math.max(...messages.map(({ seq }) => seq)) }]);
+  const adaAgain = new Client(copy, ada.token);
+  for (const { photoKey } of checkIns) await adaAgain.call('getPhoto', { params: { photoKey }, query: {} });
+});
+
+test('a missing photo is reported, and a backup that finds none fails and leaves nothing', async () => {
+  const [server, { parent, folder }] = [await serverForTest(), await newFolder()];
+  const ada = await server.signIn();
+  const [first, second] = [await ada.uploadPhoto(), await ada.uploadPhoto()];
+  for (const photoKey of [first, second]) await ada.checkIn({ photoKey });
+
+  await server.services.photos.remove(fileNameOf(first, 'full'));
+  expect(await runCommand(storageOf(server), 'backup', folder)).toEqual(
+    done('1 photo (1 photo could not be found)'),
+  );
+  await server.services.photos.remove(fileNameOf(second, 'full'));
+  expect(await runCommand(storageOf(server), 'backup', `${folder}-2`)).toEqual(failed('None of the photos'));
+  expect(await readdir(parent)).toEqual(['backup']);
+});
+
+test.runIf(process.env.TEST_DATABASE_URL)(
+  'one command moves a SQLite installation to PostgreSQL',
+  async () => {
+    const { server, provider } = await serverWithProviders({ DATABASE_URL: '', S3_URL: '' });
+    await useEveryFeature(server, provider);
+    const moved = await serverForTest({ DATA_DIR: server.services.settings.DATA_DIR });
+
+    expect(await runCommand(storageOf(moved), 'move-to-postgres')).toEqual(done('Moved'));
+    expect(await contentsOf(moved)).toEqual(await contentsOf(server));
+  },
+);

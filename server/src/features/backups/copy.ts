@@ -1,0 +1,108 @@
+import { mkdir } from 'node:fs/promises';
+import { sql } from 'kysely';
+import { TABLE_NAMES } from '../../platform/database/migrate';
+import { type DatabaseSettings, openDatabase } from '../../platform/database/open';
+import { type Snapshot, withSnapshot } from '../../platform/database/snapshot';
+import type { Db, Tables } from '../../platform/database/tables';
+import type { Log } from '../../platform/log';
+import { PHOTO_SIZES } from '../../platform/photos/develop';
+import { MissingPhoto, type PhotoStore } from '../../platform/photos/store';
+import { fileNameOf } from '../photos/photos';
+
+/** Where a server keeps everything. A backup is one too: a SQLite file and a folder of photos. */
+export interface Installation {
+  database: DatabaseSettings;
+  photos: PhotoStore;
+}
+
+export interface Copied {
+  accounts: number;
+  photos: number;
+  /** Check-ins whose photo was not there, as when it is removed during a backup. They are kept without it. */
+  missingPhotos: number;
+}
+
+const PHOTOS_AT_ONCE = 16;
+
+/** The tables that others refer to, in the order that they must be filled. */
+const REFERRED_TO: (keyof Tables)[] = ['users', 'chats', 'groups', 'messages'];
+
+async function refuseUnlessEmpty(db: Db): Promise<void> {
+  const ids = db.selectFrom('users').select('id').unionAll(db.selectFrom('offers').select('id'));
+  if (await ids.limit(1).executeTakeFirst()) {
+    throw new Error('The destination already has accounts or offers. Name an empty database or data folder.');
+  }
+}
+
+async function copyRows(snapshot: Snapshot, db: Db): Promise<void> {
+  for (const table of new Set([...REFERRED_TO, ...TABLE_NAMES])) {
+    // A server that has only been started leaves rows of its own, such as its jobs.
+    await sql`delete from ${sql.table(table)}`.execute(db);
+    for await (const rows of snapshot(table)) await db.insertInto(table).values(rows).execute();
+  }
+}
+
+async function copyPhoto(from: PhotoStore, to: PhotoStore, photoKey: string): Promise<boolean> {
+  try {
+    for (const name of PHOTO_SIZES.map((size) => fileNameOf(photoKey, size))) {
+      const bytes = await from.get(name);
+      if (to !== from) await to.put(name, bytes);
+    }
+    return true;
+  } catch (error) {
+    if (error instanceof MissingPhoto) return false;
+    throw error;
+  }
+}
+
+/** Returns how many were copied, and the keys of those that were not there. */
+async function copyPhotosOf(
+  db: Db,
+  table: 'checkIns' | 'uploads',
+  copy: (photoKey: string) => Promise<boolean>,
+): Promise<{ copied: number; missing: string[] }> {
+  const rows = await db.selectFrom(table).select('photoKey').execute();
+  const waiting = rows.flatMap(({ photoKey }) => photoKey ?? []);
+  const [total, missing] = [waiting.length, [] as string[]];
+  while (waiting.length > 0) {
+    const some = waiting.splice(-PHOTOS_AT_ONCE);
+    await Promise.all(some.map(async (key) => (await copy(key)) || missing.push(key)));
+  }
+  return { copied: total - missing.length, missing };
+}
+
+async function copyPhotos(db: Db, from: PhotoStore, to: PhotoStore): Promise<Omit<Copied, 'accounts'>> {
+  const copy = (photoKey: string): Promise<boolean> => copyPhoto(from, to, photoKey);
+  const { copied, missing } = await copyPhotosOf(db, 'checkIns', copy);
+  // Every photo missing means the wrong folder or bucket, and the copy must not pass for a whole one.
+  if (copied === 0 && missing.length > 0)
+    throw new Error('None of the photos was found. Check where they are kept.');
+  for (const key of missing)
+    await db.updateTable('checkIns').set({ photoKey: null }).where('photoKey', '=', key).execute();
+  for (const key of (await copyPhotosOf(db, 'uploads', copy)).missing) {
+    await db.deleteFrom('uploads').where('photoKey', '=', key).execute();
+  }
+  return { photos: copied, missingPhotos: missing.length };
+}
+
+/** All or nothing: a copy that fails leaves the destination's database empty, and can be run again. */
+export async function copyInstallation(from: Installation, to: Installation, log: Log): Promise<Copied> {
+  const scratchDir = to.database.DATA_DIR;
+  await mkdir(scratchDir, { recursive: true, mode: 0o700 });
+  return withSnapshot(from.database, { scratchDir, log }, async (snapshot) => {
+    const destination = await openDatabase(to.database, log);
+    const fill = async (db: Db): Promise<Copied> => {
+      await refuseUnlessEmpty(db);
+      await copyRows(snapshot, db);
+      const { accounts } = await db
+        .selectFrom('users')
+        .select((row) => row.fn.countAll<number>().as('accounts'))
+        .executeTakeFirstOrThrow();
+      return { accounts, ...(await copyPhotos(db, from.photos, to.photos)) };
+    };
+    return destination
+      .transaction()
+      .execute(fill)
+      .finally(() => destination.destroy());
+  });
+}
