@@ -1,0 +1,100 @@
+import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { addDays, utcDateOf } from '@fitness/core';
+import { expect, test } from 'vitest';
+import { systemClock } from '../server/src/platform/clock';
+import { Person } from '../server/src/testing';
+import { decide, pair, stateOf } from '../server/src/testing/partners';
+import { POSTGRES_URL, processForTest, storageForTest, untilAnswered } from './support';
+
+/** Writes of every kind, each repeated with its id until it is acknowledged, and never after. */
+async function keepWriting(host, isOver) {
+  const [ada, ben] = [await Person.signIn(host), await Person.signIn(host)];
+  await ada.saveRoutine();
+  const chatId = await pair(ada, ben);
+  const date = addDays(utcDateOf(Date.now()), 3);
+
+  const kinds = {
+    async text() {
+      const body = { id: randomUUID(), chatId, body: 'Still here' };
+      return (await untilAnswered(() => ben.call('sendMessage', { body }))).message;
+    },
+    async checkin() {
+      const body = await untilAnswered(() => ada.draftCheckIn());
+      await untilAnswered(() => ada.call('createCheckIn', { body }));
+      return body;
+    },
+    async skip() {
+      const body = { id: randomUUID(), partnerId: ben.id, date };
+      const request = await untilAnswered(() => ada.call('requestSkip', { body }));
+      return untilAnswered(() => decide(ben, request, 'declined'));
+    },
+  };
+  const written = Promise.all(
+    Object.entries(kinds).map(async ([kind, write]) => {
+      const acknowledged = [];
+      while (!isOver()) acknowledged.push(await write());
+      return [kind, acknowledged];
+    }),
+  );
+  return { ada, chatId, written: written.then(Object.fromEntries) };
+}
+
+async function readWholeChat(person, chatId, before) {
+  const { messages, hasOlder } = await person.call('listMessages', {
+    params: { chatId },
+    query: { limit: 100, before },
+  });
+  return hasOlder ? [...(await readWholeChat(person, chatId, messages[0].seq)), ...messages] : messages;
+}
+
+const SETUPS = [
+  { name: 'one process on SQLite', postgresUrl: '', count: 1, kills: 50 },
+  ...(POSTGRES_URL
+    ? [{ name: 'either of two on PostgreSQL', postgresUrl: POSTGRES_URL, count: 2, kills: 10 }]
+    : []),
+];
+
+test.each(SETUPS)(
+  'killing $name $kills times loses and doubles nothing',
+  async ({ postgresUrl, count, kills }) => {
+    const storage = await storageForTest(postgresUrl);
+    const processes = await Promise.all(Array.from({ length: count }, () => processForTest(storage)));
+    // The writers use only the process that is about to be killed, and fall back on the other.
+    let turn = 0;
+    const host = {
+      clock: systemClock,
+      get url() {
+        return processes[turn % count].url;
+      },
+    };
+    const { ada, chatId, written } = await keepWriting(host, () => turn === kills);
+
+    while (turn < kills) {
+      await sleep(100 + ((turn * 37) % 100));
+      const slot = turn % count;
+      await processes[slot].crash();
+      turn += 1;
+      processes[slot] = await processForTest(storage);
+    }
+
+    const { text, checkin, skip } = await written;
+    const chat = await readWholeChat(ada, chatId);
+    const idsIn = (type) =>
+      chat
+        .filter((message) => message.type === type)
+        .map((each) => (each.checkIn ?? each.skipRequest ?? each).id);
+    for (const [type, acknowledged] of Object.entries({ text, checkin, skip })) {
+      expect(acknowledged.length, type).toBeGreaterThan(2);
+      expect(idsIn(type), type).toEqual(acknowledged.map(({ id }) => id));
+    }
+    for (const request of skip) expect(await stateOf(ada, request)).toBe('declined');
+    for (const { photoKey } of checkin) {
+      expect((await ada.call('getPhoto', { params: { photoKey }, query: {} })).length).toBeGreaterThan(0);
+    }
+    const counted = chat
+      .filter(({ checkIn }) => checkIn?.verdict === 'counted')
+      .map(({ checkIn }) => checkIn.date);
+    expect(counted).toEqual([...new Set(chat.flatMap(({ checkIn }) => checkIn?.date ?? []))]);
+  },
+);
