@@ -3,29 +3,32 @@ import { type TestProjectInlineConfiguration, defineConfig } from 'vitest/config
 // Generous, because each server test starts a real server and CI machines are slow.
 const TIMEOUT_MS = 60_000;
 
-const { TEST_DATABASE_URL, TEST_S3_URL } = process.env;
+const { TEST_DATABASE_URL, TEST_S3_URL = '' } = process.env;
 
-const serverTests = (name: string, databaseUrl: string, s3Url = ''): TestProjectInlineConfiguration => ({
-  test: {
-    name,
-    include: ['server/src/**/*.test.ts'],
-    env: { TEST_DATABASE_URL: databaseUrl, TEST_S3_URL: s3Url },
-    testTimeout: TIMEOUT_MS,
-    hookTimeout: TIMEOUT_MS,
-  },
-});
+function project(name: string, include: string, timeoutMs: number, env = {}): TestProjectInlineConfiguration {
+  // No test replaces a module, so a worker loads the server once for all its files.
+  return {
+    test: { name, include: [include], env, isolate: false, testTimeout: timeoutMs, hookTimeout: timeoutMs },
+  };
+}
+
+// With a photo store to share, each server test on PostgreSQL runs against two servers.
+const SHARED_BUCKET = { SHARED_BUCKET_URL: TEST_S3_URL };
+const POSTGRES_PROJECT = TEST_S3_URL ? 'server-cluster' : 'server-postgres';
+
+const SERVER_TESTS = 'server/src/**/*.test.ts';
 
 export default defineConfig({
   test: {
+    globalSetup: 'scripts/lib/test-executable.ts',
+    // The default would leave one of two cores idle.
+    maxWorkers: '100%',
     projects: [
-      { test: { name: 'core', include: ['core/src/**/*.test.ts'], testTimeout: TIMEOUT_MS } },
-      { test: { name: 'tools', include: ['{scripts,bench}/**/*.test.ts'], testTimeout: 2 * TIMEOUT_MS } },
-      { test: { name: 'durability', include: ['durability/*.test.ts'], testTimeout: 5 * TIMEOUT_MS } },
-      serverTests('server-sqlite', ''),
-      ...(TEST_DATABASE_URL ? [serverTests('server-postgres', TEST_DATABASE_URL)] : []),
-      ...(TEST_DATABASE_URL && TEST_S3_URL
-        ? [serverTests('server-cluster', TEST_DATABASE_URL, TEST_S3_URL)]
-        : []),
+      project('core', 'core/src/**/*.test.ts', TIMEOUT_MS),
+      project('tools', '{scripts,bench}/**/*.test.ts', 2 * TIMEOUT_MS),
+      project('durability', 'durability/*.test.ts', 5 * TIMEOUT_MS, SHARED_BUCKET),
+      project('server-sqlite', SERVER_TESTS, TIMEOUT_MS, { TEST_DATABASE_URL: '' }),
+      ...(TEST_DATABASE_URL ? [project(POSTGRES_PROJECT, SERVER_TESTS, TIMEOUT_MS, SHARED_BUCKET)] : []),
     ],
   },
 });

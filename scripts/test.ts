@@ -6,6 +6,9 @@ import { MOBILE_DIR } from './lib/paths';
 import { expoExport, run, runScript, say } from './lib/run';
 import { chosenSteps } from './lib/steps';
 
+// The server's own tests cover PostgreSQL, and a SQLite file is quicker to set up for the app's.
+const ON_SQLITE = { TEST_DATABASE_URL: '' };
+
 /** Quickest first. They run one at a time, because each already uses every core. */
 const STEPS: Record<string, () => Promise<unknown>> = {
   lint: () => run`eslint . --max-warnings 0`,
@@ -16,7 +19,7 @@ const STEPS: Record<string, () => Promise<unknown>> = {
 
   server: () => run`vitest run --project !durability`,
 
-  app: () => run({ cwd: MOBILE_DIR })`jest`,
+  app: () => run({ cwd: MOBILE_DIR, env: ON_SQLITE })`jest --maxWorkers 100%`,
 
   async bundles() {
     const folder = await mkdtemp(join(tmpdir(), 'fitness-bundles-'));
@@ -31,7 +34,7 @@ const STEPS: Record<string, () => Promise<unknown>> = {
 
   async browser() {
     await ensureChromium();
-    await run`playwright test`;
+    await run({ env: ON_SQLITE })`playwright test`;
   },
 };
 

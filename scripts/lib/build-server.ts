@@ -7,11 +7,11 @@ const BANNER = `#!/usr/bin/env node
 import { createRequire as createBundleRequire } from 'node:module';
 const require = createBundleRequire(import.meta.url);`;
 
-export async function buildServer(): Promise<void> {
+export async function buildServer(outfile = BUILT_SERVER): Promise<void> {
   await build({
     absWorkingDir: ROOT_DIR,
     entryPoints: ['server/src/main.ts'],
-    outfile: BUILT_SERVER,
+    outfile,
     bundle: true,
     platform: 'node',
     format: 'esm',

@@ -1,11 +1,11 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
 import { expect, onTestFinished, test } from 'vitest';
 import { systemClock } from './platform/clock';
 import { Client, Person, createStorage } from './testing';
+import { EXECUTABLE } from './testing/command';
 import { serverForTest } from './testing/vitest';
 
 async function emptyStorage() {
@@ -15,7 +15,7 @@ async function emptyStorage() {
 }
 
 function launch(environment) {
-  const child = spawn(process.execPath, ['--import', 'tsx', join(import.meta.dirname, 'main.ts')], {
+  const child = spawn(process.execPath, [EXECUTABLE], {
     env: { PATH: process.env.PATH, PORT: '0', ...environment },
   });
   const exited = once(child, 'exit').then(([code]) => code);

@@ -18,6 +18,9 @@ export async function listPhotoFiles({ services: { settings } }: TestServer): Pr
     const listing = await bucketClient(settings).fetch(`${bucket}?list-type=2&prefix=${folder}/`);
     return ((await listing.text()).match(/[^/]+(?=<\/Key>)/g) ?? []).sort();
   }
-  const entries = await readdir(join(settings.DATA_DIR, 'photos'), { recursive: true, withFileTypes: true });
-  return entries.flatMap((entry) => (entry.isFile() ? [entry.name] : [])).sort();
+  const entries = await readdir(settings.DATA_DIR, { recursive: true, withFileTypes: true });
+  const photosDir = join(settings.DATA_DIR, 'photos');
+  return entries
+    .flatMap((entry) => (entry.isFile() && entry.parentPath.startsWith(photosDir) ? entry.name : []))
+    .sort();
 }

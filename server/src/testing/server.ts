@@ -43,7 +43,7 @@ export class TestServer<ServerClock extends Clock = Clock> {
     private running: RunningServer[],
   ) {}
 
-  /** On PostgreSQL when `TEST_DATABASE_URL` is set. With `TEST_S3_URL` too it is two servers, used in turn. */
+  /** On PostgreSQL when `TEST_DATABASE_URL` is set. With a shared bucket too it is two servers, used in turn. */
   static async start<ServerClock extends Clock>(
     clock: ServerClock,
     settings: Environment = {},

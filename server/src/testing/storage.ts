@@ -16,10 +16,10 @@ export async function administer(connectionString: string, statement: string): P
   await client.query(statement).finally(() => client.end());
 }
 
-/** A folder of its own in the bucket at `TEST_S3_URL`, whose user and password are the keys. */
+/** A folder of its own in the bucket at `SHARED_BUCKET_URL`, whose user and password are the keys. */
 function bucketFolder(name: string): Environment {
-  if (!process.env.TEST_S3_URL) return {};
-  const { origin, pathname, username, password } = new URL(process.env.TEST_S3_URL);
+  if (!process.env.SHARED_BUCKET_URL) return {};
+  const { origin, pathname, username, password } = new URL(process.env.SHARED_BUCKET_URL);
   return {
     S3_URL: `${origin}${pathname}/${name}`,
     S3_ACCESS_KEY_ID: username,
