@@ -43,8 +43,11 @@ function tieBreakBetween(above: Contender | undefined, below: Contender): Placin
   return above.lastCapturedAtMs === below.lastCapturedAtMs ? 'joined-first' : 'earlier-check-in';
 }
 
+/** The contender is spread last, which is faster, so a placing that it carried would hide the new one. */
+type Unplaced = Contender & { [Field in keyof Placing]?: never };
+
 /** In table order. No rank is shared, and members on 0 have none. */
-export function rankContenders<Each extends Contender>(contenders: readonly Each[]): (Each & Placing)[] {
+export function rankContenders<Each extends Unplaced>(contenders: readonly Each[]): (Each & Placing)[] {
   return [...contenders].sort(byPlace).map((contender, index, table) => ({
     rank: contender.checkIns > 0 ? index + 1 : null,
     lostTieBy: tieBreakBetween(table[index - 1], contender),

@@ -7,10 +7,10 @@ export function rankWith(
   myScore: Score,
 ): number | null {
   const table = rankContenders(
-    scores.map((score) => ({
-      ...score,
-      ...(score.userId === myId && myScore),
-      joinOrder: members.findIndex(({ userId }) => userId === score.userId),
+    scores.map(({ userId, checkIns, lastCapturedAtMs }) => ({
+      userId,
+      ...(userId === myId ? myScore : { checkIns, lastCapturedAtMs }),
+      joinOrder: members.findIndex((member) => member.userId === userId),
     })),
   );
   return table.find(({ userId }) => userId === myId)?.rank ?? null;
