@@ -1,4 +1,6 @@
+import palettes from '../mobile/lib/theme/palettes.json' with { type: 'json' };
 import { expect, test } from './support';
+import { signUpTrainee } from './support/training';
 
 test('the web app reopens at any address while the server is down', async ({ server, openPhone }) => {
   const phone = await openPhone({ installed: true });
@@ -35,4 +37,26 @@ test('the script is sent compressed and cached for good, and the service worker 
   expect((await headersOf(script)).get('content-encoding')).toBe('br');
   expect((await headersOf(script)).get('cache-control')).toContain('immutable');
   expect((await headersOf('/service-worker.js')).get('cache-control')).toBe('no-cache');
+});
+
+test('icons follow a change of colour scheme that comes just as a screen is drawn', async ({
+  server,
+  openPhone,
+}) => {
+  const phone = await openPhone({ person: await signUpTrainee(server) });
+  const bell = phone.getByRole('button', { name: /^Inbox/ });
+  await expect(bell.locator('svg')).toHaveAttribute('stroke', palettes.light.foreground);
+
+  // Opens the inbox after the change, but before the browser has announced it.
+  await bell.evaluate((element: HTMLElement) => {
+    const timer = setInterval(() => {
+      if (!matchMedia('(prefers-color-scheme: dark)').matches) return;
+      clearInterval(timer);
+      element.click();
+    });
+  });
+  await phone.emulateMedia({ colorScheme: 'dark' });
+
+  await phone.getByRole('button', { name: 'Back' }).click();
+  await expect(bell.locator('svg')).toHaveAttribute('stroke', palettes.dark.foreground);
 });

@@ -1,11 +1,11 @@
 import { DarkTheme, DefaultTheme } from 'expo-router';
-import { useColorScheme } from 'react-native';
 import { usePalette } from './palette';
+import { useIsDark } from './scheme';
 
 /** Gives the navigators' own surfaces and labels the app's colours and font. */
 export function useRouterTheme(): typeof DefaultTheme {
   const palette = usePalette();
-  const base = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const base = useIsDark() ? DarkTheme : DefaultTheme;
   return {
     ...base,
     colors: {
