@@ -2,6 +2,7 @@ import { appPaths } from '@fitness/core';
 import type { Locator, Page } from '@playwright/test';
 import type { Person } from '../server/src/testing';
 import { type TestGroup, formGroup, join, remove } from '../server/src/testing/groups';
+import { pair } from '../server/src/testing/partners';
 import { expect, northOfGym, test as base } from './support';
 import { button, checkInByPhone } from './support/check-in';
 import { FIRST_MONDAY, goToDay, signUpTrainee, trainOn } from './support/training';
@@ -25,6 +26,7 @@ test('acceptance 9: B joins with the code, checks in twice and ranks first with 
   crew: { maya, sam, group, path },
 }) => {
   await maya.checkIn();
+  await pair(maya, sam);
   const watcher = await openPhone({ person: maya, path });
   await expect(rowsOn(watcher)).toHaveCount(1);
 
@@ -37,6 +39,8 @@ test('acceptance 9: B joins with the code, checks in twice and ranks first with 
   await phone.goto('/');
   await checkInByPhone(phone);
   await expect(rowsOn(watcher).nth(1)).toContainText('Tied on 1: you got there first');
+  // The open table shows the check-in, so no banner announces it for this chat or for the pair's.
+  expect(await watcher.getByText('Sam Reyes checked in').count()).toBe(0);
   goToDay(server, '2027-01-05');
   await phone.goto('/');
   await expect(phone.getByRole('img', { name: /Tuesday 5 January, today/ })).toBeVisible();

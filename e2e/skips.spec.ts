@@ -46,6 +46,8 @@ test('acceptance 6: an approved skip excuses the day and grows the streak, live'
 
   await expect(card(his)).toContainText('Night shift');
   await expect(card(his)).toContainText('Approval makes it 3/3 and their streak 1.');
+  await expect(button(his, 'Check in')).toBeInViewport({ ratio: 1 });
+  await expect(card(his)).toBeInViewport();
   // Two check-ins and the request, counted once.
   await expect(his.getByLabel('Partners, 3 waiting')).toBeVisible();
   await button(his, 'Approve').click();
@@ -190,6 +192,7 @@ test('the note of a refused decline is not lost', async ({ server, openPhone }) 
   const { maya, ben, chatId, ask } = await pairOnFriday(server);
   await ask();
   const later = await askToSkip(maya, ben, '2027-01-09');
+  const last = await askToSkip(maya, ben, '2027-01-10');
   const his = await openPhone({ person: ben });
   await card(his).getByRole('button', { name: 'Decline' }).click();
   await his.getByLabel('Note (optional)').fill('Go on Saturday');
@@ -208,4 +211,37 @@ test('the note of a refused decline is not lost', async ({ server, openPhone }) 
   goToDay(server, '2027-01-10');
   await his.context().setOffline(false);
   await expect(his.getByRole('article')).toContainText('Your note was not sent: “Sunday, then”');
+
+  await his.goto(`/skips/${last.id}`);
+  await button(his, 'Decline').click();
+  await his.getByLabel('Note (optional)').fill('Next week');
+  goToDay(server, '2027-01-11');
+  await button(his, 'Decline request').click();
+  await expect(his.getByRole('article')).toContainText('Your note is kept as a draft in the chat.');
+  expect(await his.getByText('This request expired when Sunday').count()).toBe(1);
+});
+
+test('a request made offline waits on Home, and its row shows the partner’s picture', async ({
+  server,
+  openPhone,
+}) => {
+  const { maya, ben } = await pairOnFriday(server);
+  const avatarUrl = `${server.url}/favicon.ico`;
+  await server.services.db.updateTable('users').set({ avatarUrl }).where('id', '=', ben.id).execute();
+  const phone = await openPhone({ person: maya });
+  await button(phone, 'Ask to skip a day').click();
+  await phone.getByRole('radio', { name: /^Friday 8 January/ }).click();
+  await phone.context().setOffline(true);
+  await button(phone, 'Send request').click();
+
+  const queued = phone.getByText('For Ben Adler to decide');
+  await expect(queued).toBeVisible();
+  const toast = await phone.getByRole('status').getByRole('button').boundingBox();
+  const bell = await phone.getByRole('button', { name: /^Inbox/ }).boundingBox();
+  expect(toast!.y, 'the toast is below the header').toBeGreaterThanOrEqual(bell!.y + bell!.height);
+
+  await phone.context().setOffline(false);
+  const row = phone.getByRole('button', { name: /You asked Ben Adler, pending/ });
+  await expect(row.locator('img')).toHaveAttribute('src', avatarUrl);
+  await expect(queued).toBeHidden();
 });

@@ -14,8 +14,7 @@ export default function RootLayout(): ReactElement {
 
   return (
     <QueryClientProvider client={queryClient}>
-      <AppFrame ready={restored}>
-        <NoConnectionStrip />
+      <AppFrame ready={restored} strip={<NoConnectionStrip />}>
         <Stack screenOptions={{ headerShown: false }}>
           <Stack.Protected guard={session !== null}>
             <Stack.Screen name="(account)" />

@@ -65,7 +65,7 @@ export function MedalGrid({ medals }: { medals: Medal[] }): ReactElement {
         <Text variant="muted">
           {earned > 0
             ? 'A medal is yours to keep, even if a streak ends.'
-            : 'Check in at a saved place to earn your first.'}
+            : 'A check-in that counts earns your first.'}
         </Text>
       </View>
       <View className="-m-1.5 flex-row flex-wrap">

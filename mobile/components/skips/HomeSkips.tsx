@@ -2,22 +2,31 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
+import { usePendingWrites } from '@/lib/hooks/useWrite';
 import { AskToSkipButton } from './AskToSkipButton';
 import { SkipCard } from './SkipCard';
-import { SkipRow } from './SkipRow';
+import { QueuedSkipRow, SkipRow } from './SkipRow';
 import { usePendingSkips } from './useSkipRequests';
 
 export function SkipsToDecide(): ReactElement[] {
-  return usePendingSkips().received.map((request) => <SkipCard key={request.id} request={request} />);
+  return usePendingSkips().received.map((request) => (
+    <SkipCard key={request.id} request={request} onlyWhilePending />
+  ));
 }
 
 /** A week at risk has its own way to ask, in the banner. */
 export function MySkips({ isAtRisk }: { isAtRisk: boolean }): ReactElement {
   const { sent } = usePendingSkips();
+  const queued = usePendingWrites()
+    .flatMap((write) => (write.kind === 'requestSkip' ? [write.request.body] : []))
+    .filter(({ id }) => !sent.some((request) => request.id === id));
   return (
     <View className="gap-2">
       {sent.map((request) => (
         <SkipRow key={request.id} request={request} />
+      ))}
+      {queued.map(({ id, date, partnerId }) => (
+        <QueuedSkipRow key={id} date={date} partnerId={partnerId} />
       ))}
       {!isAtRisk && <AskToSkipButton label="Ask to skip a day" />}
       <Button label="Skip history" variant="ghost" onPress={() => router.push('/skips')} />

@@ -1,6 +1,6 @@
 import { type SkipRequest, appPaths } from '@fitness/core';
 import Share2 from 'lucide-react-native/icons/share-2';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
@@ -13,14 +13,14 @@ import { type QueuedWrite, isUnsent, useOutbox } from '@/stores/outbox';
 import { showToast } from '@/stores/toasts';
 import { DecisionButtons } from './DecisionButtons';
 
-/** Home drops a card once its request has ended, so the news goes to a toast and the note to the chat. */
-function announceRefusal(error: Error, { chatId }: SkipRequest, note?: string | null): void {
-  const keepsNote = note && chatId && isRefusal(error);
-  if (keepsNote) returnToChatDraft(chatId, note);
-  showToast({
-    tone: 'error',
-    message: `${messageOf(error)}${keepsNote ? ' Your note is kept as a draft in the chat.' : ''}`,
-  });
+/** The weekly cap is the one refusal that leaves a request pending. */
+const meansItEnded = (error: Error): boolean => isRefusal(error) && error.code !== 'skip-no-skips-left';
+
+/** Moves the note of a refused decision to the chat's draft, and returns what to tell its author. */
+function recoverFrom(error: Error, { chatId }: SkipRequest, note?: string | null): string {
+  if (!note || !chatId || !isRefusal(error)) return messageOf(error);
+  returnToChatDraft(chatId, note);
+  return `${messageOf(error)} Your note is kept as a draft in the chat.`;
 }
 
 /** Why a write that waited in the outbox was refused, with the note that it carried. */
@@ -35,8 +35,15 @@ function actionOf(write: QueuedWrite): string {
   return write.request.body.decision === 'approved' ? 'approval' : 'answer';
 }
 
+interface SkipActionsProps {
+  request: SkipRequest;
+  isMine: boolean;
+  /** The card goes when its request ends, so a toast has to say why it did. */
+  onlyWhilePending?: boolean;
+}
+
 /** Stays mounted once the request has ended, so that whoever lost a race can read why. */
-export function SkipActions({ request, isMine }: { request: SkipRequest; isMine: boolean }): ReactElement {
+export function SkipActions({ request, isMine, onlyWhilePending }: SkipActionsProps): ReactElement {
   const decision = useWrite('decideSkip');
   const withdrawal = useWrite('withdrawSkip');
   const params = { id: request.id };
@@ -47,17 +54,22 @@ export function SkipActions({ request, isMine }: { request: SkipRequest; isMine:
         write.request.params.id === request.id,
     ),
   );
-  const error = decision.error ?? withdrawal.error;
-  const refusal = error ? messageOf(error) : lateRefusalOf(queued);
+  const [failure, setFailure] = useState<string>();
+  const refusal = withdrawal.error ? messageOf(withdrawal.error) : (failure ?? lateRefusalOf(queued));
   const isPending = request.status === 'pending';
   const isSending = decision.isPending || withdrawal.isPending;
   const underWay = queued?.status === 'refused' ? undefined : queued;
 
   function decide(answer: 'approved' | 'declined', note?: string | null): void {
     const confirmation = `You ${answer} ${request.userName}’s skip`;
+    setFailure(undefined);
     decision.mutateAsync({ params, body: { decision: answer, note } }).then(
       ({ sent }) => sent && showToast({ tone: 'success', message: confirmation }),
-      (failure: Error) => announceRefusal(failure, request, note),
+      (error: Error) => {
+        const message = recoverFrom(error, request, note);
+        if (onlyWhilePending && meansItEnded(error)) showToast({ tone: 'error', message });
+        else setFailure(message);
+      },
     );
   }
 

@@ -16,7 +16,13 @@ import { SkipStatusBadge } from './SkipStatusBadge';
 import { useCurrentRequest, useIsMine } from './useSkipRequests';
 import { deadlineOf, endingOf, whoAsked } from './wording';
 
-export function SkipCard({ request: given }: { request: SkipRequest }): ReactElement {
+interface SkipCardProps {
+  request: SkipRequest;
+  /** For a list that drops the card once its request has ended. */
+  onlyWhilePending?: boolean;
+}
+
+export function SkipCard({ request: given, onlyWhilePending }: SkipCardProps): ReactElement {
   const wasPending = given.status === 'pending';
   const { data } = useRouteQuery('getSkipRequest', { params: { id: given.id } }, { enabled: wasPending });
   const request = useCurrentRequest(wasPending && data ? data.skipRequest : given);
@@ -65,7 +71,7 @@ export function SkipCard({ request: given }: { request: SkipRequest }): ReactEle
           <Text>“{request.note}”</Text>
         </View>
       ) : null}
-      <SkipActions key={request.id} request={request} isMine={isMine} />
+      <SkipActions key={request.id} request={request} isMine={isMine} onlyWhilePending={onlyWhilePending} />
       {isMine && request.status !== 'pending' && <AskAgainButton request={request} />}
     </Card>
   );

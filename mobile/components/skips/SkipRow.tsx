@@ -1,31 +1,74 @@
-import { type SkipRequest, formatDate } from '@fitness/core';
-import { router } from 'expo-router';
+import { type DateString, type Partner, type SkipRequest, appPaths, formatDate } from '@fitness/core';
+import { type Href, router } from 'expo-router';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { Avatar } from '@/components/ui/avatar';
+import { Badge } from '@/components/ui/badge';
 import { Text } from '@/components/ui/text';
+import { useRouteQuery } from '@/lib/hooks/useRoute';
 import { SkipStatusBadge } from './SkipStatusBadge';
 import { useCurrentRequest, useIsMine } from './useSkipRequests';
 import { whoAsked } from './wording';
 
+function usePartner(partnerId: string | null): Partner | undefined {
+  return useRouteQuery('listPartners', {}).data?.partners.find(({ userId }) => userId === partnerId);
+}
+
+interface RowContentProps {
+  date: DateString;
+  avatar: ReactElement;
+  badge: ReactElement;
+  caption: string;
+}
+
+function RowContent({ date, avatar, badge, caption }: RowContentProps): ReactElement {
+  return (
+    <View className="flex-row items-center gap-3 border-b border-border py-3">
+      {avatar}
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text className="font-semibold">{formatDate(date)}</Text>
+          {badge}
+        </View>
+        <Text variant="muted">{caption}</Text>
+      </View>
+    </View>
+  );
+}
+
 export function SkipRow({ request }: { request: SkipRequest }): ReactElement {
   const { status } = useCurrentRequest(request);
   const isMine = useIsMine(request);
+  const other = usePartner(isMine ? request.partnerId : request.userId);
+  // A request from an ended partnership names nobody, even if the two have paired again.
+  const avatarUrl = request.chatId ? other?.avatarUrl : null;
   return (
     <Pressable
       role="button"
       aria-label={`${formatDate(request.date)}, ${whoAsked(request, isMine)}, ${status}`}
-      onPress={() => router.push(`/skips/${request.id}`)}
-      className="flex-row items-center gap-3 border-b border-border py-3 active:opacity-60"
+      onPress={() => router.push(appPaths.skipRequest(request.id) as Href)}
+      className="active:opacity-60"
     >
-      <Avatar name={isMine ? request.partnerName : request.userName} />
-      <View className="flex-1 gap-0.5">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-          <Text className="font-semibold">{formatDate(request.date)}</Text>
-          <SkipStatusBadge status={status} />
-        </View>
-        <Text variant="muted">{whoAsked(request, isMine)}</Text>
-      </View>
+      <RowContent
+        date={request.date}
+        avatar={<Avatar name={isMine ? request.partnerName : request.userName} url={avatarUrl} />}
+        badge={<SkipStatusBadge status={status} />}
+        caption={whoAsked(request, isMine)}
+      />
     </Pressable>
+  );
+}
+
+/** A request that is still in the outbox, so it has no screen to open. */
+export function QueuedSkipRow({ date, partnerId }: { date: DateString; partnerId: string }): ReactElement {
+  const partner = usePartner(partnerId);
+  return (
+    <RowContent
+      date={date}
+      avatar={<Avatar name={partner?.displayName ?? '?'} url={partner?.avatarUrl} />}
+      badge={<Badge label="Waiting to send" icon={CloudUpload} />}
+      caption={`For ${partner?.displayName ?? 'your partner'} to decide`}
+    />
   );
 }

@@ -3,7 +3,7 @@ import { useFonts } from 'expo-font';
 import { ThemeProvider } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -16,12 +16,15 @@ void SplashScreen.preventAutoHideAsync();
 interface AppFrameProps {
   /** The splash stays up until this is true and the fonts have loaded. */
   ready?: boolean;
+  /** Sits above every screen, and pushes the screens and the toasts down. */
+  strip?: ReactNode;
   children: ReactNode;
 }
 
-export function AppFrame({ ready = true, children }: AppFrameProps): ReactElement | null {
+export function AppFrame({ ready = true, strip, children }: AppFrameProps): ReactElement | null {
   const theme = useRouterTheme();
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+  const [screenTop, setScreenTop] = useState(0);
   const canShow = ready && (fontsLoaded || fontError !== null);
 
   useEffect(() => {
@@ -36,9 +39,12 @@ export function AppFrame({ ready = true, children }: AppFrameProps): ReactElemen
           <StatusBar style="auto" />
           <View className="flex-1 bg-muted">
             <View className="w-full max-w-phone flex-1 self-center overflow-hidden bg-background">
-              {children}
+              {strip}
+              <View className="flex-1" onLayout={({ nativeEvent }) => setScreenTop(nativeEvent.layout.y)}>
+                {children}
+              </View>
               <PortalHost />
-              <ToastHost />
+              <ToastHost screenTop={screenTop} />
             </View>
           </View>
         </ThemeProvider>

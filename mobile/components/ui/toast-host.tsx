@@ -42,7 +42,7 @@ function ToastCard({ toast }: { toast: Toast }): ReactElement {
   );
 }
 
-export function ToastHost(): ReactElement {
+export function ToastHost({ screenTop = 0 }: { screenTop?: number }): ReactElement {
   const toasts = useToasts((state) => state.toasts);
   const insets = useSafeAreaInsets();
   return (
@@ -50,7 +50,7 @@ export function ToastHost(): ReactElement {
       role="status"
       pointerEvents="box-none"
       className="absolute inset-x-4 gap-2"
-      style={{ top: insets.top + BELOW_HEADER_OFFSET }}
+      style={{ top: screenTop + insets.top + BELOW_HEADER_OFFSET }}
     >
       {toasts.map((toast) => (
         <ToastCard key={toast.message} toast={toast} />

@@ -18,7 +18,6 @@ export default function HomeTab(): ReactElement {
     <LoadedTab query={useTraining()}>
       {(training) => (
         <>
-          <SkipsToDecide />
           <ZoneOffer />
           <StreakCard streak={training.streak} />
           <ThisWeekCard training={training} />
@@ -28,6 +27,7 @@ export default function HomeTab(): ReactElement {
             onPress={() => router.push('/check-in')}
             className="min-h-14"
           />
+          <SkipsToDecide />
           <RiskBanners training={training} />
           <StoryStrip />
           <TodaysCheckIns today={training.today} />
