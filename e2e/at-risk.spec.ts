@@ -25,7 +25,8 @@ test('acceptance 12: the user and their partner each get one at-risk alert', asy
   await expect(mine.getByRole('button', { name: 'Inbox, 2 new' })).toBeVisible();
   await mine.getByRole('button', { name: 'Inbox, 2 new' }).click();
   await expect(mine.getByRole('button', { name: /You need 3 sessions/ })).toHaveCount(1);
-  await partners.getByRole('button', { name: 'Inbox, 1 new' }).click();
+  // Ben's also holds the medal for his first check-in.
+  await partners.getByRole('button', { name: 'Inbox, 2 new' }).click();
   await expect(partners.getByRole('button', { name: /Maya Okafor needs 3 more sessions/ })).toHaveCount(1);
 
   await mine.getByRole('button', { name: 'Back' }).click();

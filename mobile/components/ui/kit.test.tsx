@@ -1,5 +1,6 @@
 import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { useSession } from '@/stores/session';
 import { showToast } from '@/stores/toasts';
 import { Avatar } from './avatar';
 import { Button } from './button';
@@ -60,7 +61,11 @@ it.each([
   expect(screen.getByText(initials, { includeHiddenElements: true })).toBeTruthy();
 });
 
-it('goes Home from a screen without history', async () => {
+it.each([
+  ['/', { token: 'token', userId: 'maya' }],
+  ['/welcome', null],
+])('goes to %s from a screen without history', async (path, session) => {
+  useSession.setState({ session });
   jest.spyOn(router, 'canGoBack').mockReturnValue(false);
   const replace = jest.spyOn(router, 'replace').mockImplementation(() => {});
   render(
@@ -69,7 +74,7 @@ it('goes Home from a screen without history', async () => {
     </Screen>,
   );
   await userEvent.press(screen.getByRole('button', { name: 'Back' }));
-  expect(replace).toHaveBeenCalledWith('/');
+  expect(replace).toHaveBeenLastCalledWith(path);
 });
 
 it('shows a repeated toast once, then clears it', () => {
