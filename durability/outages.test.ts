@@ -7,7 +7,7 @@ import { Client, GYM, Person, administer } from '../server/src/testing';
 import { mailServerForTest } from '../server/src/testing/mail';
 import { pair } from '../server/src/testing/partners';
 import { listen } from '../server/src/testing/sockets';
-import { POSTGRES_URL, processForTest, storageForTest } from './support';
+import { POSTGRES_URL, processForTest, storageForTest, untilAnswered } from './support';
 
 const TRY_AGAIN = { status: 503, code: 'unavailable', message: expect.stringContaining('Try again') };
 const PATIENTLY = { timeout: 30_000 };
@@ -96,7 +96,12 @@ test('a dead mail server fails a sign-in code until it is back', async () => {
 async function relayTo(address) {
   const url = new URL(address);
   const [open, port] = [new Set(), Number(url.port)];
-  const relay = { isDown: false, cut: () => open.forEach((socket) => socket.destroy()) };
+  const relay = {
+    isDown: false,
+    cut: () => open.forEach((socket) => socket.destroy()),
+    /** The connections so far stay open, and nothing more crosses them. */
+    silence: () => open.forEach((socket) => socket.unpipe()),
+  };
   const listener = createServer((socket) => {
     if (relay.isDown) return socket.destroy();
     const onward = dial(port, url.hostname);
@@ -128,4 +133,32 @@ test.runIf(POSTGRES_URL && process.env.TEST_S3_URL)(
     await ada.uploadPhoto();
     expect((await download()).length).toBeGreaterThan(0);
   },
+);
+
+test.runIf(POSTGRES_URL && process.env.TEST_S3_URL)(
+  'a database and a photo store that go silent are given up on, and connected to again',
+  async () => {
+    const storage = await storageForTest(POSTGRES_URL);
+    const [database, store] = [await relayTo(storage.DATABASE_URL), await relayTo(storage.S3_URL)];
+    // A timeout that only a weak reference keeps would not outlast this.
+    const collecting = ['--expose-gc', '--import', 'data:text/javascript,setInterval(gc,1000)'];
+    const [first, second] = await Promise.all([
+      processForTest({ ...storage, DATABASE_URL: database.url }),
+      processForTest({ ...storage, S3_URL: store.url }, collecting),
+    ]);
+    const [ada, ben] = [await Person.signIn(first), await Person.signIn(second)];
+    const photoKey = await ben.uploadPhoto();
+    const requests = [
+      () => ada.call('getHome'),
+      () => ben.call('getPhoto', { params: { photoKey }, query: {} }),
+    ];
+
+    database.silence();
+    store.silence();
+    await Promise.all(requests.map((request) => expect(request()).rejects.toMatchObject(TRY_AGAIN)));
+    database.cut();
+    store.cut();
+    await Promise.all(requests.map(untilAnswered));
+  },
+  60_000,
 );

@@ -5,6 +5,7 @@ import { backupCommand, moveCommand, restoreCommand } from './cli/backups';
 import { challengeCommand } from './cli/challenge';
 import { offersCommand } from './cli/offers';
 import { ticketsCommand } from './cli/tickets';
+import { reasonOf } from './platform/log';
 import { type Settings, readSettings } from './platform/settings';
 
 // The build puts the web app beside the bundled server.
@@ -32,9 +33,7 @@ program
 
 // Commander's own default command would swallow a mistyped one, and suggest nothing.
 const typed = process.argv.slice(2);
-program
-  .parseAsync(typed.length > 0 ? typed : ['serve'], { from: 'user' })
-  .catch((error: NodeJS.ErrnoException) => {
-    process.stderr.write(`${error.message || error.code}\n`);
-    process.exitCode = 1;
-  });
+program.parseAsync(typed.length > 0 ? typed : ['serve'], { from: 'user' }).catch((error: unknown) => {
+  process.stderr.write(`${reasonOf(error)}\n`);
+  process.exitCode = 1;
+});

@@ -1,7 +1,7 @@
 import { type PostgresAdapter, createAdapter } from '@socket.io/postgres-adapter';
 import pg from 'pg';
 import type { Server } from 'socket.io';
-import { createPool } from './database/postgres';
+import { CONNECTION_LIMITS, SERVING_LIMITS, createPool } from './database/postgres';
 import type { Log } from './log';
 
 // By then every other process has sent at least one heartbeat.
@@ -19,7 +19,11 @@ function keepEventsLocalWhen(adapter: PostgresAdapter, mayBeAlone: () => boolean
 /** Carries live events between all the server processes on one PostgreSQL. Resolves with the way to leave. */
 export async function joinCluster(io: Server, databaseUrl: string, log: Log): Promise<() => Promise<void>> {
   // One connection keeps the events in order, and they need not outlive a crash.
-  const publisher = createPool(databaseUrl, log, { max: 1, options: '-c synchronous_commit=off' });
+  const publisher = createPool(databaseUrl, log, {
+    ...SERVING_LIMITS,
+    max: 1,
+    options: '-c synchronous_commit=off',
+  });
   let listener: pg.Client | undefined;
   let connectedAtMs = Infinity;
   let hasLeft = false;
@@ -28,13 +32,16 @@ export async function joinCluster(io: Server, databaseUrl: string, log: Log): Pr
   const connect = async (): Promise<unknown> => {
     if (hasLeft) return new Promise(() => undefined);
     const isReconnecting = listener !== undefined;
-    listener = new pg.Client({ connectionString: databaseUrl, keepAlive: true });
-    listener.on('error', () => (connectedAtMs = Infinity));
-    await listener.connect();
+    // A connection lost during LISTEN is replaced twice, and two listeners would deliver each event twice.
+    void listener?.removeAllListeners('end').end();
+    connectedAtMs = Infinity;
+    const client = new pg.Client({ connectionString: databaseUrl, ...CONNECTION_LIMITS });
+    listener = client.on('error', () => (connectedAtMs = Infinity));
+    await client.connect();
     connectedAtMs = performance.now();
     // Events may have been missed meanwhile, and an app catches up whenever it connects.
-    if (isReconnecting) listener.once('drain', () => io.sockets.sockets.forEach(({ conn }) => conn.close()));
-    return Object.assign(listener, { release: () => undefined });
+    if (isReconnecting) client.once('drain', () => io.sockets.sockets.forEach(({ conn }) => conn.close()));
+    return Object.assign(client, { release: () => undefined });
   };
 
   const pool = { connect, query: publisher.query.bind(publisher) } as pg.Pool;

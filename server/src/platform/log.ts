@@ -3,6 +3,12 @@ import type { Settings } from './settings';
 
 export type Log = Logger;
 
+/** A connection that was refused at each of a host's addresses has a code and no message. */
+export function reasonOf(error: unknown): string {
+  const { message, code } = error as NodeJS.ErrnoException;
+  return message || String(code);
+}
+
 export function createLog({ LOG_LEVEL }: Settings): Log {
   return pino({
     level: LOG_LEVEL,

@@ -1,6 +1,6 @@
 import type { Server } from 'socket.io';
 import type { Clock } from './clock';
-import { openDatabase } from './database/open';
+import { openDatabaseToServe } from './database/open';
 import type { Db } from './database/tables';
 import { type Log, createLog } from './log';
 import { type Mailer, createMailer } from './mail';
@@ -30,7 +30,7 @@ export async function openServices(settings: Settings, clock: Clock): Promise<Se
     settings,
     clock,
     log,
-    db: await openDatabase(settings, log),
+    db: await openDatabaseToServe(settings, log),
     photos: photoStoreOf(settings),
     mailer: createMailer(settings),
     io: createRealtime(settings.CORS_ORIGIN),

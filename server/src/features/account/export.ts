@@ -1,8 +1,9 @@
 import { Readable } from 'node:stream';
+import { finished } from 'node:stream/promises';
 import { ZipFile } from 'yazl';
 import type { Services } from '../../platform/services';
 import type { Reading } from '../../platform/transaction';
-import { fileNameOf } from '../photos/photos';
+import { fileNameOf, readPhoto } from '../photos/photos';
 import { selectSkips, skipRequestOf } from '../skips/views';
 import { readRoutineHistory } from '../training/facts';
 import { ME_COLUMNS } from './sessions';
@@ -70,7 +71,8 @@ async function readOwnRows({ db, nowMs }: Reading, userId: string): Promise<Reco
 }
 
 /** A zip of `data.json` and the photos. Photos are read one at a time, as the download goes. */
-export async function exportAccount({ db, photos, clock }: Services, userId: string): Promise<Readable> {
+export async function exportAccount(services: Services, userId: string): Promise<Readable> {
+  const { db, clock } = services;
   const checkIns = await db
     .selectFrom('checkIns')
     .selectAll()
@@ -83,19 +85,19 @@ export async function exportAccount({ db, photos, clock }: Services, userId: str
   const output = zip.outputStream as Readable;
   zip.on('error', (error: Error) => output.destroy(error));
   zip.addBuffer(Buffer.from(JSON.stringify(data, null, 2)), 'data.json', { mtime: new Date(clock.nowMs()) });
-  for (const { photoKey, date, capturedAtMs } of checkIns) {
-    if (!photoKey) continue;
-    zip.addReadStreamLazy(
-      `photos/${date}-${photoKey}.jpg`,
-      { compress: false, mtime: new Date(capturedAtMs) },
-      (ready) => {
-        photos.get(fileNameOf(photoKey, 'full')).then(
-          (bytes) => ready(null, Readable.from(bytes)),
-          (error: Error) => output.destroy(error),
-        );
-      },
-    );
-  }
-  zip.end();
+  const addPhotos = async (): Promise<void> => {
+    for (const { photoKey, date, capturedAtMs } of checkIns) {
+      const bytes = photoKey && (await readPhoto(services, fileNameOf(photoKey, 'full')));
+      if (!bytes) continue;
+      const photo = Readable.from(bytes);
+      zip.addReadStream(photo, `photos/${date}-${photoKey}.jpg`, {
+        compress: false,
+        mtime: new Date(capturedAtMs),
+      });
+      await finished(photo);
+    }
+    zip.end();
+  };
+  addPhotos().catch((error: Error) => output.destroy(error));
   return output;
 }

@@ -4,6 +4,7 @@ import { found, prepared } from '../../platform/database/prepared';
 import type { Db } from '../../platform/database/tables';
 import { type Job, schedule } from '../../platform/jobs';
 import { PHOTO_SIZES, type PhotoSize, developPhoto } from '../../platform/photos/develop';
+import { findPhoto } from '../../platform/photos/store';
 import { invalid, unavailable } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
 import type { Tx } from '../../platform/transaction';
@@ -27,6 +28,13 @@ export async function storePhoto(
     throw unavailable('The server could not store the photo just now. Try again in a moment.', error);
   }
   return photoKey;
+}
+
+/** Null if the file is lost, which trying again would not mend. */
+export async function readPhoto({ photos, log }: Services, name: string): Promise<Buffer | null> {
+  const bytes = await findPhoto(photos, name);
+  if (!bytes) log.warn({ file: name }, 'A photo is missing from the store');
+  return bytes;
 }
 
 const deleteUpload = prepared((db, upload: { photoKey: string; userId: string }) =>

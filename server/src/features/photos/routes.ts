@@ -2,7 +2,7 @@ import type { Db } from '../../platform/database/tables';
 import type { Handlers } from '../../platform/http/handlers';
 import { notFound } from '../../platform/refusal';
 import { isVisibleTo } from '../check-ins/visibility';
-import { fileNameOf, storePhoto } from './photos';
+import { fileNameOf, readPhoto, storePhoto } from './photos';
 
 async function maySeePhoto(db: Db, userId: string, photoKey: string): Promise<boolean> {
   const found = await db
@@ -23,9 +23,14 @@ async function maySeePhoto(db: Db, userId: string, photoKey: string): Promise<bo
 export const photoHandlers = {
   uploadPhoto: async ({ userId, file }, services) => ({ photoKey: await storePhoto(services, userId, file) }),
 
-  async getPhoto({ userId, params: { photoKey }, query: { size } }, { db, photos }) {
-    if (!(await maySeePhoto(db, userId, photoKey))) throw notFound('photo');
+  async getPhoto({ userId, params: { photoKey }, query: { size } }, services) {
+    if (!(await maySeePhoto(services.db, userId, photoKey))) throw notFound('photo');
     const name = fileNameOf(photoKey, size);
-    return { etag: name, read: () => photos.get(name) };
+    const read = async (): Promise<Buffer> => {
+      const bytes = await readPhoto(services, name);
+      if (!bytes) throw notFound('photo');
+      return bytes;
+    };
+    return { etag: name, read };
   },
 } satisfies Partial<Handlers>;

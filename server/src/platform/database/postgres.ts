@@ -5,7 +5,21 @@ import type { Log } from '../log';
 import { perStatement } from './statement-cache';
 
 const POOL_SIZE = 20;
-const CONNECT_TIMEOUT_MS = 10_000;
+const TIMEOUT_MS = 10_000;
+
+/** A database that has gone silent would otherwise be waited for until the system gives up, hours later. */
+export const CONNECTION_LIMITS = {
+  connectionTimeoutMillis: TIMEOUT_MS,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: TIMEOUT_MS,
+} satisfies pg.ClientConfig;
+
+/** Not for migrations and backups, which take as long as they take. */
+export const SERVING_LIMITS = {
+  query_timeout: TIMEOUT_MS,
+  // A process that freezes in a transaction must not keep its rows locked against the others.
+  idle_in_transaction_session_timeout: 3 * TIMEOUT_MS,
+} satisfies pg.ClientConfig;
 
 export function createPool(connectionString: string, log: Log, changes: pg.PoolConfig = {}): pg.Pool {
   const types = new pg.TypeOverrides();
@@ -16,7 +30,7 @@ export function createPool(connectionString: string, log: Log, changes: pg.PoolC
     types,
     pipeline: true,
     max: POOL_SIZE,
-    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    ...CONNECTION_LIMITS,
     ...changes,
   });
 

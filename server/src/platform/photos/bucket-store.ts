@@ -1,8 +1,9 @@
 import { AwsClient } from 'aws4fetch';
+import { reasonOf } from '../log';
 import type { Settings } from '../settings';
-import { MissingPhoto, type PhotoStore } from './store';
+import { MissingPhoto, type PhotoStore, StoreOutage } from './store';
 
-const TIMEOUT_MS = 15_000;
+const TIMEOUT_MS = 10_000;
 
 export function bucketClient(settings: Settings): AwsClient {
   return new AwsClient({
@@ -10,22 +11,30 @@ export function bucketClient(settings: Settings): AwsClient {
     region: settings.S3_REGION,
     accessKeyId: settings.S3_ACCESS_KEY_ID ?? '',
     secretAccessKey: settings.S3_SECRET_ACCESS_KEY ?? '',
-    // For a passing 500. After that the app retries, and tells the user meanwhile.
-    retries: 2,
   });
+}
+
+// The client's own `fetch` hands the signal to a request that can be garbage-collected, and then never times out.
+async function send(request: Request): Promise<{ response: Response; answer: Buffer }> {
+  try {
+    const response = await fetch(request, { signal: AbortSignal.timeout(TIMEOUT_MS) });
+    return { response, answer: Buffer.from(await response.arrayBuffer()) };
+  } catch (error) {
+    throw new StoreOutage(`The photo store did not answer: ${reasonOf((error as Error).cause ?? error)}`);
+  }
 }
 
 /** Photos in an S3-compatible bucket, which several server processes can share. */
 export function bucketStore(bucketUrl: string, settings: Settings): PhotoStore {
   const bucket = bucketClient(settings);
   const exchange = async (method: string, name: string, body?: Uint8Array<ArrayBuffer>): Promise<Buffer> => {
-    const signal = AbortSignal.timeout(TIMEOUT_MS);
-    const response = await bucket.fetch(`${bucketUrl}/${name}`, { method, body, signal });
-    const answer = Buffer.from(await response.arrayBuffer());
+    const request = await bucket.sign(`${bucketUrl}/${name}`, { method, body });
+    const { response, answer } = await send(request);
     if (response.ok) return answer;
     const code = /<Code>(\w+)/.exec(answer.toString())?.[1];
     if (code === 'NoSuchKey') throw new MissingPhoto(name);
-    throw new Error(`The photo store answered ${response.status} ${code ?? response.statusText}.`);
+    const Failure = response.status >= 500 ? StoreOutage : Error;
+    throw new Failure(`The photo store answered ${response.status} ${code ?? response.statusText}.`);
   };
 
   return {

@@ -1,7 +1,16 @@
+import { randomUUID } from 'node:crypto';
 import { mkdir, open, readFile, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+import { type Log, reasonOf } from '../log';
 
-export class MissingPhoto extends Error {}
+export class MissingPhoto extends Error {
+  constructor(name: string) {
+    super(`The photo store has no ${name}.`);
+  }
+}
+
+/** The store is down, rather than wrongly set. */
+export class StoreOutage extends Error {}
 
 export interface PhotoStore {
   /** Resolves once the bytes would survive a power cut. */
@@ -12,11 +21,36 @@ export interface PhotoStore {
   remove(name: string): Promise<void>;
 }
 
-async function syncFolder(path: string): Promise<void> {
+export async function syncFolder(path: string): Promise<void> {
   // Windows cannot open a folder, and commits its entries with the file.
   if (process.platform === 'win32') return;
   const folder = await open(path);
   await folder.sync().finally(() => folder.close());
+}
+
+/** Null if it is not there. */
+export function findPhoto(store: PhotoStore, name: string): Promise<Buffer | null> {
+  return store.get(name).catch((error: unknown) => {
+    if (error instanceof MissingPhoto) return null;
+    throw error;
+  });
+}
+
+/** Throws if the store's settings are wrong. An outage or a full disk is only logged: the rest still works. */
+export async function checkStore(store: PhotoStore, place: string, log: Log): Promise<void> {
+  const name = `${randomUUID()}-check`;
+  try {
+    // Reading comes first, because some stores would create a mistyped bucket at the first write.
+    await findPhoto(store, name);
+    await store.put(name, Buffer.from(name));
+    const readBack = await store.get(name);
+    await store.remove(name);
+    if (String(readBack) !== name) throw new Error('A test file did not come back as it was written.');
+  } catch (err) {
+    if (!(err instanceof StoreOutage) && (err as NodeJS.ErrnoException).code !== 'ENOSPC')
+      throw new Error(`Could not keep photos ${place}: ${reasonOf(err)}`, { cause: err });
+    log.error({ err }, 'Photos will fail until their store is back');
+  }
 }
 
 export function folderStore(dataDir: string): PhotoStore {
