@@ -4,8 +4,9 @@ import { dirname, resolve } from 'node:path';
 import { counted } from '@fitness/core';
 import { Command } from 'commander';
 import { type Copied, type Installation, copyInstallation } from '../features/backups/copy';
+import { isInUse, sealSqliteFile } from '../platform/database/snapshot';
 import { createLog } from '../platform/log';
-import { folderStore } from '../platform/photos/store';
+import { findPhoto, folderStore, syncFolder } from '../platform/photos/store';
 import { photoStoreOf } from '../platform/services';
 import { type Settings, readSettings } from '../platform/settings';
 import { print } from './terminal';
@@ -29,7 +30,9 @@ async function backUp(settings: Settings, folder: string): Promise<string> {
   const partial = await mkdtemp(`${path}.partial-`);
   try {
     const copied = await copyInstallation(inUse(settings), inFolder(partial), createLog(settings));
+    sealSqliteFile(partial);
     await rename(partial, path);
+    await syncFolder(dirname(path));
     return `Backed up ${summaryOf(copied)} to ${path}.`;
   } finally {
     await rm(partial, { recursive: true, force: true });
@@ -44,9 +47,13 @@ async function restore(settings: Settings, folder: string): Promise<string> {
 /** The photos stay in the data folder, unless a bucket is set. */
 async function moveToPostgres(settings: Settings): Promise<string> {
   if (!settings.DATABASE_URL) throw new Error('Set DATABASE_URL to the empty PostgreSQL database.');
-  const [from, to] = [inFolder(settings.DATA_DIR), inUse(settings)];
-  if (!settings.S3_URL) to.photos = from.photos;
-  const copied = await copyInstallation(from, to, createLog(settings));
+  if (isInUse(settings.DATA_DIR))
+    throw new Error('Stop the server first, or what it saves next is left behind.');
+  const [{ database, photos: folder }, to] = [inFolder(settings.DATA_DIR), inUse(settings)];
+  // A server on SQLite may already keep its photos in the bucket.
+  const get = async (name: string): Promise<Buffer> => (await findPhoto(folder, name)) ?? to.photos.get(name);
+  const photos = settings.S3_URL ? { ...folder, get } : to.photos;
+  const copied = await copyInstallation({ database, photos }, to, createLog(settings));
   return `Moved ${summaryOf(copied)}. Start the server with the same settings. The SQLite file is unchanged.`;
 }
 

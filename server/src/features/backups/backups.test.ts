@@ -48,6 +48,8 @@ test('a restored backup has every row and photo, and is never laid over accounts
   expect(await runCommand(storageOf(server), 'backup', folder)).toEqual(done('Backed up'));
   await replacement.runJobs();
   expect(await runCommand(storageOf(replacement), 'restore', folder)).toEqual(done('Restored'));
+  // Reading it left no files beside it, so it can be kept where nothing may write.
+  expect(await readdir(folder)).toEqual(['fitness.sqlite', 'photos']);
   const original = await contentsOf(server);
   expect(await contentsOf(replacement)).toEqual(original);
 
@@ -107,7 +109,17 @@ test.runIf(process.env.TEST_DATABASE_URL)(
     await useEveryFeature(server, provider);
     const moved = await serverForTest({ DATA_DIR: server.services.settings.DATA_DIR });
 
+    const original = await contentsOf(server);
+    expect(await runCommand(storageOf(moved), 'move-to-postgres')).toEqual(failed('Stop the server'));
+
+    if (moved.services.settings.S3_URL) {
+      // As when the bucket came into use before PostgreSQL.
+      const [name, bytes] = original.photos[0];
+      await moved.services.photos.put(name, bytes);
+      await server.services.photos.remove(name);
+    }
+    await server.halt();
     expect(await runCommand(storageOf(moved), 'move-to-postgres')).toEqual(done('Moved'));
-    expect(await contentsOf(moved)).toEqual(await contentsOf(server));
+    expect(await contentsOf(moved)).toEqual(original);
   },
 );

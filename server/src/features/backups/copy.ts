@@ -6,7 +6,7 @@ import { type Snapshot, withSnapshot } from '../../platform/database/snapshot';
 import type { Db, Tables } from '../../platform/database/tables';
 import type { Log } from '../../platform/log';
 import { PHOTO_SIZES } from '../../platform/photos/develop';
-import { MissingPhoto, type PhotoStore } from '../../platform/photos/store';
+import { type PhotoStore, findPhoto } from '../../platform/photos/store';
 import { fileNameOf } from '../photos/photos';
 
 /** Where a server keeps everything. A backup is one too: a SQLite file and a folder of photos. */
@@ -43,16 +43,12 @@ async function copyRows(snapshot: Snapshot, db: Db): Promise<void> {
 }
 
 async function copyPhoto(from: PhotoStore, to: PhotoStore, photoKey: string): Promise<boolean> {
-  try {
-    for (const name of PHOTO_SIZES.map((size) => fileNameOf(photoKey, size))) {
-      const bytes = await from.get(name);
-      if (to !== from) await to.put(name, bytes);
-    }
-    return true;
-  } catch (error) {
-    if (error instanceof MissingPhoto) return false;
-    throw error;
+  for (const name of PHOTO_SIZES.map((size) => fileNameOf(photoKey, size))) {
+    const bytes = await findPhoto(from, name);
+    if (!bytes) return false;
+    if (to !== from) await to.put(name, bytes);
   }
+  return true;
 }
 
 /** Returns how many were copied, and the keys of those that were not there. */
@@ -66,7 +62,10 @@ async function copyPhotosOf(
   const [total, missing] = [waiting.length, [] as string[]];
   while (waiting.length > 0) {
     const some = waiting.splice(-PHOTOS_AT_ONCE);
-    await Promise.all(some.map(async (key) => (await copy(key)) || missing.push(key)));
+    const copies = some.map(async (key) => (await copy(key)) || missing.push(key));
+    // After a failure, a copy still under way would write into a folder that is being cleared away.
+    await Promise.allSettled(copies);
+    await Promise.all(copies);
   }
   return { copied: total - missing.length, missing };
 }

@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { statSync } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
@@ -16,6 +16,14 @@ type Row = Record<string, unknown>;
 
 /** A database as it stood at one instant. */
 export type Snapshot = (table: string) => AsyncIterable<Row[]>;
+
+function sqliteFileIn(dataDir: string): string {
+  const path = join(dataDir, SQLITE_FILE);
+  // Unlike `existsSync`, this tells a folder that may not be read from one without the file.
+  if (!statSync(path, { throwIfNoEntry: false }))
+    throw new Error(`There is no ${SQLITE_FILE} in ${dataDir}.`);
+  return path;
+}
 
 async function* fetchFromPostgres(tx: Db, table: string): AsyncIterable<Row[]> {
   await sql`declare "copied" cursor for select * from ${sql.table(table)}`.execute(tx);
@@ -39,6 +47,27 @@ async function* fetchFromSqlite(db: Db, table: string): AsyncIterable<Row[]> {
   }
 }
 
+/** Whether another process, such as a server, has the SQLite file open. */
+export function isInUse(dataDir: string): boolean {
+  const file = new Sqlite(sqliteFileIn(dataDir), { timeout: 0 });
+  try {
+    file.exec('pragma locking_mode = exclusive; begin exclusive; commit');
+    return false;
+  } catch (error) {
+    if (error instanceof Sqlite.SqliteError && error.code === 'SQLITE_BUSY') return true;
+    throw error;
+  } finally {
+    file.close();
+  }
+}
+
+/** In WAL mode even reading needs a writable folder, and a backup is often kept in one that is not. */
+export function sealSqliteFile(dataDir: string): void {
+  const file = new Sqlite(sqliteFileIn(dataDir));
+  file.pragma('journal_mode = delete');
+  file.close();
+}
+
 /** Reads a database whole, without holding up a server that is using it, and without changing it. */
 export async function withSnapshot<Result>(
   source: DatabaseSettings,
@@ -58,8 +87,7 @@ export async function withSnapshot<Result>(
       .finally(() => db.destroy());
   }
 
-  const path = join(source.DATA_DIR, SQLITE_FILE);
-  if (!existsSync(path)) throw new Error(`There is no ${SQLITE_FILE} in ${source.DATA_DIR}.`);
+  const path = sqliteFileIn(source.DATA_DIR);
   const DATA_DIR = await mkdtemp(join(scratchDir, 'snapshot-'));
   try {
     const file = new Sqlite(path, { readonly: true });
