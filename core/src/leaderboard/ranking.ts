@@ -48,11 +48,13 @@ type Unplaced = Contender & { [Field in keyof Placing]?: never };
 
 /** In table order. No rank is shared, and members on 0 have none. */
 export function rankContenders<Each extends Unplaced>(contenders: readonly Each[]): (Each & Placing)[] {
-  return [...contenders].sort(byPlace).map((contender, index, table) => ({
-    rank: contender.checkIns > 0 ? index + 1 : null,
-    lostTieBy: tieBreakBetween(table[index - 1], contender),
-    ...contender,
-  }));
+  // On Node 20 this is several times as quick as a spread that more fields follow.
+  return [...contenders].sort(byPlace).map((contender, index, table) =>
+    Object.assign({}, contender, {
+      rank: contender.checkIns > 0 ? index + 1 : null,
+      lostTieBy: tieBreakBetween(table[index - 1], contender),
+    }),
+  );
 }
 
 export interface NextPlace {
