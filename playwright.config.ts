@@ -2,15 +2,13 @@ import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { LAUNCH_OPTIONS } from './e2e/support/browser';
 
-// A worker keeps a browser and a server busy.
-const CORES_PER_WORKER = 2;
-
 export default defineConfig({
   testDir: 'e2e',
   testMatch: '*.spec.ts',
   outputDir: process.env.E2E_OUTPUT_DIR ?? 'test-results',
   fullyParallel: true,
-  workers: Math.max(1, Math.floor(availableParallelism() / CORES_PER_WORKER)),
+  // A worker's browser and server keep one to two cores busy.
+  workers: Math.max(2, Math.floor(availableParallelism() / 2)),
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 90_000,
