@@ -28,6 +28,7 @@ export class Device {
   tasks = new Map<string, () => Promise<unknown>>();
   registeredTasks = new Set<string>();
   private hasChannel = false;
+  private launches = 0;
 
   /** As on iOS, the keychain outlives the app. */
   uninstall() {
@@ -35,7 +36,8 @@ export class Device {
   }
 
   mockNativeModules() {
-    jest.doMock('@react-native-async-storage/async-storage', () => this.asyncStorage());
+    const launch = ++this.launches;
+    jest.doMock('@react-native-async-storage/async-storage', () => this.asyncStorage(launch));
     jest.doMock('expo-secure-store', () => this.secureStore());
     jest.doMock('expo-file-system', () => this.fileSystem());
     jest.doMock('expo-notifications', () => this.notifications());
@@ -60,12 +62,15 @@ export class Device {
     }));
   }
 
-  private asyncStorage() {
+  private asyncStorage(launch: number) {
     const { storage } = this;
+    // An app that was closed stores nothing more, though its code lingers in this process.
+    const whileRunning = (change: () => unknown) =>
+      launch === this.launches ? Promise.resolve(void change()) : new Promise(() => undefined);
     return {
       getItem: async (key: string) => storage.get(key) ?? null,
-      setItem: async (key: string, value: string) => void storage.set(key, value),
-      removeItem: async (key: string) => void storage.delete(key),
+      setItem: (key: string, value: string) => whileRunning(() => storage.set(key, value)),
+      removeItem: (key: string) => whileRunning(() => storage.delete(key)),
       getAllKeys: async () => [...storage.keys()].sort(),
       multiGet: async (keys: string[]) => keys.map((key) => [key, storage.get(key) ?? null]),
     };

@@ -7,12 +7,12 @@ import { Network } from './network';
 import type { RealServer } from './server';
 
 export const GYM = { lat: 52.52, lng: 13.405 };
-const PHOTO = readFileSync(join(__dirname, '../assets/favicon.png'));
+export const PHOTO = readFileSync(join(__dirname, '../assets/favicon.png'));
 const WAIT_MS = 20_000;
 
 /** Repeats an assertion until it holds. */
-export async function eventually(assertion: () => unknown) {
-  const deadlineMs = Date.now() + WAIT_MS;
+export async function eventually(assertion: () => unknown, waitMs = WAIT_MS) {
+  const deadlineMs = Date.now() + waitMs;
   for (;;) {
     try {
       return void (await assertion());
@@ -50,7 +50,7 @@ export class Phone {
   private networkListener?: (state: { isConnected: boolean }) => void;
   private stopSyncing?: () => void;
 
-  constructor(private readonly server: RealServer) {}
+  constructor(private readonly server: Pick<RealServer, 'url'>) {}
 
   get writes() {
     return this.app.useOutbox.getState().writes;

@@ -10,7 +10,9 @@ export interface RealServer {
   /** Puts the server's clock this far ahead of the phone's. */
   setClockAhead(aheadMs: number): Promise<void>;
   runJobs(): Promise<void>;
-  rowsOf(table: 'users' | 'contactHashes'): Promise<Record<string, unknown>[]>;
+  /** Restarts on a sample's data, at the time that it was made. Returns the data folder. */
+  openSample(format: string): Promise<string>;
+  rowsOf(table: string): Promise<Record<string, unknown>[]>;
   // With `social`, from the stand-in for Apple and Google:
   idToken(provider: 'apple' | 'google', claims: object): Promise<string>;
   authorizationCode(): Promise<string>;
@@ -31,6 +33,7 @@ export function serverForFile({ social = false } = {}): RealServer {
     url: '',
     setClockAhead: command('setClockAhead'),
     runJobs: command('runJobs'),
+    openSample: command('openSample'),
     rowsOf: command('rowsOf'),
     idToken: command('idToken'),
     authorizationCode: command('authorizationCode'),

@@ -1,5 +1,5 @@
 import type { PlaceDraft } from '@/lib/hooks/usePlaceDraft';
-import { queryClient } from '@/lib/query/client';
+import { ONBOARDING_KEY, queryClient } from '@/lib/query/client';
 import type { Schedule } from '@/lib/routine/schemas';
 
 export interface Position {
@@ -19,7 +19,7 @@ interface Progress {
 }
 
 // In the query cache, which is stored for one account, loaded before any screen and erased on sign-out.
-const queryKey = ['onboarding'];
+const queryKey = ONBOARDING_KEY;
 
 export function readProgress(): Progress | undefined {
   return queryClient.getQueryData(queryKey);

@@ -21,6 +21,9 @@ export const cacheKeys = {
   pages: (name: RouteName, request: object) => [name, request, 'pages'] as const,
 };
 
+/** The one entry that no route fills: the answers of an unfinished onboarding. */
+export const ONBOARDING_KEY = ['onboarding'] as const;
+
 /** Refetches what is on screen from these routes, and marks the rest stale. */
 export async function refresh(names: readonly RouteName[]): Promise<void> {
   await Promise.all(

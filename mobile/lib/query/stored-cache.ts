@@ -5,9 +5,9 @@ import {
   persistQueryClientRestore,
   persistQueryClientSubscribe,
 } from '@tanstack/react-query-persist-client';
-import { queryClient } from './client';
+import { ONBOARDING_KEY, queryClient } from './client';
 
-/** Raise it when an answer's shape changes: the cache is then dropped and fetched again. */
+/** Raise it when an answer's shape changes: the answers are then dropped and fetched again. */
 const CACHE_FORMAT = '1';
 // Android reads at most about 2 MB from one entry, and a character may take three bytes.
 const MAX_CHARACTERS = 600_000;
@@ -38,6 +38,14 @@ function serialize(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }
 
+/** What the user typed outlives another format's answers, since it cannot be fetched again. */
+function deserialize(json: string): PersistedClient {
+  const client = JSON.parse(json) as PersistedClient;
+  if (client.buster === CACHE_FORMAT) return client;
+  const queries = client.clientState.queries.filter(({ queryKey }) => queryKey[0] === ONBOARDING_KEY[0]);
+  return { ...client, buster: CACHE_FORMAT, clientState: { mutations: [], queries } };
+}
+
 /** Loads one account's answers and keeps them stored. The function that it returns erases them. */
 export async function openStoredCache(userId: string): Promise<() => Promise<void>> {
   let open = true;
@@ -45,6 +53,7 @@ export async function openStoredCache(userId: string): Promise<() => Promise<voi
     key: `cache:${userId}`,
     throttleTime: SAVE_EVERY_MS,
     serialize,
+    deserialize,
     storage: {
       getItem: (key) => AsyncStorage.getItem(key),
       // A throttled save may come due after sign-out.

@@ -38,6 +38,12 @@ export const supportHandlers = {
     fileTicket(services, { id, userId, aboutUserId: null, text }, diagnostics),
 
   async reportUser({ userId, body: { id, userId: aboutUserId, messageId, text } }, services) {
+    // A repeat must succeed, though a block may since have ended the chat that held the message.
+    const filed = services.db
+      .selectFrom('tickets')
+      .select('id')
+      .where((row) => row.and({ id, userId }));
+    if (await filed.executeTakeFirst()) return;
     if (!(await hasMet(services.db, userId, aboutUserId))) throw noSuchPerson();
     const message = messageId ? await readReportedMessage(services.db, userId, aboutUserId, messageId) : {};
     await fileTicket(services, { id, userId, aboutUserId, text }, message);

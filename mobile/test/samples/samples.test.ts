@@ -1,0 +1,113 @@
+import { type RouteName, type RouteSpec, SECOND_MS, routes } from '@fitness/core';
+import { expectEveryWriteArrived } from '../every-write';
+import { Phone, eventually } from '../phone';
+import { closeScreen, openScreen } from '../screens';
+import { serverForFile } from '../server';
+import {
+  FORMATS,
+  HOME_SCREEN,
+  PHONE_BEHIND_MS,
+  UNFINISHED,
+  manifestOf,
+  turnClockTo,
+  unpackDevice,
+} from './sample';
+
+const server = serverForFile();
+let phone: Phone;
+afterEach(() => {
+  closeScreen();
+  phone.quit();
+});
+
+function installOver(format: string) {
+  phone = new Phone(server);
+  unpackDevice(phone.device, format);
+  turnClockTo(format);
+  phone.setOnline(false);
+  return phone.device.storage;
+}
+
+const cachedQueries = () => phone.app.queryClient.getQueryCache().getAll();
+const keptOnboarding = () => require('@/components/onboarding/progress').readProgress();
+
+test.each(FORMATS)(
+  'a phone left by %s opens offline, and then sends everything',
+  async (format) => {
+    const { nowMs, sessions } = manifestOf(format);
+    await server.openSample(format);
+    const storage = installOver(format);
+    const storedKeys = [...storage.keys()];
+    const reads = jest.spyOn(storage, 'get');
+    await phone.launch();
+    expect(phone.session).toEqual(sessions.ada);
+    expect(phone.writes).toHaveLength(storedKeys.filter((key) => key.startsWith('outbox:')).length);
+    expect(Math.abs(phone.app.useClock.getState().skewMs - PHONE_BEHIND_MS)).toBeLessThan(30 * SECOND_MS);
+    expect(keptOnboarding()).toEqual(UNFINISHED.onboarding);
+
+    for (const { queryKey, state } of cachedQueries()) {
+      const { response }: Partial<RouteSpec> = routes[queryKey[0] as RouteName] ?? {};
+      const { pages = [state.data] } = state.data as { pages?: unknown[] };
+      // An answer whose shape has changed needs a higher `CACHE_FORMAT`.
+      for (const page of pages)
+        expect([queryKey, response?.safeParse(page).error]).toEqual([queryKey, undefined]);
+    }
+
+    const [{ usePendingInvite }, { useSeenStories }, { useZoneOffer }] = [
+      require('@/stores/pending-invite'),
+      require('@/stores/seen-stories'),
+      require('@/stores/zone-offer'),
+    ];
+    await eventually(() => {
+      expect(usePendingInvite.getState()).toEqual({ path: UNFINISHED.invitePath, accepted: false });
+      expect(useSeenStories.getState()).toEqual({ checkInIds: [UNFINISHED.seenStory] });
+      expect(useZoneOffer.getState()).toEqual({ declined: UNFINISHED.declinedZone });
+    });
+    const { chatId } = phone.writes.find((write) => write.kind === 'sendMessage')!.request;
+    require('@/stores/chat-drafts').returnToChatDraft(chatId, 'More');
+    expect([...storage.values()].join()).toContain(`More\\n${UNFINISHED.draft}`);
+    await phone.app.askForAlerts();
+    expect(phone.device.timesAsked).toBe(0);
+
+    const home = openScreen(HOME_SCREEN);
+    await home.sees('Check in');
+    expect(home.screen.getByLabelText('Streak: 1 week. Best: 1 week.')).toBeTruthy();
+    expect(home.screen.getAllByText(/Iron Works/)).toHaveLength(2);
+    closeScreen();
+
+    const { token, userId } = sessions.ada;
+    phone.network.dropsRequest = () => false;
+    const { notifications } = await phone.app.callApi('listNotifications', { query: {} }, { token });
+    expect(await require('@/lib/push/announced').claimUnannounced(userId, notifications)).toEqual([]);
+    phone.setOnline(true);
+    await eventually(() => expect(phone.writes.filter(phone.app.isUnsent)).toEqual([]));
+    expect(phone.writes.filter(phone.app.needsAttention)).toEqual([]);
+    await expectEveryWriteArrived(server, userId, nowMs);
+    // A key that the app no longer reads is data that it has dropped.
+    expect(reads.mock.calls.flat()).toEqual(expect.arrayContaining(storedKeys));
+  },
+  90_000,
+);
+
+test('data of another format costs neither the session, the rest of the outbox nor typed answers', async () => {
+  await server.openSample(FORMATS.at(-1)!);
+  const storage = installOver(FORMATS.at(-1)!);
+  const keysOf = (prefix: string) => [...storage.keys()].filter((key) => key.startsWith(prefix));
+  const alter = (key: string, changes: object) =>
+    storage.set(key, JSON.stringify({ ...JSON.parse(storage.get(key)!), ...changes }));
+  const writeKeys = keysOf('outbox:');
+  alter(keysOf('cache:')[0]!, { buster: 'another' });
+  alter(writeKeys[0]!, { format: 1000 });
+  alter(writeKeys[1]!, { kind: 'inventedLater' });
+  storage.set(writeKeys[2]!, '{"cut sho');
+
+  await phone.launch();
+  await phone.app.flushOutbox();
+  expect(phone.writes).toHaveLength(writeKeys.length - 3);
+  expect(keysOf('outbox:')).toEqual(writeKeys);
+  expect(require('@/stores/toasts').useToasts.getState().toasts).toMatchObject([
+    { message: expect.stringMatching(/cannot send some saved changes/) },
+  ]);
+  expect(cachedQueries().filter(({ state }) => state.data !== undefined)).toHaveLength(1);
+  expect(keptOnboarding()).toEqual(UNFINISHED.onboarding);
+});

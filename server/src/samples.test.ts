@@ -1,0 +1,44 @@
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
+import { expect, test } from 'vitest';
+import { Client } from './testing';
+import { runCommand } from './testing/command';
+import {
+  SAMPLES_DIR,
+  answerTo,
+  inboxesAWeekLater,
+  readManifest,
+  schemaIn,
+  unpackSample,
+} from './testing/samples';
+import { serverForTest } from './testing/vitest';
+
+test.each(readdirSync(SAMPLES_DIR))('the data of %s opens whole', async (format) => {
+  const { nowMs, sessions, answers, inboxesAWeekLater: inboxes } = await readManifest(format);
+  const server = await serverForTest();
+  const { DATA_DIR, DATABASE_URL, S3_URL, S3_ACCESS_KEY_ID, S3_SECRET_ACCESS_KEY } = server.services.settings;
+  server.clock.set(nowMs);
+  await server.halt();
+
+  if (DATABASE_URL) {
+    const backup = join(DATA_DIR, 'backup');
+    await unpackSample(format, backup);
+    const environment = { DATA_DIR, DATABASE_URL, S3_URL, S3_ACCESS_KEY_ID, S3_SECRET_ACCESS_KEY };
+    expect(await runCommand(environment, 'restore', backup)).toMatchObject({ code: 0, err: '' });
+    await server.restart();
+  } else {
+    const freshSchema = schemaIn(DATA_DIR);
+    await unpackSample(format, DATA_DIR);
+    await server.restart();
+    expect(schemaIn(DATA_DIR), 'A released migration was edited. Add a new one.').toEqual(freshSchema);
+  }
+
+  for (const { by, route, request, answer } of answers) {
+    const now = await answerTo(new Client(server, sessions[by]!.token), route, request);
+    // A later release may add fields.
+    expect({ now }, `${route} for ${by}`).toMatchObject({ now: answer });
+  }
+  const later = await inboxesAWeekLater(server, sessions);
+  for (const [name, inbox] of Object.entries(inboxes))
+    expect(later[name]).toEqual(expect.arrayContaining(inbox));
+});
