@@ -1,6 +1,7 @@
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import { MINUTE_MS } from '@fitness/core';
 import { Cron } from 'croner';
+import { prepared } from './database/prepared';
 import type { Db, Tables } from './database/tables';
 import type { Services } from './services';
 import { type Tx, transact } from './transaction';
@@ -19,14 +20,29 @@ export interface Job {
 
 const BATCH_SIZE = 25;
 
+const upsertJobs = prepared((db, due: DueJob[]) =>
+  db
+    .insertInto('jobs')
+    .values(due)
+    .onConflict((row) =>
+      row.columns(['kind', 'subject']).doUpdateSet((eb) => ({ dueAtMs: eb.ref('excluded.dueAtMs') })),
+    ),
+);
+
+const claimJob = prepared((db, due: DueJob) =>
+  db
+    .deleteFrom('jobs')
+    .where((row) => row.and(due))
+    .returning('kind'),
+);
+
 /** Sets when a job is next due for each subject, replacing any earlier time. */
 export async function schedule(db: Db, kind: string, subjects: string[], dueAtMs: number): Promise<void> {
   if (subjects.length === 0) return;
-  await db
-    .insertInto('jobs')
-    .values(subjects.map((subject) => ({ kind, subject, dueAtMs })))
-    .onConflict((row) => row.columns(['kind', 'subject']).doUpdateSet({ dueAtMs }))
-    .execute();
+  await upsertJobs(
+    db,
+    subjects.map((subject) => ({ kind, subject, dueAtMs })),
+  );
 }
 
 export class JobRunner {
@@ -113,11 +129,7 @@ export class JobRunner {
     const job = this.jobs.get(kind);
     if (!job) throw new Error(`No job is called ${kind}`);
     // Whoever deletes the row runs the job, so two processes never both do.
-    const { numDeletedRows } = await tx.db
-      .deleteFrom('jobs')
-      .where((row) => row.and({ kind, subject, dueAtMs }))
-      .executeTakeFirstOrThrow();
-    if (numDeletedRows === 0n) return;
+    if ((await claimJob(tx.db, { kind, subject, dueAtMs })).length === 0) return;
 
     const nextDueAtMs = await job.run?.(tx, subject);
     if (nextDueAtMs) await schedule(tx.db, kind, [subject], nextDueAtMs);

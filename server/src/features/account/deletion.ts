@@ -62,10 +62,9 @@ async function deleteRows(tx: Tx, userId: string): Promise<string[]> {
   await erasePhotos(tx, photoKeys, ERASE_AGAIN_AFTER_MS);
   await revokeAppleGrants(tx, userId);
   const skipIds = db.selectFrom('skipRequests').select('id').where('userId', '=', userId);
-  await db
-    .deleteFrom('jobs')
-    .where((row) => row.or([row('subject', '=', userId), row('subject', 'in', skipIds)]))
-    .execute();
+  // Joined by `or`, the two would have PostgreSQL read every job.
+  await db.deleteFrom('jobs').where('subject', '=', userId).execute();
+  await db.deleteFrom('jobs').where('subject', 'in', skipIds).execute();
   await db.deleteFrom('users').where('id', '=', userId).execute();
   // Their number, in other people's contacts.
   await db.deleteFrom('contactHashes').where('hash', '=', phoneHash).execute();

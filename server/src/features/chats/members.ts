@@ -26,17 +26,24 @@ export type Member = Viewer & { displayName: string; avatarUrl: string | null };
 // The same answer whether a chat is missing or someone else's.
 export const noSuchChat = (): Error => notFound('chat');
 
-const selectMembers = prepared((db, chatIds: string[]) =>
+const selectMembers = (db: Db) =>
   db
     .selectFrom('chatMembers')
     .innerJoin('users', 'users.id', 'userId')
     .select(['chatId', 'userId', 'joinedSeq', 'displayName', 'avatarUrl'])
-    .select((row) => blockedIdsOf(row.ref('chatMembers.userId')).as('blockedIds'))
-    .where('chatId', 'in', chatIds),
+    .select((row) => blockedIdsOf(row.ref('chatMembers.userId')).as('blockedIds'));
+
+const selectChatIdsOf = (db: Db, userId: string) =>
+  db.selectFrom('chatMembers').select('chatId').where('userId', '=', userId);
+
+const selectMembersIn = prepared((db, chatIds: string[]) => selectMembers(db).where('chatId', 'in', chatIds));
+
+export const readMembersInChatsOf = prepared((db, userId: string) =>
+  selectMembers(db).where('chatId', 'in', selectChatIdsOf(db, userId)),
 );
 
 export function readMembers(db: Db, chatIds: string[]): Promise<Member[]> {
-  return selectMembers(db, idList(chatIds));
+  return selectMembersIn(db, idList(chatIds));
 }
 
 const selectViewer = prepared((db, { chatId, userId }: { chatId: string; userId: string }) =>
@@ -77,11 +84,10 @@ export async function nextSeq({ db }: Tx, chatId: string): Promise<number> {
 
 /** The same for every chat that a user is in. They are locked in one order, so that two users cannot deadlock. */
 export const nextSeqInChatsOf = prepared((db, userId: string) => {
-  const memberships = db.selectFrom('chatMembers').select('chatId').where('userId', '=', userId);
   const locked = db
     .selectFrom('chats')
     .select('id')
-    .where('id', 'in', memberships)
+    .where('id', 'in', selectChatIdsOf(db, userId))
     .orderBy('id')
     .forNoKeyUpdate();
   return db

@@ -90,11 +90,12 @@ const renumber = prepared((db, { id, changeSeq }: { id: string; changeSeq: numbe
 
 /** Renumbers a changed message, so that catching up finds it, and sends it out again. */
 export async function republish(tx: Tx, row: MessageRow, changeSeq: number): Promise<Message> {
-  const [members] = await Promise.all([
+  const [members, messages] = await Promise.all([
     readMembers(tx.db, [row.chatId]),
+    withAttachments(tx, [{ ...row, changeSeq }]),
     renumber(tx.db, { id: row.id, changeSeq }),
   ]);
-  const [message] = (await withAttachments(tx, [{ ...row, changeSeq }])) as [Message];
+  const [message] = messages as [Message];
   broadcast(tx, 'message:updated', message, members);
   return message;
 }

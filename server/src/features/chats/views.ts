@@ -2,6 +2,7 @@ import type { Excerpt, Message } from '@fitness/core';
 import type { SelectQueryBuilder } from 'kysely';
 import { isoOf } from '../../platform/clock';
 import { idList } from '../../platform/database/lists';
+import { prepared } from '../../platform/database/prepared';
 import type { Db, Tables } from '../../platform/database/tables';
 import type { Reading } from '../../platform/transaction';
 import { readCheckIns } from '../check-ins/views';
@@ -68,16 +69,21 @@ async function lookUp<Found extends { id: string }>(
   return (id) => found.get(id);
 }
 
+const selectReactions = prepared((db, messageIds: string[]) =>
+  db
+    .selectFrom('reactions')
+    .select(['messageId', 'userId', 'emoji'])
+    .where('messageId', 'in', messageIds)
+    .orderBy('changeSeq'),
+);
+
+const selectQuoted = prepared((db, ids: string[]) => selectMessages(db).where('id', 'in', ids));
+
 async function readReactions(
   db: Db,
   messageIds: string[],
 ): Promise<{ id: string; list: Message['reactions'] }[]> {
-  const rows = await db
-    .selectFrom('reactions')
-    .select(['messageId', 'userId', 'emoji'])
-    .where('messageId', 'in', idList(messageIds))
-    .orderBy('changeSeq')
-    .execute();
+  const rows = await selectReactions(db, idList(messageIds));
   return messageIds.map((id) => ({
     id,
     list: rows.filter(({ messageId }) => messageId === id).map(({ emoji, userId }) => ({ emoji, userId })),
@@ -91,14 +97,16 @@ export async function withAttachments(source: Reading, rows: MessageRow[]): Prom
   // A message that never changed has no reactions.
   const changedIds = rows.filter((row) => row.changeSeq !== row.seq).map((row) => row.id);
 
-  const checkIn = await lookUp(subjectsOf('checkin'), (ids) => readCheckIns(db, ids));
-  const skipRequest = await lookUp(subjectsOf('skip'), (ids) => readSkipRequests(source, ids));
-  const winner = await lookUp(subjectsOf('winner'), (ids) => readWinners(db, ids));
-  const reactions = await lookUp(changedIds, (ids) => readReactions(db, ids));
-  const quoted = await lookUp(
-    rows.map((row) => row.replyToId),
-    async (ids) => (await selectMessages(db).where('id', 'in', idList(ids)).execute()).map(excerptOf),
-  );
+  const [checkIn, skipRequest, winner, reactions, quoted] = await Promise.all([
+    lookUp(subjectsOf('checkin'), (ids) => readCheckIns(db, ids)),
+    lookUp(subjectsOf('skip'), (ids) => readSkipRequests(source, ids)),
+    lookUp(subjectsOf('winner'), (ids) => readWinners(db, ids)),
+    lookUp(changedIds, (ids) => readReactions(db, ids)),
+    lookUp(
+      rows.map((row) => row.replyToId),
+      async (ids) => (await selectQuoted(db, idList(ids))).map(excerptOf),
+    ),
+  ]);
   return rows.map((row) =>
     messageOf(row, {
       replyTo: quoted(row.replyToId),

@@ -1,24 +1,18 @@
 import type { CheckIn } from '@fitness/core';
 import { tell } from '../../platform/realtime';
 import type { Tx } from '../../platform/transaction';
-import { hides, nextSeqInChatsOf, readMembers } from '../chats/members';
+import { hides, nextSeqInChatsOf, readMembersInChatsOf } from '../chats/members';
 import { post } from '../chats/posting';
 
 /** Posts a card in every chat that its author is in. */
 export async function shareCheckIn(tx: Tx, checkIn: CheckIn): Promise<void> {
   const { id: subjectId, userId: senderId } = checkIn;
-  const locked = await nextSeqInChatsOf(tx.db, senderId);
-  const everyone =
-    locked.length > 0
-      ? await readMembers(
-          tx.db,
-          locked.map(({ id }) => id),
-        )
-      : [];
   // Membership is read after the locks, since the author may have been removed while waiting for them.
-  const chats = locked.filter(({ id }) =>
-    everyone.some(({ chatId, userId }) => chatId === id && userId === senderId),
-  );
+  const [locked, everyone] = await Promise.all([
+    nextSeqInChatsOf(tx.db, senderId),
+    readMembersInChatsOf(tx.db, senderId),
+  ]);
+  const chats = locked.filter(({ id }) => everyone.some(({ chatId }) => chatId === id));
   const members = everyone.filter(({ chatId }) => chats.some(({ id }) => id === chatId));
 
   if (chats.length > 0)

@@ -1,5 +1,6 @@
 import type { CheckIn } from '@fitness/core';
 import type { ExpressionBuilder, ExpressionWrapper, SqlBool } from 'kysely';
+import { prepared } from '../../platform/database/prepared';
 import type { Db, Tables } from '../../platform/database/tables';
 import { isVisibleToMember } from '../chats/queries';
 import type { DateRange } from '../training/facts';
@@ -26,6 +27,17 @@ export function isVisibleTo(viewerId: string): CheckInFilter {
     ]);
 }
 
+const selectVisible = prepared(
+  (db, { viewerId, authorId, from, to }: DateRange & { viewerId: string; authorId: string }) =>
+    db
+      .selectFrom('checkIns')
+      .select(SHARED_CHECK_IN_COLUMNS)
+      .where('userId', '=', authorId)
+      .where((row) => row.between('date', from, to))
+      .where(isVisibleTo(viewerId))
+      .orderBy('capturedAtMs'),
+);
+
 /** Oldest first. */
 export async function readVisibleCheckIns(
   db: Db,
@@ -33,13 +45,5 @@ export async function readVisibleCheckIns(
   authorId: string,
   { from, to }: DateRange,
 ): Promise<CheckIn[]> {
-  const rows = await db
-    .selectFrom('checkIns')
-    .select(SHARED_CHECK_IN_COLUMNS)
-    .where('userId', '=', authorId)
-    .where((row) => row.between('date', from, to))
-    .where(isVisibleTo(viewerId))
-    .orderBy('capturedAtMs')
-    .execute();
-  return rows.map(checkInOf);
+  return (await selectVisible(db, { viewerId, authorId, from, to })).map(checkInOf);
 }

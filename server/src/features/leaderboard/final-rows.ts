@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { DELETED_USER, type DateString, type LeaderboardRow, type Winner, weekIdOf } from '@fitness/core';
 import type { SelectQueryBuilder } from 'kysely';
 import { idList } from '../../platform/database/lists';
+import { prepared } from '../../platform/database/prepared';
 import type { Db, Tables } from '../../platform/database/tables';
 
 type Figures = Omit<LeaderboardRow, 'userId' | 'displayName' | 'avatarUrl'>;
@@ -47,8 +48,10 @@ export async function readFinalTable(db: Db, groupId: string, monday: DateString
   return rows.map(rowOf);
 }
 
+const selectWinners = prepared((db, winIds: string[]) => selectFinalRows(db).where('winId', 'in', winIds));
+
 export async function readWinners(db: Db, winIds: string[]): Promise<Winner[]> {
-  const rows = await selectFinalRows(db).where('winId', 'in', idList(winIds)).execute();
+  const rows = await selectWinners(db, idList(winIds));
   return rows.map((row) => {
     const { userId, displayName, checkIns } = rowOf(row);
     return { id: row.winId ?? '', week: weekIdOf(row.monday), userId, displayName, checkIns };

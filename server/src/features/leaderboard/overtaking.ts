@@ -1,7 +1,7 @@
 import { type DateString, appPaths, mondayOf, ordinal, weekIdOf } from '@fitness/core';
 import type { Tx } from '../../platform/transaction';
 import { type Crew, readCrewsOf } from '../groups/crews';
-import { notify } from '../notifications/inbox';
+import { notifyEach } from '../notifications/inbox';
 import type { Trainee } from '../training/trainee';
 import { type RankedMember, rankCrew } from './table';
 
@@ -23,16 +23,20 @@ export async function alertOvertaken(tx: Tx, before: Trainee, date: DateString):
   const monday = mondayOf(date);
   for (const crew of await readCrewsOf(tx, before.id)) {
     if (monday < crew.openFrom) continue;
-    for (const { member, rank } of overtakenBy(crew, before, monday)) {
-      await notify(tx, [member.id], {
+    await notifyEach(
+      tx,
+      {
         kind: 'overtaken',
         topic: 'leaderboard',
-        key: `overtaken:${crew.id}:${member.moment.today}`,
         aboutUserId: before.id,
         title: `${before.displayName} overtook you`,
-        body: `You are now ${ordinal(rank ?? 0)} in ${crew.name}.`,
         path: appPaths.leaderboard(crew.chatId, weekIdOf(monday)),
-      });
-    }
+      },
+      overtakenBy(crew, before, monday).map(({ member, rank }) => ({
+        userId: member.id,
+        key: `overtaken:${crew.id}:${member.moment.today}`,
+        body: `You are now ${ordinal(rank ?? 0)} in ${crew.name}.`,
+      })),
+    );
   }
 }

@@ -9,6 +9,7 @@ import {
 } from '@fitness/core';
 import { sql } from 'kysely';
 import { isoOf } from '../../platform/clock';
+import { prepared } from '../../platform/database/prepared';
 import type { Db } from '../../platform/database/tables';
 import type { Tx } from '../../platform/transaction';
 import { notify } from '../notifications/inbox';
@@ -17,17 +18,21 @@ import type { Trainee } from '../training/trainee';
 // Counting stops at the last goal, so that it costs the same after ten years.
 const CHECK_INS_COUNTED = MEDALS['check-ins-50'].goal;
 
-async function readRecord(
-  db: Db,
-  { id, ledger, moment }: Trainee,
-): Promise<{ achievements: Achievements; earnedAtMs: Map<string, number> }> {
-  const { rows } = await sql<{ code: string; value: number }>`
+const selectRecord = prepared(
+  (_, id: string) => sql<{ code: string; value: number }>`
     select "code", "earnedAtMs" as "value" from "medals" where "userId" = ${id}
     union all
     select 'check-ins', count(*) from (
       select 1 from "checkIns" where "userId" = ${id} and "verdict" = 'counted' limit ${sql.lit(CHECK_INS_COUNTED)}
     ) as "counted"
-  `.execute(db);
+  `,
+);
+
+async function readRecord(
+  db: Db,
+  { id, ledger, moment }: Trainee,
+): Promise<{ achievements: Achievements; earnedAtMs: Map<string, number> }> {
+  const rows = await selectRecord(db, id);
   const values = new Map(rows.map(({ code, value }) => [code, value]));
   const achievements = {
     checkIns: values.get('check-ins') ?? 0,

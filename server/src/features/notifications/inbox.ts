@@ -18,6 +18,16 @@ function itemOf({ position, kind, aboutUserId, title, body, path, createdAtMs, r
   return { position, kind, aboutUserId, title, body, path, createdAt: isoOf(createdAtMs), read: read === 1 };
 }
 
+const selectMuted = prepared(
+  (db, [topic, aboutUserId, ...userIds]: [AlertTopic, string | null, ...string[]]) =>
+    db
+      .selectFrom('mutedTopics')
+      .select('userId')
+      .where('userId', 'in', userIds)
+      .where('topic', '=', topic)
+      .unionAll(db.selectFrom('blocks').select('userId').where('blockedId', '=', aboutUserId)),
+);
+
 /** Those of the users who have neither switched the topic off nor blocked the person whom it is about. */
 export async function listeningTo(
   db: Db,
@@ -25,36 +35,51 @@ export async function listeningTo(
   userIds: string[],
   aboutUserId: string | null,
 ): Promise<string[]> {
-  const muted = await db
-    .selectFrom('mutedTopics')
-    .select('userId')
-    .where('userId', 'in', idList(userIds))
-    .where('topic', '=', topic)
-    .unionAll(db.selectFrom('blocks').select('userId').where('blockedId', '=', aboutUserId))
-    .execute();
+  const muted = await selectMuted(db, [topic, aboutUserId, ...idList(userIds)]);
   return userIds.filter((id) => !muted.some(({ userId }) => userId === id));
 }
 
-const insertAlert = prepared((db, row: Row) =>
+const insertAlerts = prepared((db, rows: Row[]) =>
   db
     .insertInto('notifications')
-    .values(row)
+    .values(rows)
     .onConflict((existing) => existing.doNothing())
-    .returning('key'),
+    .returning('userId'),
 );
 
-export async function notify(tx: Tx, userIds: string[], { topic, ...alert }: Alert): Promise<void> {
-  if (userIds.length === 0) return;
-  for (const userId of await listeningTo(tx.db, topic, userIds, alert.aboutUserId)) {
-    const row = {
-      ...alert,
-      userId,
-      position: nextPosition(tx.nowMs),
-      read: 0,
-      createdAtMs: tx.nowMs,
-    } as const;
-    if ((await insertAlert(tx.db, row)).length > 0) tell(tx, [userId], 'notification:new', itemOf(row));
-  }
+/** The same news, worded for each person. It takes two statements, however many they are. */
+export async function notifyEach(
+  tx: Tx,
+  { topic, kind, aboutUserId, title, path }: Omit<Alert, 'key' | 'body'>,
+  recipients: Pick<Row, 'userId' | 'key' | 'body'>[],
+): Promise<void> {
+  if (recipients.length === 0) return;
+  const listening = await listeningTo(
+    tx.db,
+    topic,
+    recipients.map(({ userId }) => userId),
+    aboutUserId,
+  );
+  const rows = recipients
+    .filter(({ userId }) => listening.includes(userId))
+    // In one order, so that two transactions with the same alerts cannot deadlock.
+    .sort((first, second) => (first.userId < second.userId ? -1 : 1))
+    .map(({ userId, key, body }): Row => {
+      const position = nextPosition(tx.nowMs);
+      return { userId, key, position, kind, aboutUserId, title, body, path, read: 0, createdAtMs: tx.nowMs };
+    });
+  if (rows.length === 0) return;
+  const stored = new Set((await insertAlerts(tx.db, rows)).map(({ userId }) => userId));
+  for (const row of rows) if (stored.has(row.userId)) tell(tx, [row.userId], 'notification:new', itemOf(row));
+}
+
+export function notify(tx: Tx, userIds: string[], alert: Alert): Promise<void> {
+  const { key, body } = alert;
+  return notifyEach(
+    tx,
+    alert,
+    userIds.map((userId) => ({ userId, key, body })),
+  );
 }
 
 export async function forgetAlertsAbout({ db }: Tx, userId: string, aboutUserId: string): Promise<void> {

@@ -1,3 +1,4 @@
+import { prepared } from '../../platform/database/prepared';
 import type { Db } from '../../platform/database/tables';
 
 /** One side of an active partnership. */
@@ -6,9 +7,9 @@ export interface Pairing {
   chatId: string;
 }
 
-export function readPairings(db: Db, userId: string): Promise<Pairing[]> {
-  return db.selectFrom('partners').select(['partnerId', 'chatId']).where('userId', '=', userId).execute();
-}
+export const readPairings = prepared((db, userId: string) =>
+  db.selectFrom('partners').select(['partnerId', 'chatId']).where('userId', '=', userId),
+);
 
 export async function findPairing(db: Db, userId: string, partnerId: string): Promise<Pairing | undefined> {
   return (await readPairings(db, userId)).find((pairing) => pairing.partnerId === partnerId);

@@ -94,8 +94,10 @@ export async function decideSkip(
 ): Promise<SkipRequest> {
   const { userId } = await readOwnSkipRequest(tx, id, deciderId);
   if (userId === deciderId) throw notYours('Only the partner whom you asked can decide.');
-  const requester = await lockTrainee(tx, userId, noSuchRequest);
-  const request = await readOwnSkipRequest(tx, id, deciderId);
+  const [requester, request] = await Promise.all([
+    lockTrainee(tx, userId, noSuchRequest),
+    readOwnSkipRequest(tx, id, deciderId),
+  ]);
   if (request.status === decision) return request;
   refuseUnlessPending(request, deciderId);
 

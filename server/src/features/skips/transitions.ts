@@ -1,4 +1,5 @@
 import { type SkipRequest, appPaths, formatDate } from '@fitness/core';
+import { prepared } from '../../platform/database/prepared';
 import { tell } from '../../platform/realtime';
 import type { Tx } from '../../platform/transaction';
 import { republishCards } from '../chats/posting';
@@ -6,12 +7,16 @@ import { type Alert, notify } from '../notifications/inbox';
 
 type Change = Pick<SkipRequest, 'status'> & Partial<Pick<SkipRequest, 'note' | 'withdrawnBy'>>;
 
+const storeState = prepared((db, { id, status, note, withdrawnBy }: SkipRequest) =>
+  db.updateTable('skipRequests').set({ status, note, withdrawnBy }).where('id', '=', id),
+);
+
 /** Records a request's new state, and shows it on both phones. The requester must be locked. */
 export async function moveRequest(tx: Tx, request: SkipRequest, change: Change): Promise<SkipRequest> {
-  await tx.db.updateTable('skipRequests').set(change).where('id', '=', request.id).execute();
+  const moved = { ...request, ...change };
+  await storeState(tx.db, moved);
   await republishCards(tx, 'skip', request.id);
 
-  const moved = { ...request, ...change };
   const partners = moved.chatId && moved.partnerId ? [moved.partnerId] : [];
   tell(tx, [moved.userId, ...partners], 'skip:decided', moved);
   return moved;

@@ -24,14 +24,9 @@ export async function readRoutineHistory(db: Db, userId: string): Promise<Routin
   return row?.routine ? (JSON.parse(row.routine) as RoutineHistory) : null;
 }
 
-export async function readFacts(
-  db: Db,
-  userId: string,
-  routine: RoutineHistory | null,
-  { from, to }: DateRange,
-): Promise<Facts> {
-  // One round trip for every kind of fact: this is on the path of each check-in.
-  const { rows } = await sql<FactRow>`
+// One round trip for every kind of fact: this is on the path of each check-in.
+const selectFacts = prepared(
+  (_, { userId, from, to }: DateRange & { userId: string }) => sql<FactRow>`
     select 'session' as "kind", "date", "capturedAtMs" as "atMs", "timezone" as "detail" from "checkIns"
       where "userId" = ${userId} and "verdict" = 'counted' and "date" between ${from} and ${to}
     union all
@@ -40,7 +35,16 @@ export async function readFacts(
     union all
     select 'holiday', "start", 0, "end" from "holidays"
       where "userId" = ${userId} and "end" >= ${from} and "start" <= ${to}
-  `.execute(db);
+  `,
+);
+
+export async function readFacts(
+  db: Db,
+  userId: string,
+  routine: RoutineHistory | null,
+  { from, to }: DateRange,
+): Promise<Facts> {
+  const rows = await selectFacts(db, { userId, from, to });
   const all = (kind: FactRow['kind']): FactRow[] => rows.filter((row) => row.kind === kind);
   return {
     routine,

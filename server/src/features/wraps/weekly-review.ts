@@ -14,6 +14,8 @@ import {
   weekOf,
   wrapOf,
 } from '@fitness/core';
+import { prepared } from '../../platform/database/prepared';
+import type { Tables } from '../../platform/database/tables';
 import type { Job } from '../../platform/jobs';
 import type { Tx } from '../../platform/transaction';
 import { instantIn } from '../../platform/zones';
@@ -27,10 +29,19 @@ import { type Trainee, lockTrainee } from '../training/trainee';
 
 const WEEKS_CAUGHT_UP = 8;
 
+const insertWrap = prepared((db, row: Tables['wraps']) => db.insertInto('wraps').values(row));
+
+const selectLastWrap = prepared((db, userId: string) =>
+  db.selectFrom('wraps').select('monday').where('userId', '=', userId).orderBy('monday', 'desc').limit(1),
+);
+
 async function writeWrap({ db }: Tx, trainee: Trainee, monday: DateString): Promise<Wrap> {
   const { id, ledger, moment } = await reachingBackTo(db, trainee, monday);
   const week = weekOf(ledger.facts, monday, moment);
-  const checkIns = await readVisibleCheckIns(db, id, id, { from: monday, to: sundayOf(monday) });
+  const [checkIns, pairings] = await Promise.all([
+    readVisibleCheckIns(db, id, id, { from: monday, to: sundayOf(monday) }),
+    readPairings(db, id),
+  ]);
   const wrap = wrapOf({
     week,
     streakBefore: streakBefore(ledger, monday, moment).current,
@@ -38,12 +49,9 @@ async function writeWrap({ db }: Tx, trainee: Trainee, monday: DateString): Prom
     visits: checkIns.filter(({ verdict }) => verdict === 'counted'),
     outsidePlaces: checkIns.filter(({ verdict }) => verdict === 'outside-places').length,
     stillPaused: isPaused(ledger.facts.routine),
-    hasPartner: (await readPairings(db, id)).length > 0,
+    hasPartner: pairings.length > 0,
   });
-  await db
-    .insertInto('wraps')
-    .values({ userId: id, monday, wrap: JSON.stringify(wrap) })
-    .execute();
+  await insertWrap(db, { userId: id, monday, wrap: JSON.stringify(wrap) });
   return wrap;
 }
 
@@ -51,13 +59,9 @@ async function writeWrap({ db }: Tx, trainee: Trainee, monday: DateString): Prom
 async function publishWrapsBefore(tx: Tx, trainee: Trainee, endMonday: DateString): Promise<void> {
   const { routine } = trainee.ledger.facts;
   if (!routine) return;
-  const { last } = await tx.db
-    .selectFrom('wraps')
-    .select((row) => row.fn.max<string | null>('monday').as('last'))
-    .where('userId', '=', trainee.id)
-    .executeTakeFirstOrThrow();
+  const [last] = await selectLastWrap(tx.db, trainee.id);
   const first = laterOf(
-    last ? addWeeks(last, 1) : mondayOf(routine.startedOn),
+    last ? addWeeks(last.monday, 1) : mondayOf(routine.startedOn),
     addWeeks(endMonday, -WEEKS_CAUGHT_UP),
   );
 

@@ -1,4 +1,4 @@
-import type { Compilable, CompiledQuery, DatabaseConnection } from 'kysely';
+import type { CompiledQuery, DatabaseConnection } from 'kysely';
 import type { Db } from './tables';
 
 /** Stands in for an argument while its query is built. */
@@ -34,12 +34,12 @@ function connectionOf(transaction: Db): Promise<DatabaseConnection> {
  * same fields. Within a transaction, those that are started together share one round trip, and run in order.
  */
 export function prepared<Args, Row>(
-  build: (db: Db, args: Args) => Compilable<Row>,
+  build: (db: Db, args: Args) => { compile(db: Db): CompiledQuery<Row> },
 ): (db: Db, args: Args) => Promise<Row[]> {
   const queries = new Map<string, CompiledQuery<Row>>();
   return async (db, args) => {
     const shape = `${db.getExecutor().adapter.constructor.name} ${Array.isArray(args) ? args.length : ''}`;
-    const query = queries.get(shape) ?? build(db, slotsFor(args) as Args).compile();
+    const query = queries.get(shape) ?? build(db, slotsFor(args) as Args).compile(db);
     queries.set(shape, query);
     const parameters = query.parameters.map((each) => (each instanceof Slot ? each.valueIn(args) : each));
     const runner = db.isTransaction ? await connectionOf(db) : db;

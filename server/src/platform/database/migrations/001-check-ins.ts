@@ -3,7 +3,7 @@ create table "jobs" (
   "kind" text not null,
   "subject" text not null,
   "dueAtMs" bigint not null,
-  primary key ("kind", "subject")
+  primary key ("subject", "kind")
 );
 create index "jobsByDueTime" on "jobs" ("dueAtMs");
 
