@@ -94,6 +94,7 @@ export async function inboxesAWeekLater(
 
 /** An answer as a manifest holds it: a download as base64. */
 export async function answerTo(client: Client, route: RouteName, request: object): Promise<unknown> {
-  const answer: unknown = await client.call(route, ...([request] as never));
+  const call = client.call as unknown as (route: RouteName, request: object) => Promise<unknown>;
+  const answer = await call.call(client, route, request);
   return Buffer.isBuffer(answer) ? answer.toString('base64') : answer;
 }
