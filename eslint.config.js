@@ -62,7 +62,7 @@ export default defineConfig(
   },
   {
     // Expo's tools load their configuration as CommonJS, and Jest's mock factories cannot import.
-    files: ['mobile/*.js', ...TESTS.map((pattern) => ['mobile/**', pattern])],
+    files: ['mobile/*.js', 'mobile/plugins/*.js', ...TESTS.map((pattern) => ['mobile/**', pattern])],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   { files: ['core/**/*.ts'], rules: banImports(workspace('server'), workspace('mobile'), impure) },

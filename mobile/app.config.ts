@@ -1,10 +1,17 @@
+import linkedPaths from '@fitness/core/linked-paths.json';
 import type { ExpoConfig } from 'expo/config';
 import palettes from './lib/theme/palettes.json';
 
 const APP_ID = process.env.APP_ID || 'app.fitnessaccountability';
-// The same as in the server's `.well-known` files.
-const LINKED_PATHS = ['/invite/', '/join/', '/chat/', '/skips/'];
 const LOCATION_PURPOSE = 'Your location confirms where you trained when you check in or save a place.';
+// Libraries and Expo's template ask for these, and the app uses none.
+const BLOCKED_PERMISSIONS = [
+  'READ_EXTERNAL_STORAGE',
+  'RECORD_AUDIO',
+  'SYSTEM_ALERT_WINDOW',
+  'WRITE_CONTACTS',
+  'WRITE_EXTERNAL_STORAGE',
+];
 
 const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
 const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_KEY;
@@ -22,9 +29,19 @@ const googlePlugins: ExpoConfig['plugins'] = iosClientId
     ]
   : [];
 
+const serverUrl = process.env.EXPO_PUBLIC_API_URL;
+if (serverUrl && !/^https?:\/\/[^/]/i.test(serverUrl)) {
+  throw new Error(`EXPO_PUBLIC_API_URL must start with https:// or http://, and it is "${serverUrl}".`);
+}
+const server = serverUrl ? new URL(serverUrl) : undefined;
 // Both systems verify app links only over https.
-const serverUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
-const linkHost = /^https:/i.test(serverUrl) ? new URL(serverUrl).hostname : undefined;
+const linkHost = server?.protocol === 'https:' ? server.hostname : undefined;
+const httpPlugins: ExpoConfig['plugins'] =
+  server?.protocol === 'http:' ? [['./plugins/plain-http', server.hostname]] : [];
+
+// A free Apple account can sign none of push, Apple's sign-in and app links, so each is there only when set up.
+const appleTeamId = process.env.APPLE_TEAM_ID || undefined;
+const unusedEntitlements = ['aps-environment', ...(appleSignIn ? [] : ['com.apple.developer.applesignin'])];
 
 const config: ExpoConfig = {
   name: 'Fitness Accountability',
@@ -37,7 +54,9 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     usesAppleSignIn: appleSignIn,
-    associatedDomains: linkHost ? [`applinks:${linkHost}`] : [],
+    appleTeamId,
+    associatedDomains: linkHost && appleTeamId ? [`applinks:${linkHost}`] : undefined,
+    infoPlist: { NSLocalNetworkUsageDescription: 'Reaches your server when it is on the same network.' },
   },
   android: {
     package: APP_ID,
@@ -47,7 +66,7 @@ const config: ExpoConfig = {
             action: 'VIEW',
             autoVerify: true,
             category: ['BROWSABLE', 'DEFAULT'],
-            data: LINKED_PATHS.map((pathPrefix) => ({ scheme: 'https', host: linkHost, pathPrefix })),
+            data: linkedPaths.map((pathPrefix) => ({ scheme: 'https', host: linkHost, pathPrefix })),
           },
         ]
       : [],
@@ -56,14 +75,15 @@ const config: ExpoConfig = {
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: palettes.light.primary,
     },
-    blockedPermissions: ['android.permission.WRITE_CONTACTS', 'android.permission.RECORD_AUDIO'],
+    blockedPermissions: BLOCKED_PERMISSIONS.map((name) => `android.permission.${name}`),
   },
   web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png' },
   experiments: { typedRoutes: true },
   plugins: [
+    ['./plugins/without-entitlements', unusedEntitlements],
     'expo-router',
     'expo-font',
-    'expo-secure-store',
+    ['expo-secure-store', { faceIDPermission: false }],
     'expo-background-task',
     ['expo-notifications', { icon: './assets/adaptive-icon.png', color: palettes.light.primary }],
     [
@@ -101,6 +121,7 @@ const config: ExpoConfig = {
       },
     ],
     ...googlePlugins,
+    ...httpPlugins,
   ],
   extra: {
     hasMapsKey: { android: Boolean(androidGoogleMapsApiKey), ios: Boolean(iosGoogleMapsApiKey) },

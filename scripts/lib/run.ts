@@ -4,7 +4,8 @@ import { MOBILE_DIR, ROOT_DIR } from './paths';
 /** Runs a program, installed ones first, with its output shown. It throws if the program fails. */
 export const run = execa({ cwd: ROOT_DIR, preferLocal: true, localDir: ROOT_DIR, stdio: 'inherit' });
 
-const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+// A phone build's settings in mobile/.env.local must not reach the web app.
+const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_DOTENV: '1' };
 
 export async function expoExport(args: string[], env: NodeJS.ProcessEnv = {}): Promise<void> {
   await run('expo', ['export', ...args], {

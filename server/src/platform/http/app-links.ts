@@ -1,7 +1,6 @@
+import linkedPaths from '@fitness/core/linked-paths.json' with { type: 'json' };
 import type { FastifyInstance } from 'fastify';
 import type { Settings } from '../settings';
-
-const LINKED_PATHS = ['/invite/*', '/join/*', '/chat/*', '/skips/*'];
 
 /** The files by which iOS and Android let the app open this server's links. They name no app until it is set. */
 export function serveAppLinks(
@@ -9,7 +8,12 @@ export function serveAppLinks(
   { APP_ID, APPLE_TEAM_ID, ANDROID_CERT_SHA256 }: Settings,
 ): void {
   const appleApps = APPLE_TEAM_ID
-    ? [{ appIDs: [`${APPLE_TEAM_ID}.${APP_ID}`], components: LINKED_PATHS.map((path) => ({ '/': path })) }]
+    ? [
+        {
+          appIDs: [`${APPLE_TEAM_ID}.${APP_ID}`],
+          components: linkedPaths.map((path) => ({ '/': `${path}*` })),
+        },
+      ]
     : [];
   const androidApps = ANDROID_CERT_SHA256
     ? [
