@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@fitness/core';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { serverForTest } from '../testing/vitest';
@@ -69,4 +70,15 @@ test('starting the runner catches up at once', async () => {
   runner.start();
   onTestFinished(() => runner.stop());
   await vi.waitFor(() => expect(finished).toEqual(['a']), { timeout: 10_000 });
+});
+
+test('slow jobs commit one by one, so that requests wait for no more than one', async () => {
+  const committedBefore = [];
+  const { finished, dueIn, runner } = await setUp(async () => {
+    committedBefore.push(finished.length);
+    await sleep(30);
+  });
+  await dueIn(0, 'a', 'b', 'c');
+  await runner.runDue();
+  expect(committedBefore).toEqual([0, 1, 2]);
 });

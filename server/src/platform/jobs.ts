@@ -19,6 +19,8 @@ export interface Job {
 }
 
 const BATCH_SIZE = 25;
+/** A batch holds locks that requests wait for, and on SQLite the only connection. What it leaves stays due. */
+const BATCH_MS = 20;
 
 const upsertJobs = prepared((db, due: DueJob[]) =>
   db
@@ -108,7 +110,11 @@ export class JobRunner {
       batch.map(({ kind, subject }) => this.jobs.get(kind)?.prepare?.(this.services, subject)),
     );
     await transact(this.services, async (tx) => {
-      for (const due of batch) await this.claimAndRun(tx, due);
+      const endMs = performance.now() + BATCH_MS;
+      for (const due of batch) {
+        await this.claimAndRun(tx, due);
+        if (performance.now() > endMs) return;
+      }
     });
   }
 
