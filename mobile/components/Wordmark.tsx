@@ -19,7 +19,7 @@ export function Wordmark({ size = 'compact' }: { size?: keyof typeof SIZES }): R
       className="flex-row items-center"
       style={{ gap: markSize / 4 }}
     >
-      <Image source={mark} alt="" style={{ width: markSize, height: markSize }} />
+      <Image source={mark} accessibilityLabel="" style={{ width: markSize, height: markSize }} />
       <Text tone="primary" allowFontScaling={false} className={`font-wordmark pr-1 ${textClass}`}>
         {'Fitness\nAccountability'}
       </Text>

@@ -69,7 +69,7 @@ export function Composer({ chatId, replyTo, onReplyEnd }: ComposerProps): ReactE
           tone="onPrimary"
           disabled={!text.trim()}
           onPress={send}
-          className="bg-primary"
+          className="h-12 w-12 bg-primary"
         />
       </View>
     </>

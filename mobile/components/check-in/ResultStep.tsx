@@ -47,8 +47,8 @@ export function ResultStep({ checkIn, training }: { checkIn: CheckIn; training: 
           <Text variant="title" className="mt-2 text-center">
             {didCount ? countedTitle : 'Saved, not counted'}
           </Text>
-          <Text tone="muted" className="text-center">
-            {checkIn.placeName} · {formatDate(date)}, {checkIn.localTime}
+          <Text tone="muted" className="max-w-full text-center">
+            {`${checkIn.placeName}\n${formatDate(date)}, ${checkIn.localTime}`}
           </Text>
         </View>
         <View className="flex-row gap-4">

@@ -43,6 +43,7 @@ export function InboxList({
           title={item.title}
           subtitle={`${item.body}\n${new Date(item.createdAt).toLocaleString(undefined, SENT_AT)}`}
           trailing={item.position > readUpTo && <Badge label="New" tone="primary" />}
+          chevron={item.position <= readUpTo}
           onPress={() => router.navigate(item.path as Href)}
           className="border-b border-border px-4 py-3"
         />

@@ -13,6 +13,8 @@ export function useTabBarOptions(): BottomTabNavigationOptions {
     headerShown: false,
     tabBarActiveTintColor: palette.primaryText,
     tabBarInactiveTintColor: palette.mutedForeground,
+    // Five labels share one row of fixed height. iOS does the same, and enlarges one on a long press.
+    tabBarAllowFontScaling: false,
     tabBarLabelPosition: 'below-icon',
     tabBarLabelStyle: { fontSize: 12, lineHeight: 16 },
     tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, elevation: 0 },

@@ -14,7 +14,6 @@ export function NobodyToAsk({ training }: { training: Training }): ReactElement 
       icon={Users}
       title="A skip needs a partner"
       text={`Only a partner can excuse a day, and you have none yet. ${pause}`}
-      className="flex-1"
       action={
         <>
           <InviteButton />

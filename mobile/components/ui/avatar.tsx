@@ -36,7 +36,9 @@ export function Avatar({ name, url, size = 40 }: AvatarProps): ReactElement {
       >
         {initialsOf(name)}
       </Text>
-      {url ? <Image source={url} alt="" recyclingKey={url} style={StyleSheet.absoluteFill} /> : null}
+      {url ? (
+        <Image source={url} accessibilityLabel="" recyclingKey={url} style={StyleSheet.absoluteFill} />
+      ) : null}
     </View>
   );
 }

@@ -38,7 +38,7 @@ export function IconButton({
     >
       <Icon as={icon} tone={tone} size={size} />
       {count > 0 && (
-        <View className="absolute right-0 top-0.5 min-w-[18px] items-center rounded-full bg-destructive px-1 py-px">
+        <View className="absolute right-0 top-0.5 min-w-[18px] items-center rounded-full bg-primary px-1 py-px">
           <Text variant="caption" tone="onPrimary" maxFontSizeMultiplier={1.3} className="font-semibold">
             {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
           </Text>

@@ -70,7 +70,7 @@ export function Screen({
             <Text
               variant="title"
               numberOfLines={2}
-              className={cn('flex-1 text-lg font-semibold', nav === 'none' && 'pl-2')}
+              className={cn('flex-1 py-1 pr-2 text-lg font-semibold leading-6', nav === 'none' && 'pl-2')}
             >
               {title}
             </Text>
@@ -79,6 +79,8 @@ export function Screen({
         )}
         {scroll ? (
           <ScrollView
+            // Lets a keyboard scroll a screen that has no controls.
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
             contentContainerClassName={cn('grow gap-4 p-4', className)}

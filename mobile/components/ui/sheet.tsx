@@ -22,8 +22,8 @@ export function Sheet({ open, onClose, title, footer, children }: SheetProps): R
         className="shrink rounded-t-2xl border-t border-border bg-card"
         style={{ paddingBottom: insets.bottom }}
       >
-        <View className="flex-row items-center gap-2 pl-4 pr-2 pt-2">
-          <Text variant="heading" className="flex-1">
+        <View className="flex-row items-start gap-2 pl-4 pr-2 pt-2">
+          <Text variant="heading" numberOfLines={3} className="flex-1 py-2">
             {title}
           </Text>
           <IconButton icon={X} label="Close" tone="muted" onPress={onClose} />

@@ -7,8 +7,9 @@ import { cn } from '@/lib/utils';
 const textVariants = cva('font-normal text-foreground', {
   variants: {
     variant: {
-      title: 'text-2xl font-bold',
-      heading: 'text-lg font-semibold',
+      // Without `min-w-0`, a browser lets one long word push the rest of a row off the screen.
+      title: 'min-w-0 text-2xl font-bold',
+      heading: 'min-w-0 text-lg font-semibold',
       body: 'text-base',
       muted: 'text-sm text-muted-foreground',
       caption: 'text-xs text-muted-foreground',

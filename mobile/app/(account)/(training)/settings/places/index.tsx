@@ -31,7 +31,6 @@ export default function PlacesScreen(): ReactElement {
               icon={MapPin}
               title="No places yet"
               text="For now, a check-in counts anywhere. Save your gym, and check-ins will show that you were there."
-              className="flex-1"
             />
           ) : (
             <View>
