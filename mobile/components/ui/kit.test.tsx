@@ -1,9 +1,11 @@
 import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { Modal } from 'react-native';
 import { useSession } from '@/stores/session';
 import { showToast } from '@/stores/toasts';
 import { Avatar } from './avatar';
 import { Button } from './button';
+import { ConfirmDialog } from './confirm-dialog';
 import { ProgressBar } from './progress-bar';
 import { Screen } from './screen';
 import { Sheet } from './sheet';
@@ -50,6 +52,36 @@ it("shows a field's error in place of its hint", () => {
   expect(screen.queryByText('Partners see it')).toBeNull();
 });
 
+it('asks a question over a sheet within one native modal, and gives Back to the top one', () => {
+  const [closeSheet, closeQuestion] = [jest.fn(), jest.fn()];
+  const sheet = (asking: boolean, error?: string) => (
+    <Sheet open title="Ben" onClose={closeSheet}>
+      <ConfirmDialog
+        open={asking}
+        title="Block Ben?"
+        message="It ends."
+        confirmLabel="Block"
+        error={error}
+        onConfirm={jest.fn()}
+        onClose={closeQuestion}
+      />
+    </Sheet>
+  );
+  const pressBack = () => screen.UNSAFE_getByType(Modal).props.onRequestClose();
+  render(sheet(true));
+  screen.rerender(sheet(true, 'No connection'));
+  expect(screen.getByText('No connection')).toBeTruthy();
+  expect(screen.queryByText('Ben')).toBeNull();
+  pressBack();
+  expect([closeSheet.mock.calls.length, closeQuestion.mock.calls.length]).toEqual([0, 1]);
+
+  screen.rerender(sheet(false));
+  expect(screen.queryByText('Block Ben?')).toBeNull();
+  expect(screen.getByText('Ben')).toBeTruthy();
+  pressBack();
+  expect(closeSheet).toHaveBeenCalledTimes(1);
+});
+
 it.each([
   ['  ana maría  de souza ', 'AS'],
   ['李雷', '李'],
@@ -75,6 +107,15 @@ it.each([
   );
   await userEvent.press(screen.getByRole('button', { name: 'Back' }));
   expect(replace).toHaveBeenLastCalledWith(path);
+});
+
+it('hides a banner without opening its screen', async () => {
+  const navigate = jest.spyOn(router, 'navigate');
+  render(<ToastHost />);
+  act(() => showToast({ message: 'Ben checked in', path: '/inbox' }));
+  await userEvent.press(screen.getByRole('button', { name: 'Hide banner' }));
+  expect(screen.queryByText('Ben checked in')).toBeNull();
+  expect(navigate).not.toHaveBeenCalled();
 });
 
 it('shows a repeated toast once, then clears it', () => {
