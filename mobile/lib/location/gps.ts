@@ -4,8 +4,14 @@ import { serverNowMs } from '@/stores/clock';
 import { LocationError, asLocationError } from './errors';
 import type { Reading } from './fix';
 
-// Without a zero distance, Android sends nothing to someone who is standing still.
-const WATCH_OPTIONS = { accuracy: Location.Accuracy.Highest, distanceInterval: 0, timeInterval: SECOND_MS };
+const WATCH_OPTIONS = {
+  accuracy: Location.Accuracy.Highest,
+  timeInterval: SECOND_MS,
+  // Without a zero distance, Android sends nothing to someone who is standing still.
+  distanceInterval: 0,
+  // Declining Android's offer of better accuracy returns to the app, which restarts the watch and so the offer.
+  mayShowUserSettingsDialog: false,
+};
 
 /** Throws what stands in the way of a precise position. `ask` lets the system show its prompt. */
 export async function requireLocationAccess(ask: boolean): Promise<void> {

@@ -30,7 +30,11 @@ beforeEach(() => {
 test('passes over stale, rough and unmeasured positions, then stops the GPS', async () => {
   const fix = getCurrentFix();
   await jest.advanceTimersByTimeAsync(0);
-  expect(watch.mock.lastCall[0]).toMatchObject({ accuracy: 5, distanceInterval: 0 });
+  expect(watch.mock.lastCall[0]).toMatchObject({
+    accuracy: 5,
+    distanceInterval: 0,
+    mayShowUserSettingsDialog: false,
+  });
   report(5, Date.now() - 60_000);
   report(101);
   report(null);
