@@ -16,8 +16,9 @@ export const holidayRoutes = {
   endHoliday: {
     method: 'POST',
     path: '/holidays/:id/end',
-    summary: 'Make today the last day of a holiday that has begun',
+    summary: 'Make today, or an earlier date, the last day of a holiday that has begun',
     params: byId,
+    query: z.object({ on: dateField.optional() }),
   },
   previewHolidayRemoval: {
     method: 'GET',

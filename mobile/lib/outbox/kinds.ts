@@ -25,7 +25,7 @@ type PlainKind =
   | 'decideSkip'
   | 'withdrawSkip'
   | 'bookHoliday'
-  | HolidayChange
+  | 'deleteHoliday'
   | 'sendTicket'
   | 'reportUser'
   | 'switchTopic';
@@ -40,7 +40,7 @@ export type WriteRequests = { [Kind in PlainKind]: RouteRequest<Kind> } & {
   [Kind in ChatKind]: ChatWrite<Kind>;
 } & {
   // The dates as an ending leaves them, or as they were deleted. The facts know holidays by date only.
-  [Kind in HolidayChange]: { span: HolidaySpan };
+  [Kind in HolidayChange]: Pick<RouteRequest<Kind>, 'params'> & { span: HolidaySpan };
 } & { createCheckIn: QueuedCheckIn };
 export type WriteKind = keyof WriteRequests;
 
@@ -95,7 +95,14 @@ export const WRITE_POLICIES: { [Kind in WriteKind]: WritePolicy<WriteRequests[Ki
   deletePlace: plain('deletePlace', 'Place removal', 'check-ins', ['listPlaces']),
   switchTopic: plain('switchTopic', 'Notification switch', 'account', ['listMutedTopics']),
   bookHoliday: plain('bookHoliday', 'Holiday', 'holidays', HOLIDAY_ROUTES),
-  endHoliday: plain('endHoliday', 'Holiday change', 'holidays', HOLIDAY_ROUTES),
+  endHoliday: {
+    title: 'Holiday change',
+    lane: () => 'holidays',
+    retries: 1,
+    outdates: HOLIDAY_ROUTES,
+    deliver: ({ params, span }, { token }) =>
+      callApi('endHoliday', { params, query: { on: span.end } }, { token }),
+  },
   deleteHoliday: plain('deleteHoliday', 'Holiday removal', 'holidays', HOLIDAY_ROUTES),
   requestSkip: plain('requestSkip', 'Skip request', 'skips', SKIP_ROUTES),
   decideSkip: plain('decideSkip', 'Skip decision', 'skips', SKIP_ROUTES),

@@ -64,7 +64,7 @@ test('of overlapping bookings at the same moment one is kept, and a repeat adds 
 test("nobody else can read, end, delete or take over a holiday's id", async () => {
   const { ada, ben } = await crewIn({ ada: 'UTC', ben: 'UTC' });
   const params = await bookHoliday(ada, '2027-01-04', '2027-01-06');
-  await expect(ben.call('endHoliday', { params })).rejects.toMatchObject({ status: 404 });
+  await expect(ben.call('endHoliday', { params, query: {} })).rejects.toMatchObject({ status: 404 });
   await expect(ben.call('previewHolidayRemoval', { params })).rejects.toMatchObject({ status: 404 });
   await expect(
     ben.call('bookHoliday', { body: { ...params, start: '2027-02-01', end: '2027-02-01' } }),
@@ -102,11 +102,13 @@ test('later weeks never count early, and a covered week raises no alert', async 
 test('ending keeps the days so far, and frees the rest', async () => {
   const { ada, clock } = await crewIn({ ada: 'UTC' });
   const params = await bookHoliday(ada, '2027-01-05', '2027-01-17');
-  await expect(ada.call('endHoliday', { params })).rejects.toMatchObject(refusal('holiday-not-begun'));
+  await expect(ada.call('endHoliday', { params, query: {} })).rejects.toMatchObject(
+    refusal('holiday-not-begun'),
+  );
 
   clock.set('2027-01-11T12:00Z');
   expect(await ada.call('previewHolidayRemoval', { params })).toEqual({ streak: 2, streakIfDeleted: 0 });
-  await ada.call('endHoliday', { params });
+  await ada.call('endHoliday', { params, query: {} });
   expect(await ada.call('getHome')).toMatchObject({
     streak: { current: 1 },
     week: { target: 2, outcome: 'open' },
@@ -114,10 +116,22 @@ test('ending keeps the days so far, and frees the rest', async () => {
 
   // Sent again later, as the outbox may, it must not stretch the holiday to that day.
   clock.set('2027-01-13T12:00Z');
-  await ada.call('endHoliday', { params });
+  await ada.call('endHoliday', { params, query: {} });
   expect((await ada.call('listHolidays')).holidays).toMatchObject([{ end: '2027-01-11' }]);
   await bookHoliday(ada, '2027-01-13', '2027-01-14');
   expect((await streakOf(ada)).current).toBe(2);
+});
+
+test('an ending that arrives late takes effect on the day that it was made', async () => {
+  const { ada, server } = await crewIn({ ada: 'UTC' });
+  const params = await bookHoliday(ada, '2027-01-04', '2027-01-30');
+  await runJobsAt(server, '2027-01-26T12:00Z');
+  await ada.call('endHoliday', { params, query: { on: '2027-01-29' } });
+  expect((await ada.call('listHolidays')).holidays).toMatchObject([{ end: '2027-01-26' }]);
+
+  await ada.call('endHoliday', { params, query: { on: '2027-01-11' } });
+  expect((await ada.call('listHolidays')).holidays).toMatchObject([{ end: '2027-01-11' }]);
+  expect(await streakOf(ada)).toMatchObject({ current: 0, best: 1 });
 });
 
 test('deleting a holiday in long-settled weeks corrects the streak as previewed, and keeps the medal', async () => {

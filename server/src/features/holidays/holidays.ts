@@ -1,4 +1,5 @@
 import {
+  type DateString,
   type Holiday,
   type RouteResponse,
   firstChangeableDate,
@@ -44,17 +45,19 @@ export async function bookHoliday(tx: Tx, userId: string, holiday: Holiday): Pro
   await applyPlanChange(tx, trainee);
 }
 
-export async function endHoliday(tx: Tx, userId: string, id: string): Promise<void> {
+/** `on` is the day on which the user ended it, for a request that waited on a phone with no connection. */
+export async function endHoliday(tx: Tx, userId: string, id: string, on?: DateString): Promise<void> {
   const trainee = await lockTrainee(tx, userId);
   const holiday = await findHoliday(tx.db, userId, id);
   if (!holiday) throw notFound('holiday');
-  const end = firstChangeableDate(trainee.moment);
+  const today = firstChangeableDate(trainee.moment);
+  const end = on && on < today ? on : today;
   if (holiday.start > end)
     throw conflict('holiday-not-begun', 'That holiday has not begun. Delete it instead.');
   if (holiday.end <= end) return;
 
   await tx.db.updateTable('holidays').set({ end }).where('id', '=', id).execute();
-  await applyPlanChange(tx, trainee);
+  await applyPlanChange(tx, await reachingBackTo(tx.db, trainee, end));
 }
 
 export async function deleteHoliday(tx: Tx, userId: string, id: string): Promise<void> {
@@ -62,7 +65,7 @@ export async function deleteHoliday(tx: Tx, userId: string, id: string): Promise
   const holiday = await findHoliday(tx.db, userId, id);
   if (!holiday) return;
   await tx.db.deleteFrom('holidays').where('id', '=', id).execute();
-  // The one change that can reach into settled weeks.
+  // Only this and a late ending can reach into settled weeks.
   await applyPlanChange(tx, await reachingBackTo(tx.db, trainee, holiday.start));
 }
 

@@ -7,7 +7,8 @@ export const holidayHandlers = {
 
   bookHoliday: ({ userId, body }, services) => transact(services, (tx) => bookHoliday(tx, userId, body)),
 
-  endHoliday: ({ userId, params }, services) => transact(services, (tx) => endHoliday(tx, userId, params.id)),
+  endHoliday: ({ userId, params, query }, services) =>
+    transact(services, (tx) => endHoliday(tx, userId, params.id, query.on)),
 
   previewHolidayRemoval: ({ userId, params }, services) =>
     previewRemoval(reading(services), userId, params.id),
