@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { DAY_MS } from '@fitness/core';
+import { DAY_MS, mondayOf } from '@fitness/core';
+import { setGoal } from '../features/challenge/challenge';
 import { addOffer } from '../features/offers/offers';
 import type { MovableClock } from './clock';
 import { findContacts } from './contacts';
@@ -150,7 +151,7 @@ export async function useEveryFeature(server: Server, provider: IdentityProvider
   await leaveThingsPending(community);
   await reportAndBlock(community);
   await ada.call('switchTopic', { params: { topic: 'leaderboard' }, body: { enabled: false } });
-  await ada.call('getChallenge');
+  await setGoal(server.services.db, mondayOf((await ada.call('getHome')).today), 10);
   await server.stranger.call('requestSignInCode', { body: { email: ADA.email } });
   // Offers are the operator's, and have no route.
   const offer = { brand: 'Corner Gym', text: 'A free week', code: 'WEEK' };

@@ -36,18 +36,21 @@ test('a day adds one, whatever is displaced, repeated, unverified or simultaneou
   expect(await challengeOf(ben)).toMatchObject({ progress: 4, contribution: 1 });
 });
 
-test('the goal holds for its week, and follows the number of active people', async () => {
+test('the goal follows the active people, and holds for its week once there are twenty', async () => {
   const { server, clock, ada, ben } = await crewIn({ ada: 'UTC', ben: 'UTC' });
   expect(await Promise.all([ada, ben].map(challengeOf))).toMatchObject([{ goal: 4 }, { goal: 4 }]);
   await Promise.all([server.signIn(), server.signIn(), server.signIn()]);
-  expect((await challengeOf(ada)).goal).toBe(4);
+  expect((await challengeOf(ada)).goal).toBe(10);
+  await Promise.all(Array.from({ length: 15 }, () => server.signIn()));
 
   const goalAt = async (instant) => {
     clock.set(instant);
     return (await challengeOf(ada)).goal;
   };
-  expect(await goalAt('2027-01-11T12:00Z')).toBe(10);
+  expect(await goalAt('2027-01-11T12:00Z')).toBe(40);
+  await server.signIn();
+  expect(await goalAt('2027-01-11T13:00Z')).toBe(40);
   await Promise.all([ada.checkIn(), ben.checkIn()]);
-  expect(await goalAt('2027-02-08T12:00Z')).toBe(4);
+  expect(await goalAt('2027-02-08T12:00Z')).toBe(6);
   expect(await goalAt('2027-02-15T12:00Z')).toBe(3);
 });

@@ -13,6 +13,8 @@ import type { Db } from '../../platform/database/tables';
 import type { Reading } from '../../platform/transaction';
 import { readTrainee } from '../training/trainee';
 
+const SETTLED_COMMUNITY_PEOPLE = 20;
+
 // A running count keeps the challenge as cheap for a million users as for ten. It is split by the first
 // character of the user's id, so that everyone's check-ins do not queue for one row.
 const shardOf = (userId: string): string => userId.charAt(0);
@@ -46,11 +48,17 @@ export async function untallyCheckInsOf(db: Db, userId: string): Promise<void> {
     .execute();
 }
 
-async function countActivePeople(db: Db, monday: DateString): Promise<number> {
+async function countActivePeople(
+  db: Db,
+  monday: DateString,
+): Promise<{ all: number; joinedEarlier: number }> {
   const since = addWeeks(monday, -ACTIVE_WITHIN_WEEKS);
-  const { count } = await db
+  return db
     .selectFrom('users')
-    .select((row) => row.fn.countAll<number>().as('count'))
+    .select((row) => [
+      row.fn.countAll<number>().as('all'),
+      row.fn.countAll<number>().filterWhere('createdAtMs', '<', Date.parse(monday)).as('joinedEarlier'),
+    ])
     .where((user) =>
       user.or([
         user('createdAtMs', '>=', Date.parse(since)),
@@ -64,10 +72,12 @@ async function countActivePeople(db: Db, monday: DateString): Promise<number> {
       ]),
     )
     .executeTakeFirstOrThrow();
-  return count;
 }
 
-/** A week's goal is fixed when someone first looks at it, so that it does not run away during the week. */
+/**
+ * A week's goal is fixed when someone first looks at it, so that it does not run away during the week.
+ * In a new or small community the week's newcomers may be most of it, so there the goal grows with them.
+ */
 async function goalOf(db: Db, monday: DateString): Promise<number> {
   const stored = await db
     .selectFrom('challenges')
@@ -75,7 +85,9 @@ async function goalOf(db: Db, monday: DateString): Promise<number> {
     .where('monday', '=', monday)
     .executeTakeFirst();
   if (stored) return stored.goal;
-  const goal = challengeGoalFor(await countActivePeople(db, monday));
+  const people = await countActivePeople(db, monday);
+  const goal = challengeGoalFor(people.all);
+  if (people.joinedEarlier < SETTLED_COMMUNITY_PEOPLE) return goal;
   await db
     .insertInto('challenges')
     .values({ monday, goal })
