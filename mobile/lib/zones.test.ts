@@ -16,6 +16,30 @@ test.each([
 });
 
 test.each([
+  ['UK', 'Europe/London'],
+  ['Pacific time', 'America/Los_Angeles'],
+  ['Eastern Standard Time', 'America/New_York'],
+  ['mumbai', 'Asia/Kolkata'],
+  ['India', 'Asia/Kolkata'],
+  ['CET', 'Europe/Berlin'],
+  ['GMT +5:30', 'Asia/Kolkata'],
+  ['utc-8', 'America/Los_Angeles'],
+])('"%s" finds %s first', (typed, name) => {
+  const zones = Object.entries({
+    'Pacific/Fiji': 720,
+    'Europe/Kyiv': 120,
+    'Europe/Athens': 120,
+    'America/Indiana/Knox': -360,
+    'America/Los_Angeles': -480,
+    'America/New_York': -300,
+    'Asia/Kolkata': 330,
+    'Europe/Berlin': 60,
+    'Europe/London': 0,
+  }).map(([name, offsetMinutes]) => ({ name, offsetMinutes }));
+  expect(searchZones(zones, typed)[0]?.name).toBe(name);
+});
+
+test.each([
   ['another zone', 'Europe/Berlin', 60, true],
   ['an alias', 'Asia/Calcutta', 330, false],
   ['the same zone with stale rules', 'Asia/Kolkata', 300, false],

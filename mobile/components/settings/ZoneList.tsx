@@ -52,7 +52,7 @@ export function ZoneList({ current, onPick }: ZoneListProps): ReactElement {
     <>
       <TextField
         label="Search time zones"
-        placeholder="A large city near you"
+        placeholder="City, country or time zone"
         value={search}
         onChangeText={setSearch}
         autoCorrect={false}
