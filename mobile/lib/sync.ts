@@ -11,6 +11,7 @@ import { watchNetwork } from './api/network';
 import { watchErasures } from './chat/erasures';
 import { flushOutbox } from './outbox/sender';
 import { queryClient } from './query/client';
+import { watchPassingTime } from './query/passing-time';
 import { keepSocketOpen } from './realtime/socket';
 import { restoreSession } from './session/lifecycle';
 
@@ -53,6 +54,7 @@ export function startSyncing(): () => void {
     watchExpiryAlerts(),
     watchReminders(),
     watchErasures(),
+    watchPassingTime(),
     useClock.subscribe(() => void reapplyAlerts()),
     watchNetwork((hasNetwork) => {
       useConnection.setState({ hasNetwork });

@@ -29,6 +29,9 @@ const ANYONES_STANDING: readonly RouteName[] = [
   ...COMPANION_ROUTES,
 ];
 
+/** The routes whose answers change when someone's day ends or week closes, which no event announces. */
+export const OUTDATED_BY_TIME: readonly RouteName[] = [...ANYONES_STANDING, 'listSkipRequests'];
+
 /** What to fetch again when each event arrives. */
 export const OUTDATED_BY_EVENT: Record<ServerEventName, readonly RouteName[]> = {
   // A new skip request arrives as a card in the chat.

@@ -1,0 +1,26 @@
+import { MINUTE_MS, SECOND_MS } from '@fitness/core';
+import { AppState } from 'react-native';
+import { serverNowMs } from '@/stores/clock';
+import { isOnline, useConnection } from '@/stores/connection';
+import { refresh } from './client';
+import { OUTDATED_BY_TIME } from './outdated';
+
+/** Every zone's midnight, and its Monday 06:00, falls on a quarter of an hour. */
+const QUARTER_HOUR_MS = 15 * MINUTE_MS;
+/** Looking, rather than setting an alarm, keeps all phones from asking in the same second. */
+const LOOK_EVERY_MS = 30 * SECOND_MS;
+
+const quarterNow = (): number => Math.floor(serverNowMs() / QUARTER_HOUR_MS);
+
+/** Keeps a screen that is left open true for everyone on it. Returns a function that stops it. */
+export function watchPassingTime(): () => void {
+  let quarter = quarterNow();
+  const timer = setInterval(() => {
+    const before = quarter;
+    quarter = quarterNow();
+    // Coming to the front and reconnecting fetch everything anyway.
+    const isInUse = AppState.currentState !== 'background' && isOnline(useConnection.getState());
+    if (quarter !== before && isInUse) void refresh(OUTDATED_BY_TIME);
+  }, LOOK_EVERY_MS);
+  return () => clearInterval(timer);
+}
