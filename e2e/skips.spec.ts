@@ -38,7 +38,7 @@ test('acceptance 6: an approved skip excuses the day and grows the streak, live'
   await expect(his.getByTestId('streak')).toBeVisible();
 
   await button(hers, 'Ask to skip a day').click();
-  await hers.getByRole('radio', { name: /^Friday 8 January/ }).click();
+  await expect(hers.getByRole('radio', { name: /^Friday 8 January/ })).toBeChecked();
   await expect(hers.getByText('Approval makes it 3/3 and your streak 1.')).toBeVisible();
   await expect(hers.getByRole('radiogroup', { name: 'Day' })).toContainText('This week2 of 2 left');
   await hers.getByLabel('Reason (optional)').fill('Night shift');
@@ -120,14 +120,16 @@ test('a week at risk offers one way to ask, and pauses after saying what that do
   const maya = await signUpTrainee(server);
   goToDay(server, '2027-01-05');
   const phone = await openPhone({ person: maya });
+  await expect(phone.getByText('No partners yet')).toBeVisible();
+  await expect(phone.getByRole('button', { name: /skip/i })).toHaveCount(0);
+  const cleo = await partnerOf(server, maya);
   await expect(button(phone, 'Ask for a skip')).toBeVisible();
   await expect(phone.getByRole('button', { name: /^Ask/ })).toHaveCount(1);
   await button(phone, 'Pause').click();
   await expect(phone.getByText('The pause covers this week, so your streak is held.')).toBeVisible();
   await button(phone, 'Pause routine').click();
   await expect(button(phone, 'Resume routine')).toBeVisible();
-  await expect(button(phone, 'Ask for a skip')).toBeHidden();
-  const cleo = await partnerOf(server, maya);
+  await expect(phone.getByRole('button', { name: /^Ask/ })).toHaveCount(0);
   await expect.poll(() => cleo.call('listPartners', {})).toMatchObject({ partners: [{ paused: true }] });
 });
 

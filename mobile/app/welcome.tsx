@@ -7,11 +7,14 @@ import { Pitch } from '@/components/welcome/Pitch';
 import { Button } from '@/components/ui/button';
 import { SocialButtons } from '@/components/welcome/SocialButtons';
 import { Screen } from '@/components/ui/screen';
+import { Notice } from '@/components/ui/notice';
 import { useSystemBack } from '@/lib/hooks/useSystemBack';
+import { usePendingInvite } from '@/stores/pending-invite';
 
 export default function WelcomeScreen(): ReactElement {
   const [sent, setSent] = useState<SentCode | null>(null);
   const [lastEmail, setLastEmail] = useState('');
+  const isInvited = usePendingInvite((invite) => invite.accepted);
 
   function changeAddress(): void {
     setLastEmail(sent?.email ?? '');
@@ -24,6 +27,7 @@ export default function WelcomeScreen(): ReactElement {
     <Screen className="justify-center gap-8 p-6">
       <Pitch />
       <View className="gap-3">
+        {isInvited && <Notice message="Your invite is saved. Sign in to finish joining." />}
         <EmailForm initialEmail={lastEmail} onCodeSent={setSent} />
         <SocialButtons />
       </View>

@@ -66,7 +66,7 @@ function riskAlertOn(basis: Basis, date: DateString): LocalAlert[] {
   const moment = momentOn(basis, date, AT_RISK_ALERT_TIME);
   const { risk, week } = standingOf(basis.ledger, moment);
   if (!risk) return [];
-  const wording = describeOwnRisk(risk, week.shortfall);
+  const wording = describeOwnRisk(risk, week);
   return [{ id: RISK_ID_PREFIX + date, atMs: moment.nowMs, path: appPaths.home, ...wording }];
 }
 

@@ -1,5 +1,6 @@
 import { counted } from '../wording';
 import type { Risk } from './standing';
+import type { Week } from './weeks';
 
 export const AT_RISK_ALERT_TIME = '09:00';
 
@@ -8,18 +9,18 @@ export interface Wording {
   body: string;
 }
 
-export function describeOwnRisk(risk: Risk, shortfall: number): Wording {
+function riskAndWaysOut(risk: Risk, shortfall: number): Wording {
   const sessions = counted(shortfall, 'session');
   switch (risk) {
     case 'add-a-day':
       return {
         title: 'Add a day this week',
-        body: `You need ${sessions}, more than your training days left. Add a day, ask for a skip, book a holiday or pause.`,
+        body: `You need ${sessions}, more than your training days left. Add a day, ask a partner for a skip, book a holiday or pause.`,
       };
     case 'last-chance':
       return {
         title: 'Last chance this week',
-        body: `You need ${sessions}, so every free day left counts. Train, ask for a skip, book a holiday or pause.`,
+        body: `You need ${sessions}, so every free day left counts. Train, ask a partner for a skip, book a holiday or pause.`,
       };
     case 'out-of-reach':
       return {
@@ -27,6 +28,18 @@ export function describeOwnRisk(risk: Risk, shortfall: number): Wording {
         body: `You need ${sessions}, and there are too few days left. A skip, a holiday or a pause covers only the days still to come. Next week starts fresh.`,
       };
   }
+}
+
+export function describeOwnRisk(risk: Risk, { shortfall, warmUp }: Week): Wording {
+  const { title, body } = riskAndWaysOut(risk, shortfall);
+  if (!warmUp) return { title, body };
+  const needs = `You need ${counted(shortfall, 'session')} to start a streak this week`;
+  const advice = {
+    'add-a-day': `${needs}, and any day counts.`,
+    'last-chance': `${needs}, so every free day left counts.`,
+    'out-of-reach': 'Train when you can, and start your streak on Monday.',
+  }[risk];
+  return { title, body: `${advice} It is your warm-up week, so there is nothing to lose.` };
 }
 
 export function describePartnerRisk(risk: Risk, shortfall: number, name: string): Wording {

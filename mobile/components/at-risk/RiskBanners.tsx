@@ -13,7 +13,7 @@ import type { Training } from '@/lib/training';
 function OwnRisk({ training }: { training: Training }): ReactElement | null {
   const { risk, week } = training;
   if (!risk) return null;
-  const { title, body } = describeOwnRisk(risk, week.shortfall);
+  const { title, body } = describeOwnRisk(risk, week);
   const actions = (
     <View className="flex-row flex-wrap gap-2">
       <AskToSkipButton label="Ask for a skip" />
@@ -21,7 +21,7 @@ function OwnRisk({ training }: { training: Training }): ReactElement | null {
       <PauseRoutineButton training={training} label="Pause" />
     </View>
   );
-  return <Notice tone="warning" title={title} message={body} action={actions} />;
+  return <Notice tone={week.warmUp ? 'info' : 'warning'} title={title} message={body} action={actions} />;
 }
 
 function PartnerRisk({ risk, week, displayName, chatId }: Partner): ReactElement | null {

@@ -18,7 +18,7 @@ export function DeliveryNotice({ checkInId }: { checkInId: string }): ReactEleme
     <Notice
       icon={CloudOff}
       title="Saved on this device"
-      message="It is sent when the connection is back, which must be within six hours."
+      message="Open the app with a connection within six hours, or it will not count."
     />
   );
 }

@@ -25,7 +25,9 @@ export function SpanPicker({ facts, moment, value, onChange }: SpanPickerProps):
   const pick = (date: DateString): void =>
     onChange({ start: isOneDay && value.start < date ? value.start : date, end: date });
 
-  const nextStep = isOneDay ? 'Tap the last day, or book just this one.' : 'Tap any day to start again.';
+  const nextStep = isOneDay
+    ? 'Tap the last day, or book just this one.'
+    : 'To change the dates, tap a new first day.';
   return (
     <>
       <Text tone="muted" aria-live="polite">

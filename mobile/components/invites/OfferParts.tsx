@@ -49,7 +49,7 @@ export function OfferScreen({ offer, acceptLabel, children }: OfferScreenProps):
 }
 
 const TERMS = {
-  partners: 'Partners see each other’s check-in photos, places and streaks, and can excuse a missed day.',
+  partners: 'Partners see each other’s check-in photos, places and streaks, and can excuse a day in advance.',
   group:
     'Members share a chat and a weekly leaderboard, and see each other’s check-in photos, places and streaks.',
 };

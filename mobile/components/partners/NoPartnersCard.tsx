@@ -2,11 +2,10 @@ import type { ReactElement } from 'react';
 import { InviteButton } from '@/components/invites/InviteButton';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
-import { useRouteQuery } from '@/lib/hooks/useRoute';
+import { useIsSolo } from './useIsSolo';
 
 export function NoPartnersCard(): ReactElement | null {
-  const { data } = useRouteQuery('listPartners', {});
-  if (data?.partners.length !== 0) return null;
+  if (!useIsSolo()) return null;
   return (
     <Card className="gap-3">
       <Text variant="heading">No partners yet</Text>

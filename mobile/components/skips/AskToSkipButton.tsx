@@ -2,6 +2,7 @@ import { type DateString, skipObstacleOf } from '@fitness/core';
 import { router } from 'expo-router';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import type { ReactElement } from 'react';
+import { useIsSolo } from '@/components/partners/useIsSolo';
 import { Button } from '@/components/ui/button';
 import { useTraining } from '@/lib/hooks/useTraining';
 
@@ -14,10 +15,11 @@ export function openSkipForm(start: SkipFormStart): void {
   router.push({ pathname: '/skips/new', params: { ...start } });
 }
 
-/** With a date, the button shows only while that day can be asked for. */
+/** Shows only with a partner to ask and a routine that is not paused. With a date, only while that day can be asked for. */
 export function AskToSkipButton({ label, ...start }: SkipFormStart & { label: string }): ReactElement | null {
   const training = useTraining().data;
-  if (!training || (start.date && skipObstacleOf(training.ledger.facts, start.date, training.moment)))
-    return null;
+  const isSolo = useIsSolo();
+  if (!training || training.paused || isSolo) return null;
+  if (start.date && skipObstacleOf(training.ledger.facts, start.date, training.moment)) return null;
   return <Button label={label} icon={CalendarOff} variant="outline" onPress={() => openSkipForm(start)} />;
 }

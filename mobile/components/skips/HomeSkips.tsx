@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useIsSolo } from '@/components/partners/useIsSolo';
 import { Button } from '@/components/ui/button';
 import { usePendingWrites } from '@/lib/hooks/useWrite';
 import { AskToSkipButton } from './AskToSkipButton';
@@ -15,11 +16,13 @@ export function SkipsToDecide(): ReactElement[] {
 }
 
 /** A week at risk has its own way to ask, in the banner. */
-export function MySkips({ isAtRisk }: { isAtRisk: boolean }): ReactElement {
+export function MySkips({ isAtRisk }: { isAtRisk: boolean }): ReactElement | null {
+  const isSolo = useIsSolo();
   const { sent } = usePendingSkips();
   const queued = usePendingWrites()
     .flatMap((write) => (write.kind === 'requestSkip' ? [write.request.body] : []))
     .filter(({ id }) => !sent.some((request) => request.id === id));
+  if (isSolo) return null;
   return (
     <View className="gap-2">
       {sent.map((request) => (

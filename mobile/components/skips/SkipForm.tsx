@@ -26,12 +26,13 @@ interface SkipFormProps {
 
 export function SkipForm({ training, partners, initial }: SkipFormProps): ReactElement {
   const [id] = useState(() => randomUUID());
-  const [pickedDate, setPickedDate] = useState(initial.date);
+  const days = useSkipDays(training);
+  const trainingToday = days.find(({ isToday, isRestDay }) => isToday && !isRestDay);
+  const [pickedDate, setPickedDate] = useState(initial.date ?? trainingToday?.date);
   const [pickedPartnerId, setPickedPartnerId] = useState(initial.partnerId);
   const [hasTried, setHasTried] = useState(false);
   const draft = useDraft(reasonSchema, { reason: '' });
   const saving = useSave('requestSkip');
-  const days = useSkipDays(training);
 
   const date = days.find((day) => day.date === pickedDate && !day.obstacle)?.date;
   const partner = partners.find(({ userId }) => userId === pickedPartnerId) ?? partners[0];

@@ -1,16 +1,19 @@
 import { type Href, router } from 'expo-router';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { TIGHT_TEXT_SCALE } from '@/lib/theme/text-size';
 import { dismissToast, useToasts, type Toast } from '@/stores/toasts';
 import { Icon } from './icon';
+import { IconButton } from './icon-button';
 import { NOTICE_LOOKS } from './notice';
 import { Text } from './text';
 
 const VISIBLE_MS = 4000;
 const ATTENTION_VISIBLE_MS = 7000;
 const BELOW_HEADER_OFFSET = 64;
+const CROSS_SIZE = 20;
 
 function ToastCard({ toast }: { toast: Toast }): ReactElement {
   const look = NOTICE_LOOKS[toast.tone ?? 'success'];
@@ -28,17 +31,28 @@ function ToastCard({ toast }: { toast: Toast }): ReactElement {
   }
 
   return (
-    <Pressable
-      role="button"
-      onPress={handlePress}
-      className="min-h-12 flex-row items-center gap-3 rounded-lg border border-border bg-card p-3 shadow-lg active:opacity-80"
-    >
-      <Icon as={look.icon} tone={look.tone} />
-      <Text variant="label" className="flex-1">
-        {toast.message}
-      </Text>
-      {toast.path && <Icon as={ChevronRight} tone="muted" />}
-    </Pressable>
+    <View className="flex-row items-center rounded-lg border border-border bg-card shadow-lg">
+      <Pressable
+        role="button"
+        onPress={handlePress}
+        className="min-h-12 flex-1 flex-row items-center gap-3 p-3 active:opacity-60"
+      >
+        <Icon as={look.icon} tone={look.tone} />
+        <Text variant="label" maxFontSizeMultiplier={TIGHT_TEXT_SCALE} tone={toast.path ? 'primary' : 'default'} className="flex-1">
+          {toast.message}
+        </Text>
+        {!toast.path && <Icon as={X} tone="muted" size={CROSS_SIZE} />}
+      </Pressable>
+      {toast.path && (
+        <IconButton
+          icon={X}
+          label="Hide banner"
+          tone="muted"
+          size={CROSS_SIZE}
+          onPress={() => dismissToast(toast)}
+        />
+      )}
+    </View>
   );
 }
 

@@ -1,4 +1,4 @@
-import { NO_FACTS, mondayOf, standingOf } from '@fitness/core';
+import { NO_FACTS, describeOwnRisk, mondayOf, standingOf } from '@fitness/core';
 import { scoreNote, weekNeeds, weekReason, weekScore } from './weeks';
 
 const january = (day) => `2027-01-${String(day).padStart(2, '0')}`;
@@ -41,7 +41,8 @@ it.each([
   [{ today: 12, pause: [12] }, 'your streak stays as it is'],
   [{ today: 17, pause: [17] }, 'paused, but this week still needs 3 sessions'],
   [{ today: 16, done: [11, 13, 15], pause: [16] }, 'This week counts, and your routine is paused'],
-  [{ today: 15, pause: [11, 15] }, 'Your paused days cover this week'],
+  [{ today: 15, pause: [11, 15] }, 'cannot break your streak. 3 sessions would still add to it.'],
+  [{ today: 18, done: [4, 6, 8] }, 'A fresh start: 3 sessions will begin a new streak.'],
 ])('says what the week needs for %j', (situation, sentence) => {
   expect(weekNeeds(standing(situation))).toContain(sentence);
 });
@@ -50,10 +51,12 @@ it('says when skips and holidays are in the score', () => {
   const { week } = standing({ today: 14, excused: [13], holiday: [11, 11] });
   expect(weekScore(week)).toBe('1/2');
   expect(scoreNote(week)).toBe('Includes 1 excused day. Target lowered from 3 to 2 for 1 holiday day.');
+  expect(weekScore(standing({ today: 14, holiday: [11, 17] }).week)).toBe('Covered');
   expect(scoreNote(standing({ today: 14, done: [11] }).week)).toBeNull();
 });
 
 it('does not blame a short first week for a lost streak', () => {
   const { week } = standing({ today: 9, started: 9 });
+  expect(describeOwnRisk('out-of-reach', week).body).toContain('nothing to lose');
   expect(weekReason({ ...week, outcome: 'missed' })).toContain('no streak to lose');
 });

@@ -1,8 +1,8 @@
 import { type DayState, type Standing, type Week, counted, formatDate } from '@fitness/core';
 
-/** "2/3". An excused day counts as done. */
+/** "2/3". An excused day counts as done, and a week that a holiday covers has no target to score against. */
 export function weekScore({ sessions, excused, target }: Week): string {
-  return `${sessions + excused}/${target}`;
+  return target === 0 ? 'Covered' : `${sessions + excused}/${target}`;
 }
 
 /** What is in the score besides sessions, or null. */
@@ -19,8 +19,17 @@ function sessionsMissing({ sessions, excused, shortfall }: Week): string {
   return counted(shortfall, sessions + excused > 0 ? 'more session' : 'session');
 }
 
-function whenPaused({ week, paused }: Standing): string {
-  if (!paused) return 'Your paused days cover this week, so it cannot break your streak.';
+function freeDaysOf({ week, today }: Standing): Week['days'] {
+  return week.days.filter(({ date, state }) => date >= today && (state === 'upcoming' || state === 'rest'));
+}
+
+function whenPaused(standing: Standing): string {
+  const { week, paused } = standing;
+  if (!paused) {
+    const isInReach = freeDaysOf(standing).length >= week.shortfall;
+    const gain = isInReach ? ` ${sessionsMissing(week)} would still add to it.` : '';
+    return `Your paused days cover this week, so it cannot break your streak.${gain}`;
+  }
   if (week.outcome === 'qualified')
     return 'This week counts, and your routine is paused until you resume it.';
   if (week.outcome === 'paused') return 'Your routine is paused, so your streak stays as it is.';
@@ -41,6 +50,8 @@ function whenOnTrack(standing: Standing): string {
   if (todayState === 'done') return `Today is done: ${missing} to go${nextUp}.`;
   if (todayState === 'holiday') return `Enjoy your holiday: ${missing} to go${nextUp}.`;
   if (week.warmUp) return `Warm-up week: ${missing} will start your streak.`;
+  if (standing.streak.current === 0 && standing.streak.best > 0)
+    return `A fresh start: ${missing} will begin a new streak.`;
   if (todayState === 'upcoming') return `Today is a training day, with ${missing} to go this week.`;
   return `You are on track: ${missing} to go${nextUp}.`;
 }
@@ -56,16 +67,15 @@ export function weekNeeds(standing: Standing): string {
   }
 
   const missing = sessionsMissing(week);
-  const freeDays = week.days.filter(
-    ({ date, state }) => date >= today && (state === 'upcoming' || state === 'rest'),
-  );
   switch (risk) {
     case 'out-of-reach':
       return week.warmUp
         ? 'This is your warm-up week, so train when you can and start your streak on Monday.'
         : 'Too few days are left to reach this week’s target, and Monday is a fresh start.';
     case 'last-chance': {
-      const days = freeDays.map(({ date }) => (date === today ? 'today' : formatDate(date, 'EEEE')));
+      const days = freeDaysOf(standing).map(({ date }) =>
+        date === today ? 'today' : formatDate(date, 'EEEE'),
+      );
       const listed = [days.slice(0, -1).join(', '), days.at(-1)].filter(Boolean).join(' and ');
       return `Check in ${listed} to make this week count.`;
     }

@@ -23,7 +23,7 @@ async function alertIfAtRisk(tx: Tx, { id, displayName, ledger, moment }: Traine
     ...alert,
     topic: 'own-risk',
     path: appPaths.home,
-    ...describeOwnRisk(risk, week.shortfall),
+    ...describeOwnRisk(risk, week),
   });
   // Ending a partnership takes this lock too, so that no alert reaches someone who has just left.
   await lockTrainee(tx, id);
