@@ -9,6 +9,7 @@ import { Overlay } from '@/components/ui/overlay';
 import { Text } from '@/components/ui/text';
 import type { ShownCheckIn } from '@/lib/hooks/useCheckInsOn';
 import { usePhotoSource } from '@/lib/hooks/usePhotoSource';
+import { TIGHT_TEXT_SCALE } from '@/lib/theme/text-size';
 import { useSession } from '@/stores/session';
 import { RemovePhotoButton } from './RemovePhotoButton';
 
@@ -30,11 +31,21 @@ export function PhotoViewer({ checkIn, author, onClose, children }: PhotoViewerP
       <View className="flex-row items-center gap-2 py-2 pl-4 pr-2">
         <View className="flex-1">
           {author ? (
-            <Text variant="heading" tone="onPrimary" numberOfLines={2}>
+            <Text
+              variant="heading"
+              maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+              tone="onPrimary"
+              numberOfLines={2}
+            >
               {author}
             </Text>
           ) : null}
-          <Text tone="onPrimary" numberOfLines={2} className="font-semibold">
+          <Text
+            tone="onPrimary"
+            maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+            numberOfLines={2}
+            className="font-semibold"
+          >
             {checkIn.placeName}
           </Text>
           <Text variant="muted" tone="onPrimary">
@@ -45,7 +56,14 @@ export function PhotoViewer({ checkIn, author, onClose, children }: PhotoViewerP
         <IconButton icon={X} label="Close" tone="onPrimary" size={24} onPress={onClose} />
       </View>
       <View key={checkIn.id} className="flex-1 items-center justify-center">
-        <Text aria-hidden variant="muted" tone="onPrimary">
+        {/* Narrow, so that the photo covers it. */}
+        <Text
+          aria-hidden
+          variant="muted"
+          tone="onPrimary"
+          maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+          className="w-32 text-center"
+        >
           {thumbnail ? 'The photo has not loaded yet.' : 'No photo'}
         </Text>
         {/* The thumbnail is cached, so it shows at once, and offline. */}

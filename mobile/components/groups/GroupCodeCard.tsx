@@ -11,6 +11,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { copyCode } from '@/lib/copy-code';
+import { TIGHT_TEXT_SCALE } from '@/lib/theme/text-size';
 
 export function GroupCodeCard({ group }: { group: Group }): ReactElement {
   const { code, name, members } = group;
@@ -20,7 +21,12 @@ export function GroupCodeCard({ group }: { group: Group }): ReactElement {
       <View className="flex-row items-center">
         <View className="flex-1">
           <Text variant="muted">Anyone with this code can join</Text>
-          <Text selectable testID="group-code" className="text-3xl font-bold tracking-widest">
+          <Text
+            selectable
+            testID="group-code"
+            maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+            className="text-3xl font-bold tracking-widest"
+          >
             {code}
           </Text>
         </View>

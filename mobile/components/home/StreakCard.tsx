@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { TIGHT_TEXT_SCALE } from '@/lib/theme/text-size';
 import { cn } from '@/lib/utils';
 
 export function StreakCard({ streak: { current, best } }: { streak: Streak }): ReactElement {
@@ -29,7 +30,9 @@ export function StreakCard({ streak: { current, best } }: { streak: Streak }): R
           <Text testID="streak" maxFontSizeMultiplier={1.4} className="text-[44px] font-bold leading-[50px]">
             {current}
           </Text>
-          <Text className="text-lg font-semibold">week streak</Text>
+          <Text maxFontSizeMultiplier={TIGHT_TEXT_SCALE} className="text-lg font-semibold">
+            week streak
+          </Text>
         </View>
         <View className="flex-row items-center gap-1.5">
           <Icon as={Trophy} size={14} tone="muted" />

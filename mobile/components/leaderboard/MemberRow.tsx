@@ -19,6 +19,7 @@ import { Text } from '@/components/ui/text';
 import type { Entry } from '@/lib/leaderboard/useEntries';
 import { ABSENCE_NAMES, rowLabel } from '@/lib/leaderboard/wording';
 import type { Tone } from '@/lib/theme';
+import { TIGHT_TEXT_SCALE } from '@/lib/theme/text-size';
 import { cn } from '@/lib/utils';
 
 const DAY_DIAMETER = 20;
@@ -26,8 +27,6 @@ const RANK_WIDTH = 32;
 const AVATAR_DIAMETER = 40;
 /** Where names, strips and notes start. */
 const INDENT = RANK_WIDTH + AVATAR_DIAMETER + 16;
-/** For text in a column of fixed width. */
-const NARROW_TEXT_SCALE = 1.3;
 
 /** Weekday letters that line up with every row's strip. */
 export function ColumnHeads({ week, today }: { week: WeekId; today: DateString }): ReactElement {
@@ -43,7 +42,7 @@ export function ColumnHeads({ week, today }: { week: WeekId; today: DateString }
           key={date}
           variant="caption"
           tone={date === today ? 'primary' : 'muted'}
-          maxFontSizeMultiplier={NARROW_TEXT_SCALE}
+          maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
           className={cn('text-center', date === today ? 'font-bold underline' : 'font-medium')}
           style={{ width: DAY_DIAMETER }}
         >
@@ -53,7 +52,7 @@ export function ColumnHeads({ week, today }: { week: WeekId; today: DateString }
       <Text
         variant="caption"
         numberOfLines={1}
-        maxFontSizeMultiplier={NARROW_TEXT_SCALE}
+        maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
         className="flex-1 text-right font-medium"
       >
         Score
@@ -97,7 +96,7 @@ export function MemberRow({ entry, brief, onPress }: MemberRowProps): ReactEleme
       <View className="flex-row items-center gap-2">
         <Text
           tone={isMine ? 'primary' : row.rank ? 'default' : 'muted'}
-          maxFontSizeMultiplier={NARROW_TEXT_SCALE}
+          maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
           numberOfLines={1}
           className="text-center font-bold"
           style={{ width: RANK_WIDTH }}
@@ -110,7 +109,11 @@ export function MemberRow({ entry, brief, onPress }: MemberRowProps): ReactEleme
         </View>
         <View className="flex-1 gap-1">
           <View className="flex-row flex-wrap items-center gap-x-2">
-            <Text numberOfLines={2} className="max-w-full font-semibold">
+            <Text
+              numberOfLines={2}
+              maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+              className="max-w-full font-semibold"
+            >
               {isMine ? 'You' : row.displayName}
             </Text>
             <View className="flex-row gap-2">
@@ -135,12 +138,12 @@ export function MemberRow({ entry, brief, onPress }: MemberRowProps): ReactEleme
         <View className="items-end">
           <Text
             tone={row.checkIns > 0 ? 'default' : 'muted'}
-            maxFontSizeMultiplier={NARROW_TEXT_SCALE}
+            maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
             className="text-2xl font-bold"
           >
             {row.checkIns}
           </Text>
-          <Text variant="caption" maxFontSizeMultiplier={NARROW_TEXT_SCALE}>
+          <Text variant="caption" maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
             target {row.target}
           </Text>
         </View>

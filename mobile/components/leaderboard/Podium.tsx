@@ -9,6 +9,7 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import type { Entry } from '@/lib/leaderboard/useEntries';
 import { usePalette } from '@/lib/theme';
+import { TIGHT_TEXT_SCALE } from '@/lib/theme/text-size';
 import { cn } from '@/lib/utils';
 
 /** From left to right. */
@@ -17,7 +18,6 @@ const STEPS = [
   { rank: 1, diameter: 60, height: 'min-h-[88px]' },
   { rank: 3, diameter: 48, height: 'min-h-[52px]' },
 ];
-const STEP_TEXT_SCALE = 1.3;
 
 interface StepProps {
   step: (typeof STEPS)[number];
@@ -67,7 +67,7 @@ function Step({ step: { rank, diameter, height }, holder, vacancy, onOpen }: Ste
       >
         <Text
           tone={holder ? tone : 'muted'}
-          maxFontSizeMultiplier={STEP_TEXT_SCALE}
+          maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
           className={cn('font-bold', rank === 1 ? 'text-2xl' : 'text-base')}
         >
           {ordinal(rank)}
@@ -77,7 +77,7 @@ function Step({ step: { rank, diameter, height }, holder, vacancy, onOpen }: Ste
             variant="caption"
             tone={tone}
             numberOfLines={1}
-            maxFontSizeMultiplier={STEP_TEXT_SCALE}
+            maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
             className="font-medium"
           >
             {counted(holder.row.checkIns, 'check-in')}

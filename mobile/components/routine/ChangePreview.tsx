@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { previewRoutine } from '@/lib/routine/preview';
+import { TIGHT_TEXT_SCALE } from '@/lib/theme/text-size';
 import type { Training } from '@/lib/training';
 
 const FIGURES = [
@@ -20,7 +21,9 @@ export function ChangePreview({ training, routine }: { training: Training; routi
         {FIGURES.map(({ label, of }) => (
           <View key={label} accessible className="flex-1">
             <Text variant="muted">{label}</Text>
-            <Text className="text-2xl font-bold">{of(standing)}</Text>
+            <Text maxFontSizeMultiplier={TIGHT_TEXT_SCALE} className="text-2xl font-bold">
+              {of(standing)}
+            </Text>
             {of(standing) !== of(training) && <Text variant="caption">Now {of(training)}</Text>}
           </View>
         ))}

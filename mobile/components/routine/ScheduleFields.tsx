@@ -30,7 +30,7 @@ export function ScheduleFields({
     <View className="gap-4">
       <View role="group" aria-label="Training days" className="gap-2">
         <Text variant="label">Training days</Text>
-        <View className="flex-row flex-wrap justify-between gap-y-2">
+        <View className="flex-row flex-wrap gap-x-[3px] gap-y-2">
           {WEEKDAYS.map(({ day, name, short }) => (
             <Chip
               key={day}
@@ -38,7 +38,7 @@ export function ScheduleFields({
               aria-label={name}
               selected={trainingDays.includes(day)}
               onPress={() => toggle(day)}
-              className="px-1"
+              className="grow px-1"
             />
           ))}
         </View>

@@ -11,6 +11,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { Overlay } from '@/components/ui/overlay';
 import { Text } from '@/components/ui/text';
 import { useMe } from '@/lib/hooks/useMe';
+import { TIGHT_TEXT_SCALE } from '@/lib/theme/text-size';
 import { useSettingsPanel } from '@/stores/settings-panel';
 import { SignOutRow } from './SignOutRow';
 import { useSettingsRows } from './useSettingsRows';
@@ -47,7 +48,9 @@ export function SettingsPanel(): ReactElement {
               <View className="mb-2 flex-row items-center gap-3 border-b border-border py-4">
                 <Avatar name={me.displayName} url={me.avatarUrl} size={56} />
                 <View className="flex-1">
-                  <Text className="text-lg font-semibold">{me.displayName}</Text>
+                  <Text numberOfLines={2} maxFontSizeMultiplier={TIGHT_TEXT_SCALE} className="font-semibold">
+                    {me.displayName}
+                  </Text>
                   <Text variant="muted" numberOfLines={1}>
                     {me.email}
                   </Text>

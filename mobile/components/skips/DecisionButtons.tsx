@@ -26,9 +26,19 @@ export function DecisionButtons({ hidden, onDecide }: DecisionButtonsProps): Rea
   if (hidden) return null;
   if (!isDeclining) {
     return (
-      <View className="flex-row gap-2">
-        <Button label="Decline" variant="outline" onPress={() => setIsDeclining(true)} className="flex-1" />
-        <Button label="Approve" icon={Check} onPress={() => onDecide('approved')} className="flex-1" />
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          label="Decline"
+          variant="outline"
+          onPress={() => setIsDeclining(true)}
+          className="min-w-[40%] grow"
+        />
+        <Button
+          label="Approve"
+          icon={Check}
+          onPress={() => onDecide('approved')}
+          className="min-w-[40%] grow"
+        />
       </View>
     );
   }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Selectable } from '@/components/ui/selectable';
 import { Text } from '@/components/ui/text';
+import { useLargeText } from '@/lib/theme/text-size';
 import { cn } from '@/lib/utils';
 import { longDate } from '@/lib/wording/days';
 import type { SkipDay } from './useSkipDays';
@@ -56,6 +57,7 @@ interface SkipDayPickerProps {
 
 /** The cap is per week, so the days are grouped by week under what each has left. */
 export function SkipDayPicker({ days, value, onChange }: SkipDayPickerProps): ReactElement {
+  const columnWidth = useLargeText() ? 'w-1/2' : 'w-1/3';
   const firstDays = days.filter(({ date, isToday }) => isToday || date === mondayOf(date));
   return (
     <View role="radiogroup" aria-label="Day" className="gap-3">
@@ -71,7 +73,7 @@ export function SkipDayPicker({ days, value, onChange }: SkipDayPickerProps): Re
             {days
               .filter(({ date }) => mondayOf(date) === mondayOf(first.date))
               .map((day) => (
-                <View key={day.date} className="w-1/3 p-1">
+                <View key={day.date} className={cn('p-1', columnWidth)}>
                   <DayOption day={day} selected={day.date === value} onPress={() => onChange(day.date)} />
                 </View>
               ))}

@@ -17,13 +17,13 @@ export function Badge({ label, tone = 'muted', icon, className }: BadgeProps): R
   return (
     <View
       className={cn(
-        'max-w-full flex-row items-center gap-1 self-start rounded-full px-2.5 py-1',
+        'max-w-full flex-row items-center gap-1 self-start rounded-2xl px-2.5 py-1',
         SOFT_SURFACE[tone],
         className,
       )}
     >
       {icon && <Icon as={icon} tone={tone} size={13} />}
-      <Text variant="caption" tone={tone} className="shrink font-semibold">
+      <Text variant="caption" tone={tone} className="min-w-0 shrink font-semibold">
         {label}
       </Text>
     </View>

@@ -3,6 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, Pressable, type PressableProps } from 'react-native';
 import { TONE_COLOR, usePalette, type Tone } from '@/lib/theme';
+import { useLargeText } from '@/lib/theme/text-size';
 import { cn } from '@/lib/utils';
 import { Icon } from './icon';
 import { Text } from './text';
@@ -47,6 +48,7 @@ export function Button({
   ...props
 }: ButtonProps): ReactElement {
   const palette = usePalette();
+  const hasRoomForIcon = !useLargeText();
   const tone = LABEL_TONE[variant];
   return (
     <Pressable
@@ -60,7 +62,7 @@ export function Button({
       {loading ? (
         <ActivityIndicator aria-hidden color={palette[TONE_COLOR[tone]]} />
       ) : (
-        icon && <Icon as={icon} tone={tone} />
+        icon && hasRoomForIcon && <Icon as={icon} tone={tone} />
       )}
       <Text tone={tone} className="shrink text-center font-semibold">
         {label}

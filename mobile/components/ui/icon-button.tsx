@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { Pressable, View, type PressableProps } from 'react-native';
 import type { Tone } from '@/lib/theme';
+import { TIGHT_TEXT_SCALE } from '@/lib/theme/text-size';
 import { cn } from '@/lib/utils';
 import { Icon } from './icon';
 import { Text } from './text';
@@ -39,7 +40,12 @@ export function IconButton({
       <Icon as={icon} tone={tone} size={size} />
       {count > 0 && (
         <View className="absolute right-0 top-0.5 min-w-[18px] items-center rounded-full bg-primary px-1 py-px">
-          <Text variant="caption" tone="onPrimary" maxFontSizeMultiplier={1.3} className="font-semibold">
+          <Text
+            variant="caption"
+            tone="onPrimary"
+            maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+            className="font-semibold"
+          >
             {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
           </Text>
         </View>

@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import type { Tone } from '@/lib/theme';
+import { useLargeText } from '@/lib/theme/text-size';
 import { cn } from '@/lib/utils';
 import { Icon } from './icon';
 import { Text } from './text';
@@ -33,6 +34,7 @@ export function ListRow({
   className,
   ...props
 }: ListRowProps): ReactElement {
+  const stacked = useLargeText();
   const rowClass = cn('min-h-14 flex-row items-center gap-3 py-2', className);
   const content = (
     <>
@@ -42,8 +44,9 @@ export function ListRow({
           {title}
         </Text>
         {subtitle ? <Text variant="muted">{subtitle}</Text> : null}
+        {trailing && stacked ? <View className="mt-1 items-start">{trailing}</View> : null}
       </View>
-      {trailing ? <View>{trailing}</View> : null}
+      {trailing && !stacked ? <View>{trailing}</View> : null}
       {chevron && <Icon as={ChevronRight} tone="muted" />}
     </>
   );

@@ -5,6 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '@/lib/theme';
+import { TIGHT_TEXT_SCALE } from '@/lib/theme/text-size';
 import { cn } from '@/lib/utils';
 import { useSession } from '@/stores/session';
 import { IconButton } from './icon-button';
@@ -70,6 +71,7 @@ export function Screen({
             <Text
               variant="title"
               numberOfLines={2}
+              maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
               className={cn('flex-1 py-1 pr-2 text-lg font-semibold leading-6', nav === 'none' && 'pl-2')}
             >
               {title}

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Tone } from '@/lib/theme';
+import { TIGHT_TEXT_SCALE } from '@/lib/theme/text-size';
 import { cn } from '@/lib/utils';
 import { Card } from './card';
 import { Icon } from './icon';
@@ -29,7 +30,9 @@ export function StatTile({
     <Card accessible className={cn('flex-1 items-center gap-0.5 px-2 py-3', className)} {...props}>
       <View className="max-w-full flex-row items-center gap-1.5">
         {icon && <Icon as={icon} tone={tone} />}
-        <Text className="shrink text-2xl font-bold">{value}</Text>
+        <Text maxFontSizeMultiplier={TIGHT_TEXT_SCALE} className="shrink text-2xl font-bold">
+          {value}
+        </Text>
       </View>
       <Text variant="muted" className="text-center">
         {label}

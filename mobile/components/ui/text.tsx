@@ -28,6 +28,9 @@ const textVariants = cva('font-normal text-foreground', {
   },
 });
 
+/** Text follows the system's size up to double. Headings start larger, so they stop sooner. */
+const MAX_SCALE = { heading: 1.6, other: 2 };
+
 export function Text({
   variant = 'body',
   tone,
@@ -39,6 +42,11 @@ export function Text({
     'aria-level': variant === 'title' ? 1 : 2,
   };
   return (
-    <NativeText {...headingProps} className={cn(textVariants({ variant, tone }), className)} {...props} />
+    <NativeText
+      maxFontSizeMultiplier={headingProps ? MAX_SCALE.heading : MAX_SCALE.other}
+      {...headingProps}
+      className={cn(textVariants({ variant, tone }), className)}
+      {...props}
+    />
   );
 }

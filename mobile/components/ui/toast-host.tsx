@@ -38,7 +38,12 @@ function ToastCard({ toast }: { toast: Toast }): ReactElement {
         className="min-h-12 flex-1 flex-row items-center gap-3 p-3 active:opacity-60"
       >
         <Icon as={look.icon} tone={look.tone} />
-        <Text variant="label" maxFontSizeMultiplier={TIGHT_TEXT_SCALE} tone={toast.path ? 'primary' : 'default'} className="flex-1">
+        <Text
+          variant="label"
+          maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+          tone={toast.path ? 'primary' : 'default'}
+          className="flex-1"
+        >
           {toast.message}
         </Text>
         {!toast.path && <Icon as={X} tone="muted" size={CROSS_SIZE} />}

@@ -26,7 +26,7 @@ export default function ContactUsScreen(): ReactElement {
           {Object.entries(diagnostics).map(([name, value]) => (
             <View key={name} className="flex-row gap-4">
               <Text variant="muted">{name}</Text>
-              <Text className="flex-1 text-right text-sm">{value}</Text>
+              <Text className="min-w-0 flex-1 text-right text-sm">{value}</Text>
             </View>
           ))}
         </View>
