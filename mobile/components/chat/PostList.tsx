@@ -88,7 +88,7 @@ export function PostList({ posts, chat, members, readOnly, onReply }: PostListPr
               <Chip
                 key={emoji}
                 label={emoji}
-                className="grow px-2"
+                className="flex-1 px-0"
                 selected={chat.isMyReaction(reactingTo, emoji)}
                 onPress={() => {
                   chat.toggleReaction(reactingTo, emoji);

@@ -15,6 +15,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { type Post, authorOf, isErased, summaryOf } from '@/lib/chat/posts';
 import type { OpenChat } from '@/lib/chat/useChat';
+import { TIGHT_TEXT_SCALE } from '@/lib/theme/text-size';
 import { cn } from '@/lib/utils';
 import { useSession } from '@/stores/session';
 import { Quote } from './Quote';
@@ -59,10 +60,12 @@ export function PostRow(props: PostRowProps): ReactElement {
           <Avatar name={post.senderName ?? '?'} url={avatarUrl} size={36} />
         )}
         <View className="flex-1 pl-3">
-          <Text numberOfLines={1} className="font-semibold">
+          <Text numberOfLines={1} maxFontSizeMultiplier={TIGHT_TEXT_SCALE} className="font-semibold">
             {authorOf(post)}
           </Text>
-          <Text variant="caption">{timeOf(post)}</Text>
+          <Text variant="caption" maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
+            {timeOf(post)}
+          </Text>
         </View>
         {!readOnly && !isErased(post) && (
           <>

@@ -57,6 +57,7 @@ function Step({ step: { rank, diameter, height }, holder, vacancy, onOpen }: Ste
           variant="label"
           tone={holder ? 'default' : 'muted'}
           numberOfLines={1}
+          maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
           className={cn('max-w-full p-1', holder && 'font-semibold')}
         >
           {holder?.isMine ? 'You' : (holder?.row.displayName ?? vacancy)}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { Avatar } from '@/components/ui/avatar';
 import { Text } from '@/components/ui/text';
+import { TIGHT_TEXT_SCALE } from '@/lib/theme/text-size';
 import { cn } from '@/lib/utils';
 import { useSeenStories } from '@/stores/seen-stories';
 
@@ -36,7 +37,13 @@ export function StoryBubble({
       >
         <Avatar name={displayName} url={avatarUrl} size={AVATAR_DIAMETER} />
       </View>
-      <Text variant="caption" tone="default" numberOfLines={1} className="mt-1 max-w-full font-medium">
+      <Text
+        variant="caption"
+        tone="default"
+        numberOfLines={1}
+        maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+        className="mt-1 max-w-full font-medium"
+      >
         {displayName}
       </Text>
       <Text variant="caption" tone={unseen ? 'primary' : 'muted'} className={cn(unseen && 'font-bold')}>

@@ -33,19 +33,20 @@ export function ConfirmDialog({
   return (
     <Overlay open={open} onClose={onClose} label={title} className="justify-center p-6">
       <View className="shrink rounded-lg border border-border bg-card">
-        <ScrollView contentContainerClassName="gap-2 p-5">
+        <ScrollView contentContainerClassName="gap-2 px-5 pt-5">
           <Text variant="heading">{title}</Text>
           <Text tone="muted">{message}</Text>
+        </ScrollView>
+        <View className="gap-2 p-5">
           {error ? <Notice tone="error" message={error} /> : null}
           <Button
             label={confirmLabel}
             variant={destructive ? 'destructive' : 'primary'}
             loading={loading}
             onPress={onConfirm}
-            className="mt-3"
           />
           <Button label={cancelLabel} variant="outline" onPress={onClose} />
-        </ScrollView>
+        </View>
       </View>
     </Overlay>
   );

@@ -34,7 +34,7 @@ export function StatTile({
           {value}
         </Text>
       </View>
-      <Text variant="muted" className="text-center">
+      <Text variant="muted" maxFontSizeMultiplier={TIGHT_TEXT_SCALE} className="text-center">
         {label}
       </Text>
     </Card>

@@ -28,8 +28,8 @@ const textVariants = cva('font-normal text-foreground', {
   },
 });
 
-/** Text follows the system's size up to double. Headings start larger, so they stop sooner. */
-const MAX_SCALE = { heading: 1.6, other: 2 };
+/** Text follows the system's size up to double. Titles start larger, so they stop sooner. */
+const MAX_SCALE = { title: 1.6, other: 2 };
 
 export function Text({
   variant = 'body',
@@ -43,7 +43,7 @@ export function Text({
   };
   return (
     <NativeText
-      maxFontSizeMultiplier={headingProps ? MAX_SCALE.heading : MAX_SCALE.other}
+      maxFontSizeMultiplier={variant === 'title' ? MAX_SCALE.title : MAX_SCALE.other}
       {...headingProps}
       className={cn(textVariants({ variant, tone }), className)}
       {...props}
