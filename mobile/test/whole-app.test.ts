@@ -1,0 +1,118 @@
+import { join } from 'node:path';
+import { appPaths } from '@fitness/core';
+import type { Href } from 'expo-router';
+import palettes from '@/lib/theme/palettes.json';
+import { applyNativeStyles } from './native-styles';
+import { Phone, eventually } from './phone';
+import { FORMATS, launchAsAda } from './samples/sample';
+import { configWith } from './screens';
+import { serverForFile } from './server';
+
+const LIST_MEASURES = '@shopify/flash-list/dist/recyclerview/utils/measureLayout';
+const LIST_SIZE = { x: 0, y: 0, width: 390, height: 800 };
+
+const server = serverForFile();
+const phone = new Phone(server);
+let unmount: (() => void) | undefined;
+afterAll(() => {
+  unmount?.();
+  phone.quit();
+});
+
+/** Starts the app anew, with its real route tree. Everything is loaded late, since each launch has its own React. */
+function openApp() {
+  phone.launchInBackground();
+  process.env.RNTL_SKIP_AUTO_CLEANUP = 'true';
+  jest.doMock('expo-font', () => ({ useFonts: () => [true, null] }));
+  jest.doMock('react-native-maps', () => ({}));
+  jest.doMock('expo-contacts', () => ({}));
+  jest.doMock('expo-camera', () => ({
+    Camera: { requestCameraPermissionsAsync: async () => ({ granted: true }) },
+    CameraView: () => null,
+  }));
+  jest.doMock('@/lib/location/gps', () => ({
+    requireLocationAccess: async () => undefined,
+    watchGps: () => () => undefined,
+  }));
+  jest.doMock('expo-localization', () => ({
+    useCalendars: () => [{ timeZone: 'UTC' }],
+    getLocales: () => [{ regionCode: 'DE' }],
+  }));
+  // FlashList draws no rows until it has a size.
+  jest.doMock(LIST_MEASURES, () => ({
+    ...jest.requireActual(LIST_MEASURES),
+    measureParentSize: () => LIST_SIZE,
+    measureFirstChildLayout: () => LIST_SIZE,
+    measureItemLayout: () => ({ ...LIST_SIZE, height: 100 }),
+  }));
+  applyNativeStyles();
+  const reanimated = require('react-native-reanimated');
+  const library = require('expo-router/testing-library') as typeof import('expo-router/testing-library');
+  // The library swaps our stand-in for one without `useReducedMotion`.
+  jest.doMock('react-native-reanimated', () => reanimated);
+  const { ExpoRoot, router } = require('expo-router') as typeof import('expo-router');
+  const { createElement } = require('react') as typeof import('react');
+  // Loading Expo put its own `fetch` back.
+  phone.network.install();
+  // `renderRouter` would turn on fake timers, which a real server does not follow.
+  const context = library.getMockContext(join(__dirname, '../app'));
+  const screen = library.render(createElement(ExpoRoot, { context, location: '/' }));
+  ({ unmount } = screen);
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+  const { store } = require('expo-router/build/global-state/router-store');
+  return { screen, router, pathname: () => store.getRouteInfo().pathname };
+}
+
+test('the screens open with a phone’s components and styles, and without a warning', async () => {
+  const format = FORMATS.at(-1)!;
+  await server.openSample(format);
+  phone.device.appConfig = configWith({});
+  await launchAsAda(phone, format);
+  const { groups } = await phone.app.callApi('listGroups', {});
+  const { skipRequests } = await phone.app.callApi('listSkipRequests', { query: { status: 'pending' } });
+  const group = groups[0]!;
+  const skip = skipRequests.find(({ userId }) => userId !== phone.session!.userId)!;
+
+  // React and NativeWind report what a phone cannot draw through the console.
+  const warnings: unknown[][] = [];
+  for (const level of ['log', 'warn', 'error'] as const)
+    jest.spyOn(console, level).mockImplementation((...parts) => void warnings.push(parts));
+  const { screen, router, pathname } = openApp();
+  const { processColor, StyleSheet } = require('react-native') as typeof import('react-native');
+  const isShown = (text: string | RegExp) => screen.queryAllByText(text).length > 0;
+  await eventually(() => expect(isShown('Check in')).toBe(true));
+  const { backgroundColor } = StyleSheet.flatten(
+    screen.getByRole('button', { name: 'Check in' }).props.style,
+  );
+  expect(processColor(backgroundColor)).toBe(processColor(palettes.light.primary));
+
+  const tour: [path: string, shows: string | RegExp][] = [
+    [appPaths.partners, 'Dawn Patrol'],
+    ['/calendar', 'January 2027'],
+    ['/rewards', 'Corner Gym'],
+    [appPaths.medals, 'First step'],
+    [appPaths.wrap, 'Marzipan Gym'],
+    [appPaths.chat(skip.chatId!), 'Approve'],
+    [`${appPaths.chat(group.chatId)}/leaderboard`, 'Crew total'],
+    [`/groups/${group.id}`, /Adalind Quill/],
+    ['/skips/new', 'Next week'],
+    ['/streak', 'Best streak'],
+    ['/inbox', /Ben asks to skip/],
+    ['/holidays/new', 'January 2027'],
+    ['/settings/routine', 'Training days'],
+    ['/settings/places/new', 'Radius'],
+    ['/settings/time-zone', 'Abidjan'],
+    ['/check-in', /Finding your location/],
+  ];
+  for (const [path, shows] of tour) {
+    if (router.canDismiss()) router.dismissAll();
+    router.navigate(path as Href);
+    await eventually(() => {
+      expect([pathname(), isShown(shows)]).toEqual([path, true]);
+    });
+  }
+
+  phone.app.signOut();
+  await eventually(() => expect([pathname(), isShown(/e-mail/i)]).toEqual(['/welcome', true]));
+  expect(warnings).toEqual([]);
+});
