@@ -65,7 +65,7 @@ test('acceptance 3: a check-in 1 km away is unverified and the count stays', asy
 }) => {
   const phone = await openPhone({ person, location: northOfGym(1000) });
   await takePhoto(phone);
-  await expect(phone.getByText(/shared but not counted. Places are added in Settings/)).toBeVisible();
+  await expect(phone.getByText(/shared but not counted. If you train here/)).toBeVisible();
   await expect(phone.getByText('1.0 km away, outside its 150 m radius')).toBeVisible();
   await expect(phone.getByRole('radio', { name: /Iron Works/ })).toHaveCount(0);
   await button(phone, 'Submit').click();
@@ -77,6 +77,19 @@ test('acceptance 3: a check-in 1 km away is unverified and the count stays', asy
   await expect(phone.getByTestId('confetti')).toHaveCount(0);
   await button(phone, 'Done').click();
   await expect(phone.getByTestId('week-score')).toHaveText('0/3');
+
+  // Saving the place from the review keeps the photo, and makes it count.
+  await takePhoto(phone);
+  await button(phone, 'Save this place').click();
+  await phone.getByLabel('Place name').fill('Hotel gym');
+  await button(phone, 'Use my current location').click();
+  await expect(phone.getByText(/^Pinned at/)).toBeVisible();
+  await button(phone, 'Save').click();
+  await expect(phone.getByText(/^Will count for/)).toBeVisible();
+  await button(phone, 'Submit').click();
+  await expect
+    .poll(() => checkInsOf(person))
+    .toContainEqual(expect.objectContaining({ verdict: 'counted', placeName: 'Hotel gym' }));
 });
 
 test('acceptance 4: with location denied it explains, and creates nothing', async ({ openPhone, person }) => {

@@ -5,6 +5,7 @@ import { standingOf } from '../training/standing';
 import { weekSchema } from '../training/weeks';
 
 export const DELETED_USER = 'Deleted user';
+export const FORMER_PARTNER = 'A former partner';
 
 export const personSchema = z.object({
   userId: z.string(),

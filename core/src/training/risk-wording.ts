@@ -37,7 +37,7 @@ export function describeOwnRisk(risk: Risk, { shortfall, warmUp }: Week): Wordin
   const advice = {
     'add-a-day': `${needs}, and any day counts.`,
     'last-chance': `${needs}, so every free day left counts.`,
-    'out-of-reach': 'Train when you can, and start your streak on Monday.',
+    'out-of-reach': `Too few days are left for ${counted(shortfall, 'more session')}.`,
   }[risk];
   return { title, body: `${advice} It is your warm-up week, so there is nothing to lose.` };
 }

@@ -1,9 +1,11 @@
 import { type CheckIn, VERDICT_EXPLANATIONS, formatDate, isVerified } from '@fitness/core';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 
 function adviceFor({ verdict, atSavedPlace }: CheckIn): string {
-  if (verdict === 'outside-places') return ' Places are added in Settings.';
+  if (verdict === 'outside-places') return ' If you train here, save this place and it will count.';
   if (verdict === 'counted' && !atSavedPlace) return ' Save a place in Settings to check in under its name.';
   return '';
 }
@@ -20,6 +22,15 @@ export function VerdictNotice({ checkIn }: { checkIn: CheckIn }): ReactElement {
       tone={isVerified(verdict) ? 'info' : 'warning'}
       title={`Will not count for ${day}`}
       message={message}
+      action={
+        verdict === 'outside-places' && (
+          <Button
+            label="Save this place"
+            variant="outline"
+            onPress={() => router.push('/settings/places/new')}
+          />
+        )
+      }
     />
   );
 }

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { InviteButton } from '@/components/invites/InviteButton';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
-import { useIsSolo } from './useIsSolo';
+import { useHasPartner } from './useHasPartner';
 
 export function NoPartnersCard(): ReactElement | null {
-  if (!useIsSolo()) return null;
+  if (useHasPartner() !== false) return null;
   return (
     <Card className="gap-3">
       <Text variant="heading">No partners yet</Text>

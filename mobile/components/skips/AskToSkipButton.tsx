@@ -2,7 +2,7 @@ import { type DateString, skipObstacleOf } from '@fitness/core';
 import { router } from 'expo-router';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import type { ReactElement } from 'react';
-import { useIsSolo } from '@/components/partners/useIsSolo';
+import { useHasPartner } from '@/components/partners/useHasPartner';
 import { Button } from '@/components/ui/button';
 import { useTraining } from '@/lib/hooks/useTraining';
 
@@ -18,8 +18,8 @@ export function openSkipForm(start: SkipFormStart): void {
 /** Shows only with a partner to ask and a routine that is not paused. With a date, only while that day can be asked for. */
 export function AskToSkipButton({ label, ...start }: SkipFormStart & { label: string }): ReactElement | null {
   const training = useTraining().data;
-  const isSolo = useIsSolo();
-  if (!training || training.paused || isSolo) return null;
+  const hasPartner = useHasPartner();
+  if (!training || training.paused || !hasPartner) return null;
   if (start.date && skipObstacleOf(training.ledger.facts, start.date, training.moment)) return null;
   return <Button label={label} icon={CalendarOff} variant="outline" onPress={() => openSkipForm(start)} />;
 }

@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useIsSolo } from '@/components/partners/useIsSolo';
+import { useHasPartner } from '@/components/partners/useHasPartner';
 import { Button } from '@/components/ui/button';
+import { Text } from '@/components/ui/text';
 import { usePendingWrites } from '@/lib/hooks/useWrite';
 import { AskToSkipButton } from './AskToSkipButton';
 import { SkipCard } from './SkipCard';
@@ -17,14 +18,15 @@ export function SkipsToDecide(): ReactElement[] {
 
 /** A week at risk has its own way to ask, in the banner. */
 export function MySkips({ isAtRisk }: { isAtRisk: boolean }): ReactElement | null {
-  const isSolo = useIsSolo();
+  const hasPartner = useHasPartner();
   const { sent } = usePendingSkips();
   const queued = usePendingWrites()
     .flatMap((write) => (write.kind === 'requestSkip' ? [write.request.body] : []))
     .filter(({ id }) => !sent.some((request) => request.id === id));
-  if (isSolo) return null;
+  if (!hasPartner) return null;
   return (
     <View className="gap-2">
+      {sent.length + queued.length > 0 && <Text variant="heading">Your skip requests</Text>}
       {sent.map((request) => (
         <SkipRow key={request.id} request={request} />
       ))}

@@ -1,4 +1,5 @@
 import {
+  FORMER_PARTNER,
   type SkipOutlook,
   type SkipRequest,
   type ZoneOffsets,
@@ -25,8 +26,9 @@ export function deadlineOf({ expiresAt }: SkipRequest, offsets: ZoneOffsets): st
     : `Expires ${formatDate(date)} at ${time}, your time`;
 }
 
-export function whoAsked(request: SkipRequest, isMine: boolean): string {
-  return isMine ? `You asked ${request.partnerName}` : `${request.userName} asked you`;
+export function whoAsked({ userName, partnerName }: SkipRequest, isMine: boolean): string {
+  if (!isMine) return `${userName} asked you`;
+  return `You asked ${partnerName === FORMER_PARTNER ? partnerName.toLowerCase() : partnerName}`;
 }
 
 /** How a request that is no longer pending ended. */

@@ -7,6 +7,7 @@ import {
   latestRoutine,
 } from '@fitness/core';
 import { type Training, standingWith } from '@/lib/training';
+import { sessionsMissing } from '@/lib/wording/weeks';
 
 export interface RoutinePreview {
   standing: Standing;
@@ -15,7 +16,7 @@ export interface RoutinePreview {
 }
 
 function weekNote({ week, paused, risk, streak }: Standing): string {
-  const sessions = counted(week.shortfall, 'more session');
+  const sessions = sessionsMissing(week);
   const cost = streak.current > 0 ? ' Your streak would end with it.' : '';
   if (week.outcome === 'qualified') return 'This week already counts.';
   if (week.outcome === 'paused') return 'The pause covers this week, so your streak is held.';

@@ -15,7 +15,7 @@ export function scoreNote({ excused, holidays, sessionsPerWeek, target }: Week):
   return notes.filter(Boolean).join(' ') || null;
 }
 
-function sessionsMissing({ sessions, excused, shortfall }: Week): string {
+export function sessionsMissing({ sessions, excused, shortfall }: Week): string {
   return counted(shortfall, sessions + excused > 0 ? 'more session' : 'session');
 }
 

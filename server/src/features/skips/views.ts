@@ -1,4 +1,4 @@
-import { DELETED_USER, type SkipRequest, skipStatusAt } from '@fitness/core';
+import { DELETED_USER, FORMER_PARTNER, type SkipRequest, skipStatusAt } from '@fitness/core';
 import type { SelectQueryBuilder } from 'kysely';
 import { isoOf } from '../../platform/clock';
 import { idList } from '../../platform/database/lists';
@@ -8,8 +8,6 @@ import { notFound } from '../../platform/refusal';
 import type { Reading } from '../../platform/transaction';
 
 export type SkipRow = Tables['skipRequests'] & { userName: string | null; partnerName: string | null };
-
-const FORMER_PARTNER = 'A former partner';
 
 export const noSuchRequest = (): Error => notFound('skip request');
 

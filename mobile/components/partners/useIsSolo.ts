@@ -1,6 +1,0 @@
-import { useRouteQuery } from '@/lib/hooks/useRoute';
-
-/** False until the list of partners is known. */
-export function useIsSolo(): boolean {
-  return useRouteQuery('listPartners', {}).data?.partners.length === 0;
-}
