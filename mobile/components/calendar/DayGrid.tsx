@@ -1,8 +1,16 @@
-import { type DateString, datesBetween, formatDate, mondayOf, sundayOf } from '@fitness/core';
+import {
+  type DateRange,
+  type DateString,
+  datesBetween,
+  formatDate,
+  isWithin,
+  mondayOf,
+  mondaysIn,
+  sundayOf,
+} from '@fitness/core';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
-import { type DateRange, isWithin, mondaysIn } from '@/lib/calendar';
 
 interface DayGridProps {
   /** A week, a month or any other range. Days outside it are left blank. */

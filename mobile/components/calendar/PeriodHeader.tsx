@@ -1,11 +1,10 @@
-import { type DateString, formatDate } from '@fitness/core';
+import { type CalendarSpan, type DateString, formatDate, periodOf, stepPeriod } from '@fitness/core';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
-import { type CalendarSpan, periodOf, stepPeriod } from '@/lib/calendar';
 import { weekDates } from '@/lib/wording/days';
 
 interface PeriodHeaderProps {

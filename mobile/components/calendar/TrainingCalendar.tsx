@@ -1,4 +1,4 @@
-import { type DateString, laterOf } from '@fitness/core';
+import { type CalendarSpan, type DateString, isWithin, laterOf, periodOf, wholeWeeksOf } from '@fitness/core';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { RetryButton } from '@/components/RetryButton';
@@ -7,7 +7,6 @@ import { Card } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { messageOf } from '@/lib/api/errors';
-import { type CalendarSpan, isWithin, periodOf, wholeWeeksOf } from '@/lib/calendar';
 import { useCalendarDays } from '@/lib/hooks/useCalendarDays';
 import type { Training } from '@/lib/training';
 import { DayCell } from './DayCell';

@@ -1,8 +1,7 @@
-import { type DateString, type Week, formatDate } from '@fitness/core';
+import { type DateString, type Week, calendarDaysOf, formatDate } from '@fitness/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
-import { calendarDaysOf } from '@/lib/calendar';
 import { cn } from '@/lib/utils';
 import { dayLabel } from '@/lib/wording/days';
 import { DayGlyph } from './DayGlyph';

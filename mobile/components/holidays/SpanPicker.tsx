@@ -1,4 +1,12 @@
-import { type DateString, type Facts, type Moment, dayStateOf, firstChangeableDate } from '@fitness/core';
+import {
+  type DateString,
+  type Facts,
+  type Moment,
+  dayStateOf,
+  firstChangeableDate,
+  isWithin,
+  periodOf,
+} from '@fitness/core';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { DayCell } from '@/components/calendar/DayCell';
@@ -6,7 +14,6 @@ import { DayGrid } from '@/components/calendar/DayGrid';
 import { PeriodHeader } from '@/components/calendar/PeriodHeader';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
-import { isWithin, periodOf } from '@/lib/calendar';
 import type { HolidaySpan } from '@/lib/holidays';
 
 interface SpanPickerProps {

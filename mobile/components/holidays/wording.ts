@@ -1,5 +1,12 @@
-import { type Facts, type Moment, type RouteResponse, counted, daysBetween, weekOf } from '@fitness/core';
-import { mondaysIn } from '@/lib/calendar';
+import {
+  type Facts,
+  type Moment,
+  type RouteResponse,
+  counted,
+  daysBetween,
+  mondaysIn,
+  weekOf,
+} from '@fitness/core';
 import type { HolidaySpan } from '@/lib/holidays';
 import { weekDates } from '@/lib/wording/days';
 

@@ -1,4 +1,4 @@
-import type { DateString, Week } from '@fitness/core';
+import { type DateString, type Week, isWithin, periodOf } from '@fitness/core';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import Hourglass from 'lucide-react-native/icons/hourglass';
@@ -10,7 +10,6 @@ import { WeekStrip } from '@/components/calendar/WeekStrip';
 import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
-import { isWithin, periodOf } from '@/lib/calendar';
 import { weekDates } from '@/lib/wording/days';
 import { scoreNote, weekReason, weekScore } from '@/lib/wording/weeks';
 

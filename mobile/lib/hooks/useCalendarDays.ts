@@ -1,5 +1,4 @@
-import { type CalendarDay, addDays, weekOf } from '@fitness/core';
-import { type DateRange, calendarDaysOf, mondaysIn } from '@/lib/calendar';
+import { type CalendarDay, type DateRange, addDays, calendarDaysOf, mondaysIn, weekOf } from '@fitness/core';
 import type { Training } from '@/lib/training';
 import { type Loadable, withData } from './loadable';
 import { useRouteQuery } from './useRoute';

@@ -1,7 +1,6 @@
-import { type Week, laterOf, mondayOf, weekOf } from '@fitness/core';
+import { type Week, laterOf, mondayOf, mondaysIn, weekOf } from '@fitness/core';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { callApi } from '@/lib/api/client';
-import { mondaysIn } from '@/lib/calendar';
 import { cacheKeys } from '@/lib/query/client';
 import type { Training } from '@/lib/training';
 

@@ -1,9 +1,8 @@
-import type { CheckIn } from '@fitness/core';
+import type { CheckIn, DateRange } from '@fitness/core';
 import type { ExpressionBuilder, ExpressionWrapper, SqlBool } from 'kysely';
 import { prepared } from '../../platform/database/prepared';
 import type { Db, Tables } from '../../platform/database/tables';
 import { isVisibleToMember } from '../chats/queries';
-import type { DateRange } from '../training/facts';
 import { SHARED_CHECK_IN_COLUMNS, checkInOf } from './views';
 
 type CheckInFilter = (

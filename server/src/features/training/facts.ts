@@ -1,14 +1,9 @@
-import { type DateString, type Facts, type RoutineHistory, settle } from '@fitness/core';
+import { type DateRange, type DateString, type Facts, type RoutineHistory, settle } from '@fitness/core';
 import { sql } from 'kysely';
 import { prepared } from '../../platform/database/prepared';
 import type { Db } from '../../platform/database/tables';
 import type { Tx } from '../../platform/transaction';
 import type { Trainee } from './trainee';
-
-export interface DateRange {
-  from: DateString;
-  to: DateString;
-}
 
 interface FactRow {
   kind: 'session' | 'excused' | 'unanswered' | 'holiday';

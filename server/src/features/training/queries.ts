@@ -1,22 +1,24 @@
 import {
   type CalendarDay,
-  DAYS_IN_WEEK,
+  type DateRange,
   type DateString,
   type Home,
   type RouteResponse,
   type Week,
   addDays,
   addWeeks,
-  daysBetween,
+  calendarDaysOf,
+  isWithin,
   laterOf,
   mondayOf,
+  mondaysIn,
   standingOf,
-  sundayOf,
   weekOf,
+  wholeWeeksOf,
 } from '@fitness/core';
 import type { Reading } from '../../platform/transaction';
 import { offsetsAround } from '../../platform/zones';
-import { type DateRange, readFacts, readRoutineHistory } from './facts';
+import { readFacts, readRoutineHistory } from './facts';
 import { type Trainee, readTrainee } from './trainee';
 
 export async function readHome(source: Reading, userId: string): Promise<Home> {
@@ -35,12 +37,9 @@ export async function readHome(source: Reading, userId: string): Promise<Home> {
 }
 
 /** The whole weeks that a range touches, oldest first. */
-export async function readWeeks({ db }: Reading, { id, moment }: Trainee, range: DateRange): Promise<Week[]> {
-  const from = mondayOf(range.from);
-  const to = sundayOf(range.to);
-  const facts = await readFacts(db, id, await readRoutineHistory(db, id), { from, to });
-  const length = (daysBetween(from, to) + 1) / DAYS_IN_WEEK;
-  return Array.from({ length }, (_, index) => weekOf(facts, addWeeks(from, index), moment));
+async function readWeeks({ db }: Reading, { id, moment }: Trainee, range: DateRange): Promise<Week[]> {
+  const facts = await readFacts(db, id, await readRoutineHistory(db, id), wholeWeeksOf(range));
+  return mondaysIn(range).map((monday) => weekOf(facts, monday, moment));
 }
 
 export async function readCalendar(
@@ -49,9 +48,7 @@ export async function readCalendar(
   range: DateRange,
 ): Promise<CalendarDay[]> {
   const weeks = await readWeeks(source, await readTrainee(source, userId), range);
-  return weeks
-    .flatMap(({ days, outcome }) => days.map((day) => ({ ...day, weekQualified: outcome === 'qualified' })))
-    .filter(({ date }) => range.from <= date && date <= range.to);
+  return weeks.flatMap(calendarDaysOf).filter(({ date }) => isWithin(date, range));
 }
 
 export async function readPastWeeks(

@@ -1,4 +1,5 @@
-import { mondaysIn, periodOf, stepPeriod } from './calendar';
+import { expect, it } from 'vitest';
+import { mondaysIn, periodOf, stepPeriod } from './ranges';
 
 it('finds the end of short and leap months', () => {
   expect(periodOf('2027-02-10', 'month')).toEqual({ from: '2027-02-01', to: '2027-02-28' });

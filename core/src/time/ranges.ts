@@ -1,14 +1,4 @@
-import {
-  type CalendarDay,
-  DAYS_IN_WEEK,
-  type DateString,
-  type Week,
-  addDays,
-  addWeeks,
-  daysBetween,
-  mondayOf,
-  sundayOf,
-} from '@fitness/core';
+import { DAYS_IN_WEEK, type DateString, addDays, addWeeks, daysBetween, mondayOf, sundayOf } from './dates';
 
 const LONGEST_MONTH_DAYS = 31;
 
@@ -48,8 +38,4 @@ export function mondaysIn(range: DateRange): DateString[] {
 
 export function isWithin(date: DateString, { from, to }: DateRange): boolean {
   return from <= date && date <= to;
-}
-
-export function calendarDaysOf({ days, outcome }: Week): CalendarDay[] {
-  return days.map((day) => ({ ...day, weekQualified: outcome === 'qualified' }));
 }
