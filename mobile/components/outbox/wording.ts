@@ -1,6 +1,6 @@
 import { MINUTE_MS, formatDate, formatSpan } from '@fitness/core';
-import { formatDuration } from '@/lib/format';
-import { sendDeadlineMs } from '@/lib/outbox/check-in-rules';
+import { formatDuration } from '@/lib/wording/measures';
+import { sendDeadlineMs } from '@/lib/outbox/check-in-delivery';
 import { WRITE_POLICIES } from '@/lib/outbox/kinds';
 import { type QueuedWrite, isUnsent } from '@/stores/outbox';
 

@@ -1,5 +1,5 @@
 import { HOUR_MS, type LocalAlert } from '@fitness/core';
-import { sendDeadlineMs } from '@/lib/outbox/check-in-rules';
+import { sendDeadlineMs } from '@/lib/outbox/check-in-delivery';
 import { type QueuedWrite, isUnsent, useOutbox } from '@/stores/outbox';
 import { useSession } from '@/stores/session';
 import { setAlerts } from './schedule';

@@ -1,7 +1,7 @@
 import { type Place, UNKNOWN_PLACE, judgeCheckIn, wallClockAt } from '@fitness/core';
 import { Platform } from 'react-native';
 import type { Fix } from '@/lib/location/fix';
-import type { QueuedCheckIn } from '@/lib/outbox/kinds';
+import type { QueuedCheckIn } from '@/lib/outbox/check-in-delivery';
 import type { Training } from '@/lib/training';
 import type { Shot } from './shot';
 

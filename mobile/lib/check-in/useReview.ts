@@ -2,7 +2,7 @@ import { PHOTO_KEPT_MS, type Place, SECOND_MS, SEND_WINDOW_MS } from '@fitness/c
 import { useState } from 'react';
 import { useNow } from '@/lib/hooks/useNow';
 import type { Fix } from '@/lib/location/fix';
-import type { QueuedCheckIn } from '@/lib/outbox/kinds';
+import type { QueuedCheckIn } from '@/lib/outbox/check-in-delivery';
 import type { Training } from '@/lib/training';
 import { useSession } from '@/stores/session';
 import { draftCheckIn } from './draft';

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import type { QueuedCheckIn } from '@/lib/outbox/kinds';
+import type { QueuedCheckIn } from '@/lib/outbox/check-in-delivery';
 import { discardPhoto, keepPhoto } from '@/lib/outbox/photo-files';
 import { enqueue } from '@/lib/outbox/queue';
 import { discardAbandonedPhotos } from './abandoned-photos';

@@ -1,17 +1,10 @@
-import type { CheckIn, CheckInInput, RouteName, RouteRequest, RouteResponse } from '@fitness/core';
+import type { RouteName, RouteRequest, RouteResponse } from '@fitness/core';
 import { callApi } from '@/lib/api/client';
 import type { HolidaySpan } from '@/lib/holidays';
 import { HOLIDAY_ROUTES, PROGRESS_ROUTES, SKIP_ROUTES, STANDING_ROUTES } from '@/lib/query/outdated';
 import { emitEvent } from '@/lib/realtime/socket';
-import { correctionOf, refuseIfExpired } from './check-in-rules';
-import { discardPhoto, photoFile } from './photo-files';
-
-export interface QueuedCheckIn {
-  /** Its photo is stored under the check-in's id. `photoKey` is filled in once that is uploaded. */
-  body: Omit<CheckInInput, 'photoKey'> & { photoKey?: string };
-  /** What the app worked out, to show until the server has decided. */
-  expected: CheckIn;
-}
+import { type QueuedCheckIn, correctionOf, deliverCheckIn } from './check-in-delivery';
+import { discardPhoto } from './photo-files';
 
 type HolidayChange = 'endHoliday' | 'deleteHoliday';
 
@@ -129,15 +122,7 @@ export const WRITE_POLICIES: { [Kind in WriteKind]: WritePolicy<WriteRequests[Ki
     lane: () => 'check-ins',
     retries: 3,
     outdates: ['listCheckIns', ...STANDING_ROUTES, ...PROGRESS_ROUTES],
-    async deliver({ body, expected }, { token, amend }) {
-      let { photoKey } = body;
-      if (!photoKey) {
-        await refuseIfExpired({ body, expected });
-        ({ photoKey } = await callApi('uploadPhoto', {}, { token, file: await photoFile(body.id) }));
-        await amend({ body: { ...body, photoKey }, expected });
-      }
-      return callApi('createCheckIn', { body: { ...body, photoKey } }, { token });
-    },
+    deliver: (request, { token, amend }) => deliverCheckIn(request, token, amend),
     correct: (request, answer) => correctionOf(request, answer as RouteResponse<'createCheckIn'>),
     release: ({ body }) => discardPhoto(body.id),
   },
