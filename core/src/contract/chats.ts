@@ -6,7 +6,7 @@ import { LIMITS } from './limits';
 import type { RouteTable } from './route';
 import { skipRequestSchema } from './skips';
 
-export const MESSAGE_TYPES = ['text', 'checkin', 'skip', 'winner'] as const;
+const MESSAGE_TYPES = ['text', 'checkin', 'skip', 'winner'] as const;
 export type MessageType = (typeof MESSAGE_TYPES)[number];
 
 const MAX_SEQ = 2 ** 31 - 1;

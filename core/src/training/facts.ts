@@ -3,7 +3,7 @@ import { z } from 'zod';
 const date = z.string();
 
 /** Everything that the routine has ever been. Lists are oldest first, and changes only append. */
-export const routineHistorySchema = z.object({
+const routineHistorySchema = z.object({
   startedOn: date,
   reminderTime: z.string(),
   schedules: z.array(z.object({ from: date, trainingDays: z.array(z.number()) })),

@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Reply from 'lucide-react-native/icons/reply';
 import SmilePlus from 'lucide-react-native/icons/smile-plus';

@@ -3,7 +3,7 @@ import Locate from 'lucide-react-native/icons/locate';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import type { ReactElement } from 'react';
 import { Badge } from '@/components/ui/badge';
-import { formatDistance } from '@/lib/check-in/distance';
+import { formatDistance } from '@/lib/wording/measures';
 
 export function GpsBadge({ accuracyM }: { accuracyM: number | null }): ReactElement {
   if (accuracyM === null || accuracyM < 0) return <Badge icon={Locate} label="Finding your location…" />;

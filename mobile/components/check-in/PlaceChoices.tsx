@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { ChoiceCard } from '@/components/ui/choice-card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { formatDistance } from '@/lib/check-in/distance';
+import { formatDistance } from '@/lib/wording/measures';
 
 /** Places out of reach are listed only to explain the verdict, so the nearest few are enough. */
 const NEAREST_SHOWN = 3;

@@ -1,5 +1,5 @@
 import type { Leaderboard } from '@fitness/core';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Flag from 'lucide-react-native/icons/flag';

@@ -11,7 +11,7 @@ import {
   nextPlaceFor,
   ordinal,
 } from '@fitness/core';
-import { formatDuration } from '@/lib/format';
+import { formatDuration } from '@/lib/wording/measures';
 
 type Rows = readonly LeaderboardRow[];
 

@@ -1,7 +1,7 @@
 import { type Coordinates, SECOND_MS, isUsableAccuracy } from '@fitness/core';
 
 /** Short enough that nobody has walked out of a place since. */
-export const FIX_FRESH_FOR_MS = 10 * SECOND_MS;
+const FIX_FRESH_FOR_MS = 10 * SECOND_MS;
 
 /** Whatever the GPS last said, however rough. */
 export interface Reading extends Coordinates {

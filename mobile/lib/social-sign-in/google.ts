@@ -9,7 +9,7 @@ const isConfigured = clientIds.webClientId && (Platform.OS === 'android' || clie
 
 /** Loaded only in a configured build: it throws at import where its native part is missing, as in Expo Go. */
 export const google = isConfigured
-  ? // eslint-disable-next-line @typescript-eslint/no-require-imports
+  ? // eslint-disable-next-line @typescript-eslint/no-require-imports -- an import would always load it
     (require('@react-native-google-signin/google-signin') as typeof GoogleLibrary)
   : undefined;
 

@@ -1,5 +1,5 @@
 import { type CheckIn, formatDate } from '@fitness/core';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 
 /** On its author's clock, and says so where the reader's clock showed another time. */
 export function checkInTime({

@@ -16,7 +16,7 @@ import {
 } from './views';
 
 /** Sends each member what they may see of a message. */
-export function broadcast(
+function broadcast(
   tx: Tx,
   event: 'message:new' | 'message:updated',
   message: Message,
@@ -35,7 +35,7 @@ export function broadcast(
   }
 }
 
-export type Draft = Pick<Tables['messages'], 'type' | 'senderId'> &
+type Draft = Pick<Tables['messages'], 'type' | 'senderId'> &
   Partial<Pick<Tables['messages'], 'id' | 'body' | 'replyToId' | 'subjectId'>>;
 
 interface Destination {

@@ -20,7 +20,7 @@ export const SHARED_CHECK_IN_COLUMNS = [
   'fromBrowser',
 ] as const;
 
-export type SharedCheckInRow = Pick<Tables['checkIns'], (typeof SHARED_CHECK_IN_COLUMNS)[number]>;
+type SharedCheckInRow = Pick<Tables['checkIns'], (typeof SHARED_CHECK_IN_COLUMNS)[number]>;
 
 export function checkInOf(row: SharedCheckInRow): CheckIn {
   return {

@@ -1,3 +1,12 @@
+import { HOUR_MS, MINUTE_MS } from '@fitness/core';
+
+/** "5 h 12 min", "12 min". */
+export function formatDuration(durationMs: number): string {
+  const hours = Math.floor(durationMs / HOUR_MS);
+  const minutes = Math.floor((durationMs % HOUR_MS) / MINUTE_MS);
+  return hours > 0 ? `${hours} h ${minutes} min` : `${minutes} min`;
+}
+
 const METRES_PER_KM = 1000;
 const WHOLE_KM_FROM = 10;
 
