@@ -5,7 +5,8 @@ import { expect, test } from 'vitest';
 import { systemClock } from '../server/src/platform/clock';
 import { Person } from '../server/src/testing';
 import { decide, pair, stateOf } from '../server/src/testing/partners';
-import { POSTGRES_URL, processForTest, storageForTest, untilAnswered } from './support';
+import { storageForTest } from '../server/src/testing/vitest';
+import { POSTGRES_URL, processForTest, untilAnswered } from './support';
 
 /** Writes of every kind, each repeated with its id until it is acknowledged, and never after. */
 async function keepWriting(host, isOver) {

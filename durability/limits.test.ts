@@ -6,7 +6,8 @@ import { expect, test } from 'vitest';
 import { Person, makePhoto } from '../server/src/testing';
 import { askToSkip, pair } from '../server/src/testing/partners';
 import { listen } from '../server/src/testing/sockets';
-import { processForTest, storageForTest } from './support';
+import { storageForTest } from '../server/src/testing/vitest';
+import { processForTest } from './support';
 
 const HEAP_MB = 96;
 const PEAK_MB = 300;

@@ -7,7 +7,8 @@ import { Client, GYM, Person, administer } from '../server/src/testing';
 import { mailServerForTest } from '../server/src/testing/mail';
 import { pair } from '../server/src/testing/partners';
 import { listen } from '../server/src/testing/sockets';
-import { POSTGRES_URL, processForTest, storageForTest, untilAnswered } from './support';
+import { storageForTest } from '../server/src/testing/vitest';
+import { POSTGRES_URL, processForTest, untilAnswered } from './support';
 
 const TRY_AGAIN = { status: 503, code: 'unavailable', message: expect.stringContaining('Try again') };
 const PATIENTLY = { timeout: 30_000 };

@@ -2,11 +2,12 @@ import { cp, mkdir, readFile, readdir, symlink, writeFile } from 'node:fs/promis
 import { dirname, join } from 'node:path';
 import { execa } from 'execa';
 import { expect, onTestFinished, test } from 'vitest';
-import { startBuiltServer } from '../bench/built-server';
+import { startBuiltServer } from '../scripts/lib/server-process';
 import manifest from '../package.json';
 import { ROOT_DIR } from '../scripts/lib/paths';
 import { Person } from '../server/src/testing';
-import { processForTest, storageForTest } from './support';
+import { storageForTest } from '../server/src/testing/vitest';
+import { processForTest } from './support';
 
 const MAX_GZIPPED_SCRIPT_BYTES = 1_000_000;
 

@@ -1,18 +1,11 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { onTestFinished } from 'vitest';
-import { type BuiltServer, startBuiltServer } from '../bench/built-server';
-import { type Environment, Refused, createStorage } from '../server/src/testing';
+import { type BuiltServer, startBuiltServer } from '../scripts/lib/server-process';
+import { type Environment, Refused } from '../server/src/testing';
 
 const RETRY_MS = 20;
 
 export const POSTGRES_URL = process.env.TEST_DATABASE_URL ?? '';
-
-/** Empty storage that lasts for the running test. An empty address means SQLite. */
-export async function storageForTest(postgresUrl: string): Promise<Environment> {
-  const storage = await createStorage(postgresUrl);
-  onTestFinished(storage.remove);
-  return storage.environment;
-}
 
 /** The built server in a process of its own, which lasts for the running test at most. */
 export async function processForTest(settings: Environment, nodeOptions?: string[]): Promise<BuiltServer> {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from './support';
 import { button, takePhoto } from './support/check-in';
+import { startSigningUp } from './support/sign-up';
 import { goToDay, signUpTrainee } from './support/training';
 
 const CHAT_URL = /\/chat\/[\w-]+$/;
@@ -30,13 +31,7 @@ test('a group is created, joined by its link through sign-up, and its owner remo
 
   const ada = await openPhone({ path: link.toLowerCase() });
   await button(ada, 'Join this group').click();
-  await ada.getByLabel('E-mail address').fill('ada@example.com');
-  await button(ada, 'Continue').click();
-  await expect(ada.getByLabel('Display name')).toBeVisible();
-  await ada.reload();
-  await ada.getByLabel('Display name').fill('Ada');
-  await button(ada, 'Next').click();
-  await ada.getByRole('checkbox', { name: 'Monday' }).click();
+  await startSigningUp(ada, 'Ada');
   for (const name of ['Next', 'Next', 'Skip']) await button(ada, name).click();
   await expect(ada).toHaveURL(CHAT_URL);
 

@@ -1,10 +1,11 @@
 import jsQR from 'jsqr';
 import sharp from 'sharp';
 import { expect, test } from './support';
+import { button } from './support/check-in';
+import { startSigningUp } from './support/sign-up';
 import { signUpTrainee } from './support/training';
 
 const CHAT_URL = /\/chat\/[\w-]+$/;
-const button = (phone, name) => phone.getByRole('button', { name, exact: true });
 
 test('acceptance 5: an invite survives sign-up and a restart, pairs two people and works once', async ({
   openPhone,
@@ -34,13 +35,7 @@ test('acceptance 5: an invite survives sign-up and a restart, pairs two people a
   const ada = await openPhone({ path: link, colorScheme: 'dark', width: 360 });
   await expect(ada.getByText('Maya Okafor invited you')).toBeVisible();
   await button(ada, 'Accept invite').click();
-  await ada.getByLabel('E-mail address').fill('ada@example.com');
-  await button(ada, 'Continue').click();
-  await expect(ada.getByLabel('Display name')).toBeVisible();
-  await ada.reload();
-  await ada.getByLabel('Display name').fill('Ada');
-  await button(ada, 'Next').click();
-  await ada.getByRole('checkbox', { name: 'Monday' }).click();
+  await startSigningUp(ada, 'Ada');
   await expect(ada.getByText('Step 2 of 4')).toBeVisible();
   for (const name of ['Next', 'Next', 'Skip']) await button(ada, name).click();
   await expect(ada).toHaveURL(CHAT_URL);

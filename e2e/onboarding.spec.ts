@@ -2,9 +2,9 @@ import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 import { GYM, expect, test } from './support';
+import { button } from './support/check-in';
 
 const ADA = 'ada@example.com';
-const button = (phone, name) => phone.getByRole('button', { name, exact: true });
 
 async function enterAddress(phone, email = ADA) {
   await phone.getByLabel('E-mail address').fill(email);

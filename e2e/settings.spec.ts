@@ -1,6 +1,6 @@
 import { expect, test } from './support';
+import { button } from './support/check-in';
 
-const button = (phone, name) => phone.getByRole('button', { name, exact: true });
 const preview = (phone) => phone.getByRole('status', { name: 'Preview' });
 
 async function openRow(phone, title) {

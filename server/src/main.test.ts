@@ -4,15 +4,9 @@ import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
 import { expect, onTestFinished, test } from 'vitest';
 import { systemClock } from './platform/clock';
-import { Client, Person, createStorage } from './testing';
+import { Client, Person } from './testing';
 import { EXECUTABLE } from './testing/command';
-import { serverForTest } from './testing/vitest';
-
-async function emptyStorage() {
-  const storage = await createStorage();
-  onTestFinished(storage.remove);
-  return storage.environment;
-}
+import { serverForTest, storageForTest } from './testing/vitest';
 
 function launch(environment) {
   const child = spawn(process.execPath, [EXECUTABLE], {
@@ -34,7 +28,7 @@ function launch(environment) {
 }
 
 test('two processes start at once on an empty database, and count one check-in a day between them', async () => {
-  const environment = { ...(await emptyStorage()), DEMO_SIGN_IN: '1' };
+  const environment = { ...(await storageForTest()), DEMO_SIGN_IN: '1' };
   const processes = [launch(environment), launch(environment)];
   const hosts = await Promise.all(processes.map(({ listening }) => listening()));
   const devices = await Promise.all(hosts.map((host) => Person.signIn(host, { email: 'ada@example.com' })));
@@ -46,7 +40,7 @@ test('two processes start at once on an empty database, and count one check-in a
 });
 
 test('with no mail server the code is printed, and the session survives a crash', async () => {
-  const environment = await emptyStorage();
+  const environment = await storageForTest();
   const first = launch(environment);
   const stranger = new Client(await first.listening());
   const email = 'ada@example.com';
@@ -59,7 +53,7 @@ test('with no mail server the code is printed, and the session survives a crash'
 });
 
 test('a bad setting ends the process with one line', async () => {
-  const { exited, complaints } = launch({ ...(await emptyStorage()), PORT: 'eighty' });
+  const { exited, complaints } = launch({ ...(await storageForTest()), PORT: 'eighty' });
   expect(await complaints).toBe('PORT must be a whole number from 0 to 65535.\n');
   expect(await exited).toBe(1);
 });

@@ -2,6 +2,7 @@ import { onTestFinished } from 'vitest';
 import { MovableClock } from './clock';
 import { type IdentityProvider, startIdentityProvider } from './identity-provider';
 import { type Environment, TestServer } from './server';
+import { createStorage } from './storage';
 
 export const MONDAY_NOON = '2027-01-04T12:00:00Z';
 
@@ -28,4 +29,11 @@ export async function serverWithProviders(settings?: Environment): Promise<{
 export function runJobsAt(server: TestServer<MovableClock>, instant: string | number): Promise<void> {
   server.clock.set(instant);
   return server.runJobs();
+}
+
+/** Empty storage that lasts for the running test. An empty address means SQLite. */
+export async function storageForTest(postgresUrl?: string): Promise<Environment> {
+  const storage = await createStorage(postgresUrl);
+  onTestFinished(storage.remove);
+  return storage.environment;
 }

@@ -1,10 +1,10 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
-import { BUILT_SERVER } from '../scripts/lib/paths';
-import { systemClock } from '../server/src/platform/clock';
-import type { Environment, Host } from '../server/src/testing';
-import { type IdentityProvider, startIdentityProvider } from '../server/src/testing/identity-provider';
+import { BUILT_SERVER } from './paths';
+import { systemClock } from '../../server/src/platform/clock';
+import type { Environment, Host } from '../../server/src/testing';
+import { type IdentityProvider, startIdentityProvider } from '../../server/src/testing/identity-provider';
 
 export interface BuiltServer extends Host {
   /** On loopback, in place of Apple and Google. */
@@ -18,7 +18,7 @@ export interface BuiltServer extends Host {
   crash(): Promise<void>;
 }
 
-export const BENCH_SETTINGS: Environment = {
+export const UNTHROTTLED_SETTINGS: Environment = {
   PORT: '0',
   DEMO_SIGN_IN: '1',
   RATE_LIMIT_PER_MINUTE: '1000000000',
@@ -33,7 +33,7 @@ export async function startBuiltServer(
   const identityProvider = await startIdentityProvider(systemClock);
   const child = spawn(process.execPath, [...nodeOptions, executable], {
     env: {
-      ...BENCH_SETTINGS,
+      ...UNTHROTTLED_SETTINGS,
       ...identityProvider.settings,
       ...settings,
     },
