@@ -17,7 +17,9 @@ export function Input({ invalid = false, className, ...props }: InputProps): Rea
       placeholderTextColor={palette.mutedForeground}
       textAlignVertical={props.multiline ? 'top' : 'center'}
       className={cn(
-        'min-h-12 rounded-md border bg-card px-3 py-2.5 text-[16px] font-normal text-foreground web:outline-primary-text web:placeholder:text-muted-foreground',
+        'min-h-12 rounded-md border bg-card px-3 py-2.5 text-[16px] font-normal text-foreground web:outline-primary-text',
+        // The minified reset would otherwise turn an empty field's caret pale grey.
+        'web:placeholder-shown:text-foreground',
         invalid ? 'border-destructive-text' : 'border-input focus:border-primary-text',
         props.multiline && 'min-h-24',
         className,
