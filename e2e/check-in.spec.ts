@@ -210,10 +210,12 @@ test('with no fix in 20 s the photo is kept for another try', async ({ openPhone
   await expect.poll(() => checkInsOf(person)).toMatchObject([{ verdict: 'counted' }]);
 });
 
-test('a photo that gets no fix in 10 minutes is dropped', async ({ openPhone, person }) => {
+test('a photo that gets no fix in 10 minutes is dropped', async ({ openPhone, person, server }) => {
   const phone = await openPhone({ person, location: null, prepare: (page) => page.clock.install() });
   await takePhoto(phone);
   await expect.poll(() => storedPhotoCount(phone)).toBe(1);
+  // Any answer from the server would otherwise set the app's clock back.
+  server.clock.advance(PHOTO_KEPT_MS);
   await phone.clock.fastForward(PHOTO_KEPT_MS);
   await expect(button(phone, 'Take photo')).toBeVisible();
   await expect.poll(() => storedPhotoCount(phone)).toBe(0);

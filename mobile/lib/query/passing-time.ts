@@ -10,17 +10,16 @@ const QUARTER_HOUR_MS = 15 * MINUTE_MS;
 /** Looking, rather than setting an alarm, keeps all phones from asking in the same second. */
 const LOOK_EVERY_MS = 30 * SECOND_MS;
 
-const quarterNow = (): number => Math.floor(serverNowMs() / QUARTER_HOUR_MS);
-
 /** Keeps a screen that is left open true for everyone on it. Returns a function that stops it. */
 export function watchPassingTime(): () => void {
-  let quarter = quarterNow();
+  // On the phone's clock, so that learning the server's time does not pass for time going by.
+  let lookedAtMs = Date.now();
   const timer = setInterval(() => {
-    const before = quarter;
-    quarter = quarterNow();
+    const hasTurned = serverNowMs() % QUARTER_HOUR_MS < Date.now() - lookedAtMs;
+    lookedAtMs = Date.now();
     // Coming to the front and reconnecting fetch everything anyway.
     const isInUse = AppState.currentState !== 'background' && isOnline(useConnection.getState());
-    if (quarter !== before && isInUse) void refresh(OUTDATED_BY_TIME);
+    if (hasTurned && isInUse) void refresh(OUTDATED_BY_TIME);
   }, LOOK_EVERY_MS);
   return () => clearInterval(timer);
 }
