@@ -31,7 +31,7 @@ function ToastCard({ toast }: { toast: Toast }): ReactElement {
   }
 
   return (
-    <View className="flex-row items-center rounded-lg border border-border bg-card shadow-lg">
+    <View className="flex-row items-center rounded-lg border border-border bg-muted shadow-lg">
       <Pressable
         role="button"
         onPress={handlePress}

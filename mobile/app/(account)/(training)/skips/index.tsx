@@ -25,7 +25,7 @@ export default function SkipHistoryScreen(): ReactElement {
   };
 
   return (
-    <Screen title="Skip history" scroll={false} footer={<AskToSkipButton label="Ask to skip a day" />}>
+    <Screen title="Skip history" scroll={false}>
       <Loaded query={query}>
         {({ pages }) => (
           <FlashList
@@ -54,6 +54,7 @@ export default function SkipHistoryScreen(): ReactElement {
           />
         )}
       </Loaded>
+      <AskToSkipButton label="Ask to skip a day" className="m-4" />
     </Screen>
   );
 }
