@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
 import { DAY_MS, addWeeks, utcDateOf } from '@fitness/core';
-import { expect, onTestFinished, test } from 'vitest';
-import { createStorage } from '../testing';
+import { expect, test } from 'vitest';
 import { runCommand } from '../testing/command';
 import { pair } from '../testing/partners';
-import { serverForTest } from '../testing/vitest';
+import { serverForTest, storageForTest } from '../testing/vitest';
 import { typedCount, typedDate } from './fields';
 
 async function runningServer() {
@@ -119,8 +118,7 @@ test("the challenge's goal is set for this week or a later one", async () => {
 });
 
 test('help, a mistyped command and a wrong folder each say what to do, and create nothing', async () => {
-  const { environment, remove } = await createStorage('');
-  onTestFinished(remove);
+  const environment = await storageForTest('');
   const [help, mistyped, misplaced] = await Promise.all([
     runCommand(environment, 'offers', 'add', '--help'),
     runCommand(environment, 'ofers'),

@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { TABLE_NAMES } from '../../platform/database/migrate';
-import { Client, createStorage } from '../../testing';
+import { Client } from '../../testing';
 import { runCommand } from '../../testing/command';
 import { listPhotoFiles, readEveryTable } from '../../testing/contents';
 import { useEveryFeature } from '../../testing/every-feature';
 import { pair } from '../../testing/partners';
-import { serverForTest, serverWithProviders } from '../../testing/vitest';
+import { serverForTest, serverWithProviders, storageForTest } from '../../testing/vitest';
 import { fileNameOf } from '../photos/photos';
 
 const done = (words) => ({ code: 0, out: expect.stringContaining(words), err: '' });
@@ -20,8 +20,7 @@ function storageOf({ services: { settings } }) {
 }
 
 async function newFolder() {
-  const { environment, remove } = await createStorage('');
-  onTestFinished(remove);
+  const environment = await storageForTest('');
   return { parent: environment.DATA_DIR, folder: join(environment.DATA_DIR, 'backup') };
 }
 
