@@ -18,7 +18,6 @@ export default function HomeTab(): ReactElement {
     <LoadedTab query={useTraining()}>
       {(training) => (
         <>
-          <ZoneOffer />
           <StreakCard streak={training.streak} />
           <ThisWeekCard training={training} />
           <Button
@@ -27,6 +26,7 @@ export default function HomeTab(): ReactElement {
             onPress={() => router.push('/check-in')}
             className="min-h-14"
           />
+          <ZoneOffer />
           <SkipsToDecide />
           <RiskBanners training={training} />
           <StoryStrip />
