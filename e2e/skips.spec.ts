@@ -47,6 +47,9 @@ test('acceptance 6: an approved skip excuses the day and grows the streak, live'
   await expect(card(his)).toContainText('Night shift');
   await expect(card(his)).toContainText('Approval makes it 3/3 and their streak 1.');
   await expect(button(his, 'Check in')).toBeInViewport({ ratio: 1 });
+  await button(his, '1 skip to decide: Fri 8 Jan').click();
+  await expect(his).toHaveURL(/\/skips\/[\w-]{36}$/);
+  await his.goBack();
   await expect(card(his)).toBeInViewport();
   // Two check-ins and the request, counted once.
   await expect(his.getByLabel('Partners, 3 waiting')).toBeVisible();

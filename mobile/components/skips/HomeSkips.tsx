@@ -1,14 +1,34 @@
-import { router } from 'expo-router';
+import { appPaths, counted, formatDate } from '@fitness/core';
+import { type Href, router } from 'expo-router';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useHasPartner } from '@/components/partners/useHasPartner';
 import { Button } from '@/components/ui/button';
+import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { usePendingWrites } from '@/lib/hooks/useWrite';
 import { AskToSkipButton } from './AskToSkipButton';
 import { SkipCard } from './SkipCard';
 import { QueuedSkipRow, SkipRow } from './SkipRow';
 import { usePendingSkips } from './useSkipRequests';
+
+/** Heads Home in one row, since the cards themselves would push Check in off the screen. */
+export function SkipsToDecideRow(): ReactElement | null {
+  const { received } = usePendingSkips();
+  const [first] = received;
+  if (!first) return null;
+  const isOnlyOne = received.length === 1;
+  return (
+    <ListRow
+      icon={Hourglass}
+      tone="warning"
+      title={`${counted(received.length, 'skip')} to decide${isOnlyOne ? `: ${formatDate(first.date)}` : ''}`}
+      onPress={() => router.push((isOnlyOne ? appPaths.skipRequest(first.id) : '/skips') as Href)}
+      className="min-h-11 rounded-lg border border-border px-4"
+    />
+  );
+}
 
 export function SkipsToDecide(): ReactElement[] {
   return usePendingSkips().received.map((request) => (

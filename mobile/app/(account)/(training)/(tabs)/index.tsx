@@ -8,7 +8,7 @@ import { TodaysCheckIns } from '@/components/home/TodaysCheckIns';
 import { NoPartnersCard } from '@/components/partners/NoPartnersCard';
 import { ZoneOffer } from '@/components/settings/ZoneOffer';
 import { LoadedTab } from '@/components/shell/LoadedTab';
-import { MySkips, SkipsToDecide } from '@/components/skips/HomeSkips';
+import { MySkips, SkipsToDecide, SkipsToDecideRow } from '@/components/skips/HomeSkips';
 import { StoryStrip } from '@/components/stories/StoryStrip';
 import { Button } from '@/components/ui/button';
 import { useTraining } from '@/lib/hooks/useTraining';
@@ -18,6 +18,7 @@ export default function HomeTab(): ReactElement {
     <LoadedTab query={useTraining()}>
       {(training) => (
         <>
+          <SkipsToDecideRow />
           <StreakCard streak={training.streak} />
           <ThisWeekCard training={training} />
           <Button
