@@ -9,7 +9,7 @@ import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { messageOf } from '@/lib/api/errors';
 import { linkTo } from '@/lib/api/link';
-import { SHARE_IMAGE_VERB, shareImage, shareLink } from '@/lib/share-link';
+import { SHARE_IMAGE_VERB, shareImage, shareLink } from '@/lib/share/share-link';
 import { QrCode } from './QrCode';
 
 const IMAGE_SIZE_PX = { width: 832, height: 832 };

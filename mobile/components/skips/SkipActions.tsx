@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { isRefusal, messageOf } from '@/lib/api/errors';
 import { useWrite } from '@/lib/hooks/useWrite';
-import { shareLink } from '@/lib/share-link';
+import { shareLink } from '@/lib/share/share-link';
 import { longDate } from '@/lib/wording/days';
 import { returnToChatDraft } from '@/stores/chat-drafts';
 import { type QueuedWrite, isUnsent, useOutbox } from '@/stores/outbox';

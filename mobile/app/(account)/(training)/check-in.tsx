@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
-import { CheckInFlow } from '@/components/check-in/CheckInFlow';
+import { CheckInFlow } from '@/components/check-in-flow/CheckInFlow';
 import { Loaded } from '@/components/Loaded';
 import { Screen } from '@/components/ui/screen';
 import { usePlaces } from '@/lib/hooks/usePlaces';

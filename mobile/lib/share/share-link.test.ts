@@ -39,7 +39,7 @@ test('a build claims the links of an https server only', () => {
   const configFor = (address: string) => {
     jest.resetModules();
     jest.replaceProperty(process, 'env', { ...process.env, EXPO_PUBLIC_API_URL: address });
-    return (require('../app.config') as typeof import('../app.config')).default;
+    return (require('../../app.config') as typeof import('../../app.config')).default;
   };
   const { ios, android } = configFor(`${SERVER_URL}/`);
   expect(ios?.associatedDomains).toEqual(['applinks:fit.example.com']);

@@ -1,5 +1,5 @@
 import { type RouteResponse, type ZoneOffsets, wallClockAt, wallClockWithOffset } from '@fitness/core';
-import { ZONE_ALIASES } from './zones-aliases';
+import { ZONE_ALIASES } from './aliases';
 
 export type Zone = RouteResponse<'listTimezones'>['timezones'][number];
 

@@ -1,4 +1,4 @@
-import { searchZones, zonesDiffer } from './zones';
+import { searchZones, zonesDiffer } from '.';
 
 const ZONES = ['America/New_York', 'America/Sao_Paulo', 'America/St_Johns', 'Europe/Berlin'].map((name) => ({
   name,
