@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { TIE_BREAKS } from '../leaderboard/ranking';
 import { personSchema } from '../social/member';
 import { mondayOfWeek, weekIdOf } from '../time/dates';
-import { daySchema } from '../training/weeks';
+import { DAY_STATES } from '../training/days';
 import { chatPreviewSchema } from './chats';
 import { checkInSchema } from './check-ins';
 import { byId, idField, nameField } from './fields';
@@ -33,7 +33,8 @@ const leaderboardRowSchema = z.object({
   checkIns: z.number(),
   lastCapturedAtMs: z.number().nullable(),
   lostTieBy: z.enum(TIE_BREAKS).nullable(),
-  days: z.array(daySchema),
+  /** Monday first. */
+  days: z.array(z.enum(DAY_STATES)),
   /** Their own, after holidays. */
   target: z.number(),
   /** At the end of that week, or now if it is still going. */

@@ -39,7 +39,7 @@ test('the next place is what checking in again and again would first reach', () 
         joinOrder,
         checkIns: done.length,
         lastCapturedAtMs: done.length > 0 ? lastMs : null,
-        days: DATES.map((date) => ({ date, state: done.includes(date) ? 'done' : 'rest' })),
+        days: DATES.map((date) => (done.includes(date) ? 'done' : 'rest')),
       })),
     );
     for (const row of table) {

@@ -1,6 +1,6 @@
-import { type DateString, addWeeks } from '../time/dates';
+import { type DateString, addWeeks, daysBetween, mondayOf } from '../time/dates';
+import type { DayState } from '../training/days';
 import type { Facts } from '../training/facts';
-import type { Day } from '../training/weeks';
 
 export interface Score {
   checkIns: number;
@@ -65,10 +65,10 @@ export interface NextPlace {
 }
 
 /**
- * The fewest further check-ins that improve a member's rank if nobody else moves, or null for the leader.
+ * The fewest further check-ins that improve a member's rank this week if nobody else moves, or null for the leader.
  * A new check-in is the latest of all, so it loses every tie: drawing level is never enough.
  */
-export function nextPlaceFor<Row extends Pick<Score & Placing, 'checkIns' | 'rank'> & { days: Day[] }>(
+export function nextPlaceFor<Row extends Pick<Score & Placing, 'checkIns' | 'rank'> & { days: DayState[] }>(
   row: Row,
   table: readonly Row[],
   today: DateString,
@@ -77,7 +77,9 @@ export function nextPlaceFor<Row extends Pick<Score & Placing, 'checkIns' | 'ran
   const above =
     row.rank === null ? undefined : table.find(({ rank }) => rank !== null && rank + 1 === row.rank);
   const needed = (above?.checkIns ?? 0) + 1;
-  const daysLeft = row.days.filter(({ date, state }) => date >= today && state !== 'done').length;
+  const daysLeft = row.days
+    .slice(daysBetween(mondayOf(today), today))
+    .filter((state) => state !== 'done').length;
   return {
     moreCheckIns: needed - row.checkIns,
     rank: 1 + table.filter(({ checkIns }) => checkIns >= needed).length,

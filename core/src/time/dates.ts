@@ -40,12 +40,17 @@ export function datesBetween(from: DateString, to: DateString): DateString[] {
   return dates;
 }
 
+/** The seven dates from a Monday on. */
+export const datesOfWeek = memoized((monday: DateString): readonly DateString[] =>
+  datesBetween(monday, addDays(monday, DAYS_IN_WEEK - 1)),
+);
+
 /** 0 for Sunday to 6 for Saturday. */
 export const weekdayOf = memoized((date: DateString): number => new Date(date).getUTCDay());
 
-export function mondayOf(date: DateString): DateString {
-  return addDays(date, -((weekdayOf(date) + 6) % DAYS_IN_WEEK));
-}
+export const mondayOf = memoized((date: DateString): DateString =>
+  addDays(date, -((weekdayOf(date) + 6) % DAYS_IN_WEEK)),
+);
 
 export function sundayOf(date: DateString): DateString {
   return addDays(mondayOf(date), DAYS_IN_WEEK - 1);

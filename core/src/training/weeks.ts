@@ -1,10 +1,9 @@
 import { z } from 'zod';
-import { type DateString, DAYS_IN_WEEK, addDays, datesBetween, weekIdOf } from '../time/dates';
+import { type DateString, DAYS_IN_WEEK, addDays, datesOfWeek, weekIdOf } from '../time/dates';
 import { DAY_STATES, type DayState, dayStateOf } from './days';
 import type { Facts, Moment, RoutineHistory } from './facts';
 
 export const daySchema = z.object({ date: z.string(), state: z.enum(DAY_STATES) });
-export type Day = z.infer<typeof daySchema>;
 
 export const weekSchema = z.object({
   id: z.string(),
@@ -40,7 +39,7 @@ function isPausedThroughout(routine: RoutineHistory, monday: DateString, sunday:
 export function weekOf(facts: Facts, monday: DateString, moment: Moment): Week {
   const { routine } = facts;
   const sunday = addDays(monday, DAYS_IN_WEEK - 1);
-  const days = datesBetween(monday, sunday).map((date) => ({ date, state: dayStateOf(facts, date, moment) }));
+  const days = datesOfWeek(monday).map((date) => ({ date, state: dayStateOf(facts, date, moment) }));
   const count = (state: DayState): number => days.filter((day) => day.state === state).length;
 
   const sessions = count('done');

@@ -130,8 +130,8 @@ export function MemberRow({ entry, brief, onPress }: MemberRowProps): ReactEleme
           </View>
           <View className="flex-row gap-1">
             {/* Missed days are muted: the table ranks people and does not scold them. */}
-            {row.days.map(({ date, state }) => (
-              <DayGlyph key={date} mark={{ state, weekQualified: true }} size={DAY_DIAMETER} />
+            {row.days.map((state, day) => (
+              <DayGlyph key={day} mark={{ state, weekQualified: true }} size={DAY_DIAMETER} />
             ))}
           </View>
         </View>

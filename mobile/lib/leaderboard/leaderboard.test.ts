@@ -16,10 +16,7 @@ function tableOf(scores: number[], capturedAtMs = (index: number) => index + 1) 
       checkIns,
       lastCapturedAtMs: checkIns > 0 ? capturedAtMs(index) : null,
       joinOrder: index,
-      days: datesBetween('2027-01-04', SUNDAY).map((date, day) => ({
-        date,
-        state: day < checkIns ? ('done' as const) : ('rest' as const),
-      })),
+      days: datesBetween('2027-01-04', SUNDAY).map((_, day) => (day < checkIns ? 'done' : 'rest')),
       target: 3,
       streak: 4,
       absence: null,

@@ -27,7 +27,7 @@ test('a day scores once, and unverified check-ins and skips score nothing', asyn
   const [cy, ada, ben] = (await leaderboardOf(Ada, group)).rows;
   expect(cy).toMatchObject({ checkIns: 3, target: 3, streak: 1, absence: null });
   expect(ada.absence).toBe('paused');
-  expect(ben.days.map(({ state }) => state).join(' ')).toBe('missed rest excused rest upcoming rest rest');
+  expect(ben.days.join(' ')).toBe('missed rest excused rest upcoming rest rest');
 });
 
 test('a tie goes to the earlier capture, not the earlier upload, and then to whoever joined first', async () => {

@@ -48,7 +48,7 @@ export function tableOf(members: CrewMember[], monday: DateString): LeaderboardR
       checkIns,
       lastCapturedAtMs,
       lostTieBy,
-      days: week.days,
+      days: week.days.map(({ state }) => state),
       target: week.target,
       streak: streak.current,
       absence: absenceOf(member, week),

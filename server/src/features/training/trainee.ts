@@ -1,4 +1,12 @@
-import { type Ledger, type Moment, type Person, firstOpenMonday, laterOf, memoized } from '@fitness/core';
+import {
+  EMPTY_LEDGER,
+  type Ledger,
+  type Moment,
+  type Person,
+  firstOpenMonday,
+  laterOf,
+  memoized,
+} from '@fitness/core';
 import { found, prepared } from '../../platform/database/prepared';
 import type { Db, Tables } from '../../platform/database/tables';
 import { signedOut } from '../../platform/refusal';
@@ -34,12 +42,18 @@ export function momentIn(timezone: string, closedBefore: string | null, nowMs: n
   return { today: wallClock.date, nowMs, openFrom: laterOf(firstOpenMonday(wallClock), closedBefore ?? '') };
 }
 
-// Keyed by the text just read, so it cannot be stale. A crew reads the same ledgers after each check-in.
-const ledgerIn = memoized((json: string) => JSON.parse(json) as Ledger);
+// A crew reads the same ledgers after each check-in. Comparing the text is quicker than hashing or parsing it.
+const lastReadOf = memoized((_userId: string) => ({ json: '', ledger: EMPTY_LEDGER }));
+
+function ledgerIn({ id, ledger: json }: TraineeRow): Ledger {
+  const lastRead = lastReadOf(id);
+  if (lastRead.json !== json) Object.assign(lastRead, { json, ledger: JSON.parse(json) as Ledger });
+  return lastRead.ledger;
+}
 
 export function traineeOf(row: TraineeRow, nowMs: number): Trainee {
   const { id, displayName, avatarUrl, timezone } = row;
-  const ledger = ledgerIn(row.ledger);
+  const ledger = ledgerIn(row);
   return { id, displayName, avatarUrl, timezone, ledger, moment: momentIn(timezone, row.openFrom, nowMs) };
 }
 
