@@ -26,6 +26,7 @@ export const blockHandlers = {
       .select(['users.id as userId', 'displayName', 'avatarUrl'])
       .where('blocks.userId', '=', userId)
       .orderBy('displayName')
+      .orderBy('users.id')
       .execute(),
   }),
 

@@ -140,6 +140,7 @@ export async function readClosedChatIds(db: Db, userId: string): Promise<string[
     .where('chatMembers.userId', '=', userId)
     .where('groups.id', 'is', null)
     .where('partners.userId', 'is', null)
+    .orderBy('chatMembers.chatId')
     .execute();
   return rows.map(({ chatId }) => chatId);
 }

@@ -24,6 +24,7 @@ export async function readStories({ db, nowMs }: Reading, userId: string): Promi
     .where('photoKey', 'is not', null)
     .where(isVisibleTo(userId))
     .orderBy('capturedAtMs', 'desc')
+    .orderBy('checkIns.id')
     .execute();
 
   const stories = new Map<string, Story>();

@@ -34,7 +34,8 @@ const selectVisible = prepared(
       .where('userId', '=', authorId)
       .where((row) => row.between('date', from, to))
       .where(isVisibleTo(viewerId))
-      .orderBy('capturedAtMs'),
+      .orderBy('capturedAtMs')
+      .orderBy('id'),
 );
 
 /** Oldest first. */

@@ -41,6 +41,7 @@ export function readMatches(
     .where('users.id', '!=', userId)
     .where((row) => row.not(isBlockedEitherWay(userId, row.ref('users.id'))))
     .orderBy('displayName')
+    .orderBy('users.id')
     .execute();
 }
 

@@ -19,6 +19,7 @@ export function readPartnerRequests(
     .select(['users.id as userId', 'displayName', 'avatarUrl'])
     .where(mine, '=', userId)
     .orderBy('partnerRequests.createdAtMs', 'desc')
+    .orderBy('users.id')
     .execute();
 }
 

@@ -151,3 +151,14 @@ test('when everyone leaves at once the group goes, with its code and its invites
   expect(await outcomesOf([join(Ada, group), accept(Ada, invite)])).toEqual(['invite-invalid', 'wrong-code']);
   expect(await Cy.call('listGroups')).toEqual({ groups: [] });
 });
+
+test('groups are listed by their latest message, and then by name', async () => {
+  const { server, Ada } = await crewIn({ Ada: 'UTC' });
+  const ben = await server.signIn();
+  const create = (name) => Ada.call('createGroup', { body: { id: randomUUID(), name } });
+  const groups = [await create('Zumba'), await create('Rowing'), await create('boxing')];
+  for (const group of groups) await join(ben, group);
+  await Ada.call('sendMessage', { body: { id: randomUUID(), chatId: groups[1].chatId, body: 'Six?' } });
+  const listed = (await ben.call('listGroups')).groups;
+  expect(listed.map(({ name }) => name)).toEqual(['Rowing', 'boxing', 'Zumba']);
+});

@@ -24,6 +24,10 @@ async function readScores({ db }: Reading, crew: Crew, monday: DateString): Prom
   }));
 }
 
+function byName(first: GroupSummary, second: GroupSummary): number {
+  return first.name.localeCompare(second.name, 'en') || first.id.localeCompare(second.id, 'en');
+}
+
 export async function readGroups(source: Reading, userId: string): Promise<GroupSummary[]> {
   const crews = await readCrewsOf(source, userId);
   const viewer = crews[0] && findMember(crews[0], userId);
@@ -37,7 +41,9 @@ export async function readGroups(source: Reading, userId: string): Promise<Group
     scores: await readScores(source, crew, mondayOf(viewer.moment.today)),
     ...previewOf(crew.chatId),
   }));
-  return (await Promise.all(summaries)).sort(byLatestMessage);
+  return (await Promise.all(summaries)).sort(
+    (first, second) => byLatestMessage(first, second) || byName(first, second),
+  );
 }
 
 export async function readGroup(source: Reading, groupId: string, userId: string): Promise<Group> {

@@ -10,6 +10,7 @@ export async function readOffers(db: Db, expiringAfterMs: number): Promise<Offer
     .where('expiresAtMs', '>', expiringAfterMs)
     .orderBy('expiresAtMs')
     .orderBy('brand')
+    .orderBy('id')
     .execute();
   return rows.map(({ expiresAtMs, ...offer }) => ({ ...offer, expiresAt: isoOf(expiresAtMs) }));
 }

@@ -12,6 +12,7 @@ async function readPartners({ db, nowMs }: Reading, userId: string): Promise<Rou
     .select([...TRAINEE_COLUMNS, 'chatId'])
     .where('userId', '=', userId)
     .orderBy('partners.createdAtMs', 'desc')
+    .orderBy('users.id')
     .execute();
 
   const previewOf = await readPreviews(db, userId);

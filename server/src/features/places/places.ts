@@ -12,7 +12,8 @@ export const readPlaces: (db: Db, userId: string) => Promise<SavedPlace[]> = pre
     .selectFrom('places')
     .select(['id', 'name', 'lat', 'lng', 'radiusM', 'drawnAtMs'])
     .where('userId', '=', userId)
-    .orderBy('name'),
+    .orderBy('name')
+    .orderBy('id'),
 );
 
 export async function createPlace(tx: Tx, userId: string, place: Place): Promise<void> {
