@@ -23,8 +23,17 @@ const STEPS: Record<string, () => Promise<unknown>> = {
 
   async bundles() {
     const folder = await mkdtemp(join(tmpdir(), 'fitness-bundles-'));
-    // Hermes's compiler is not shipped for every processor.
-    const args = ['--platform', 'ios', '--platform', 'android', '--no-bytecode', '--output-dir', folder];
+    // Hermes's compiler is not shipped for every processor, and minifying would show nothing more.
+    const args = [
+      '--platform',
+      'ios',
+      '--platform',
+      'android',
+      '--no-bytecode',
+      '--no-minify',
+      '--output-dir',
+      folder,
+    ];
     await expoExport(args).finally(() => rm(folder, { recursive: true, force: true }));
   },
 

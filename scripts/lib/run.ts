@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { ExecaError, execa } from 'execa';
 import { MOBILE_DIR, ROOT_DIR } from './paths';
 
@@ -8,7 +9,8 @@ export const run = execa({ cwd: ROOT_DIR, preferLocal: true, localDir: ROOT_DIR,
 const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_DOTENV: '1' };
 
 export async function expoExport(args: string[], env: NodeJS.ProcessEnv = {}): Promise<void> {
-  await run('expo', ['export', ...args], {
+  // Metro's default would leave one of two cores idle.
+  await run('expo', ['export', '--max-workers', String(availableParallelism()), ...args], {
     cwd: MOBILE_DIR,
     env: { ...EXPO_ENV, NODE_ENV: 'production', ...env },
   });

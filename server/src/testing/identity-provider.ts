@@ -1,4 +1,9 @@
-import { type KeyObject, generateKeyPair, randomUUID } from 'node:crypto';
+import {
+  type KeyObject,
+  type KeyPairKeyObjectResult as KeyPair,
+  generateKeyPair,
+  randomUUID,
+} from 'node:crypto';
 import { once } from 'node:events';
 import { type IncomingMessage, createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
@@ -33,6 +38,11 @@ export interface IdentityProvider {
 
 const generate = promisify(generateKeyPair);
 
+export function generateKeys(): Promise<[KeyPair, KeyPair, KeyPair]> {
+  const rsa = { modulusLength: 2048 };
+  return Promise.all([generate('rsa', rsa), generate('rsa', rsa), generate('ec', { namedCurve: 'P-256' })]);
+}
+
 async function isOurClient(form: URLSearchParams, key: KeyObject, clock: Clock): Promise<boolean> {
   const secret = await jwtVerify(form.get('client_secret') ?? '', key, {
     algorithms: ['ES256'],
@@ -46,12 +56,8 @@ async function isOurClient(form: URLSearchParams, key: KeyObject, clock: Clock):
 }
 
 /** Stands in, on a loopback port, for Apple's and Google's key addresses and Apple's token and revoke endpoints. */
-export async function startIdentityProvider(clock: Clock): Promise<IdentityProvider> {
-  const [apple, google, client] = await Promise.all([
-    generate('rsa', { modulusLength: 2048 }),
-    generate('rsa', { modulusLength: 2048 }),
-    generate('ec', { namedCurve: 'P-256' }),
-  ]);
+export async function startIdentityProvider(clock: Clock, keys = generateKeys()): Promise<IdentityProvider> {
+  const [apple, google, client] = await keys;
   const signers = { apple, google };
   const unusedCodes = new Set<string>();
 
