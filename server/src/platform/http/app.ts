@@ -4,6 +4,7 @@ import Fastify, { type FastifyInstance, type FastifyReply, type FastifyRequest }
 import type { Services } from '../services';
 import { serveApi } from './api';
 import { serveAppLinks } from './app-links';
+import { drainOnClose } from './draining';
 import { explain } from './errors';
 import type { Api } from './handlers';
 import { serveDocumentation } from './openapi';
@@ -47,6 +48,7 @@ export async function createHttpApp(services: Services, api: Api): Promise<Fasti
   await serveDocumentation(app);
   await serveApi(app, services, api);
   serveSockets(app, services, api);
+  drainOnClose(app, services.io);
   serveAppLinks(app, settings);
   await serveWebApp(app, settings.WEB_DIR);
   return app;

@@ -50,6 +50,4 @@ export function serveSockets(app: FastifyInstance, services: Services, api: Api)
     void socket.join([userRoom(userId), sessionRoom(tokenHash)]);
     answerEvents(socket, services, api);
   });
-  // Closing the transports, unlike disconnecting, leaves the apps trying to reconnect.
-  app.addHook('preClose', async () => void io.engine.close());
 }
