@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@fitness/core';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS, addDays, formatDate, latestRoutine } from '@fitness/core';
 import { GYM, Phone, eventually } from '@/test/phone';
 import { serverForFile } from '@/test/server';
 
@@ -95,6 +95,24 @@ describe('the outbox', () => {
     await savePlace();
     await untilStatuses('refused', 'sent');
     expect(phone.writes[0]?.problem).toMatch(/six hours/);
+  });
+
+  test('a pause and a holiday that arrive days late say from when they apply', async () => {
+    const { today: madeOn, ledger } = await phone.app.callApi('getHome', {});
+    phone.setOnline(false);
+    const paused = { ...latestRoutine(ledger.facts.routine!), paused: true };
+    await phone.app.enqueue('saveRoutine', { body: { ...paused, madeOn } });
+    const holiday = { id: randomUUID(), start: madeOn, end: addDays(madeOn, 9) };
+    await phone.app.enqueue('bookHoliday', { body: { ...holiday, madeOn } });
+
+    await server.setClockAhead(2 * DAY_MS);
+    phone.setOnline(true);
+    await untilStatuses('sent', 'sent');
+    const arrival = formatDate((await phone.app.callApi('getHome', {})).today);
+    expect(phone.writes.map(({ problem }) => problem)).toEqual([
+      expect.stringContaining(`so it applies from ${arrival}.`),
+      expect.stringContaining(`so it covers ${arrival} to ${formatDate(holiday.end)}.`),
+    ]);
   });
 
   test('a wrong phone clock does not expire a check-in', async () => {

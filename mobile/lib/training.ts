@@ -4,10 +4,12 @@ import {
   type Ledger,
   type Moment,
   type Standing,
+  type TimeString,
   type ZoneOffsets,
   changeRoutine,
   firstOpenMonday,
   laterOf,
+  momentOfChange,
   routineInput,
   standingOf,
   wallClockAt,
@@ -25,10 +27,19 @@ export interface Training extends Standing {
 }
 
 /** Applying a write that the facts already hold changes nothing. */
-function withWrite(facts: Facts, write: QueuedWrite, moment: Moment, timezone: string): Facts {
+function withWrite(
+  facts: Facts,
+  write: QueuedWrite,
+  moment: Moment,
+  timezone: string,
+  localTime: TimeString,
+): Facts {
   switch (write.kind) {
-    case 'saveRoutine':
-      return { ...facts, routine: changeRoutine(facts, routineInput.parse(write.request.body), moment) };
+    case 'saveRoutine': {
+      const { body } = write.request;
+      const made = momentOfChange(moment, localTime, body.madeOn);
+      return { ...facts, routine: changeRoutine(facts, routineInput.parse(body), made) };
+    }
     case 'createCheckIn': {
       const { verdict, date, capturedAt } = write.request.expected;
       if (verdict !== 'counted') return facts;
@@ -53,7 +64,7 @@ export function trainingAt(home: Home, pending: QueuedWrite[], nowMs: number): T
     openFrom: laterOf(home.openFrom, firstOpenMonday(wallClock)),
   };
   const facts = pending.reduce(
-    (soFar, write) => withWrite(soFar, write, moment, timezone),
+    (soFar, write) => withWrite(soFar, write, moment, timezone, wallClock.time),
     home.ledger.facts,
   );
   const ledger = { ...home.ledger, facts };

@@ -16,6 +16,9 @@ export const instantField = z.union(
   instantFormat.error,
 );
 
+/** The user's date when they made a change, for one that may wait on a phone with no connection. */
+export const madeOnField = dateField.optional();
+
 export const timeField = z
   .string('Enter a time.')
   .trim()

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { byId, dateField, idField } from './fields';
+import { byId, dateField, idField, madeOnField } from './fields';
 import type { RouteTable } from './route';
 
 const holidaySchema = z.object({ id: idField, start: dateField, end: dateField });
@@ -12,7 +12,13 @@ export const holidayRoutes = {
     summary: 'List my holidays, latest first',
     response: z.object({ holidays: z.array(holidaySchema) }),
   },
-  bookHoliday: { method: 'POST', path: '/holidays', summary: 'Book time away', body: holidaySchema },
+  bookHoliday: {
+    method: 'POST',
+    path: '/holidays',
+    summary: 'Book time away',
+    body: holidaySchema.extend({ madeOn: madeOnField }),
+    response: holidaySchema,
+  },
   endHoliday: {
     method: 'POST',
     path: '/holidays/:id/end',

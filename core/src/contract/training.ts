@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { daysBetween } from '../time/dates';
 import { ledgerSchema, streakSchema } from '../training/ledger';
 import { daySchema, weekSchema } from '../training/weeks';
-import { dateField, integerBetween, queryInteger, timeField } from './fields';
+import { dateField, integerBetween, madeOnField, queryInteger, timeField } from './fields';
 import { LIMITS } from './limits';
 import type { RouteTable } from './route';
 
@@ -51,7 +51,9 @@ export const trainingRoutes = {
     method: 'PUT',
     path: '/routine',
     summary: 'Set, change or pause my routine',
-    body: routineInput,
+    body: routineInput.extend({ madeOn: madeOnField }),
+    /** Null if nothing changed. */
+    response: z.object({ changedOn: z.string().nullable() }),
   },
   getHome: { method: 'GET', path: '/home', summary: 'Read my streak and this week', response: homeSchema },
   getCalendar: {

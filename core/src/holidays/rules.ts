@@ -1,4 +1,4 @@
-import { daysBetween } from '../time/dates';
+import { type DateString, daysBetween, laterOf } from '../time/dates';
 import type { Facts, Moment } from '../training/facts';
 import { firstChangeableDate } from '../training/routine';
 import { formatDate } from '../wording';
@@ -23,6 +23,12 @@ export function holidayProblemOf(
   return clash
     ? { code: 'holiday-overlap', message: `That overlaps your holiday of ${formatSpan(clash)}.` }
     : null;
+}
+
+/** A booking that was in order on the day it was made, but arrives after its start, keeps the days that are left. */
+export function stillBookable<Each extends Span>(holiday: Each, moment: Moment, madeOn?: DateString): Each {
+  const start = laterOf(holiday.start, firstChangeableDate(moment));
+  return madeOn && madeOn <= holiday.start && start <= holiday.end ? { ...holiday, start } : holiday;
 }
 
 export function formatSpan({ start, end }: Span): string {

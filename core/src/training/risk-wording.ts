@@ -15,12 +15,12 @@ function riskAndWaysOut(risk: Risk, shortfall: number): Wording {
     case 'add-a-day':
       return {
         title: 'Add a day this week',
-        body: `You need ${sessions}, more than your training days left. Add a day, ask a partner for a skip, book a holiday or pause.`,
+        body: `You need ${sessions}, more than your training days left. Add a day, or cover one with a skip, a holiday or a pause.`,
       };
     case 'last-chance':
       return {
         title: 'Last chance this week',
-        body: `You need ${sessions}, so every free day left counts. Train, ask a partner for a skip, book a holiday or pause.`,
+        body: `You need ${sessions}, with no day to spare. Train, or cover a day with a skip, a holiday or a pause.`,
       };
     case 'out-of-reach':
       return {
@@ -36,7 +36,7 @@ export function describeOwnRisk(risk: Risk, { shortfall, warmUp }: Week): Wordin
   const needs = `You need ${counted(shortfall, 'session')} to start a streak this week`;
   const advice = {
     'add-a-day': `${needs}, and any day counts.`,
-    'last-chance': `${needs}, so every free day left counts.`,
+    'last-chance': `${needs}, with no day to spare.`,
     'out-of-reach': `Too few days are left for ${counted(shortfall, 'more session')}.`,
   }[risk];
   return { title, body: `${advice} It is your warm-up week, so there is nothing to lose.` };

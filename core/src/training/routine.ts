@@ -1,4 +1,5 @@
-import { type DateString, addWeeks, laterOf, mondayOf } from '../time/dates';
+import { type DateString, addDays, addWeeks, laterOf, mondayOf } from '../time/dates';
+import { type TimeString, WEEK_CLOSES_AT } from '../time/wall-clock';
 import type { Facts, Moment, RoutineHistory } from './facts';
 import { sessionsPerWeekIn, weekOf } from './weeks';
 
@@ -26,6 +27,12 @@ export function latestRoutine(history: RoutineHistory): Routine {
 /** Today, unless a change of zone has put today in a week that is already closed. */
 export function firstChangeableDate({ today, openFrom }: Moment): DateString {
   return laterOf(today, openFrom);
+}
+
+/** Like a check-in, a change that waited on a phone keeps its day if it arrives early the next morning. */
+export function momentOfChange(moment: Moment, localTime: TimeString, madeOn?: DateString): Moment {
+  const keepsItsDay = madeOn === addDays(moment.today, -1) && localTime < WEEK_CLOSES_AT;
+  return keepsItsDay ? { ...moment, today: madeOn } : moment;
 }
 
 function changedSchedules(

@@ -12,7 +12,7 @@ function consequences({ members, ownerId }: Group, myId: string): string {
   const heir = members.find(({ userId }) => userId !== myId);
   if (!heir) return 'You are its last member, so the group, its chat and its past tables are deleted.';
   const handover = ownerId === myId ? ` ${heir.displayName} becomes the owner.` : '';
-  return `You lose its chat and leaderboard, and keep your streak.${handover}`;
+  return `You lose its chat and leaderboard, and keep your streak. What you posted stays in the chat.${handover}`;
 }
 
 export function LeaveGroupRow({ group, myId }: { group: Group; myId: string }): ReactElement {

@@ -25,7 +25,7 @@ export function HolidayForm({ training: { ledger, moment } }: { training: Traini
 
   function book(): void {
     setHasTried(true);
-    if (bookable) saving.save({ body: { id, ...bookable } }, 'Holiday booked');
+    if (bookable) saving.save({ body: { id, ...bookable, madeOn: moment.today } }, 'Holiday booked');
   }
 
   return (

@@ -26,7 +26,7 @@ export function PauseRoutineButton({ training, label }: PauseRoutineButtonProps)
         confirmLabel="Pause routine"
         onConfirm={() => {
           setConfirming(false);
-          setPaused(routine, true);
+          setPaused(routine, true, training.today);
         }}
         onClose={() => setConfirming(false)}
       />

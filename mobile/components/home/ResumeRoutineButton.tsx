@@ -1,11 +1,22 @@
-import type { RoutineHistory } from '@fitness/core';
+import type { DateString, RoutineHistory } from '@fitness/core';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import { setPaused } from './set-paused';
 
-export function ResumeRoutineButton({ routine }: { routine: RoutineHistory }): ReactElement {
+export function ResumeRoutineButton({
+  routine,
+  today,
+}: {
+  routine: RoutineHistory;
+  today: DateString;
+}): ReactElement {
   return (
-    <Button label="Resume routine" icon={Play} variant="outline" onPress={() => setPaused(routine, false)} />
+    <Button
+      label="Resume routine"
+      icon={Play}
+      variant="outline"
+      onPress={() => setPaused(routine, false, today)}
+    />
   );
 }

@@ -38,7 +38,7 @@ export function ThisWeekCard({ training }: { training: Training }): ReactElement
       <WeekStrip week={week} today={today} />
       <View className="gap-3 border-t border-border pt-3">
         <Text aria-live="polite">{weekNeeds(training)}</Text>
-        {paused && routine && <ResumeRoutineButton routine={routine} />}
+        {paused && routine && <ResumeRoutineButton routine={routine} today={training.today} />}
       </View>
     </Card>
   );

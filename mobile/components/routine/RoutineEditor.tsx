@@ -16,7 +16,7 @@ export function RoutineEditor({ training, saved }: { training: Training; saved: 
 
   function save(): void {
     const body = check();
-    if (body) saving.save({ body }, 'Routine saved');
+    if (body) saving.save({ body: { ...body, madeOn: training.today } }, 'Routine saved');
   }
 
   return (

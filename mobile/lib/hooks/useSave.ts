@@ -8,6 +8,14 @@ export interface Saving {
   error: Error | null;
 }
 
+export function confirmSaved(confirmation: string, sent: boolean): void {
+  showToast(
+    sent
+      ? { tone: 'success', message: confirmation }
+      : { message: `${confirmation} on this phone. It will be sent when the server can be reached.` },
+  );
+}
+
 /** A write that is confirmed with a toast, which also says when it is still waiting to be sent. */
 export function useSave<Kind extends WriteKind>(
   kind: Kind,
@@ -20,12 +28,7 @@ export function useSave<Kind extends WriteKind>(
     save(request, confirmation) {
       if (isPending || isSuccess) return;
       mutateAsync(request).then(
-        ({ sent }) =>
-          showToast(
-            sent
-              ? { tone: 'success', message: confirmation }
-              : { message: `${confirmation} on this phone. It will be sent when the server can be reached.` },
-          ),
+        ({ sent }) => confirmSaved(confirmation, sent),
         // The form shows `error`.
         () => undefined,
       );

@@ -4,6 +4,7 @@ import type { HolidaySpan } from '@/lib/holidays';
 import { HOLIDAY_ROUTES, PROGRESS_ROUTES, SKIP_ROUTES, STANDING_ROUTES } from '@/lib/query/outdated';
 import { emitEvent } from '@/lib/realtime/socket';
 import { type QueuedCheckIn, correctionOf, deliverCheckIn } from './check-in-delivery';
+import { lateHolidayCorrection, lateRoutineCorrection } from './late-changes';
 import { discardPhoto } from './photo-files';
 
 type HolidayChange = 'endHoliday' | 'deleteHoliday';
@@ -81,13 +82,19 @@ const IN_CHAT = {
 
 export const WRITE_POLICIES: { [Kind in WriteKind]: WritePolicy<WriteRequests[Kind]> } = {
   updateMe: plain('updateMe', 'Profile change', 'account', ['getMe', ...STANDING_ROUTES]),
-  saveRoutine: plain('saveRoutine', 'Routine change', 'account', STANDING_ROUTES),
+  saveRoutine: {
+    ...plain('saveRoutine', 'Routine change', 'account', STANDING_ROUTES),
+    correct: (request, answer) => lateRoutineCorrection(request, answer as RouteResponse<'saveRoutine'>),
+  },
   // Places share the check-ins' lane, since each check-in is judged by the places saved before it.
   createPlace: plain('createPlace', 'New place', 'check-ins', ['listPlaces']),
   updatePlace: plain('updatePlace', 'Place change', 'check-ins', ['listPlaces']),
   deletePlace: plain('deletePlace', 'Place removal', 'check-ins', ['listPlaces']),
   switchTopic: plain('switchTopic', 'Notification switch', 'account', ['listMutedTopics']),
-  bookHoliday: plain('bookHoliday', 'Holiday', 'holidays', HOLIDAY_ROUTES),
+  bookHoliday: {
+    ...plain('bookHoliday', 'Holiday', 'holidays', HOLIDAY_ROUTES),
+    correct: (request, answer) => lateHolidayCorrection(request, answer as RouteResponse<'bookHoliday'>),
+  },
   endHoliday: {
     title: 'Holiday change',
     lane: () => 'holidays',

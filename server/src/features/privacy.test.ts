@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { GYM, MON_WED_FRI, makePhoto } from '../testing';
 import { formGroup, inviteTo, leaderboardOf, remove } from '../testing/groups';
 import { askToSkip, pair } from '../testing/partners';
-import { listen } from '../testing/sockets';
+import { hearEverything, listen } from '../testing/sockets';
 import { serverForTest } from '../testing/vitest';
 import { unzip } from '../testing/zip';
 
@@ -151,6 +151,7 @@ test.each(['a stranger', 'an ex-partner', 'an ex-member'])(
       }
     }
     expect(String((await unzip(await outsider.call('exportMe')))['data.json'])).not.toMatch(secrets);
+    await hearEverything(server, socket);
     await outsider.call('signOut');
     await (await server.signIn({ email: outsider.email })).call('deleteMe');
     expect(JSON.stringify(heard)).not.toMatch(secrets);

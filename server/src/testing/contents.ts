@@ -4,7 +4,7 @@ import { TABLE_NAMES } from '../platform/database/migrate';
 import { bucketClient } from '../platform/photos/bucket-store';
 import type { TestServer } from './server';
 
-/** Every row of every table that the database itself lists, so that none can be forgotten. */
+/** Every row of every table that the migrations create, so that none can be forgotten. */
 export async function readEveryTable({ services: { db } }: TestServer): Promise<Record<string, object[]>> {
   const contents: Record<string, object[]> = {};
   for (const name of TABLE_NAMES) contents[name] = await db.selectFrom(name).selectAll().execute();

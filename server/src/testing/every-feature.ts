@@ -100,6 +100,9 @@ async function talk({ ada, ben, dan, group, chatId }: Community): Promise<void> 
   await pair(ada, dan);
   const declined = await askToSkip(ada, dan, '2027-01-13', ADA.word);
   await dan.call('decideSkip', { params: declined, body: { decision: 'declined', note: OTHERS_WORD } });
+  const refused = await askToSkip(dan, ada, '2027-01-13');
+  await ada.call('decideSkip', { params: refused, body: { decision: 'declined', note: ADA.word } });
+  for (const person of [ada, dan]) await person.call('createInvite', { body: {} });
   await dan.call('endPartnership', { params: { userId: ada.id } });
 }
 

@@ -49,8 +49,8 @@ export class Person extends Client {
   }
 
   /** Monday, Wednesday and Friday, unless changed. */
-  saveRoutine(changes: Partial<Routine> = {}): Promise<void> {
-    return this.call('saveRoutine', { body: { ...MON_WED_FRI, ...changes } });
+  async saveRoutine(changes: Partial<Routine> = {}): Promise<void> {
+    await this.call('saveRoutine', { body: { ...MON_WED_FRI, ...changes } });
   }
 
   /** 150 m around `GYM`, unless changed. */

@@ -2,6 +2,9 @@ import type { Socket } from 'socket.io-client';
 import { onTestFinished } from 'vitest';
 import { connect } from './connect';
 import type { Host, Person } from './person';
+import type { TestServer } from './server';
+
+const MARKER = 'test:marker';
 
 /** A socket that lasts for the running test, and every event that it has heard. */
 export async function listen(
@@ -11,6 +14,16 @@ export async function listen(
   const socket = await connect(server, person);
   onTestFinished(() => void socket.close());
   const heard: [string, unknown][] = [];
-  socket.onAny((event: string, payload: unknown) => heard.push([event, payload]));
+  socket.onAny((event: string, payload: unknown) => event === MARKER || heard.push([event, payload]));
   return { socket, heard };
+}
+
+/** Each server's events keep their order, so once a marker has come from each, so has all that was sent before. */
+export async function hearEverything(server: TestServer, socket: Socket): Promise<void> {
+  for (const { io } of server.servicesOfEach) {
+    await new Promise((heard) => {
+      socket.once(MARKER, heard);
+      io.to(String(socket.id)).emit(MARKER);
+    });
+  }
 }

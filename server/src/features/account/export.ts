@@ -44,6 +44,15 @@ async function readOwnRows({ db, nowMs }: Reading, userId: string): Promise<Reco
       .selectFrom('skipRequests')
       .select(['id', 'status', 'note'])
       .where('partnerId', '=', userId)
+      .where('chatId', 'is not', null)
+      .execute(),
+    // Without the status, which goes on following a former partner's training.
+    notesToFormerPartners: await db
+      .selectFrom('skipRequests')
+      .select(['id', 'note'])
+      .where('partnerId', '=', userId)
+      .where('chatId', 'is', null)
+      .where('note', 'is not', null)
       .execute(),
     partnerRequests: await db
       .selectFrom('partnerRequests')

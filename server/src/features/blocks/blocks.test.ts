@@ -6,7 +6,7 @@ import { crewIn } from '../../testing/crews';
 import { trainAt } from '../../testing/groups';
 import { messagesIn, react, say } from '../../testing/messages';
 import { askToSkip, pair } from '../../testing/partners';
-import { listen } from '../../testing/sockets';
+import { hearEverything, listen } from '../../testing/sockets';
 import { runJobsAt } from '../../testing/vitest';
 
 const [ADAS, BENS] = ['+447400000001', '+447400000002'];
@@ -50,7 +50,7 @@ test('in a shared group, nothing of a blocked person reaches the blocker', async
   const earlier = await say(ben, chatId, 'Rude before');
   await ada.checkIn();
   await ada.call('blockUser', about(ben));
-  const { heard } = await listen(server, ada);
+  const { socket, heard } = await listen(server, ada);
 
   const photoKey = await ben.uploadPhoto();
   await ben.checkIn({ photoKey });
@@ -78,7 +78,8 @@ test('in a shared group, nothing of a blocked person reaches the blocker', async
   ]);
 
   const last = await say(cat, chatId, 'Bye');
-  await expect.poll(() => JSON.stringify(heard)).toContain(last.id);
+  await hearEverything(server, socket);
+  expect(JSON.stringify(heard)).toContain(last.id);
   expect(JSON.stringify(heard)).not.toMatch(new RegExp(`Rude|${ben.id}`));
 
   await runJobsAt(server, '2027-01-11T07:00Z');

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { serverEvents } from '@fitness/core';
 import { expect, test } from 'vitest';
 import { askToSkip, decide, pair } from '../../testing/partners';
-import { listen } from '../../testing/sockets';
+import { hearEverything, listen } from '../../testing/sockets';
 import { serverForTest } from '../../testing/vitest';
 
 async function setUp() {
@@ -18,9 +18,8 @@ async function setUp() {
 }
 
 /** What a socket has heard of one event so far, held to the contract. */
-async function heardOf({ socket, heard }, name) {
-  // The answer to any event follows everything that was sent to this socket before it.
-  await socket.emitWithAck('message:send', {});
+async function heardOf(server, { socket, heard }, name) {
+  await hearEverything(server, socket);
   const payloads = heard.filter(([event]) => event === name).map(([, payload]) => payload);
   for (const payload of payloads) expect(serverEvents[name].parse(payload)).toEqual(payload);
   return payloads;
@@ -40,12 +39,17 @@ test("a reply and a reaction reach the partner and the sender's other phone, and
   await bens.socket.emitWithAck('reaction:add', { messageId: reply.id, emoji: '🔥' });
 
   for (const listener of [tablet, bens]) {
-    expect(await heardOf(listener, 'message:new')).toMatchObject([{ ...reply, replyTo: { body: 'Six?' } }]);
-    expect(await heardOf(listener, 'message:updated')).toMatchObject([
+    expect(await heardOf(server, listener, 'message:new')).toMatchObject([
+      { ...reply, replyTo: { body: 'Six?' } },
+    ]);
+    expect(await heardOf(server, listener, 'message:updated')).toMatchObject([
       { id: reply.id, reactions: [{ emoji: '🔥', userId: ben.id }] },
     ]);
   }
-  expect([await heardOf(cats, 'message:new'), await heardOf(cats, 'message:updated')]).toEqual([[], []]);
+  expect([
+    await heardOf(server, cats, 'message:new'),
+    await heardOf(server, cats, 'message:updated'),
+  ]).toEqual([[], []]);
 });
 
 test('a decision is heard once by both, and another partner learns only that the standing changed', async () => {
@@ -57,11 +61,13 @@ test('a decision is heard once by both, and another partner learns only that the
 
   const approved = { id: request.id, status: 'approved' };
   for (const listener of [adas, bens]) {
-    expect(await heardOf(listener, 'message:new')).toMatchObject([{ skipRequest: { status: 'pending' } }]);
-    expect(await heardOf(listener, 'skip:decided')).toMatchObject([approved]);
-    expect(await heardOf(listener, 'message:updated')).toMatchObject([{ skipRequest: approved }]);
+    expect(await heardOf(server, listener, 'message:new')).toMatchObject([
+      { skipRequest: { status: 'pending' } },
+    ]);
+    expect(await heardOf(server, listener, 'skip:decided')).toMatchObject([approved]);
+    expect(await heardOf(server, listener, 'message:updated')).toMatchObject([{ skipRequest: approved }]);
   }
-  await heardOf(cats, 'standing:changed');
+  await heardOf(server, cats, 'standing:changed');
   expect(cats.heard).toEqual([['standing:changed', { userId: ada.id }]]);
 });
 
@@ -73,8 +79,10 @@ test('a check-in sent twice is heard once by every partner, each with a card in 
   await Promise.all([ada.call('createCheckIn', { body }), ada.call('createCheckIn', { body })]);
 
   for (const [index, listener] of listeners.entries()) {
-    expect(await heardOf(listener, 'checkin:posted')).toMatchObject([{ id: body.id, userId: ada.id }]);
-    expect(await heardOf(listener, 'message:new')).toMatchObject([
+    expect(await heardOf(server, listener, 'checkin:posted')).toMatchObject([
+      { id: body.id, userId: ada.id },
+    ]);
+    expect(await heardOf(server, listener, 'message:new')).toMatchObject([
       { chatId: chatIds[index], checkIn: { id: body.id } },
     ]);
     expect(JSON.stringify(listener.heard)).not.toMatch(/"(lat|lng)"/);
@@ -111,4 +119,13 @@ test('catching up after a long absence brings each message and change once, over
   expect(second.messages.at(-1)).toMatchObject({ id: old.id, reactions: [{ emoji: '🔥' }] });
   expect(await changes(second.changeSeq)).toMatchObject({ messages: [], hasMore: false });
   expect((await ben.call('listPartners')).partners).toMatchObject([{ unread: 100 }]);
+});
+
+test('a check-in is not posted to the chat of a partner who has deleted their account', async () => {
+  const { ada, ben, cat, page } = await setUp();
+  const chatId = await pair(ben, cat);
+  await ada.call('deleteMe');
+  await ben.checkIn();
+  expect((await page()).messages).toEqual([]);
+  expect((await cat.call('listMessages', { params: { chatId }, query: {} })).messages).toHaveLength(1);
 });

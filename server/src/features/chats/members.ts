@@ -82,12 +82,18 @@ export async function nextSeq({ db }: Tx, chatId: string): Promise<number> {
   return found(await advanceChat(db, chatId), noSuchChat).changeSeq;
 }
 
-/** The same for every chat that a user is in. They are locked in one order, so that two users cannot deadlock. */
+/** The same for a user's chats, closed ones aside. They are locked in one order, so that two users cannot deadlock. */
 export const nextSeqInChatsOf = prepared((db, userId: string) => {
   const locked = db
     .selectFrom('chats')
     .select('id')
     .where('id', 'in', selectChatIdsOf(db, userId))
+    .where(({ or, exists, selectFrom }) =>
+      or([
+        exists(selectFrom('partners').select('userId').whereRef('partners.chatId', '=', 'chats.id')),
+        exists(selectFrom('groups').select('groups.id').whereRef('groups.chatId', '=', 'chats.id')),
+      ]),
+    )
     .orderBy('id')
     .forNoKeyUpdate();
   return db

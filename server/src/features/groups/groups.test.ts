@@ -162,3 +162,12 @@ test('groups are listed by their latest message, and then by name', async () => 
   const listed = (await ben.call('listGroups')).groups;
   expect(listed.map(({ name }) => name)).toEqual(['Rowing', 'boxing', 'Zumba']);
 });
+
+test('a spare link does not undo a removal, and still serves someone else', async () => {
+  const { server, group, Ada, Ben, Cy } = await crewIn(TRIO);
+  const spare = await inviteTo(Cy, group);
+  await remove(Ada, group, Ben);
+  expect(await outcomeOf(accept(Ben, spare))).toBe('invite-invalid');
+  expect(await outcomeOf(accept(await server.signIn(), spare))).toBe('ok');
+  expect(await outcomeOf(accept(Ben, await inviteTo(Ada, group)))).toBe('ok');
+});

@@ -4,6 +4,7 @@ import type { Db } from '../../platform/database/tables';
 import { Refusal, conflict, idTaken } from '../../platform/refusal';
 import type { Tx } from '../../platform/transaction';
 import { addMember, announceMembers, createChat } from '../chats/members';
+import { barFromOpenInvites } from '../invites/bars';
 import { checkFinalityAgain, lockFinalised } from '../leaderboard/finals';
 import { forgetAlertsOfChat } from '../notifications/inbox';
 import { type Trainee, lockTrainee } from '../training/trainee';
@@ -121,10 +122,11 @@ export async function removeMember(tx: Tx, callerId: string, groupId: string, us
   if (!findMember(crew, userId)) return;
 
   await dropMember(tx, crew, userId);
-  if (!isLeaving)
-    await tx.db
-      .updateTable('groups')
-      .set({ code: await unusedCode(tx.db) })
-      .where('id', '=', groupId)
-      .execute();
+  if (isLeaving) return;
+  await barFromOpenInvites(tx, userId, { groupId });
+  await tx.db
+    .updateTable('groups')
+    .set({ code: await unusedCode(tx.db) })
+    .where('id', '=', groupId)
+    .execute();
 }

@@ -1,9 +1,9 @@
-import { expect, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
 import { GYM } from '../../testing';
 import { crewIn } from '../../testing/crews';
 import { join, leaderboardOf, leave, remove, standingsOf, trainAt } from '../../testing/groups';
 import { alerts } from '../../testing/partners';
-import { listen } from '../../testing/sockets';
+import { hearEverything, listen } from '../../testing/sockets';
 import { runJobsAt } from '../../testing/vitest';
 
 const PAIR = { Ada: 'UTC', Ben: 'UTC' };
@@ -55,23 +55,23 @@ test('a member gets no proof about someone outside the group', async () => {
 test.each(['leaving', 'removal'])('%s cuts off live events and alerts at once', async (how) => {
   const { server, clock, group, Ada, Ben } = await crewIn(PAIR);
   await Ben.checkIn();
-  const { heard } = await listen(server, Ben);
+  const { socket, heard } = await listen(server, Ben);
   const events = () => heard.map(([event]) => event);
   await trainAt(clock, Ada, '2027-01-04T13:00Z', '2027-01-05T13:00Z');
   expect(await alerts(Ben, 'overtaken')).toHaveLength(1);
 
   await remove(how === 'leaving' ? Ben : Ada, group, Ben);
-  await vi.waitFor(() => expect(events().at(-1)).toBe('members:changed'));
-  expect(events()).toEqual(expect.arrayContaining(['message:new', 'checkin:posted', 'notification:new']));
+  await hearEverything(server, socket);
+  expect(events()).toEqual(
+    expect.arrayContaining(['message:new', 'checkin:posted', 'notification:new', 'members:changed']),
+  );
   heard.length = 0;
 
   await trainAt(clock, Ada, '2027-01-06T13:00Z');
   await Ada.saveRoutine({ paused: true });
   await join(await server.signIn(), await Ada.call('getGroup', { params: group }));
   await runJobsAt(server, '2027-01-11T06:00Z');
-  // Events keep their order, so once his own has come, any leak would have too.
-  await Ben.saveRoutine({ paused: true });
-  await vi.waitFor(() => expect(heard.at(-1)).toEqual(['standing:changed', { userId: Ben.id }]));
+  await hearEverything(server, socket);
   expect(JSON.stringify(heard)).not.toMatch(new RegExp(`${Ada.id}|${group.chatId}`));
   expect([...(await alerts(Ben, 'overtaken')), ...(await alerts(Ben, 'week-won'))]).toEqual([]);
 });

@@ -177,3 +177,23 @@ test("partners and the leaderboard see someone as covered during that person's o
   clock.set('2027-01-12T12:00Z');
   expect(await rowOfAda('2027-W01')).toMatchObject({ absence: 'away', checkIns: 0, target: 1 });
 });
+
+test('a booking that waited on a phone keeps its first day until 06:00, and after that what is left', async () => {
+  const { clock, ada, ben } = await crewIn({ ada: 'UTC', ben: 'UTC' });
+  const book = (person, changes = {}) =>
+    person.call('bookHoliday', {
+      body: { id: randomUUID(), start: '2027-01-05', end: '2027-01-18', madeOn: '2027-01-05', ...changes },
+    });
+  clock.set('2027-01-06T05:59Z');
+  await expect(book(ada, { start: '2027-01-04' })).rejects.toMatchObject(refusal('holiday-in-past'));
+  expect(await book(ada)).toMatchObject({ start: '2027-01-05', end: '2027-01-18' });
+
+  clock.set('2027-01-09T12:00Z');
+  await expect(book(ben, { end: '2027-01-08' })).rejects.toMatchObject(refusal('holiday-in-past'));
+  const booked = await book(ben);
+  expect(booked).toMatchObject({ start: '2027-01-09', end: '2027-01-18' });
+  expect(await book(ben, { id: booked.id })).toEqual(booked);
+
+  await ben.call('endHoliday', { params: booked, query: { on: '2027-01-07' } });
+  expect(await ben.call('listHolidays')).toEqual({ holidays: [] });
+});

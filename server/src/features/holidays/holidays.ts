@@ -1,17 +1,19 @@
 import {
   type DateString,
   type Holiday,
+  type ParsedRouteRequest,
   type RouteResponse,
   firstChangeableDate,
   holidayProblemOf,
   standingOf,
+  stillBookable,
 } from '@fitness/core';
 import type { Db } from '../../platform/database/tables';
 import { conflict, idTaken, invalid, notFound } from '../../platform/refusal';
 import type { Reading, Tx } from '../../platform/transaction';
 import { applyPlanChange } from '../training/commands';
 import { reachingBackTo } from '../training/facts';
-import { lockTrainee, readTrainee } from '../training/trainee';
+import { lockTrainee, momentOfChangeBy, readTrainee } from '../training/trainee';
 
 export function readHolidays(db: Db, userId: string): Promise<Holiday[]> {
   return db
@@ -30,10 +32,17 @@ function findHoliday(db: Db, userId: string, id: string): Promise<Holiday | unde
     .executeTakeFirst();
 }
 
-export async function bookHoliday(tx: Tx, userId: string, holiday: Holiday): Promise<void> {
+export async function bookHoliday(
+  tx: Tx,
+  userId: string,
+  { madeOn, ...asked }: ParsedRouteRequest<'bookHoliday'>['body'],
+): Promise<Holiday> {
   const trainee = await lockTrainee(tx, userId);
-  if (await findHoliday(tx.db, userId, holiday.id)) return;
-  const problem = holidayProblemOf(holiday, trainee.ledger.facts.holidays, trainee.moment);
+  const earlier = await findHoliday(tx.db, userId, asked.id);
+  if (earlier) return earlier;
+  const moment = momentOfChangeBy(trainee, madeOn);
+  const holiday = stillBookable(asked, moment, madeOn);
+  const problem = holidayProblemOf(holiday, trainee.ledger.facts.holidays, moment);
   if (problem) throw invalid(problem.code, problem.message);
 
   await tx.db
@@ -43,6 +52,7 @@ export async function bookHoliday(tx: Tx, userId: string, holiday: Holiday): Pro
     .returning('id')
     .executeTakeFirstOrThrow(idTaken);
   await applyPlanChange(tx, trainee);
+  return holiday;
 }
 
 /** `on` is the day on which the user ended it, for a request that waited on a phone with no connection. */
@@ -52,8 +62,10 @@ export async function endHoliday(tx: Tx, userId: string, id: string, on?: DateSt
   if (!holiday) throw notFound('holiday');
   const today = firstChangeableDate(trainee.moment);
   const end = on && on < today ? on : today;
-  if (holiday.start > end)
+  if (holiday.start > today)
     throw conflict('holiday-not-begun', 'That holiday has not begun. Delete it instead.');
+  // Its booking arrived late too, and kept only days that the user has since given up.
+  if (holiday.start > end) return deleteHoliday(tx, userId, id);
   if (holiday.end <= end) return;
 
   await tx.db.updateTable('holidays').set({ end }).where('id', '=', id).execute();

@@ -10,6 +10,7 @@ import { lockFinalised } from '../leaderboard/finals';
 import { lockBoth, pairUp } from '../partners/commands';
 import { findPairing } from '../partners/pairings';
 import { lockTrainee, personOf, readTrainee } from '../training/trainee';
+import { isBarred } from './bars';
 
 type Invite = Tables['invites'];
 
@@ -91,6 +92,7 @@ export async function acceptInvite(tx: Tx, userId: string, token: string): Promi
   if (inviterId === userId) throw conflict('own-invite', 'This is your own invite. Send it to someone else.');
   // Someone who is already in leaves the invite for whoever it was meant for.
   if (way.existingChatId) return way.existingChatId;
+  if (await isBarred(tx.db, tokenHash, userId)) throw noLongerValid();
 
   const chatId = await way.enter();
   await tx.db

@@ -36,6 +36,7 @@ test('a week is provisional until 06:00 for the last member, and its winner is a
   expect((await leaderboardOf(Kai, group, '2027-W01')).finalAt).toBeNull();
   expect(await winnerCards(Ben, group)).toEqual(['2027-W01 Lea 2']);
   expect(await alerts(Kai, 'week-won')).toMatchObject([{ title: 'Lea won the week' }]);
+  expect(await alerts(Lea, 'week-won')).toMatchObject([{ title: 'You won the week' }]);
 });
 
 test('a job that is a day late, and races with readers, posts one card', async () => {

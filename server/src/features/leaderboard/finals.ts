@@ -29,18 +29,24 @@ async function announceWinner(tx: Tx, crew: Crew, winId: string): Promise<void> 
   for (const winner of await readWinners(tx.db, [winId])) {
     const card = { type: 'winner', senderId: null, subjectId: winId } as const;
     await post(tx, await destinationOf(tx, crew.chatId), card, { winner });
+    const alert = {
+      kind: 'week-won',
+      topic: 'leaderboard',
+      key: `week-won:${winId}`,
+      aboutUserId: winner.userId,
+      body: `First in ${crew.name}, with ${counted(winner.checkIns, 'check-in')}.`,
+      path: appPaths.leaderboard(crew.chatId, winner.week),
+    } as const;
+    const ids = crew.members.map(({ id }) => id);
     await notify(
       tx,
-      crew.members.map(({ id }) => id),
-      {
-        kind: 'week-won',
-        topic: 'leaderboard',
-        key: `week-won:${winId}`,
-        aboutUserId: winner.userId,
-        title: `${winner.displayName} won the week`,
-        body: `First in ${crew.name}, with ${counted(winner.checkIns, 'check-in')}.`,
-        path: appPaths.leaderboard(crew.chatId, winner.week),
-      },
+      ids.filter((id) => id === winner.userId),
+      { ...alert, title: 'You won the week' },
+    );
+    await notify(
+      tx,
+      ids.filter((id) => id !== winner.userId),
+      { ...alert, title: `${winner.displayName} won the week` },
     );
   }
 }

@@ -4,6 +4,7 @@ import { expect, test } from 'vitest';
 import { northOfGym } from '../../testing';
 import { crewIn } from '../../testing/crews';
 import { formGroup, join, leaderboardOf, standingsOf, trainAt, traineesIn } from '../../testing/groups';
+import { bookHoliday } from '../../testing/holidays';
 import { alerts, askToSkip, decide, pair } from '../../testing/partners';
 import { serverForTest } from '../../testing/vitest';
 
@@ -171,4 +172,11 @@ test('the order of uploads never changes the table', async () => {
     expect(await tablesAfter(shuffled, atOnce)).toEqual(expected);
   });
   await fc.assert(property, { seed: 2027, numRuns: 6, endOnFailure: true });
+});
+
+test('a week that has not begun does not tell the group when someone will be away', async () => {
+  const { group, Ada, Ben } = await crewIn({ Ada: BERLIN, Ben: BERLIN });
+  const before = await leaderboardOf(Ben, group, '2027-W10');
+  await bookHoliday(Ada, '2027-03-09', '2027-03-12');
+  expect(await leaderboardOf(Ben, group, '2027-W10')).toEqual(before);
 });

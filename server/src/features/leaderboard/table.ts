@@ -40,9 +40,11 @@ function absenceOf({ ledger, moment }: CrewMember, week: Week): LeaderboardRow['
 export function tableOf(members: CrewMember[], monday: DateString): LeaderboardRow[] {
   return rankCrew(members, monday).map(({ member, rank, checkIns, lastCapturedAtMs, lostTieBy }) => {
     const { ledger, moment } = member;
-    const week = weekOf(ledger.facts, monday, moment);
-    const streak =
-      monday > moment.today ? standingOf(ledger, moment).streak : streakIncluding(ledger, week, moment);
+    const isAhead = monday > moment.today;
+    // When someone will be away from home is not the group's to know in advance.
+    const facts = isAhead ? { ...ledger.facts, holidays: [], excusedDates: [] } : ledger.facts;
+    const week = weekOf(facts, monday, moment);
+    const streak = isAhead ? standingOf(ledger, moment).streak : streakIncluding(ledger, week, moment);
     return {
       rank,
       checkIns,

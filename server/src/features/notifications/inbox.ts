@@ -82,6 +82,14 @@ export function notify(tx: Tx, userIds: string[], alert: Alert): Promise<void> {
   );
 }
 
+/** For an alert that asked for something which can no longer be done. */
+export const settleAlert = prepared((db, { userId, key, body }: Pick<Row, 'userId' | 'key' | 'body'>) =>
+  db
+    .updateTable('notifications')
+    .set({ body, read: 1 })
+    .where((row) => row.and({ userId, key })),
+);
+
 export async function forgetAlertsAbout({ db }: Tx, userId: string, aboutUserId: string): Promise<void> {
   await db
     .deleteFrom('notifications')

@@ -3,6 +3,7 @@ import { conflict, notFound } from '../../platform/refusal';
 import type { Tx } from '../../platform/transaction';
 import { isBlockedEitherWay } from '../blocks/queries';
 import { addMember, announceMembers, createChat } from '../chats/members';
+import { barFromOpenInvites } from '../invites/bars';
 import { forgetAlertsAbout, notify } from '../notifications/inbox';
 import { withdrawPendingBetween } from '../skips/withdrawals';
 import { reviewAgain } from '../training/reviews';
@@ -68,6 +69,8 @@ export async function endPartnership(tx: Tx, userId: string, partnerId: string):
   await withdrawPendingBetween(tx, partner, userId);
   await forgetAlertsAbout(tx, userId, partnerId);
   await forgetAlertsAbout(tx, partnerId, userId);
+  await barFromOpenInvites(tx, partnerId, { inviterId: userId });
+  await barFromOpenInvites(tx, userId, { inviterId: partnerId });
   await announceMembers(tx, pairing.chatId);
   // The partnership, its members and its messages all go with the chat.
   await tx.db.deleteFrom('chats').where('id', '=', pairing.chatId).execute();

@@ -66,3 +66,16 @@ test('ending a partnership cuts off photos for good, and withdraws only pending 
   await pair(ada, ben);
   expect(await photoStatus()).toBe(404);
 });
+
+test('a spare link does not undo a break-up, and still serves someone else', async () => {
+  const { ada, ben, cat } = await setUp();
+  const inviteFrom = async (person) => ({ params: await person.call('createInvite', { body: {} }) });
+  const [hers, his] = [await inviteFrom(ada), await inviteFrom(ben)];
+  await pair(ada, ben);
+  await ada.call('endPartnership', { params: { userId: ben.id } });
+
+  await expect(ben.call('acceptInvite', hers)).rejects.toMatchObject({ status: 410 });
+  await expect(ada.call('acceptInvite', his)).rejects.toMatchObject({ status: 410 });
+  expect(await cat.call('acceptInvite', hers)).toHaveProperty('chatId');
+  expect(await ben.call('acceptInvite', await inviteFrom(ada))).toHaveProperty('chatId');
+});

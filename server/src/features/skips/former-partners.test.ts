@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { serverForTest } from '../../testing/vitest';
+import { unzip } from '../../testing/zip';
 
 test('an approved skip stands after a break-up, and tells neither side anything new', async () => {
   const server = await serverForTest();
@@ -16,7 +17,10 @@ test('an approved skip stands after a break-up, and tells neither side anything 
   expect((await asker.call('listSkipRequests', { query: {} })).skipRequests).toMatchObject([
     { status: 'approved', partnerName: 'A former partner' },
   ]);
+  const exported = async () => String((await unzip(await decider.call('exportMe')))['data.json']);
+  const before = await exported();
   await asker.checkIn();
+  expect(await exported()).toBe(before);
   expect((await decider.call('listSkipRequests', { query: {} })).skipRequests).toEqual([]);
   await expect(decider.call('getSkipRequest', { params })).rejects.toMatchObject({ status: 404 });
   await expect(decider.call('decideSkip', approval)).rejects.toMatchObject({ status: 404 });

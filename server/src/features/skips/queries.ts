@@ -21,6 +21,7 @@ export async function readWithOutlook(
     .select((row) => row.fn.countAll<number>().as('count'))
     .where((row) => row.and({ userId, status: 'approved' }))
     .where('date', '>', addWeeks(moment.today, -RECENT_WEEKS))
+    .where('date', '<=', moment.today)
     .executeTakeFirstOrThrow();
   return { skipRequest, outlook: { ...skipOutlookOf(ledger, date, moment), skipsInLastFourWeeks: count } };
 }

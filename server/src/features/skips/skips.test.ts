@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { crewIn } from '../../testing/crews';
 import { alerts, askToSkip, decide, pair, stateOf } from '../../testing/partners';
 import { serverForTest } from '../../testing/vitest';
 
@@ -57,4 +58,26 @@ test('approval against withdrawal ends in one state, and the loser is told which
   const state = await stateOf(ada, request);
   expect(answers.sort()).toEqual([state, `skip-${state}`].sort());
   expect(await excused(ada)).toBe(state === 'approved' ? 1 : 0);
+});
+
+test('the count of recent skips leaves out days that are still to come', async () => {
+  const { Ada, Ben } = await crewIn({ Ada: 'UTC', Ben: 'UTC' });
+  await pair(Ada, Ben);
+  for (const date of ['2027-01-04', '2027-01-11']) await decide(Ben, await askToSkip(Ada, Ben, date));
+  const params = await askToSkip(Ada, Ben, '2027-01-06');
+  expect((await Ben.call('getSkipRequest', { params })).outlook.skipsInLastFourWeeks).toBe(1);
+});
+
+test('the inbox stops asking for a decision once the request has ended', async () => {
+  const { Ada, Ben } = await crewIn({ Ada: 'UTC', Ben: 'UTC' });
+  await pair(Ada, Ben);
+  const [first, second] = [await askToSkip(Ada, Ben, MON), await askToSkip(Ada, Ben, WED)];
+  await askToSkip(Ada, Ben, FRI);
+  await decide(Ben, first);
+  await withdraw(Ada, second);
+  expect(await alerts(Ben, 'skip-requested')).toMatchObject([
+    { body: 'Approve or decline Friday 8 January.', read: false },
+    { body: 'Wednesday 6 January: withdrawn.', read: true },
+    { body: 'Monday 4 January: approved.', read: true },
+  ]);
 });

@@ -3,9 +3,13 @@ import { prepared } from '../../platform/database/prepared';
 import { tell } from '../../platform/realtime';
 import type { Tx } from '../../platform/transaction';
 import { republishCards } from '../chats/posting';
-import { type Alert, notify } from '../notifications/inbox';
+import { type Alert, notify, settleAlert } from '../notifications/inbox';
 
 type Change = Pick<SkipRequest, 'status'> & Partial<Pick<SkipRequest, 'note' | 'withdrawnBy'>>;
+
+const PROMPTS_TO_DECIDE = ['skip-requested', 'skip-reminder'] as const;
+
+const alertKey = (kind: Alert['kind'], id: string): string => `${kind}:${id}`;
 
 const storeState = prepared((db, { id, status, note, withdrawnBy }: SkipRequest) =>
   db.updateTable('skipRequests').set({ status, note, withdrawnBy }).where('id', '=', id),
@@ -14,10 +18,13 @@ const storeState = prepared((db, { id, status, note, withdrawnBy }: SkipRequest)
 /** Records a request's new state, and shows it on both phones. The requester must be locked. */
 export async function moveRequest(tx: Tx, request: SkipRequest, change: Change): Promise<SkipRequest> {
   const moved = { ...request, ...change };
-  await storeState(tx.db, moved);
-  await republishCards(tx, 'skip', request.id);
-
   const partners = moved.chatId && moved.partnerId ? [moved.partnerId] : [];
+  const body = `${dayOf(moved)}: ${moved.status}.`;
+  const prompts = partners.flatMap((userId) =>
+    PROMPTS_TO_DECIDE.map((kind) => ({ userId, key: alertKey(kind, moved.id), body })),
+  );
+  await Promise.all([storeState(tx.db, moved), ...prompts.map((prompt) => settleAlert(tx.db, prompt))]);
+  await republishCards(tx, 'skip', request.id);
   tell(tx, [moved.userId, ...partners], 'skip:decided', moved);
   return moved;
 }
@@ -35,7 +42,7 @@ export function alertAbout(
   return notify(tx, recipientId ? [recipientId] : [], {
     ...alert,
     topic: 'skips',
-    key: `${alert.kind}:${id}`,
+    key: alertKey(alert.kind, id),
     aboutUserId,
     path: appPaths.skipRequest(id),
   });

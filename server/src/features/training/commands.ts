@@ -1,4 +1,11 @@
-import { type Routine, type RoutineHistory, changeRoutine, startedBy } from '@fitness/core';
+import { isDeepStrictEqual } from 'node:util';
+import {
+  type ParsedRouteRequest,
+  type RouteResponse,
+  type RoutineHistory,
+  changeRoutine,
+  startedBy,
+} from '@fitness/core';
 import { invalid } from '../../platform/refusal';
 import type { Tx } from '../../platform/transaction';
 import { findZoneName } from '../../platform/zones';
@@ -7,7 +14,7 @@ import { finaliseCrewsOf } from '../leaderboard/finals';
 import { awardMedals } from '../medals/medals';
 import { readRoutineHistory, refreshLedger } from './facts';
 import { planWeeklyReview, reviewAgain } from './reviews';
-import { type Trainee, lockTrainee, momentIn } from './trainee';
+import { type Trainee, lockTrainee, momentIn, momentOfChangeBy } from './trainee';
 
 /** All that follows from a stored change to a locked trainee's routine, zone or holidays. */
 export async function applyPlanChange(tx: Tx, trainee: Trainee): Promise<void> {
@@ -27,10 +34,17 @@ async function storeRoutine(tx: Tx, trainee: Trainee, routine: RoutineHistory): 
   await planWeeklyReview(tx, trainee.id);
 }
 
-export async function saveRoutine(tx: Tx, userId: string, routine: Routine): Promise<void> {
+export async function saveRoutine(
+  tx: Tx,
+  userId: string,
+  { madeOn, ...routine }: ParsedRouteRequest<'saveRoutine'>['body'],
+): Promise<RouteResponse<'saveRoutine'>> {
   const trainee = await lockTrainee(tx, userId);
   const facts = { ...trainee.ledger.facts, routine: await readRoutineHistory(tx.db, userId) };
-  await storeRoutine(tx, trainee, changeRoutine(facts, routine, trainee.moment));
+  const moment = momentOfChangeBy(trainee, madeOn);
+  const history = changeRoutine(facts, routine, moment);
+  await storeRoutine(tx, trainee, history);
+  return { changedOn: isDeepStrictEqual(history, facts.routine) ? null : moment.today };
 }
 
 export async function changeZone(tx: Tx, userId: string, typedZone: string): Promise<void> {

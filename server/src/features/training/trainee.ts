@@ -1,4 +1,5 @@
 import {
+  type DateString,
   EMPTY_LEDGER,
   type Ledger,
   type Moment,
@@ -6,6 +7,7 @@ import {
   firstOpenMonday,
   laterOf,
   memoized,
+  momentOfChange,
 } from '@fitness/core';
 import { found, prepared } from '../../platform/database/prepared';
 import type { Db, Tables } from '../../platform/database/tables';
@@ -55,6 +57,10 @@ export function traineeOf(row: TraineeRow, nowMs: number): Trainee {
   const { id, displayName, avatarUrl, timezone } = row;
   const ledger = ledgerIn(row);
   return { id, displayName, avatarUrl, timezone, ledger, moment: momentIn(timezone, row.openFrom, nowMs) };
+}
+
+export function momentOfChangeBy({ timezone, moment }: Trainee, madeOn?: DateString): Moment {
+  return momentOfChange(moment, wallClockIn(timezone, moment.nowMs).time, madeOn);
 }
 
 export function personOf({ id, displayName, avatarUrl }: Trainee): Person {

@@ -151,3 +151,16 @@ describe('time zones', () => {
     expect(await ada.checkIn()).toMatchObject({ date: '2027-01-10', counted: true });
   });
 });
+
+test.each([
+  ['2027-01-18T05:59Z', '2027-01-17', 1],
+  ['2027-01-18T06:00Z', '2027-01-18', 0],
+])('a pause made on Sunday that arrives at %s starts on %s', async (arrival, changedOn, current) => {
+  const { clock, ada, home, live } = await setUp(MON_WED_FRI);
+  await live('D.D.D.. D.D...');
+  clock.set(arrival);
+  const body = { ...MON_WED_FRI, paused: true, madeOn: '2027-01-17' };
+  expect(await ada.call('saveRoutine', { body })).toEqual({ changedOn });
+  expect(await ada.call('saveRoutine', { body })).toEqual({ changedOn: null });
+  expect((await home()).streak.current).toBe(current);
+});

@@ -83,6 +83,8 @@ export interface Tables {
     /** Where it took its user. */
     chatId: string | null;
   };
+  /** Someone whom an unused invite no longer admits. */
+  inviteBars: { tokenHash: string; userId: string };
   skipRequests: {
     id: string;
     userId: string;

@@ -73,6 +73,13 @@ create table "blocks" (
 );
 create index "blocksByBlocked" on "blocks" ("blockedId");
 
+create table "inviteBars" (
+  "tokenHash" text not null references "invites" on delete cascade,
+  "userId" text not null references "users" on delete cascade,
+  primary key ("tokenHash", "userId")
+);
+create index "inviteBarsByUser" on "inviteBars" ("userId");
+
 create table "tickets" (
   "id" text primary key,
   "userId" text not null references "users" on delete cascade,
