@@ -11,10 +11,11 @@ const MAX_VISIBLE_TOASTS = 3;
 
 export const useToasts = create<{ toasts: Toast[] }>(() => ({ toasts: [] }));
 
-/** A repeated message replaces its earlier copy. */
+/** A repeated message replaces its earlier copy, and news replaces older news, which its own screen still has. */
 export function showToast(toast: Toast): void {
+  const isKept = ({ message, path }: Toast): boolean => message !== toast.message && !(path && toast.path);
   useToasts.setState(({ toasts }) => ({
-    toasts: [...toasts.filter(({ message }) => message !== toast.message), toast].slice(-MAX_VISIBLE_TOASTS),
+    toasts: [...toasts.filter(isKept), toast].slice(-MAX_VISIBLE_TOASTS),
   }));
 }
 

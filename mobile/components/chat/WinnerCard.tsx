@@ -4,15 +4,21 @@ import { type ReactElement, use } from 'react';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { ChatIdContext } from '@/lib/chat/context';
+import { useSession } from '@/stores/session';
 
-export function WinnerCard({ winner: { week, displayName, checkIns } }: { winner: Winner }): ReactElement {
+export function WinnerCard({
+  winner: { week, userId, displayName, checkIns },
+}: {
+  winner: Winner;
+}): ReactElement {
   const chatId = use(ChatIdContext);
+  const isMine = useSession((state) => state.session?.userId === userId);
   return (
     <Card
       onPress={() => router.navigate(appPaths.leaderboard(chatId, week))}
       className="gap-1 border-warning bg-warning-soft"
     >
-      <Text className="text-lg font-bold">{displayName} won the week</Text>
+      <Text className="text-lg font-bold">{isMine ? 'You' : displayName} won the week</Text>
       <Text variant="muted">
         {counted(checkIns, 'check-in')} in the week of {formatDate(mondayOfWeek(week), 'd MMM')}
       </Text>

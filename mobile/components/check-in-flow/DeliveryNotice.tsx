@@ -2,18 +2,21 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { Notice } from '@/components/ui/notice';
 import { isOnline, useConnection } from '@/stores/connection';
-import { isUnsent, useOutbox } from '@/stores/outbox';
+import { type QueuedWrite, isUnsent, useOutbox } from '@/stores/outbox';
 
-/** Speaks up only when a check-in is not simply on its way. */
-export function DeliveryNotice({ checkInId }: { checkInId: string }): ReactElement | null {
+/** A check-in's write, unless it has been accepted or is simply on its way. */
+export function useHeldUpWrite(checkInId: string): QueuedWrite | undefined {
   const online = useConnection(isOnline);
   const write = useOutbox(({ writes }) =>
     writes.find((each) => each.kind === 'createCheckIn' && each.request.body.id === checkInId),
   );
-  if (write?.status === 'refused') {
+  return write?.status === 'sent' || (online && write?.status === 'waiting') ? undefined : write;
+}
+
+export function DeliveryNotice({ write }: { write: QueuedWrite }): ReactElement {
+  if (!isUnsent(write)) {
     return <Notice tone="error" title="The check-in was refused" message={write.problem ?? ''} />;
   }
-  if (!write || !isUnsent(write) || (online && write.status === 'waiting')) return null;
   return (
     <Notice
       icon={CloudOff}

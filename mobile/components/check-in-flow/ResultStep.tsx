@@ -15,8 +15,9 @@ import { Text } from '@/components/ui/text';
 import { useHasElapsed } from '@/lib/hooks/useHasElapsed';
 import { usePalette } from '@/lib/theme';
 import type { Training } from '@/lib/training';
+import { isUnsent } from '@/stores/outbox';
 import { Celebration } from './Celebration';
-import { DeliveryNotice } from './DeliveryNotice';
+import { DeliveryNotice, useHeldUpWrite } from './DeliveryNotice';
 
 const DOUBLE_TAP_MS = 400;
 
@@ -28,11 +29,13 @@ function DoneButton(): ReactElement {
 export function ResultStep({ checkIn, training }: { checkIn: CheckIn; training: Training }): ReactElement {
   const palette = usePalette();
   const { verdict, date } = checkIn;
+  const heldUp = useHeldUpWrite(checkIn.id);
   const didCount = verdict === 'counted';
   // A photo taken late on Sunday belongs to that week, even when it is submitted on Monday.
   const week = weekOf(training.ledger.facts, mondayOf(date), training.moment);
   const isThisWeek = week.monday === training.week.monday;
   const countedTitle = week.outcome === 'qualified' ? 'Week complete!' : 'Session counted!';
+  const heldUpTitle = heldUp && (isUnsent(heldUp) ? 'Waiting to send' : 'Not counted');
 
   return (
     <View className="flex-1 overflow-hidden">
@@ -45,7 +48,7 @@ export function ResultStep({ checkIn, training }: { checkIn: CheckIn; training: 
             color={didCount ? palette.warning : palette.mutedForeground}
           />
           <Text variant="title" className="mt-2 text-center">
-            {didCount ? countedTitle : 'Saved, not counted'}
+            {didCount ? (heldUpTitle ?? countedTitle) : 'Saved, not counted'}
           </Text>
           <Text tone="muted" className="max-w-full text-center">
             {`${checkIn.placeName}\n${formatDate(date)}, ${checkIn.localTime}`}
@@ -74,7 +77,7 @@ export function ResultStep({ checkIn, training }: { checkIn: CheckIn; training: 
           />
         )}
         {isThisWeek && <GroupRanks training={training} />}
-        <DeliveryNotice checkInId={checkIn.id} />
+        {heldUp && <DeliveryNotice write={heldUp} />}
       </Screen>
       {didCount && <Celebration />}
     </View>

@@ -1,4 +1,3 @@
-import { formatDate } from '@fitness/core';
 import { Image } from 'expo-image';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
@@ -10,6 +9,7 @@ import { Text } from '@/components/ui/text';
 import type { ShownCheckIn } from '@/lib/hooks/useCheckInsOn';
 import { usePhotoSource } from '@/lib/hooks/usePhotoSource';
 import { TIGHT_TEXT_SCALE } from '@/lib/theme/text-size';
+import { checkInDateAndTime } from '@/lib/wording/check-ins';
 import { useSession } from '@/stores/session';
 import { RemovePhotoButton } from './RemovePhotoButton';
 
@@ -49,7 +49,7 @@ export function PhotoViewer({ checkIn, author, onClose, children }: PhotoViewerP
             {checkIn.placeName}
           </Text>
           <Text variant="muted" tone="onPrimary">
-            {formatDate(checkIn.date)}, {checkIn.localTime}
+            {checkInDateAndTime(checkIn)}
           </Text>
         </View>
         {isMine && !checkIn.outbox && <RemovePhotoButton checkInId={checkIn.id} />}

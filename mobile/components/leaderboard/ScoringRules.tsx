@@ -37,7 +37,7 @@ const RULES = [
   {
     icon: Flame,
     title: 'Streak',
-    subtitle: 'Weeks in a row on their own target. Neither changes the score.',
+    subtitle: 'Weeks in a row on their own target. It does not change the score.',
   },
   { icon: Trophy, title: 'Wins', subtitle: 'Weeks finished first in this group.' },
 ];

@@ -11,17 +11,24 @@ export interface SkipFormStart {
   partnerId?: string;
 }
 
-export function openSkipForm(start: SkipFormStart): void {
-  router.push({ pathname: '/skips/new', params: { ...start } });
+export function openSkipForm(start: SkipFormStart, how: 'push' | 'replace' = 'push'): void {
+  router[how]({ pathname: '/skips/new', params: { ...start } });
 }
 
 interface AskToSkipButtonProps extends SkipFormStart {
   label: string;
   className?: string;
+  /** For a screen that would be out of date once the form has been sent. */
+  replacesScreen?: boolean;
 }
 
 /** Shows only with a partner to ask and a routine that is not paused. With a date, only while that day can be asked for. */
-export function AskToSkipButton({ label, className, ...start }: AskToSkipButtonProps): ReactElement | null {
+export function AskToSkipButton({
+  label,
+  className,
+  replacesScreen,
+  ...start
+}: AskToSkipButtonProps): ReactElement | null {
   const training = useTraining().data;
   const hasPartner = useHasPartner();
   if (!training || training.paused || !hasPartner) return null;
@@ -31,7 +38,7 @@ export function AskToSkipButton({ label, className, ...start }: AskToSkipButtonP
       label={label}
       icon={CalendarOff}
       variant="outline"
-      onPress={() => openSkipForm(start)}
+      onPress={() => openSkipForm(start, replacesScreen ? 'replace' : 'push')}
       className={className}
     />
   );

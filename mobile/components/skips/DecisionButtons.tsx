@@ -9,12 +9,13 @@ import { useDraft } from '@/lib/hooks/useDraft';
 const noteSchema = skipRoutes.decideSkip.body.pick({ note: true });
 
 interface DecisionButtonsProps {
+  canApprove: boolean;
   /** Hides the buttons and keeps the note, in case the decision fails. */
   hidden: boolean;
   onDecide: (decision: 'approved' | 'declined', note?: string | null) => void;
 }
 
-export function DecisionButtons({ hidden, onDecide }: DecisionButtonsProps): ReactElement | null {
+export function DecisionButtons({ canApprove, hidden, onDecide }: DecisionButtonsProps): ReactElement | null {
   const [isDeclining, setIsDeclining] = useState(false);
   const draft = useDraft(noteSchema, { note: '' });
 
@@ -36,6 +37,7 @@ export function DecisionButtons({ hidden, onDecide }: DecisionButtonsProps): Rea
         <Button
           label="Approve"
           icon={Check}
+          disabled={!canApprove}
           onPress={() => onDecide('approved')}
           className="min-w-[40%] grow"
         />

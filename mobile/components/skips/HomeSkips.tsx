@@ -1,4 +1,4 @@
-import { appPaths, counted, formatDate } from '@fitness/core';
+import { appPaths } from '@fitness/core';
 import { type Href, router } from 'expo-router';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactElement } from 'react';
@@ -7,11 +7,15 @@ import { useHasPartner } from '@/components/partners/useHasPartner';
 import { Button } from '@/components/ui/button';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
+import { useIsSteady } from '@/lib/hooks/useIsSteady';
 import { usePendingWrites } from '@/lib/hooks/useWrite';
+import type { Training } from '@/lib/training';
 import { AskToSkipButton } from './AskToSkipButton';
 import { SkipCard } from './SkipCard';
 import { QueuedSkipRow, SkipRow } from './SkipRow';
-import { usePendingSkips } from './useSkipRequests';
+import { useDeclinedSkips, usePendingSkips } from './useSkipRequests';
+
+const SETTLE_MS = 700;
 
 /** Heads Home in one row, since the cards themselves would push Check in off the screen. */
 export function SkipsToDecideRow(): ReactElement | null {
@@ -23,23 +27,31 @@ export function SkipsToDecideRow(): ReactElement | null {
     <ListRow
       icon={Hourglass}
       tone="warning"
-      title={`${counted(received.length, 'skip')} to decide${isOnlyOne ? `: ${formatDate(first.date)}` : ''}`}
+      title={isOnlyOne ? `Decide ${first.userName}’s skip` : `Decide ${received.length} skips`}
       onPress={() => router.push((isOnlyOne ? appPaths.skipRequest(first.id) : '/skips') as Href)}
       className="min-h-11 rounded-lg border border-border px-4"
     />
   );
 }
 
-export function SkipsToDecide(): ReactElement[] {
-  return usePendingSkips().received.map((request) => (
-    <SkipCard key={request.id} request={request} onlyWhilePending />
-  ));
+export function SkipsToDecide(): ReactElement | null {
+  const { received } = usePendingSkips();
+  // When a card goes, the next one's Approve slides under the finger, and an approval cannot be undone.
+  const isSteady = useIsSteady(received.map(({ id }) => id).join(), SETTLE_MS);
+  if (received.length === 0) return null;
+  return (
+    <View pointerEvents={isSteady ? 'auto' : 'none'} className="gap-4">
+      {received.map((request) => (
+        <SkipCard key={request.id} request={request} onlyWhilePending />
+      ))}
+    </View>
+  );
 }
 
 /** A week at risk has its own way to ask, in the banner. */
-export function MySkips({ isAtRisk }: { isAtRisk: boolean }): ReactElement | null {
+export function MySkips({ training }: { training: Training }): ReactElement | null {
   const hasPartner = useHasPartner();
-  const { sent } = usePendingSkips();
+  const sent = [...usePendingSkips().sent, ...useDeclinedSkips(training)];
   const queued = usePendingWrites()
     .flatMap((write) => (write.kind === 'requestSkip' ? [write.request.body] : []))
     .filter(({ id }) => !sent.some((request) => request.id === id));
@@ -53,7 +65,7 @@ export function MySkips({ isAtRisk }: { isAtRisk: boolean }): ReactElement | nul
       {queued.map(({ id, date, partnerId }) => (
         <QueuedSkipRow key={id} date={date} partnerId={partnerId} />
       ))}
-      {!isAtRisk && <AskToSkipButton label="Ask to skip a day" />}
+      {!training.risk && <AskToSkipButton label="Ask to skip a day" />}
       <Button label="Skip history" variant="ghost" onPress={() => router.push('/skips')} />
     </View>
   );

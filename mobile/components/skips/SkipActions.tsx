@@ -38,12 +38,18 @@ function actionOf(write: QueuedWrite): string {
 interface SkipActionsProps {
   request: SkipRequest;
   isMine: boolean;
+  canApprove: boolean;
   /** The card goes when its request ends, so a toast has to say why it did. */
   onlyWhilePending?: boolean;
 }
 
 /** Stays mounted once the request has ended, so that whoever lost a race can read why. */
-export function SkipActions({ request, isMine, onlyWhilePending }: SkipActionsProps): ReactElement {
+export function SkipActions({
+  request,
+  isMine,
+  canApprove,
+  onlyWhilePending,
+}: SkipActionsProps): ReactElement {
   const decision = useWrite('decideSkip');
   const withdrawal = useWrite('withdrawSkip');
   const params = { id: request.id };
@@ -85,7 +91,9 @@ export function SkipActions({ request, isMine, onlyWhilePending }: SkipActionsPr
           }
         />
       )}
-      {isPending && !isMine && <DecisionButtons hidden={underWay !== undefined} onDecide={decide} />}
+      {isPending && !isMine && (
+        <DecisionButtons canApprove={canApprove} hidden={underWay !== undefined} onDecide={decide} />
+      )}
       {isPending && !underWay && isMine && (
         <View className="flex-row flex-wrap gap-2">
           <Button

@@ -71,7 +71,13 @@ export function SkipCard({ request: given, onlyWhilePending }: SkipCardProps): R
           <Text>“{request.note}”</Text>
         </View>
       ) : null}
-      <SkipActions key={request.id} request={request} isMine={isMine} onlyWhilePending={onlyWhilePending} />
+      <SkipActions
+        key={request.id}
+        request={request}
+        isMine={isMine}
+        canApprove={data?.outlook?.skipsLeft !== 0}
+        onlyWhilePending={onlyWhilePending}
+      />
       {isMine && request.status !== 'pending' && <AskAgainButton request={request} />}
     </Card>
   );

@@ -26,7 +26,7 @@ export function SkipOutlookPanel({ outlook, isMine }: SkipOutlookPanelProps): Re
           </View>
         ))}
       </View>
-      <Text variant="label" tone="primary">
+      <Text variant="label" tone={outlook.skipsLeft > 0 ? 'primary' : 'default'}>
         {approvalEffect(outlook, isMine ? 'your' : 'their')}
       </Text>
     </View>

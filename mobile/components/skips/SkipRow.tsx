@@ -1,4 +1,11 @@
-import { type DateString, type Partner, type SkipRequest, appPaths, formatDate } from '@fitness/core';
+import {
+  type DateString,
+  FORMER_PARTNER,
+  type Partner,
+  type SkipRequest,
+  appPaths,
+  formatDate,
+} from '@fitness/core';
 import { type Href, router } from 'expo-router';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactElement } from 'react';
@@ -43,6 +50,7 @@ export function SkipRow({ request }: { request: SkipRequest }): ReactElement {
   const other = usePartner(isMine ? request.partnerId : request.userId);
   // A request from an ended partnership names nobody, even if the two have paired again.
   const avatarUrl = request.chatId ? other?.avatarUrl : null;
+  const name = isMine ? request.partnerName : request.userName;
   return (
     <Pressable
       role="button"
@@ -52,7 +60,7 @@ export function SkipRow({ request }: { request: SkipRequest }): ReactElement {
     >
       <RowContent
         date={request.date}
-        avatar={<Avatar name={isMine ? request.partnerName : request.userName} url={avatarUrl} />}
+        avatar={<Avatar name={name === FORMER_PARTNER ? '?' : name} url={avatarUrl} />}
         badge={<SkipStatusBadge status={status} />}
         caption={whoAsked(request, isMine)}
       />

@@ -1,6 +1,7 @@
-import { type SkipRequest, skipStatusAt } from '@fitness/core';
+import { type SkipRequest, skipObstacleOf, skipStatusAt } from '@fitness/core';
 import { useNow } from '@/lib/hooks/useNow';
 import { useRouteQuery } from '@/lib/hooks/useRoute';
+import type { Training } from '@/lib/training';
 import { useSession } from '@/stores/session';
 
 function requestAt(request: SkipRequest, nowMs: number): SkipRequest {
@@ -28,4 +29,17 @@ export function usePendingSkips(): { received: SkipRequest[]; sent: SkipRequest[
     received: pending.filter(({ userId }) => userId !== myId),
     sent: pending.filter(({ userId }) => userId === myId),
   };
+}
+
+/** My latest request for each day, where it was declined and that day can still be asked for. */
+export function useDeclinedSkips({ ledger, moment }: Training): SkipRequest[] {
+  const { data } = useRouteQuery('listSkipRequests', { query: {} });
+  const myId = useSession((state) => state.session?.userId);
+  const mine = (data?.skipRequests ?? []).filter(({ userId }) => userId === myId);
+  return mine.filter(
+    (request) =>
+      request.status === 'declined' &&
+      request === mine.find(({ date }) => date === request.date) &&
+      !skipObstacleOf(ledger.facts, request.date, moment),
+  );
 }

@@ -1,5 +1,6 @@
 import {
   FORMER_PARTNER,
+  SKIPS_PER_WEEK,
   type SkipOutlook,
   type SkipRequest,
   type ZoneOffsets,
@@ -11,6 +12,8 @@ import { weekScore } from '@/lib/wording/weeks';
 
 /** "Approval makes it 3/3 and your streak 5." */
 export function approvalEffect(outlook: SkipOutlook, whose: 'your' | 'their'): string {
+  if (outlook.skipsLeft === 0)
+    return `That week already has ${SKIPS_PER_WEEK} approved skips, so this one cannot be approved.`;
   const score = weekScore(outlook.weekIfApproved);
   if (outlook.laterWeek) return `Approval makes that week ${score}.`;
   return outlook.streakIfApproved === outlook.streak

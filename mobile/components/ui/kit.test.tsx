@@ -2,7 +2,7 @@ import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Modal } from 'react-native';
 import { useSession } from '@/stores/session';
-import { showToast } from '@/stores/toasts';
+import { showToast, useToasts } from '@/stores/toasts';
 import { Avatar } from './avatar';
 import { Button } from './button';
 import { ConfirmDialog } from './confirm-dialog';
@@ -116,6 +116,18 @@ it('hides a banner without opening its screen', async () => {
   await userEvent.press(screen.getByRole('button', { name: 'Hide banner' }));
   expect(screen.queryByText('Ben checked in')).toBeNull();
   expect(navigate).not.toHaveBeenCalled();
+});
+
+it('shows only the latest news, beside a confirmation', () => {
+  render(<ToastHost />);
+  act(() => {
+    showToast({ message: 'Routine saved' });
+    showToast({ message: 'Cy checked in', path: '/chat/1' });
+    showToast({ message: 'Cy overtook you', path: '/inbox' });
+  });
+  expect(screen.getAllByText(/Routine|Cy/)).toHaveLength(2);
+  expect(screen.queryByText('Cy checked in')).toBeNull();
+  act(() => useToasts.setState({ toasts: [] }));
 });
 
 it('shows a repeated toast once, then clears it', () => {

@@ -32,6 +32,7 @@ test.each([
   [[0, 0], 'Ben', THURSDAY, '1 check-in takes 1st'],
   [[2, 1, 0], 'Cy', THURSDAY, '1 check-in takes 3rd'],
   [[2, 1], 'Ben', SUNDAY, '1st is out of reach this week'],
+  [[2, 2, 1], 'Cy', SUNDAY, '2nd is out of reach this week'],
   [[3, 1], 'Ana', THURSDAY, 'You lead by 2'],
   [[2, 2], 'Ana', THURSDAY, 'You lead on the tie-break'],
 ])('with scores %j, %s on %s reads "%s"', (scores, name, today, expected) => {

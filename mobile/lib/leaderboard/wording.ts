@@ -39,10 +39,10 @@ export function myOutlook(mine: LeaderboardRow, rows: Rows, today: DateString): 
     const lead = mine.checkIns - (rows[1]?.checkIns ?? 0);
     return lead > 0 ? `You lead by ${lead}` : 'You lead on the tie-break';
   }
-  const place = ordinal(next.rank);
-  if (!next.reachable) return `${place} is out of reach this week`;
+  // Passing the row above can mean passing several that are tied with it, so `next.rank` may be higher.
+  if (!next.reachable) return `${ordinal(mine.rank ? mine.rank - 1 : next.rank)} is out of reach this week`;
   const needed = mine.checkIns > 0 ? `${next.moreCheckIns} more` : counted(next.moreCheckIns, 'check-in');
-  return `${needed} takes ${place}`;
+  return `${needed} takes ${ordinal(next.rank)}`;
 }
 
 /** Gives the reason for a single check-in, and points to the list for several. */

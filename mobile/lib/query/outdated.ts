@@ -39,7 +39,7 @@ export const OUTDATED_BY_EVENT: Record<ServerEventName, readonly RouteName[]> = 
   'message:updated': [],
   'checkin:posted': ANYONES_STANDING,
   'standing:changed': [...ANYONES_STANDING, 'listHolidays'],
-  'skip:decided': [...SKIP_ROUTES, 'listMedals', 'getLeaderboard'],
+  'skip:decided': [...SKIP_ROUTES, 'listMedals', 'getLeaderboard', 'listNotifications'],
   'members:changed': [
     ...COMPANION_ROUTES,
     'getChat',

@@ -20,19 +20,19 @@ export default function HomeTab(): ReactElement {
         <>
           <SkipsToDecideRow />
           <StreakCard streak={training.streak} />
-          <ThisWeekCard training={training} />
           <Button
             label="Check in"
             icon={Camera}
             onPress={() => router.push('/check-in')}
             className="min-h-14"
           />
+          <ThisWeekCard training={training} />
           <ZoneOffer />
           <SkipsToDecide />
           <RiskBanners training={training} />
           <StoryStrip />
           <TodaysCheckIns today={training.today} />
-          <MySkips isAtRisk={Boolean(training.risk)} />
+          <MySkips training={training} />
           <NoPartnersCard />
         </>
       )}
