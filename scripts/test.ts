@@ -13,9 +13,7 @@ const ON_SQLITE = { TEST_DATABASE_URL: '' };
 const STEPS: Record<string, () => Promise<unknown>> = {
   lint: () => run`eslint . --max-warnings 0`,
 
-  async types() {
-    for (const project of ['core', 'server', 'mobile', '.']) await run`tsc --project ${project}`;
-  },
+  types: () => Promise.all(['core', 'server', 'mobile', '.'].map((project) => run`tsc --project ${project}`)),
 
   server: () => run`vitest run --project !durability`,
 
