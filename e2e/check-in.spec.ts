@@ -119,6 +119,7 @@ test.describe('late in the evening', () => {
     await phone.context().setOffline(true);
     await checkInByPhone(phone);
     await expect(phone.getByText('Saved on this device')).toBeVisible();
+    await expect(phone.getByRole('heading', { name: 'Waiting to send' })).toBeVisible();
     await button(phone, 'Done').click();
 
     server.clock.advance(2 * HOUR_MS);
