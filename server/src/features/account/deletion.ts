@@ -19,12 +19,12 @@ const ERASE_AGAIN_AFTER_MS = MINUTE_MS;
 
 /** In the order that `lockBoth` uses, so that partners who act at the same moment cannot deadlock. */
 async function lockWithPartners({ db }: Tx, userId: string): Promise<void> {
-  const partnerIds = db.selectFrom('partners').select('partnerId as id').where('userId', '=', userId);
-  const ownId = db.selectFrom('users').select('id').where('id', '=', userId);
+  // Read first: PostgreSQL checks a row that it waited for again, and against a union that check can wrongly fail.
+  const partnerIds = (await readPairings(db, userId)).map(({ partnerId }) => partnerId);
   const locked = await db
     .selectFrom('users')
     .select('id')
-    .where('id', 'in', partnerIds.unionAll(ownId))
+    .where('id', 'in', [userId, ...partnerIds])
     .orderBy('id')
     .forNoKeyUpdate()
     .execute();
