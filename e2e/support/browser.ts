@@ -1,7 +1,7 @@
 import type { LaunchOptions } from '@playwright/test';
 import { systemChromium } from '../../scripts/lib/chromium';
 
-// Each window would otherwise load two hidden pages for its address bar, at twice the cost of the app. The flag
+// Each window would otherwise load two hidden pages for its address bar, at about the cost of the app. The flag
 // replaces Playwright's own, so it repeats those of its features that matter here.
 const UNUSED_FEATURES = [
   'WebUIOmniboxPopup',

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { type Expression, type RawBuilder, sql } from 'kysely';
 import { idList } from '../../platform/database/lists';
 import { found, prepared } from '../../platform/database/prepared';
 import type { Db } from '../../platform/database/tables';
@@ -25,6 +26,12 @@ export type Member = Viewer & { displayName: string; avatarUrl: string | null };
 
 // The same answer whether a chat is missing or someone else's.
 export const noSuchChat = (): Error => notFound('chat');
+
+/** A chat is closed once it is neither a group's nor a partnership's, since the partner deleted their account. */
+export function isOpenChat(chatId: Expression<string>): RawBuilder<boolean> {
+  return sql`(exists (select 1 from "partners" where "partners"."chatId" = ${chatId})
+    or exists (select 1 from "groups" where "groups"."chatId" = ${chatId}))`;
+}
 
 const selectMembers = (db: Db) =>
   db
@@ -88,12 +95,7 @@ export const nextSeqInChatsOf = prepared((db, userId: string) => {
     .selectFrom('chats')
     .select('id')
     .where('id', 'in', selectChatIdsOf(db, userId))
-    .where(({ or, exists, selectFrom }) =>
-      or([
-        exists(selectFrom('partners').select('userId').whereRef('partners.chatId', '=', 'chats.id')),
-        exists(selectFrom('groups').select('groups.id').whereRef('groups.chatId', '=', 'chats.id')),
-      ]),
-    )
+    .where((row) => isOpenChat(row.ref('chats.id')))
     .orderBy('id')
     .forNoKeyUpdate();
   return db

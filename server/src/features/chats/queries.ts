@@ -5,7 +5,7 @@ import { prepared } from '../../platform/database/prepared';
 import type { Db, Tables } from '../../platform/database/tables';
 import type { Reading } from '../../platform/transaction';
 import { hasBlocked } from '../blocks/queries';
-import { type Viewer, noSuchChat, readMembers, readViewer } from './members';
+import { type Viewer, isOpenChat, noSuchChat, readMembers, readViewer } from './members';
 import { type MessageRow, excerptOf, maySee, seenBy, selectMessages, withAttachments } from './views';
 
 const CHANGES_PER_ANSWER = 200;
@@ -130,17 +130,13 @@ export async function readPreviews(db: Db, userId: string): Promise<(chatId: str
   };
 }
 
-/** A user's chats that are neither a group's nor a partnership's any more, since the partner deleted their account. */
 export async function readClosedChatIds(db: Db, userId: string): Promise<string[]> {
   const rows = await db
     .selectFrom('chatMembers')
-    .leftJoin('groups', 'groups.chatId', 'chatMembers.chatId')
-    .leftJoin('partners', 'partners.chatId', 'chatMembers.chatId')
-    .select('chatMembers.chatId')
-    .where('chatMembers.userId', '=', userId)
-    .where('groups.id', 'is', null)
-    .where('partners.userId', 'is', null)
-    .orderBy('chatMembers.chatId')
+    .select('chatId')
+    .where('userId', '=', userId)
+    .where((row) => row.not(isOpenChat(row.ref('chatMembers.chatId'))))
+    .orderBy('chatId')
     .execute();
   return rows.map(({ chatId }) => chatId);
 }

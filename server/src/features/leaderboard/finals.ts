@@ -4,7 +4,7 @@ import type { Tx } from '../../platform/transaction';
 import { instantIn } from '../../platform/zones';
 import { destinationOf, post } from '../chats/posting';
 import { type Crew, lockCrew, readCrewsOf } from '../groups/crews';
-import { notify } from '../notifications/inbox';
+import { notifyEach } from '../notifications/inbox';
 import { reachingBackTo } from '../training/facts';
 import { readWinners, storeFinalTable } from './final-rows';
 import { tableOf } from './table';
@@ -29,24 +29,20 @@ async function announceWinner(tx: Tx, crew: Crew, winId: string): Promise<void> 
   for (const winner of await readWinners(tx.db, [winId])) {
     const card = { type: 'winner', senderId: null, subjectId: winId } as const;
     await post(tx, await destinationOf(tx, crew.chatId), card, { winner });
-    const alert = {
-      kind: 'week-won',
-      topic: 'leaderboard',
-      key: `week-won:${winId}`,
-      aboutUserId: winner.userId,
-      body: `First in ${crew.name}, with ${counted(winner.checkIns, 'check-in')}.`,
-      path: appPaths.leaderboard(crew.chatId, winner.week),
-    } as const;
-    const ids = crew.members.map(({ id }) => id);
-    await notify(
+    await notifyEach(
       tx,
-      ids.filter((id) => id === winner.userId),
-      { ...alert, title: 'You won the week' },
-    );
-    await notify(
-      tx,
-      ids.filter((id) => id !== winner.userId),
-      { ...alert, title: `${winner.displayName} won the week` },
+      {
+        kind: 'week-won',
+        topic: 'leaderboard',
+        aboutUserId: winner.userId,
+        path: appPaths.leaderboard(crew.chatId, winner.week),
+      },
+      crew.members.map(({ id }) => ({
+        userId: id,
+        key: `week-won:${winId}`,
+        title: `${id === winner.userId ? 'You' : winner.displayName} won the week`,
+        body: `First in ${crew.name}, with ${counted(winner.checkIns, 'check-in')}.`,
+      })),
     );
   }
 }

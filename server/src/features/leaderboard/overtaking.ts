@@ -29,12 +29,12 @@ export async function alertOvertaken(tx: Tx, before: Trainee, date: DateString):
         kind: 'overtaken',
         topic: 'leaderboard',
         aboutUserId: before.id,
-        title: `${before.displayName} overtook you`,
         path: appPaths.leaderboard(crew.chatId, weekIdOf(monday)),
       },
       overtakenBy(crew, before, monday).map(({ member, rank }) => ({
         userId: member.id,
         key: `overtaken:${crew.id}:${member.moment.today}`,
+        title: `${before.displayName} overtook you`,
         body: `You are now ${ordinal(rank ?? 0)} in ${crew.name}.`,
       })),
     );

@@ -50,8 +50,8 @@ const insertAlerts = prepared((db, rows: Row[]) =>
 /** The same news, worded for each person. It takes two statements, however many they are. */
 export async function notifyEach(
   tx: Tx,
-  { topic, kind, aboutUserId, title, path }: Omit<Alert, 'key' | 'body'>,
-  recipients: Pick<Row, 'userId' | 'key' | 'body'>[],
+  { topic, kind, aboutUserId, path }: Omit<Alert, 'key' | 'title' | 'body'>,
+  recipients: Pick<Row, 'userId' | 'key' | 'title' | 'body'>[],
 ): Promise<void> {
   if (recipients.length === 0) return;
   const listening = await listeningTo(
@@ -64,7 +64,7 @@ export async function notifyEach(
     .filter(({ userId }) => listening.includes(userId))
     // In one order, so that two transactions with the same alerts cannot deadlock.
     .sort((first, second) => (first.userId < second.userId ? -1 : 1))
-    .map(({ userId, key, body }): Row => {
+    .map(({ userId, key, title, body }): Row => {
       const position = nextPosition(tx.nowMs);
       return { userId, key, position, kind, aboutUserId, title, body, path, read: 0, createdAtMs: tx.nowMs };
     });
@@ -74,11 +74,11 @@ export async function notifyEach(
 }
 
 export function notify(tx: Tx, userIds: string[], alert: Alert): Promise<void> {
-  const { key, body } = alert;
+  const { key, title, body } = alert;
   return notifyEach(
     tx,
     alert,
-    userIds.map((userId) => ({ userId, key, body })),
+    userIds.map((userId) => ({ userId, key, title, body })),
   );
 }
 
