@@ -7,7 +7,7 @@ import { button, checkInByPhone } from './support/check-in';
 import { faultsOn } from './support/tour/faults';
 import { fillAccount } from './support/tour/full-account';
 import * as tour from './support/tour/stops';
-import { signUpTrainee } from './support/training';
+import { signUpWithRoutine } from './support/training';
 
 const ROUTE_FILES = readdirSync(new URL('../mobile/app', import.meta.url), {
   recursive: true,
@@ -76,7 +76,7 @@ for (const [reducedMotion, expected] of [
   ['reduce', []],
 ] as const) {
   test(`motion follows the system's setting: ${reducedMotion}`, async ({ server, openPhone }) => {
-    const [maya, sam] = [await signUpTrainee(server), await server.signIn({ displayName: 'Sam' })];
+    const [maya, sam] = [await signUpWithRoutine(server), await server.signIn({ displayName: 'Sam' })];
     await sam.saveRoutine();
     const { chatId } = await formGroup(maya, sam);
     const phone = await openPhone({ person: maya, context: { reducedMotion } });

@@ -4,13 +4,13 @@ import { formGroup } from '../server/src/testing/groups';
 import { pair } from '../server/src/testing/partners';
 import { expect, test } from './support';
 import { button } from './support/check-in';
-import { goToDay, signUpTrainee } from './support/training';
+import { goToDay, signUpWithRoutine } from './support/training';
 
 const OPEN_PHOTO = { name: /^Open the photo/ };
 
 /** Maya checks in, and Sam sees it as her partner and in their group. */
 async function shareCheckIn(server) {
-  const maya = await signUpTrainee(server);
+  const maya = await signUpWithRoutine(server);
   const sam = await server.signIn({ displayName: 'Sam Reyes' });
   await sam.saveRoutine();
   const chatId = await pair(maya, sam);

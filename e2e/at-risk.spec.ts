@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { askToSkip, pair } from '../server/src/testing/partners';
 import { expect, test } from './support';
-import { goToDay, signUpTrainee } from './support/training';
+import { goToDay, signUpWithRoutine } from './support/training';
 
 test('acceptance 12: the user and their partner each get one at-risk alert', async ({
   server,
   openPhone,
 }) => {
-  const maya = await signUpTrainee(server);
+  const maya = await signUpWithRoutine(server);
   const ben = await server.signIn({ displayName: 'Ben' });
   await ben.saveRoutine();
   await ben.savePlace();
@@ -34,7 +34,7 @@ test('acceptance 12: the user and their partner each get one at-risk alert', asy
 });
 
 test('banners announce what is switched on, and open its screen', async ({ server, openPhone }) => {
-  const maya = await signUpTrainee(server);
+  const maya = await signUpWithRoutine(server);
   const ben = await server.signIn({ displayName: 'Ben' });
   await ben.saveRoutine();
   const chatId = await pair(ben, maya);

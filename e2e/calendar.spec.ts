@@ -1,14 +1,14 @@
 import type { Locator, Page } from '@playwright/test';
 import { expect, test } from './support';
 import { button, takePhoto } from './support/check-in';
-import { goToDay, signUpTrainee, trainOn } from './support/training';
+import { goToDay, signUpWithRoutine, trainOn } from './support/training';
 
 const day = (phone: Page, name: string) => phone.getByRole('radio', { name, exact: true });
 const days = (phone: Page) => phone.getByRole('radiogroup', { name: 'Days' }).getByRole('radio');
 const loadedWidth = (image: Locator) => image.evaluate((element: HTMLImageElement) => element.naturalWidth);
 
 test('a month shows each day’s state, and a tapped day its check-in', async ({ server, openPhone }) => {
-  const person = await signUpTrainee(server);
+  const person = await signUpWithRoutine(server);
   await trainOn(server, person, ['2027-01-04', '2027-01-07', '2027-01-08', '2027-01-11']);
   goToDay(server, '2027-01-27');
   const phone = await openPhone({ person, path: '/calendar' });
@@ -36,7 +36,7 @@ test('a month shows each day’s state, and a tapped day its check-in', async ({
 });
 
 test('weeks step back to the routine’s start, and Today returns', async ({ server, openPhone }) => {
-  const person = await signUpTrainee(server);
+  const person = await signUpWithRoutine(server);
   goToDay(server, '2027-01-13');
   const phone = await openPhone({ person });
   await phone.getByRole('tab', { name: 'Calendar' }).click();
@@ -58,7 +58,7 @@ test('recent weeks show offline, and earlier ones arrive with the connection', a
   server,
   openPhone,
 }) => {
-  const person = await signUpTrainee(server);
+  const person = await signUpWithRoutine(server);
   await trainOn(server, person, ['2027-01-04', '2027-01-25']);
   const phone = await openPhone({ person });
   await expect(phone.getByText('1/3')).toBeVisible();
@@ -76,7 +76,7 @@ test('a queued check-in shows with its photo, and once only after it is sent', a
   server,
   openPhone,
 }) => {
-  const phone = await openPhone({ person: await signUpTrainee(server) });
+  const phone = await openPhone({ person: await signUpWithRoutine(server) });
   await takePhoto(phone);
   await phone.context().setOffline(true);
   await button(phone, 'Submit').click();

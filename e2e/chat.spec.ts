@@ -4,11 +4,11 @@ import type { Person } from '../server/src/testing';
 import { pair as pairUp } from '../server/src/testing/partners';
 import { expect, test as base } from './support';
 import { button, checkInByPhone } from './support/check-in';
-import { signUpTrainee } from './support/training';
+import { signUpWithRoutine } from './support/training';
 
 const test = base.extend<{ pair: { maya: Person; sam: Person; chatId: string; path: string } }>({
   async pair({ server }, provide) {
-    const maya = await signUpTrainee(server);
+    const maya = await signUpWithRoutine(server);
     const sam = await server.signIn({ displayName: 'Sam Reyes' });
     await sam.saveRoutine();
     const chatId = await pairUp(maya, sam);

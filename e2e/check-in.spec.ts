@@ -3,10 +3,10 @@ import type { Page } from '@playwright/test';
 import type { Person } from '../server/src/testing';
 import { GYM, expect, moveTo, northOfGym, test as base } from './support';
 import { button, checkInByPhone, takePhoto } from './support/check-in';
-import { signUpTrainee } from './support/training';
+import { signUpWithRoutine } from './support/training';
 
 const test = base.extend<{ person: Person }>({
-  person: async ({ server }, provide) => provide(await signUpTrainee(server)),
+  person: async ({ server }, provide) => provide(await signUpWithRoutine(server)),
 });
 
 async function checkInsOf(person: Person) {

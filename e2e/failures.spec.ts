@@ -8,7 +8,7 @@ const MONDAY = { from: '2027-01-04', to: '2027-01-04' };
 const streak = (phone: Page) => phone.getByRole('button', { name: /^Streak:/ });
 const bar = (phone: Page, name: RegExp) => phone.getByRole('button', { name });
 
-async function trainee(server: TestServer): Promise<Person> {
+async function user(server: TestServer): Promise<Person> {
   const person = await server.signIn();
   await person.saveRoutine();
   await person.savePlace();
@@ -33,7 +33,7 @@ async function checkIn(phone: Page): Promise<void> {
 test('a slow server shows that it is loading, and is asked once more', async ({ server, openPhone }) => {
   let requests = 0;
   const phone = await openPhone({
-    person: await trainee(server),
+    person: await user(server),
     prepare: (page) =>
       page.route('**/api/v1/home', (route) => (++requests === 1 ? undefined : route.continue())),
   });
@@ -46,7 +46,7 @@ test('with the server down the app opens from its cache, and a check-in arrives 
   server,
   openPhone,
 }) => {
-  const person = await trainee(server);
+  const person = await user(server);
   const phone = await openPhone({ person, installed: true });
   await untilCached(phone, person);
   await server.halt();
@@ -66,7 +66,7 @@ test('with the server down the app opens from its cache, and a check-in arrives 
 });
 
 test('a 401 leads to Welcome', async ({ server, openPhone }) => {
-  const person = await trainee(server);
+  const person = await user(server);
   const phone = await openPhone({ person });
   await untilCached(phone, person);
   await person.call('signOut');
@@ -75,7 +75,7 @@ test('a 401 leads to Welcome', async ({ server, openPhone }) => {
 });
 
 test('a check-in refused after six hours says so until it is dismissed', async ({ server, openPhone }) => {
-  const person = await trainee(server);
+  const person = await user(server);
   const phone = await openPhone({ person });
   await untilCached(phone, person);
   await phone.context().setOffline(true);
@@ -95,7 +95,7 @@ test('a check-in refused after six hours says so until it is dismissed', async (
 });
 
 test('the bar waits before it shows a check-in that is being sent', async ({ server, openPhone }) => {
-  const phone = await openPhone({ person: await trainee(server) });
+  const phone = await openPhone({ person: await user(server) });
   await phone.route('**/api/v1/checkins/photo', () => undefined);
   await phone.getByRole('button', { name: /^Check in/ }).click();
   await phone.getByRole('button', { name: 'Take photo' }).click();

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from './support';
 import { button, takePhoto } from './support/check-in';
 import { startSigningUp } from './support/sign-up';
-import { goToDay, signUpTrainee } from './support/training';
+import { goToDay, signUpWithRoutine } from './support/training';
 
 const CHAT_URL = /\/chat\/[\w-]+$/;
 const createGroup = (owner) => owner.call('createGroup', { body: { id: randomUUID(), name: 'Dawn Crew' } });
@@ -12,7 +12,7 @@ test('a group is created, joined by its link through sign-up, and its owner remo
   server,
 }) => {
   const maya = await openPhone({
-    person: await signUpTrainee(server),
+    person: await signUpWithRoutine(server),
     path: '/partners',
     permissions: ['clipboard-read', 'clipboard-write'],
   });
@@ -60,12 +60,12 @@ test('a wrong code and a full group are explained, and a typed code or a pasted 
   openPhone,
   server,
 }) => {
-  const owner = await signUpTrainee(server);
+  const owner = await signUpWithRoutine(server);
   const [full, open] = [await createGroup(owner), await createGroup(owner)];
   for (let members = 1; members < 20; members++) {
     await (await server.signIn()).call('joinGroup', { body: { code: full.code } });
   }
-  const phone = await openPhone({ person: await signUpTrainee(server), path: '/partners' });
+  const phone = await openPhone({ person: await signUpWithRoutine(server), path: '/partners' });
   const join = async (text) => {
     await phone.getByLabel('Group code').fill(text);
     await button(phone, 'Join').click();
@@ -96,7 +96,7 @@ test('my rank shows offline after a check-in, then on Partners, and being overta
 }) => {
   const rival = await server.signIn({ displayName: 'Ada' });
   await rival.saveRoutine();
-  const me = await signUpTrainee(server);
+  const me = await signUpWithRoutine(server);
   const { code } = await createGroup(rival);
   await me.call('joinGroup', { body: { code } });
   const phone = await openPhone({ person: me });

@@ -6,7 +6,7 @@ import { bookHoliday } from '../server/src/testing/holidays';
 import { pair } from '../server/src/testing/partners';
 import { expect, test } from './support';
 import { button } from './support/check-in';
-import { goToDay, signUpTrainee } from './support/training';
+import { goToDay, signUpWithRoutine } from './support/training';
 
 const day = (phone: Page, date: number): Locator =>
   phone.getByRole('checkbox', { name: new RegExp(` ${date} January`) });
@@ -20,7 +20,7 @@ test('acceptance 8: an overlapping holiday is refused, and a single day saves', 
   server,
   openPhone,
 }) => {
-  const maya = await signUpTrainee(server);
+  const maya = await signUpWithRoutine(server);
   await bookHoliday(maya, '2027-01-10', '2027-01-12');
   const phone = await openPhone({ person: maya, width: 360 });
   await button(phone, 'Settings').click();
@@ -49,7 +49,7 @@ test('a holiday booked offline lifts the risk at once, then shows as covered to 
   server,
   openPhone,
 }) => {
-  const maya = await signUpTrainee(server);
+  const maya = await signUpWithRoutine(server);
   const ben = await server.signIn({ displayName: 'Ben' });
   await ben.saveRoutine();
   await pair(maya, ben);
@@ -79,7 +79,7 @@ test('a holiday that has begun shows what deleting costs, and can end today inst
   server,
   openPhone,
 }) => {
-  const maya = await signUpTrainee(server);
+  const maya = await signUpWithRoutine(server);
   await bookHoliday(maya, '2027-01-04', '2027-01-20');
   goToDay(server, '2027-01-13');
   const phone = await openPhone({ person: maya, path: '/calendar' });

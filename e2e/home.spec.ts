@@ -1,14 +1,14 @@
 import { addDays, addWeeks } from '@fitness/core';
 import type { Page } from '@playwright/test';
 import { expect, northOfGym, test } from './support';
-import { FIRST_MONDAY, goToDay, signUpTrainee, trainOn } from './support/training';
+import { FIRST_MONDAY, goToDay, signUpWithRoutine, trainOn } from './support/training';
 
 const fullWeek = (monday: string) => [0, 2, 4].map((offset) => addDays(monday, offset));
 const streakButton = (phone: Page) => phone.getByRole('button', { name: /^Streak:/ });
 const weekCard = (phone: Page, name: string) => phone.getByRole('article', { name, exact: true });
 
 test('a new routine shows 0/3, no streak and the seven days', async ({ server, openPhone }) => {
-  const phone = await openPhone({ person: await signUpTrainee(server) });
+  const phone = await openPhone({ person: await signUpWithRoutine(server) });
 
   await expect(phone.getByText('0/3')).toBeVisible();
   await expect(streakButton(phone)).toHaveAccessibleName('Streak: 0 weeks. Best: 0 weeks.');
@@ -18,7 +18,7 @@ test('a new routine shows 0/3, no streak and the seven days', async ({ server, o
 });
 
 test('the streak grows week by week, and a missed week ends it', async ({ server, openPhone }) => {
-  const person = await signUpTrainee(server);
+  const person = await signUpWithRoutine(server);
   const phone = await openPhone({ person });
 
   for (const [index, weeks] of ['1 week', '2 weeks', '3 weeks'].entries()) {
@@ -46,7 +46,7 @@ test('the streak grows week by week, and a missed week ends it', async ({ server
 });
 
 test('the history pages back to the first week', async ({ server, openPhone }) => {
-  const person = await signUpTrainee(server);
+  const person = await signUpWithRoutine(server);
   await trainOn(server, person, fullWeek(FIRST_MONDAY));
   goToDay(server, addWeeks(FIRST_MONDAY, 30));
   const phone = await openPhone({ person, path: '/streak' });
@@ -59,7 +59,7 @@ test('the history pages back to the first week', async ({ server, openPhone }) =
 });
 
 test('today’s check-ins show, each with its verdict', async ({ server, openPhone }) => {
-  const person = await signUpTrainee(server);
+  const person = await signUpWithRoutine(server);
   await person.checkIn();
   await person.checkIn({ ...northOfGym(900), placeName: 'Mauerpark' });
   const phone = await openPhone({ person });
@@ -73,7 +73,7 @@ test('today’s check-ins show, each with its verdict', async ({ server, openPho
 });
 
 test('a paused routine resumes from Home', async ({ server, openPhone }) => {
-  const person = await signUpTrainee(server);
+  const person = await signUpWithRoutine(server);
   await person.saveRoutine({ paused: true });
   const phone = await openPhone({ person });
 
@@ -85,7 +85,7 @@ test('a paused routine resumes from Home', async ({ server, openPhone }) => {
 });
 
 test('an unknown link leads back to Home', async ({ server, openPhone }) => {
-  const phone = await openPhone({ person: await signUpTrainee(server), path: '/no-such-page' });
+  const phone = await openPhone({ person: await signUpWithRoutine(server), path: '/no-such-page' });
 
   await phone.getByRole('button', { name: 'Open the app' }).click();
   await expect(phone.getByText('0/3')).toBeVisible();

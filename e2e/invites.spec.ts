@@ -3,7 +3,7 @@ import sharp from 'sharp';
 import { expect, test } from './support';
 import { button } from './support/check-in';
 import { startSigningUp } from './support/sign-up';
-import { signUpTrainee } from './support/training';
+import { signUpWithRoutine } from './support/training';
 
 const CHAT_URL = /\/chat\/[\w-]+$/;
 
@@ -12,7 +12,7 @@ test('acceptance 5: an invite survives sign-up and a restart, pairs two people a
   server,
 }) => {
   const maya = await openPhone({
-    person: await signUpTrainee(server),
+    person: await signUpWithRoutine(server),
     permissions: ['clipboard-read', 'clipboard-write'],
   });
   await expect(maya.getByText('No partners yet')).toBeVisible();
@@ -50,16 +50,16 @@ test('acceptance 5: an invite survives sign-up and a restart, pairs two people a
   await expect(ada).toHaveURL(chatUrl);
   await button(ada, 'Back').click();
   await expect(ada.getByTestId('week-score')).toBeVisible();
-  for (const person of [undefined, await signUpTrainee(server)]) {
+  for (const person of [undefined, await signUpWithRoutine(server)]) {
     const latecomer = await openPhone({ person, path: link });
     await expect(latecomer.getByText('Link no longer valid')).toBeVisible();
   }
 });
 
 test('a pasted link pairs, and a check-in then badges the tab', async ({ openPhone, server }) => {
-  const inviter = await signUpTrainee(server);
+  const inviter = await signUpWithRoutine(server);
   const { token } = await inviter.call('createInvite', { body: {} });
-  const phone = await openPhone({ person: await signUpTrainee(server), path: '/partners', width: 360 });
+  const phone = await openPhone({ person: await signUpWithRoutine(server), path: '/partners', width: 360 });
   await button(phone, 'Paste an invite link').click();
   await phone.getByLabel('Invite or group link').fill('hello');
   await button(phone, 'Open invite').click();

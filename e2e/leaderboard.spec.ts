@@ -5,11 +5,11 @@ import { type TestGroup, formGroup, join, remove } from '../server/src/testing/g
 import { pair } from '../server/src/testing/partners';
 import { expect, northOfGym, test as base } from './support';
 import { button, checkInByPhone } from './support/check-in';
-import { FIRST_MONDAY, goToDay, signUpTrainee, trainOn } from './support/training';
+import { FIRST_MONDAY, goToDay, signUpWithRoutine, trainOn } from './support/training';
 
 const test = base.extend<{ crew: { maya: Person; sam: Person; group: TestGroup; path: string } }>({
   async crew({ server }, provide) {
-    const maya = await signUpTrainee(server);
+    const maya = await signUpWithRoutine(server);
     const sam = await server.signIn({ displayName: 'Sam Reyes' });
     await sam.saveRoutine();
     const group = await formGroup(maya);

@@ -4,13 +4,13 @@ import { addOffer } from '../server/src/features/offers/offers';
 import { pair } from '../server/src/testing/partners';
 import { expect, test } from './support';
 import { button } from './support/check-in';
-import { goToDay, signUpTrainee, trainOn } from './support/training';
+import { goToDay, signUpWithRoutine, trainOn } from './support/training';
 
 const tab = (phone: Page, name: string): Locator => phone.getByRole('tab', { name });
 const card = (phone: Page, name: string): Locator => phone.getByRole('article', { name });
 
 test('medals, the challenge and the wrap follow a week of training, live', async ({ server, openPhone }) => {
-  const maya = await signUpTrainee(server);
+  const maya = await signUpWithRoutine(server);
   const phone = await openPhone({ person: maya, width: 360 });
   await tab(phone, 'Progress').click();
   await expect(phone.getByRole('article').filter({ hasText: 'Locked' })).toHaveCount(5);
@@ -42,7 +42,7 @@ test('an offer can be copied, and leaves the stored list when it expires', async
   const offer = { brand: 'Example Shoes', text: '20% off', code: 'STRIDE20' };
   await addOffer(server.services.db, { ...offer, expiresAtMs: server.clock.nowMs() + HOUR_MS });
   const phone = await openPhone({
-    person: await signUpTrainee(server),
+    person: await signUpWithRoutine(server),
     path: '/rewards',
     permissions: ['clipboard-read', 'clipboard-write'],
   });
@@ -61,7 +61,7 @@ test('an offer can be copied, and leaves the stored list when it expires', async
 });
 
 test('stories arrive live, remember being seen and lead to the chat', async ({ server, openPhone }) => {
-  const maya = await signUpTrainee(server);
+  const maya = await signUpWithRoutine(server);
   const partnerNamed = async (displayName: string) => {
     const person = await server.signIn({ displayName });
     await person.saveRoutine();

@@ -3,7 +3,7 @@ import { formGroup } from '../server/src/testing/groups';
 import { pair } from '../server/src/testing/partners';
 import { expect, test } from './support';
 import { button } from './support/check-in';
-import { signUpTrainee } from './support/training';
+import { signUpWithRoutine } from './support/training';
 
 const ticketsOn = (server) => server.services.db.selectFrom('tickets').selectAll().execute();
 
@@ -11,7 +11,7 @@ test('a help message outlives a reload, waits offline, and carries the diagnosti
   openPhone,
   server,
 }) => {
-  const maya = await signUpTrainee(server);
+  const maya = await signUpWithRoutine(server);
   const phone = await openPhone({ person: maya });
   await phone.getByRole('button', { name: 'Settings' }).click();
   await button(phone, 'Help').click();
@@ -40,7 +40,7 @@ test('a message is reported, a block hides stored posts and ends a partnership, 
   openPhone,
   server,
 }) => {
-  const maya = await signUpTrainee(server);
+  const maya = await signUpWithRoutine(server);
   const [sam, ada] = [
     await server.signIn({ displayName: 'Sam Reyes' }),
     await server.signIn({ displayName: 'Ada' }),

@@ -3,12 +3,12 @@ import type { Person } from '../server/src/testing';
 import { askToSkip, pair } from '../server/src/testing/partners';
 import { expect, test } from './support';
 import { button } from './support/check-in';
-import { goToDay, signUpTrainee, trainOn } from './support/training';
+import { goToDay, signUpWithRoutine, trainOn } from './support/training';
 
 const FRIDAY = '2027-01-08';
 const card = (phone: Page) => phone.getByRole('article', { name: 'Skip request for Friday 8 January' });
 
-type Server = Parameters<typeof signUpTrainee>[0];
+type Server = Parameters<typeof signUpWithRoutine>[0];
 
 async function partnerOf(server: Server, person: Person) {
   const cleo = await server.signIn({ displayName: 'Cleo' });
@@ -19,7 +19,7 @@ async function partnerOf(server: Server, person: Person) {
 
 /** Friday evening, with Maya at 2/3 and Ben as her partner. */
 async function pairOnFriday(server: Server) {
-  const maya = await signUpTrainee(server);
+  const maya = await signUpWithRoutine(server);
   const ben = await server.signIn({ displayName: 'Ben Adler' });
   await ben.saveRoutine();
   const chatId = await pair(maya, ben);
@@ -106,7 +106,7 @@ test('a declined request shows its note, and can be asked again and withdrawn', 
 });
 
 test('someone with no partner is told why, and can pause instead', async ({ server, openPhone }) => {
-  const phone = await openPhone({ person: await signUpTrainee(server), path: '/skips/new' });
+  const phone = await openPhone({ person: await signUpWithRoutine(server), path: '/skips/new' });
   await expect(phone.getByText('A skip needs a partner')).toBeVisible();
   await button(phone, 'Pause my routine').click();
   await button(phone, 'Pause routine').click();
@@ -117,7 +117,7 @@ test('a week at risk offers one way to ask, and pauses after saying what that do
   server,
   openPhone,
 }) => {
-  const maya = await signUpTrainee(server);
+  const maya = await signUpWithRoutine(server);
   goToDay(server, '2027-01-05');
   const phone = await openPhone({ person: maya });
   await expect(phone.getByText('No partners yet')).toBeVisible();

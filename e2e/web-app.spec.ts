@@ -1,6 +1,6 @@
 import palettes from '../mobile/lib/theme/palettes.json' with { type: 'json' };
 import { expect, test } from './support';
-import { signUpTrainee } from './support/training';
+import { signUpWithRoutine } from './support/training';
 
 test('the web app reopens at any address while the server is down', async ({ server, openPhone }) => {
   const phone = await openPhone({ installed: true });
@@ -43,7 +43,7 @@ test('icons follow a change of colour scheme that comes just as a screen is draw
   server,
   openPhone,
 }) => {
-  const phone = await openPhone({ person: await signUpTrainee(server) });
+  const phone = await openPhone({ person: await signUpWithRoutine(server) });
   const bell = phone.getByRole('button', { name: /^Inbox/ });
   await expect(bell.locator('svg')).toHaveAttribute('stroke', palettes.light.foreground);
 

@@ -11,7 +11,7 @@ import { TickingClock } from '../e2e/support/clock';
 import { launchPhone, moveTo } from '../e2e/support/phone';
 import { TestServer, northOfGym } from '../server/src/testing';
 import { Chance, inTurn } from './demo/chance';
-import { makeCrew } from './demo/folder';
+import { makeDemo } from './demo/folder';
 import { drawPhotos } from './demo/photos';
 import { ensureChromium } from './lib/chromium';
 import { ROOT_DIR } from './lib/paths';
@@ -132,7 +132,7 @@ await runScript(async () => {
   const WEB_DIR = await webFolder();
   const folder = await mkdtemp(join(tmpdir(), 'fitness-screenshots-'));
   try {
-    const DATA_DIR = await makeCrew(folder, Date.parse(TAKEN_AT), ZONE);
+    const DATA_DIR = await makeDemo(folder, Date.parse(TAKEN_AT), ZONE);
     const server = await TestServer.start(new TickingClock(TAKEN_AT), { DATA_DIR, WEB_DIR });
     try {
       const browser = await launchWithCamera(folder);

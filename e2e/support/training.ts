@@ -8,7 +8,7 @@ type Server = TestServer<TickingClock>;
 export const FIRST_MONDAY = '2027-01-04';
 
 /** Trains on Monday, Wednesday and Friday, at one saved place. */
-export async function signUpTrainee(server: Server): Promise<Person> {
+export async function signUpWithRoutine(server: Server): Promise<Person> {
   const person = await server.signIn({ displayName: 'Maya Okafor' });
   await person.saveRoutine();
   await person.savePlace();

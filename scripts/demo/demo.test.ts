@@ -4,7 +4,7 @@ import { DAY_MS, DEMO_EMAIL, addWeeks, weekIdOf } from '@fitness/core';
 import { expect, onTestFinished, test } from 'vitest';
 import { createStorage, northOfGym } from '../../server/src/testing';
 import { serverForTest } from '../../server/src/testing/vitest';
-import { findFreshCrew, makeCrew } from './folder';
+import { findFreshDemo, makeDemo } from './folder';
 import { FRESH_FOR_DAYS } from './seed';
 
 async function emptyFolder() {
@@ -26,12 +26,12 @@ test.each(STARTS)('a demo made at %s in %s has a lived-in crew', async (instant,
   const root = await emptyFolder();
   const nowMs = Date.parse(instant);
   await mkdir(join(root, 'unfinished-by-an-interrupted-run'));
-  expect(await findFreshCrew(root, nowMs)).toBeUndefined();
+  expect(await findFreshDemo(root, nowMs)).toBeUndefined();
 
-  const folder = await makeCrew(root, nowMs, zone);
+  const folder = await makeDemo(root, nowMs, zone);
   expect(await readdir(root)).toHaveLength(1);
-  expect(await findFreshCrew(root, nowMs + 2 * DAY_MS)).toBe(folder);
-  expect(await findFreshCrew(root, nowMs + FRESH_FOR_DAYS * DAY_MS)).toBeUndefined();
+  expect(await findFreshDemo(root, nowMs + 2 * DAY_MS)).toBe(folder);
+  expect(await findFreshDemo(root, nowMs + FRESH_FOR_DAYS * DAY_MS)).toBeUndefined();
 
   const server = await serverForTest({ DATA_DIR: folder, DATABASE_URL: '' });
   server.clock.set(nowMs);

@@ -14,7 +14,7 @@ async function namesIn(root: string, prefix: string): Promise<string[]> {
 }
 
 /** The data folder of a crew that was made lately, if there is one. */
-export async function findFreshCrew(root: string, nowMs: number): Promise<string | undefined> {
+export async function findFreshDemo(root: string, nowMs: number): Promise<string | undefined> {
   const fresh = (await namesIn(root, FINISHED)).find((name) => {
     const ageDays = daysBetween(name.slice(FINISHED.length), utcDateOf(nowMs));
     return ageDays >= 0 && ageDays < FRESH_FOR_DAYS;
@@ -23,7 +23,7 @@ export async function findFreshCrew(root: string, nowMs: number): Promise<string
 }
 
 /** Returns the new data folder. It gets its name last, so an interrupted run leaves nothing that would be served. */
-export async function makeCrew(root: string, nowMs: number, homeZone: string): Promise<string> {
+export async function makeDemo(root: string, nowMs: number, homeZone: string): Promise<string> {
   await mkdir(root, { recursive: true, mode: 0o700 });
   const draft = await mkdtemp(join(root, UNFINISHED));
   const server = await TestServer.start(new MovableClock(nowMs), { DATA_DIR: draft, DATABASE_URL: '' });

@@ -15,11 +15,11 @@ import { instantIn, wallClockIn } from '../../server/src/platform/zones';
 import { bookHoliday } from '../../server/src/testing/holidays';
 import { askToSkip } from '../../server/src/testing/partners';
 import { type Chance, inTurn } from './chance';
-import { type Chat, type Crew, type Member, othersIn, partnersOf } from './crew';
-import { CHEERS, CREW_TALK, type Exchange, PARTNER_TALK, SKIP_NOTES, SKIP_REASONS } from './lines';
+import { type Chat, type DemoGroup, type Member, othersIn, partnersOf } from './group';
+import { CHEERS, GROUP_TALK, type Exchange, PARTNER_TALK, SKIP_NOTES, SKIP_REASONS } from './lines';
 import type { Happening } from './timeline';
 
-const CREW_TALKS_EVERY_MS = 1.5 * DAY_MS;
+const GROUP_TALKS_EVERY_MS = 1.5 * DAY_MS;
 const PARTNERS_TALK_EVERY_MS = 9 * DAY_MS;
 /** What came later than this before the end is left unread. */
 const UNREAD_FOR_MS = 14 * HOUR_MS;
@@ -31,7 +31,7 @@ const MOST_CHEERS = 2;
 const ANSWERS = ['approved', 'approved', 'declined', 'approved', 'unanswered'] as const;
 
 export interface Life {
-  crew: Crew;
+  group: DemoGroup;
   chance: Chance;
   fromMs: number;
   untilMs: number;
@@ -42,13 +42,13 @@ export interface Life {
 
 const soonAfter = ({ chance }: Life, atMs: number): number => atMs + chance.between(3, 40) * MINUTE_MS;
 
-async function checkIn({ crew, chance }: Life, member: Member, photoKey: string): Promise<void> {
+async function checkIn({ group, chance }: Life, member: Member, photoKey: string): Promise<void> {
   const { person } = member;
   await person.checkIn({ photoKey });
-  const { messages } = await person.call('listMessages', { params: crew, query: { limit: 1 } });
+  const { messages } = await person.call('listMessages', { params: group, query: { limit: 1 } });
   for (let cheers = chance.between(0, MOST_CHEERS); cheers > 0; cheers -= 1) {
     const body = { messageId: inTurn(messages, 0).id, emoji: chance.pick(CHEERS) };
-    await chance.pick(othersIn(crew, member)).person.call('addReaction', { body });
+    await chance.pick(othersIn(group, member)).person.call('addReaction', { body });
   }
 }
 
@@ -63,8 +63,8 @@ function train(life: Life, member: Member, atMs: number): Happening {
 }
 
 function skip(life: Life, member: Member, date: DateString, atMs: number): Happening {
-  const { crew, chance } = life;
-  const partner = chance.pick(partnersOf(crew, member)).person;
+  const { group, chance } = life;
+  const partner = chance.pick(partnersOf(group, member)).person;
   // Someone who never misses has earned a yes.
   const decision = member.misses === 0 ? 'approved' : chance.pick(ANSWERS);
   return {
@@ -146,25 +146,25 @@ function talkIn(life: Life, chat: Chat, lines: Exchange[], everyMs: number): Hap
   });
 }
 
-async function readEverything(crew: Crew): Promise<void> {
-  for (const { chatId, members } of [crew, ...crew.partnerships]) {
+async function readEverything(group: DemoGroup): Promise<void> {
+  for (const { chatId, members } of [group, ...group.partnerships]) {
     for (const { person } of members) {
       const params = { chatId };
       const { changeSeq } = await person.call('listMessages', { params, query: { limit: 1 } });
       await person.call('markChatRead', { params, body: { seq: changeSeq } });
     }
   }
-  for (const { person } of crew.members)
+  for (const { person } of group.members)
     await person.call('markNotificationsRead', { body: { position: Number.MAX_SAFE_INTEGER } });
 }
 
 /** What a crew does over a stretch of time, all of it through the API. */
 export function happeningsOf(life: Life): Happening[] {
-  const { crew, untilMs } = life;
+  const { group, untilMs } = life;
   return [
-    ...crew.members.flatMap((member) => trainingOf(life, member)),
-    ...talkIn(life, crew, CREW_TALK, CREW_TALKS_EVERY_MS),
-    ...crew.partnerships.flatMap((chat) => talkIn(life, chat, PARTNER_TALK, PARTNERS_TALK_EVERY_MS)),
-    { atMs: untilMs - UNREAD_FOR_MS, act: () => readEverything(crew) },
+    ...group.members.flatMap((member) => trainingOf(life, member)),
+    ...talkIn(life, group, GROUP_TALK, GROUP_TALKS_EVERY_MS),
+    ...group.partnerships.flatMap((chat) => talkIn(life, chat, PARTNER_TALK, PARTNERS_TALK_EVERY_MS)),
+    { atMs: untilMs - UNREAD_FOR_MS, act: () => readEverything(group) },
   ];
 }

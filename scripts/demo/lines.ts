@@ -1,7 +1,7 @@
 /** A message, and someone else's reply to it. */
 export type Exchange = readonly [opener: string, reply: string];
 
-export const CREW_TALK: Exchange[] = [
+export const GROUP_TALK: Exchange[] = [
   ['Who else nearly hit snooze today?', 'Twice. Then I remembered you would all see it.'],
   ['New personal best this week 🎉', 'All those early starts are paying off.'],
   ['Stairs are not my friend today.', 'Walk down backwards. Nobody will ask.'],

@@ -5,7 +5,7 @@ import type { MovableClock, TestServer } from '../../server/src/testing';
 import { askToSkip } from '../../server/src/testing/partners';
 import { CAST, zonesAround } from './cast';
 import { Chance, inTurn } from './chance';
-import { type CrewPlan, type Member, foundCrew } from './crew';
+import { type GroupPlan, type Member, startGroup } from './group';
 import { happeningsOf } from './life';
 import { drawPhotos } from './photos';
 import { type Happening, play } from './timeline';
@@ -25,7 +25,7 @@ const OFFERS = [
   { brand: 'Imaginary Oats (demo)', text: 'A free bag of make-believe porridge', code: 'DEMO-OATS' },
 ];
 
-function crewPlan(homeZone: string): CrewPlan {
+function groupPlan(homeZone: string): GroupPlan {
   const zones = zonesAround(homeZone);
   return {
     name: 'Demo Crew',
@@ -62,15 +62,15 @@ export async function seedDemo(server: TestServer<MovableClock>, homeZone: strin
   server.clock.set(fromMs);
 
   const chance = new Chance(SEED);
-  const crew = await foundCrew(server, crewPlan(homeZone));
-  const [visitor, partner] = [inTurn(crew.members, 0), inTurn(crew.members, 1)];
-  const albums = await Promise.all(crew.members.map(({ scene }) => drawPhotos(scene, chance)));
+  const group = await startGroup(server, groupPlan(homeZone));
+  const [visitor, partner] = [inTurn(group.members, 0), inTurn(group.members, 1)];
+  const albums = await Promise.all(group.members.map(({ scene }) => drawPhotos(scene, chance)));
   const happenings = happeningsOf({
-    crew,
+    group,
     chance,
     fromMs,
     untilMs,
-    photoOf: (member) => chance.pick(inTurn(albums, crew.members.indexOf(member))),
+    photoOf: (member) => chance.pick(inTurn(albums, group.members.indexOf(member))),
     leavesTodayOpen: visitor,
   });
   await play(server, [...happenings, waitingRequest(partner, visitor, untilMs)], untilMs);
@@ -82,5 +82,5 @@ export async function seedDemo(server: TestServer<MovableClock>, homeZone: strin
   for (const { id } of (await visitor.person.call('listPlaces')).places)
     await visitor.person.call('deletePlace', { params: { id } });
   // An address always gets the same token, so a browser left signed in to an earlier crew must be turned away.
-  for (const { person } of crew.members) await person.call('signOut');
+  for (const { person } of group.members) await person.call('signOut');
 }

@@ -3,7 +3,7 @@ import { sha256 } from './hashing';
 import type { Job } from './jobs';
 import { tooMany } from './refusal';
 import type { Clock } from './clock';
-import type { Reading } from './transaction';
+import type { ReadContext } from './transaction';
 
 /** Counts each user's requests and socket events. It lives in memory, so each process counts its own. */
 export function perMinuteLimiter(limit: number, clock: Clock): (userId: string) => void {
@@ -32,7 +32,7 @@ export interface Allowance {
  * Returns a way to give the attempt back.
  */
 export async function spendAttempt(
-  { db, nowMs }: Reading,
+  { db, nowMs }: ReadContext,
   { key, perHour, message }: Allowance,
 ): Promise<() => Promise<unknown>> {
   const hour = Math.floor(nowMs / HOUR_MS);

@@ -12,7 +12,7 @@ export function createRealtime(corsOrigins: string[] | undefined): Server {
 }
 
 /** Sends an event to these users' open apps, once the transaction has committed. */
-export function tell<Name extends ServerEventName>(
+export function emitAfterCommit<Name extends ServerEventName>(
   tx: Tx,
   userIds: readonly string[],
   name: Name,

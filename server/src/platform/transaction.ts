@@ -2,13 +2,13 @@ import type { Db } from './database/tables';
 import type { Services } from './services';
 
 /** What a query needs: somewhere to read, and the one instant that it is answered for. */
-export interface Reading {
+export interface ReadContext {
   db: Db;
   nowMs: number;
 }
 
 /** One command's transaction. It has no other services: on SQLite, using the pool in here would deadlock. */
-export interface Tx extends Reading {
+export interface Tx extends ReadContext {
   /** For what must not happen if the command is rolled back. A failure is logged, not thrown. */
   afterCommit(effect: (services: Services) => unknown): void;
 }
@@ -22,7 +22,7 @@ const codeOf = (error: unknown): string => (error as NodeJS.ErrnoException).code
 /** A write referred to a row, such as a user's, that was deleted after the command had read it. */
 export const lostToDeletion = (error: unknown): boolean => FOREIGN_KEY_FAILURES.includes(codeOf(error));
 
-export function reading({ db, clock }: Services): Reading {
+export function readContext({ db, clock }: Services): ReadContext {
   return { db, nowMs: clock.nowMs() };
 }
 

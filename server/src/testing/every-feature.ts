@@ -5,7 +5,7 @@ import { setGoal } from '../features/challenge/challenge';
 import { addOffer } from '../features/offers/offers';
 import type { MovableClock } from './clock';
 import { findContacts } from './contacts';
-import { type TestGroup, formGroup, inviteTo, leave, traineesIn } from './groups';
+import { type TestGroup, formGroup, inviteTo, leave, usersIn } from './groups';
 import type { IdentityProvider } from './identity-provider';
 import { react, say } from './messages';
 import { askToSkip, decide, pair } from './partners';
@@ -139,7 +139,7 @@ export async function useEveryFeature(server: Server, provider: IdentityProvider
   const ada = await server.signIn({ email: ADA.email, displayName: ADA.displayName });
   await ada.saveRoutine();
   await signInEveryWay(server, provider);
-  const { Ben: ben, Cat: cat, Dan: dan } = await traineesIn(server, { Ben: 'UTC', Cat: 'UTC', Dan: 'UTC' });
+  const { Ben: ben, Cat: cat, Dan: dan } = await usersIn(server, { Ben: 'UTC', Cat: 'UTC', Dan: 'UTC' });
   const community = {
     ada,
     ben,

@@ -39,7 +39,7 @@ export async function inviteTo(member: Person, { id }: TestGroup): Promise<{ tok
 }
 
 /** People with the usual routine, by name, each in the zone given. */
-export async function traineesIn<Name extends string>(
+export async function usersIn<Name extends string>(
   server: Host,
   zones: Record<Name, string>,
 ): Promise<Record<Name, Person>> {

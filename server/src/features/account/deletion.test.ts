@@ -5,14 +5,14 @@ import { schedule } from '../../platform/jobs';
 import { findContacts } from '../../testing/contacts';
 import { listPhotoFiles, readEveryTable } from '../../testing/contents';
 import { ADA, OTHERS_WORD, useEveryFeature } from '../../testing/every-feature';
-import { formGroup, leaderboardOf, traineesIn } from '../../testing/groups';
+import { formGroup, leaderboardOf, usersIn } from '../../testing/groups';
 import { messagesIn, say } from '../../testing/messages';
 import { askToSkip, decide, pair } from '../../testing/partners';
 import { listen } from '../../testing/sockets';
 import { serverForTest, serverWithProviders } from '../../testing/vitest';
 import { unzip } from '../../testing/zip';
 import { readPhotoKeys } from '../photos/photos';
-import { DAILY_REVIEW } from '../training/reviews';
+import { DAILY_REVIEW } from '../../domain/training/reviews';
 
 async function community() {
   const { server, provider } = await serverWithProviders();
@@ -142,7 +142,7 @@ test.each([0, 3, 8])(
   'writes that race a deletion are done or refused cleanly (after %i)',
   async (delayedBy) => {
     const server = await serverForTest();
-    const { ada, ben, cat, dan } = await traineesIn(server, {
+    const { ada, ben, cat, dan } = await usersIn(server, {
       ada: 'UTC',
       ben: 'UTC',
       cat: 'UTC',

@@ -5,13 +5,13 @@ import type { Services } from '../../platform/services';
 import { type Tx, transact } from '../../platform/transaction';
 import { untallyCheckInsOf } from '../challenge/challenge';
 import { eraseFromChats } from '../chats/erasure';
-import { readCrewsOf } from '../groups/crews';
+import { readGroupsOf } from '../../domain/groups/groups';
 import { dropMember } from '../groups/membership';
 import { lockFinalised } from '../leaderboard/finals';
-import { readPairings } from '../partners/pairings';
+import { readPairings } from '../../domain/partners/pairings';
 import { erasePhotos, readPhotoKeys, removePhotoFiles } from '../photos/photos';
 import { withdrawPendingBetween } from '../skips/withdrawals';
-import { lockTrainee } from '../training/trainee';
+import { lockUser } from '../../domain/training/users';
 import { revokeAppleGrants } from './apple-grants';
 
 // An upload that is under way may write its files after the deletion, so they are removed again this much later.
@@ -33,11 +33,11 @@ async function lockWithPartners({ db }: Tx, userId: string): Promise<void> {
 
 async function leaveEveryone(tx: Tx, userId: string): Promise<void> {
   for (const { partnerId } of await readPairings(tx.db, userId)) {
-    await withdrawPendingBetween(tx, await lockTrainee(tx, partnerId), userId);
+    await withdrawPendingBetween(tx, await lockUser(tx, partnerId), userId);
   }
-  for (const { id } of await readCrewsOf(tx, userId)) {
-    const crew = await lockFinalised(tx, id);
-    if (crew) await dropMember(tx, crew, userId);
+  for (const { id } of await readGroupsOf(tx, userId)) {
+    const group = await lockFinalised(tx, id);
+    if (group) await dropMember(tx, group, userId);
   }
   // Skips that they approved stay, so that nobody's streak changes, but without their words.
   await tx.db.updateTable('skipRequests').set({ note: null }).where('partnerId', '=', userId).execute();

@@ -2,10 +2,10 @@ import { Readable } from 'node:stream';
 import { finished } from 'node:stream/promises';
 import { ZipFile } from 'yazl';
 import type { Services } from '../../platform/services';
-import type { Reading } from '../../platform/transaction';
+import type { ReadContext } from '../../platform/transaction';
 import { fileNameOf, readPhoto } from '../photos/photos';
-import { selectSkips, skipRequestOf } from '../skips/views';
-import { readRoutineHistory } from '../training/facts';
+import { selectSkips, skipRequestOf } from '../../domain/skips/views';
+import { readRoutineHistory } from '../../domain/training/facts';
 import { ME_COLUMNS } from './sessions';
 
 const OWN_TABLES = [
@@ -21,7 +21,7 @@ const OWN_TABLES = [
   'finalRows',
 ] as const;
 
-async function readOwnRows({ db, nowMs }: Reading, userId: string): Promise<Record<string, unknown>> {
+async function readOwnRows({ db, nowMs }: ReadContext, userId: string): Promise<Record<string, unknown>> {
   const rows: Record<string, unknown> = {
     profile: await db
       .selectFrom('users')

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DEFAULT_DISPLAY_NAME, EMPTY_LEDGER, type Me, type SignedIn } from '@fitness/core';
-import { found, prepared } from '../../platform/database/prepared';
+import { firstOrThrow, prepared } from '../../platform/database/prepared';
 import { randomToken, sha256 } from '../../platform/hashing';
 import type { Authenticate } from '../../platform/http/handlers';
 import { signedOut } from '../../platform/refusal';
@@ -53,5 +53,5 @@ const findSession = prepared((db, tokenHash: string) =>
 export const authenticate: Authenticate = async ({ db, settings }, token) => {
   // Anyone can work out a demo token, so none outlives the setting that issued it.
   if (token.startsWith(DEMO_TOKEN_PREFIX) && !settings.DEMO_SIGN_IN) throw signedOut();
-  return found(await findSession(db, sha256(token)), signedOut);
+  return firstOrThrow(await findSession(db, sha256(token)), signedOut);
 };

@@ -4,7 +4,7 @@ import { sha256 } from '../../platform/hashing';
 import { spendAttempt } from '../../platform/rate-limits';
 import { invalid } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
-import { reading, transact } from '../../platform/transaction';
+import { readContext, transact } from '../../platform/transaction';
 import { accountFor, startSession } from './sessions';
 
 const CODE_MINUTES = 10;
@@ -22,7 +22,7 @@ async function spendCodeAllowance(
 ): Promise<() => Promise<unknown>> {
   const message = 'Too many codes were asked for. Use the last one, or try again in an hour.';
   const spend = (key: string, perHour: number): ReturnType<typeof spendAttempt> =>
-    spendAttempt(reading(services), { key: `sign-in:${key}`, perHour, message });
+    spendAttempt(readContext(services), { key: `sign-in:${key}`, perHour, message });
   const refundAtAddress = await spend(`${email}:${ip}`, CODES_PER_HOUR.personAtAddress);
   await spend(ip, CODES_PER_HOUR.address);
   const refundPerson = await spend(email, CODES_PER_HOUR.person);

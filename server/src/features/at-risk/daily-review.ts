@@ -9,12 +9,12 @@ import {
 import type { Job } from '../../platform/jobs';
 import type { Tx } from '../../platform/transaction';
 import { instantIn } from '../../platform/zones';
-import { notify } from '../notifications/inbox';
-import { readPairings } from '../partners/pairings';
-import { type Trainee, findTrainee, lockTrainee } from '../training/trainee';
-import { DAILY_REVIEW } from '../training/reviews';
+import { notify } from '../../domain/notifications/inbox';
+import { readPairings } from '../../domain/partners/pairings';
+import { type User, findUser, lockUser } from '../../domain/training/users';
+import { DAILY_REVIEW } from '../../domain/training/reviews';
 
-async function alertIfAtRisk(tx: Tx, { id, displayName, ledger, moment }: Trainee): Promise<void> {
+async function alertIfAtRisk(tx: Tx, { id, displayName, ledger, moment }: User): Promise<void> {
   const { risk, week } = standingOf(ledger, moment);
   if (!risk) return;
 
@@ -26,7 +26,7 @@ async function alertIfAtRisk(tx: Tx, { id, displayName, ledger, moment }: Traine
     ...describeOwnRisk(risk, week),
   });
   // Ending a partnership takes this lock too, so that no alert reaches someone who has just left.
-  await lockTrainee(tx, id);
+  await lockUser(tx, id);
   const wording = describePartnerRisk(risk, week.shortfall, displayName);
   for (const { partnerId, chatId } of await readPairings(tx.db, id)) {
     await notify(tx, [partnerId], {
@@ -42,14 +42,14 @@ async function alertIfAtRisk(tx: Tx, { id, displayName, ledger, moment }: Traine
 export const dailyReviewJob: Job = {
   kind: DAILY_REVIEW,
   async run(tx, userId) {
-    const trainee = await findTrainee(tx, userId);
+    const user = await findUser(tx, userId);
     // A review that ran during its user's deletion has scheduled one more.
-    if (!trainee) return;
-    const { timezone, moment } = trainee;
+    if (!user) return;
+    const { timezone, moment } = user;
     const dueTodayMs = instantIn(timezone, moment.today, AT_RISK_ALERT_TIME);
     if (tx.nowMs < dueTodayMs) return dueTodayMs;
 
-    await alertIfAtRisk(tx, trainee);
+    await alertIfAtRisk(tx, user);
     return instantIn(timezone, addDays(moment.today, 1), AT_RISK_ALERT_TIME);
   },
 };

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { findContacts } from '../../testing/contacts';
 import { readEveryTable } from '../../testing/contents';
-import { crewIn } from '../../testing/crews';
+import { groupIn } from '../../testing/group-scene';
 import { trainAt } from '../../testing/groups';
 import { messagesIn, react, say } from '../../testing/messages';
 import { askToSkip, pair } from '../../testing/partners';
@@ -12,7 +12,7 @@ import { runJobsAt } from '../../testing/vitest';
 const [ADAS, BENS] = ['+447400000001', '+447400000002'];
 
 const about = ({ id }) => ({ params: { userId: id } });
-const crew = () => crewIn({ ada: 'UTC', ben: 'UTC', cat: 'UTC' });
+const crew = () => groupIn({ ada: 'UTC', ben: 'UTC', cat: 'UTC' });
 
 test('a block ends a partnership, and no route makes another until it is lifted', async () => {
   const { server, ada, ben } = await crew();

@@ -10,8 +10,8 @@ import {
 import { sql } from 'kysely';
 import { prepared } from '../../platform/database/prepared';
 import type { Db } from '../../platform/database/tables';
-import type { Reading } from '../../platform/transaction';
-import { readTrainee } from '../training/trainee';
+import type { ReadContext } from '../../platform/transaction';
+import { readUser } from '../../domain/training/users';
 
 const SETTLED_COMMUNITY_PEOPLE = 20;
 
@@ -104,9 +104,12 @@ export async function setGoal(db: Db, monday: DateString, goal: number): Promise
     .execute();
 }
 
-export async function readChallenge(source: Reading, userId: string): Promise<RouteResponse<'getChallenge'>> {
+export async function readChallenge(
+  source: ReadContext,
+  userId: string,
+): Promise<RouteResponse<'getChallenge'>> {
   const { db } = source;
-  const { ledger, moment } = await readTrainee(source, userId);
+  const { ledger, moment } = await readUser(source, userId);
   const { id, monday, sessions } = standingOf(ledger, moment).week;
   const { progress } = await db
     .selectFrom('checkInTallies')

@@ -1,7 +1,7 @@
 import type { Handlers } from '../../platform/http/handlers';
-import { reading } from '../../platform/transaction';
+import { readContext } from '../../platform/transaction';
 import { readChallenge } from './challenge';
 
 export const challengeHandlers = {
-  getChallenge: ({ userId }, services) => readChallenge(reading(services), userId),
+  getChallenge: ({ userId }, services) => readChallenge(readContext(services), userId),
 } satisfies Partial<Handlers>;

@@ -1,9 +1,16 @@
 import type { Message, ParsedRouteRequest } from '@fitness/core';
 import { conflict, idTaken, notFound } from '../../platform/refusal';
 import type { Tx } from '../../platform/transaction';
-import { type Viewer, nextSeq, noSuchChat, readViewer } from './members';
-import { destinationOf, post, republish } from './posting';
-import { type MessageRow, excerptOf, maySee, seenBy, selectMessages, withAttachments } from './views';
+import { type Viewer, nextSeq, noSuchChat, readViewer } from '../../domain/chats/members';
+import { destinationOf, post, republish } from '../../domain/chats/posting';
+import {
+  type MessageRow,
+  excerptOf,
+  maySee,
+  seenBy,
+  selectMessages,
+  withAttachments,
+} from '../../domain/chats/views';
 
 const MAX_REACTIONS_EACH = 10;
 

@@ -1,7 +1,7 @@
 import { notFound } from '../../platform/refusal';
 import type { Tx } from '../../platform/transaction';
-import { announceMembers, nextSeq, readMembers } from './members';
-import { readClosedChatIds } from './queries';
+import { announceMembers, nextSeq, readMembers } from '../../domain/chats/members';
+import { readClosedChatIds } from '../../domain/chats/queries';
 
 /** Empties all that a user wrote, in chats that they have left too, and tells each chat's apps to reload it. */
 export async function eraseFromChats(tx: Tx, userId: string): Promise<void> {

@@ -1,17 +1,17 @@
 import type { Handlers } from '../../platform/http/handlers';
-import { reading, transact } from '../../platform/transaction';
+import { readContext, transact } from '../../platform/transaction';
 import { addReaction, markRead, removeReaction, sendMessage } from './commands';
 import { deleteClosedChat } from './erasure';
-import { readChanges, readChat, readPage } from './queries';
+import { readChanges, readChat, readPage } from '../../domain/chats/queries';
 
 export const chatHandlers = {
   getChat: ({ userId, params }, { db }) => readChat(db, params.chatId, userId),
 
   listMessages: ({ userId, params, query }, services) =>
-    readPage(reading(services), params.chatId, userId, query),
+    readPage(readContext(services), params.chatId, userId, query),
 
   listChatChanges: ({ userId, params, query }, services) =>
-    readChanges(reading(services), params.chatId, userId, query.after),
+    readChanges(readContext(services), params.chatId, userId, query.after),
 
   deleteClosedChat: ({ userId, params }, services) =>
     transact(services, (tx) => deleteClosedChat(tx, userId, params.chatId)),

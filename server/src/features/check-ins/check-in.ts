@@ -8,22 +8,22 @@ import {
   isVerified,
   judgeCheckIn,
 } from '@fitness/core';
-import { found, prepared } from '../../platform/database/prepared';
+import { firstOrThrow, prepared } from '../../platform/database/prepared';
 import { type Tables, flagOf } from '../../platform/database/tables';
 import { idTaken, invalid } from '../../platform/refusal';
 import type { Tx } from '../../platform/transaction';
 import { wallClockIn } from '../../platform/zones';
 import { tallyCheckIn } from '../challenge/challenge';
-import { republishCards } from '../chats/posting';
+import { republishCards } from '../../domain/chats/posting';
 import { alertOvertaken } from '../leaderboard/overtaking';
 import { awardMedals } from '../medals/medals';
 import { claimPhoto } from '../photos/photos';
 import { type SavedPlace, readPlaces } from '../places/places';
 import { withdrawForTraining } from '../skips/withdrawals';
-import { refreshLedger } from '../training/facts';
-import { type Trainee, lockTrainee } from '../training/trainee';
+import { refreshLedger } from '../../domain/training/facts';
+import { type User, lockUser } from '../../domain/training/users';
 import { shareCheckIn } from './sharing';
-import { checkInOf } from './views';
+import { checkInOf } from '../../domain/check-ins/views';
 
 type CheckInRow = Tables['checkIns'];
 type Answer = RouteResponse<'createCheckIn'>;
@@ -47,8 +47,8 @@ function refuseUntimely(capturedAtMs: number, nowMs: number): void {
   }
 }
 
-function judgedRow(trainee: Trainee, places: SavedPlace[], input: CheckInInput): CheckInRow {
-  const { timezone, ledger, moment } = trainee;
+function judgedRow(user: User, places: SavedPlace[], input: CheckInInput): CheckInRow {
+  const { timezone, ledger, moment } = user;
   const capturedAtMs = Date.parse(input.capturedAt);
   refuseUntimely(capturedAtMs, moment.nowMs);
 
@@ -61,7 +61,7 @@ function judgedRow(trainee: Trainee, places: SavedPlace[], input: CheckInInput):
   );
   return {
     id: input.id,
-    userId: trainee.id,
+    userId: user.id,
     photoKey: input.photoKey,
     lat: input.lat,
     lng: input.lng,
@@ -107,25 +107,25 @@ const insertCheckIn = prepared((db, row: CheckInRow) =>
 );
 
 export async function checkIn(tx: Tx, userId: string, input: CheckInInput): Promise<Answer> {
-  const [trainee, [earlier], places] = await Promise.all([
-    lockTrainee(tx, userId),
+  const [user, [earlier], places] = await Promise.all([
+    lockUser(tx, userId),
     selectOwn(tx.db, { id: input.id, userId }),
     readPlaces(tx.db, userId),
   ]);
   if (earlier) return answerOf(earlier);
 
-  const row = judgedRow(trainee, places, input);
+  const row = judgedRow(user, places, input);
   const counts = row.verdict === 'counted';
-  const displaces = counts && trainee.ledger.facts.sessions.some(({ date }) => date === row.date);
+  const displaces = counts && user.ledger.facts.sessions.some(({ date }) => date === row.date);
   await claimPhoto(tx, userId, input.photoKey);
   if (displaces) await displaceLaterCapture(tx, userId, row.date);
-  found(await insertCheckIn(tx.db, row), idTaken);
+  firstOrThrow(await insertCheckIn(tx.db, row), idTaken);
   if (counts) {
-    await withdrawForTraining(tx, trainee, row.date);
-    await awardMedals(tx, await refreshLedger(tx, trainee));
+    await withdrawForTraining(tx, user, row.date);
+    await awardMedals(tx, await refreshLedger(tx, user));
   }
   await shareCheckIn(tx, checkInOf(row));
-  if (counts) await alertOvertaken(tx, trainee, row.date);
+  if (counts) await alertOvertaken(tx, user, row.date);
   if (counts && !displaces) await tallyCheckIn(tx.db, userId, row.date);
   return answerOf(row);
 }

@@ -1,13 +1,13 @@
 import { expect, test } from 'vitest';
 import { listPhotoFiles } from '../../testing/contents';
-import { crewIn } from '../../testing/crews';
+import { groupIn } from '../../testing/group-scene';
 import { standingsOf } from '../../testing/groups';
 import { messagesIn } from '../../testing/messages';
 import { pair } from '../../testing/partners';
 import { listen } from '../../testing/sockets';
 
 test('removing a photo takes it from everyone and from the store, and keeps the session', async () => {
-  const { server, group, ada, ben } = await crewIn({ ada: 'UTC', ben: 'UTC' });
+  const { server, group, ada, ben } = await groupIn({ ada: 'UTC', ben: 'UTC' });
   await pair(ada, ben);
   const photoKey = await ada.uploadPhoto();
   const params = { id: (await ada.checkIn({ photoKey })).id };

@@ -1,7 +1,7 @@
 import { notFound } from '../../platform/refusal';
 import type { Tx } from '../../platform/transaction';
-import { announceStanding } from '../chats/members';
-import { republishCards } from '../chats/posting';
+import { announceStanding } from '../../domain/chats/members';
+import { republishCards } from '../../domain/chats/posting';
 import { erasePhotos } from '../photos/photos';
 
 /** The check-in itself stays, and still counts. */

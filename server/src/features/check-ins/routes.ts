@@ -1,9 +1,9 @@
 import type { Handlers } from '../../platform/http/handlers';
-import { reading, transact } from '../../platform/transaction';
+import { readContext, transact } from '../../platform/transaction';
 import { checkIn } from './check-in';
 import { removePhoto } from './remove-photo';
 import { readStories } from './stories';
-import { readVisibleCheckIns } from './visibility';
+import { readVisibleCheckIns } from '../../domain/chats/visibility';
 
 export const checkInHandlers = {
   createCheckIn: ({ userId, body }, services) => transact(services, (tx) => checkIn(tx, userId, body)),
@@ -15,5 +15,7 @@ export const checkInHandlers = {
   removeCheckInPhoto: ({ userId, params }, services) =>
     transact(services, (tx) => removePhoto(tx, userId, params.id)),
 
-  listStories: async ({ userId }, services) => ({ stories: await readStories(reading(services), userId) }),
+  listStories: async ({ userId }, services) => ({
+    stories: await readStories(readContext(services), userId),
+  }),
 } satisfies Partial<Handlers>;

@@ -1,8 +1,8 @@
 import type { CheckIn } from '@fitness/core';
-import { tell } from '../../platform/realtime';
+import { emitAfterCommit } from '../../platform/realtime';
 import type { Tx } from '../../platform/transaction';
-import { hides, nextSeqInChatsOf, readMembersInChatsOf } from '../chats/members';
-import { post } from '../chats/posting';
+import { hides, nextSeqInChatsOf, readMembersInChatsOf } from '../../domain/chats/members';
+import { post } from '../../domain/chats/posting';
 
 /** Posts a card in every chat that its author is in. */
 export async function shareCheckIn(tx: Tx, checkIn: CheckIn): Promise<void> {
@@ -18,5 +18,5 @@ export async function shareCheckIn(tx: Tx, checkIn: CheckIn): Promise<void> {
   if (chats.length > 0)
     await post(tx, { chats, members }, { type: 'checkin', senderId, subjectId }, { checkIn });
   const audience = members.filter((member) => !hides(member, senderId));
-  tell(tx, [senderId, ...audience.map(({ userId }) => userId)], 'checkin:posted', checkIn);
+  emitAfterCommit(tx, [senderId, ...audience.map(({ userId }) => userId)], 'checkin:posted', checkIn);
 }

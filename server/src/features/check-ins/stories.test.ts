@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { crewIn } from '../../testing/crews';
+import { groupIn } from '../../testing/group-scene';
 import { trainAt } from '../../testing/groups';
 import { pair } from '../../testing/partners';
 import { serverForTest } from '../../testing/vitest';
@@ -10,18 +10,18 @@ const storiesOf = async (person) =>
   );
 
 test("stories are partners' check-ins, the latest partner first, for 24 hours from capture", async () => {
-  const zones = { ada: 'UTC', ben: 'Pacific/Pago_Pago', cy: 'UTC', crewmate: 'UTC' };
-  const { clock, ada, ben, cy, crewmate } = await crewIn(zones);
+  const zones = { ada: 'UTC', ben: 'Pacific/Pago_Pago', cy: 'UTC', fellowMember: 'UTC' };
+  const { clock, ada, ben, cy, fellowMember } = await groupIn(zones);
   await pair(ada, ben);
   await pair(ada, cy);
   await trainAt(clock, ben, '2027-01-05T01:00Z');
   await trainAt(clock, cy, '2027-01-05T02:00Z', '2027-01-05T04:00Z');
   await ben.checkIn({ capturedAt: '2027-01-05T03:00Z' });
-  await Promise.all([ada.checkIn(), crewmate.checkIn()]);
+  await Promise.all([ada.checkIn(), fellowMember.checkIn()]);
 
   clock.set('2027-01-06T00:59:59Z');
   expect(await storiesOf(ada)).toEqual(['cy 02:00 04:00', 'ben 14:00 16:00']);
-  expect(await storiesOf(crewmate)).toEqual([]);
+  expect(await storiesOf(fellowMember)).toEqual([]);
   clock.set('2027-01-06T01:00Z');
   expect(await storiesOf(ada)).toEqual(['cy 02:00 04:00', 'ben 16:00']);
   clock.set('2027-01-06T03:00Z');

@@ -1,12 +1,12 @@
 import { DAY_MS, type Story, addDays, utcDateOf } from '@fitness/core';
-import type { Reading } from '../../platform/transaction';
-import { SHARED_CHECK_IN_COLUMNS, checkInOf } from './views';
-import { isVisibleTo } from './visibility';
+import type { ReadContext } from '../../platform/transaction';
+import { SHARED_CHECK_IN_COLUMNS, checkInOf } from '../../domain/check-ins/views';
+import { isVisibleTo } from '../../domain/chats/visibility';
 
 const STORY_LASTS_MS = DAY_MS;
 
 /** The partner who checked in last comes first, and each one's check-ins are oldest first. */
-export async function readStories({ db, nowMs }: Reading, userId: string): Promise<Story[]> {
+export async function readStories({ db, nowMs }: ReadContext, userId: string): Promise<Story[]> {
   const sinceMs = nowMs - STORY_LASTS_MS;
   const rows = await db
     .selectFrom('partners')

@@ -2,7 +2,7 @@ import { HOUR_MS, LIMITS } from '@fitness/core';
 import { expect, test } from 'vitest';
 import { findContacts, hashOfNumber } from '../../testing/contacts';
 import { readEveryTable } from '../../testing/contents';
-import { traineesIn } from '../../testing/groups';
+import { usersIn } from '../../testing/groups';
 import { messagesIn } from '../../testing/messages';
 import { alerts } from '../../testing/partners';
 import { serverForTest } from '../../testing/vitest';
@@ -14,7 +14,7 @@ const about = ({ id }) => ({ params: { userId: id } });
 /** Ada has Ben's number, and nobody has Cat's. */
 async function scene() {
   const server = await serverForTest();
-  const people = await traineesIn(server, { ada: 'UTC', ben: 'UTC', cat: 'UTC' });
+  const people = await usersIn(server, { ada: 'UTC', ben: 'UTC', cat: 'UTC' });
   await findContacts(people.ben, BENS);
   await findContacts(people.cat, CATS);
   const matches = await findContacts(people.ada, ADAS, UNKNOWN, ADAS, BENS, UNKNOWN);

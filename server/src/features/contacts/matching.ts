@@ -4,8 +4,8 @@ import type { Db } from '../../platform/database/tables';
 import { randomToken } from '../../platform/hashing';
 import type { Services } from '../../platform/services';
 import type { Tx } from '../../platform/transaction';
-import { isBlockedEitherWay } from '../blocks/queries';
-import { lockTrainee } from '../training/trainee';
+import { isBlockedEitherWay } from '../../domain/blocks/queries';
+import { lockUser } from '../../domain/training/users';
 
 const SECRET_BYTES = 32;
 // Keeps a statement under both databases' limits on parameters.
@@ -56,7 +56,7 @@ export async function matchContacts(
   const indexes = new Map(contactHashes.map((hash, index) => [keyed(hash), index]));
   const rows = [...indexes.keys()].map((hash) => ({ ownerId: userId, hash }));
 
-  await lockTrainee(tx, userId);
+  await lockUser(tx, userId);
   await forgetPhoneNumber(tx, userId);
   await tx.db
     .updateTable('users')

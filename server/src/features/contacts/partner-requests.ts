@@ -2,9 +2,9 @@ import { type Person, appPaths } from '@fitness/core';
 import type { Db } from '../../platform/database/tables';
 import { notFound } from '../../platform/refusal';
 import type { Tx } from '../../platform/transaction';
-import { notify } from '../notifications/inbox';
+import { notify } from '../../domain/notifications/inbox';
 import { lockBoth, noSuchPerson, pairUp } from '../partners/commands';
-import { findPairing } from '../partners/pairings';
+import { findPairing } from '../../domain/partners/pairings';
 import { readMatches } from './matching';
 
 export function readPartnerRequests(

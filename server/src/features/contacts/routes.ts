@@ -1,7 +1,7 @@
 import type { Handlers } from '../../platform/http/handlers';
 import { spendAttempt } from '../../platform/rate-limits';
-import { reading, transact } from '../../platform/transaction';
-import { dropRequestsBetween } from '../partners/pairings';
+import { readContext, transact } from '../../platform/transaction';
+import { dropRequestsBetween } from '../../domain/partners/pairings';
 import { contactSecretOf, forgetPhoneNumber, matchContacts } from './matching';
 import { acceptPartnership, readPartnerRequests, requestPartnership } from './partner-requests';
 
@@ -15,7 +15,7 @@ export const contactHandlers = {
   },
 
   async matchContacts({ userId, body }, services) {
-    await spendAttempt(reading(services), {
+    await spendAttempt(readContext(services), {
       key: `contacts:${userId}`,
       perHour: MATCHES_PER_HOUR,
       message: 'You have searched your contacts several times just now. Try again in an hour.',

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, HOUR_MS } from '@fitness/core';
 import { expect, test } from 'vitest';
-import { crewIn } from '../../testing/crews';
+import { groupIn } from '../../testing/group-scene';
 import { inviteTo, join, leave, remove, standingsOf } from '../../testing/groups';
 import { runJobsAt } from '../../testing/vitest';
 
@@ -19,7 +19,7 @@ const outcomesOf = async (requests) => (await Promise.all(requests.map(outcomeOf
 const crowd = (server, length) => Promise.all(Array.from({ length }, () => server.signIn()));
 
 test('a code has no look-alikes, works as people type it, and makes no partnership', async () => {
-  const { server, group } = await crewIn({ Ada: 'UTC' });
+  const { server, group } = await groupIn({ Ada: 'UTC' });
   const { code, id, chatId } = group;
   expect(code).toMatch(/^[^01258BILOSUVZ]{6}$/);
   const ben = await server.signIn();
@@ -33,7 +33,7 @@ test('a code has no look-alikes, works as people type it, and makes no partnersh
 });
 
 test('ten wrong codes an hour are allowed to each account, and right ones are free', async () => {
-  const { server, clock, group, Ada } = await crewIn({ Ada: 'UTC' });
+  const { server, clock, group, Ada } = await groupIn({ Ada: 'UTC' });
   const [guesser, neighbour] = await crowd(server, 2);
   expect(await outcomesOf(Array.from({ length: 12 }, () => join(guesser, NO_GROUPS_CODE)))).toEqual([
     ...Array(2).fill('too-many-requests'),
@@ -47,7 +47,7 @@ test('ten wrong codes an hour are allowed to each account, and right ones are fr
 });
 
 test.each(['code', 'invite'])('the cap of 20 holds when 30 people join at once by %s', async (way) => {
-  const { server, group, Ada } = await crewIn({ Ada: 'UTC' });
+  const { server, group, Ada } = await groupIn({ Ada: 'UTC' });
   const people = await crowd(server, 30);
   const invites = await Promise.all(people.map(() => inviteTo(Ada, group)));
   const enter = (index) =>
@@ -61,7 +61,7 @@ test.each(['code', 'invite'])('the cap of 20 holds when 30 people join at once b
 });
 
 test('an invite is for one person and 14 days, and neither viewing it nor a member uses it up', async () => {
-  const { server, clock, group, Ada, Ben } = await crewIn(TRIO);
+  const { server, clock, group, Ada, Ben } = await groupIn(TRIO);
   const [params, spare] = [await inviteTo(Ada, group), await inviteTo(Ada, group)];
   const preview = await server.stranger.call('getInvite', { params });
   expect(preview).toMatchObject({ groupName: 'Dawn Patrol', inviter: { displayName: 'Ada' } });
@@ -80,7 +80,7 @@ test('an invite is for one person and 14 days, and neither viewing it nor a memb
 });
 
 test('only the owner removes, which changes the code and ends the member’s links', async () => {
-  const { server, group, Ada, Ben } = await crewIn(TRIO);
+  const { server, group, Ada, Ben } = await groupIn(TRIO);
   const [di, friend] = await crowd(server, 2);
   const used = await inviteTo(Ada, group);
   await accept(di, used);
@@ -99,7 +99,7 @@ test('only the owner removes, which changes the code and ends the member’s lin
 });
 
 test('an invite made at the moment of its maker’s removal lets nobody in', async () => {
-  const { server, group, Ada, Ben } = await crewIn(TRIO);
+  const { server, group, Ada, Ben } = await groupIn(TRIO);
   const friend = await server.signIn();
   for (let round = 0; round < 5; round += 1) {
     let removed = false;
@@ -115,7 +115,7 @@ test('an invite made at the moment of its maker’s removal lets nobody in', asy
 });
 
 test('a group’s id makes one group, sent again or by several people at once', async () => {
-  const { server } = await crewIn({ Ada: 'UTC' });
+  const { server } = await groupIn({ Ada: 'UTC' });
   const people = await crowd(server, 5);
   const body = { id: randomUUID(), name: 'Night Shift' };
   const create = (person) => person.call('createGroup', { body });
@@ -126,7 +126,7 @@ test('a group’s id makes one group, sent again or by several people at once', 
 });
 
 test('someone who rejoins keeps their week and goes to the back, and the longest-standing takes over', async () => {
-  const { group, Ada, Ben, Cy } = await crewIn(TRIO);
+  const { group, Ada, Ben, Cy } = await groupIn(TRIO);
   await Ben.checkIn();
   await Cy.checkIn();
   await leave(Ben, group);
@@ -141,7 +141,7 @@ test('someone who rejoins keeps their week and goes to the back, and the longest
 });
 
 test('when everyone leaves at once the group goes, with its code and its invites', async () => {
-  const { server, group, Ada, Ben, Cy } = await crewIn(TRIO);
+  const { server, group, Ada, Ben, Cy } = await groupIn(TRIO);
   await Ada.checkIn();
   await runJobsAt(server, '2027-01-11T06:00Z');
   const invite = await inviteTo(Cy, group);
@@ -153,7 +153,7 @@ test('when everyone leaves at once the group goes, with its code and its invites
 });
 
 test('groups are listed by their latest message, and then by name', async () => {
-  const { server, Ada } = await crewIn({ Ada: 'UTC' });
+  const { server, Ada } = await groupIn({ Ada: 'UTC' });
   const ben = await server.signIn();
   const create = (name) => Ada.call('createGroup', { body: { id: randomUUID(), name } });
   const groups = [await create('Zumba'), await create('Rowing'), await create('boxing')];
@@ -164,7 +164,7 @@ test('groups are listed by their latest message, and then by name', async () => 
 });
 
 test('a spare link does not undo a removal, and still serves someone else', async () => {
-  const { server, group, Ada, Ben, Cy } = await crewIn(TRIO);
+  const { server, group, Ada, Ben, Cy } = await groupIn(TRIO);
   const spare = await inviteTo(Cy, group);
   await remove(Ada, group, Ben);
   expect(await outcomeOf(accept(Ben, spare))).toBe('invite-invalid');

@@ -3,12 +3,12 @@ import { GROUP_CODE_ALPHABET, GROUP_CODE_LENGTH, LIMITS, type RouteResponse, mon
 import type { Db } from '../../platform/database/tables';
 import { Refusal, conflict, idTaken } from '../../platform/refusal';
 import type { Tx } from '../../platform/transaction';
-import { addMember, announceMembers, createChat } from '../chats/members';
-import { barFromOpenInvites } from '../invites/bars';
+import { addMember, announceMembers, createChat } from '../../domain/chats/members';
+import { barFromOpenInvites } from '../../domain/invites/bars';
 import { checkFinalityAgain, lockFinalised } from '../leaderboard/finals';
-import { forgetAlertsOfChat } from '../notifications/inbox';
-import { type Trainee, lockTrainee } from '../training/trainee';
-import { type Crew, findCrew, findMember, noSuchGroup } from './crews';
+import { forgetAlertsOfChat } from '../../domain/notifications/inbox';
+import { type User, lockUser } from '../../domain/training/users';
+import { type GroupWithMembers, findGroup, findMember, noSuchGroup } from '../../domain/groups/groups';
 
 export function findGroupByCode(db: Db, code: string): Promise<{ id: string } | undefined> {
   return db.selectFrom('groups').select('id').where('code', '=', code).executeTakeFirst();
@@ -20,7 +20,11 @@ async function unusedCode(db: Db): Promise<string> {
   return (await findGroupByCode(db, code)) ? unusedCode(db) : code;
 }
 
-async function admit(tx: Tx, { id, chatId }: Pick<Crew, 'id' | 'chatId'>, newcomer: Trainee): Promise<void> {
+async function admit(
+  tx: Tx,
+  { id, chatId }: Pick<GroupWithMembers, 'id' | 'chatId'>,
+  newcomer: User,
+): Promise<void> {
   const joined = await tx.db
     .selectFrom('chatMembers')
     .innerJoin('groups', 'groups.chatId', 'chatMembers.chatId')
@@ -40,8 +44,8 @@ export async function createGroup(
   userId: string,
   { id, name }: { id: string; name: string },
 ): Promise<RouteResponse<'createGroup'>> {
-  const founder = await lockTrainee(tx, userId);
-  const earlier = await findCrew(tx, id);
+  const founder = await lockUser(tx, userId);
+  const earlier = await findGroup(tx, id);
   if (earlier && !findMember(earlier, userId)) throw idTaken();
   if (earlier) return { id, code: earlier.code, chatId: earlier.chatId };
 
@@ -58,7 +62,7 @@ export async function createGroup(
 }
 
 /** The newcomer must be locked, and the crew too: that is what holds the cap when people join at once. */
-export async function joinCrew(tx: Tx, crew: Crew, newcomer: Trainee): Promise<void> {
+export async function admitToGroup(tx: Tx, crew: GroupWithMembers, newcomer: User): Promise<void> {
   if (crew.members.length >= LIMITS.groupMembers) {
     throw conflict('group-full', `This group is full: it has ${LIMITS.groupMembers} members.`);
   }
@@ -74,15 +78,15 @@ export async function joinByCode(
   groupId: string,
   code: string,
 ): Promise<RouteResponse<'joinGroup'>> {
-  const newcomer = await lockTrainee(tx, userId);
+  const newcomer = await lockUser(tx, userId);
   const crew = await lockFinalised(tx, groupId);
   if (crew?.code !== code) throw wrongCode();
-  if (!findMember(crew, userId)) await joinCrew(tx, crew, newcomer);
+  if (!findMember(crew, userId)) await admitToGroup(tx, crew, newcomer);
   return { id: crew.id, chatId: crew.chatId };
 }
 
 /** The crew must be locked. The last member takes the group with them. */
-export async function dropMember(tx: Tx, crew: Crew, userId: string): Promise<void> {
+export async function dropMember(tx: Tx, crew: GroupWithMembers, userId: string): Promise<void> {
   const { db } = tx;
   const { id: groupId, chatId } = crew;
   await announceMembers(tx, chatId);

@@ -1,6 +1,6 @@
 import type { Handlers } from '../../platform/http/handlers';
 import { type Allowance, spendAttempt } from '../../platform/rate-limits';
-import { reading, transact } from '../../platform/transaction';
+import { readContext, transact } from '../../platform/transaction';
 import { createGroup, findGroupByCode, joinByCode, removeMember, wrongCode } from './membership';
 import { readGroup, readGroups } from './queries';
 
@@ -12,20 +12,20 @@ const wrongCodesAllowed = (userId: string): Allowance => ({
 });
 
 export const groupHandlers = {
-  listGroups: async ({ userId }, services) => ({ groups: await readGroups(reading(services), userId) }),
+  listGroups: async ({ userId }, services) => ({ groups: await readGroups(readContext(services), userId) }),
 
   createGroup: ({ userId, body }, services) => transact(services, (tx) => createGroup(tx, userId, body)),
 
   async joinGroup({ userId, body: { code } }, services) {
     // Spent first and given back after, so that guesses made at once are all counted.
-    const refund = await spendAttempt(reading(services), wrongCodesAllowed(userId));
+    const refund = await spendAttempt(readContext(services), wrongCodesAllowed(userId));
     const group = await findGroupByCode(services.db, code);
     if (!group) throw wrongCode();
     await refund();
     return transact(services, (tx) => joinByCode(tx, userId, group.id, code));
   },
 
-  getGroup: ({ userId, params }, services) => readGroup(reading(services), params.id, userId),
+  getGroup: ({ userId, params }, services) => readGroup(readContext(services), params.id, userId),
 
   removeGroupMember: ({ userId, params }, services) =>
     transact(services, (tx) => removeMember(tx, userId, params.id, params.userId)),

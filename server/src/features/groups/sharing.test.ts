@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { GYM } from '../../testing';
-import { crewIn } from '../../testing/crews';
+import { groupIn } from '../../testing/group-scene';
 import { join, leaderboardOf, leave, remove, standingsOf, trainAt } from '../../testing/groups';
 import { alerts } from '../../testing/partners';
 import { hearEverything, listen } from '../../testing/sockets';
@@ -19,7 +19,7 @@ async function photoStatuses(viewer, checkIns) {
 }
 
 test('proof and photos are for those who were in the group then, and still are', async () => {
-  const { server, clock, group, Ada, Ben } = await crewIn(PAIR);
+  const { server, clock, group, Ada, Ben } = await groupIn(PAIR);
   const cy = await server.signIn({ displayName: 'Cy' });
   await Ada.checkIn();
   await join(cy, group);
@@ -46,14 +46,14 @@ test('proof and photos are for those who were in the group then, and still are',
 });
 
 test('a member gets no proof about someone outside the group', async () => {
-  const { server, group, Ada } = await crewIn(PAIR);
+  const { server, group, Ada } = await groupIn(PAIR);
   const outsider = await server.signIn();
   await outsider.checkIn();
   expect(await proofOf(Ada, group, outsider)).toEqual([]);
 });
 
 test.each(['leaving', 'removal'])('%s cuts off live events and alerts at once', async (how) => {
-  const { server, clock, group, Ada, Ben } = await crewIn(PAIR);
+  const { server, clock, group, Ada, Ben } = await groupIn(PAIR);
   await Ben.checkIn();
   const { socket, heard } = await listen(server, Ben);
   const events = () => heard.map(([event]) => event);

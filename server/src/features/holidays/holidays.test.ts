@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { addWeeks } from '@fitness/core';
 import { expect, test } from 'vitest';
-import { crewIn } from '../../testing/crews';
+import { groupIn } from '../../testing/group-scene';
 import { leaderboardOf, trainAt } from '../../testing/groups';
 import { bookHoliday } from '../../testing/holidays';
 import { alerts, askToSkip, pair } from '../../testing/partners';
@@ -12,7 +12,7 @@ const weekOf = async (person) => (await person.call('getHome')).week;
 const refusal = (code) => ({ code });
 
 test('acceptance check 8: 12-14 overlaps 10-12, and a single day saves', async () => {
-  const { ada, ben } = await crewIn({ ada: 'UTC', ben: 'UTC' });
+  const { ada, ben } = await groupIn({ ada: 'UTC', ben: 'UTC' });
   await bookHoliday(ada, '2027-01-10', '2027-01-12');
   await expect(bookHoliday(ada, '2027-01-12', '2027-01-14')).rejects.toMatchObject({
     code: 'holiday-overlap',
@@ -34,7 +34,7 @@ test('acceptance check 8: 12-14 overlaps 10-12, and a single day saves', async (
 });
 
 test("a holiday lasts one to 30 days, and starts on the user's own today or later", async () => {
-  const { west, east } = await crewIn(
+  const { west, east } = await groupIn(
     { west: 'America/Los_Angeles', east: 'Asia/Tokyo' },
     '2027-01-05T03:00Z',
   );
@@ -50,7 +50,7 @@ test("a holiday lasts one to 30 days, and starts on the user's own today or late
 });
 
 test('of overlapping bookings at the same moment one is kept, and a repeat adds nothing', async () => {
-  const { ada } = await crewIn({ ada: 'UTC' });
+  const { ada } = await groupIn({ ada: 'UTC' });
   const outcomes = await Promise.allSettled(
     ['10', '11', '12', '12'].map((day) => bookHoliday(ada, `2027-01-${day}`, '2027-01-14')),
   );
@@ -62,7 +62,7 @@ test('of overlapping bookings at the same moment one is kept, and a repeat adds 
 });
 
 test("nobody else can read, end, delete or take over a holiday's id", async () => {
-  const { ada, ben } = await crewIn({ ada: 'UTC', ben: 'UTC' });
+  const { ada, ben } = await groupIn({ ada: 'UTC', ben: 'UTC' });
   const params = await bookHoliday(ada, '2027-01-04', '2027-01-06');
   await expect(ben.call('endHoliday', { params, query: {} })).rejects.toMatchObject({ status: 404 });
   await expect(ben.call('previewHolidayRemoval', { params })).rejects.toMatchObject({ status: 404 });
@@ -76,7 +76,7 @@ test("nobody else can read, end, delete or take over a holiday's id", async () =
 });
 
 test('each holiday day takes one off the target, and training on it puts that back', async () => {
-  const { ada, ben, clock } = await crewIn({ ada: 'UTC', ben: 'UTC' });
+  const { ada, ben, clock } = await groupIn({ ada: 'UTC', ben: 'UTC' });
   await pair(ada, ben);
   await bookHoliday(ada, '2027-01-05', '2027-01-06');
   expect(await weekOf(ada)).toMatchObject({ holidays: 2, target: 1, outcome: 'open' });
@@ -91,7 +91,7 @@ test('each holiday day takes one off the target, and training on it puts that ba
 });
 
 test('later weeks never count early, and a covered week raises no alert', async () => {
-  const { ada, server } = await crewIn({ ada: 'UTC' });
+  const { ada, server } = await groupIn({ ada: 'UTC' });
   await bookHoliday(ada, '2027-01-04', '2027-01-24');
   expect((await streakOf(ada)).current).toBe(1);
   await runJobsAt(server, '2027-01-17T12:00Z');
@@ -100,7 +100,7 @@ test('later weeks never count early, and a covered week raises no alert', async 
 });
 
 test('ending keeps the days so far, and frees the rest', async () => {
-  const { ada, clock } = await crewIn({ ada: 'UTC' });
+  const { ada, clock } = await groupIn({ ada: 'UTC' });
   const params = await bookHoliday(ada, '2027-01-05', '2027-01-17');
   await expect(ada.call('endHoliday', { params, query: {} })).rejects.toMatchObject(
     refusal('holiday-not-begun'),
@@ -123,7 +123,7 @@ test('ending keeps the days so far, and frees the rest', async () => {
 });
 
 test('an ending that arrives late takes effect on the day that it was made', async () => {
-  const { ada, server } = await crewIn({ ada: 'UTC' });
+  const { ada, server } = await groupIn({ ada: 'UTC' });
   const params = await bookHoliday(ada, '2027-01-04', '2027-01-30');
   await runJobsAt(server, '2027-01-26T12:00Z');
   await ada.call('endHoliday', { params, query: { on: '2027-01-29' } });
@@ -135,7 +135,7 @@ test('an ending that arrives late takes effect on the day that it was made', asy
 });
 
 test('deleting a holiday in long-settled weeks corrects the streak as previewed, and keeps the medal', async () => {
-  const { ada, server, clock } = await crewIn({ ada: 'UTC' });
+  const { ada, server, clock } = await groupIn({ ada: 'UTC' });
   await ada.saveRoutine({ sessionsPerWeek: 1 });
   const params = await bookHoliday(ada, '2027-01-20');
   for (const week of [0, 1, 3, 4, 5, 6, 7, 8, 9, 10, 11])
@@ -160,7 +160,7 @@ test('deleting a holiday in long-settled weeks corrects the streak as previewed,
 });
 
 test("partners and the leaderboard see someone as covered during that person's own holiday dates", async () => {
-  const { ada, ben, group, clock } = await crewIn({ ada: 'Asia/Tokyo', ben: 'America/Los_Angeles' });
+  const { ada, ben, group, clock } = await groupIn({ ada: 'Asia/Tokyo', ben: 'America/Los_Angeles' });
   await pair(ada, ben);
   await bookHoliday(ada, '2027-01-06', '2027-01-07');
   const rowOfAda = async (week?) =>
@@ -179,7 +179,7 @@ test("partners and the leaderboard see someone as covered during that person's o
 });
 
 test('a booking that waited on a phone keeps its first day until 06:00, and after that what is left', async () => {
-  const { clock, ada, ben } = await crewIn({ ada: 'UTC', ben: 'UTC' });
+  const { clock, ada, ben } = await groupIn({ ada: 'UTC', ben: 'UTC' });
   const book = (person, changes = {}) =>
     person.call('bookHoliday', {
       body: { id: randomUUID(), start: '2027-01-05', end: '2027-01-18', madeOn: '2027-01-05', ...changes },

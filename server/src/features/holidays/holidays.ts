@@ -10,10 +10,10 @@ import {
 } from '@fitness/core';
 import type { Db } from '../../platform/database/tables';
 import { conflict, idTaken, invalid, notFound } from '../../platform/refusal';
-import type { Reading, Tx } from '../../platform/transaction';
+import type { ReadContext, Tx } from '../../platform/transaction';
 import { applyPlanChange } from '../training/commands';
-import { reachingBackTo } from '../training/facts';
-import { lockTrainee, momentOfChangeBy, readTrainee } from '../training/trainee';
+import { withFactsOfWeek } from '../../domain/training/facts';
+import { lockUser, momentOfChangeBy, readUser } from '../../domain/training/users';
 
 export function readHolidays(db: Db, userId: string): Promise<Holiday[]> {
   return db
@@ -37,12 +37,12 @@ export async function bookHoliday(
   userId: string,
   { madeOn, ...asked }: ParsedRouteRequest<'bookHoliday'>['body'],
 ): Promise<Holiday> {
-  const trainee = await lockTrainee(tx, userId);
+  const user = await lockUser(tx, userId);
   const earlier = await findHoliday(tx.db, userId, asked.id);
   if (earlier) return earlier;
-  const moment = momentOfChangeBy(trainee, madeOn);
+  const moment = momentOfChangeBy(user, madeOn);
   const holiday = stillBookable(asked, moment, madeOn);
-  const problem = holidayProblemOf(holiday, trainee.ledger.facts.holidays, moment);
+  const problem = holidayProblemOf(holiday, user.ledger.facts.holidays, moment);
   if (problem) throw invalid(problem.code, problem.message);
 
   await tx.db
@@ -51,16 +51,16 @@ export async function bookHoliday(
     .onConflict((row) => row.doNothing())
     .returning('id')
     .executeTakeFirstOrThrow(idTaken);
-  await applyPlanChange(tx, trainee);
+  await applyPlanChange(tx, user);
   return holiday;
 }
 
 /** `on` is the day on which the user ended it, for a request that waited on a phone with no connection. */
 export async function endHoliday(tx: Tx, userId: string, id: string, on?: DateString): Promise<void> {
-  const trainee = await lockTrainee(tx, userId);
+  const user = await lockUser(tx, userId);
   const holiday = await findHoliday(tx.db, userId, id);
   if (!holiday) throw notFound('holiday');
-  const today = firstChangeableDate(trainee.moment);
+  const today = firstChangeableDate(user.moment);
   const end = on && on < today ? on : today;
   if (holiday.start > today)
     throw conflict('holiday-not-begun', 'That holiday has not begun. Delete it instead.');
@@ -69,30 +69,26 @@ export async function endHoliday(tx: Tx, userId: string, id: string, on?: DateSt
   if (holiday.end <= end) return;
 
   await tx.db.updateTable('holidays').set({ end }).where('id', '=', id).execute();
-  await applyPlanChange(tx, await reachingBackTo(tx.db, trainee, end));
+  await applyPlanChange(tx, await withFactsOfWeek(tx.db, user, end));
 }
 
 export async function deleteHoliday(tx: Tx, userId: string, id: string): Promise<void> {
-  const trainee = await lockTrainee(tx, userId);
+  const user = await lockUser(tx, userId);
   const holiday = await findHoliday(tx.db, userId, id);
   if (!holiday) return;
   await tx.db.deleteFrom('holidays').where('id', '=', id).execute();
   // Only this and a late ending can reach into settled weeks.
-  await applyPlanChange(tx, await reachingBackTo(tx.db, trainee, holiday.start));
+  await applyPlanChange(tx, await withFactsOfWeek(tx.db, user, holiday.start));
 }
 
 export async function previewRemoval(
-  source: Reading,
+  source: ReadContext,
   userId: string,
   id: string,
 ): Promise<RouteResponse<'previewHolidayRemoval'>> {
   const holiday = await findHoliday(source.db, userId, id);
   if (!holiday) throw notFound('holiday');
-  const { ledger, moment } = await reachingBackTo(
-    source.db,
-    await readTrainee(source, userId),
-    holiday.start,
-  );
+  const { ledger, moment } = await withFactsOfWeek(source.db, await readUser(source, userId), holiday.start);
   const facts = {
     ...ledger.facts,
     holidays: ledger.facts.holidays.filter(({ start }) => start !== holiday.start),

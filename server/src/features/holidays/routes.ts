@@ -1,5 +1,5 @@
 import type { Handlers } from '../../platform/http/handlers';
-import { reading, transact } from '../../platform/transaction';
+import { readContext, transact } from '../../platform/transaction';
 import { bookHoliday, deleteHoliday, endHoliday, previewRemoval, readHolidays } from './holidays';
 
 export const holidayHandlers = {
@@ -11,7 +11,7 @@ export const holidayHandlers = {
     transact(services, (tx) => endHoliday(tx, userId, params.id, query.on)),
 
   previewHolidayRemoval: ({ userId, params }, services) =>
-    previewRemoval(reading(services), userId, params.id),
+    previewRemoval(readContext(services), userId, params.id),
 
   deleteHoliday: ({ userId, params }, services) =>
     transact(services, (tx) => deleteHoliday(tx, userId, params.id)),

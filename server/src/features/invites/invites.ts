@@ -3,14 +3,14 @@ import { isoOf } from '../../platform/clock';
 import type { Tables } from '../../platform/database/tables';
 import { randomToken, sha256 } from '../../platform/hashing';
 import { Refusal, conflict } from '../../platform/refusal';
-import type { Reading, Tx } from '../../platform/transaction';
-import { findCrew, findMember, lockCrew, noSuchGroup } from '../groups/crews';
-import { joinCrew } from '../groups/membership';
+import type { ReadContext, Tx } from '../../platform/transaction';
+import { findGroup, findMember, lockGroup, noSuchGroup } from '../../domain/groups/groups';
+import { admitToGroup } from '../groups/membership';
 import { lockFinalised } from '../leaderboard/finals';
 import { lockBoth, pairUp } from '../partners/commands';
-import { findPairing } from '../partners/pairings';
-import { lockTrainee, personOf, readTrainee } from '../training/trainee';
-import { isBarred } from './bars';
+import { findPairing } from '../../domain/partners/pairings';
+import { lockUser, personOf, readUser } from '../../domain/training/users';
+import { isBarred } from '../../domain/invites/bars';
 
 type Invite = Tables['invites'];
 
@@ -26,8 +26,8 @@ export async function createInvite(
   const { db, nowMs } = tx;
   if (groupId) {
     // Locked, or an invite made during its maker's removal would outlive it.
-    const crew = await lockCrew(tx, groupId);
-    if (!crew || !findMember(crew, inviterId)) throw noSuchGroup();
+    const group = await lockGroup(tx, groupId);
+    if (!group || !findMember(group, inviterId)) throw noSuchGroup();
   }
   const token = randomToken(TOKEN_BYTES);
   const expiresAtMs = nowMs + INVITE_DAYS * DAY_MS;
@@ -38,7 +38,7 @@ export async function createInvite(
   return { token, expiresAt: isoOf(expiresAtMs) };
 }
 
-function readInvite({ db }: Reading, token: string): Promise<Invite> {
+function readInvite({ db }: ReadContext, token: string): Promise<Invite> {
   return db
     .selectFrom('invites')
     .selectAll()
@@ -50,13 +50,13 @@ function refuseIfSpent({ usedBy, expiresAtMs }: Invite, nowMs: number): void {
   if (usedBy || expiresAtMs <= nowMs) throw noLongerValid();
 }
 
-export async function previewInvite(source: Reading, token: string): Promise<RouteResponse<'getInvite'>> {
+export async function previewInvite(source: ReadContext, token: string): Promise<RouteResponse<'getInvite'>> {
   const invite = await readInvite(source, token);
   refuseIfSpent(invite, source.nowMs);
-  const crew = invite.groupId ? await findCrew(source, invite.groupId) : undefined;
+  const group = invite.groupId ? await findGroup(source, invite.groupId) : undefined;
   return {
-    inviter: personOf(await readTrainee(source, invite.inviterId, noLongerValid)),
-    groupName: crew?.name ?? null,
+    inviter: personOf(await readUser(source, invite.inviterId, noLongerValid)),
+    groupName: group?.name ?? null,
   };
 }
 
@@ -73,12 +73,12 @@ async function wayIntoPartnership(tx: Tx, userId: string, inviterId: string): Pr
 }
 
 async function wayIntoGroup(tx: Tx, userId: string, groupId: string): Promise<Way> {
-  const newcomer = await lockTrainee(tx, userId);
-  const crew = await lockFinalised(tx, groupId);
-  if (!crew) throw noLongerValid();
+  const newcomer = await lockUser(tx, userId);
+  const group = await lockFinalised(tx, groupId);
+  if (!group) throw noLongerValid();
   return {
-    existingChatId: findMember(crew, userId) && crew.chatId,
-    enter: () => joinCrew(tx, crew, newcomer).then(() => crew.chatId),
+    existingChatId: findMember(group, userId) && group.chatId,
+    enter: () => admitToGroup(tx, group, newcomer).then(() => group.chatId),
   };
 }
 

@@ -1,12 +1,12 @@
 import type { Handlers } from '../../platform/http/handlers';
-import { reading, transact } from '../../platform/transaction';
+import { readContext, transact } from '../../platform/transaction';
 import { acceptInvite, createInvite, previewInvite } from './invites';
 
 export const inviteHandlers = {
   createInvite: ({ userId, body }, services) =>
     transact(services, (tx) => createInvite(tx, userId, body.groupId ?? null)),
 
-  getInvite: ({ params }, services) => previewInvite(reading(services), params.token),
+  getInvite: ({ params }, services) => previewInvite(readContext(services), params.token),
 
   acceptInvite: ({ userId, params }, services) =>
     transact(services, async (tx) => ({ chatId: await acceptInvite(tx, userId, params.token) })),

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { crewIn } from '../../testing/crews';
-import { join, leaderboardOf, leave, remove, standingsOf, trainAt, traineesIn } from '../../testing/groups';
+import { groupIn } from '../../testing/group-scene';
+import { join, leaderboardOf, leave, remove, standingsOf, trainAt, usersIn } from '../../testing/groups';
 import { alerts } from '../../testing/partners';
 import { runJobsAt } from '../../testing/vitest';
 
@@ -16,7 +16,7 @@ async function winnerCards(viewer, { chatId }) {
 }
 
 test('a week is provisional until 06:00 for the last member, and its winner is announced then, once', async () => {
-  const { server, clock, group, Kai, Ben, Lea } = await crewIn({
+  const { server, clock, group, Kai, Ben, Lea } = await groupIn({
     Kai: 'Pacific/Kiritimati',
     Ben: BERLIN,
     Lea: LOS_ANGELES,
@@ -40,7 +40,7 @@ test('a week is provisional until 06:00 for the last member, and its winner is a
 });
 
 test('a job that is a day late, and races with readers, posts one card', async () => {
-  const { server, clock, group, Ada, Ben } = await crewIn({ Ada: BERLIN, Ben: BERLIN });
+  const { server, clock, group, Ada, Ben } = await groupIn({ Ada: BERLIN, Ben: BERLIN });
   await Ben.checkIn();
   await trainAt(clock, Ada, '2027-01-11T12:00Z', '2027-01-12T05:00Z');
   await Promise.all([
@@ -53,7 +53,7 @@ test('a job that is a day late, and races with readers, posts one card', async (
 });
 
 test('a job that is weeks late gives each week its own table, and an empty week no card', async () => {
-  const { server, clock, group, Ada, Ben } = await crewIn({ Ada: BERLIN, Ben: BERLIN });
+  const { server, clock, group, Ada, Ben } = await groupIn({ Ada: BERLIN, Ben: BERLIN });
   await trainAt(clock, Ada, '2027-01-04T12:00Z', '2027-01-05T12:00Z', '2027-01-06T12:00Z');
   await trainAt(clock, Ben, '2027-01-19T12:00Z');
   await trainAt(clock, Ada, '2027-01-26T12:00Z', '2027-02-09T12:00Z');
@@ -77,9 +77,9 @@ const CHANGES = {
 };
 
 test.each(Object.keys(CHANGES))('a final table survives %s, even before the job has run', async (change) => {
-  const scene = await crewIn({ Ada: BERLIN, Ben: BERLIN });
+  const scene = await groupIn({ Ada: BERLIN, Ben: BERLIN });
   const { server, clock, group, Ada, Ben } = scene;
-  const { Lea } = await traineesIn(server, { Lea: LOS_ANGELES });
+  const { Lea } = await usersIn(server, { Lea: LOS_ANGELES });
   await trainAt(clock, Lea, '2027-01-04T20:00Z', '2027-01-05T20:00Z');
   await trainAt(clock, Ben, '2027-01-06T12:00Z');
   await trainAt(clock, Ada, '2027-01-07T12:00Z');
@@ -95,8 +95,8 @@ test.each(Object.keys(CHANGES))('a final table survives %s, even before the job 
 });
 
 test('the list of groups agrees with a final table that is still the viewer’s current week', async () => {
-  const { server, clock, group, Ben } = await crewIn({ Ben: BERLIN });
-  const { Lea } = await traineesIn(server, { Lea: LOS_ANGELES });
+  const { server, clock, group, Ben } = await groupIn({ Ben: BERLIN });
+  const { Lea } = await usersIn(server, { Lea: LOS_ANGELES });
   await Lea.checkIn();
   await trainAt(clock, Ben, '2027-01-06T12:00Z');
   clock.set(BERLIN_CLOSES);
@@ -110,7 +110,7 @@ test.each([
   ['leaves', ({ Lea, group }) => leave(Lea, group)],
   ['flies east', ({ Lea }) => Lea.call('updateMe', { body: { timezone: BERLIN } })],
 ])('the card does not wait for a last member who %s', async (_, change) => {
-  const scene = await crewIn({ Ben: BERLIN, Lea: LOS_ANGELES });
+  const scene = await groupIn({ Ben: BERLIN, Lea: LOS_ANGELES });
   const { server, group, Ben } = scene;
   await Ben.checkIn();
   await runJobsAt(server, BERLIN_CLOSES);

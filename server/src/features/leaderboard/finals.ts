@@ -2,15 +2,15 @@ import { type DateString, WEEK_CLOSES_AT, addWeeks, appPaths, counted } from '@f
 import { type Job, schedule } from '../../platform/jobs';
 import type { Tx } from '../../platform/transaction';
 import { instantIn } from '../../platform/zones';
-import { destinationOf, post } from '../chats/posting';
-import { type Crew, lockCrew, readCrewsOf } from '../groups/crews';
-import { notifyEach } from '../notifications/inbox';
-import { reachingBackTo } from '../training/facts';
-import { readWinners, storeFinalTable } from './final-rows';
+import { destinationOf, post } from '../../domain/chats/posting';
+import { type GroupWithMembers, lockGroup, readGroupsOf } from '../../domain/groups/groups';
+import { notifyEach } from '../../domain/notifications/inbox';
+import { withFactsOfWeek } from '../../domain/training/facts';
+import { readWinners, storeFinalTable } from '../../domain/leaderboard/final-rows';
 import { tableOf } from './table';
 
 /** Monday 06:00 for the crew's last member to get there. */
-export function finalAtMs({ members }: Crew, monday: DateString): number {
+export function finalAtMs({ members }: GroupWithMembers, monday: DateString): number {
   const nextMonday = addWeeks(monday, 1);
   const zonesStillOpen = new Set(
     members.filter(({ moment }) => moment.openFrom <= monday).map((each) => each.timezone),
@@ -21,58 +21,58 @@ export function finalAtMs({ members }: Crew, monday: DateString): number {
   );
 }
 
-export function hasWeekToFinalise({ members, openFrom }: Crew): boolean {
+export function hasWeekToFinalise({ members, openFrom }: GroupWithMembers): boolean {
   return members.every(({ moment }) => moment.openFrom > openFrom);
 }
 
-async function announceWinner(tx: Tx, crew: Crew, winId: string): Promise<void> {
+async function announceWinner(tx: Tx, group: GroupWithMembers, winId: string): Promise<void> {
   for (const winner of await readWinners(tx.db, [winId])) {
     const card = { type: 'winner', senderId: null, subjectId: winId } as const;
-    await post(tx, await destinationOf(tx, crew.chatId), card, { winner });
+    await post(tx, await destinationOf(tx, group.chatId), card, { winner });
     await notifyEach(
       tx,
       {
         kind: 'week-won',
         topic: 'leaderboard',
         aboutUserId: winner.userId,
-        path: appPaths.leaderboard(crew.chatId, winner.week),
+        path: appPaths.leaderboard(group.chatId, winner.week),
       },
-      crew.members.map(({ id }) => ({
+      group.members.map(({ id }) => ({
         userId: id,
         key: `week-won:${winId}`,
         title: `${id === winner.userId ? 'You' : winner.displayName} won the week`,
-        body: `First in ${crew.name}, with ${counted(winner.checkIns, 'check-in')}.`,
+        body: `First in ${group.name}, with ${counted(winner.checkIns, 'check-in')}.`,
       })),
     );
   }
 }
 
-async function finaliseOldestWeek(tx: Tx, crew: Crew): Promise<Crew> {
-  const monday = crew.openFrom;
-  const members = await Promise.all(crew.members.map((member) => reachingBackTo(tx.db, member, monday)));
-  const winId = await storeFinalTable(tx.db, crew.id, monday, tableOf(members, monday));
-  if (winId) await announceWinner(tx, crew, winId);
+async function finaliseOldestWeek(tx: Tx, group: GroupWithMembers): Promise<GroupWithMembers> {
+  const monday = group.openFrom;
+  const members = await Promise.all(group.members.map((member) => withFactsOfWeek(tx.db, member, monday)));
+  const winId = await storeFinalTable(tx.db, group.id, monday, tableOf(members, monday));
+  if (winId) await announceWinner(tx, group, winId);
 
   const openFrom = addWeeks(monday, 1);
-  await tx.db.updateTable('groups').set({ openFrom }).where('id', '=', crew.id).execute();
-  return { ...crew, openFrom };
+  await tx.db.updateTable('groups').set({ openFrom }).where('id', '=', group.id).execute();
+  return { ...group, openFrom };
 }
 
 /**
  * Locks a crew and stores every week that has become final. Whatever changes a crew's members starts here,
  * so that a final table has the people who were in it at 06:00, whether or not the job has run since.
  */
-export async function lockFinalised(tx: Tx, groupId: string): Promise<Crew | undefined> {
-  let crew = await lockCrew(tx, groupId);
-  while (crew && hasWeekToFinalise(crew)) crew = await finaliseOldestWeek(tx, crew);
-  return crew;
+export async function lockFinalised(tx: Tx, groupId: string): Promise<GroupWithMembers | undefined> {
+  let group = await lockGroup(tx, groupId);
+  while (group && hasWeekToFinalise(group)) group = await finaliseOldestWeek(tx, group);
+  return group;
 }
 
 export const finaliseWeeksJob: Job = {
   kind: 'finalise-weeks',
   async run(tx, groupId) {
-    const crew = await lockFinalised(tx, groupId);
-    return crew && finalAtMs(crew, crew.openFrom);
+    const group = await lockFinalised(tx, groupId);
+    return group && finalAtMs(group, group.openFrom);
   },
 };
 
@@ -82,11 +82,11 @@ export function checkFinalityAgain({ db, nowMs }: Tx, groupIds: string[]): Promi
 }
 
 /** Call before a user's zone changes, so that the change cannot reopen a table. */
-export async function finaliseCrewsOf(tx: Tx, userId: string): Promise<void> {
-  const crews = await readCrewsOf(tx, userId);
-  for (const crew of crews.filter(hasWeekToFinalise)) await lockFinalised(tx, crew.id);
+export async function finaliseGroupsOf(tx: Tx, userId: string): Promise<void> {
+  const groups = await readGroupsOf(tx, userId);
+  for (const group of groups.filter(hasWeekToFinalise)) await lockFinalised(tx, group.id);
   await checkFinalityAgain(
     tx,
-    crews.map(({ id }) => id),
+    groups.map(({ id }) => id),
   );
 }

@@ -1,17 +1,17 @@
 import { type DateString, appPaths, mondayOf, ordinal, weekIdOf } from '@fitness/core';
 import type { Tx } from '../../platform/transaction';
-import { type Crew, readCrewsOf } from '../groups/crews';
-import { notifyEach } from '../notifications/inbox';
-import type { Trainee } from '../training/trainee';
-import { type RankedMember, rankCrew } from './table';
+import { type GroupWithMembers, readGroupsOf } from '../../domain/groups/groups';
+import { notifyEach } from '../../domain/notifications/inbox';
+import type { User } from '../../domain/training/users';
+import { type RankedMember, rankGroup } from './table';
 
-function overtakenBy({ members }: Crew, before: Trainee, monday: DateString): RankedMember[] {
+function overtakenBy({ members }: GroupWithMembers, before: User, monday: DateString): RankedMember[] {
   const isMover = ({ member }: RankedMember): boolean => member.id === before.id;
-  const oldTable = rankCrew(
+  const oldTable = rankGroup(
     members.map((each) => (each.id === before.id ? { ...each, ledger: before.ledger } : each)),
     monday,
   );
-  const newTable = rankCrew(members, monday);
+  const newTable = rankGroup(members, monday);
   // Only the mover changes places, so those whom they passed now fill the rows from theirs down to their old one.
   return newTable
     .slice(newTable.findIndex(isMover) + 1, oldTable.findIndex(isMover) + 1)
@@ -19,23 +19,23 @@ function overtakenBy({ members }: Crew, before: Trainee, monday: DateString): Ra
 }
 
 /** Call once a counted check-in is stored, with its author as they were before it. */
-export async function alertOvertaken(tx: Tx, before: Trainee, date: DateString): Promise<void> {
+export async function alertOvertaken(tx: Tx, before: User, date: DateString): Promise<void> {
   const monday = mondayOf(date);
-  for (const crew of await readCrewsOf(tx, before.id)) {
-    if (monday < crew.openFrom) continue;
+  for (const group of await readGroupsOf(tx, before.id)) {
+    if (monday < group.openFrom) continue;
     await notifyEach(
       tx,
       {
         kind: 'overtaken',
         topic: 'leaderboard',
         aboutUserId: before.id,
-        path: appPaths.leaderboard(crew.chatId, weekIdOf(monday)),
+        path: appPaths.leaderboard(group.chatId, weekIdOf(monday)),
       },
-      overtakenBy(crew, before, monday).map(({ member, rank }) => ({
+      overtakenBy(group, before, monday).map(({ member, rank }) => ({
         userId: member.id,
-        key: `overtaken:${crew.id}:${member.moment.today}`,
+        key: `overtaken:${group.id}:${member.moment.today}`,
         title: `${before.displayName} overtook you`,
-        body: `You are now ${ordinal(rank ?? 0)} in ${crew.name}.`,
+        body: `You are now ${ordinal(rank ?? 0)} in ${group.name}.`,
       })),
     );
   }

@@ -12,15 +12,15 @@ import {
 import { isoOf } from '../../platform/clock';
 import type { Handlers } from '../../platform/http/handlers';
 import type { Services } from '../../platform/services';
-import { type Reading, reading, transact } from '../../platform/transaction';
+import { type ReadContext, readContext, transact } from '../../platform/transaction';
 import { instantIn } from '../../platform/zones';
-import { readVisibleCheckIns } from '../check-ins/visibility';
-import { type CrewMember, readCrewAs } from '../groups/crews';
-import { readFinalTable } from './final-rows';
+import { readVisibleCheckIns } from '../../domain/chats/visibility';
+import { type GroupMember, readGroupAs } from '../../domain/groups/groups';
+import { readFinalTable } from '../../domain/leaderboard/final-rows';
 import { finalAtMs, hasWeekToFinalise, lockFinalised } from './finals';
 import { tableOf } from './table';
 
-const mondayFor = (viewer: CrewMember, week?: WeekId): DateString =>
+const mondayFor = (viewer: GroupMember, week?: WeekId): DateString =>
   week ? mondayOfWeek(week) : mondayOf(viewer.moment.today);
 
 async function readLeaderboard(
@@ -29,35 +29,35 @@ async function readLeaderboard(
   userId: string,
   week?: WeekId,
 ): Promise<Leaderboard> {
-  const source = reading(services);
-  const { crew, viewer } = await readCrewAs(source, groupId, userId);
-  if (hasWeekToFinalise(crew)) {
+  const source = readContext(services);
+  const { group, viewer } = await readGroupAs(source, groupId, userId);
+  if (hasWeekToFinalise(group)) {
     await transact(services, (tx) => lockFinalised(tx, groupId));
     return readLeaderboard(services, groupId, userId, week);
   }
 
   const monday = mondayFor(viewer, week);
-  const isFinal = monday < crew.openFrom;
+  const isFinal = monday < group.openFrom;
   const { today } = viewer.moment;
   return {
     week: weekIdOf(monday),
-    rows: isFinal ? await readFinalTable(source.db, groupId, monday) : tableOf(crew.members, monday),
-    finalAt: isFinal ? null : isoOf(finalAtMs(crew, monday)),
+    rows: isFinal ? await readFinalTable(source.db, groupId, monday) : tableOf(group.members, monday),
+    finalAt: isFinal ? null : isoOf(finalAtMs(group, monday)),
     endsAt: isoOf(instantIn(viewer.timezone, addWeeks(monday, 1), '00:00')),
-    firstWeek: weekIdOf(today < crew.firstMonday ? today : crew.firstMonday),
+    firstWeek: weekIdOf(today < group.firstMonday ? today : group.firstMonday),
     currentWeek: weekIdOf(today),
     asOf: isoOf(source.nowMs),
   };
 }
 
 async function readProof(
-  source: Reading,
+  source: ReadContext,
   groupId: string,
   viewerId: string,
   memberId: string,
   week?: WeekId,
 ): Promise<CheckIn[]> {
-  const { viewer } = await readCrewAs(source, groupId, viewerId);
+  const { viewer } = await readGroupAs(source, groupId, viewerId);
   const from = mondayFor(viewer, week);
   return readVisibleCheckIns(source.db, viewerId, memberId, { from, to: sundayOf(from) });
 }
@@ -67,6 +67,6 @@ export const leaderboardHandlers = {
     readLeaderboard(services, params.id, userId, query.week),
 
   listMemberCheckIns: async ({ userId, params, query }, services) => ({
-    checkIns: await readProof(reading(services), params.id, userId, params.userId, query.week),
+    checkIns: await readProof(readContext(services), params.id, userId, params.userId, query.week),
   }),
 } satisfies Partial<Handlers>;

@@ -2,8 +2,8 @@ import { HOUR_MS, MINUTE_MS } from '@fitness/core';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { northOfGym } from '../../testing';
-import { crewIn } from '../../testing/crews';
-import { formGroup, join, leaderboardOf, standingsOf, trainAt, traineesIn } from '../../testing/groups';
+import { groupIn } from '../../testing/group-scene';
+import { formGroup, join, leaderboardOf, standingsOf, trainAt, usersIn } from '../../testing/groups';
 import { bookHoliday } from '../../testing/holidays';
 import { alerts, askToSkip, decide, pair } from '../../testing/partners';
 import { serverForTest } from '../../testing/vitest';
@@ -12,7 +12,7 @@ const BERLIN = 'Europe/Berlin';
 const WORLDWIDE = { Lea: 'America/Los_Angeles', Ben: BERLIN, Kai: 'Pacific/Kiritimati' };
 
 test('a day scores once, and unverified check-ins and skips score nothing', async () => {
-  const { clock, group, Ada, Ben, Cy } = await crewIn({ Ada: BERLIN, Ben: BERLIN, Cy: BERLIN });
+  const { clock, group, Ada, Ben, Cy } = await groupIn({ Ada: BERLIN, Ben: BERLIN, Cy: BERLIN });
   expect(await standingsOf(Cy, group)).toEqual(['- Ada 0', '- Ben 0', '- Cy 0']);
 
   await Ada.savePlace();
@@ -32,7 +32,7 @@ test('a day scores once, and unverified check-ins and skips score nothing', asyn
 });
 
 test('a tie goes to the earlier capture, not the earlier upload, and then to whoever joined first', async () => {
-  const { group, Ada, Ben, Cy } = await crewIn({ Ada: BERLIN, Ben: BERLIN, Cy: BERLIN });
+  const { group, Ada, Ben, Cy } = await groupIn({ Ada: BERLIN, Ben: BERLIN, Cy: BERLIN });
   await Ben.checkIn();
   await Ada.checkIn();
   await Cy.checkIn({ capturedAt: '2027-01-04T09:00:00Z' });
@@ -44,7 +44,7 @@ test('a tie goes to the earlier capture, not the earlier upload, and then to who
 });
 
 test('one instant scores by each member’s own date, and everyone sees the same table', async () => {
-  const { clock, group, Lea, Ben, Kai } = await crewIn(WORLDWIDE);
+  const { clock, group, Lea, Ben, Kai } = await groupIn(WORLDWIDE);
   const everyone = [Lea, Ben, Kai];
   for (const person of everyone) await trainAt(clock, person, '2027-01-11T04:30Z');
 
@@ -62,7 +62,7 @@ test('one instant scores by each member’s own date, and everyone sees the same
 });
 
 test('week 53 spans the new year, up to its Sunday evening', async () => {
-  const { clock, group, Ben } = await crewIn({ Ben: BERLIN }, '2026-12-28T12:00Z');
+  const { clock, group, Ben } = await groupIn({ Ben: BERLIN }, '2026-12-28T12:00Z');
   await trainAt(clock, Ben, '2026-12-29T12:00Z', '2027-01-03T22:59Z');
   expect(await leaderboardOf(Ben, group)).toMatchObject({ week: '2026-W53', rows: [{ checkIns: 2 }] });
 
@@ -79,7 +79,7 @@ test.each([
   ['spring', '2027-03-22T12:00Z', '2027-03-28T22:00:00.000Z', '2027-03-29T04:00:00.000Z'],
   ['autumn', '2027-10-25T12:00Z', '2027-10-31T23:00:00.000Z', '2027-11-01T05:00:00.000Z'],
 ])('a week with the %s clock change ends and closes by the wall clock', async (_, start, endsAt, finalAt) => {
-  const { clock, group, Ben } = await crewIn({ Ben: BERLIN }, start);
+  const { clock, group, Ben } = await groupIn({ Ben: BERLIN }, start);
   const { week, ...board } = await leaderboardOf(Ben, group);
   expect(board).toMatchObject({ endsAt, finalAt });
 
@@ -91,7 +91,7 @@ test.each([
 });
 
 test('a late offline check-in lands in its own week', async () => {
-  const { clock, group, Ada, Ben } = await crewIn({ Ada: BERLIN, Ben: BERLIN });
+  const { clock, group, Ada, Ben } = await groupIn({ Ada: BERLIN, Ben: BERLIN });
   await trainAt(clock, Ada, '2027-01-10T22:45Z');
   const capturedAt = '2027-01-10T22:30:00Z';
   clock.set('2027-01-11T04:29Z');
@@ -104,8 +104,8 @@ test('a late offline check-in lands in its own week', async () => {
 });
 
 test('the week of joining counts whole, and a newcomer is absent from earlier ones', async () => {
-  const { server, clock, group, Ada } = await crewIn({ Ada: BERLIN });
-  const { Ben, Cy } = await traineesIn(server, { Ben: BERLIN, Cy: BERLIN });
+  const { server, clock, group, Ada } = await groupIn({ Ada: BERLIN });
+  const { Ben, Cy } = await usersIn(server, { Ben: BERLIN, Cy: BERLIN });
   await Cy.checkIn();
   await trainAt(clock, Ben, '2027-01-05T12:00Z', '2027-01-06T12:00Z');
   clock.set('2027-01-10T22:59Z');
@@ -118,7 +118,7 @@ test('the week of joining counts whole, and a newcomer is absent from earlier on
 });
 
 test('being overtaken is told once a day for each group, and never to someone on 0', async () => {
-  const { clock, Ada, Ben, Cy, Di } = await crewIn({ Ada: BERLIN, Ben: BERLIN, Cy: BERLIN, Di: BERLIN });
+  const { clock, Ada, Ben, Cy, Di } = await groupIn({ Ada: BERLIN, Ben: BERLIN, Cy: BERLIN, Di: BERLIN });
   await formGroup(Ada, Ben);
   const told = async (person) =>
     (await alerts(person, 'overtaken')).map(({ title, body }) => `${title}. ${body}`);
@@ -146,7 +146,7 @@ test('the order of uploads never changes the table', async () => {
 
   async function tablesAfter(captures, atOnce) {
     server.clock.set('2027-01-09T00:00Z');
-    const people = Object.values(await traineesIn(server, WORLDWIDE));
+    const people = Object.values(await usersIn(server, WORLDWIDE));
     const group = await formGroup(...people);
     for (const [index, nowMs] of uploadTimes.entries()) {
       server.clock.set(nowMs);
@@ -175,7 +175,7 @@ test('the order of uploads never changes the table', async () => {
 });
 
 test('a week that has not begun does not tell the group when someone will be away', async () => {
-  const { group, Ada, Ben } = await crewIn({ Ada: BERLIN, Ben: BERLIN });
+  const { group, Ada, Ben } = await groupIn({ Ada: BERLIN, Ben: BERLIN });
   const before = await leaderboardOf(Ben, group, '2027-W10');
   await bookHoliday(Ada, '2027-03-09', '2027-03-12');
   expect(await leaderboardOf(Ben, group, '2027-W10')).toEqual(before);

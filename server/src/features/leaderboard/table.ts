@@ -14,13 +14,13 @@ import {
   streakIncluding,
   weekOf,
 } from '@fitness/core';
-import type { CrewMember } from '../groups/crews';
-import { personOf } from '../training/trainee';
+import type { GroupMember } from '../../domain/groups/groups';
+import { personOf } from '../../domain/training/users';
 
-export type RankedMember = Contender & Placing & { member: CrewMember };
+export type RankedMember = Contender & Placing & { member: GroupMember };
 
 /** The week in which a member joined counts whole, and they are absent from earlier ones. */
-export function rankCrew(members: CrewMember[], monday: DateString): RankedMember[] {
+export function rankGroup(members: GroupMember[], monday: DateString): RankedMember[] {
   const nextMonday = addWeeks(monday, 1);
   return rankContenders(
     members
@@ -30,15 +30,15 @@ export function rankCrew(members: CrewMember[], monday: DateString): RankedMembe
 }
 
 /** In a member's current week the badge says how things are today; in any other, how the week went. */
-function absenceOf({ ledger, moment }: CrewMember, week: Week): LeaderboardRow['absence'] {
+function absenceOf({ ledger, moment }: GroupMember, week: Week): LeaderboardRow['absence'] {
   const isCurrent = week.monday === mondayOf(moment.today);
   if (isCurrent ? isOnHoliday(ledger, moment) : week.holidays > 0) return 'away';
   return (isCurrent ? isPaused(ledger.facts.routine) : week.outcome === 'paused') ? 'paused' : null;
 }
 
 /** Each member's ledger must reach back to `monday`. */
-export function tableOf(members: CrewMember[], monday: DateString): LeaderboardRow[] {
-  return rankCrew(members, monday).map(({ member, rank, checkIns, lastCapturedAtMs, lostTieBy }) => {
+export function tableOf(members: GroupMember[], monday: DateString): LeaderboardRow[] {
+  return rankGroup(members, monday).map(({ member, rank, checkIns, lastCapturedAtMs, lostTieBy }) => {
     const { ledger, moment } = member;
     const isAhead = monday > moment.today;
     // When someone will be away from home is not the group's to know in advance.

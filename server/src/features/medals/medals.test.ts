@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { progressAndSafetyTables } from '../../platform/database/migrations/004-progress-and-safety';
 import { northOfGym } from '../../testing';
-import { crewIn } from '../../testing/crews';
+import { groupIn } from '../../testing/group-scene';
 import { trainAt } from '../../testing/groups';
 import { bookHoliday } from '../../testing/holidays';
 import { alerts, askToSkip, decide, pair } from '../../testing/partners';
@@ -14,7 +14,7 @@ const medalsOf = async (person) => (await person.call('listMedals')).medals;
 const announced = async (person) => (await alerts(person, 'medal')).map(({ title }) => title).sort();
 
 async function trainedWeekly(weeks) {
-  const scene = await crewIn({ ada: 'UTC', ben: 'UTC' });
+  const scene = await groupIn({ ada: 'UTC', ben: 'UTC' });
   await scene.ada.saveRoutine({ sessionsPerWeek: 1 });
   for (let week = 1; week <= weeks; week += 1)
     await trainAt(scene.clock, scene.ada, `${mondayOfWeek(week)}T12:00Z`);
@@ -22,7 +22,7 @@ async function trainedWeekly(weeks) {
 }
 
 test('each medal is earned at its goal, once, and outlasts the streak', async () => {
-  const { ada, server, clock } = await crewIn({ ada: 'UTC' });
+  const { ada, server, clock } = await groupIn({ ada: 'UTC' });
   await ada.saveRoutine({ sessionsPerWeek: 2 });
   for (let week = 1; week <= 26; week += 1) {
     await trainAt(clock, ada, `${mondayOfWeek(week)}T12:00Z`, `${addDays(mondayOfWeek(week), 1)}T12:00Z`);
@@ -47,7 +47,7 @@ test('each medal is earned at its goal, once, and outlasts the streak', async ()
 });
 
 test('only a counted check-in earns anything, and several at once earn it once', async () => {
-  const { ada } = await crewIn({ ada: 'UTC' });
+  const { ada } = await groupIn({ ada: 'UTC' });
   await ada.savePlace();
   await ada.checkIn(northOfGym(1000));
   expect(await medalsOf(ada)).toMatchObject(Array(5).fill({ progress: 0, earnedAt: null }));

@@ -12,8 +12,8 @@ import { isoOf } from '../../platform/clock';
 import { prepared } from '../../platform/database/prepared';
 import type { Db } from '../../platform/database/tables';
 import type { Tx } from '../../platform/transaction';
-import { notify } from '../notifications/inbox';
-import type { Trainee } from '../training/trainee';
+import { notify } from '../../domain/notifications/inbox';
+import type { User } from '../../domain/training/users';
 
 // Counting stops at the last goal, so that it costs the same after ten years.
 const CHECK_INS_COUNTED = MEDALS['check-ins-50'].goal;
@@ -30,7 +30,7 @@ const selectRecord = prepared(
 
 async function readRecord(
   db: Db,
-  { id, ledger, moment }: Trainee,
+  { id, ledger, moment }: User,
 ): Promise<{ achievements: Achievements; earnedAtMs: Map<string, number> }> {
   const rows = await selectRecord(db, id);
   const values = new Map(rows.map(({ code, value }) => [code, value]));
@@ -41,8 +41,8 @@ async function readRecord(
   return { achievements, earnedAtMs: values };
 }
 
-export async function readMedals(db: Db, trainee: Trainee): Promise<Medal[]> {
-  const { achievements, earnedAtMs } = await readRecord(db, trainee);
+export async function readMedals(db: Db, user: User): Promise<Medal[]> {
+  const { achievements, earnedAtMs } = await readRecord(db, user);
   return MEDAL_CODES.map((code) => {
     const { measure, goal } = MEDALS[code];
     const atMs = earnedAtMs.get(code);
@@ -53,19 +53,19 @@ export async function readMedals(db: Db, trainee: Trainee): Promise<Medal[]> {
 }
 
 /** Call with a fresh ledger. A medal is awarded once and kept, whatever happens to the streak. */
-export async function awardMedals(tx: Tx, trainee: Trainee): Promise<void> {
-  const { achievements, earnedAtMs } = await readRecord(tx.db, trainee);
+export async function awardMedals(tx: Tx, user: User): Promise<void> {
+  const { achievements, earnedAtMs } = await readRecord(tx.db, user);
   for (const code of medalsFor(achievements).filter((each) => !earnedAtMs.has(each))) {
     await tx.db
       .insertInto('medals')
-      .values({ userId: trainee.id, code, earnedAtMs: tx.nowMs })
+      .values({ userId: user.id, code, earnedAtMs: tx.nowMs })
       .onConflict((row) => row.doNothing())
       .execute();
-    await notify(tx, [trainee.id], {
+    await notify(tx, [user.id], {
       kind: 'medal',
       topic: 'progress',
       key: `medal:${code}`,
-      aboutUserId: trainee.id,
+      aboutUserId: user.id,
       title: `New medal: ${MEDALS[code].name}`,
       body: `${MEDALS[code].criterion}: done.`,
       path: appPaths.medals,

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { PAGE_SIZE } from '../../platform/database/lists';
 import { transact } from '../../platform/transaction';
 import { serverForTest } from '../../testing/vitest';
-import { notify } from './inbox';
+import { notify } from '../../domain/notifications/inbox';
 
 test('the unread count covers my whole inbox, not one page', async () => {
   const server = await serverForTest();

@@ -1,5 +1,5 @@
 import type { Handlers } from '../../platform/http/handlers';
-import { readInbox } from './inbox';
+import { readInbox } from '../../domain/notifications/inbox';
 
 export const notificationHandlers = {
   listNotifications: ({ userId, query }, { db }) => readInbox(db, userId, query.before),

@@ -1,26 +1,26 @@
 import { LIMITS, appPaths } from '@fitness/core';
 import { conflict, notFound } from '../../platform/refusal';
 import type { Tx } from '../../platform/transaction';
-import { isBlockedEitherWay } from '../blocks/queries';
-import { addMember, announceMembers, createChat } from '../chats/members';
-import { barFromOpenInvites } from '../invites/bars';
-import { forgetAlertsAbout, notify } from '../notifications/inbox';
+import { isBlockedEitherWay } from '../../domain/blocks/queries';
+import { addMember, announceMembers, createChat } from '../../domain/chats/members';
+import { barFromOpenInvites } from '../../domain/invites/bars';
+import { forgetAlertsAbout, notify } from '../../domain/notifications/inbox';
 import { withdrawPendingBetween } from '../skips/withdrawals';
-import { reviewAgain } from '../training/reviews';
-import { type Trainee, lockTrainee } from '../training/trainee';
-import { dropRequestsBetween, findPairing, readPairings } from './pairings';
+import { reviewAgain } from '../../domain/training/reviews';
+import { type User, lockUser } from '../../domain/training/users';
+import { dropRequestsBetween, findPairing, readPairings } from '../../domain/partners/pairings';
 
 export const noSuchPerson = (): Error => notFound('person');
 
 /** Always in the same order, so that two people acting on each other cannot deadlock. */
-export async function lockBoth(tx: Tx, userId: string, otherId: string): Promise<[Trainee, Trainee]> {
-  if (userId < otherId) return [await lockTrainee(tx, userId), await lockTrainee(tx, otherId, noSuchPerson)];
-  const other = await lockTrainee(tx, otherId, noSuchPerson);
-  return [await lockTrainee(tx, userId), other];
+export async function lockBoth(tx: Tx, userId: string, otherId: string): Promise<[User, User]> {
+  if (userId < otherId) return [await lockUser(tx, userId), await lockUser(tx, otherId, noSuchPerson)];
+  const other = await lockUser(tx, otherId, noSuchPerson);
+  return [await lockUser(tx, userId), other];
 }
 
 /** Both must be locked, and not partners yet. Each partnership has a new chat, so nothing old comes back. */
-export async function pairUp(tx: Tx, accepter: Trainee, asker: Trainee): Promise<string> {
+export async function pairUp(tx: Tx, accepter: User, asker: User): Promise<string> {
   const { blocked } = await tx.db
     .selectNoFrom(isBlockedEitherWay(accepter.id, asker.id).as('blocked'))
     .executeTakeFirstOrThrow();

@@ -1,15 +1,18 @@
 import { type RouteResponse, sharedStandingOf } from '@fitness/core';
 import type { Handlers } from '../../platform/http/handlers';
-import { type Reading, reading, transact } from '../../platform/transaction';
-import { byLatestMessage, readClosedChatIds, readPreviews } from '../chats/queries';
-import { TRAINEE_COLUMNS, personOf, traineeOf } from '../training/trainee';
+import { type ReadContext, readContext, transact } from '../../platform/transaction';
+import { byLatestMessage, readClosedChatIds, readPreviews } from '../../domain/chats/queries';
+import { USER_COLUMNS, personOf, userOf } from '../../domain/training/users';
 import { endPartnership } from './commands';
 
-async function readPartners({ db, nowMs }: Reading, userId: string): Promise<RouteResponse<'listPartners'>> {
+async function readPartners(
+  { db, nowMs }: ReadContext,
+  userId: string,
+): Promise<RouteResponse<'listPartners'>> {
   const rows = await db
     .selectFrom('partners')
     .innerJoin('users', 'users.id', 'partnerId')
-    .select([...TRAINEE_COLUMNS, 'chatId'])
+    .select([...USER_COLUMNS, 'chatId'])
     .where('userId', '=', userId)
     .orderBy('partners.createdAtMs', 'desc')
     .orderBy('users.id')
@@ -18,7 +21,7 @@ async function readPartners({ db, nowMs }: Reading, userId: string): Promise<Rou
   const previewOf = await readPreviews(db, userId);
   const partners = rows
     .map((row) => {
-      const partner = traineeOf(row, nowMs);
+      const partner = userOf(row, nowMs);
       return {
         ...personOf(partner),
         ...sharedStandingOf(partner.ledger, partner.moment),
@@ -30,7 +33,7 @@ async function readPartners({ db, nowMs }: Reading, userId: string): Promise<Rou
 }
 
 export const partnerHandlers = {
-  listPartners: ({ userId }, services) => readPartners(reading(services), userId),
+  listPartners: ({ userId }, services) => readPartners(readContext(services), userId),
 
   endPartnership: ({ userId, params }, services) =>
     transact(services, (tx) => endPartnership(tx, userId, params.userId)),

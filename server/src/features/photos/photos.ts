@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, MINUTE_MS } from '@fitness/core';
-import { found, prepared } from '../../platform/database/prepared';
+import { firstOrThrow, prepared } from '../../platform/database/prepared';
 import type { Db } from '../../platform/database/tables';
 import { type Job, schedule } from '../../platform/jobs';
 import { PHOTO_SIZES, type PhotoSize, developPhoto } from '../../platform/photos/develop';
@@ -46,7 +46,7 @@ const deleteUpload = prepared((db, upload: { photoKey: string; userId: string })
 
 /** An upload can be claimed once, by the user who made it. */
 export async function claimPhoto({ db }: Tx, userId: string, photoKey: string): Promise<void> {
-  found(await deleteUpload(db, { photoKey, userId }), () =>
+  firstOrThrow(await deleteUpload(db, { photoKey, userId }), () =>
     invalid(
       'photo-unavailable',
       'That photo is not yours, or already belongs to a check-in. Take a new one.',

@@ -1,7 +1,7 @@
 import type { Db } from '../../platform/database/tables';
 import type { Handlers } from '../../platform/http/handlers';
 import { notFound } from '../../platform/refusal';
-import { isVisibleTo } from '../check-ins/visibility';
+import { isVisibleTo } from '../../domain/chats/visibility';
 import { fileNameOf, readPhoto, storePhoto } from './photos';
 
 async function maySeePhoto(db: Db, userId: string, photoKey: string): Promise<boolean> {

@@ -3,7 +3,7 @@ import { prepared } from '../../platform/database/prepared';
 import type { Db } from '../../platform/database/tables';
 import { conflict, idTaken, notFound } from '../../platform/refusal';
 import type { Tx } from '../../platform/transaction';
-import { lockTrainee } from '../training/trainee';
+import { lockUser } from '../../domain/training/users';
 
 export type SavedPlace = Place & { drawnAtMs: number };
 
@@ -17,7 +17,7 @@ export const readPlaces: (db: Db, userId: string) => Promise<SavedPlace[]> = pre
 );
 
 export async function createPlace(tx: Tx, userId: string, place: Place): Promise<void> {
-  await lockTrainee(tx, userId);
+  await lockUser(tx, userId);
   const saved = await readPlaces(tx.db, userId);
   if (saved.some(({ id }) => id === place.id)) return;
   if (saved.length >= LIMITS.places) {

@@ -11,15 +11,15 @@ import { nextPosition } from '../../platform/database/lists';
 import { Refusal, conflict, idTaken } from '../../platform/refusal';
 import type { Tx } from '../../platform/transaction';
 import { instantIn } from '../../platform/zones';
-import { announceStanding } from '../chats/members';
-import { destinationOf, post } from '../chats/posting';
+import { announceStanding } from '../../domain/chats/members';
+import { destinationOf, post } from '../../domain/chats/posting';
 import { awardMedals } from '../medals/medals';
-import { findPairing } from '../partners/pairings';
-import { refreshLedger } from '../training/facts';
-import { lockTrainee } from '../training/trainee';
+import { findPairing } from '../../domain/partners/pairings';
+import { refreshLedger } from '../../domain/training/facts';
+import { lockUser } from '../../domain/training/users';
 import { scheduleFollowUps } from './follow-ups';
 import { alertAbout, dayOf, moveRequest } from './transitions';
-import { noSuchRequest, readOwnSkipRequest, readSkipRequests } from './views';
+import { noSuchRequest, readOwnSkipRequest, readSkipRequests } from '../../domain/skips/views';
 
 // A request changes only under its requester's lock, so racing commands take turns and the later one
 // is told what the earlier one did.
@@ -48,7 +48,7 @@ export async function requestSkip(
   userId: string,
   { id, partnerId, date, reason }: ParsedRouteRequest<'requestSkip'>['body'],
 ): Promise<SkipRequest> {
-  const requester = await lockTrainee(tx, userId);
+  const requester = await lockUser(tx, userId);
   const [earlier] = await readSkipRequests(tx, [id]);
   if (earlier?.userId === userId) return earlier;
   if (earlier) throw idTaken();
@@ -95,7 +95,7 @@ export async function decideSkip(
   const { userId } = await readOwnSkipRequest(tx, id, deciderId);
   if (userId === deciderId) throw notYours('Only the partner whom you asked can decide.');
   const [requester, request] = await Promise.all([
-    lockTrainee(tx, userId, noSuchRequest),
+    lockUser(tx, userId, noSuchRequest),
     readOwnSkipRequest(tx, id, deciderId),
   ]);
   if (request.status === decision) return request;
@@ -123,7 +123,7 @@ export async function decideSkip(
 }
 
 export async function withdrawSkip(tx: Tx, userId: string, id: string): Promise<SkipRequest> {
-  const requester = await lockTrainee(tx, userId);
+  const requester = await lockUser(tx, userId);
   const request = await readOwnSkipRequest(tx, id, userId);
   if (request.userId !== userId) throw notYours('Only the person who asked can withdraw a request.');
   if (request.status === 'withdrawn') return request;

@@ -11,10 +11,10 @@ import { Refusal } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
 import { publicUrlOf } from '../../platform/settings';
 import type { Tx } from '../../platform/transaction';
-import { listeningTo } from '../notifications/inbox';
-import { lockTrainee } from '../training/trainee';
+import { listeningTo } from '../../domain/notifications/inbox';
+import { lockUser } from '../../domain/training/users';
 import { alertAbout, dayOf, moveRequest } from './transitions';
-import { readSkipRequests, selectSkips, skipRequestOf } from './views';
+import { readSkipRequests, selectSkips, skipRequestOf } from '../../domain/skips/views';
 
 const MAIL_RETRY_MS = 5 * MINUTE_MS;
 
@@ -28,7 +28,7 @@ const reminderJob: Job = {
     const found = await findPending(tx, id);
     if (!found) return;
     // Under the requester's lock, so that no reminder outlives a partnership that is ending.
-    await lockTrainee(tx, found.userId);
+    await lockUser(tx, found.userId);
     const request = await findPending(tx, id);
     if (!request) return;
     await alertAbout(tx, request, 'partner', {
@@ -97,7 +97,7 @@ const expiryJob: Job = {
     const unanswered = selectSkips(tx.db).where((row) => row.and({ id, status: 'pending' }));
     const found = await unanswered.executeTakeFirst();
     if (!found) return;
-    await lockTrainee(tx, found.userId);
+    await lockUser(tx, found.userId);
     const row = await unanswered.executeTakeFirst();
     if (!row) return;
 

@@ -1,13 +1,19 @@
 import { type ParsedRouteRequest, type RouteResponse, addWeeks, skipOutlookOf } from '@fitness/core';
 import { PAGE_SIZE, pageOf } from '../../platform/database/lists';
-import type { Reading } from '../../platform/transaction';
-import { readTrainee } from '../training/trainee';
-import { type SkipRow, noSuchRequest, readOwnSkipRequest, selectSkips, skipRequestOf } from './views';
+import type { ReadContext } from '../../platform/transaction';
+import { readUser } from '../../domain/training/users';
+import {
+  type SkipRow,
+  noSuchRequest,
+  readOwnSkipRequest,
+  selectSkips,
+  skipRequestOf,
+} from '../../domain/skips/views';
 
 const RECENT_WEEKS = 4;
 
 export async function readWithOutlook(
-  source: Reading,
+  source: ReadContext,
   id: string,
   viewerId: string,
 ): Promise<RouteResponse<'getSkipRequest'>> {
@@ -15,7 +21,7 @@ export async function readWithOutlook(
   if (skipRequest.status !== 'pending') return { skipRequest, outlook: null };
 
   const { userId, date } = skipRequest;
-  const { ledger, moment } = await readTrainee(source, userId, noSuchRequest);
+  const { ledger, moment } = await readUser(source, userId, noSuchRequest);
   const { count } = await source.db
     .selectFrom('skipRequests')
     .select((row) => row.fn.countAll<number>().as('count'))
@@ -27,7 +33,7 @@ export async function readWithOutlook(
 }
 
 export async function readHistory(
-  { db, nowMs }: Reading,
+  { db, nowMs }: ReadContext,
   viewerId: string,
   { status, before = Number.MAX_SAFE_INTEGER }: ParsedRouteRequest<'listSkipRequests'>['query'],
 ): Promise<RouteResponse<'listSkipRequests'>> {

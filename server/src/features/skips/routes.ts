@@ -1,5 +1,5 @@
 import type { Handlers } from '../../platform/http/handlers';
-import { reading, transact } from '../../platform/transaction';
+import { readContext, transact } from '../../platform/transaction';
 import { decideSkip, requestSkip, withdrawSkip } from './commands';
 import { readHistory, readWithOutlook } from './queries';
 
@@ -12,7 +12,7 @@ export const skipHandlers = {
   withdrawSkip: ({ userId, params }, services) =>
     transact(services, (tx) => withdrawSkip(tx, userId, params.id)),
 
-  getSkipRequest: ({ userId, params }, services) => readWithOutlook(reading(services), params.id, userId),
+  getSkipRequest: ({ userId, params }, services) => readWithOutlook(readContext(services), params.id, userId),
 
-  listSkipRequests: ({ userId, query }, services) => readHistory(reading(services), userId, query),
+  listSkipRequests: ({ userId, query }, services) => readHistory(readContext(services), userId, query),
 } satisfies Partial<Handlers>;

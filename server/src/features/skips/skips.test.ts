@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { crewIn } from '../../testing/crews';
+import { groupIn } from '../../testing/group-scene';
 import { alerts, askToSkip, decide, pair, stateOf } from '../../testing/partners';
 import { serverForTest } from '../../testing/vitest';
 
@@ -61,7 +61,7 @@ test('approval against withdrawal ends in one state, and the loser is told which
 });
 
 test('the count of recent skips leaves out days that are still to come', async () => {
-  const { Ada, Ben } = await crewIn({ Ada: 'UTC', Ben: 'UTC' });
+  const { Ada, Ben } = await groupIn({ Ada: 'UTC', Ben: 'UTC' });
   await pair(Ada, Ben);
   for (const date of ['2027-01-04', '2027-01-11']) await decide(Ben, await askToSkip(Ada, Ben, date));
   const params = await askToSkip(Ada, Ben, '2027-01-06');
@@ -69,7 +69,7 @@ test('the count of recent skips leaves out days that are still to come', async (
 });
 
 test('the inbox stops asking for a decision once the request has ended', async () => {
-  const { Ada, Ben } = await crewIn({ Ada: 'UTC', Ben: 'UTC' });
+  const { Ada, Ben } = await groupIn({ Ada: 'UTC', Ben: 'UTC' });
   await pair(Ada, Ben);
   const [first, second] = [await askToSkip(Ada, Ben, MON), await askToSkip(Ada, Ben, WED)];
   await askToSkip(Ada, Ben, FRI);

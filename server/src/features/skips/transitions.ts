@@ -1,9 +1,9 @@
 import { type SkipRequest, appPaths, formatDate } from '@fitness/core';
 import { prepared } from '../../platform/database/prepared';
-import { tell } from '../../platform/realtime';
+import { emitAfterCommit } from '../../platform/realtime';
 import type { Tx } from '../../platform/transaction';
-import { republishCards } from '../chats/posting';
-import { type Alert, notify, settleAlert } from '../notifications/inbox';
+import { republishCards } from '../../domain/chats/posting';
+import { type Alert, notify, settleAlert } from '../../domain/notifications/inbox';
 
 type Change = Pick<SkipRequest, 'status'> & Partial<Pick<SkipRequest, 'note' | 'withdrawnBy'>>;
 
@@ -25,7 +25,7 @@ export async function moveRequest(tx: Tx, request: SkipRequest, change: Change):
   );
   await Promise.all([storeState(tx.db, moved), ...prompts.map((prompt) => settleAlert(tx.db, prompt))]);
   await republishCards(tx, 'skip', request.id);
-  tell(tx, [moved.userId, ...partners], 'skip:decided', moved);
+  emitAfterCommit(tx, [moved.userId, ...partners], 'skip:decided', moved);
   return moved;
 }
 

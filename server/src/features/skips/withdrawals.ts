@@ -1,14 +1,14 @@
 import type { DateString } from '@fitness/core';
 import type { Tx } from '../../platform/transaction';
-import { refreshLedger } from '../training/facts';
-import type { Trainee } from '../training/trainee';
+import { refreshLedger } from '../../domain/training/facts';
+import type { User } from '../../domain/training/users';
 import { moveRequest } from './transitions';
-import { selectSkips, skipRequestOf } from './views';
+import { selectSkips, skipRequestOf } from '../../domain/skips/views';
 
 /** Training on a day frees its slot. The caller refreshes the ledger. */
 export async function withdrawForTraining(
   tx: Tx,
-  { id: userId, ledger }: Trainee,
+  { id: userId, ledger }: User,
   date: DateString,
 ): Promise<void> {
   const { excusedDates, unansweredSkips } = ledger.facts;
@@ -24,7 +24,7 @@ export async function withdrawForTraining(
   }
 }
 
-export async function withdrawPendingBetween(tx: Tx, requester: Trainee, partnerId: string): Promise<void> {
+export async function withdrawPendingBetween(tx: Tx, requester: User, partnerId: string): Promise<void> {
   const rows = await selectSkips(tx.db)
     .where((row) => row.and({ userId: requester.id, partnerId, status: 'pending' }))
     .where('expiresAtMs', '>', tx.nowMs)

@@ -2,7 +2,7 @@ import type { Db, Tables } from '../../platform/database/tables';
 import type { Handlers } from '../../platform/http/handlers';
 import { idTaken, notFound } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
-import { hasMet } from '../blocks/queries';
+import { hasMet } from '../../domain/blocks/queries';
 import { noSuchPerson } from '../partners/commands';
 
 type Ticket = Pick<Tables['tickets'], 'id' | 'userId' | 'aboutUserId' | 'text'>;

@@ -9,29 +9,29 @@ import {
 import { invalid } from '../../platform/refusal';
 import type { Tx } from '../../platform/transaction';
 import { findZoneName } from '../../platform/zones';
-import { announceStanding } from '../chats/members';
-import { finaliseCrewsOf } from '../leaderboard/finals';
+import { announceStanding } from '../../domain/chats/members';
+import { finaliseGroupsOf } from '../leaderboard/finals';
 import { awardMedals } from '../medals/medals';
-import { readRoutineHistory, refreshLedger } from './facts';
-import { planWeeklyReview, reviewAgain } from './reviews';
-import { type Trainee, lockTrainee, momentIn, momentOfChangeBy } from './trainee';
+import { readRoutineHistory, refreshLedger } from '../../domain/training/facts';
+import { planWeeklyReview, reviewAgain } from '../../domain/training/reviews';
+import { type User, lockUser, momentIn, momentOfChangeBy } from '../../domain/training/users';
 
 /** All that follows from a stored change to a locked trainee's routine, zone or holidays. */
-export async function applyPlanChange(tx: Tx, trainee: Trainee): Promise<void> {
-  await awardMedals(tx, await refreshLedger(tx, trainee));
-  await reviewAgain(tx, [trainee.id]);
-  await announceStanding(tx, trainee.id);
+export async function applyPlanChange(tx: Tx, user: User): Promise<void> {
+  await awardMedals(tx, await refreshLedger(tx, user));
+  await reviewAgain(tx, [user.id]);
+  await announceStanding(tx, user.id);
 }
 
-async function storeRoutine(tx: Tx, trainee: Trainee, routine: RoutineHistory): Promise<void> {
+async function storeRoutine(tx: Tx, user: User, routine: RoutineHistory): Promise<void> {
   await tx.db
     .updateTable('users')
     .set({ routine: JSON.stringify(routine) })
-    .where('id', '=', trainee.id)
+    .where('id', '=', user.id)
     .execute();
-  const { ledger } = trainee;
-  await applyPlanChange(tx, { ...trainee, ledger: { ...ledger, facts: { ...ledger.facts, routine } } });
-  await planWeeklyReview(tx, trainee.id);
+  const { ledger } = user;
+  await applyPlanChange(tx, { ...user, ledger: { ...ledger, facts: { ...ledger.facts, routine } } });
+  await planWeeklyReview(tx, user.id);
 }
 
 export async function saveRoutine(
@@ -39,11 +39,11 @@ export async function saveRoutine(
   userId: string,
   { madeOn, ...routine }: ParsedRouteRequest<'saveRoutine'>['body'],
 ): Promise<RouteResponse<'saveRoutine'>> {
-  const trainee = await lockTrainee(tx, userId);
-  const facts = { ...trainee.ledger.facts, routine: await readRoutineHistory(tx.db, userId) };
-  const moment = momentOfChangeBy(trainee, madeOn);
+  const user = await lockUser(tx, userId);
+  const facts = { ...user.ledger.facts, routine: await readRoutineHistory(tx.db, userId) };
+  const moment = momentOfChangeBy(user, madeOn);
   const history = changeRoutine(facts, routine, moment);
-  await storeRoutine(tx, trainee, history);
+  await storeRoutine(tx, user, history);
   return { changedOn: isDeepStrictEqual(history, facts.routine) ? null : moment.today };
 }
 
@@ -52,11 +52,11 @@ export async function changeZone(tx: Tx, userId: string, typedZone: string): Pro
   if (!timezone)
     throw invalid('unknown-timezone', 'That is not a time zone. Use a name such as Europe/Berlin.');
 
-  const trainee = await lockTrainee(tx, userId);
-  await finaliseCrewsOf(tx, userId);
+  const user = await lockUser(tx, userId);
+  await finaliseGroupsOf(tx, userId);
   const routine = await readRoutineHistory(tx.db, userId);
   // Weeks that closed in the old zone stay closed. Before a routine is set, there are none.
-  const openFrom = routine && trainee.moment.openFrom;
+  const openFrom = routine && user.moment.openFrom;
   await tx.db.updateTable('users').set({ timezone, openFrom }).where('id', '=', userId).execute();
   if (!routine) return;
 
@@ -64,7 +64,7 @@ export async function changeZone(tx: Tx, userId: string, typedZone: string): Pro
   const isTodayOpen = moment.today >= moment.openFrom;
   await storeRoutine(
     tx,
-    { ...trainee, timezone, moment },
+    { ...user, timezone, moment },
     isTodayOpen ? startedBy(routine, moment.today) : routine,
   );
 }

@@ -16,13 +16,13 @@ import {
   weekOf,
   wholeWeeksOf,
 } from '@fitness/core';
-import type { Reading } from '../../platform/transaction';
+import type { ReadContext } from '../../platform/transaction';
 import { offsetsAround } from '../../platform/zones';
-import { readFacts, readRoutineHistory } from './facts';
-import { type Trainee, readTrainee } from './trainee';
+import { readFacts, readRoutineHistory } from '../../domain/training/facts';
+import { type User, readUser } from '../../domain/training/users';
 
-export async function readHome(source: Reading, userId: string): Promise<Home> {
-  const { ledger, moment, timezone } = await readTrainee(source, userId);
+export async function readHome(source: ReadContext, userId: string): Promise<Home> {
+  const { ledger, moment, timezone } = await readUser(source, userId);
   const { today, streak, week, risk } = standingOf(ledger, moment);
   return {
     today,
@@ -37,32 +37,32 @@ export async function readHome(source: Reading, userId: string): Promise<Home> {
 }
 
 /** The whole weeks that a range touches, oldest first. */
-async function readWeeks({ db }: Reading, { id, moment }: Trainee, range: DateRange): Promise<Week[]> {
+async function readWeeks({ db }: ReadContext, { id, moment }: User, range: DateRange): Promise<Week[]> {
   const facts = await readFacts(db, id, await readRoutineHistory(db, id), wholeWeeksOf(range));
   return mondaysIn(range).map((monday) => weekOf(facts, monday, moment));
 }
 
 export async function readCalendar(
-  source: Reading,
+  source: ReadContext,
   userId: string,
   range: DateRange,
 ): Promise<CalendarDay[]> {
-  const weeks = await readWeeks(source, await readTrainee(source, userId), range);
+  const weeks = await readWeeks(source, await readUser(source, userId), range);
   return weeks.flatMap(calendarDaysOf).filter(({ date }) => isWithin(date, range));
 }
 
 export async function readPastWeeks(
-  source: Reading,
+  source: ReadContext,
   userId: string,
   { before, limit }: { before?: DateString; limit: number },
 ): Promise<RouteResponse<'listWeeks'>> {
-  const trainee = await readTrainee(source, userId);
-  const { today } = trainee.moment;
+  const user = await readUser(source, userId);
+  const { today } = user.moment;
   const endMonday = mondayOf(before && before < today ? before : today);
-  const firstMonday = mondayOf(trainee.ledger.facts.routine?.startedOn ?? today);
+  const firstMonday = mondayOf(user.ledger.facts.routine?.startedOn ?? today);
   const from = laterOf(firstMonday, addWeeks(endMonday, -limit));
   if (from >= endMonday) return { weeks: [], nextBefore: null };
 
-  const weeks = await readWeeks(source, trainee, { from, to: addDays(endMonday, -1) });
+  const weeks = await readWeeks(source, user, { from, to: addDays(endMonday, -1) });
   return { weeks: weeks.reverse(), nextBefore: from > firstMonday ? from : null };
 }

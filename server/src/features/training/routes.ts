@@ -1,8 +1,8 @@
 import { latestRoutine } from '@fitness/core';
 import type { Handlers } from '../../platform/http/handlers';
-import { reading, transact } from '../../platform/transaction';
+import { readContext, transact } from '../../platform/transaction';
 import { saveRoutine } from './commands';
-import { readRoutineHistory } from './facts';
+import { readRoutineHistory } from '../../domain/training/facts';
 import { readCalendar, readHome, readPastWeeks } from './queries';
 
 export const trainingHandlers = {
@@ -13,11 +13,11 @@ export const trainingHandlers = {
 
   saveRoutine: ({ userId, body }, services) => transact(services, (tx) => saveRoutine(tx, userId, body)),
 
-  getHome: ({ userId }, services) => readHome(reading(services), userId),
+  getHome: ({ userId }, services) => readHome(readContext(services), userId),
 
   getCalendar: async ({ userId, query }, services) => ({
-    days: await readCalendar(reading(services), userId, query),
+    days: await readCalendar(readContext(services), userId, query),
   }),
 
-  listWeeks: ({ userId, query }, services) => readPastWeeks(reading(services), userId, query),
+  listWeeks: ({ userId, query }, services) => readPastWeeks(readContext(services), userId, query),
 } satisfies Partial<Handlers>;

@@ -19,13 +19,13 @@ import type { Tables } from '../../platform/database/tables';
 import type { Job } from '../../platform/jobs';
 import type { Tx } from '../../platform/transaction';
 import { instantIn } from '../../platform/zones';
-import { readVisibleCheckIns } from '../check-ins/visibility';
+import { readVisibleCheckIns } from '../../domain/chats/visibility';
 import { awardMedals } from '../medals/medals';
-import { notify } from '../notifications/inbox';
-import { readPairings } from '../partners/pairings';
-import { reachingBackTo, refreshLedger } from '../training/facts';
-import { WEEKLY_REVIEW } from '../training/reviews';
-import { type Trainee, lockTrainee } from '../training/trainee';
+import { notify } from '../../domain/notifications/inbox';
+import { readPairings } from '../../domain/partners/pairings';
+import { withFactsOfWeek, refreshLedger } from '../../domain/training/facts';
+import { WEEKLY_REVIEW } from '../../domain/training/reviews';
+import { type User, lockUser } from '../../domain/training/users';
 
 const WEEKS_CAUGHT_UP = 8;
 
@@ -35,8 +35,8 @@ const selectLastWrap = prepared((db, userId: string) =>
   db.selectFrom('wraps').select('monday').where('userId', '=', userId).orderBy('monday', 'desc').limit(1),
 );
 
-async function writeWrap({ db }: Tx, trainee: Trainee, monday: DateString): Promise<Wrap> {
-  const { id, ledger, moment } = await reachingBackTo(db, trainee, monday);
+async function writeWrap({ db }: Tx, user: User, monday: DateString): Promise<Wrap> {
+  const { id, ledger, moment } = await withFactsOfWeek(db, user, monday);
   const week = weekOf(ledger.facts, monday, moment);
   const [checkIns, pairings] = await Promise.all([
     readVisibleCheckIns(db, id, id, { from: monday, to: sundayOf(monday) }),
@@ -56,10 +56,10 @@ async function writeWrap({ db }: Tx, trainee: Trainee, monday: DateString): Prom
 }
 
 /** After downtime the latest missing wraps are written, and only the newest is announced. */
-async function publishWrapsBefore(tx: Tx, trainee: Trainee, endMonday: DateString): Promise<void> {
-  const { routine } = trainee.ledger.facts;
+async function publishWrapsBefore(tx: Tx, user: User, endMonday: DateString): Promise<void> {
+  const { routine } = user.ledger.facts;
   if (!routine) return;
-  const [last] = await selectLastWrap(tx.db, trainee.id);
+  const [last] = await selectLastWrap(tx.db, user.id);
   const first = laterOf(
     last ? addWeeks(last.monday, 1) : mondayOf(routine.startedOn),
     addWeeks(endMonday, -WEEKS_CAUGHT_UP),
@@ -67,13 +67,13 @@ async function publishWrapsBefore(tx: Tx, trainee: Trainee, endMonday: DateStrin
 
   let newest: Wrap | undefined;
   for (let monday = first; monday < endMonday; monday = addWeeks(monday, 1))
-    newest = await writeWrap(tx, trainee, monday);
+    newest = await writeWrap(tx, user, monday);
   if (!newest) return;
-  await notify(tx, [trainee.id], {
+  await notify(tx, [user.id], {
     kind: 'wrap',
     topic: 'progress',
     key: `wrap:${newest.week.id}`,
-    aboutUserId: trainee.id,
+    aboutUserId: user.id,
     title: 'Your weekly wrap is here',
     body: describeWeek(newest.week),
     path: appPaths.wrap,
@@ -84,15 +84,14 @@ async function publishWrapsBefore(tx: Tx, trainee: Trainee, endMonday: DateStrin
 export const weeklyReviewJob: Job = {
   kind: WEEKLY_REVIEW,
   async run(tx, userId) {
-    const trainee = await lockTrainee(tx, userId);
-    const publishAtMs = (monday: DateString): number =>
-      instantIn(trainee.timezone, monday, WRAP_PUBLISHED_AT);
-    const thisMonday = mondayOf(trainee.moment.today);
+    const user = await lockUser(tx, userId);
+    const publishAtMs = (monday: DateString): number => instantIn(user.timezone, monday, WRAP_PUBLISHED_AT);
+    const thisMonday = mondayOf(user.moment.today);
     const lastDue = tx.nowMs >= publishAtMs(thisMonday) ? thisMonday : addWeeks(thisMonday, -1);
 
-    await publishWrapsBefore(tx, trainee, lastDue);
+    await publishWrapsBefore(tx, user, lastDue);
     // Settles the weeks of someone who has stopped using the app, and awards a streak that grew by a holiday alone.
-    await awardMedals(tx, await refreshLedger(tx, trainee));
+    await awardMedals(tx, await refreshLedger(tx, user));
     return publishAtMs(addWeeks(lastDue, 1));
   },
 };

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { northOfGym } from '../../testing';
-import { crewIn } from '../../testing/crews';
+import { groupIn } from '../../testing/group-scene';
 import { trainAt } from '../../testing/groups';
 import { bookHoliday } from '../../testing/holidays';
 import { alerts } from '../../testing/partners';
@@ -11,7 +11,7 @@ const weeksOf = async (person) => (await wrapsOf(person)).map(({ week }) => week
 const announced = async (person) => (await alerts(person, 'wrap')).map(({ body }) => body);
 
 test("the wrap is published once, on Monday at 08:00 in each user's zone", async () => {
-  const { server, ada, ben } = await crewIn({ ada: 'Europe/Berlin', ben: 'America/Los_Angeles' });
+  const { server, ada, ben } = await groupIn({ ada: 'Europe/Berlin', ben: 'America/Los_Angeles' });
   const publishedAt = async (instant) => {
     await runJobsAt(server, instant);
     return [await weeksOf(ada), await weeksOf(ben)];
@@ -30,7 +30,7 @@ test("the wrap is published once, on Monday at 08:00 in each user's zone", async
 });
 
 test('08:00 follows a change of the clocks', async () => {
-  const { server, ada } = await crewIn({ ada: 'Europe/Berlin' }, '2027-03-22T12:00Z');
+  const { server, ada } = await groupIn({ ada: 'Europe/Berlin' }, '2027-03-22T12:00Z');
   await server.runJobs();
   await runJobsAt(server, '2027-03-29T05:59Z');
   expect(await weeksOf(ada)).toEqual([]);
@@ -39,7 +39,7 @@ test('08:00 follows a change of the clocks', async () => {
 });
 
 test("it has Sunday's late check-in, the top place and the streak's change, and nothing of the new week", async () => {
-  const { server, clock, ada } = await crewIn({ ada: 'UTC' });
+  const { server, clock, ada } = await groupIn({ ada: 'UTC' });
   await ada.savePlace();
   await ada.savePlace({ name: 'Pool', ...northOfGym(5000) });
   await ada.checkIn();
@@ -65,7 +65,7 @@ test("it has Sunday's late check-in, the top place and the streak's change, and 
 });
 
 test('after downtime each missing week is written with its own streak, and the newest is announced', async () => {
-  const { server, clock, ada } = await crewIn({ ada: 'UTC' });
+  const { server, clock, ada } = await groupIn({ ada: 'UTC' });
   await ada.saveRoutine({ sessionsPerWeek: 1 });
   await trainAt(
     clock,
@@ -94,7 +94,7 @@ test('after downtime each missing week is written with its own streak, and the n
 });
 
 test('a week away or paused is not worded as a failure, and someone with no routine gets no wrap', async () => {
-  const { server, ada, ben } = await crewIn({ ada: 'UTC', ben: 'UTC' });
+  const { server, ada, ben } = await groupIn({ ada: 'UTC', ben: 'UTC' });
   const newcomer = await server.signIn();
   await bookHoliday(ada, '2027-01-04', '2027-01-10');
   await ben.saveRoutine({ paused: true });

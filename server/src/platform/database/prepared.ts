@@ -47,7 +47,7 @@ export function prepared<Args, Row>(
   };
 }
 
-export function found<Row>([row]: Row[], missing: () => Error): Row {
+export function firstOrThrow<Row>([row]: Row[], missing: () => Error): Row {
   if (!row) throw missing();
   return row;
 }

@@ -3,7 +3,7 @@ import { isoOf } from '../../platform/clock';
 import { PAGE_SIZE, idList, nextPosition, pageOf } from '../../platform/database/lists';
 import { prepared } from '../../platform/database/prepared';
 import type { Db, Tables } from '../../platform/database/tables';
-import { tell } from '../../platform/realtime';
+import { emitAfterCommit } from '../../platform/realtime';
 import type { Tx } from '../../platform/transaction';
 
 type Row = Tables['notifications'];
@@ -70,7 +70,8 @@ export async function notifyEach(
     });
   if (rows.length === 0) return;
   const stored = new Set((await insertAlerts(tx.db, rows)).map(({ userId }) => userId));
-  for (const row of rows) if (stored.has(row.userId)) tell(tx, [row.userId], 'notification:new', itemOf(row));
+  for (const row of rows)
+    if (stored.has(row.userId)) emitAfterCommit(tx, [row.userId], 'notification:new', itemOf(row));
 }
 
 export function notify(tx: Tx, userIds: string[], alert: Alert): Promise<void> {

@@ -3,7 +3,7 @@ import type { ExpressionBuilder, ExpressionWrapper, SqlBool } from 'kysely';
 import { idList } from '../../platform/database/lists';
 import { prepared } from '../../platform/database/prepared';
 import type { Db, Tables } from '../../platform/database/tables';
-import type { Reading } from '../../platform/transaction';
+import type { ReadContext } from '../../platform/transaction';
 import { hasBlocked } from '../blocks/queries';
 import { type Viewer, isOpenChat, noSuchChat, readMembers, readViewer } from './members';
 import { type MessageRow, excerptOf, maySee, seenBy, selectMessages, withAttachments } from './views';
@@ -30,7 +30,7 @@ export async function readChat(db: Db, chatId: string, viewerId: string): Promis
   };
 }
 
-async function shownTo(source: Reading, viewer: Viewer, rows: MessageRow[]): Promise<Message[]> {
+async function shownTo(source: ReadContext, viewer: Viewer, rows: MessageRow[]): Promise<Message[]> {
   const messages = await withAttachments(
     source,
     rows.filter((row) => maySee(viewer, row)),
@@ -51,7 +51,7 @@ const selectPage = prepared((db, page: Viewer & { before: number; limit: number 
 // Both readers take the chat's number first, so that catching up from it can repeat a change but never miss one.
 
 export async function readPage(
-  source: Reading,
+  source: ReadContext,
   chatId: string,
   userId: string,
   { limit, before }: { limit: number; before: number },
@@ -63,7 +63,7 @@ export async function readPage(
 }
 
 export async function readChanges(
-  source: Reading,
+  source: ReadContext,
   chatId: string,
   userId: string,
   after: number,

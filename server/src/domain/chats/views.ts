@@ -4,7 +4,7 @@ import { isoOf } from '../../platform/clock';
 import { idList } from '../../platform/database/lists';
 import { prepared } from '../../platform/database/prepared';
 import type { Db, Tables } from '../../platform/database/tables';
-import type { Reading } from '../../platform/transaction';
+import type { ReadContext } from '../../platform/transaction';
 import { readCheckIns } from '../check-ins/views';
 import { readWinners } from '../leaderboard/final-rows';
 import { readSkipRequests } from '../skips/views';
@@ -90,7 +90,7 @@ async function readReactions(
   }));
 }
 
-export async function withAttachments(source: Reading, rows: MessageRow[]): Promise<Message[]> {
+export async function withAttachments(source: ReadContext, rows: MessageRow[]): Promise<Message[]> {
   const { db } = source;
   const subjectsOf = (type: Message['type']): (string | null)[] =>
     rows.filter((row) => row.type === type).map((row) => row.subjectId);

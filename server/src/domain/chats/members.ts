@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { type Expression, type RawBuilder, sql } from 'kysely';
 import { idList } from '../../platform/database/lists';
-import { found, prepared } from '../../platform/database/prepared';
+import { firstOrThrow, prepared } from '../../platform/database/prepared';
 import type { Db } from '../../platform/database/tables';
-import { tell } from '../../platform/realtime';
+import { emitAfterCommit } from '../../platform/realtime';
 import { notFound } from '../../platform/refusal';
 import type { Tx } from '../../platform/transaction';
 import { blockedIdsOf } from '../blocks/queries';
-import type { Trainee } from '../training/trainee';
+import type { User } from '../training/users';
 
 /** A member sees only the messages numbered after `joinedSeq`. */
 export interface Viewer {
@@ -73,7 +73,7 @@ export async function readViewer(
   chatId: string,
   userId: string,
 ): Promise<Viewer & { changeSeq: number; erasedSeq: number }> {
-  return found(await selectViewer(db, { chatId, userId }), noSuchChat);
+  return firstOrThrow(await selectViewer(db, { chatId, userId }), noSuchChat);
 }
 
 const advanceChat = prepared((db, chatId: string) =>
@@ -86,7 +86,7 @@ const advanceChat = prepared((db, chatId: string) =>
 
 /** Takes a chat's next number, which also locks the chat until the commit: numbers follow commit order. */
 export async function nextSeq({ db }: Tx, chatId: string): Promise<number> {
-  return found(await advanceChat(db, chatId), noSuchChat).changeSeq;
+  return firstOrThrow(await advanceChat(db, chatId), noSuchChat).changeSeq;
 }
 
 /** The same for a user's chats, closed ones aside. They are locked in one order, so that two users cannot deadlock. */
@@ -113,7 +113,7 @@ export async function createChat({ db }: Tx): Promise<string> {
 
 export async function announceMembers(tx: Tx, chatId: string): Promise<void> {
   const members = await readMembers(tx.db, [chatId]);
-  tell(
+  emitAfterCommit(
     tx,
     members.map(({ userId }) => userId),
     'members:changed',
@@ -121,7 +121,7 @@ export async function announceMembers(tx: Tx, chatId: string): Promise<void> {
   );
 }
 
-export async function addMember(tx: Tx, chatId: string, { id: userId, moment }: Trainee): Promise<void> {
+export async function addMember(tx: Tx, chatId: string, { id: userId, moment }: User): Promise<void> {
   const joinedSeq = await nextSeq(tx, chatId);
   await tx.db
     .insertInto('chatMembers')
@@ -140,5 +140,7 @@ const selectCompanions = prepared((db, userId: string) =>
 /** Tells a user's other devices, and everyone who shares a chat with them, that their standing changed. */
 export async function announceStanding(tx: Tx, userId: string): Promise<void> {
   const companions = await selectCompanions(tx.db, userId);
-  tell(tx, [userId, ...companions.map((companion) => companion.userId)], 'standing:changed', { userId });
+  emitAfterCommit(tx, [userId, ...companions.map((companion) => companion.userId)], 'standing:changed', {
+    userId,
+  });
 }

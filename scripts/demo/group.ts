@@ -19,11 +19,11 @@ export interface Chat {
   members: Member[];
 }
 
-export interface Crew extends Chat {
+export interface DemoGroup extends Chat {
   partnerships: Chat[];
 }
 
-export interface CrewPlan {
+export interface GroupPlan {
   name: string;
   roles: Role[];
   /** Pairs of indexes into `roles`. Everyone needs a partner, to ask for skips. */
@@ -43,7 +43,10 @@ async function signUp(server: TestServer, role: Role): Promise<Member> {
 }
 
 /** Signs everyone up, pairs them and puts them in one group, which the first of them owns. */
-export async function foundCrew(server: TestServer, { name, roles, partners }: CrewPlan): Promise<Crew> {
+export async function startGroup(
+  server: TestServer,
+  { name, roles, partners }: GroupPlan,
+): Promise<DemoGroup> {
   const members: Member[] = [];
   for (const role of roles) members.push(await signUp(server, role));
 
@@ -63,7 +66,7 @@ export function othersIn({ members }: Chat, member: Member): Member[] {
   return members.filter((other) => other !== member);
 }
 
-export function partnersOf({ partnerships }: Crew, member: Member): Member[] {
+export function partnersOf({ partnerships }: DemoGroup, member: Member): Member[] {
   return partnerships
     .filter(({ members }) => members.includes(member))
     .flatMap((chat) => othersIn(chat, member));

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { prepared } from '../../platform/database/prepared';
 import type { Db } from '../../platform/database/tables';
 import type { Tx } from '../../platform/transaction';
-import type { Trainee } from './trainee';
+import type { User } from './users';
 
 interface FactRow {
   kind: 'session' | 'excused' | 'unanswered' | 'holiday';
@@ -55,14 +55,14 @@ export async function readFacts(
 }
 
 /** The trainee with a ledger that has the facts of `monday`'s week, even if that week is long settled. */
-export async function reachingBackTo<Each extends Trainee>(
+export async function withFactsOfWeek<Each extends User>(
   db: Db,
-  trainee: Each,
+  user: Each,
   monday: DateString,
 ): Promise<Each> {
-  if ((trainee.ledger.settled?.before ?? monday) <= monday) return trainee;
-  const facts = await readFacts(db, trainee.id, await readRoutineHistory(db, trainee.id), ALL_TIME);
-  return { ...trainee, ledger: { settled: null, facts } };
+  if ((user.ledger.settled?.before ?? monday) <= monday) return user;
+  const facts = await readFacts(db, user.id, await readRoutineHistory(db, user.id), ALL_TIME);
+  return { ...user, ledger: { settled: null, facts } };
 }
 
 const storeLedger = prepared((db, { id, ledger }: { id: string; ledger: string }) =>
@@ -70,13 +70,10 @@ const storeLedger = prepared((db, { id, ledger }: { id: string; ledger: string }
 );
 
 /** Works a locked trainee's ledger out again from the tables, keeping the weeks that are already settled. */
-export async function refreshLedger({ db }: Tx, trainee: Trainee): Promise<Trainee> {
-  const { settled, facts } = trainee.ledger;
+export async function refreshLedger({ db }: Tx, user: User): Promise<User> {
+  const { settled, facts } = user.ledger;
   const range = { ...ALL_TIME, from: settled?.before ?? ALL_TIME.from };
-  const ledger = settle(
-    { settled, facts: await readFacts(db, trainee.id, facts.routine, range) },
-    trainee.moment,
-  );
-  await storeLedger(db, { id: trainee.id, ledger: JSON.stringify(ledger) });
-  return { ...trainee, ledger };
+  const ledger = settle({ settled, facts: await readFacts(db, user.id, facts.routine, range) }, user.moment);
+  await storeLedger(db, { id: user.id, ledger: JSON.stringify(ledger) });
+  return { ...user, ledger };
 }

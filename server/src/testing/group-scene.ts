@@ -1,5 +1,5 @@
 import type { MovableClock } from './clock';
-import { type TestGroup, formGroup, traineesIn } from './groups';
+import { type TestGroup, formGroup, usersIn } from './groups';
 import type { Person } from './person';
 import type { TestServer } from './server';
 import { MONDAY_NOON, serverForTest } from './vitest';
@@ -11,13 +11,13 @@ interface Scene {
 }
 
 /** A server for the running test, with a group of these people. The first one owns it. */
-export async function crewIn<Name extends string>(
+export async function groupIn<Name extends string>(
   zones: Record<Name, string>,
   startAt = MONDAY_NOON,
 ): Promise<Scene & Record<Name, Person>> {
   const server = await serverForTest();
   server.clock.set(startAt);
-  const people = await traineesIn(server, zones);
+  const people = await usersIn(server, zones);
   const group = await formGroup(...(Object.values(people) as [Person, ...Person[]]));
   return { server, clock: server.clock, group, ...people };
 }

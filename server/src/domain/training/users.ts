@@ -9,14 +9,14 @@ import {
   memoized,
   momentOfChange,
 } from '@fitness/core';
-import { found, prepared } from '../../platform/database/prepared';
+import { firstOrThrow, prepared } from '../../platform/database/prepared';
 import type { Db, Tables } from '../../platform/database/tables';
 import { signedOut } from '../../platform/refusal';
-import type { Reading, Tx } from '../../platform/transaction';
+import type { ReadContext, Tx } from '../../platform/transaction';
 import { wallClockIn } from '../../platform/zones';
 
 /** A user with all that the rules need, from one row. */
-export interface Trainee {
+export interface User {
   id: string;
   displayName: string;
   avatarUrl: string | null;
@@ -25,7 +25,7 @@ export interface Trainee {
   moment: Moment;
 }
 
-export const TRAINEE_COLUMNS = [
+export const USER_COLUMNS = [
   'users.id',
   'users.displayName',
   'users.avatarUrl',
@@ -34,10 +34,7 @@ export const TRAINEE_COLUMNS = [
   'users.ledger',
 ] as const;
 
-type TraineeRow = Pick<
-  Tables['users'],
-  'id' | 'displayName' | 'avatarUrl' | 'timezone' | 'openFrom' | 'ledger'
->;
+type UserRow = Pick<Tables['users'], 'id' | 'displayName' | 'avatarUrl' | 'timezone' | 'openFrom' | 'ledger'>;
 
 export function momentIn(timezone: string, closedBefore: string | null, nowMs: number): Moment {
   const wallClock = wallClockIn(timezone, nowMs);
@@ -47,52 +44,52 @@ export function momentIn(timezone: string, closedBefore: string | null, nowMs: n
 // A crew reads the same ledgers after each check-in. Comparing the text is quicker than hashing or parsing it.
 const lastReadOf = memoized((_userId: string) => ({ json: '', ledger: EMPTY_LEDGER }));
 
-function ledgerIn({ id, ledger: json }: TraineeRow): Ledger {
+function ledgerIn({ id, ledger: json }: UserRow): Ledger {
   const lastRead = lastReadOf(id);
   if (lastRead.json !== json) Object.assign(lastRead, { json, ledger: JSON.parse(json) as Ledger });
   return lastRead.ledger;
 }
 
-export function traineeOf(row: TraineeRow, nowMs: number): Trainee {
+export function userOf(row: UserRow, nowMs: number): User {
   const { id, displayName, avatarUrl, timezone } = row;
   const ledger = ledgerIn(row);
   return { id, displayName, avatarUrl, timezone, ledger, moment: momentIn(timezone, row.openFrom, nowMs) };
 }
 
-export function momentOfChangeBy({ timezone, moment }: Trainee, madeOn?: DateString): Moment {
+export function momentOfChangeBy({ timezone, moment }: User, madeOn?: DateString): Moment {
   return momentOfChange(moment, wallClockIn(timezone, moment.nowMs).time, madeOn);
 }
 
-export function personOf({ id, displayName, avatarUrl }: Trainee): Person {
+export function personOf({ id, displayName, avatarUrl }: User): Person {
   return { userId: id, displayName, avatarUrl };
 }
 
-const selectTrainee = (db: Db, userId: string) =>
-  db.selectFrom('users').select(TRAINEE_COLUMNS).where('id', '=', userId);
-const readRow = prepared(selectTrainee);
-const lockRow = prepared((db, userId: string) => selectTrainee(db, userId).forNoKeyUpdate());
+const selectUser = (db: Db, userId: string) =>
+  db.selectFrom('users').select(USER_COLUMNS).where('id', '=', userId);
+const readRow = prepared(selectUser);
+const lockRow = prepared((db, userId: string) => selectUser(db, userId).forNoKeyUpdate());
 
-export async function findTrainee({ db, nowMs }: Reading, userId: string): Promise<Trainee | undefined> {
+export async function findUser({ db, nowMs }: ReadContext, userId: string): Promise<User | undefined> {
   const [row] = await readRow(db, userId);
-  return row && traineeOf(row, nowMs);
+  return row && userOf(row, nowMs);
 }
 
 /** For anyone but the caller, give `ifDeleted`: the default would sign the caller out. */
-export async function readTrainee(
-  source: Reading,
+export async function readUser(
+  source: ReadContext,
   userId: string,
   ifDeleted: () => Error = signedOut,
-): Promise<Trainee> {
-  const trainee = await findTrainee(source, userId);
-  if (!trainee) throw ifDeleted();
-  return trainee;
+): Promise<User> {
+  const user = await findUser(source, userId);
+  if (!user) throw ifDeleted();
+  return user;
 }
 
 /** Every command that changes a user's facts starts here, so such commands run one at a time for each user. */
-export async function lockTrainee(
+export async function lockUser(
   { db, nowMs }: Tx,
   userId: string,
   ifDeleted: () => Error = signedOut,
-): Promise<Trainee> {
-  return traineeOf(found(await lockRow(db, userId), ifDeleted), nowMs);
+): Promise<User> {
+  return userOf(firstOrThrow(await lockRow(db, userId), ifDeleted), nowMs);
 }

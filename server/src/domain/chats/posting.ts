@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Message } from '@fitness/core';
 import { prepared } from '../../platform/database/prepared';
 import type { Tables } from '../../platform/database/tables';
-import { tell } from '../../platform/realtime';
+import { emitAfterCommit } from '../../platform/realtime';
 import type { Tx } from '../../platform/transaction';
 import { type Member, type Viewer, nextSeq, readMembers } from './members';
 import {
@@ -24,14 +24,14 @@ function broadcast(
 ): void {
   const audience = members.filter((member) => member.chatId === message.chatId && maySee(member, message));
   const seeingAll = audience.filter((member) => seenBy(member, message) === message);
-  tell(
+  emitAfterCommit(
     tx,
     seeingAll.map(({ userId }) => userId),
     event,
     message,
   );
   for (const member of audience) {
-    if (!seeingAll.includes(member)) tell(tx, [member.userId], event, seenBy(member, message));
+    if (!seeingAll.includes(member)) emitAfterCommit(tx, [member.userId], event, seenBy(member, message));
   }
 }
 

@@ -5,7 +5,7 @@ import { idList } from '../../platform/database/lists';
 import { prepared } from '../../platform/database/prepared';
 import type { Db, Tables } from '../../platform/database/tables';
 import { notFound } from '../../platform/refusal';
-import type { Reading } from '../../platform/transaction';
+import type { ReadContext } from '../../platform/transaction';
 
 export type SkipRow = Tables['skipRequests'] & { userName: string | null; partnerName: string | null };
 
@@ -46,14 +46,14 @@ export function skipRequestOf(row: SkipRow, nowMs: number): SkipRequest {
 
 const selectByIds = prepared((db, ids: string[]) => selectSkips(db).where('id', 'in', ids));
 
-export async function readSkipRequests({ db, nowMs }: Reading, ids: string[]): Promise<SkipRequest[]> {
+export async function readSkipRequests({ db, nowMs }: ReadContext, ids: string[]): Promise<SkipRequest[]> {
   const rows = await selectByIds(db, idList(ids));
   return rows.map((row) => skipRequestOf(row, nowMs));
 }
 
 /** A request that this user sent, or received from someone who is still their partner. */
 export async function readOwnSkipRequest(
-  source: Reading,
+  source: ReadContext,
   id: string,
   viewerId: string,
 ): Promise<SkipRequest> {
