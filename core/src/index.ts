@@ -12,6 +12,7 @@ export * from './contract/limits';
 export * from './contract/notifications';
 export * from './contract/partners';
 export * from './contract/progress';
+export * from './contract/refusals';
 export * from './contract/route';
 export * from './contract/routes';
 export * from './contract/skips';

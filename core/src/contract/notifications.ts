@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { AppPath } from '../social/links';
 import { integerBetween, queryInteger } from './fields';
 import type { RouteTable } from './route';
 
@@ -40,7 +41,7 @@ export const notificationSchema = z.object({
   title: z.string(),
   body: z.string(),
   /** Where in the app it leads. */
-  path: z.string(),
+  path: z.string() as z.ZodType<AppPath>,
   createdAt: z.string(),
   read: z.boolean(),
 });

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import type { z } from 'zod';
 
 export const API_PREFIX = '/api/v1';
 /** On every answer, in milliseconds since 1970, so that the app can correct its own clock. */
@@ -32,9 +32,6 @@ export type ParsedRequestOf<Spec extends RouteSpec> = { [Key in Part & keyof Spe
 export type ResponseOf<Spec extends RouteSpec> = Spec extends { response: infer Schema }
   ? z.output<Schema>
   : void;
-
-export const refusalSchema = z.object({ error: z.object({ code: z.string(), message: z.string() }) });
-export type RefusalBody = z.infer<typeof refusalSchema>;
 
 type PathValues = Record<string, string | number | boolean | undefined>;
 

@@ -7,12 +7,17 @@ export const MAX_HOLIDAY_DAYS = 30;
 
 type Span = Facts['holidays'][number];
 
+export interface HolidayProblem {
+  code: 'holiday-backwards' | 'holiday-in-past' | 'holiday-too-long' | 'holiday-overlap';
+  message: string;
+}
+
 /** Why a holiday cannot be booked, or null. Both ends are included. */
 export function holidayProblemOf(
   { start, end }: Span,
   booked: readonly Span[],
   moment: Moment,
-): { code: string; message: string } | null {
+): HolidayProblem | null {
   if (end < start) return { code: 'holiday-backwards', message: 'A holiday cannot end before it starts.' };
   if (start < firstChangeableDate(moment))
     return { code: 'holiday-in-past', message: 'A holiday cannot start in the past.' };

@@ -4,9 +4,14 @@ export const appPaths = {
   partners: '/partners',
   medals: '/progress/medals',
   wrap: '/progress/wrap',
-  chat: (chatId: string): string => `/chat/${chatId}`,
-  invite: (token: string): string => `/invite/${token}`,
-  join: (code: string): string => `/join/${code}`,
-  leaderboard: (chatId: string, week: string): string => `/chat/${chatId}/leaderboard?week=${week}`,
-  skipRequest: (id: string): string => `/skips/${id}`,
-};
+  chat: (chatId: string) => `/chat/${chatId}` as const,
+  invite: (token: string) => `/invite/${token}` as const,
+  join: (code: string) => `/join/${code}` as const,
+  leaderboard: (chatId: string, week: string) => `/chat/${chatId}/leaderboard?week=${week}` as const,
+  skipRequest: (id: string) => `/skips/${id}` as const,
+} as const;
+
+type PathOf<Entry> = Entry extends (...ids: string[]) => infer Path ? Path : Entry;
+
+/** Where a notification or a mail may lead. */
+export type AppPath = PathOf<(typeof appPaths)[keyof typeof appPaths]>;

@@ -1,15 +1,15 @@
-import type { RefusalBody } from '@fitness/core';
+import type { RefusalCode } from '@fitness/core';
 
 const TOO_MANY_REQUESTS = 429;
 const SIGNED_OUT = 401;
 
 /** Its message is fit to show. `status` is 0 when the server gave no answer. */
 export class ApiError extends Error {
-  readonly code: string;
+  readonly code: RefusalCode | 'unreachable';
 
   constructor(
     readonly status: number,
-    { code, message }: RefusalBody['error'],
+    { code, message }: Pick<ApiError, 'code' | 'message'>,
   ) {
     super(message);
     this.code = code;

@@ -9,8 +9,6 @@ export interface Mailer {
 
 const SMTP_TIMEOUT_MS = 8000;
 
-export const ADDRESS_REJECTED = 'address-rejected';
-
 const BAD_MAILBOX_REPLIES = [501, 550, 551, 553];
 /** Such as "relaying denied", which is about our account with the mail server and not about the address. */
 const POLICY_STATUS = /\b5\.7\.\d/;
@@ -36,7 +34,7 @@ export function createMailer({ SMTP_URL, MAIL_FROM, PUBLIC_URL }: Settings): Mai
         await transport.sendMail({ from, to: { name: '', address: to }, subject, text });
       } catch (error) {
         if (isAddressRejected(error))
-          throw invalid(ADDRESS_REJECTED, 'That address does not accept e-mail. Check it and try again.');
+          throw invalid('address-rejected', 'That address does not accept e-mail. Check it and try again.');
         throw unavailable('The e-mail could not be sent just now. Try again in a moment.', error);
       }
     },

@@ -1,5 +1,6 @@
 import { createPrivateKey } from 'node:crypto';
 import { resolve } from 'node:path';
+import type { AppPath } from '@fitness/core';
 import { z } from 'zod';
 
 const APPLE_KEYS_URL = 'https://appleid.apple.com/auth/keys';
@@ -102,9 +103,9 @@ const settingsSchema = z
 
 export type Settings = z.infer<typeof settingsSchema>;
 
-/** What links in e-mails start with. */
-export function publicUrlOf({ PUBLIC_URL, PORT }: Settings): string {
-  return PUBLIC_URL ?? `http://localhost:${PORT}`;
+/** The whole address of a screen, for a mail. */
+export function linkTo({ PUBLIC_URL, PORT }: Settings, path: AppPath): string {
+  return (PUBLIC_URL ?? `http://localhost:${PORT}`) + path;
 }
 
 /** A blank variable counts as unset. */

@@ -6,10 +6,9 @@ import {
   appPaths,
 } from '@fitness/core';
 import { type Job, schedule } from '../../platform/jobs';
-import { ADDRESS_REJECTED } from '../../platform/mail';
 import { Refusal } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
-import { publicUrlOf } from '../../platform/settings';
+import { linkTo } from '../../platform/settings';
 import type { Tx } from '../../platform/transaction';
 import { listeningTo } from '../../domain/notifications/inbox';
 import { lockUser } from '../../domain/training/users';
@@ -67,12 +66,12 @@ async function mailRequest(
       subject: `${request.userName} asks to skip ${dayOf(request)}`,
       text: [
         `${request.userName} asks you to excuse ${dayOf(request)}. The request expires when that day ends for them.`,
-        `Approve or decline: ${publicUrlOf(settings)}${appPaths.skipRequest(request.id)}`,
+        `Approve or decline: ${linkTo(settings, appPaths.skipRequest(request.id))}`,
         'You can turn these e-mails off in the app, under Settings, Notifications.',
       ].join('\n\n'),
     });
   } catch (error) {
-    if (error instanceof Refusal && error.code === ADDRESS_REJECTED) return;
+    if (error instanceof Refusal && error.code === 'address-rejected') return;
     await schedule(db, mailJob.kind, [request.id], clock.nowMs() + MAIL_RETRY_MS);
     throw error;
   }

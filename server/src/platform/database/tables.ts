@@ -1,5 +1,6 @@
 import type {
   AlertTopic,
+  AppPath,
   MedalCode,
   MessageType,
   NotificationKind,
@@ -122,7 +123,7 @@ export interface Tables {
     aboutUserId: string | null;
     title: string;
     body: string;
-    path: string;
+    path: AppPath;
     read: Flag;
     createdAtMs: number;
   };
