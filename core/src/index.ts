@@ -1,3 +1,4 @@
+export * from './alerts/plan';
 export * from './check-ins/places';
 export * from './check-ins/verdict';
 export * from './contract/account';
@@ -31,7 +32,6 @@ export * from './time/dates';
 export * from './time/durations';
 export * from './time/ranges';
 export * from './time/wall-clock';
-export * from './training/alert-plan';
 export * from './training/calendar';
 export * from './training/days';
 export * from './training/facts';

@@ -4,7 +4,7 @@ export type Scene = 'weights' | 'trail' | 'pool' | 'wall';
 
 export interface Habits {
   firstName: string;
-  /** Which of the crew's three time zones they live in. */
+  /** Which of the group's three time zones they live in. */
   zone: 0 | 1 | 2;
   trainingDays: number[];
   trainsAt: TimeString;

@@ -22,7 +22,7 @@ const STARTS = [
     : []),
 ];
 
-test.each(STARTS)('a demo made at %s in %s has a lived-in crew', async (instant, zone) => {
+test.each(STARTS)('a demo made at %s in %s has a lived-in group', async (instant, zone) => {
   const root = await emptyFolder();
   const nowMs = Date.parse(instant);
   await mkdir(join(root, 'unfinished-by-an-interrupted-run'));

@@ -13,7 +13,7 @@ async function namesIn(root: string, prefix: string): Promise<string[]> {
   return (existsSync(root) ? await readdir(root) : []).filter((name) => name.startsWith(prefix));
 }
 
-/** The data folder of a crew that was made lately, if there is one. */
+/** The data folder of a demo that was made lately, if there is one. */
 export async function findFreshDemo(root: string, nowMs: number): Promise<string | undefined> {
   const fresh = (await namesIn(root, FINISHED)).find((name) => {
     const ageDays = daysBetween(name.slice(FINISHED.length), utcDateOf(nowMs));

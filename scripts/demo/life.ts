@@ -158,7 +158,7 @@ async function readEverything(group: DemoGroup): Promise<void> {
     await person.call('markNotificationsRead', { body: { position: Number.MAX_SAFE_INTEGER } });
 }
 
-/** What a crew does over a stretch of time, all of it through the API. */
+/** What a group does over a stretch of time, all of it through the API. */
 export function happeningsOf(life: Life): Happening[] {
   const { group, untilMs } = life;
   return [

@@ -10,7 +10,7 @@ import { happeningsOf } from './life';
 import { drawPhotos } from './photos';
 import { type Happening, play } from './timeline';
 
-/** A crew is used for this long, and the request that waits for the visitor outlasts it. */
+/** A demo is used for this long, and the request that waits for the visitor outlasts it. */
 export const FRESH_FOR_DAYS = 3;
 
 const SEED = 7;
@@ -55,7 +55,7 @@ function waitingRequest(asker: Member, visitor: Member, untilMs: number): Happen
   };
 }
 
-/** Lives the crew's last months on an empty server, up to the time on its clock. */
+/** Lives the group's last months on an empty server, up to the time on its clock. */
 export async function seedDemo(server: TestServer<MovableClock>, homeZone: string): Promise<void> {
   const untilMs = server.clock.nowMs();
   const fromMs = untilMs - HISTORY_WEEKS * DAYS_IN_WEEK * DAY_MS;
@@ -81,6 +81,6 @@ export async function seedDemo(server: TestServer<MovableClock>, homeZone: strin
   // With no saved place, the visitor's own check-in counts wherever they are.
   for (const { id } of (await visitor.person.call('listPlaces')).places)
     await visitor.person.call('deletePlace', { params: { id } });
-  // An address always gets the same token, so a browser left signed in to an earlier crew must be turned away.
+  // An address always gets the same token, so a browser left signed in to an earlier demo must be turned away.
   for (const { person } of group.members) await person.call('signOut');
 }

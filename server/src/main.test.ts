@@ -39,7 +39,7 @@ test('two processes start at once on an empty database, and count one check-in a
   expect(await Promise.all(processes.map(({ stop }) => stop('SIGTERM')))).toEqual([0, 0]);
 });
 
-test('with no mail server the code is printed, and the session survives a crash', async () => {
+test('with no mail server the code is printed, and the login survives a crash', async () => {
   const environment = await storageForTest();
   const first = launch(environment);
   const stranger = new Client(await first.listening());

@@ -14,7 +14,7 @@ import {
 import { serverForTest } from './testing/vitest';
 
 test.each(readdirSync(SAMPLES_DIR))('the data of %s opens whole', async (format) => {
-  const { nowMs, sessions, answers, inboxesAWeekLater: inboxes } = await readManifest(format);
+  const { nowMs, sessions: logins, answers, inboxesAWeekLater: inboxes } = await readManifest(format);
   const server = await serverForTest();
   const { DATA_DIR, DATABASE_URL, S3_URL, S3_ACCESS_KEY_ID, S3_SECRET_ACCESS_KEY } = server.services.settings;
   server.clock.set(nowMs);
@@ -34,11 +34,11 @@ test.each(readdirSync(SAMPLES_DIR))('the data of %s opens whole', async (format)
   }
 
   for (const { by, route, request, answer } of answers) {
-    const now = await answerTo(new Client(server, sessions[by]!.token), route, request);
+    const now = await answerTo(new Client(server, logins[by]!.token), route, request);
     // A later release may add fields.
     expect({ now }, `${route} for ${by}`).toMatchObject({ now: answer });
   }
-  const later = await inboxesAWeekLater(server, sessions);
+  const later = await inboxesAWeekLater(server, logins);
   for (const [name, inbox] of Object.entries(inboxes))
     expect(later[name]).toEqual(expect.arrayContaining(inbox));
 });

@@ -1,5 +1,5 @@
 import { handlers, jobs } from './features';
-import { authenticate } from './features/account/sessions';
+import { authenticate } from './features/account/logins';
 import { type Clock, systemClock } from './platform/clock';
 import { joinCluster } from './platform/cluster';
 import { createHttpApp } from './platform/http/app';

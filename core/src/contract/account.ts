@@ -5,7 +5,7 @@ import type { RouteTable } from './route';
 /** Shown until the user picks a name. It is never taken from their e-mail address, which is private. */
 export const DEFAULT_DISPLAY_NAME = 'New member';
 
-/** The member of the demo's crew whom a visitor signs in as. */
+/** The member of the demo's group whom a visitor signs in as. */
 export const DEMO_EMAIL = 'demo@example.com';
 
 const meSchema = z.object({
@@ -37,7 +37,7 @@ export const accountRoutes = {
     response: z.object({
       providers: z.array(providerField),
       demo: z.boolean(),
-      /** Only where the demo's crew is there to meet. */
+      /** Only where the demo's group is there to meet. */
       demoEmail: z.string().optional(),
     }),
   },

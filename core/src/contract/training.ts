@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { daysBetween } from '../time/dates';
+import { calendarDaySchema } from '../training/calendar';
 import { ledgerSchema, streakSchema } from '../training/ledger';
-import { daySchema, weekSchema } from '../training/weeks';
+import { weekSchema } from '../training/weeks';
 import { dateField, integerBetween, madeOnField, queryInteger, timeField } from './fields';
 import { LIMITS } from './limits';
 import type { RouteTable } from './route';
@@ -36,9 +37,6 @@ const homeSchema = z.object({
   offsets: z.array(z.object({ fromMs: z.number(), minutes: z.number() })),
 });
 export type Home = z.infer<typeof homeSchema>;
-
-const calendarDaySchema = daySchema.extend({ weekQualified: z.boolean() });
-export type CalendarDay = z.infer<typeof calendarDaySchema>;
 
 export const trainingRoutes = {
   getRoutine: {

@@ -9,7 +9,7 @@ import { serverForTest } from '../testing/vitest';
 import { unzip } from '../testing/zip';
 
 const SECRET = 'Confidential';
-// Each ends the walker's session, so they come last.
+// Each ends the walker's login, so they come last.
 const FAREWELLS = ['signOut', 'deleteMe'];
 const HOME = { lat: 48.13579, lng: 11.24681 };
 

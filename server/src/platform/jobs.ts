@@ -107,7 +107,7 @@ export class JobRunner {
 
   private async runBatch(batch: DueJob[]): Promise<void> {
     await Promise.all(
-      batch.map(({ kind, subject }) => this.jobs.get(kind)?.prepare?.(this.services, subject)),
+      batch.map(async ({ kind, subject }) => this.jobs.get(kind)?.prepare?.(this.services, subject)),
     );
     await transact(this.services, async (tx) => {
       const endMs = performance.now() + BATCH_MS;

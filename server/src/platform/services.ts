@@ -1,4 +1,4 @@
-import type { Server } from 'socket.io';
+import { Server } from 'socket.io';
 import type { Clock } from './clock';
 import { openDatabaseToServe } from './database/open';
 import type { Db } from './database/tables';
@@ -6,7 +6,6 @@ import { type Log, createLog } from './log';
 import { type Mailer, createMailer } from './mail';
 import { bucketStore } from './photos/bucket-store';
 import { type PhotoStore, folderStore } from './photos/store';
-import { createRealtime } from './realtime';
 import type { Settings } from './settings';
 
 /** Everything outside the process that a feature may use. */
@@ -33,6 +32,6 @@ export async function openServices(settings: Settings, clock: Clock): Promise<Se
     db: await openDatabaseToServe(settings, log),
     photos: photoStoreOf(settings),
     mailer: createMailer(settings),
-    io: createRealtime(settings.CORS_ORIGIN),
+    io: new Server({ serveClient: false, cors: settings.CORS_ORIGIN && { origin: settings.CORS_ORIGIN } }),
   };
 }

@@ -15,7 +15,7 @@ const A_WEEK_LATER = '2027-01-19T12:00Z';
 /** What the release that made a sample said about it. */
 export interface Manifest {
   nowMs: number;
-  /** They open nothing but this sample. */
+  /** Logins, which open nothing but this sample. */
   sessions: Record<string, { token: string; userId: string }>;
   answers: { by: string; route: RouteName; request: object; answer: unknown }[];
   inboxesAWeekLater: Record<string, string[]>;
@@ -81,11 +81,11 @@ export async function unpackSample(format: string, dataDir: string): Promise<voi
 /** Runs the jobs that were waiting, and returns everybody's notifications. */
 export async function inboxesAWeekLater(
   server: TestServer<MovableClock>,
-  sessions: Manifest['sessions'],
+  logins: Manifest['sessions'],
 ): Promise<Manifest['inboxesAWeekLater']> {
   server.clock.set(A_WEEK_LATER);
   await server.runJobs();
-  const inboxes = Object.entries(sessions).map(async ([name, { token }]) => {
+  const inboxes = Object.entries(logins).map(async ([name, { token }]) => {
     const { notifications } = await new Client(server, token).call('listNotifications', { query: {} });
     return [name, notifications.map(({ kind, path }) => `${kind} ${path}`).sort()];
   });

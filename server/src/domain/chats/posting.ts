@@ -58,7 +58,7 @@ const insertMessages = prepared((db, rows: Tables['messages'][]) =>
 );
 
 /** The one way into a chat, for text and cards alike. An id that is already taken posts nothing. */
-export async function post(
+export async function postMessage(
   tx: Tx,
   { chats, members }: Destination,
   draft: Draft,

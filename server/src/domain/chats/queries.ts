@@ -30,9 +30,9 @@ export async function readChat(db: Db, chatId: string, viewerId: string): Promis
   };
 }
 
-async function shownTo(source: ReadContext, viewer: Viewer, rows: MessageRow[]): Promise<Message[]> {
+async function shownTo(context: ReadContext, viewer: Viewer, rows: MessageRow[]): Promise<Message[]> {
   const messages = await withAttachments(
-    source,
+    context,
     rows.filter((row) => maySee(viewer, row)),
   );
   return messages.map((message) => seenBy(viewer, message));
@@ -51,25 +51,25 @@ const selectPage = prepared((db, page: Viewer & { before: number; limit: number 
 // Both readers take the chat's number first, so that catching up from it can repeat a change but never miss one.
 
 export async function readPage(
-  source: ReadContext,
+  context: ReadContext,
   chatId: string,
   userId: string,
   { limit, before }: { limit: number; before: number },
 ): Promise<RouteResponse<'listMessages'>> {
-  const viewer = await readViewer(source.db, chatId, userId);
-  const rows = await selectPage(source.db, { before, limit: limit + 1, ...viewer });
-  const messages = await shownTo(source, viewer, rows.slice(0, limit).reverse());
+  const viewer = await readViewer(context.db, chatId, userId);
+  const rows = await selectPage(context.db, { before, limit: limit + 1, ...viewer });
+  const messages = await shownTo(context, viewer, rows.slice(0, limit).reverse());
   return { messages, hasOlder: rows.length > limit, changeSeq: viewer.changeSeq };
 }
 
 export async function readChanges(
-  source: ReadContext,
+  context: ReadContext,
   chatId: string,
   userId: string,
   after: number,
 ): Promise<RouteResponse<'listChatChanges'>> {
-  const viewer = await readViewer(source.db, chatId, userId);
-  const rows = await selectMessages(source.db)
+  const viewer = await readViewer(context.db, chatId, userId);
+  const rows = await selectMessages(context.db)
     .where('chatId', '=', chatId)
     .where('changeSeq', '>', Math.max(after, viewer.joinedSeq))
     .orderBy('changeSeq')
@@ -77,7 +77,7 @@ export async function readChanges(
     .execute();
   const lastOfFullAnswer = rows[CHANGES_PER_ANSWER - 1];
   return {
-    messages: await shownTo(source, viewer, rows),
+    messages: await shownTo(context, viewer, rows),
     erased: after < viewer.erasedSeq,
     hasMore: lastOfFullAnswer !== undefined,
     changeSeq: lastOfFullAnswer?.changeSeq ?? viewer.changeSeq,

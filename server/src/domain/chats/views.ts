@@ -90,8 +90,8 @@ async function readReactions(
   }));
 }
 
-export async function withAttachments(source: ReadContext, rows: MessageRow[]): Promise<Message[]> {
-  const { db } = source;
+export async function withAttachments(context: ReadContext, rows: MessageRow[]): Promise<Message[]> {
+  const { db } = context;
   const subjectsOf = (type: Message['type']): (string | null)[] =>
     rows.filter((row) => row.type === type).map((row) => row.subjectId);
   // A message that never changed has no reactions.
@@ -99,7 +99,7 @@ export async function withAttachments(source: ReadContext, rows: MessageRow[]): 
 
   const [checkIn, skipRequest, winner, reactions, quoted] = await Promise.all([
     lookUp(subjectsOf('checkin'), (ids) => readCheckIns(db, ids)),
-    lookUp(subjectsOf('skip'), (ids) => readSkipRequests(source, ids)),
+    lookUp(subjectsOf('skip'), (ids) => readSkipRequests(context, ids)),
     lookUp(subjectsOf('winner'), (ids) => readWinners(db, ids)),
     lookUp(changedIds, (ids) => readReactions(db, ids)),
     lookUp(

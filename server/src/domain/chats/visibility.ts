@@ -2,8 +2,8 @@ import type { CheckIn, DateRange } from '@fitness/core';
 import type { ExpressionBuilder, ExpressionWrapper, SqlBool } from 'kysely';
 import { prepared } from '../../platform/database/prepared';
 import type { Db, Tables } from '../../platform/database/tables';
-import { isVisibleToMember } from './queries';
 import { SHARED_CHECK_IN_COLUMNS, checkInOf } from '../check-ins/views';
+import { isVisibleToMember } from './queries';
 
 type CheckInFilter = (
   row: ExpressionBuilder<Tables, 'checkIns'>,

@@ -63,11 +63,11 @@ export function findMember(group: GroupWithMembers, userId: string): GroupMember
 
 /** Refuses anyone who is not a member. */
 export async function readGroupAs(
-  source: ReadContext,
+  context: ReadContext,
   groupId: string,
   userId: string,
 ): Promise<{ group: GroupWithMembers; viewer: GroupMember }> {
-  const group = await findGroup(source, groupId);
+  const group = await findGroup(context, groupId);
   const viewer = group && findMember(group, userId);
   if (!viewer) throw noSuchGroup();
   return { group, viewer };

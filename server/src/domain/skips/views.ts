@@ -53,11 +53,11 @@ export async function readSkipRequests({ db, nowMs }: ReadContext, ids: string[]
 
 /** A request that this user sent, or received from someone who is still their partner. */
 export async function readOwnSkipRequest(
-  source: ReadContext,
+  context: ReadContext,
   id: string,
   viewerId: string,
 ): Promise<SkipRequest> {
-  const [request] = await readSkipRequests(source, [id]);
+  const [request] = await readSkipRequests(context, [id]);
   const isDecider = request?.partnerId === viewerId && request.chatId !== null;
   if (!request || (request.userId !== viewerId && !isDecider)) throw noSuchRequest();
   return request;

@@ -54,7 +54,7 @@ export async function readFacts(
   };
 }
 
-/** The trainee with a ledger that has the facts of `monday`'s week, even if that week is long settled. */
+/** The user with a ledger that has the facts of `monday`'s week, even if that week is long settled. */
 export async function withFactsOfWeek<Each extends User>(
   db: Db,
   user: Each,
@@ -69,7 +69,7 @@ const storeLedger = prepared((db, { id, ledger }: { id: string; ledger: string }
   db.updateTable('users').set({ ledger }).where('id', '=', id),
 );
 
-/** Works a locked trainee's ledger out again from the tables, keeping the weeks that are already settled. */
+/** Works a locked user's ledger out again from the tables, keeping the weeks that are already settled. */
 export async function refreshLedger({ db }: Tx, user: User): Promise<User> {
   const { settled, facts } = user.ledger;
   const range = { ...ALL_TIME, from: settled?.before ?? ALL_TIME.from };

@@ -41,7 +41,7 @@ export function momentIn(timezone: string, closedBefore: string | null, nowMs: n
   return { today: wallClock.date, nowMs, openFrom: laterOf(firstOpenMonday(wallClock), closedBefore ?? '') };
 }
 
-// A crew reads the same ledgers after each check-in. Comparing the text is quicker than hashing or parsing it.
+// A group reads the same ledgers after each check-in. Comparing the text is quicker than hashing or parsing it.
 const lastReadOf = memoized((_userId: string) => ({ json: '', ledger: EMPTY_LEDGER }));
 
 function ledgerIn({ id, ledger: json }: UserRow): Ledger {
@@ -76,11 +76,11 @@ export async function findUser({ db, nowMs }: ReadContext, userId: string): Prom
 
 /** For anyone but the caller, give `ifDeleted`: the default would sign the caller out. */
 export async function readUser(
-  source: ReadContext,
+  context: ReadContext,
   userId: string,
   ifDeleted: () => Error = signedOut,
 ): Promise<User> {
-  const user = await findUser(source, userId);
+  const user = await findUser(context, userId);
   if (!user) throw ifDeleted();
   return user;
 }

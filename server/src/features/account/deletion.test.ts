@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS, DELETED_USER, MINUTE_MS } from '@fitness/core';
 import { expect, test, vi } from 'vitest';
 import { schedule } from '../../platform/jobs';
+import { DAILY_REVIEW } from '../../domain/training/reviews';
 import { findContacts } from '../../testing/contacts';
 import { listPhotoFiles, readEveryTable } from '../../testing/contents';
 import { ADA, OTHERS_WORD, useEveryFeature } from '../../testing/every-feature';
@@ -12,7 +13,6 @@ import { listen } from '../../testing/sockets';
 import { serverForTest, serverWithProviders } from '../../testing/vitest';
 import { unzip } from '../../testing/zip';
 import { readPhotoKeys } from '../photos/photos';
-import { DAILY_REVIEW } from '../../domain/training/reviews';
 
 async function community() {
   const { server, provider } = await serverWithProviders();

@@ -3,15 +3,15 @@ import { userRoom } from '../../platform/realtime';
 import { signedOut } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
 import { type Tx, transact } from '../../platform/transaction';
+import { readGroupsOf } from '../../domain/groups/groups';
+import { readPairings } from '../../domain/partners/pairings';
+import { lockUser } from '../../domain/training/users';
 import { untallyCheckInsOf } from '../challenge/challenge';
 import { eraseFromChats } from '../chats/erasure';
-import { readGroupsOf } from '../../domain/groups/groups';
 import { dropMember } from '../groups/membership';
 import { lockFinalised } from '../leaderboard/finals';
-import { readPairings } from '../../domain/partners/pairings';
 import { erasePhotos, readPhotoKeys, removePhotoFiles } from '../photos/photos';
 import { withdrawPendingBetween } from '../skips/withdrawals';
-import { lockUser } from '../../domain/training/users';
 import { revokeAppleGrants } from './apple-grants';
 
 // An upload that is under way may write its files after the deletion, so they are removed again this much later.
@@ -51,7 +51,7 @@ async function deleteRows(tx: Tx, userId: string): Promise<string[]> {
   await leaveEveryone(tx, userId);
   await untallyCheckInsOf(db, userId);
 
-  // Unlike a trainee's lock, this one also holds back any new row that refers to the user, such as an upload.
+  // Unlike a user's lock, this one also holds back any new row that refers to the user, such as an upload.
   const { email, phoneHash } = await db
     .selectFrom('users')
     .select(['email', 'phoneHash'])

@@ -3,10 +3,10 @@ import { finished } from 'node:stream/promises';
 import { ZipFile } from 'yazl';
 import type { Services } from '../../platform/services';
 import type { ReadContext } from '../../platform/transaction';
-import { fileNameOf, readPhoto } from '../photos/photos';
 import { selectSkips, skipRequestOf } from '../../domain/skips/views';
 import { readRoutineHistory } from '../../domain/training/facts';
-import { ME_COLUMNS } from './sessions';
+import { fileNameOf, readPhoto } from '../photos/photos';
+import { ME_COLUMNS } from './logins';
 
 const OWN_TABLES = [
   'places',

@@ -2,14 +2,14 @@ import { DEMO_EMAIL, type Me } from '@fitness/core';
 import { sql } from 'kysely';
 import type { Db } from '../../platform/database/tables';
 import type { Handlers } from '../../platform/http/handlers';
-import { sessionRoom } from '../../platform/realtime';
+import { loginRoom } from '../../platform/realtime';
 import { signedOut } from '../../platform/refusal';
 import { transact } from '../../platform/transaction';
 import { listZones } from '../../platform/zones';
 import { changeZone } from '../training/commands';
 import { deleteAccount } from './deletion';
 import { exportAccount } from './export';
-import { ME_COLUMNS, accountFor, demoTokenFor, startSession } from './sessions';
+import { ME_COLUMNS, accountFor, demoTokenFor, createLogin } from './logins';
 import { sendSignInCode, signInWithCode } from './sign-in-codes';
 import { providersOf, signInWithProvider } from './social';
 
@@ -45,11 +45,11 @@ export const accountHandlers = {
 
   // Served only under DEMO_SIGN_IN, and `authenticate` refuses its tokens otherwise.
   signInAsDemo: ({ body: { email } }, services) =>
-    transact(services, async (tx) => startSession(tx, await accountFor(tx, email), demoTokenFor(email))),
+    transact(services, async (tx) => createLogin(tx, await accountFor(tx, email), demoTokenFor(email))),
 
   async signOut({ tokenHash }, { db, io }) {
     await db.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
-    io.in(sessionRoom(tokenHash)).disconnectSockets(true);
+    io.in(loginRoom(tokenHash)).disconnectSockets(true);
   },
 
   getMe: ({ userId }, { db }) => readMe(db, userId),

@@ -5,7 +5,7 @@ import { spendAttempt } from '../../platform/rate-limits';
 import { invalid } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
 import { readContext, transact } from '../../platform/transaction';
-import { accountFor, startSession } from './sessions';
+import { accountFor, createLogin } from './logins';
 
 const CODE_MINUTES = 10;
 const MAX_TRIES = 5;
@@ -88,6 +88,6 @@ export async function signInWithCode(services: Services, email: string, code: st
       .where((row) => row.and({ email, codeHash }))
       .returning('email')
       .executeTakeFirstOrThrow(() => expired);
-    return startSession(tx, await accountFor(tx, email));
+    return createLogin(tx, await accountFor(tx, email));
   });
 }

@@ -14,7 +14,7 @@ import type { Services } from '../../platform/services';
 import type { Settings } from '../../platform/settings';
 import { type Tx, transact } from '../../platform/transaction';
 import { APPLE_ISSUER, keepAppleCode } from './apple-grants';
-import { ME_COLUMNS, accountFor, startSession } from './sessions';
+import { ME_COLUMNS, accountFor, createLogin } from './logins';
 
 type SocialInput = ParsedRouteRequest<'signInWithProvider'>['body'];
 
@@ -136,6 +136,6 @@ export async function signInWithProvider(services: Services, input: SocialInput)
     const user = await accountOf(tx, input.provider, claims);
     if (input.provider === 'apple' && input.authorizationCode && services.settings.APPLE_PRIVATE_KEY)
       await keepAppleCode(tx, user.id, String(claims.aud), input.authorizationCode);
-    return startSession(tx, await withProfile(tx, user, claims, input.displayName));
+    return createLogin(tx, await withProfile(tx, user, claims, input.displayName));
   });
 }

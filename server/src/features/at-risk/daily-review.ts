@@ -11,8 +11,8 @@ import type { Tx } from '../../platform/transaction';
 import { instantIn } from '../../platform/zones';
 import { notify } from '../../domain/notifications/inbox';
 import { readPairings } from '../../domain/partners/pairings';
-import { type User, findUser, lockUser } from '../../domain/training/users';
 import { DAILY_REVIEW } from '../../domain/training/reviews';
+import { type User, findUser, lockUser } from '../../domain/training/users';
 
 async function alertIfAtRisk(tx: Tx, { id, displayName, ledger, moment }: User): Promise<void> {
   const { risk, week } = standingOf(ledger, moment);

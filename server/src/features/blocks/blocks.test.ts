@@ -12,10 +12,10 @@ import { runJobsAt } from '../../testing/vitest';
 const [ADAS, BENS] = ['+447400000001', '+447400000002'];
 
 const about = ({ id }) => ({ params: { userId: id } });
-const crew = () => groupIn({ ada: 'UTC', ben: 'UTC', cat: 'UTC' });
+const trio = () => groupIn({ ada: 'UTC', ben: 'UTC', cat: 'UTC' });
 
 test('a block ends a partnership, and no route makes another until it is lifted', async () => {
-  const { server, ada, ben } = await crew();
+  const { server, ada, ben } = await trio();
   await pair(ada, ben);
   await askToSkip(ben, ada, '2027-01-08');
   await findContacts(ada, ADAS, BENS);
@@ -45,7 +45,7 @@ test('a block ends a partnership, and no route makes another until it is lifted'
 });
 
 test('in a shared group, nothing of a blocked person reaches the blocker', async () => {
-  const { server, clock, group, ada, ben, cat } = await crew();
+  const { server, clock, group, ada, ben, cat } = await trio();
   const { chatId } = group;
   const earlier = await say(ben, chatId, 'Rude before');
   await ada.checkIn();
@@ -92,7 +92,7 @@ test('in a shared group, nothing of a blocked person reaches the blocker', async
 });
 
 test('a report becomes one ticket that quotes the message, after a block too', async () => {
-  const { server, group, ada, ben, cat } = await crew();
+  const { server, group, ada, ben, cat } = await trio();
   const { id: messageId } = await say(ben, group.chatId, 'Rude');
   await ada.call('blockUser', about(ben));
   const body = { id: randomUUID(), userId: ben.id, messageId, text: 'Insults' };

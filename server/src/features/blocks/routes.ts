@@ -1,9 +1,9 @@
 import type { Handlers } from '../../platform/http/handlers';
 import { type Tx, transact } from '../../platform/transaction';
-import { forgetAlertsAbout } from '../../domain/notifications/inbox';
-import { endPartnership, lockBoth, noSuchPerson } from '../partners/commands';
-import { dropRequestsBetween } from '../../domain/partners/pairings';
 import { hasMet } from '../../domain/blocks/queries';
+import { forgetAlertsAbout } from '../../domain/notifications/inbox';
+import { dropRequestsBetween } from '../../domain/partners/pairings';
+import { endPartnership, lockBoth, noSuchPerson } from '../partners/commands';
 
 async function block(tx: Tx, userId: string, blockedId: string): Promise<void> {
   if (!(await hasMet(tx.db, userId, blockedId))) throw noSuchPerson();

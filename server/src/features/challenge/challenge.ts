@@ -105,11 +105,11 @@ export async function setGoal(db: Db, monday: DateString, goal: number): Promise
 }
 
 export async function readChallenge(
-  source: ReadContext,
+  context: ReadContext,
   userId: string,
 ): Promise<RouteResponse<'getChallenge'>> {
-  const { db } = source;
-  const { ledger, moment } = await readUser(source, userId);
+  const { db } = context;
+  const { ledger, moment } = await readUser(context, userId);
   const { id, monday, sessions } = standingOf(ledger, moment).week;
   const { progress } = await db
     .selectFrom('checkInTallies')

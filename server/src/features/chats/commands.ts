@@ -2,7 +2,7 @@ import type { Message, ParsedRouteRequest } from '@fitness/core';
 import { conflict, idTaken, notFound } from '../../platform/refusal';
 import type { Tx } from '../../platform/transaction';
 import { type Viewer, nextSeq, noSuchChat, readViewer } from '../../domain/chats/members';
-import { destinationOf, post, republish } from '../../domain/chats/posting';
+import { destinationOf, postMessage, republish } from '../../domain/chats/posting';
 import {
   type MessageRow,
   excerptOf,
@@ -32,7 +32,12 @@ export async function sendMessage(
   if (!sender) throw noSuchChat();
 
   const replyTo = replyToId ? excerptOf(await readVisible(tx, sender, replyToId)) : null;
-  const [posted] = await post(tx, destination, { id, type: 'text', senderId, body, replyToId }, { replyTo });
+  const [posted] = await postMessage(
+    tx,
+    destination,
+    { id, type: 'text', senderId, body, replyToId },
+    { replyTo },
+  );
   if (posted) return posted;
 
   const repeated = await selectMessages(tx.db)

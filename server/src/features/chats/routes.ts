@@ -1,8 +1,8 @@
 import type { Handlers } from '../../platform/http/handlers';
 import { readContext, transact } from '../../platform/transaction';
+import { readChanges, readChat, readPage } from '../../domain/chats/queries';
 import { addReaction, markRead, removeReaction, sendMessage } from './commands';
 import { deleteClosedChat } from './erasure';
-import { readChanges, readChat, readPage } from '../../domain/chats/queries';
 
 export const chatHandlers = {
   getChat: ({ userId, params }, { db }) => readChat(db, params.chatId, userId),

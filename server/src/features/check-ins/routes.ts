@@ -1,9 +1,9 @@
 import type { Handlers } from '../../platform/http/handlers';
 import { readContext, transact } from '../../platform/transaction';
+import { readVisibleCheckIns } from '../../domain/chats/visibility';
 import { checkIn } from './check-in';
 import { removePhoto } from './remove-photo';
 import { readStories } from './stories';
-import { readVisibleCheckIns } from '../../domain/chats/visibility';
 
 export const checkInHandlers = {
   createCheckIn: ({ userId, body }, services) => transact(services, (tx) => checkIn(tx, userId, body)),

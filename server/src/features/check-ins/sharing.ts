@@ -2,7 +2,7 @@ import type { CheckIn } from '@fitness/core';
 import { emitAfterCommit } from '../../platform/realtime';
 import type { Tx } from '../../platform/transaction';
 import { hides, nextSeqInChatsOf, readMembersInChatsOf } from '../../domain/chats/members';
-import { post } from '../../domain/chats/posting';
+import { postMessage } from '../../domain/chats/posting';
 
 /** Posts a card in every chat that its author is in. */
 export async function shareCheckIn(tx: Tx, checkIn: CheckIn): Promise<void> {
@@ -16,7 +16,7 @@ export async function shareCheckIn(tx: Tx, checkIn: CheckIn): Promise<void> {
   const members = everyone.filter(({ chatId }) => chats.some(({ id }) => id === chatId));
 
   if (chats.length > 0)
-    await post(tx, { chats, members }, { type: 'checkin', senderId, subjectId }, { checkIn });
+    await postMessage(tx, { chats, members }, { type: 'checkin', senderId, subjectId }, { checkIn });
   const audience = members.filter((member) => !hides(member, senderId));
   emitAfterCommit(tx, [senderId, ...audience.map(({ userId }) => userId)], 'checkin:posted', checkIn);
 }

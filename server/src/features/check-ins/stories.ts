@@ -1,7 +1,7 @@
 import { DAY_MS, type Story, addDays, utcDateOf } from '@fitness/core';
 import type { ReadContext } from '../../platform/transaction';
-import { SHARED_CHECK_IN_COLUMNS, checkInOf } from '../../domain/check-ins/views';
 import { isVisibleTo } from '../../domain/chats/visibility';
+import { SHARED_CHECK_IN_COLUMNS, checkInOf } from '../../domain/check-ins/views';
 
 const STORY_LASTS_MS = DAY_MS;
 

@@ -3,8 +3,8 @@ import type { Db } from '../../platform/database/tables';
 import { notFound } from '../../platform/refusal';
 import type { Tx } from '../../platform/transaction';
 import { notify } from '../../domain/notifications/inbox';
-import { lockBoth, noSuchPerson, pairUp } from '../partners/commands';
 import { findPairing } from '../../domain/partners/pairings';
+import { lockBoth, noSuchPerson, pairUp } from '../partners/commands';
 import { readMatches } from './matching';
 
 export function readPartnerRequests(

@@ -4,11 +4,11 @@ import type { Db } from '../../platform/database/tables';
 import { Refusal, conflict, idTaken } from '../../platform/refusal';
 import type { Tx } from '../../platform/transaction';
 import { addMember, announceMembers, createChat } from '../../domain/chats/members';
+import { type GroupWithMembers, findGroup, findMember, noSuchGroup } from '../../domain/groups/groups';
 import { barFromOpenInvites } from '../../domain/invites/bars';
-import { checkFinalityAgain, lockFinalised } from '../leaderboard/finals';
 import { forgetAlertsOfChat } from '../../domain/notifications/inbox';
 import { type User, lockUser } from '../../domain/training/users';
-import { type GroupWithMembers, findGroup, findMember, noSuchGroup } from '../../domain/groups/groups';
+import { checkFinalityAgain, lockFinalised } from '../leaderboard/finals';
 
 export function findGroupByCode(db: Db, code: string): Promise<{ id: string } | undefined> {
   return db.selectFrom('groups').select('id').where('code', '=', code).executeTakeFirst();
@@ -61,12 +61,12 @@ export async function createGroup(
   return group;
 }
 
-/** The newcomer must be locked, and the crew too: that is what holds the cap when people join at once. */
-export async function admitToGroup(tx: Tx, crew: GroupWithMembers, newcomer: User): Promise<void> {
-  if (crew.members.length >= LIMITS.groupMembers) {
+/** The newcomer must be locked, and the group too: that is what holds the cap when people join at once. */
+export async function admitToGroup(tx: Tx, group: GroupWithMembers, newcomer: User): Promise<void> {
+  if (group.members.length >= LIMITS.groupMembers) {
     throw conflict('group-full', `This group is full: it has ${LIMITS.groupMembers} members.`);
   }
-  await admit(tx, crew, newcomer);
+  await admit(tx, group, newcomer);
 }
 
 export const wrongCode = (): Refusal =>
@@ -79,20 +79,20 @@ export async function joinByCode(
   code: string,
 ): Promise<RouteResponse<'joinGroup'>> {
   const newcomer = await lockUser(tx, userId);
-  const crew = await lockFinalised(tx, groupId);
-  if (crew?.code !== code) throw wrongCode();
-  if (!findMember(crew, userId)) await admitToGroup(tx, crew, newcomer);
-  return { id: crew.id, chatId: crew.chatId };
+  const group = await lockFinalised(tx, groupId);
+  if (group?.code !== code) throw wrongCode();
+  if (!findMember(group, userId)) await admitToGroup(tx, group, newcomer);
+  return { id: group.id, chatId: group.chatId };
 }
 
-/** The crew must be locked. The last member takes the group with them. */
-export async function dropMember(tx: Tx, crew: GroupWithMembers, userId: string): Promise<void> {
+/** The group must be locked. The last member takes the group with them. */
+export async function dropMember(tx: Tx, group: GroupWithMembers, userId: string): Promise<void> {
   const { db } = tx;
-  const { id: groupId, chatId } = crew;
+  const { id: groupId, chatId } = group;
   await announceMembers(tx, chatId);
   await forgetAlertsOfChat(tx, userId, chatId);
 
-  const longestStanding = crew.members.find(({ id }) => id !== userId);
+  const longestStanding = group.members.find(({ id }) => id !== userId);
   if (!longestStanding) return void (await db.deleteFrom('chats').where('id', '=', chatId).execute());
 
   await db
@@ -107,25 +107,25 @@ export async function dropMember(tx: Tx, crew: GroupWithMembers, userId: string)
       row.or([row('usedBy', '=', userId), row('inviterId', '=', userId).and('usedBy', 'is', null)]),
     )
     .execute();
-  if (crew.ownerId === userId) {
+  if (group.ownerId === userId) {
     await db.updateTable('groups').set({ ownerId: longestStanding.id }).where('id', '=', groupId).execute();
   }
   await checkFinalityAgain(tx, [groupId]);
 }
 
 export async function removeMember(tx: Tx, callerId: string, groupId: string, userId: string): Promise<void> {
-  const crew = await lockFinalised(tx, groupId);
+  const group = await lockFinalised(tx, groupId);
   const isLeaving = callerId === userId;
-  if (!crew || !findMember(crew, callerId)) {
+  if (!group || !findMember(group, callerId)) {
     if (isLeaving) return;
     throw noSuchGroup();
   }
-  if (!isLeaving && crew.ownerId !== callerId) {
+  if (!isLeaving && group.ownerId !== callerId) {
     throw new Refusal(403, 'not-owner', "Only the group's owner can remove a member.");
   }
-  if (!findMember(crew, userId)) return;
+  if (!findMember(group, userId)) return;
 
-  await dropMember(tx, crew, userId);
+  await dropMember(tx, group, userId);
   if (isLeaving) return;
   await barFromOpenInvites(tx, userId, { groupId });
   await tx.db

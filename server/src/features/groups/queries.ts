@@ -1,9 +1,6 @@
 import { type DateString, type Group, type GroupSummary, mondayOf, standingOf } from '@fitness/core';
 import type { ReadContext } from '../../platform/transaction';
 import { byLatestMessage, readPreviews } from '../../domain/chats/queries';
-import { countWins, readFinalTable } from '../../domain/leaderboard/final-rows';
-import { rankGroup } from '../leaderboard/table';
-import { personOf } from '../../domain/training/users';
 import {
   type GroupWithMembers,
   type GroupMember,
@@ -11,6 +8,9 @@ import {
   readGroupAs,
   readGroupsOf,
 } from '../../domain/groups/groups';
+import { countWins, readFinalTable } from '../../domain/leaderboard/final-rows';
+import { personOf } from '../../domain/training/users';
+import { rankGroup } from '../leaderboard/table';
 
 function withStreak(member: GroupMember): GroupSummary['members'][number] {
   return { ...personOf(member), streak: standingOf(member.ledger, member.moment).streak.current };
@@ -38,17 +38,17 @@ function byName(first: GroupSummary, second: GroupSummary): number {
   return first.name.localeCompare(second.name, 'en') || first.id.localeCompare(second.id, 'en');
 }
 
-export async function readGroups(source: ReadContext, userId: string): Promise<GroupSummary[]> {
-  const groups = await readGroupsOf(source, userId);
+export async function readGroups(context: ReadContext, userId: string): Promise<GroupSummary[]> {
+  const groups = await readGroupsOf(context, userId);
   const viewer = groups[0] && findMember(groups[0], userId);
   if (!viewer) return [];
 
-  const previewOf = await readPreviews(source.db, userId);
+  const previewOf = await readPreviews(context.db, userId);
   const summaries = groups.map(async (group) => ({
     id: group.id,
     name: group.name,
     members: group.members.map(withStreak),
-    scores: await readScores(source, group, mondayOf(viewer.moment.today)),
+    scores: await readScores(context, group, mondayOf(viewer.moment.today)),
     ...previewOf(group.chatId),
   }));
   return (await Promise.all(summaries)).sort(
@@ -56,9 +56,9 @@ export async function readGroups(source: ReadContext, userId: string): Promise<G
   );
 }
 
-export async function readGroup(source: ReadContext, groupId: string, userId: string): Promise<Group> {
-  const { id, name, code, chatId, ownerId, members } = (await readGroupAs(source, groupId, userId)).group;
-  const wins = await countWins(source.db, id);
+export async function readGroup(context: ReadContext, groupId: string, userId: string): Promise<Group> {
+  const { id, name, code, chatId, ownerId, members } = (await readGroupAs(context, groupId, userId)).group;
+  const wins = await countWins(context.db, id);
   return {
     id,
     name,

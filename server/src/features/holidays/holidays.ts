@@ -11,9 +11,9 @@ import {
 import type { Db } from '../../platform/database/tables';
 import { conflict, idTaken, invalid, notFound } from '../../platform/refusal';
 import type { ReadContext, Tx } from '../../platform/transaction';
-import { applyPlanChange } from '../training/commands';
 import { withFactsOfWeek } from '../../domain/training/facts';
 import { lockUser, momentOfChangeBy, readUser } from '../../domain/training/users';
+import { applyPlanChange } from '../training/commands';
 
 export function readHolidays(db: Db, userId: string): Promise<Holiday[]> {
   return db
@@ -82,13 +82,17 @@ export async function deleteHoliday(tx: Tx, userId: string, id: string): Promise
 }
 
 export async function previewRemoval(
-  source: ReadContext,
+  context: ReadContext,
   userId: string,
   id: string,
 ): Promise<RouteResponse<'previewHolidayRemoval'>> {
-  const holiday = await findHoliday(source.db, userId, id);
+  const holiday = await findHoliday(context.db, userId, id);
   if (!holiday) throw notFound('holiday');
-  const { ledger, moment } = await withFactsOfWeek(source.db, await readUser(source, userId), holiday.start);
+  const { ledger, moment } = await withFactsOfWeek(
+    context.db,
+    await readUser(context, userId),
+    holiday.start,
+  );
   const facts = {
     ...ledger.facts,
     holidays: ledger.facts.holidays.filter(({ start }) => start !== holiday.start),

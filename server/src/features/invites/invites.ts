@@ -5,12 +5,12 @@ import { randomToken, sha256 } from '../../platform/hashing';
 import { Refusal, conflict } from '../../platform/refusal';
 import type { ReadContext, Tx } from '../../platform/transaction';
 import { findGroup, findMember, lockGroup, noSuchGroup } from '../../domain/groups/groups';
+import { isBarred } from '../../domain/invites/bars';
+import { findPairing } from '../../domain/partners/pairings';
+import { lockUser, personOf, readUser } from '../../domain/training/users';
 import { admitToGroup } from '../groups/membership';
 import { lockFinalised } from '../leaderboard/finals';
 import { lockBoth, pairUp } from '../partners/commands';
-import { findPairing } from '../../domain/partners/pairings';
-import { lockUser, personOf, readUser } from '../../domain/training/users';
-import { isBarred } from '../../domain/invites/bars';
 
 type Invite = Tables['invites'];
 
@@ -50,12 +50,15 @@ function refuseIfSpent({ usedBy, expiresAtMs }: Invite, nowMs: number): void {
   if (usedBy || expiresAtMs <= nowMs) throw noLongerValid();
 }
 
-export async function previewInvite(source: ReadContext, token: string): Promise<RouteResponse<'getInvite'>> {
-  const invite = await readInvite(source, token);
-  refuseIfSpent(invite, source.nowMs);
-  const group = invite.groupId ? await findGroup(source, invite.groupId) : undefined;
+export async function previewInvite(
+  context: ReadContext,
+  token: string,
+): Promise<RouteResponse<'getInvite'>> {
+  const invite = await readInvite(context, token);
+  refuseIfSpent(invite, context.nowMs);
+  const group = invite.groupId ? await findGroup(context, invite.groupId) : undefined;
   return {
-    inviter: personOf(await readUser(source, invite.inviterId, noLongerValid)),
+    inviter: personOf(await readUser(context, invite.inviterId, noLongerValid)),
     groupName: group?.name ?? null,
   };
 }

@@ -2,14 +2,14 @@ import { type DateString, WEEK_CLOSES_AT, addWeeks, appPaths, counted } from '@f
 import { type Job, schedule } from '../../platform/jobs';
 import type { Tx } from '../../platform/transaction';
 import { instantIn } from '../../platform/zones';
-import { destinationOf, post } from '../../domain/chats/posting';
+import { destinationOf, postMessage } from '../../domain/chats/posting';
 import { type GroupWithMembers, lockGroup, readGroupsOf } from '../../domain/groups/groups';
+import { readWinners, storeFinalTable } from '../../domain/leaderboard/final-rows';
 import { notifyEach } from '../../domain/notifications/inbox';
 import { withFactsOfWeek } from '../../domain/training/facts';
-import { readWinners, storeFinalTable } from '../../domain/leaderboard/final-rows';
 import { tableOf } from './table';
 
-/** Monday 06:00 for the crew's last member to get there. */
+/** Monday 06:00 for the group's last member to get there. */
 export function finalAtMs({ members }: GroupWithMembers, monday: DateString): number {
   const nextMonday = addWeeks(monday, 1);
   const zonesStillOpen = new Set(
@@ -28,7 +28,7 @@ export function hasWeekToFinalise({ members, openFrom }: GroupWithMembers): bool
 async function announceWinner(tx: Tx, group: GroupWithMembers, winId: string): Promise<void> {
   for (const winner of await readWinners(tx.db, [winId])) {
     const card = { type: 'winner', senderId: null, subjectId: winId } as const;
-    await post(tx, await destinationOf(tx, group.chatId), card, { winner });
+    await postMessage(tx, await destinationOf(tx, group.chatId), card, { winner });
     await notifyEach(
       tx,
       {
@@ -59,7 +59,7 @@ async function finaliseOldestWeek(tx: Tx, group: GroupWithMembers): Promise<Grou
 }
 
 /**
- * Locks a crew and stores every week that has become final. Whatever changes a crew's members starts here,
+ * Locks a group and stores every week that has become final. Whatever changes a group's members starts here,
  * so that a final table has the people who were in it at 06:00, whether or not the job has run since.
  */
 export async function lockFinalised(tx: Tx, groupId: string): Promise<GroupWithMembers | undefined> {

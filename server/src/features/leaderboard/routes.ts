@@ -29,8 +29,8 @@ async function readLeaderboard(
   userId: string,
   week?: WeekId,
 ): Promise<Leaderboard> {
-  const source = readContext(services);
-  const { group, viewer } = await readGroupAs(source, groupId, userId);
+  const context = readContext(services);
+  const { group, viewer } = await readGroupAs(context, groupId, userId);
   if (hasWeekToFinalise(group)) {
     await transact(services, (tx) => lockFinalised(tx, groupId));
     return readLeaderboard(services, groupId, userId, week);
@@ -41,25 +41,25 @@ async function readLeaderboard(
   const { today } = viewer.moment;
   return {
     week: weekIdOf(monday),
-    rows: isFinal ? await readFinalTable(source.db, groupId, monday) : tableOf(group.members, monday),
+    rows: isFinal ? await readFinalTable(context.db, groupId, monday) : tableOf(group.members, monday),
     finalAt: isFinal ? null : isoOf(finalAtMs(group, monday)),
     endsAt: isoOf(instantIn(viewer.timezone, addWeeks(monday, 1), '00:00')),
     firstWeek: weekIdOf(today < group.firstMonday ? today : group.firstMonday),
     currentWeek: weekIdOf(today),
-    asOf: isoOf(source.nowMs),
+    asOf: isoOf(context.nowMs),
   };
 }
 
 async function readProof(
-  source: ReadContext,
+  context: ReadContext,
   groupId: string,
   viewerId: string,
   memberId: string,
   week?: WeekId,
 ): Promise<CheckIn[]> {
-  const { viewer } = await readGroupAs(source, groupId, viewerId);
+  const { viewer } = await readGroupAs(context, groupId, viewerId);
   const from = mondayFor(viewer, week);
-  return readVisibleCheckIns(source.db, viewerId, memberId, { from, to: sundayOf(from) });
+  return readVisibleCheckIns(context.db, viewerId, memberId, { from, to: sundayOf(from) });
 }
 
 export const leaderboardHandlers = {

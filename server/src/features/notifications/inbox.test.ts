@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
 import { PAGE_SIZE } from '../../platform/database/lists';
 import { transact } from '../../platform/transaction';
-import { serverForTest } from '../../testing/vitest';
 import { notify } from '../../domain/notifications/inbox';
+import { serverForTest } from '../../testing/vitest';
 
 test('the unread count covers my whole inbox, not one page', async () => {
   const server = await serverForTest();

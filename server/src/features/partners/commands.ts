@@ -5,10 +5,10 @@ import { isBlockedEitherWay } from '../../domain/blocks/queries';
 import { addMember, announceMembers, createChat } from '../../domain/chats/members';
 import { barFromOpenInvites } from '../../domain/invites/bars';
 import { forgetAlertsAbout, notify } from '../../domain/notifications/inbox';
-import { withdrawPendingBetween } from '../skips/withdrawals';
+import { dropRequestsBetween, findPairing, readPairings } from '../../domain/partners/pairings';
 import { reviewAgain } from '../../domain/training/reviews';
 import { type User, lockUser } from '../../domain/training/users';
-import { dropRequestsBetween, findPairing, readPairings } from '../../domain/partners/pairings';
+import { withdrawPendingBetween } from '../skips/withdrawals';
 
 export const noSuchPerson = (): Error => notFound('person');
 

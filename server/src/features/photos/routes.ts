@@ -5,7 +5,7 @@ import { isVisibleTo } from '../../domain/chats/visibility';
 import { fileNameOf, readPhoto, storePhoto } from './photos';
 
 async function maySeePhoto(db: Db, userId: string, photoKey: string): Promise<boolean> {
-  const found = await db
+  const visible = await db
     .selectFrom('checkIns')
     .select('userId')
     .where('photoKey', '=', photoKey)
@@ -17,7 +17,7 @@ async function maySeePhoto(db: Db, userId: string, photoKey: string): Promise<bo
         .where((row) => row.and({ photoKey, userId })),
     )
     .executeTakeFirst();
-  return found !== undefined;
+  return visible !== undefined;
 }
 
 export const photoHandlers = {

@@ -12,14 +12,14 @@ import { Refusal, conflict, idTaken } from '../../platform/refusal';
 import type { Tx } from '../../platform/transaction';
 import { instantIn } from '../../platform/zones';
 import { announceStanding } from '../../domain/chats/members';
-import { destinationOf, post } from '../../domain/chats/posting';
-import { awardMedals } from '../medals/medals';
+import { destinationOf, postMessage } from '../../domain/chats/posting';
 import { findPairing } from '../../domain/partners/pairings';
+import { noSuchRequest, readOwnSkipRequest, readSkipRequests } from '../../domain/skips/views';
 import { refreshLedger } from '../../domain/training/facts';
 import { lockUser } from '../../domain/training/users';
+import { awardMedals } from '../medals/medals';
 import { scheduleFollowUps } from './follow-ups';
 import { alertAbout, dayOf, moveRequest } from './transitions';
-import { noSuchRequest, readOwnSkipRequest, readSkipRequests } from '../../domain/skips/views';
 
 // A request changes only under its requester's lock, so racing commands take turns and the later one
 // is told what the earlier one did.
@@ -76,7 +76,7 @@ export async function requestSkip(
 
   const request = await readOwnSkipRequest(tx, id, userId);
   const card = { type: 'skip', senderId: userId, subjectId: id } as const;
-  await post(tx, await destinationOf(tx, pairing.chatId), card, { skipRequest: request });
+  await postMessage(tx, await destinationOf(tx, pairing.chatId), card, { skipRequest: request });
   await scheduleFollowUps(tx, request);
   await alertAbout(tx, request, 'partner', {
     kind: 'skip-requested',

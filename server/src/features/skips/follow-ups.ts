@@ -11,9 +11,9 @@ import type { Services } from '../../platform/services';
 import { linkTo } from '../../platform/settings';
 import type { Tx } from '../../platform/transaction';
 import { listeningTo } from '../../domain/notifications/inbox';
+import { readSkipRequests, selectSkips, skipRequestOf } from '../../domain/skips/views';
 import { lockUser } from '../../domain/training/users';
 import { alertAbout, dayOf, moveRequest } from './transitions';
-import { readSkipRequests, selectSkips, skipRequestOf } from '../../domain/skips/views';
 
 const MAIL_RETRY_MS = 5 * MINUTE_MS;
 
@@ -24,10 +24,10 @@ async function findPending(tx: Tx, id: string): Promise<SkipRequest | undefined>
 const reminderJob: Job = {
   kind: 'skip-reminder',
   async run(tx, id) {
-    const found = await findPending(tx, id);
-    if (!found) return;
+    const beforeLock = await findPending(tx, id);
+    if (!beforeLock) return;
     // Under the requester's lock, so that no reminder outlives a partnership that is ending.
-    await lockUser(tx, found.userId);
+    await lockUser(tx, beforeLock.userId);
     const request = await findPending(tx, id);
     if (!request) return;
     await alertAbout(tx, request, 'partner', {
@@ -94,9 +94,9 @@ const expiryJob: Job = {
   kind: 'skip-expiry',
   async run(tx, id) {
     const unanswered = selectSkips(tx.db).where((row) => row.and({ id, status: 'pending' }));
-    const found = await unanswered.executeTakeFirst();
-    if (!found) return;
-    await lockUser(tx, found.userId);
+    const beforeLock = await unanswered.executeTakeFirst();
+    if (!beforeLock) return;
+    await lockUser(tx, beforeLock.userId);
     const row = await unanswered.executeTakeFirst();
     if (!row) return;
 

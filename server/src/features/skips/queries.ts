@@ -1,7 +1,6 @@
 import { type ParsedRouteRequest, type RouteResponse, addWeeks, skipOutlookOf } from '@fitness/core';
 import { PAGE_SIZE, pageOf } from '../../platform/database/lists';
 import type { ReadContext } from '../../platform/transaction';
-import { readUser } from '../../domain/training/users';
 import {
   type SkipRow,
   noSuchRequest,
@@ -9,20 +8,21 @@ import {
   selectSkips,
   skipRequestOf,
 } from '../../domain/skips/views';
+import { readUser } from '../../domain/training/users';
 
 const RECENT_WEEKS = 4;
 
 export async function readWithOutlook(
-  source: ReadContext,
+  context: ReadContext,
   id: string,
   viewerId: string,
 ): Promise<RouteResponse<'getSkipRequest'>> {
-  const skipRequest = await readOwnSkipRequest(source, id, viewerId);
+  const skipRequest = await readOwnSkipRequest(context, id, viewerId);
   if (skipRequest.status !== 'pending') return { skipRequest, outlook: null };
 
   const { userId, date } = skipRequest;
-  const { ledger, moment } = await readUser(source, userId, noSuchRequest);
-  const { count } = await source.db
+  const { ledger, moment } = await readUser(context, userId, noSuchRequest);
+  const { count } = await context.db
     .selectFrom('skipRequests')
     .select((row) => row.fn.countAll<number>().as('count'))
     .where((row) => row.and({ userId, status: 'approved' }))

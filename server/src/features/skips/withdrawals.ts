@@ -1,9 +1,9 @@
 import type { DateString } from '@fitness/core';
 import type { Tx } from '../../platform/transaction';
+import { selectSkips, skipRequestOf } from '../../domain/skips/views';
 import { refreshLedger } from '../../domain/training/facts';
 import type { User } from '../../domain/training/users';
 import { moveRequest } from './transitions';
-import { selectSkips, skipRequestOf } from '../../domain/skips/views';
 
 /** Training on a day frees its slot. The caller refreshes the ledger. */
 export async function withdrawForTraining(

@@ -10,13 +10,13 @@ import { invalid } from '../../platform/refusal';
 import type { Tx } from '../../platform/transaction';
 import { findZoneName } from '../../platform/zones';
 import { announceStanding } from '../../domain/chats/members';
-import { finaliseGroupsOf } from '../leaderboard/finals';
-import { awardMedals } from '../medals/medals';
 import { readRoutineHistory, refreshLedger } from '../../domain/training/facts';
 import { planWeeklyReview, reviewAgain } from '../../domain/training/reviews';
 import { type User, lockUser, momentIn, momentOfChangeBy } from '../../domain/training/users';
+import { finaliseGroupsOf } from '../leaderboard/finals';
+import { awardMedals } from '../medals/medals';
 
-/** All that follows from a stored change to a locked trainee's routine, zone or holidays. */
+/** All that follows from a stored change to a locked user's routine, zone or holidays. */
 export async function applyPlanChange(tx: Tx, user: User): Promise<void> {
   await awardMedals(tx, await refreshLedger(tx, user));
   await reviewAgain(tx, [user.id]);

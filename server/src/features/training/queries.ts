@@ -21,8 +21,8 @@ import { offsetsAround } from '../../platform/zones';
 import { readFacts, readRoutineHistory } from '../../domain/training/facts';
 import { type User, readUser } from '../../domain/training/users';
 
-export async function readHome(source: ReadContext, userId: string): Promise<Home> {
-  const { ledger, moment, timezone } = await readUser(source, userId);
+export async function readHome(context: ReadContext, userId: string): Promise<Home> {
+  const { ledger, moment, timezone } = await readUser(context, userId);
   const { today, streak, week, risk } = standingOf(ledger, moment);
   return {
     today,
@@ -32,7 +32,7 @@ export async function readHome(source: ReadContext, userId: string): Promise<Hom
     ledger,
     openFrom: moment.openFrom,
     timezone,
-    offsets: offsetsAround(timezone, source.nowMs),
+    offsets: offsetsAround(timezone, context.nowMs),
   };
 }
 
@@ -43,26 +43,26 @@ async function readWeeks({ db }: ReadContext, { id, moment }: User, range: DateR
 }
 
 export async function readCalendar(
-  source: ReadContext,
+  context: ReadContext,
   userId: string,
   range: DateRange,
 ): Promise<CalendarDay[]> {
-  const weeks = await readWeeks(source, await readUser(source, userId), range);
+  const weeks = await readWeeks(context, await readUser(context, userId), range);
   return weeks.flatMap(calendarDaysOf).filter(({ date }) => isWithin(date, range));
 }
 
 export async function readPastWeeks(
-  source: ReadContext,
+  context: ReadContext,
   userId: string,
   { before, limit }: { before?: DateString; limit: number },
 ): Promise<RouteResponse<'listWeeks'>> {
-  const user = await readUser(source, userId);
+  const user = await readUser(context, userId);
   const { today } = user.moment;
   const endMonday = mondayOf(before && before < today ? before : today);
   const firstMonday = mondayOf(user.ledger.facts.routine?.startedOn ?? today);
   const from = laterOf(firstMonday, addWeeks(endMonday, -limit));
   if (from >= endMonday) return { weeks: [], nextBefore: null };
 
-  const weeks = await readWeeks(source, user, { from, to: addDays(endMonday, -1) });
+  const weeks = await readWeeks(context, user, { from, to: addDays(endMonday, -1) });
   return { weeks: weeks.reverse(), nextBefore: from > firstMonday ? from : null };
 }

@@ -1,8 +1,8 @@
 import { latestRoutine } from '@fitness/core';
 import type { Handlers } from '../../platform/http/handlers';
 import { readContext, transact } from '../../platform/transaction';
-import { saveRoutine } from './commands';
 import { readRoutineHistory } from '../../domain/training/facts';
+import { saveRoutine } from './commands';
 import { readCalendar, readHome, readPastWeeks } from './queries';
 
 export const trainingHandlers = {

@@ -20,12 +20,12 @@ import type { Job } from '../../platform/jobs';
 import type { Tx } from '../../platform/transaction';
 import { instantIn } from '../../platform/zones';
 import { readVisibleCheckIns } from '../../domain/chats/visibility';
-import { awardMedals } from '../medals/medals';
 import { notify } from '../../domain/notifications/inbox';
 import { readPairings } from '../../domain/partners/pairings';
 import { withFactsOfWeek, refreshLedger } from '../../domain/training/facts';
 import { WEEKLY_REVIEW } from '../../domain/training/reviews';
 import { type User, lockUser } from '../../domain/training/users';
+import { awardMedals } from '../medals/medals';
 
 const WEEKS_CAUGHT_UP = 8;
 

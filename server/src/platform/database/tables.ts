@@ -21,6 +21,7 @@ export interface Tables {
   jobs: { kind: string; subject: string; dueAtMs: number };
   attempts: { key: string; count: number; windowEndsMs: number };
   signInCodes: { email: string; codeHash: string; tries: number; expiresAtMs: number };
+  /** Logins: one row for each signed-in device. Everywhere else a session is a workout. */
   sessions: { tokenHash: string; userId: string; createdAtMs: number };
   users: {
     id: string;

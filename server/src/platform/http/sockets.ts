@@ -1,7 +1,7 @@
 import { type RouteSpec, clientEvents, routes } from '@fitness/core';
 import type { FastifyInstance } from 'fastify';
 import type { Socket } from 'socket.io';
-import { sessionRoom, userRoom } from '../realtime';
+import { loginRoom, userRoom } from '../realtime';
 import type { Services } from '../services';
 import { explain } from './errors';
 import type { AnyHandler, Api, Caller } from './handlers';
@@ -47,7 +47,7 @@ export function serveSockets(app: FastifyInstance, services: Services, api: Api)
   });
   io.on('connection', (socket) => {
     const { userId, tokenHash } = socket.data as Caller;
-    void socket.join([userRoom(userId), sessionRoom(tokenHash)]);
+    void socket.join([userRoom(userId), loginRoom(tokenHash)]);
     answerEvents(socket, services, api);
   });
 }

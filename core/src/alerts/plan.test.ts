@@ -2,8 +2,8 @@ import { expect, test } from 'vitest';
 import type { AlertTopic } from '../contract/notifications';
 import { diary, noonOn } from '../testing/scenarios';
 import { type ZoneOffsets, instantAt } from '../time/wall-clock';
-import { planAlerts } from './alert-plan';
-import type { Facts } from './facts';
+import { planAlerts } from './plan';
+import type { Facts } from '../training/facts';
 
 const UTC = [{ fromMs: 0, minutes: 0 }];
 const BERLIN = [

@@ -33,7 +33,7 @@ export async function accountFor({ db, nowMs }: Tx, email: string | null): Promi
     .executeTakeFirstOrThrow();
 }
 
-export async function startSession(
+export async function createLogin(
   { db, nowMs }: Tx,
   user: Me,
   token = randomToken(TOKEN_BYTES),
@@ -46,12 +46,12 @@ export async function startSession(
   return { token, user };
 }
 
-const findSession = prepared((db, tokenHash: string) =>
+const findLogin = prepared((db, tokenHash: string) =>
   db.selectFrom('sessions').select(['userId', 'tokenHash']).where('tokenHash', '=', tokenHash),
 );
 
 export const authenticate: Authenticate = async ({ db, settings }, token) => {
   // Anyone can work out a demo token, so none outlives the setting that issued it.
   if (token.startsWith(DEMO_TOKEN_PREFIX) && !settings.DEMO_SIGN_IN) throw signedOut();
-  return firstOrThrow(await findSession(db, sha256(token)), signedOut);
+  return firstOrThrow(await findLogin(db, sha256(token)), signedOut);
 };

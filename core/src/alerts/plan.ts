@@ -3,11 +3,11 @@ import { appPaths } from '../social/links';
 import { type DateString, addDays, datesBetween, laterOf, mondayOf } from '../time/dates';
 import { type ZoneOffsets, instantAt } from '../time/wall-clock';
 import { counted } from '../wording';
-import { dayStateOf } from './days';
-import type { Moment } from './facts';
-import type { Ledger } from './ledger';
-import { AT_RISK_ALERT_TIME, describeOwnRisk } from './risk-wording';
-import { type Standing, standingOf } from './standing';
+import { dayStateOf } from '../training/days';
+import type { Moment } from '../training/facts';
+import type { Ledger } from '../training/ledger';
+import { AT_RISK_ALERT_TIME, describeOwnRisk } from '../training/risk-wording';
+import { type Standing, standingOf } from '../training/standing';
 
 /** At two a day at most, this leaves room among the 64 alerts that iOS keeps. */
 const WINDOW_DAYS = 21;
