@@ -9,11 +9,17 @@ import { chosenSteps } from './lib/steps';
 // The server's own tests cover PostgreSQL, and a SQLite file is quicker to set up for the app's.
 const ON_SQLITE = { TEST_DATABASE_URL: '' };
 
+// TypeScript 7 is several times faster. It has an alias because ESLint and Expo need the API of version 6.
+const NATIVE_TSC = 'node_modules/typescript-native/bin/tsc';
+
 /** Quickest first. They run one at a time, because each already uses every core. */
 const STEPS: Record<string, () => Promise<unknown>> = {
   lint: () => run`eslint . --max-warnings 0`,
 
-  types: () => Promise.all(['core', 'server', 'mobile', '.'].map((project) => run`tsc --project ${project}`)),
+  types: () =>
+    Promise.all(
+      ['core', 'server', 'mobile', '.'].map((project) => run`node ${NATIVE_TSC} --project ${project}`),
+    ),
 
   server: () => run`vitest run --project !durability`,
 
