@@ -3,7 +3,7 @@ const { getAndroidPreset, getIOSPreset } = require('jest-expo/config/getPlatform
 const UNTRANSPILED_PACKAGES = ['nativewind', '@rn-primitives', '@shopify/flash-list'];
 
 // The outbox and the cache have no code for one platform, and their tests are slow.
-const SAME_ON_BOTH = ['lib/offline', 'test/bad-network', 'test/samples/', 'lib/session/deletion'];
+const SAME_ON_BOTH = ['lib/sync/offline', 'test/bad-network', 'test/samples/', 'lib/login/deletion'];
 
 function project({ watchPlugins, ...preset }, leftOut = []) {
   return {

@@ -4,10 +4,10 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
-import { useSession } from '@/stores/session';
+import { useLogin } from '@/stores/login';
 
 export default function UnknownLinkScreen(): ReactElement {
-  const signedIn = useSession((state) => state.session !== null);
+  const signedIn = useLogin((state) => state.login !== null);
   return (
     <Screen className="justify-center">
       <EmptyState

@@ -1,29 +1,28 @@
 import '@/global.css';
-import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
 import { NoConnectionStrip } from '@/components/outbox/NoConnectionStrip';
 import { AppFrame } from '@/components/ui/app-frame';
-import { queryClient } from '@/lib/query/client';
+import { CacheProvider } from '@/lib/query/provider';
 import { startSyncing } from '@/lib/sync';
-import { useSession } from '@/stores/session';
+import { useLogin } from '@/stores/login';
 
 export default function RootLayout(): ReactElement {
-  const { restored, session } = useSession();
+  const { restored, login } = useLogin();
   useEffect(() => startSyncing(), []);
 
   return (
-    <QueryClientProvider client={queryClient}>
+    <CacheProvider>
       <AppFrame ready={restored} strip={<NoConnectionStrip />}>
         <Stack screenOptions={{ headerShown: false }}>
-          <Stack.Protected guard={session !== null}>
+          <Stack.Protected guard={login !== null}>
             <Stack.Screen name="(account)" />
           </Stack.Protected>
-          <Stack.Protected guard={session === null}>
+          <Stack.Protected guard={login === null}>
             <Stack.Screen name="welcome" />
           </Stack.Protected>
         </Stack>
       </AppFrame>
-    </QueryClientProvider>
+    </CacheProvider>
   );
 }

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { PRIVACY_TOPICS } from '@/components/help/privacy';
 import { Topics } from '@/components/help/Topics';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
+import { PRIVACY_TOPICS } from '@/lib/wording/privacy';
 
 export default function PrivacyScreen(): ReactElement {
   return (

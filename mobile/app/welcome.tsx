@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
+import { Screen } from '@/components/ui/screen';
 import { CodeForm, type SentCode } from '@/components/welcome/CodeForm';
 import { EmailForm } from '@/components/welcome/EmailForm';
 import { Pitch } from '@/components/welcome/Pitch';
-import { Button } from '@/components/ui/button';
 import { SocialButtons } from '@/components/welcome/SocialButtons';
-import { Screen } from '@/components/ui/screen';
-import { Notice } from '@/components/ui/notice';
-import { useSystemBack } from '@/lib/hooks/useSystemBack';
+import { useSystemBack } from '@/lib/hooks/navigation/useSystemBack';
 import { usePendingInvite } from '@/stores/pending-invite';
 
 export default function WelcomeScreen(): ReactElement {

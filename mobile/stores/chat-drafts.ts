@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
-import { useSession } from './session';
+import { useLogin } from './login';
 
 const useDrafts = create(
   persist((): Record<string, string> => ({}), {
@@ -11,7 +11,7 @@ const useDrafts = create(
 );
 
 // Two partners may share a phone, and their chat has the same id for both.
-const keyOf = (chatId: string): string => `${useSession.getState().session?.userId}:${chatId}`;
+const keyOf = (chatId: string): string => `${useLogin.getState().login?.userId}:${chatId}`;
 
 /** What I have typed in a chat and not sent. */
 export function useChatDraft(chatId: string): string {

@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import type { WriteKind, WriteRequests } from '@/lib/outbox/kinds';
+import type { WriteKind, WriteRequests } from './write-requests';
 
 /**
  * - `waiting`: not sent yet, or being sent.

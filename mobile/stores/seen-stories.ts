@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
-import { useSession } from './session';
+import { useLogin } from './login';
 
 /** Far more than a day's stories. */
 const REMEMBERED_CHECK_INS = 500;
@@ -19,6 +19,6 @@ export function markSeen(checkInId: string): void {
   }));
 }
 
-useSession.subscribe((now, before) => {
-  if (before.session && !now.session) useSeenStories.setState({ checkInIds: [] });
+useLogin.subscribe((now, before) => {
+  if (before.login && !now.login) useSeenStories.setState({ checkInIds: [] });
 });

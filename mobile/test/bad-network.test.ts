@@ -63,7 +63,7 @@ test.each(SEEDS)(
     await eventually(() => expect(unsent()).toEqual([]), 60 * SECOND_MS);
     expect(phone.writes.filter(phone.app.needsAttention)).toEqual([]);
     expect(phone.writes).toHaveLength(steps.length);
-    await expectEveryWriteArrived(server, phone.session!.userId, manifestOf(format).nowMs);
+    await expectEveryWriteArrived(server, phone.login!.userId, manifestOf(format).nowMs);
     expect(relay.faults).toEqual(
       expect.arrayContaining(['http cut', 'http lost reply', 'http 503', expect.stringMatching(/^socket/)]),
     );
@@ -91,7 +91,7 @@ test('every kind of write is harmless when its first reply is lost', async () =>
   for (const step of steps) await step();
   await eventually(() => expect(unsent()).toEqual([]));
   expect(phone.writes.filter(phone.app.needsAttention)).toEqual([]);
-  await expectEveryWriteArrived(server, phone.session!.userId, manifestOf(format).nowMs);
+  await expectEveryWriteArrived(server, phone.login!.userId, manifestOf(format).nowMs);
 });
 
 test("a 503 is shown in the server's words, and the write goes by itself once the fault is mended", async () => {
@@ -100,7 +100,7 @@ test("a 503 is shown in the server's words, and the write goes by itself once th
   writeFileSync(photos, 'Not a folder');
   await phone.checkIn();
   await eventually(() => expect(phone.writes[0]?.problem).toMatch(/could not store the photo just now/));
-  expect(require('@/components/outbox/wording').headlineOf(phone.writes[0])).toBe('Check-in not sent yet');
+  expect(require('@/lib/wording/outbox').headlineOf(phone.writes[0])).toBe('Check-in not sent yet');
 
   rmSync(photos);
   renameSync(`${photos}-away`, photos);

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { WriteKind, WriteRequests } from '@/lib/outbox/kinds';
+import type { WriteKind, WriteRequests } from '@/stores/write-requests';
 import { GYM, PHOTO, type Phone } from './phone';
 import type { RealServer } from './server';
 
@@ -11,7 +11,7 @@ const ROUTINE = { trainingDays: [1, 3, 5], sessionsPerWeek: 3 };
 /** Reads what Ada of the server's sample can see, and returns steps that queue every kind of write, offline too. */
 export async function planEveryWrite(phone: Phone): Promise<Step[]> {
   const { callApi } = phone.app;
-  const { userId } = phone.session!;
+  const { userId } = phone.login!;
   const home = await callApi('getHome', {});
   const { skipRequests } = await callApi('listSkipRequests', { query: { status: 'pending' } });
   const mine = skipRequests.find((request) => request.userId === userId)!;
@@ -27,7 +27,7 @@ export async function planEveryWrite(phone: Phone): Promise<Step[]> {
   const [poolId, holidayId, skipId] = [randomUUID(), randomUUID(), randomUUID()];
 
   const checkIn: Step = async () => {
-    const { draftCheckIn } = require('@/lib/check-in/draft') as typeof import('@/lib/check-in/draft');
+    const { draftCheckIn } = require('@/lib/check-ins/draft') as typeof import('@/lib/check-ins/draft');
     const { trainingAt } = require('@/lib/training') as typeof import('@/lib/training');
     const shot = { id: randomUUID(), capturedAtMs: phone.app.serverNowMs(), uri: 'file:///cache/shot.jpg' };
     phone.device.files.set(shot.uri, PHOTO);
@@ -121,12 +121,12 @@ export async function expectEveryWriteArrived(server: RealServer, userId: string
   const tickets = (await rowsOf('tickets', 'text')).filter(isNew);
   expect(tickets.map(({ text }) => text)).toEqual(['Queued question', 'Queued report']);
 
-  const posts = (await rowsOf('messages', 'seq', 'senderId')).filter(isNew);
-  const texts = posts.filter(({ type }) => type === 'text');
+  const messages = (await rowsOf('messages', 'seq', 'senderId')).filter(isNew);
+  const texts = messages.filter(({ type }) => type === 'text');
   const chatIds = [...new Set(texts.map(({ chatId }) => chatId))];
   const textsIn = (id: unknown) => texts.filter(({ chatId }) => chatId === id).map(({ body }) => body);
   expect(chatIds.map(textsIn)).toEqual([TEXTS, TEXTS]);
-  const cards = posts.flatMap(({ chatId, subjectId }) => (subjectId ? [`${chatId} ${subjectId}`] : []));
+  const cards = messages.flatMap(({ chatId, subjectId }) => (subjectId ? [`${chatId} ${subjectId}`] : []));
   expect(cards).toEqual([...new Set(cards)]);
   expect(cards.join()).toContain(checkIns[0]!.id);
   const reactions = (await rowsOf('reactions', 'emoji')).filter(({ emoji }) => emoji !== '💪');

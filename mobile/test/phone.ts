@@ -31,12 +31,12 @@ function loadApp() {
     ...(require('@/lib/outbox/queue') as typeof import('@/lib/outbox/queue')),
     ...(require('@/lib/outbox/sender') as typeof import('@/lib/outbox/sender')),
     ...(require('@/lib/query/client') as typeof import('@/lib/query/client')),
-    ...(require('@/lib/session/lifecycle') as typeof import('@/lib/session/lifecycle')),
+    ...(require('@/lib/login/lifecycle') as typeof import('@/lib/login/lifecycle')),
     ...(require('@/lib/sync') as typeof import('@/lib/sync')),
     ...(require('@/stores/clock') as typeof import('@/stores/clock')),
     ...(require('@/stores/connection') as typeof import('@/stores/connection')),
     ...(require('@/stores/outbox') as typeof import('@/stores/outbox')),
-    ...(require('@/stores/session') as typeof import('@/stores/session')),
+    ...(require('@/stores/login') as typeof import('@/stores/login')),
   };
 }
 
@@ -56,8 +56,8 @@ export class Phone {
     return this.app.useOutbox.getState().writes;
   }
 
-  get session() {
-    return this.app.useSession.getState().session;
+  get login() {
+    return this.app.useLogin.getState().login;
   }
 
   /** Loads the code and opens no screen, as the system does for a background task. */
@@ -76,13 +76,13 @@ export class Phone {
     this.device.mockNativeModules();
     this.network.install();
     this.app = loadApp();
-    require('@/lib/background');
+    require('@/lib/sync/background');
   }
 
   async launch() {
     this.launchInBackground();
     this.stopSyncing = this.app.startSyncing();
-    await this.app.restoreSession();
+    await this.app.restoreLogin();
   }
 
   quit() {
@@ -99,7 +99,7 @@ export class Phone {
   }
 
   async signIn(email = `${randomUUID()}@example.com`) {
-    await this.app.beginSession(await this.app.callApi('signInAsDemo', { body: { email } }));
+    await this.app.beginLogin(await this.app.callApi('signInAsDemo', { body: { email } }));
     const body = { trainingDays: [1, 3, 5], sessionsPerWeek: 3, reminderTime: '18:00' };
     await this.app.callApi('saveRoutine', { body });
     return email;

@@ -71,7 +71,7 @@ test('the screens open with a phone’s components and styles, and without a war
   const { groups } = await phone.app.callApi('listGroups', {});
   const { skipRequests } = await phone.app.callApi('listSkipRequests', { query: { status: 'pending' } });
   const group = groups[0]!;
-  const skip = skipRequests.find(({ userId }) => userId !== phone.session!.userId)!;
+  const skip = skipRequests.find(({ userId }) => userId !== phone.login!.userId)!;
 
   // React and NativeWind report what a phone cannot draw through the console.
   const warnings: unknown[][] = [];

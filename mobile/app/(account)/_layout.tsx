@@ -1,13 +1,13 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
-import { LoadedAccount } from '@/components/welcome/LoadedAccount';
-import { useMe } from '@/lib/hooks/useMe';
-import { usePlaces } from '@/lib/hooks/usePlaces';
-import { useTraining } from '@/lib/hooks/useTraining';
+import { LoadedAccount } from '@/components/account/LoadedAccount';
+import { useMe } from '@/lib/hooks/account/useMe';
+import { usePlaces } from '@/lib/hooks/places/usePlaces';
+import { useTraining } from '@/lib/hooks/training/useTraining';
 
-export { CrashScreen as ErrorBoundary } from '@/components/CrashScreen';
+export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
 
-/** Everything that needs a session. Setting a routine is what ends onboarding. */
+/** Everything that needs a login. Setting a routine is what ends onboarding. */
 export default function AccountLayout(): ReactElement {
   const training = useTraining();
   // Kept fresh from here, so that a check-in has them offline whichever screens were visited.

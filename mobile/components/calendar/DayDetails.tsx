@@ -2,10 +2,10 @@ import type { CalendarDay, DateString } from '@fitness/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { CheckInCard } from '@/components/check-ins/CheckInCard';
-import { Loaded } from '@/components/Loaded';
 import { AskToSkipButton } from '@/components/skips/AskToSkipButton';
+import { Loaded } from '@/components/ui/loaded';
 import { Text } from '@/components/ui/text';
-import { useCheckInsOn } from '@/lib/hooks/useCheckInsOn';
+import { useCheckInsOn } from '@/lib/hooks/check-ins/useCheckInsOn';
 import { dayMeaning, longDate } from '@/lib/wording/days';
 
 function DayCheckIns({ date }: { date: DateString }): ReactElement {

@@ -1,19 +1,19 @@
 import { type CalendarSpan, type DateString, isWithin, laterOf, periodOf, wholeWeeksOf } from '@fitness/core';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import { RetryButton } from '@/components/RetryButton';
+import { DayCell } from '@/components/days/DayCell';
+import { DayGrid } from '@/components/days/DayGrid';
+import { DayLegend } from '@/components/days/DayLegend';
+import { PeriodHeader } from '@/components/days/PeriodHeader';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
+import { RetryButton } from '@/components/ui/retry-button';
 import { SegmentedControl } from '@/components/ui/segmented-control';
-import { messageOf } from '@/lib/api/errors';
-import { useCalendarDays } from '@/lib/hooks/useCalendarDays';
+import { errorTextOf } from '@/lib/api/errors';
+import { useCalendarDays } from '@/lib/hooks/training/useCalendarDays';
 import type { Training } from '@/lib/training';
-import { DayCell } from './DayCell';
 import { DayDetails } from './DayDetails';
-import { DayGrid } from './DayGrid';
-import { DayLegend } from './DayLegend';
-import { PeriodHeader } from './PeriodHeader';
 
 const SPANS = [
   { value: 'week', label: 'Week' },
@@ -64,7 +64,7 @@ export function TrainingCalendar({ training }: { training: Training }): ReactEle
         <Notice
           tone="warning"
           title="Earlier days are not loaded"
-          message={messageOf(settled.error)}
+          message={errorTextOf(settled.error)}
           action={<RetryButton loading={settled.isFetching} onRetry={settled.refetch} />}
         />
       ) : null}

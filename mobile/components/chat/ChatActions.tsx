@@ -4,15 +4,15 @@ import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { PartnerMenu } from '@/components/partners/PartnerMenu';
-import { openSkipForm } from '@/components/skips/AskToSkipButton';
 import { IconButton } from '@/components/ui/icon-button';
-import { goBack } from '@/components/ui/screen';
-import { useSession } from '@/stores/session';
+import { goBack } from '@/lib/navigation/go-back';
+import { openSkipForm } from '@/lib/navigation/skip-form';
+import { useMyId } from '@/stores/login';
 import { DeleteChatButton } from './DeleteChatButton';
 
 /** The buttons in a chat's header. */
 export function ChatActions({ chat: { id, groupId, members } }: { chat: Chat }): ReactElement {
-  const myId = useSession((state) => state.session?.userId);
+  const myId = useMyId();
   if (groupId) {
     return (
       <IconButton icon={Users} label="Group details" onPress={() => router.push(`/groups/${groupId}`)} />

@@ -7,18 +7,19 @@ import { type TextInput, View } from 'react-native';
 import { IconButton } from '@/components/ui/icon-button';
 import { Input } from '@/components/ui/input';
 import { Notice } from '@/components/ui/notice';
-import type { Post } from '@/lib/chat/posts';
-import { enqueue } from '@/lib/outbox/queue';
+import type { ShownMessage } from '@/lib/chat/messages';
+import { useSendMessage } from '@/lib/hooks/chat/writes';
 import { returnToChatDraft, setChatDraft, useChatDraft } from '@/stores/chat-drafts';
 import { Quote } from './Quote';
 
 interface ComposerProps {
   chatId: string;
-  replyTo?: Post;
+  replyTo?: ShownMessage;
   onReplyEnd: () => void;
 }
 
 export function Composer({ chatId, replyTo, onReplyEnd }: ComposerProps): ReactElement {
+  const sendMessage = useSendMessage();
   const text = useChatDraft(chatId);
   const [problem, setProblem] = useState<string>();
   const field = useRef<TextInput>(null);
@@ -37,7 +38,7 @@ export function Composer({ chatId, replyTo, onReplyEnd }: ComposerProps): ReactE
     setProblem(input.error?.issues[0]?.message);
     if (!input.success) return;
     setChatDraft(chatId, '');
-    enqueue('sendMessage', { chatId, body: input.data }).then(onReplyEnd, () => {
+    sendMessage(input.data).then(onReplyEnd, () => {
       returnToChatDraft(chatId, text);
       setProblem('The message could not be saved. Try again.');
     });

@@ -1,11 +1,8 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactElement, useState } from 'react';
-import { ConfirmDialog } from '@/components/ui/confirm-dialog';
+import type { ReactElement } from 'react';
+import { ConfirmAction } from '@/components/ui/confirm-action';
 import { IconButton } from '@/components/ui/icon-button';
-import { messageOf } from '@/lib/api/errors';
-import { historyKey } from '@/lib/chat/history';
-import { useRouteCall } from '@/lib/hooks/useRoute';
-import { queryClient } from '@/lib/query/client';
+import { useDeleteClosedChat } from '@/lib/hooks/chat/writes';
 import { showToast } from '@/stores/toasts';
 
 interface DeleteChatButtonProps {
@@ -15,35 +12,23 @@ interface DeleteChatButtonProps {
 
 /** For the chat with a partner who has deleted their account. */
 export function DeleteChatButton({ chatId, onDeleted }: DeleteChatButtonProps): ReactElement {
-  const [confirming, setConfirming] = useState(false);
-  const deletion = useRouteCall('deleteClosedChat', ['listPartners']);
+  const deletion = useDeleteClosedChat(chatId);
 
-  function deleteChat(): void {
-    deletion.mutateAsync({ params: { chatId } }).then(
-      () => {
-        showToast({ message: 'The chat was deleted' });
-        onDeleted?.();
-        queryClient.setQueryData(historyKey(chatId), null);
-      },
-      // The dialog shows `deletion.error`.
-      () => undefined,
-    );
+  async function deleteChat(): Promise<void> {
+    await deletion.mutateAsync();
+    showToast({ message: 'The chat was deleted' });
+    onDeleted?.();
   }
 
   return (
-    <>
-      <IconButton icon={Trash} label="Delete chat" tone="muted" onPress={() => setConfirming(true)} />
-      <ConfirmDialog
-        destructive
-        open={confirming}
-        title="Delete this chat?"
-        message="Its messages are erased. Your check-ins and approved skips stay."
-        confirmLabel="Delete"
-        loading={deletion.isPending}
-        error={deletion.error && messageOf(deletion.error)}
-        onConfirm={deleteChat}
-        onClose={() => setConfirming(false)}
-      />
-    </>
+    <ConfirmAction
+      destructive
+      title="Delete this chat?"
+      message="Its messages are erased. Your check-ins and approved skips stay."
+      confirmLabel="Delete"
+      onConfirm={deleteChat}
+    >
+      {(ask) => <IconButton icon={Trash} label="Delete chat" tone="muted" onPress={ask} />}
+    </ConfirmAction>
   );
 }

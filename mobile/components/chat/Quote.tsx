@@ -2,7 +2,7 @@ import type { Excerpt } from '@fitness/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
-import { authorOf, summaryOf } from '@/lib/chat/posts';
+import { authorOf, summaryOf } from '@/lib/wording/chat';
 
 export function Quote({ message }: { message: Pick<Excerpt, 'senderName' | 'type' | 'body'> }): ReactElement {
   return (

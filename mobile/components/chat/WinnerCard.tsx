@@ -4,7 +4,7 @@ import { type ReactElement, use } from 'react';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { ChatIdContext } from '@/lib/chat/context';
-import { useSession } from '@/stores/session';
+import { useMyId } from '@/stores/login';
 
 export function WinnerCard({
   winner: { week, userId, displayName, checkIns },
@@ -12,7 +12,7 @@ export function WinnerCard({
   winner: Winner;
 }): ReactElement {
   const chatId = use(ChatIdContext);
-  const isMine = useSession((state) => state.session?.userId === userId);
+  const isMine = useMyId() === userId;
   return (
     <Card
       onPress={() => router.navigate(appPaths.leaderboard(chatId, week))}

@@ -10,7 +10,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Badge } from '@/components/ui/badge';
-import type { ShownCheckIn } from '@/lib/hooks/useCheckInsOn';
+import type { ShownCheckIn } from '@/lib/hooks/check-ins/useCheckInsOn';
 
 function VerdictBadge({ verdict }: Pick<ShownCheckIn, 'verdict'>): ReactElement {
   if (verdict === 'counted') return <Badge label="Counted" tone="success" icon={CircleCheck} />;

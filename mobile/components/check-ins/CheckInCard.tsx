@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
-import type { ShownCheckIn } from '@/lib/hooks/useCheckInsOn';
+import type { ShownCheckIn } from '@/lib/hooks/check-ins/useCheckInsOn';
 import { useLargeText } from '@/lib/theme/text-size';
 import { checkInTime } from '@/lib/wording/check-ins';
 import { CheckInBadges } from './CheckInBadges';

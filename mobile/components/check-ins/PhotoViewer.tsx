@@ -6,11 +6,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui/icon-button';
 import { Overlay } from '@/components/ui/overlay';
 import { Text } from '@/components/ui/text';
-import type { ShownCheckIn } from '@/lib/hooks/useCheckInsOn';
-import { usePhotoSource } from '@/lib/hooks/usePhotoSource';
+import type { ShownCheckIn } from '@/lib/hooks/check-ins/useCheckInsOn';
+import { usePhotoSource } from '@/lib/hooks/check-ins/usePhotoSource';
 import { TIGHT_TEXT_SCALE } from '@/lib/theme/text-size';
 import { checkInDateAndTime } from '@/lib/wording/check-ins';
-import { useSession } from '@/stores/session';
+import { useMyId } from '@/stores/login';
 import { RemovePhotoButton } from './RemovePhotoButton';
 
 interface PhotoViewerProps {
@@ -25,7 +25,7 @@ export function PhotoViewer({ checkIn, author, onClose, children }: PhotoViewerP
   const insets = useSafeAreaInsets();
   const thumbnail = usePhotoSource(checkIn, 'thumbnail');
   const full = usePhotoSource(checkIn, 'full');
-  const isMine = useSession((state) => state.session?.userId === checkIn.userId);
+  const isMine = useMyId() === checkIn.userId;
   return (
     <Overlay open onClose={onClose} label="Check-in photo" className="bg-scrim">
       <View className="flex-row items-center gap-2 py-2 pl-4 pr-2">

@@ -1,13 +1,13 @@
 import BookUser from 'lucide-react-native/icons/book-user';
 import type { ReactElement } from 'react';
-import { AccessProblem } from '@/components/AccessProblem';
+import { AccessProblem } from '@/components/ui/access-problem';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
-import { messageOf } from '@/lib/api/errors';
-import { useContactSearch, useOwnNumberDraft } from '@/lib/contacts/useContactSearch';
-import { remedyFor } from '@/lib/device-access';
+import { errorTextOf } from '@/lib/api/errors';
+import { remedyFor } from '@/lib/device/access';
+import { useContactSearch, useOwnNumberDraft } from '@/lib/hooks/contacts/useContactSearch';
 import { MatchList } from './MatchList';
 import { MatchingTerms } from './MatchingTerms';
 
@@ -50,7 +50,7 @@ export function ContactFinder(): ReactElement {
         inputMode="tel"
         autoComplete="tel"
       />
-      {search.error && <Notice tone="error" message={messageOf(search.error)} />}
+      {search.error && <Notice tone="error" message={errorTextOf(search.error)} />}
       <Button label="Search my contacts" loading={search.isPending} onPress={start} />
     </>
   );

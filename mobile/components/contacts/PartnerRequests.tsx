@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text } from '@/components/ui/text';
-import { useRouteQuery } from '@/lib/hooks/useRoute';
+import { usePartnerRequests } from '@/lib/hooks/partners/queries';
 import { RequestCard } from './RequestCard';
 
 const WORDING = {
@@ -12,7 +12,7 @@ const WORDING = {
 };
 
 export function PartnerRequests({ direction }: { direction: keyof typeof WORDING }): ReactElement | null {
-  const people = useRouteQuery('listPartnerRequests', {}).data?.[direction];
+  const people = usePartnerRequests().data?.[direction];
   if (!people?.length) return null;
   const { heading, detail } = WORDING[direction];
   return (

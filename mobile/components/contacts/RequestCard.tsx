@@ -6,7 +6,7 @@ import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
-import { type Relation, type RequestStep, usePartnerRequest } from './usePartnerRequest';
+import { type Relation, type RequestStep, usePartnerRequest } from '@/lib/hooks/partners/usePartnerRequest';
 
 const CHOICES: Record<Relation, { label: string; step: RequestStep }[]> = {
   none: [{ label: 'Ask to be partners', step: 'requestPartnership' }],

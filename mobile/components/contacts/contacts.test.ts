@@ -65,7 +65,7 @@ afterEach(() => {
 
 test('acceptance 10: deleting the number in Settings leaves no phone hash and no contact hashes', async () => {
   const ben = await someoneElse('Ben Okafor', '+447400111222', '+447400123456');
-  const { userId } = phone.session!;
+  const { userId } = phone.login!;
   phone.network.log = [];
   const finder = await search('+44 7400 123456');
   await finder.sees('Ben Okafor');
@@ -119,7 +119,7 @@ test('requests arrive live on Partners, and only an accepted one makes a partner
   await partners.sees('Train with someone');
   for (const [index, name] of ['Cleo', 'Dev'].entries()) {
     const asker = await someoneElse(name, `+44740055511${index}`, '+447400555000');
-    await callApi('requestPartnership', { params: { userId: phone.session!.userId } }, asker);
+    await callApi('requestPartnership', { params: { userId: phone.login!.userId } }, asker);
   }
   await partners.press('Decline: Dev');
   await partners.press('Accept: Cleo');

@@ -1,20 +1,20 @@
 import { groupRoutes } from '@fitness/core';
 import { randomUUID } from 'expo-crypto';
-import { type Href, router } from 'expo-router';
+import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { TextField } from '@/components/ui/text-field';
-import { messageOf } from '@/lib/api/errors';
-import { useDraft } from '@/lib/hooks/useDraft';
-import { useRouteCall } from '@/lib/hooks/useRoute';
+import { errorTextOf } from '@/lib/api/errors';
+import { useDraft } from '@/lib/hooks/forms/useDraft';
+import { useCreateGroup } from '@/lib/hooks/groups/writes';
 
 export function CreateGroupButton({ className }: { className?: string }): ReactElement {
   const [open, setOpen] = useState(false);
   // The id outlives a failure, so that trying again cannot make a second group.
   const draft = useDraft(groupRoutes.createGroup.body, { id: '', name: '' });
-  const creating = useRouteCall('createGroup', ['listGroups']);
+  const creating = useCreateGroup();
 
   function start(): void {
     if (creating.isSuccess || !draft.values.id) draft.change({ id: randomUUID(), name: '' });
@@ -25,15 +25,12 @@ export function CreateGroupButton({ className }: { className?: string }): ReactE
   function create(): void {
     const body = draft.check();
     if (!body || creating.isPending || creating.isSuccess) return;
-    creating.mutate(
-      { body },
-      {
-        onSuccess({ id }) {
-          setOpen(false);
-          router.push(`/groups/${id}` as Href);
-        },
+    creating.mutate(body, {
+      onSuccess({ id }) {
+        setOpen(false);
+        router.push(`/groups/${id}`);
       },
-    );
+    });
   }
 
   return (
@@ -52,7 +49,7 @@ export function CreateGroupButton({ className }: { className?: string }): ReactE
           onChangeText={(name) => draft.change({ name })}
           onSubmitEditing={create}
           autoCapitalize="words"
-          error={draft.errors.name ?? (creating.error && messageOf(creating.error))}
+          error={draft.errors.name ?? (creating.error && errorTextOf(creating.error))}
         />
       </Sheet>
     </>

@@ -1,15 +1,15 @@
 import { appPaths, groupCodeField } from '@fitness/core';
-import { type Href, router } from 'expo-router';
+import { router } from 'expo-router';
 import LogIn from 'lucide-react-native/icons/log-in';
 import { type ReactElement, useState } from 'react';
 import { z } from 'zod';
-import { linkedCodeIn } from '@/components/invites/pasted-links';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { TextField } from '@/components/ui/text-field';
-import { messageOf } from '@/lib/api/errors';
-import { useDraft } from '@/lib/hooks/useDraft';
-import { useRouteCall } from '@/lib/hooks/useRoute';
+import { errorTextOf } from '@/lib/api/errors';
+import { useDraft } from '@/lib/hooks/forms/useDraft';
+import { useJoinGroup } from '@/lib/hooks/groups/writes';
+import { linkedCodeIn } from '@/lib/invites/pasted-links';
 
 const typedCodeSchema = z.object({
   code: z
@@ -21,7 +21,7 @@ const typedCodeSchema = z.object({
 export function JoinGroupButton({ className }: { className?: string }): ReactElement {
   const [open, setOpen] = useState(false);
   const draft = useDraft(typedCodeSchema, { code: '' });
-  const joining = useRouteCall('joinGroup', ['listGroups']);
+  const joining = useJoinGroup();
 
   function start(): void {
     if (joining.isSuccess) draft.change({ code: '' });
@@ -37,15 +37,12 @@ export function JoinGroupButton({ className }: { className?: string }): ReactEle
   function join(): void {
     const body = draft.check();
     if (!body || joining.isPending || joining.isSuccess) return;
-    joining.mutate(
-      { body },
-      {
-        onSuccess({ chatId }) {
-          setOpen(false);
-          router.push(appPaths.chat(chatId) as Href);
-        },
+    joining.mutate(body, {
+      onSuccess({ chatId }) {
+        setOpen(false);
+        router.push(appPaths.chat(chatId));
       },
-    );
+    });
   }
 
   return (
@@ -65,7 +62,7 @@ export function JoinGroupButton({ className }: { className?: string }): ReactEle
           onSubmitEditing={join}
           autoCapitalize="characters"
           autoCorrect={false}
-          error={draft.errors.code ?? (joining.error && messageOf(joining.error))}
+          error={draft.errors.code ?? (joining.error && errorTextOf(joining.error))}
         />
       </Sheet>
     </>

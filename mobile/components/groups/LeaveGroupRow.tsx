@@ -1,56 +1,33 @@
 import type { Group } from '@fitness/core';
 import { router } from 'expo-router';
 import LogOut from 'lucide-react-native/icons/log-out';
-import { type ReactElement, useState } from 'react';
-import { ConfirmDialog } from '@/components/ui/confirm-dialog';
+import type { ReactElement } from 'react';
+import { ConfirmAction } from '@/components/ui/confirm-action';
 import { ListRow } from '@/components/ui/list-row';
-import { messageOf } from '@/lib/api/errors';
-import { useRouteCall } from '@/lib/hooks/useRoute';
+import { useLeaveGroup } from '@/lib/hooks/groups/writes';
+import { leavingEffect } from '@/lib/wording/groups';
 import { showToast } from '@/stores/toasts';
 
-function consequences({ members, ownerId }: Group, myId: string): string {
-  const heir = members.find(({ userId }) => userId !== myId);
-  if (!heir) return 'You are its last member, so the group, its chat and its past tables are deleted.';
-  const handover = ownerId === myId ? ` ${heir.displayName} becomes the owner.` : '';
-  return `You lose its chat and leaderboard, and keep your streak. What you posted stays in the chat.${handover}`;
-}
-
 export function LeaveGroupRow({ group, myId }: { group: Group; myId: string }): ReactElement {
-  const [confirming, setConfirming] = useState(false);
-  const leaving = useRouteCall('removeGroupMember', ['listGroups']);
+  const leaving = useLeaveGroup(group.id, myId);
 
-  // Success can unmount this row, and `mutate` would then drop its callback.
-  function leave(): void {
-    leaving.mutateAsync({ params: { id: group.id, userId: myId } }).then(
-      () => {
-        showToast({ message: `You left ${group.name}` });
-        router.dismissTo('/partners');
-      },
-      // The dialog shows `leaving.error`.
-      () => undefined,
-    );
+  async function leave(): Promise<void> {
+    await leaving.mutateAsync();
+    showToast({ message: `You left ${group.name}` });
+    router.dismissTo('/partners');
   }
 
   return (
-    <>
-      <ListRow
-        title="Leave group"
-        icon={LogOut}
-        tone="destructive"
-        chevron={false}
-        onPress={() => setConfirming(true)}
-      />
-      <ConfirmDialog
-        destructive
-        open={confirming}
-        title={`Leave ${group.name}?`}
-        message={consequences(group, myId)}
-        confirmLabel="Leave"
-        loading={leaving.isPending}
-        error={leaving.error && messageOf(leaving.error)}
-        onConfirm={leave}
-        onClose={() => setConfirming(false)}
-      />
-    </>
+    <ConfirmAction
+      destructive
+      title={`Leave ${group.name}?`}
+      message={leavingEffect(group, myId)}
+      confirmLabel="Leave"
+      onConfirm={leave}
+    >
+      {(ask) => (
+        <ListRow title="Leave group" icon={LogOut} tone="destructive" chevron={false} onPress={ask} />
+      )}
+    </ConfirmAction>
   );
 }

@@ -1,7 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import type { z } from 'zod';
-import { Editor } from '@/components/settings/Editor';
+import { Editor, type Saving } from '@/components/ui/editor';
 import { TextField } from '@/components/ui/text-field';
 import { setChatDraft, useChatDraft } from '@/stores/chat-drafts';
 import { showToast } from '@/stores/toasts';
@@ -15,32 +14,30 @@ interface TicketEditorProps {
   /** Unsent words are stored under this, like a chat's, so leaving needs no question. */
   draftId: string;
   schema: z.ZodType<string>;
+  sending: Saving;
   send: (text: string) => Promise<{ sent: boolean }>;
   children?: ReactNode;
 }
 
 /** A form that writes to the server's operator. */
 export function TicketEditor(props: TicketEditorProps): ReactElement {
-  const { title, noun, label, hint, draftId, schema, send, children } = props;
+  const { title, noun, label, hint, draftId, schema, sending, send, children } = props;
   const text = useChatDraft(draftId);
   const [showsProblem, setShowsProblem] = useState(false);
   const { data, error } = schema.safeParse(text);
-  const sending = useMutation({
-    mutationFn: send,
-    retry: false,
-    onSuccess({ sent }) {
-      setChatDraft(draftId, '');
-      showToast(
-        sent
-          ? { tone: 'success', message: `Your ${noun} was sent` }
-          : { message: `Your ${noun} is saved, and will be sent when the server can be reached.` },
-      );
-    },
-  });
+  function confirmSent({ sent }: { sent: boolean }): void {
+    setChatDraft(draftId, '');
+    showToast(
+      sent
+        ? { tone: 'success', message: `Your ${noun} was sent` }
+        : { message: `Your ${noun} is saved, and will be sent when the server can be reached.` },
+    );
+  }
 
   function save(): void {
     setShowsProblem(data === undefined);
-    if (data !== undefined) sending.mutate(data);
+    // The editor shows `sending.error`.
+    if (data !== undefined) send(data).then(confirmSent, () => undefined);
   }
 
   return (

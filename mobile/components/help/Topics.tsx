@@ -1,11 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
-
-export interface Topic {
-  title: string;
-  paragraphs: string[];
-}
+import type { Topic } from '@/lib/wording/help';
 
 export function Topics({ topics }: { topics: Topic[] }): ReactElement {
   return (

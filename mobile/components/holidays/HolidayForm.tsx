@@ -1,13 +1,13 @@
 import { MAX_HOLIDAY_DAYS, formatSpan, holidayProblemOf } from '@fitness/core';
 import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useState } from 'react';
-import { Editor } from '@/components/settings/Editor';
+import { Editor } from '@/components/ui/editor';
 import { Notice } from '@/components/ui/notice';
-import type { HolidaySpan } from '@/lib/holidays';
-import { useSave } from '@/lib/hooks/useSave';
+import { useBookHoliday } from '@/lib/hooks/holidays/writes';
 import type { Training } from '@/lib/training';
+import { lengthOf, targetChanges } from '@/lib/wording/holidays';
+import type { HolidaySpan } from '@/stores/write-requests';
 import { SpanPicker } from './SpanPicker';
-import { lengthOf, targetChanges } from './wording';
 
 const HOW_IT_WORKS = `Each day away takes one session off that week’s target, and partners see that you are covered. Book up to ${MAX_HOLIDAY_DAYS} days.`;
 
@@ -15,7 +15,7 @@ export function HolidayForm({ training: { ledger, moment } }: { training: Traini
   const [id] = useState(() => randomUUID());
   const [span, setSpan] = useState<HolidaySpan | null>(null);
   const [hasTried, setHasTried] = useState(false);
-  const saving = useSave('bookHoliday');
+  const saving = useBookHoliday();
 
   // Once queued, the holiday is among the facts, and must not clash with itself.
   const queuedStart = saving.isPending || saving.isSuccess ? span?.start : undefined;
@@ -25,7 +25,7 @@ export function HolidayForm({ training: { ledger, moment } }: { training: Traini
 
   function book(): void {
     setHasTried(true);
-    if (bookable) saving.save({ body: { id, ...bookable, madeOn: moment.today } }, 'Holiday booked');
+    if (bookable) saving.mutate({ body: { id, ...bookable, madeOn: moment.today } });
   }
 
   return (

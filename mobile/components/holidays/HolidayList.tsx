@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
+import { lengthOf } from '@/lib/wording/holidays';
 import { HolidayRemoval } from './HolidayRemoval';
-import { lengthOf } from './wording';
 
 export function HolidayList({ holidays, today }: { holidays: Holiday[]; today: DateString }): ReactElement {
   const [opened, setOpened] = useState<Holiday | null>(null);

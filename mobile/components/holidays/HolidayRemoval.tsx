@@ -1,17 +1,17 @@
 import { type DateString, type Holiday, formatSpan } from '@fitness/core';
 import { type ReactElement, useEffect } from 'react';
-import { RetryButton } from '@/components/RetryButton';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
+import { RetryButton } from '@/components/ui/retry-button';
 import { Sheet } from '@/components/ui/sheet';
 import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
-import { messageOf } from '@/lib/api/errors';
-import { useRouteQuery } from '@/lib/hooks/useRoute';
-import { useSave } from '@/lib/hooks/useSave';
-import { removalEffect } from './wording';
+import { errorTextOf } from '@/lib/api/errors';
+import { useHolidayRemovalPreview } from '@/lib/hooks/holidays/useHolidays';
+import { useDeleteHoliday, useEndHoliday } from '@/lib/hooks/holidays/writes';
+import { removalEffect } from '@/lib/wording/holidays';
 
-type Preview = ReturnType<typeof useRouteQuery<'previewHolidayRemoval'>>;
+type Preview = ReturnType<typeof useHolidayRemovalPreview>;
 
 /** Only the server has the settled weeks. An older answer of its could understate the loss, so none is shown. */
 function StreakEffect({ preview }: { preview: Preview }): ReactElement {
@@ -26,7 +26,7 @@ function StreakEffect({ preview }: { preview: Preview }): ReactElement {
     <Notice
       tone="warning"
       title="Deleting it may shorten your streak"
-      message={`That could not be checked. ${messageOf(preview.error)}`}
+      message={`That could not be checked. ${errorTextOf(preview.error)}`}
       action={<RetryButton onRetry={preview.refetch} />}
     />
   );
@@ -44,9 +44,9 @@ export function HolidayRemoval({ holiday, today, onClose }: HolidayRemovalProps)
   const params = { id };
   const hasBegun = start <= today;
   const canEnd = hasBegun && today < end;
-  const ending = useSave('endHoliday');
-  const deleting = useSave('deleteHoliday');
-  const preview = useRouteQuery('previewHolidayRemoval', { params }, { enabled: hasBegun, staleTime: 0 });
+  const ending = useEndHoliday();
+  const deleting = useDeleteHoliday();
+  const preview = useHolidayRemovalPreview(id, hasBegun);
   const error = ending.error ?? deleting.error;
 
   const isDone = ending.isSuccess || deleting.isSuccess;
@@ -68,17 +68,17 @@ export function HolidayRemoval({ holiday, today, onClose }: HolidayRemovalProps)
             label="End it today"
             loading={ending.isPending}
             disabled={deleting.isPending}
-            onPress={() => ending.save({ params, span: { start, end: today } }, 'Holiday shortened')}
+            onPress={() => ending.mutate({ params, span: { start, end: today } })}
           />
         </>
       )}
-      {error && <Notice tone="error" message={messageOf(error)} />}
+      {error && <Notice tone="error" message={errorTextOf(error)} />}
       <Button
         label="Delete holiday"
         variant="destructive"
         loading={deleting.isPending}
         disabled={ending.isPending || preview.isFetching}
-        onPress={() => deleting.save({ params, span: { start, end } }, 'Holiday deleted')}
+        onPress={() => deleting.mutate({ params, span: { start, end } })}
       />
     </Sheet>
   );

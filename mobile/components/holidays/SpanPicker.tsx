@@ -9,12 +9,12 @@ import {
 } from '@fitness/core';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import { DayCell } from '@/components/calendar/DayCell';
-import { DayGrid } from '@/components/calendar/DayGrid';
-import { PeriodHeader } from '@/components/calendar/PeriodHeader';
+import { DayCell } from '@/components/days/DayCell';
+import { DayGrid } from '@/components/days/DayGrid';
+import { PeriodHeader } from '@/components/days/PeriodHeader';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
-import type { HolidaySpan } from '@/lib/holidays';
+import type { HolidaySpan } from '@/stores/write-requests';
 
 interface SpanPickerProps {
   /** What the days are drawn from. */

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { WeekStrip } from '@/components/calendar/WeekStrip';
+import { WeekStrip } from '@/components/days/WeekStrip';
+import { ResumeRoutineButton } from '@/components/routine/ResumeRoutineButton';
 import { Card } from '@/components/ui/card';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
 import type { Training } from '@/lib/training';
 import { weekDates } from '@/lib/wording/days';
 import { scoreNote, weekNeeds, weekScore } from '@/lib/wording/weeks';
-import { ResumeRoutineButton } from './ResumeRoutineButton';
 
 export function ThisWeekCard({ training }: { training: Training }): ReactElement {
   const { week, today, paused } = training;

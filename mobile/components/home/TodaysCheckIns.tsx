@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { CheckInCard } from '@/components/check-ins/CheckInCard';
 import { Text } from '@/components/ui/text';
-import { useCheckInsOn } from '@/lib/hooks/useCheckInsOn';
+import { useCheckInsOn } from '@/lib/hooks/check-ins/useCheckInsOn';
 
 export function TodaysCheckIns({ today }: { today: DateString }): ReactElement | null {
   const checkIns = useCheckInsOn(today).data;

@@ -6,7 +6,7 @@ import { type ReactElement, useCallback, useState } from 'react';
 import { Badge } from '@/components/ui/badge';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ListRow } from '@/components/ui/list-row';
-import { useRouteCall } from '@/lib/hooks/useRoute';
+import { useMarkInboxRead } from '@/lib/hooks/inbox/writes';
 
 const SENT_AT = {
   weekday: 'short',
@@ -25,11 +25,11 @@ export function InboxList({
 }): ReactElement {
   // Opening the inbox reads it, but what was new stays marked until it is left.
   const [readUpTo] = useState(() => items.find(({ read }) => read)?.position ?? 0);
-  const { mutate: markRead } = useRouteCall('markNotificationsRead', ['listNotifications']);
+  const { mutate: markRead } = useMarkInboxRead();
   const newestUnread = items.find(({ read }) => !read)?.position;
   useFocusEffect(
     useCallback(() => {
-      if (newestUnread !== undefined) markRead({ body: { position: newestUnread } });
+      if (newestUnread !== undefined) markRead({ position: newestUnread });
     }, [markRead, newestUnread]),
   );
 

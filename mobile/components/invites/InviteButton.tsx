@@ -1,10 +1,9 @@
 import { type Group, INVITE_DAYS, appPaths } from '@fitness/core';
-import { useMutation } from '@tanstack/react-query';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { type ComponentProps, type ReactElement, useState } from 'react';
 import { ShareLinkSheet } from '@/components/share/ShareLinkSheet';
 import { Button } from '@/components/ui/button';
-import { callApi } from '@/lib/api/client';
+import { useCreateInvite } from '@/lib/hooks/invites/writes';
 
 interface InviteButtonProps extends Partial<
   Pick<ComponentProps<typeof Button>, 'label' | 'variant' | 'loading' | 'className'>
@@ -20,12 +19,7 @@ interface InviteButtonProps extends Partial<
 /** Each press makes a new link, since a link serves one person. */
 export function InviteButton({ group, prepare, onInvited, ...look }: InviteButtonProps): ReactElement {
   const [open, setOpen] = useState(false);
-  const { mutate, data, error } = useMutation({
-    async mutationFn() {
-      await prepare?.();
-      return callApi('createInvite', { body: { groupId: group?.id } });
-    },
-  });
+  const { mutate, data, error } = useCreateInvite(group?.id, prepare);
 
   function invite(): void {
     setOpen(true);

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { Loaded } from '@/components/Loaded';
 import { Avatar } from '@/components/ui/avatar';
+import { Loaded } from '@/components/ui/loaded';
+import { useInvite } from '@/lib/hooks/invites/useInvite';
+import type { Reader } from '@/lib/hooks/invites/useOffer';
 import { DeadLink, OfferScreen, OfferTerms } from './OfferParts';
-import { useInvite } from './useInvite';
-import type { Reader } from './useOffer';
 
 export function InviteOffer({ token, reader }: { token: string; reader: Reader }): ReactElement {
   const { preview, invalid, offer } = useInvite(token, reader);

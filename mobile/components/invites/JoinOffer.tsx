@@ -1,23 +1,15 @@
-import { appPaths, groupCodeField } from '@fitness/core';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { Icon } from '@/components/ui/icon';
-import { callApi } from '@/lib/api/client';
-import { isRefusal } from '@/lib/api/errors';
+import { useJoinLink } from '@/lib/hooks/invites/useJoinLink';
+import type { Reader } from '@/lib/hooks/invites/useOffer';
 import { DeadLink, OfferScreen, OfferTerms } from './OfferParts';
-import { type Reader, useOffer } from './useOffer';
 
 /** It cannot name the group: looking a code up without joining would let anyone try codes freely. */
 export function JoinOffer({ linkedCode, reader }: { linkedCode: string; reader: Reader }): ReactElement {
-  const { data: code = '', success: isWellFormed } = groupCodeField.safeParse(linkedCode);
-  const offer = useOffer({
-    path: appPaths.join(code),
-    reader,
-    link: isWellFormed ? 'open' : 'checking',
-    send: () => callApi('joinGroup', { body: { code } }),
-  });
+  const { code, invalid, offer } = useJoinLink(linkedCode, reader);
 
-  if (!isWellFormed || (isRefusal(offer.error) && offer.error.code === 'wrong-code')) {
+  if (invalid) {
     return <DeadLink offer={offer} text="No group has that code now. Ask a member for a new link." />;
   }
   return (

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { LoadedAccount } from '@/components/welcome/LoadedAccount';
-import { useTraining } from '@/lib/hooks/useTraining';
-import { useSession } from '@/stores/session';
-import type { Reader } from './useOffer';
+import { LoadedAccount } from '@/components/account/LoadedAccount';
+import type { Reader } from '@/lib/hooks/invites/useOffer';
+import { useTraining } from '@/lib/hooks/training/useTraining';
+import { useLogin } from '@/stores/login';
 
 interface LinkReaderProps {
   children: (reader: Reader) => ReactElement;
@@ -18,6 +18,6 @@ function AccountReader({ children }: LinkReaderProps): ReactElement {
 
 /** For a link's screen, which is outside the guarded routes: they would forget the link of someone signed out. */
 export function LinkReader({ children }: LinkReaderProps): ReactElement {
-  const signedIn = useSession((state) => state.session !== null);
+  const signedIn = useLogin((state) => state.login !== null);
   return signedIn ? <AccountReader>{children}</AccountReader> : children('signed-out');
 }

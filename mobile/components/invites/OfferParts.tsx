@@ -6,8 +6,8 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
-import { messageOf } from '@/lib/api/errors';
-import type { Offer, Reader } from './useOffer';
+import { errorTextOf } from '@/lib/api/errors';
+import type { Offer, Reader } from '@/lib/hooks/invites/useOffer';
 
 export function DeadLink({ text, offer }: { text: string; offer: Offer }): ReactElement {
   return (
@@ -34,7 +34,7 @@ export function OfferScreen({ offer, acceptLabel, children }: OfferScreenProps):
     <>
       {acceptLabel ? (
         <>
-          {offer.error && <Notice tone="error" message={messageOf(offer.error)} />}
+          {offer.error && <Notice tone="error" message={errorTextOf(offer.error)} />}
           <Button label={acceptLabel} loading={offer.accepting} onPress={offer.accept} />
         </>
       ) : null}

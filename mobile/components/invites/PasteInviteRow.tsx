@@ -1,11 +1,11 @@
-import { type Href, router } from 'expo-router';
+import { router } from 'expo-router';
 import Link from 'lucide-react-native/icons/link';
 import { type ReactElement, useState } from 'react';
 import { Button } from '@/components/ui/button';
 import { ListRow } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
 import { TextField } from '@/components/ui/text-field';
-import { linkedPathIn } from './pasted-links';
+import { linkedPathIn } from '@/lib/invites/pasted-links';
 
 export function PasteInviteRow(): ReactElement {
   const [open, setOpen] = useState(false);
@@ -18,7 +18,7 @@ export function PasteInviteRow(): ReactElement {
     if (!path) return;
     setOpen(false);
     setText('');
-    router.push(path as Href);
+    router.push(path);
   }
 
   return (

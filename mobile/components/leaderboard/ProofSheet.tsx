@@ -5,16 +5,16 @@ import Lock from 'lucide-react-native/icons/lock';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Loaded } from '@/components/Loaded';
 import { CheckInCard } from '@/components/check-ins/CheckInCard';
+import { Loaded } from '@/components/ui/loaded';
 import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import { StatTile } from '@/components/ui/stat-tile';
 import { Text } from '@/components/ui/text';
-import { useRouteQuery } from '@/lib/hooks/useRoute';
-import type { Entry } from '@/lib/leaderboard/useEntries';
-import { hiddenProofNote } from '@/lib/leaderboard/wording';
+import { useMemberCheckIns } from '@/lib/hooks/leaderboard/queries';
+import type { Entry } from '@/lib/hooks/leaderboard/useEntries';
 import { longDate } from '@/lib/wording/days';
+import { hiddenProofNote } from '@/lib/wording/leaderboard';
 
 interface CheckInListProps {
   groupId: string;
@@ -24,7 +24,7 @@ interface CheckInListProps {
 }
 
 function CheckInList({ groupId, week, userId, score }: CheckInListProps): ReactElement {
-  const query = useRouteQuery('listMemberCheckIns', { params: { id: groupId, userId }, query: { week } });
+  const query = useMemberCheckIns(groupId, userId, week);
   return (
     <Loaded query={query}>
       {({ checkIns }) => {

@@ -1,8 +1,8 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { type LayoutChangeEvent, RefreshControl, ScrollView, View } from 'react-native';
 import Animated, { LinearTransition, ReduceMotion } from 'react-native-reanimated';
-import { usePullToRefresh } from '@/lib/hooks/usePullToRefresh';
-import type { Entry } from '@/lib/leaderboard/useEntries';
+import type { Entry } from '@/lib/hooks/leaderboard/useEntries';
+import { usePullToRefresh } from '@/lib/hooks/sync/usePullToRefresh';
 import { usePalette } from '@/lib/theme';
 import { cn } from '@/lib/utils';
 

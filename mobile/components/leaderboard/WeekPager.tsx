@@ -1,10 +1,10 @@
 import { type WeekId, mondayOfWeek, weekIdOf } from '@fitness/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Loaded } from '@/components/Loaded';
-import { PeriodHeader } from '@/components/calendar/PeriodHeader';
-import { useTraining } from '@/lib/hooks/useTraining';
-import { useLeaderboard } from '@/lib/leaderboard/useLeaderboard';
+import { PeriodHeader } from '@/components/days/PeriodHeader';
+import { Loaded } from '@/components/ui/loaded';
+import { useLeaderboard } from '@/lib/hooks/leaderboard/useLeaderboard';
+import { useTraining } from '@/lib/hooks/training/useTraining';
 import { WeekTable } from './WeekTable';
 
 interface WeekPagerProps {

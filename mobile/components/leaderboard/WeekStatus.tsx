@@ -7,8 +7,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Badge } from '@/components/ui/badge';
 import { Notice } from '@/components/ui/notice';
-import { useNow } from '@/lib/hooks/useNow';
-import { timeLeft } from '@/lib/leaderboard/wording';
+import { useNow } from '@/lib/hooks/time/useNow';
+import { timeLeft } from '@/lib/wording/leaderboard';
 import { isOnline, useConnection } from '@/stores/connection';
 import { ScoringRules } from './ScoringRules';
 

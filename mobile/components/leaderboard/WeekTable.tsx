@@ -6,8 +6,8 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Notice } from '@/components/ui/notice';
-import { type Entry, useEntries } from '@/lib/leaderboard/useEntries';
-import { CrewTotal } from './CrewTotal';
+import { type Entry, useEntries } from '@/lib/hooks/leaderboard/useEntries';
+import { GroupTotal } from './GroupTotal';
 import { ColumnHeads, MemberRow } from './MemberRow';
 import { Podium } from './Podium';
 import { ProofSheet } from './ProofSheet';
@@ -45,7 +45,7 @@ export function WeekTable({ groupId, table, today, failed }: WeekTableProps): Re
               <WeekStatus table={table} failed={failed} />
               <View>
                 <Podium entries={entries} isFinal={isFinal} onOpen={open} />
-                <CrewTotal table={table} />
+                <GroupTotal table={table} />
               </View>
             </View>
             <ColumnHeads week={table.week} today={today} />

@@ -3,8 +3,8 @@ import LocateOff from 'lucide-react-native/icons/locate-off';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import SatelliteDish from 'lucide-react-native/icons/satellite-dish';
 import type { ReactElement } from 'react';
-import { AccessProblem } from '@/components/AccessProblem';
-import { remedyFor } from '@/lib/device-access';
+import { AccessProblem } from '@/components/ui/access-problem';
+import { remedyFor } from '@/lib/device/access';
 import type { LocationError } from '@/lib/location/errors';
 
 const LOOKS = {

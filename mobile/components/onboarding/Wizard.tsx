@@ -1,17 +1,17 @@
 import type { Me } from '@fitness/core';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import { ZoneList } from '@/components/settings/ZoneList';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
-import { messageOf } from '@/lib/api/errors';
-import { useSystemBack } from '@/lib/hooks/useSystemBack';
+import { ZoneList } from '@/components/zones/ZoneList';
+import { errorTextOf } from '@/lib/api/errors';
+import { useSystemBack } from '@/lib/hooks/navigation/useSystemBack';
+import { useOnboarding } from '@/lib/hooks/onboarding/useOnboarding';
 import { usePendingInvite } from '@/stores/pending-invite';
 import { OWN_STEPS, STEPS_WITH_INVITE } from './steps';
-import { useOnboarding } from './useOnboarding';
 
 export function Wizard({ me }: { me: Me }): ReactElement {
   const answers = useOnboarding(me);
@@ -68,7 +68,7 @@ export function Wizard({ me }: { me: Me }): ReactElement {
       }
       footer={
         <>
-          {finish.error && <Notice tone="error" message={messageOf(finish.error)} />}
+          {finish.error && <Notice tone="error" message={errorTextOf(finish.error)} />}
           {step.action?.(answers, actions) ?? (
             <Button label={isLast ? 'Finish' : 'Next'} loading={finish.isPending} onPress={next} />
           )}

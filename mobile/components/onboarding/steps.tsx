@@ -1,16 +1,16 @@
 import Globe from 'lucide-react-native/icons/globe';
 import type { ReactElement } from 'react';
+import { NameField } from '@/components/account/NameField';
 import { InviteButton } from '@/components/invites/InviteButton';
 import { PlaceFields } from '@/components/places/PlaceFields';
 import { ReminderField } from '@/components/routine/ReminderField';
 import { ScheduleFields } from '@/components/routine/ScheduleFields';
-import { NameField } from '@/components/settings/NameField';
 import { Button } from '@/components/ui/button';
 import { ListRow } from '@/components/ui/list-row';
-import { signOut } from '@/lib/session/lifecycle';
+import type { Onboarding } from '@/lib/hooks/onboarding/useOnboarding';
+import { signOut } from '@/lib/login/lifecycle';
 import { cityOf } from '@/lib/zones';
 import { PartnerBenefits } from './PartnerBenefits';
-import type { Onboarding } from './useOnboarding';
 
 interface StepActions {
   next(): void;

@@ -6,12 +6,12 @@ import { Pressable, View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { askForAlerts } from '@/lib/alerts/schedule';
-import { useNow } from '@/lib/hooks/useNow';
+import { useNoticeableWrites } from '@/lib/hooks/outbox/useNoticeableWrites';
+import { useNow } from '@/lib/hooks/time/useNow';
 import { cn } from '@/lib/utils';
+import { headlineOf, timeLeftOf } from '@/lib/wording/outbox';
 import { type QueuedWrite, needsAttention } from '@/stores/outbox';
 import { OutboxSheet } from './OutboxSheet';
-import { useNoticeableWrites } from './useNoticeableWrites';
-import { headlineOf, timeLeftOf } from './wording';
 
 function Bar({ first, writes }: { first: QueuedWrite; writes: QueuedWrite[] }): ReactElement {
   const [open, setOpen] = useState(false);

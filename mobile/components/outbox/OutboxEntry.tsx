@@ -4,18 +4,20 @@ import { View } from 'react-native';
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { ConfirmAction } from '@/components/ui/confirm-action';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
+import { discardWrite } from '@/lib/outbox/sender';
+import { headlineOf, subjectOf, timeLeftOf } from '@/lib/wording/outbox';
 import { type QueuedWrite, isUnsent } from '@/stores/outbox';
-import { headlineOf, subjectOf, timeLeftOf } from './wording';
 
 interface OutboxEntryProps {
   write: QueuedWrite;
   nowMs: number;
-  onRemove: () => void;
 }
 
-export function OutboxEntry({ write, nowMs, onRemove }: OutboxEntryProps): ReactElement {
+export function OutboxEntry({ write, nowMs }: OutboxEntryProps): ReactElement {
+  const remove = (): void => void discardWrite(write);
   const subject = subjectOf(write);
   const timeLeft = timeLeftOf(write, nowMs);
   return (
@@ -34,7 +36,21 @@ export function OutboxEntry({ write, nowMs, onRemove }: OutboxEntryProps): React
           {timeLeft ? ' A check-in must arrive within six hours of its photo.' : ''}
         </Text>
       )}
-      <Button label={isUnsent(write) ? 'Discard' : 'Dismiss'} variant="outline" onPress={onRemove} />
+      {/* The question closes by itself if the write is sent meanwhile. */}
+      {isUnsent(write) ? (
+        <ConfirmAction
+          destructive
+          title="Discard this?"
+          message="The app stops trying to send it, and it cannot be brought back."
+          confirmLabel="Discard for good"
+          cancelLabel="Keep it"
+          onConfirm={remove}
+        >
+          {(ask) => <Button label="Discard" variant="outline" onPress={ask} />}
+        </ConfirmAction>
+      ) : (
+        <Button label="Dismiss" variant="outline" onPress={remove} />
+      )}
     </Card>
   );
 }

@@ -1,12 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
-import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
-import { messageOf } from '@/lib/api/errors';
-import { discardWrite } from '@/lib/outbox/sender';
-import { sendNow } from '@/lib/sync';
+import { errorTextOf } from '@/lib/api/errors';
+import { useSendNow } from '@/lib/hooks/outbox/useSendNow';
 import { type QueuedWrite, isUnsent } from '@/stores/outbox';
 import { OutboxEntry } from './OutboxEntry';
 
@@ -18,14 +15,11 @@ interface OutboxSheetProps {
 }
 
 export function OutboxSheet({ open, onClose, writes, nowMs }: OutboxSheetProps): ReactElement {
-  const attempt = useMutation({ mutationFn: sendNow, retry: false });
-  const [discardingId, setDiscardingId] = useState<string>();
-  // The question closes by itself if the write is sent meanwhile.
-  const discarding = writes.find((write) => write.id === discardingId && isUnsent(write));
+  const attempt = useSendNow();
 
   const footer = writes.some(isUnsent) && (
     <>
-      {attempt.error ? <Notice tone="error" message={messageOf(attempt.error)} /> : null}
+      {attempt.error ? <Notice tone="error" message={errorTextOf(attempt.error)} /> : null}
       <Button label="Try now" loading={attempt.isPending} onPress={() => attempt.mutate()} />
     </>
   );
@@ -33,23 +27,8 @@ export function OutboxSheet({ open, onClose, writes, nowMs }: OutboxSheetProps):
   return (
     <Sheet open={open} onClose={onClose} title="Outbox" footer={footer}>
       {writes.map((write) => (
-        <OutboxEntry
-          key={write.id}
-          write={write}
-          nowMs={nowMs}
-          onRemove={() => (isUnsent(write) ? setDiscardingId(write.id) : void discardWrite(write))}
-        />
+        <OutboxEntry key={write.id} write={write} nowMs={nowMs} />
       ))}
-      <ConfirmDialog
-        open={discarding !== undefined}
-        title="Discard this?"
-        message="The app stops trying to send it, and it cannot be brought back."
-        confirmLabel="Discard for good"
-        cancelLabel="Keep it"
-        destructive
-        onConfirm={() => discarding && void discardWrite(discarding)}
-        onClose={() => setDiscardingId(undefined)}
-      />
     </Sheet>
   );
 }

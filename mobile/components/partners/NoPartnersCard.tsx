@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { InviteButton } from '@/components/invites/InviteButton';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
-import { useHasPartner } from './useHasPartner';
+import { useHasPartner } from '@/lib/hooks/partners/queries';
 
 export function NoPartnersCard(): ReactElement | null {
   if (useHasPartner() !== false) return null;

@@ -5,13 +5,12 @@ import UserMinus from 'lucide-react-native/icons/user-minus';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { SafetyRows } from '@/components/safety/SafetyRows';
-import { openSkipForm } from '@/components/skips/AskToSkipButton';
-import { ConfirmDialog } from '@/components/ui/confirm-dialog';
+import { ConfirmAction } from '@/components/ui/confirm-action';
 import { IconButton } from '@/components/ui/icon-button';
 import { ListRow } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
-import { messageOf } from '@/lib/api/errors';
-import { useRouteCall } from '@/lib/hooks/useRoute';
+import { useEndPartnership } from '@/lib/hooks/partners/writes';
+import { openSkipForm } from '@/lib/navigation/skip-form';
 import { showToast } from '@/stores/toasts';
 
 interface PartnerMenuProps {
@@ -20,19 +19,14 @@ interface PartnerMenuProps {
 }
 
 export function PartnerMenu({ partner: { userId, displayName }, onEnded }: PartnerMenuProps): ReactElement {
-  const [step, setStep] = useState<'closed' | 'menu' | 'confirming'>('closed');
-  const ending = useRouteCall('endPartnership', ['listPartners']);
+  const [open, setOpen] = useState(false);
+  const ending = useEndPartnership(userId);
+  const close = (): void => setOpen(false);
 
-  // Success unmounts this menu, and `mutate` would then drop its callback.
-  function end(): void {
-    ending.mutateAsync({ params: { userId } }).then(
-      () => {
-        showToast({ message: `You and ${displayName} are no longer partners` });
-        onEnded?.();
-      },
-      // The dialog shows `ending.error`.
-      () => undefined,
-    );
+  async function end(): Promise<void> {
+    await ending.mutateAsync();
+    showToast({ message: `You and ${displayName} are no longer partners` });
+    onEnded?.();
   }
 
   return (
@@ -41,42 +35,38 @@ export function PartnerMenu({ partner: { userId, displayName }, onEnded }: Partn
         icon={EllipsisVertical}
         label="Partner options"
         tone="muted"
-        onPress={() => setStep('menu')}
+        onPress={() => setOpen(true)}
       />
-      <Sheet open={step !== 'closed'} title={displayName} onClose={() => setStep('closed')}>
+      <Sheet open={open} title={displayName} onClose={close}>
         <View>
           <ListRow
             title="Ask to skip a day"
             icon={CalendarOff}
             onPress={() => {
-              setStep('closed');
+              close();
               openSkipForm({ partnerId: userId });
             }}
           />
-          <SafetyRows
-            target={{ userId, displayName }}
-            onClose={() => setStep('closed')}
-            onBlocked={onEnded}
-          />
-          <ListRow
-            title="End partnership"
-            icon={UserMinus}
-            tone="destructive"
-            chevron={false}
-            onPress={() => setStep('confirming')}
-          />
+          <SafetyRows target={{ userId, displayName }} onClose={close} onBlocked={onEnded} />
+          <ConfirmAction
+            destructive
+            title={`End your partnership with ${displayName}?`}
+            message="Your chat is deleted for both of you, and you stop seeing each other’s check-ins. Pending skip requests are withdrawn, and approved ones stand."
+            confirmLabel="End partnership"
+            onConfirm={end}
+            onCancel={close}
+          >
+            {(ask) => (
+              <ListRow
+                title="End partnership"
+                icon={UserMinus}
+                tone="destructive"
+                chevron={false}
+                onPress={ask}
+              />
+            )}
+          </ConfirmAction>
         </View>
-        <ConfirmDialog
-          destructive
-          open={step === 'confirming'}
-          title={`End your partnership with ${displayName}?`}
-          message="Your chat is deleted for both of you, and you stop seeing each other’s check-ins. Pending skip requests are withdrawn, and approved ones stand."
-          confirmLabel="End partnership"
-          loading={ending.isPending}
-          error={ending.error && messageOf(ending.error)}
-          onConfirm={end}
-          onClose={() => setStep('closed')}
-        />
       </Sheet>
     </>
   );

@@ -1,22 +1,13 @@
 import type { Coordinates } from '@fitness/core';
-import { useMutation } from '@tanstack/react-query';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import { type ReactElement, useEffect, useRef } from 'react';
+import type { ReactElement } from 'react';
 import { LocationProblem } from '@/components/location/LocationProblem';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
-import { getCurrentFix } from '@/lib/location/current-fix';
-import { asLocationError } from '@/lib/location/errors';
+import { useLocate } from '@/lib/hooks/location/useLocate';
 
 export function LocateButton({ onLocated }: { onLocated: (pin: Coordinates) => void }): ReactElement {
-  const search = useRef<AbortController>(null);
-  const fix = useMutation({ mutationFn: (signal: AbortSignal) => getCurrentFix(signal), retry: false });
-  useEffect(() => () => search.current?.abort(), []);
-
-  function locate(): void {
-    search.current = new AbortController();
-    fix.mutate(search.current.signal, { onSuccess: ({ lat, lng }) => onLocated({ lat, lng }) });
-  }
+  const { fix, error, isPending, locate } = useLocate(onLocated);
 
   return (
     <>
@@ -24,13 +15,11 @@ export function LocateButton({ onLocated }: { onLocated: (pin: Coordinates) => v
         label="Use my current location"
         icon={LocateFixed}
         variant="outline"
-        loading={fix.isPending}
+        loading={isPending}
         onPress={locate}
       />
-      {fix.error && <LocationProblem error={asLocationError(fix.error)} onRetry={locate} className="py-2" />}
-      {fix.data && (
-        <Notice tone="success" message={`Found you, to within ${Math.ceil(fix.data.accuracyM)} m.`} />
-      )}
+      {error && <LocationProblem error={error} onRetry={locate} className="py-2" />}
+      {fix && <Notice tone="success" message={`Found you, to within ${Math.ceil(fix.accuracyM)} m.`} />}
     </>
   );
 }

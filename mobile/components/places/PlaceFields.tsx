@@ -4,7 +4,7 @@ import { Notice } from '@/components/ui/notice';
 import { Stepper } from '@/components/ui/stepper';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
-import type { PlaceDraft } from '@/lib/hooks/usePlaceDraft';
+import type { PlaceDraft } from '@/lib/hooks/places/usePlaceDraft';
 import { LocateButton } from './LocateButton';
 import { PlaceMap } from './PlaceMap';
 

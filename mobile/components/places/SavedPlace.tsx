@@ -2,14 +2,13 @@ import type { Place } from '@fitness/core';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
-import { Editor } from '@/components/settings/Editor';
-import { ConfirmDialog } from '@/components/ui/confirm-dialog';
+import { ConfirmAction } from '@/components/ui/confirm-action';
+import { Editor } from '@/components/ui/editor';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
-import { messageOf } from '@/lib/api/errors';
-import { usePlaceDraft } from '@/lib/hooks/usePlaceDraft';
-import { useSave } from '@/lib/hooks/useSave';
+import { usePlaceDraft } from '@/lib/hooks/places/usePlaceDraft';
+import { useDeletePlace, useUpdatePlace } from '@/lib/hooks/places/writes';
 import { PlaceFields } from './PlaceFields';
 
 const WITHOUT_PLACES =
@@ -34,15 +33,14 @@ export function SavedPlace({ id, places }: { id: string; places: Place[] }): Rea
 
 function PlaceEditor({ place, isLast }: { place: Place; isLast: boolean }): ReactElement {
   const draft = usePlaceDraft(place);
-  const saving = useSave('updatePlace');
-  const deleting = useSave('deletePlace');
-  const [confirming, setConfirming] = useState(false);
+  const saving = useUpdatePlace();
+  const deleting = useDeletePlace();
 
   function save(): void {
     const checked = draft.check();
     if (!checked) return;
     const { id, ...body } = checked;
-    saving.save({ params: { id }, body }, 'Place saved');
+    saving.mutate({ params: { id }, body });
   }
 
   return (
@@ -54,25 +52,24 @@ function PlaceEditor({ place, isLast }: { place: Place; isLast: boolean }): Reac
       onSave={save}
     >
       <PlaceFields draft={draft} />
-      <ListRow
-        icon={Trash}
-        title="Delete place"
-        tone="destructive"
-        chevron={false}
-        onPress={() => setConfirming(true)}
-        className="border-t border-border"
-      />
-      <ConfirmDialog
-        open={confirming && !deleting.isSuccess}
+      <ConfirmAction
         title={`Delete ${place.name}?`}
         message={`${isLast ? WITHOUT_PLACES : 'Check-ins there will no longer count.'} Past check-ins stay as they are.`}
         confirmLabel="Delete"
         destructive
-        loading={deleting.isPending}
-        error={deleting.error && messageOf(deleting.error)}
-        onConfirm={() => deleting.save({ params: { id: place.id } }, 'Place deleted')}
-        onClose={() => setConfirming(false)}
-      />
+        onConfirm={() => deleting.mutateAsync({ params: { id: place.id } })}
+      >
+        {(ask) => (
+          <ListRow
+            icon={Trash}
+            title="Delete place"
+            tone="destructive"
+            chevron={false}
+            onPress={ask}
+            className="border-t border-border"
+          />
+        )}
+      </ConfirmAction>
     </Editor>
   );
 }

@@ -5,18 +5,13 @@ import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { WeekStrip } from '@/components/calendar/WeekStrip';
+import { WeekStrip } from '@/components/days/WeekStrip';
 import { Card } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { weekDates } from '@/lib/wording/days';
-import { scoreNote, weekReason } from '@/lib/wording/weeks';
-
-function streakChange({ streakBefore, streakAfter }: Wrap): string {
-  if (streakAfter === streakBefore) return 'No change';
-  return `${streakAfter > streakBefore ? 'Up' : 'Down'} from ${streakBefore}`;
-}
+import { scoreNote, streakChange, weekReason } from '@/lib/wording/weeks';
 
 export function WrapCard({ wrap, today }: { wrap: Wrap; today: DateString }): ReactElement {
   const { week, streakAfter, topPlace, tips } = wrap;

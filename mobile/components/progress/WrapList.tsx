@@ -1,10 +1,10 @@
 import { WRAP_PUBLISHED_AT, type Wrap } from '@fitness/core';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ReactElement } from 'react';
-import { Loaded } from '@/components/Loaded';
 import { EmptyState } from '@/components/ui/empty-state';
+import { Loaded } from '@/components/ui/loaded';
 import { Text } from '@/components/ui/text';
-import { useTraining } from '@/lib/hooks/useTraining';
+import { useTraining } from '@/lib/hooks/training/useTraining';
 import { WrapCard } from './WrapCard';
 
 export function WrapList({ wraps: [latest, ...earlier] }: { wraps: Wrap[] }): ReactElement {

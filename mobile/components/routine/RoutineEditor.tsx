@@ -1,9 +1,9 @@
 import type { Routine } from '@fitness/core';
 import type { ReactElement } from 'react';
-import { Editor } from '@/components/settings/Editor';
+import { Editor } from '@/components/ui/editor';
 import { SwitchRow } from '@/components/ui/switch-row';
-import { useDraft } from '@/lib/hooks/useDraft';
-import { useSave } from '@/lib/hooks/useSave';
+import { useDraft } from '@/lib/hooks/forms/useDraft';
+import { useSaveRoutine } from '@/lib/hooks/routine/writes';
 import { typedRoutine } from '@/lib/routine/schemas';
 import type { Training } from '@/lib/training';
 import { ChangePreview } from './ChangePreview';
@@ -12,11 +12,11 @@ import { ScheduleFields } from './ScheduleFields';
 
 export function RoutineEditor({ training, saved }: { training: Training; saved: Routine }): ReactElement {
   const { values, errors, changed, change, check } = useDraft(typedRoutine, saved);
-  const saving = useSave('saveRoutine');
+  const saving = useSaveRoutine();
 
   function save(): void {
     const body = check();
-    if (body) saving.save({ body: { ...body, madeOn: training.today } }, 'Routine saved');
+    if (body) saving.mutate({ body: { ...body, madeOn: training.today } });
   }
 
   return (

@@ -6,7 +6,7 @@ import { Notice } from '@/components/ui/notice';
 import { Stepper } from '@/components/ui/stepper';
 import { Text } from '@/components/ui/text';
 import type { Schedule } from '@/lib/routine/schemas';
-import { WEEKDAYS } from '@/lib/routine/weekdays';
+import { WEEKDAYS } from '@/lib/wording/routine';
 
 interface ScheduleFieldsProps {
   schedule: Schedule;

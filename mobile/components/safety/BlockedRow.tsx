@@ -3,18 +3,17 @@ import type { ReactElement } from 'react';
 import { Avatar } from '@/components/ui/avatar';
 import { Button } from '@/components/ui/button';
 import { ListRow } from '@/components/ui/list-row';
-import { messageOf } from '@/lib/api/errors';
-import { useBlockChange } from '@/lib/chat/blocks';
+import { showErrorToast } from '@/lib/api/errors';
+import { useBlockChange } from '@/lib/hooks/safety/useBlocked';
 import { showToast } from '@/stores/toasts';
 
 export function BlockedRow({ person: { userId, displayName, avatarUrl } }: { person: Person }): ReactElement {
   const unblocking = useBlockChange('unblockUser', userId);
 
   function unblock(): void {
-    unblocking.mutateAsync().then(
-      () => showToast({ message: `${displayName} is no longer blocked` }),
-      (error) => showToast({ tone: 'error', message: messageOf(error) }),
-    );
+    unblocking
+      .mutateAsync()
+      .then(() => showToast({ message: `${displayName} is no longer blocked` }), showErrorToast);
   }
 
   return (

@@ -2,11 +2,10 @@ import type { Person } from '@fitness/core';
 import { type Href, router } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
 import Flag from 'lucide-react-native/icons/flag';
-import { type ReactElement, useState } from 'react';
-import { ConfirmDialog } from '@/components/ui/confirm-dialog';
+import type { ReactElement } from 'react';
+import { ConfirmAction } from '@/components/ui/confirm-action';
 import { ListRow } from '@/components/ui/list-row';
-import { messageOf } from '@/lib/api/errors';
-import { useBlockChange, useBlocked } from '@/lib/chat/blocks';
+import { useBlockChange, useBlocked } from '@/lib/hooks/safety/useBlocked';
 import { showToast } from '@/stores/toasts';
 
 export interface SafetyTarget extends Pick<Person, 'userId' | 'displayName'> {
@@ -22,7 +21,6 @@ interface SafetyRowsProps {
 
 export function SafetyRows({ target, onClose, onBlocked }: SafetyRowsProps): ReactElement {
   const { userId, displayName, messageId } = target;
-  const [confirming, setConfirming] = useState(false);
   const blocking = useBlockChange('blockUser', userId);
   const isBlocked = useBlocked().data?.blocked.some((person) => person.userId === userId);
 
@@ -31,17 +29,11 @@ export function SafetyRows({ target, onClose, onBlocked }: SafetyRowsProps): Rea
     router.push(href);
   }
 
-  // Success can unmount these rows, and `mutate` would then drop its callback.
-  function block(): void {
-    blocking.mutateAsync().then(
-      () => {
-        showToast({ message: `${displayName} is blocked` });
-        onClose();
-        onBlocked?.();
-      },
-      // The dialog shows `blocking.error`.
-      () => undefined,
-    );
+  async function block(): Promise<void> {
+    await blocking.mutateAsync();
+    showToast({ message: `${displayName} is blocked` });
+    onClose();
+    onBlocked?.();
   }
 
   return (
@@ -64,25 +56,16 @@ export function SafetyRows({ target, onClose, onBlocked }: SafetyRowsProps): Rea
           onPress={() => leaveFor('/settings/blocked')}
         />
       ) : (
-        <ListRow
-          title="Block"
-          icon={Ban}
-          tone="destructive"
-          chevron={false}
-          onPress={() => setConfirming(true)}
-        />
+        <ConfirmAction
+          destructive
+          title={`Block ${displayName}?`}
+          message="You stop seeing their posts, and they cannot pair with you or notify you. If you are partners, that ends and your chat is deleted. In a group that you share, they still see your posts and you both stay on the leaderboard."
+          confirmLabel="Block them"
+          onConfirm={block}
+        >
+          {(ask) => <ListRow title="Block" icon={Ban} tone="destructive" chevron={false} onPress={ask} />}
+        </ConfirmAction>
       )}
-      <ConfirmDialog
-        destructive
-        open={confirming}
-        title={`Block ${displayName}?`}
-        message="You stop seeing their posts, and they cannot pair with you or notify you. If you are partners, that ends and your chat is deleted. In a group that you share, they still see your posts and you both stay on the leaderboard."
-        confirmLabel="Block them"
-        loading={blocking.isPending}
-        error={blocking.error && messageOf(blocking.error)}
-        onConfirm={block}
-        onClose={() => setConfirming(false)}
-      />
     </>
   );
 }

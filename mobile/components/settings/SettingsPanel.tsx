@@ -10,11 +10,11 @@ import { IconButton } from '@/components/ui/icon-button';
 import { ListRow } from '@/components/ui/list-row';
 import { Overlay } from '@/components/ui/overlay';
 import { Text } from '@/components/ui/text';
-import { useMe } from '@/lib/hooks/useMe';
+import { useMe } from '@/lib/hooks/account/useMe';
+import { useSettingsRows } from '@/lib/hooks/settings/useSettingsRows';
 import { TIGHT_TEXT_SCALE } from '@/lib/theme/text-size';
 import { useSettingsPanel } from '@/stores/settings-panel';
 import { SignOutRow } from './SignOutRow';
-import { useSettingsRows } from './useSettingsRows';
 
 const SLIDE_MS = 200;
 

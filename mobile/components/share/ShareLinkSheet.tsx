@@ -7,7 +7,7 @@ import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
-import { messageOf } from '@/lib/api/errors';
+import { errorTextOf } from '@/lib/api/errors';
 import { linkTo } from '@/lib/api/link';
 import { SHARE_IMAGE_VERB, shareImage, shareLink } from '@/lib/share/share-link';
 import { QrCode } from './QrCode';
@@ -61,7 +61,7 @@ export function ShareLinkSheet({
   return (
     <Sheet {...sheet} footer={footer}>
       <Text tone="muted">{explanation}</Text>
-      {failure && <Notice tone="error" message={messageOf(failure.error)} />}
+      {failure && <Notice tone="error" message={errorTextOf(failure.error)} />}
       {!failure && !path && <Skeleton className="h-72" />}
       {path ? (
         <>

@@ -4,8 +4,8 @@ import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { InboxBell } from '@/components/inbox/InboxBell';
 import { Avatar } from '@/components/ui/avatar';
-import { Wordmark } from '@/components/Wordmark';
-import { useMe } from '@/lib/hooks/useMe';
+import { Wordmark } from '@/components/ui/wordmark';
+import { useMe } from '@/lib/hooks/account/useMe';
 import { useSettingsPanel } from '@/stores/settings-panel';
 
 export function TabHeader(): ReactElement {

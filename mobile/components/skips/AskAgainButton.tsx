@@ -1,7 +1,7 @@
 import { type SkipRequest, appPaths } from '@fitness/core';
 import { usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useRouteQuery } from '@/lib/hooks/useRoute';
+import { usePartners } from '@/lib/hooks/partners/queries';
 import { AskToSkipButton } from './AskToSkipButton';
 
 /** After a decline the form starts on someone else, when there is anyone. */
@@ -10,7 +10,7 @@ export function AskAgainButton({
 }: {
   request: SkipRequest;
 }): ReactElement {
-  const partners = useRouteQuery('listPartners', {}).data?.partners;
+  const partners = usePartners().data?.partners;
   const another = status === 'declined' && partners?.find(({ userId }) => userId !== partnerId);
   const start = { date, replacesScreen: usePathname() === appPaths.skipRequest(id) };
   if (another) return <AskToSkipButton label="Ask another partner" {...start} partnerId={another.userId} />;

@@ -1,19 +1,10 @@
-import { type DateString, skipObstacleOf } from '@fitness/core';
-import { router } from 'expo-router';
+import { skipObstacleOf } from '@fitness/core';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import type { ReactElement } from 'react';
-import { useHasPartner } from '@/components/partners/useHasPartner';
 import { Button } from '@/components/ui/button';
-import { useTraining } from '@/lib/hooks/useTraining';
-
-export interface SkipFormStart {
-  date?: DateString;
-  partnerId?: string;
-}
-
-export function openSkipForm(start: SkipFormStart, how: 'push' | 'replace' = 'push'): void {
-  router[how]({ pathname: '/skips/new', params: { ...start } });
-}
+import { useHasPartner } from '@/lib/hooks/partners/queries';
+import { useTraining } from '@/lib/hooks/training/useTraining';
+import { type SkipFormStart, openSkipForm } from '@/lib/navigation/skip-form';
 
 interface AskToSkipButtonProps extends SkipFormStart {
   label: string;

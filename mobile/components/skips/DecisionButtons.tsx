@@ -4,7 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { TextField } from '@/components/ui/text-field';
-import { useDraft } from '@/lib/hooks/useDraft';
+import { useDraft } from '@/lib/hooks/forms/useDraft';
 
 const noteSchema = skipRoutes.decideSkip.body.pick({ note: true });
 

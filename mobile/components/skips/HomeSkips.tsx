@@ -1,19 +1,19 @@
 import { appPaths } from '@fitness/core';
-import { type Href, router } from 'expo-router';
+import { router } from 'expo-router';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useHasPartner } from '@/components/partners/useHasPartner';
 import { Button } from '@/components/ui/button';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
-import { useIsSteady } from '@/lib/hooks/useIsSteady';
-import { usePendingWrites } from '@/lib/hooks/useWrite';
+import { usePendingWrites } from '@/lib/hooks/outbox/usePendingWrites';
+import { useHasPartner } from '@/lib/hooks/partners/queries';
+import { useDeclinedSkips, usePendingSkips } from '@/lib/hooks/skips/useSkipRequests';
+import { useIsSteady } from '@/lib/hooks/time/useIsSteady';
 import type { Training } from '@/lib/training';
 import { AskToSkipButton } from './AskToSkipButton';
 import { SkipCard } from './SkipCard';
 import { QueuedSkipRow, SkipRow } from './SkipRow';
-import { useDeclinedSkips, usePendingSkips } from './useSkipRequests';
 
 const SETTLE_MS = 700;
 
@@ -28,7 +28,7 @@ export function SkipsToDecideRow(): ReactElement | null {
       icon={Hourglass}
       tone="warning"
       title={isOnlyOne ? `Decide ${first.userName}’s skip` : `Decide ${received.length} skips`}
-      onPress={() => router.push((isOnlyOne ? appPaths.skipRequest(first.id) : '/skips') as Href)}
+      onPress={() => router.push(isOnlyOne ? appPaths.skipRequest(first.id) : '/skips')}
       className="min-h-11 rounded-lg border border-border px-4"
     />
   );

@@ -1,7 +1,7 @@
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
-import { PauseRoutineButton } from '@/components/home/PauseRoutineButton';
 import { InviteButton } from '@/components/invites/InviteButton';
+import { PauseRoutineButton } from '@/components/routine/PauseRoutineButton';
 import { EmptyState } from '@/components/ui/empty-state';
 import type { Training } from '@/lib/training';
 

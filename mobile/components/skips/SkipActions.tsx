@@ -4,12 +4,13 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
-import { isRefusal, messageOf } from '@/lib/api/errors';
-import { useWrite } from '@/lib/hooks/useWrite';
+import { errorTextOf, isRefusal } from '@/lib/api/errors';
+import { useDecideSkip, useWithdrawSkip } from '@/lib/hooks/skips/writes';
 import { shareLink } from '@/lib/share/share-link';
 import { longDate } from '@/lib/wording/days';
+import { lateRefusalOf, queuedActionOf } from '@/lib/wording/skips';
 import { returnToChatDraft } from '@/stores/chat-drafts';
-import { type QueuedWrite, isUnsent, useOutbox } from '@/stores/outbox';
+import { isUnsent, useOutbox } from '@/stores/outbox';
 import { showToast } from '@/stores/toasts';
 import { DecisionButtons } from './DecisionButtons';
 
@@ -18,21 +19,9 @@ const meansItEnded = (error: Error): boolean => isRefusal(error) && error.code !
 
 /** Moves the note of a refused decision to the chat's draft, and returns what to tell its author. */
 function recoverFrom(error: Error, { chatId }: SkipRequest, note?: string | null): string {
-  if (!note || !chatId || !isRefusal(error)) return messageOf(error);
+  if (!note || !chatId || !isRefusal(error)) return errorTextOf(error);
   returnToChatDraft(chatId, note);
-  return `${messageOf(error)} Your note is kept as a draft in the chat.`;
-}
-
-/** Why a write that waited in the outbox was refused, with the note that it carried. */
-function lateRefusalOf(write: QueuedWrite | undefined): string | undefined {
-  if (write?.status !== 'refused') return undefined;
-  const note = write.kind === 'decideSkip' && write.request.body.note;
-  return note ? `${write.problem} Your note was not sent: “${note}”` : write.problem;
-}
-
-function actionOf(write: QueuedWrite): string {
-  if (write.kind !== 'decideSkip') return 'withdrawal';
-  return write.request.body.decision === 'approved' ? 'approval' : 'answer';
+  return `${errorTextOf(error)} Your note is kept as a draft in the chat.`;
 }
 
 interface SkipActionsProps {
@@ -50,8 +39,8 @@ export function SkipActions({
   canApprove,
   onlyWhilePending,
 }: SkipActionsProps): ReactElement {
-  const decision = useWrite('decideSkip');
-  const withdrawal = useWrite('withdrawSkip');
+  const decision = useDecideSkip();
+  const withdrawal = useWithdrawSkip();
   const params = { id: request.id };
   const queued = useOutbox(({ writes }) =>
     writes.findLast(
@@ -61,7 +50,7 @@ export function SkipActions({
     ),
   );
   const [failure, setFailure] = useState<string>();
-  const refusal = withdrawal.error ? messageOf(withdrawal.error) : (failure ?? lateRefusalOf(queued));
+  const refusal = withdrawal.error ? errorTextOf(withdrawal.error) : (failure ?? lateRefusalOf(queued));
   const isPending = request.status === 'pending';
   const isSending = decision.isPending || withdrawal.isPending;
   const underWay = queued?.status === 'refused' ? undefined : queued;
@@ -86,8 +75,8 @@ export function SkipActions({
         <Notice
           message={
             isUnsent(underWay) && !isSending
-              ? `Your ${actionOf(underWay)} is saved on this phone. It counts if it reaches the server before the request expires.`
-              : `Sending your ${actionOf(underWay)}…`
+              ? `Your ${queuedActionOf(underWay)} is saved on this phone. It counts if it reaches the server before the request expires.`
+              : `Sending your ${queuedActionOf(underWay)}…`
           }
         />
       )}

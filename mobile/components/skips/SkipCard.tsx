@@ -6,15 +6,14 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { useRouteQuery } from '@/lib/hooks/useRoute';
-import { useTraining } from '@/lib/hooks/useTraining';
+import { useCurrentRequest, useIsMine, useSkipRequest } from '@/lib/hooks/skips/useSkipRequests';
+import { useTraining } from '@/lib/hooks/training/useTraining';
 import { longDate } from '@/lib/wording/days';
+import { deadlineOf, endingOf, whoAsked } from '@/lib/wording/skips';
 import { AskAgainButton } from './AskAgainButton';
 import { SkipActions } from './SkipActions';
 import { SkipOutlookPanel } from './SkipOutlookPanel';
 import { SkipStatusBadge } from './SkipStatusBadge';
-import { useCurrentRequest, useIsMine } from './useSkipRequests';
-import { deadlineOf, endingOf, whoAsked } from './wording';
 
 interface SkipCardProps {
   request: SkipRequest;
@@ -24,7 +23,7 @@ interface SkipCardProps {
 
 export function SkipCard({ request: given, onlyWhilePending }: SkipCardProps): ReactElement {
   const wasPending = given.status === 'pending';
-  const { data } = useRouteQuery('getSkipRequest', { params: { id: given.id } }, { enabled: wasPending });
+  const { data } = useSkipRequest(given.id, wasPending);
   const request = useCurrentRequest(wasPending && data ? data.skipRequest : given);
   const isMine = useIsMine(request);
   const offsets = useTraining().data?.offsets;

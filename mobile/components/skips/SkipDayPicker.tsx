@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Selectable } from '@/components/ui/selectable';
 import { Text } from '@/components/ui/text';
+import type { SkipDay } from '@/lib/hooks/skips/useSkipDays';
 import { useLargeText } from '@/lib/theme/text-size';
 import { cn } from '@/lib/utils';
 import { longDate } from '@/lib/wording/days';
-import type { SkipDay } from './useSkipDays';
 
 interface DayOptionProps {
   day: SkipDay;

@@ -2,19 +2,19 @@ import { type Partner, skipOutlookOf, skipRoutes } from '@fitness/core';
 import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import { Editor } from '@/components/settings/Editor';
 import { Avatar } from '@/components/ui/avatar';
 import { ChoiceCard } from '@/components/ui/choice-card';
+import { Editor } from '@/components/ui/editor';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
-import { useDraft } from '@/lib/hooks/useDraft';
-import { useSave } from '@/lib/hooks/useSave';
+import { useDraft } from '@/lib/hooks/forms/useDraft';
+import { useSkipDays } from '@/lib/hooks/skips/useSkipDays';
+import { useRequestSkip } from '@/lib/hooks/skips/writes';
+import type { SkipFormStart } from '@/lib/navigation/skip-form';
 import type { Training } from '@/lib/training';
-import type { SkipFormStart } from './AskToSkipButton';
+import { approvalEffect } from '@/lib/wording/skips';
 import { SkipDayPicker } from './SkipDayPicker';
-import { useSkipDays } from './useSkipDays';
-import { approvalEffect } from './wording';
 
 const reasonSchema = skipRoutes.requestSkip.body.pick({ reason: true });
 
@@ -32,7 +32,7 @@ export function SkipForm({ training, partners, initial }: SkipFormProps): ReactE
   const [pickedPartnerId, setPickedPartnerId] = useState(initial.partnerId);
   const [hasTried, setHasTried] = useState(false);
   const draft = useDraft(reasonSchema, { reason: '' });
-  const saving = useSave('requestSkip');
+  const saving = useRequestSkip(partners);
 
   const date = days.find((day) => day.date === pickedDate && !day.obstacle)?.date;
   const partner = partners.find(({ userId }) => userId === pickedPartnerId) ?? partners[0];
@@ -46,10 +46,7 @@ export function SkipForm({ training, partners, initial }: SkipFormProps): ReactE
     const parsed = draft.check();
     setHasTried(!date);
     if (!parsed || !date || !partner) return;
-    saving.save(
-      { body: { id, date, partnerId: partner.userId, ...parsed } },
-      `You asked ${partner.displayName}`,
-    );
+    saving.mutate({ body: { id, date, partnerId: partner.userId, ...parsed } });
   }
 
   return (

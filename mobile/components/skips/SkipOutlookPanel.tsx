@@ -2,8 +2,8 @@ import { type RouteResponse, counted } from '@fitness/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
+import { approvalEffect } from '@/lib/wording/skips';
 import { weekScore } from '@/lib/wording/weeks';
-import { approvalEffect } from './wording';
 
 interface SkipOutlookPanelProps {
   outlook: NonNullable<RouteResponse<'getSkipRequest'>['outlook']>;

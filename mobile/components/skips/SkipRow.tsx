@@ -1,26 +1,15 @@
-import {
-  type DateString,
-  FORMER_PARTNER,
-  type Partner,
-  type SkipRequest,
-  appPaths,
-  formatDate,
-} from '@fitness/core';
-import { type Href, router } from 'expo-router';
+import { type DateString, FORMER_PARTNER, type SkipRequest, appPaths, formatDate } from '@fitness/core';
+import { router } from 'expo-router';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { Avatar } from '@/components/ui/avatar';
 import { Badge } from '@/components/ui/badge';
 import { Text } from '@/components/ui/text';
-import { useRouteQuery } from '@/lib/hooks/useRoute';
+import { usePartner } from '@/lib/hooks/partners/queries';
+import { useCurrentRequest, useIsMine } from '@/lib/hooks/skips/useSkipRequests';
+import { whoAsked } from '@/lib/wording/skips';
 import { SkipStatusBadge } from './SkipStatusBadge';
-import { useCurrentRequest, useIsMine } from './useSkipRequests';
-import { whoAsked } from './wording';
-
-function usePartner(partnerId: string | null): Partner | undefined {
-  return useRouteQuery('listPartners', {}).data?.partners.find(({ userId }) => userId === partnerId);
-}
 
 interface RowContentProps {
   date: DateString;
@@ -55,7 +44,7 @@ export function SkipRow({ request }: { request: SkipRequest }): ReactElement {
     <Pressable
       role="button"
       aria-label={`${formatDate(request.date)}, ${whoAsked(request, isMine)}, ${status}`}
-      onPress={() => router.push(appPaths.skipRequest(request.id) as Href)}
+      onPress={() => router.push(appPaths.skipRequest(request.id))}
       className="active:opacity-60"
     >
       <RowContent

@@ -1,14 +1,14 @@
 import { type ReactElement, useState } from 'react';
 import { ScrollView, View } from 'react-native';
-import { RetryButton } from '@/components/RetryButton';
 import { Notice } from '@/components/ui/notice';
+import { RetryButton } from '@/components/ui/retry-button';
 import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
-import { messageOf } from '@/lib/api/errors';
-import { useRouteQuery } from '@/lib/hooks/useRoute';
+import { errorTextOf } from '@/lib/api/errors';
+import { usePartners } from '@/lib/hooks/partners/queries';
+import { useStories } from '@/lib/hooks/stories/useStories';
 import { StoryBubble } from './StoryBubble';
 import { StoryViewer } from './StoryViewer';
-import { useStories } from './useStories';
 
 function Stories(): ReactElement {
   const { data: stories, error, isFetching, refetch } = useStories();
@@ -19,7 +19,7 @@ function Stories(): ReactElement {
     return (
       <Notice
         tone="warning"
-        message={messageOf(error)}
+        message={errorTextOf(error)}
         action={<RetryButton loading={isFetching} onRetry={refetch} />}
       />
     );
@@ -46,7 +46,7 @@ function Stories(): ReactElement {
 
 /** Someone with no partners gets Home's invitation in its place. */
 export function StoryStrip(): ReactElement | null {
-  const partners = useRouteQuery('listPartners', {}).data?.partners;
+  const partners = usePartners().data?.partners;
   if (!partners?.length) return null;
   return (
     <View className="gap-2">

@@ -1,5 +1,5 @@
 import { type Story, appPaths } from '@fitness/core';
-import { type Href, router } from 'expo-router';
+import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
@@ -10,7 +10,7 @@ import { PhotoViewer } from '@/components/check-ins/PhotoViewer';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
-import { useRouteQuery } from '@/lib/hooks/useRoute';
+import { usePartners } from '@/lib/hooks/partners/queries';
 import { markSeen } from '@/stores/seen-stories';
 
 interface StoryViewerProps {
@@ -22,7 +22,7 @@ interface StoryViewerProps {
 
 /** Steps through everyone's check-ins in the strip's order. */
 export function StoryViewer({ stories, checkInId, onShow }: StoryViewerProps): ReactElement | null {
-  const partners = useRouteQuery('listPartners', {}).data?.partners;
+  const partners = usePartners().data?.partners;
   useEffect(() => markSeen(checkInId), [checkInId]);
 
   const slides = stories.flatMap(({ checkIns, displayName }) =>
@@ -51,7 +51,7 @@ export function StoryViewer({ stories, checkInId, onShow }: StoryViewerProps): R
               className="shrink"
               onPress={() => {
                 onShow(null);
-                router.push(appPaths.chat(chatId) as Href);
+                router.push(appPaths.chat(chatId));
               }}
             />
           )}

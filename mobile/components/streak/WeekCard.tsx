@@ -6,7 +6,7 @@ import Pause from 'lucide-react-native/icons/pause';
 import Sprout from 'lucide-react-native/icons/sprout';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { WeekStrip } from '@/components/calendar/WeekStrip';
+import { WeekStrip } from '@/components/days/WeekStrip';
 import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';

@@ -4,14 +4,14 @@ import Flame from 'lucide-react-native/icons/flame';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { DayLegend } from '@/components/calendar/DayLegend';
-import { RetryButton } from '@/components/RetryButton';
+import { DayLegend } from '@/components/days/DayLegend';
 import { Notice } from '@/components/ui/notice';
+import { RetryButton } from '@/components/ui/retry-button';
 import { Skeleton } from '@/components/ui/skeleton';
 import { StatTile } from '@/components/ui/stat-tile';
 import { Text } from '@/components/ui/text';
-import { messageOf } from '@/lib/api/errors';
-import { useWeekHistory } from '@/lib/hooks/useWeekHistory';
+import { errorTextOf } from '@/lib/api/errors';
+import { useWeekHistory } from '@/lib/hooks/training/useWeekHistory';
 import type { Training } from '@/lib/training';
 import { WeekCard } from './WeekCard';
 
@@ -38,7 +38,7 @@ function OlderWeeks({ history }: { history: ReturnType<typeof useWeekHistory> })
     <Notice
       tone="warning"
       title="Earlier weeks are not loaded"
-      message={messageOf(history.error)}
+      message={errorTextOf(history.error)}
       action={<RetryButton loading={history.isFetching} onRetry={history.loadOlder} />}
     />
   );

@@ -5,19 +5,23 @@ import { Notice } from './notice';
 import { Overlay } from './overlay';
 import { Text } from './text';
 
-interface ConfirmDialogProps {
-  open: boolean;
+export interface Question {
   title: string;
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
   destructive?: boolean;
+}
+
+interface ConfirmDialogProps extends Question {
+  open: boolean;
   loading?: boolean;
   error?: string | null;
   onConfirm: () => void;
   onClose: () => void;
 }
 
+/** For a question that no press opens. Any other is a `ConfirmAction`. */
 export function ConfirmDialog({
   open,
   title,

@@ -1,13 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { Pressable, View, type PressableProps } from 'react-native';
+import { Pressable, type PressableProps, View } from 'react-native';
 import type { Tone } from '@/lib/theme';
 import { TIGHT_TEXT_SCALE } from '@/lib/theme/text-size';
 import { cn } from '@/lib/utils';
+import { badgeCount } from '@/lib/wording/measures';
 import { Icon } from './icon';
 import { Text } from './text';
-
-const MAX_SHOWN_COUNT = 99;
 
 interface IconButtonProps extends Omit<PressableProps, 'children'> {
   icon: LucideIcon;
@@ -46,7 +45,7 @@ export function IconButton({
             maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
             className="font-semibold"
           >
-            {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
+            {badgeCount(count)}
           </Text>
         </View>
       )}

@@ -1,7 +1,7 @@
 import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Modal } from 'react-native';
-import { useSession } from '@/stores/session';
+import { useLogin } from '@/stores/login';
 import { showToast, useToasts } from '@/stores/toasts';
 import { Avatar } from './avatar';
 import { Button } from './button';
@@ -96,8 +96,8 @@ it.each([
 it.each([
   ['/', { token: 'token', userId: 'maya' }],
   ['/welcome', null],
-])('goes to %s from a screen without history', async (path, session) => {
-  useSession.setState({ session });
+])('goes to %s from a screen without history', async (path, login) => {
+  useLogin.setState({ login });
   jest.spyOn(router, 'canGoBack').mockReturnValue(false);
   const replace = jest.spyOn(router, 'replace').mockImplementation(() => {});
   render(

@@ -1,13 +1,12 @@
-import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { goBack } from '@/lib/navigation/go-back';
 import { usePalette } from '@/lib/theme';
 import { TIGHT_TEXT_SCALE } from '@/lib/theme/text-size';
 import { cn } from '@/lib/utils';
-import { useSession } from '@/stores/session';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 
@@ -28,12 +27,6 @@ interface ScreenProps {
   onRefresh?: () => void;
   className?: string;
   children: ReactNode;
-}
-
-/** A screen opened from a link has no history, so it leaves for Home, or Welcome when signed out. */
-export function goBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace(useSession.getState().session ? '/' : '/welcome');
 }
 
 export function Screen({

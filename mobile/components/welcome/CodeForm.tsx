@@ -5,10 +5,9 @@ import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
-import { messageOf } from '@/lib/api/errors';
-import { useDraft } from '@/lib/hooks/useDraft';
-import { useRouteCall } from '@/lib/hooks/useRoute';
-import { useSignIn } from '@/lib/hooks/useSignIn';
+import { errorTextOf } from '@/lib/api/errors';
+import { useDraft } from '@/lib/hooks/forms/useDraft';
+import { useRequestSignInCode, useSignIn } from '@/lib/hooks/login/useSignIn';
 
 export type SentCode = { email: string } & RouteResponse<'requestSignInCode'>;
 
@@ -22,7 +21,7 @@ interface CodeFormProps {
 export function CodeForm({ sent: { email, sentBy }, onChangeAddress }: CodeFormProps): ReactElement {
   const draft = useDraft(codeSchema, { email, code: '' });
   const signIn = useSignIn('signInWithCode');
-  const resend = useRouteCall('requestSignInCode');
+  const resend = useRequestSignInCode();
 
   function submit(body = draft.check()): void {
     if (body && !signIn.isPending) signIn.mutate({ body });
@@ -51,7 +50,7 @@ export function CodeForm({ sent: { email, sentBy }, onChangeAddress }: CodeFormP
       <TextField
         label="Six-digit code"
         value={draft.values.code}
-        error={draft.errors.code ?? (signIn.error && messageOf(signIn.error))}
+        error={draft.errors.code ?? (signIn.error && errorTextOf(signIn.error))}
         onChangeText={enter}
         onSubmitEditing={() => submit()}
         inputMode="numeric"
@@ -61,12 +60,12 @@ export function CodeForm({ sent: { email, sentBy }, onChangeAddress }: CodeFormP
       />
       <Button label="Sign in" loading={signIn.isPending} onPress={() => submit()} />
       {resend.isSuccess && <Notice tone="success" message="A new code is on its way. Use the latest one." />}
-      {resend.error && <Notice tone="error" message={messageOf(resend.error)} />}
+      {resend.error && <Notice tone="error" message={errorTextOf(resend.error)} />}
       <Button
         label="Send a new code"
         variant="outline"
         loading={resend.isPending}
-        onPress={() => resend.mutate({ body: { email } }, { onSuccess: () => enter('') })}
+        onPress={() => resend.mutate({ email }, { onSuccess: () => enter('') })}
       />
       <Button label="Use another address" variant="ghost" onPress={onChangeAddress} />
     </Screen>

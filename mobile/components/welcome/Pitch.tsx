@@ -3,9 +3,9 @@ import Flame from 'lucide-react-native/icons/flame';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Wordmark } from '@/components/Wordmark';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { Wordmark } from '@/components/ui/wordmark';
 
 const POINTS = [
   { icon: Camera, text: 'Check in with a photo when you train' },

@@ -7,8 +7,8 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, View, useColorScheme } from 'react-native';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
+import { useSocialSignIn } from '@/lib/hooks/login/useSocialSignIn';
 import { google } from '@/lib/social-sign-in/google';
-import { useSocialSignIn } from '@/lib/social-sign-in/useSocialSignIn';
 import { usePalette } from '@/lib/theme';
 
 const BUTTON_SIZE = { width: '100%', height: 48 } as const;

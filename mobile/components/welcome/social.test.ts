@@ -36,7 +36,7 @@ async function openWelcome(settings: Record<string, string> = SETTINGS, on = ser
 }
 
 async function signedInAs() {
-  await eventually(() => expect(phone.session).not.toBeNull());
+  await eventually(() => expect(phone.login).not.toBeNull());
   return phone.app.callApi('getMe', {});
 }
 

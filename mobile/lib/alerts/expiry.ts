@@ -1,7 +1,7 @@
 import { HOUR_MS, type LocalAlert } from '@fitness/core';
-import { sendDeadlineMs } from '@/lib/outbox/check-in-delivery';
+import { useLogin } from '@/stores/login';
 import { type QueuedWrite, isUnsent, useOutbox } from '@/stores/outbox';
-import { useSession } from '@/stores/session';
+import { sendDeadlineMs } from '@/stores/write-requests';
 import { setAlerts } from './schedule';
 
 function warningsFor(write: QueuedWrite): LocalAlert[] {
@@ -24,7 +24,7 @@ export function updateExpiryAlerts(): Promise<void> {
 
 export function watchExpiryAlerts(): () => void {
   const update = (): void => void updateExpiryAlerts();
-  const subscriptions = [useOutbox.subscribe(update), useSession.subscribe(update)];
+  const subscriptions = [useOutbox.subscribe(update), useLogin.subscribe(update)];
   update();
   return () => subscriptions.forEach((unsubscribe) => unsubscribe());
 }

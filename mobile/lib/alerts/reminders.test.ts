@@ -77,7 +77,7 @@ test("the server's at-risk alert is announced only on a day when the phone raise
     await runTask();
   }
   phone.launchInBackground();
-  await phone.app.restoreSession();
+  await phone.app.restoreLogin();
   await pollAfterReviewOn(TUESDAY);
   const { notifications } = await phone.app.callApi('listNotifications', { query: {} });
   expect(notifications).toMatchObject([{ kind: 'at-risk' }]);

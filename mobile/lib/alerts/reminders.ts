@@ -1,12 +1,12 @@
 import { HOUR_MS, type InboxItem, RISK_ID_PREFIX, type RouteResponse, planAlerts } from '@fitness/core';
 import { callApi } from '@/lib/api/client';
-import { mutedTopicsWith } from '@/lib/push/topics';
 import { cacheKeys, queryClient } from '@/lib/query/client';
 import { trainingAt } from '@/lib/training';
 import { serverNowMs } from '@/stores/clock';
+import { useLogin } from '@/stores/login';
 import { useOutbox } from '@/stores/outbox';
-import { useSession } from '@/stores/session';
 import { dueTimesOf, setAlerts } from './schedule';
+import { mutedTopicsWith } from './topics';
 
 const GROUP = 'training';
 const SOURCES = ['getHome', 'listMutedTopics'] as const;
@@ -45,7 +45,7 @@ export function watchReminders(): () => void {
   const update = (): void => void updateReminders();
   const subscriptions = [
     useOutbox.subscribe(update),
-    useSession.subscribe(update),
+    useLogin.subscribe(update),
     queryClient.getQueryCache().subscribe((event) => {
       const hasNewAnswer = event.type === 'updated' && event.action.type === 'success';
       if (hasNewAnswer && SOURCES.includes(event.query.queryKey[0])) update();

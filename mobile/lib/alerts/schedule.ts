@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { serverNowMs, useClock } from '@/stores/clock';
-import { useSession } from '@/stores/session';
+import { useLogin } from '@/stores/login';
 import { eraseDueTimes, readDueTimes, storeDueTimes } from './due-times';
 
 const CHANNEL_ID = 'reminders';
@@ -95,7 +95,7 @@ export async function dueTimesOf(group: string, idPrefix: string): Promise<numbe
 
 /** Makes the group's scheduled alerts equal these, leaving other groups alone. Each id fires once at most. */
 export async function setAlerts(group: string, wanted: readonly LocalAlert[]): Promise<void> {
-  if (!useSession.getState().session) return;
+  if (!useLogin.getState().login) return;
   wantedByGroup.set(group, wanted);
   await inTurn(() => applyGroup(group));
 }

@@ -1,17 +1,17 @@
 import {
+  type RefusalBody,
   type RouteName,
   type RouteRequest,
   type RouteResponse,
   type RouteSpec,
   SECOND_MS,
   SERVER_TIME_HEADER,
-  type RefusalBody,
   routes,
   urlOf,
 } from '@fitness/core';
 import { noteServerTime } from '@/stores/clock';
 import { useConnection } from '@/stores/connection';
-import { forgetToken, useSession } from '@/stores/session';
+import { forgetToken, useLogin } from '@/stores/login';
 import { SERVER_URL } from './address';
 import { ApiError, unreachable } from './errors';
 
@@ -19,7 +19,7 @@ const TIMEOUT_MS = 10 * SECOND_MS;
 const UPLOAD_TIMEOUT_MS = 60 * SECOND_MS;
 
 interface CallOptions {
-  /** For a queued write, which belongs to one account. Otherwise the current session's. */
+  /** For a queued write, which belongs to one account. Otherwise the current login's. */
   token?: string;
   /** For an upload route. */
   file?: Blob;
@@ -70,7 +70,7 @@ async function exchange(
 export async function callApi<Name extends RouteName>(
   name: Name,
   request: RouteRequest<Name>,
-  { token = useSession.getState().session?.token, file }: CallOptions = {},
+  { token = useLogin.getState().login?.token, file }: CallOptions = {},
 ): Promise<RouteResponse<Name>> {
   const spec: RouteSpec = routes[name];
   const parts: { params?: unknown; query?: unknown; body?: unknown } = request;

@@ -1,4 +1,5 @@
 import type { RefusalCode } from '@fitness/core';
+import { showToast } from '@/stores/toasts';
 
 const TOO_MANY_REQUESTS = 429;
 const SIGNED_OUT = 401;
@@ -33,6 +34,10 @@ export function isFinalRefusal(error: unknown): error is ApiError {
   return isRefusal(error) && error.status !== TOO_MANY_REQUESTS && error.status !== SIGNED_OUT;
 }
 
-export function messageOf(error: unknown): string {
+export function errorTextOf(error: unknown): string {
   return error instanceof ApiError ? error.message : 'Something went wrong. Try again.';
+}
+
+export function showErrorToast(error: unknown): void {
+  showToast({ tone: 'error', message: errorTextOf(error) });
 }

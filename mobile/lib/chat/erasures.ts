@@ -42,7 +42,7 @@ async function catchUpIfStored(chatId: string): Promise<void> {
   if (queryClient.getQueryData(queryKey)) queryClient.setQueryData(queryKey, history);
 }
 
-/** Erases removed photos and deleted accounts' posts from screens that are not open. Returns a function that stops it. */
+/** Erases removed photos and deleted accounts' messages from screens that are not open. Returns a function that stops it. */
 export function watchErasures(): () => void {
   const stops = [
     onServerEvent(

@@ -33,7 +33,7 @@ async function catchUp(chatId: string): Promise<History> {
     if (!changes.hasMore && !changes.erased)
       return { ...merge(cached(chatId) ?? known, changes.messages), changeSeq: changes.changeSeq };
   }
-  // After a long absence, the latest page is cheaper than every change. An erasure changes posts of any age.
+  // After a long absence, the latest page is cheaper than every change. An erasure changes messages of any age.
   const page = await callApi('listMessages', { params, query: {} });
   return merge(page, cached(chatId)?.messages.filter(({ changeSeq }) => changeSeq > page.changeSeq) ?? []);
 }

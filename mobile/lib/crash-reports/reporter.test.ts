@@ -61,7 +61,7 @@ test('without a key nothing is installed or sent', () => {
 
 test('a crash is reported with the user id, nothing private, and no other request', async () => {
   const { reportCrash } = launch(KEY);
-  require('@/stores/session').useSession.setState({ session: { token: INVITE, userId: 'user-1' } });
+  require('@/stores/login').useLogin.setState({ login: { token: INVITE, userId: 'user-1' } });
   require('@bugsnag/expo').leaveBreadcrumb(`/invite/${INVITE}`);
   const message = `Broke on https://x.example/invite/${INVITE} /join/k7m4qx Bearer ${INVITE} K7M-4QX\n52.52,13.405 sam@example.com +44 7400 123456`;
   await crashWith(new Error(message, { cause: { lat: 52.52 } }));

@@ -2,7 +2,7 @@
 import '@/lib/api/network';
 import type { Client, Event } from '@bugsnag/expo';
 import Constants from 'expo-constants';
-import { useSession } from '@/stores/session';
+import { useLogin } from '@/stores/login';
 import { type Delivery, deliveryTo } from './delivery';
 import { scrub } from './scrub';
 
@@ -11,7 +11,7 @@ const HOSTED_NOTIFY_URL = 'https://notify.bugsnag.com';
 let client: Client | undefined;
 
 function prepare(event: Event): void {
-  event.setUser(useSession.getState().session?.userId);
+  event.setUser(useLogin.getState().login?.userId);
   for (const error of event.errors) {
     error.errorMessage = scrub(error.errorMessage);
     // A message's own lines can be mistaken for frames.

@@ -1,6 +1,13 @@
 import { DAY_MS, HOUR_MS, type LeaderboardRow, datesBetween, rankContenders } from '@fitness/core';
+import {
+  hiddenProofNote,
+  myOutlook,
+  rowLabel,
+  tieReason,
+  timeLeft,
+  unscoredNote,
+} from '@/lib/wording/leaderboard';
 import { hasMovedOn } from './freshness';
-import { hiddenProofNote, myOutlook, rowLabel, tieReason, timeLeft, unscoredNote } from './wording';
 
 const THURSDAY = '2027-01-07';
 const SUNDAY = '2027-01-10';

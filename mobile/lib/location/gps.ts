@@ -2,7 +2,7 @@ import { SECOND_MS } from '@fitness/core';
 import * as Location from 'expo-location';
 import { serverNowMs } from '@/stores/clock';
 import { LocationError, asLocationError } from './errors';
-import type { Reading } from './fix';
+import type { GpsReading } from './fix';
 
 const WATCH_OPTIONS = {
   accuracy: Location.Accuracy.Highest,
@@ -23,7 +23,7 @@ export async function requireLocationAccess(ask: boolean): Promise<void> {
   if (ios?.accuracy === 'reduced' || android?.accuracy === 'coarse') throw new LocationError('approximate');
 }
 
-function readingOf({ coords, timestamp, mocked = false }: Location.LocationObject): Reading {
+function readingOf({ coords, timestamp, mocked = false }: Location.LocationObject): GpsReading {
   // Android may stamp a position with satellite time, which agrees with the server and not with a wrong phone.
   const ageMs = Math.min(Math.abs(Date.now() - timestamp), Math.abs(serverNowMs() - timestamp));
   const { latitude: lat, longitude: lng, accuracy: accuracyM } = coords;
@@ -32,7 +32,7 @@ function readingOf({ coords, timestamp, mocked = false }: Location.LocationObjec
 
 /** Returns the function that stops it, which works even before the system has started the watch. */
 export function watchGps(
-  onReading: (reading: Reading) => void,
+  onReading: (reading: GpsReading) => void,
   onError: (error: LocationError) => void,
 ): () => void {
   let stopped = false;

@@ -1,5 +1,5 @@
 import { LocationError } from './errors';
-import type { Reading } from './fix';
+import type { GpsReading } from './fix';
 
 // expo-location's web watch drops errors and mixes up the ids of its watches, so this uses the browser's own.
 
@@ -9,7 +9,7 @@ export async function requireLocationAccess(): Promise<void> {
 }
 
 export function watchGps(
-  onReading: (reading: Reading) => void,
+  onReading: (reading: GpsReading) => void,
   onError: (error: LocationError) => void,
 ): () => void {
   const watchId = navigator.geolocation.watchPosition(

@@ -1,27 +1,9 @@
-import {
-  type CheckIn,
-  type CheckInInput,
-  type RouteResponse,
-  SEND_WINDOW_MS,
-  VERDICT_EXPLANATIONS,
-  formatDate,
-} from '@fitness/core';
+import { type RouteResponse, VERDICT_EXPLANATIONS, formatDate } from '@fitness/core';
 import { callApi } from '@/lib/api/client';
 import { ApiError } from '@/lib/api/errors';
 import { serverNowMs } from '@/stores/clock';
+import { type QueuedCheckIn, sendDeadlineMs } from '@/stores/write-requests';
 import { photoFile } from './photo-files';
-
-export interface QueuedCheckIn {
-  /** Its photo is stored under the check-in's id. `photoKey` is filled in once that is uploaded. */
-  body: Omit<CheckInInput, 'photoKey'> & { photoKey?: string };
-  /** What the app worked out, to show until the server has decided. */
-  expected: CheckIn;
-}
-
-/** On the server's clock. */
-export function sendDeadlineMs({ body }: QueuedCheckIn): number {
-  return Date.parse(body.capturedAt) + SEND_WINDOW_MS;
-}
 
 /** Without this, a photo that can never be uploaded would block its lane for good. */
 async function refuseIfExpired(checkIn: QueuedCheckIn): Promise<void> {

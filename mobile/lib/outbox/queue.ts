@@ -2,9 +2,9 @@ import { type RouteResponse, SECOND_MS } from '@fitness/core';
 import { randomUUID } from 'expo-crypto';
 import { isFinalRefusal } from '@/lib/api/errors';
 import { isOnline } from '@/stores/connection';
+import { useLogin } from '@/stores/login';
 import { type QueuedWrite, useOutbox } from '@/stores/outbox';
-import { useSession } from '@/stores/session';
-import type { WriteKind, WriteRequests } from './kinds';
+import type { WriteKind, WriteRequests } from '@/stores/write-requests';
 import { listeners, sendLaneOf } from './sender';
 import { addWrite } from './storage';
 
@@ -19,7 +19,7 @@ export async function enqueue<Kind extends WriteKind>(
   request: WriteRequests[Kind],
   id = randomUUID(),
 ): Promise<void> {
-  const userId = useSession.getState().session?.userId;
+  const userId = useLogin.getState().login?.userId;
   if (!userId) throw new Error('A write needs a signed-in account');
   const position = (useOutbox.getState().writes.at(-1)?.position ?? 0) + 1;
   const write = { id, userId, position, kind, request, status: 'waiting' } as QueuedWrite;

@@ -1,10 +1,11 @@
 import { SECOND_MS } from '@fitness/core';
-import { isFinalRefusal, isRefusal, messageOf } from '@/lib/api/errors';
+import { errorTextOf, isFinalRefusal, isRefusal } from '@/lib/api/errors';
 import { refresh, showsFreshAnswers } from '@/lib/query/client';
 import { useConnection } from '@/stores/connection';
+import { type Login, useLogin } from '@/stores/login';
 import { type QueuedWrite, isUnsent, needsAttention, useOutbox } from '@/stores/outbox';
-import { type Session, useSession } from '@/stores/session';
-import { WRITE_POLICIES, type WriteKind, type WritePolicy, type WriteRequests } from './kinds';
+import type { WriteKind, WriteRequests } from '@/stores/write-requests';
+import { WRITE_POLICIES, type WritePolicy } from './kinds';
 import { removeWrite, replaceWrite, wasRemoved } from './storage';
 
 const FIRST_BACKOFF_MS = SECOND_MS;
@@ -22,8 +23,8 @@ function policyOf({ kind }: QueuedWrite): WritePolicy<WriteRequests[WriteKind]> 
 
 const laneOf = (write: QueuedWrite): string => policyOf(write).lane(write.request);
 
-const maySend = (session: Session): boolean =>
-  useSession.getState().session === session && useConnection.getState().hasNetwork;
+const maySend = (login: Login): boolean =>
+  useLogin.getState().login === login && useConnection.getState().hasNetwork;
 
 export async function discardWrite(write: QueuedWrite): Promise<void> {
   await removeWrite(write);
@@ -33,16 +34,16 @@ export async function discardWrite(write: QueuedWrite): Promise<void> {
 /** Drops accepted writes once the cache shows them. All go together, or an older one would mask a newer. */
 async function retireSentWrites(): Promise<void> {
   const sent = useOutbox.getState().writes.filter((write) => write.status === 'sent');
-  const outdated = [...new Set(sent.flatMap((write) => policyOf(write).outdates))];
-  await refresh(outdated);
-  if (!showsFreshAnswers(outdated)) return;
+  const invalidated = [...new Set(sent.flatMap((write) => policyOf(write).invalidates))];
+  await refresh(invalidated);
+  if (!showsFreshAnswers(invalidated)) return;
   await Promise.allSettled(sent.filter((write) => !needsAttention(write)).map(discardWrite));
 }
 
-/** `interrupted`: the network or the session went away before the retries ran out. */
+/** `interrupted`: the network or the login went away before the retries ran out. */
 type Attempts = { write: QueuedWrite; result: Result; interrupted?: boolean };
 
-async function deliverWithRetries(queued: QueuedWrite, session: Session): Promise<Attempts> {
+async function deliverWithRetries(queued: QueuedWrite, login: Login): Promise<Attempts> {
   const policy = policyOf(queued);
   let write = queued;
   const amend = (request: WriteRequests[WriteKind]): Promise<void> => {
@@ -52,20 +53,20 @@ async function deliverWithRetries(queued: QueuedWrite, session: Session): Promis
 
   for (let failures = 0; ; failures++) {
     try {
-      const answer = await policy.deliver(write.request, { token: session.token, amend });
+      const answer = await policy.deliver(write.request, { token: login.token, amend });
       return { write, result: { answer } };
     } catch (error) {
       const givesUp = isRefusal(error) || failures >= policy.retries;
       if (!givesUp) await new Promise((resolve) => setTimeout(resolve, FIRST_BACKOFF_MS * 2 ** failures));
-      const interrupted = !maySend(session) || wasRemoved(write);
+      const interrupted = !maySend(login) || wasRemoved(write);
       if (givesUp || interrupted) return { write, result: { error }, interrupted };
     }
   }
 }
 
 /** Resolves to whether the lane may go on. */
-async function send(queued: QueuedWrite, session: Session): Promise<boolean> {
-  const { write, result, interrupted } = await deliverWithRetries(queued, session);
+async function send(queued: QueuedWrite, login: Login): Promise<boolean> {
+  const { write, result, interrupted } = await deliverWithRetries(queued, login);
   const policy = policyOf(write);
   // Told before anything is awaited: a form that stopped waiting meanwhile would lose the refusal.
   const listener = listeners.get(write.id);
@@ -78,11 +79,11 @@ async function send(queued: QueuedWrite, session: Session): Promise<boolean> {
     return true;
   }
 
-  const problem = messageOf(result.error);
+  const problem = errorTextOf(result.error);
   if (isFinalRefusal(result.error)) {
     await (listener ? discardWrite(write) : replaceWrite({ ...write, status: 'refused', problem }));
     // A refusal often means that the app's picture was out of date.
-    void refresh(policy.outdates);
+    void refresh(policy.invalidates);
     return true;
   }
 
@@ -90,21 +91,21 @@ async function send(queued: QueuedWrite, session: Session): Promise<boolean> {
   return wasRemoved(write);
 }
 
-async function drainLane(lane: string, session: Session): Promise<void> {
-  while (maySend(session)) {
+async function drainLane(lane: string, login: Login): Promise<void> {
+  while (maySend(login)) {
     const next = useOutbox.getState().writes.find((write) => isUnsent(write) && laneOf(write) === lane);
-    if (!next || !(await send(next, session))) return;
+    if (!next || !(await send(next, login))) return;
   }
 }
 
 /** Sends the writes of this one's lane, unless that is already under way. */
 export function sendLaneOf(write: QueuedWrite): Promise<void> {
-  const { session } = useSession.getState();
-  if (!session) return Promise.resolve();
+  const { login } = useLogin.getState();
+  if (!login) return Promise.resolve();
 
   const lane = laneOf(write);
-  const key = `${session.token}:${lane}`;
-  const running = draining.get(key) ?? drainLane(lane, session).finally(() => draining.delete(key));
+  const key = `${login.token}:${lane}`;
+  const running = draining.get(key) ?? drainLane(lane, login).finally(() => draining.delete(key));
   draining.set(key, running);
   return running;
 }

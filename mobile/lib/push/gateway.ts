@@ -1,7 +1,7 @@
 import { AppState } from 'react-native';
 import { askForAlerts, raiseAlert } from '@/lib/alerts/schedule';
 import { callApi } from '@/lib/api/client';
-import { useSession } from '@/stores/session';
+import { useLogin } from '@/stores/login';
 import { showToast } from '@/stores/toasts';
 import { claimUnannounced } from './announced';
 
@@ -13,20 +13,20 @@ export interface PushGateway {
   send(userId: string, title: string, body: string, path?: string): Promise<void>;
 }
 
-/** The version with no vendor. Its token is the session's, and it reaches only whoever is signed in here. */
+/** The version with no vendor. Its token is the login's, and it reaches only whoever is signed in here. */
 export const pushGateway: PushGateway = {
   async registerDevice(token) {
-    const { session } = useSession.getState();
-    if (session?.token !== token) return;
+    const { login } = useLogin.getState();
+    if (login?.token !== token) return;
     void askForAlerts();
     // The bell shows what is there already. Offline it cannot, so the poll announces that later.
     await callApi('listNotifications', { query: {} }, { token })
-      .then(({ notifications }) => claimUnannounced(session.userId, notifications))
+      .then(({ notifications }) => claimUnannounced(login.userId, notifications))
       .catch(() => undefined);
   },
 
   async send(userId, title, body, path = '/') {
-    if (useSession.getState().session?.userId !== userId) return;
+    if (useLogin.getState().login?.userId !== userId) return;
     if (AppState.currentState !== 'active') return raiseAlert({ title, body, path });
     showToast({ message: title, tone: 'info', path });
   },

@@ -15,7 +15,7 @@ afterEach(() => phone.quit());
 const gateway = () => (require('./gateway') as typeof import('./gateway')).pushGateway;
 const banners = () =>
   (require('@/stores/toasts') as typeof import('@/stores/toasts')).useToasts.getState().toasts;
-const watchInbox = () => (require('./inbox') as typeof import('./inbox')).watchInbox(phone.session!);
+const watchInbox = () => (require('./inbox') as typeof import('./inbox')).watchInbox(phone.login!);
 const setAppState = (state: string) => (require('react-native').AppState.currentState = state);
 const raisedTitles = () => phone.device.raised.map(({ title }) => title);
 const inbox = async () => (await phone.app.callApi('listNotifications', { query: {} })).notifications;
@@ -36,7 +36,7 @@ function runTask() {
 
 test('a closed app raises each notification once, oldest first, and a tap opens its screen', async () => {
   phone.launchInBackground();
-  await phone.app.restoreSession();
+  await phone.app.restoreLogin();
   const path = await partnerJoins('Ben');
   await partnerJoins('Cleo');
   expect(await Promise.all([runTask(), runTask()])).toEqual(['success', 'success']);
@@ -47,7 +47,9 @@ test('a closed app raises each notification once, oldest first, and a tap opens 
   const navigate = jest.fn();
   jest.doMock('expo-router', () => ({ router: { navigate } }));
   phone.device.tapped = phone.device.raised[0];
-  require('@testing-library/react-native/pure').renderHook(require('@/lib/alerts/useAlertTaps').useAlertTaps);
+  require('@testing-library/react-native/pure').renderHook(
+    require('@/lib/hooks/inbox/useAlertTaps').useAlertTaps,
+  );
   expect(navigate.mock.calls).toEqual([[path]]);
   expect(phone.device.tapped).toBeUndefined();
 });
@@ -60,7 +62,7 @@ test('the poll leaves out what the bell or a banner showed, and what was read el
 
   setAppState('active');
   await partnerJoins('Bell');
-  await gateway().registerDevice(phone.session!.token);
+  await gateway().registerDevice(phone.login!.token);
   const stopWatching = watchInbox();
   const path = await partnerJoins('Banner');
   await eventually(() => expect(banners()).toMatchObject([{ message: 'Banner is now your partner', path }]));
@@ -74,7 +76,7 @@ test('the poll leaves out what the bell or a banner showed, and what was read el
 
 test('refusing alerts leaves the banners, the inbox and the background task working', async () => {
   phone.device.alertsAllowed = phone.device.agreesToAlerts = false;
-  await gateway().registerDevice(phone.session!.token);
+  await gateway().registerDevice(phone.login!.token);
   await eventually(() => expect(phone.device.timesAsked).toBe(1));
   await partnerJoins('Ben');
   expect(await runTask()).toBe('success');
@@ -83,6 +85,6 @@ test('refusing alerts leaves the banners, the inbox and the background task work
 
   setAppState('active');
   await gateway().send(randomUUID(), 'For another account', '');
-  await gateway().send(phone.session!.userId, 'For me', '');
+  await gateway().send(phone.login!.userId, 'For me', '');
   expect(banners()).toMatchObject([{ message: 'For me' }]);
 });

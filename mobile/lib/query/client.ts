@@ -4,7 +4,7 @@ import { isRefusal } from '@/lib/api/errors';
 
 const retryOnce = (failures: number, error: Error): boolean => failures < 1 && !isRefusal(error);
 
-// "always": with no network a request should fail and say so, not wait unseen. `lib/sync.ts` refetches.
+// "always": with no network a request should fail and say so, not wait unseen. `lib/sync` refetches.
 const SHARED = { retry: retryOnce, retryDelay: SECOND_MS, networkMode: 'always' } as const;
 
 export const queryClient = new QueryClient({
@@ -14,7 +14,7 @@ export const queryClient = new QueryClient({
   },
 });
 
-/** Every key starts with the name of the route that fills it, so that a write can name what it outdates. */
+/** Every key starts with the name of the route that fills it, so that a write can name what it invalidates. */
 export const cacheKeys = {
   all: (name: RouteName) => [name] as const,
   one: (name: RouteName, request: object) => [name, request] as const,
@@ -39,9 +39,9 @@ export async function refresh(names: readonly RouteName[]): Promise<void> {
 /** False while a screen holds an answer from before `refresh`, and when there is no screen to fetch a new one. */
 export function showsFreshAnswers(names: readonly RouteName[]): boolean {
   const shown = queryClient.getQueryCache().findAll({ type: 'active' });
-  const outdated = shown.filter(
+  const invalidated = shown.filter(
     ({ queryKey, state }) =>
       names.includes(queryKey[0] as RouteName) && state.isInvalidated && !isRefusal(state.error),
   );
-  return shown.length > 0 && outdated.length === 0;
+  return shown.length > 0 && invalidated.length === 0;
 }

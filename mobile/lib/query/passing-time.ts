@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 import { serverNowMs } from '@/stores/clock';
 import { isOnline, useConnection } from '@/stores/connection';
 import { refresh } from './client';
-import { OUTDATED_BY_TIME } from './outdated';
+import { INVALIDATED_BY_TIME } from './invalidated';
 
 /** Every zone's midnight, and its Monday 06:00, falls on a quarter of an hour. */
 const QUARTER_HOUR_MS = 15 * MINUTE_MS;
@@ -19,7 +19,7 @@ export function watchPassingTime(): () => void {
     lookedAtMs = Date.now();
     // Coming to the front and reconnecting fetch everything anyway.
     const isInUse = AppState.currentState !== 'background' && isOnline(useConnection.getState());
-    if (hasTurned && isInUse) void refresh(OUTDATED_BY_TIME);
+    if (hasTurned && isInUse) void refresh(INVALIDATED_BY_TIME);
   }, LOOK_EVERY_MS);
   return () => clearInterval(timer);
 }

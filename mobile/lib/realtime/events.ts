@@ -1,6 +1,6 @@
 import type { ServerEvent, ServerEventName } from '@fitness/core';
 import { refresh } from '@/lib/query/client';
-import { OUTDATED_BY_EVENT } from '@/lib/query/outdated';
+import { INVALIDATED_BY_EVENT } from '@/lib/query/invalidated';
 
 type Listener = (name: ServerEventName, event: unknown) => void;
 
@@ -21,5 +21,5 @@ export function onServerEvent<Name extends ServerEventName>(
 export function receiveEvent(name: ServerEventName, event: unknown): void {
   listeners.forEach((listener) => listener(name, event));
   // A newer server may send events that this app does not know.
-  void refresh(OUTDATED_BY_EVENT[name] ?? []);
+  void refresh(INVALIDATED_BY_EVENT[name] ?? []);
 }

@@ -1,8 +1,8 @@
 import {
   type ClientEventName,
   type RefusalBody,
-  type RouteResponse,
   type RouteRequest,
+  type RouteResponse,
   SECOND_MS,
   clientEvents,
 } from '@fitness/core';
@@ -12,7 +12,7 @@ import { SERVER_URL } from '@/lib/api/address';
 import { callApi } from '@/lib/api/client';
 import { ApiError, unreachable } from '@/lib/api/errors';
 import { isOnline, useConnection } from '@/stores/connection';
-import { forgetToken, useSession } from '@/stores/session';
+import { forgetToken, useLogin } from '@/stores/login';
 import { receiveEvent } from './events';
 
 const ACK_TIMEOUT_MS = 10 * SECOND_MS;
@@ -47,11 +47,11 @@ export function keepSocketOpen(onConnect: () => unknown): () => void {
     current?.socket.disconnect();
     current = token ? { token, socket: open(token, onConnect) } : undefined;
   };
-  follow(useSession.getState().session?.token);
+  follow(useLogin.getState().login?.token);
 
   const foreground = AppState.addEventListener('change', (state) => state === 'active' && reconnectNow());
   const subscriptions = [
-    useSession.subscribe(({ session }) => follow(session?.token)),
+    useLogin.subscribe(({ login }) => follow(login?.token)),
     useConnection.subscribe((now, before) => isOnline(now) && !isOnline(before) && reconnectNow()),
   ];
   return () => {

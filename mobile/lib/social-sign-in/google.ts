@@ -21,7 +21,7 @@ export async function askGoogle(): Promise<Credentials | undefined> {
   await GoogleSignin.hasPlayServices({ showPlayServicesUpdateDialog: true });
   const { type, data } = await GoogleSignin.signIn();
   if (type === 'cancelled') return undefined;
-  // The app has its own session. Google's would pick this account again without asking.
+  // The app has its own login. Google's would pick this account again without asking.
   await GoogleSignin.signOut();
   if (!data.idToken) throw new Error('Google sent no ID token');
   return { provider: 'google', idToken: data.idToken };

@@ -1,4 +1,4 @@
-import { type CheckIn, formatDate } from '@fitness/core';
+import { type CheckIn, counted, formatDate } from '@fitness/core';
 import { format } from 'date-fns/format';
 
 type Timed = Pick<CheckIn, 'date' | 'localTime' | 'capturedAt'>;
@@ -16,4 +16,24 @@ export function checkInTime(checkIn: Timed): string {
 /** The same, with the whole date. */
 export function checkInDateAndTime(checkIn: Timed): string {
   return `${formatDate(checkIn.date)}, ${checkIn.localTime}${isOnThisClock(checkIn) ? '' : ' local time'}`;
+}
+
+export function verdictAdvice({ verdict, atSavedPlace }: CheckIn): string {
+  if (verdict === 'outside-places') return ' If you train here, save this place and it will count.';
+  if (verdict === 'counted' && !atSavedPlace) return ' Save a place in Settings to check in under its name.';
+  return '';
+}
+
+const MAX_NAMED = 3;
+
+function abridged(names: string[], noun: string): string[] {
+  if (names.length <= MAX_NAMED) return names;
+  return [...names.slice(0, MAX_NAMED), counted(names.length - MAX_NAMED, noun)];
+}
+
+export function audienceOf(partners: string[] | undefined, groups: string[] | undefined): string {
+  if (!partners || !groups) return 'Any partners and groups you have';
+  const parts = [...abridged(partners, 'other'), ...abridged(groups, 'other group')];
+  if (parts.length === 0) return 'Only you';
+  return [parts.slice(0, -1).join(', '), parts.at(-1)].filter(Boolean).join(' and ');
 }

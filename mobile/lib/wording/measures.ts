@@ -17,3 +17,9 @@ export function formatDistance(distanceM: number): string {
   const km = metres / METRES_PER_KM;
   return `${km.toFixed(km < WHOLE_KM_FROM ? 1 : 0)} km`;
 }
+
+const MAX_BADGE_COUNT = 99;
+
+export function badgeCount(count: number): string {
+  return count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(count);
+}

@@ -1,4 +1,12 @@
-import { type DayState, type Standing, type Week, counted, formatDate } from '@fitness/core';
+import {
+  type DayState,
+  type Partner,
+  type Standing,
+  type Week,
+  type Wrap,
+  counted,
+  formatDate,
+} from '@fitness/core';
 
 /** "2/3". An excused day counts as done, and a week that a holiday covers has no target to score against. */
 export function weekScore({ sessions, excused, target }: Week): string {
@@ -106,4 +114,14 @@ export function weekReason(week: Week): string {
         ? `Your first week was ${shortBy}, with no streak to lose.`
         : `It ended ${shortBy}, so the streak went back to 0.`;
   }
+}
+
+export function partnerWeek({ paused, covered, week }: Partner): string {
+  if (paused) return 'Paused';
+  return covered ? 'Covered: on holiday' : `${weekScore(week)} this week`;
+}
+
+export function streakChange({ streakBefore, streakAfter }: Wrap): string {
+  if (streakAfter === streakBefore) return 'No change';
+  return `${streakAfter > streakBefore ? 'Up' : 'Down'} from ${streakBefore}`;
 }

@@ -17,7 +17,7 @@ test('records a phone', async () => {
   await server.openSample(format);
   await launchAsAda(phone, format);
   const { app, device } = phone;
-  const { userId } = phone.session!;
+  const { userId } = phone.login!;
   await openScreen(HOME_SCREEN).sees('Check in');
 
   const { fetchHistory, historyKey } = require('@/lib/chat/history');
@@ -41,7 +41,7 @@ test('records a phone', async () => {
   require('@/stores/pending-invite').keepInvite(UNFINISHED.invitePath);
   require('@/stores/seen-stories').markSeen(UNFINISHED.seenStory);
   require('@/stores/zone-offer').useZoneOffer.setState({ declined: UNFINISHED.declinedZone });
-  require('@/components/onboarding/progress').keepProgress(UNFINISHED.onboarding);
+  require('@/lib/hooks/onboarding/progress').keepProgress(UNFINISHED.onboarding);
   await eventually(() => expect(device.storage.get(`cache:${userId}`)).toContain('targetFollowsDays'));
 
   const { WRITE_POLICIES } = require('@/lib/outbox/kinds');

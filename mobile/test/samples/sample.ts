@@ -1,7 +1,7 @@
 import { readFileSync, readdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { MINUTE_MS } from '@fitness/core';
-import type { Session } from '@/stores/session';
+import type { Login } from '@/stores/login';
 import type { Device } from '../device';
 import type { Phone } from '../phone';
 
@@ -18,7 +18,7 @@ const read = (format: string, name: string) =>
 const mapValues = <From, To>(entries: Iterable<[string, From]>, change: (value: From) => To) =>
   [...entries].map(([key, value]) => [key, change(value)] as const);
 
-export function manifestOf(format: string): { nowMs: number; sessions: Record<'ada' | 'ben', Session> } {
+export function manifestOf(format: string): { nowMs: number; sessions: Record<'ada' | 'ben', Login> } {
   return read(format, 'server/manifest.json');
 }
 
@@ -33,7 +33,7 @@ export async function launchAsAda(phone: Phone, format: string) {
   turnClockTo(format);
   await phone.launch();
   const { token } = manifestOf(format).sessions.ada;
-  await phone.app.beginSession({ token, user: await phone.app.callApi('getMe', {}, { token }) });
+  await phone.app.beginLogin({ token, user: await phone.app.callApi('getMe', {}, { token }) });
 }
 
 /** Stored JSON is spelled out, so that it can be read and compared. */

@@ -29,7 +29,7 @@ function installOver(format: string) {
 }
 
 const cachedQueries = () => phone.app.queryClient.getQueryCache().getAll();
-const keptOnboarding = () => require('@/components/onboarding/progress').readProgress();
+const keptOnboarding = () => require('@/lib/hooks/onboarding/progress').readProgress();
 
 test.each(FORMATS)(
   'a phone left by %s opens offline, and then sends everything',
@@ -40,7 +40,7 @@ test.each(FORMATS)(
     const storedKeys = [...storage.keys()];
     const reads = jest.spyOn(storage, 'get');
     await phone.launch();
-    expect(phone.session).toEqual(sessions.ada);
+    expect(phone.login).toEqual(sessions.ada);
     expect(phone.writes).toHaveLength(storedKeys.filter((key) => key.startsWith('outbox:')).length);
     expect(Math.abs(phone.app.useClock.getState().skewMs - PHONE_BEHIND_MS)).toBeLessThan(30 * SECOND_MS);
     expect(keptOnboarding()).toEqual(UNFINISHED.onboarding);
@@ -89,7 +89,7 @@ test.each(FORMATS)(
   90_000,
 );
 
-test('data of another format costs neither the session, the rest of the outbox nor typed answers', async () => {
+test('data of another format costs neither the login, the rest of the outbox nor typed answers', async () => {
   await server.openSample(FORMATS.at(-1)!);
   const storage = installOver(FORMATS.at(-1)!);
   const keysOf = (prefix: string) => [...storage.keys()].filter((key) => key.startsWith(prefix));

@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useBanners } from '@/components/inbox/useBanners';
-import { useAlertTaps } from '@/lib/alerts/useAlertTaps';
+import { useAlertTaps } from '@/lib/hooks/inbox/useAlertTaps';
+import { useBanners } from '@/lib/hooks/inbox/useBanners';
 
 // A screen opened from a link has the tabs beneath it.
 export const unstable_settings = { anchor: '(tabs)' };

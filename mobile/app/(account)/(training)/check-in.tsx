@@ -1,10 +1,10 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
-import { CheckInFlow } from '@/components/check-in-flow/CheckInFlow';
-import { Loaded } from '@/components/Loaded';
+import { CheckInFlow } from '@/components/check-ins/CheckInFlow';
+import { Loaded } from '@/components/ui/loaded';
 import { Screen } from '@/components/ui/screen';
-import { usePlaces } from '@/lib/hooks/usePlaces';
-import { useTraining } from '@/lib/hooks/useTraining';
+import { usePlaces } from '@/lib/hooks/places/usePlaces';
+import { useTraining } from '@/lib/hooks/training/useTraining';
 
 export default function CheckInScreen(): ReactElement {
   const focused = useIsFocused();

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { InboxList } from '@/components/inbox/InboxList';
-import { useInbox } from '@/components/inbox/useInbox';
-import { Loaded } from '@/components/Loaded';
+import { Loaded } from '@/components/ui/loaded';
 import { Screen } from '@/components/ui/screen';
+import { useInbox } from '@/lib/hooks/inbox/useInbox';
 
 export default function InboxScreen(): ReactElement {
   const inbox = useInbox();

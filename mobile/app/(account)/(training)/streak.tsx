@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { Loaded } from '@/components/Loaded';
 import { WeekHistory } from '@/components/streak/WeekHistory';
+import { Loaded } from '@/components/ui/loaded';
 import { Screen } from '@/components/ui/screen';
-import { useTraining } from '@/lib/hooks/useTraining';
+import { useTraining } from '@/lib/hooks/training/useTraining';
 
 export default function StreakHistoryScreen(): ReactElement {
   const query = useTraining();

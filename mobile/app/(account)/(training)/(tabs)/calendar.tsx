@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 import type { ReactElement } from 'react';
 import { TrainingCalendar } from '@/components/calendar/TrainingCalendar';
-import { LoadedTab } from '@/components/shell/LoadedTab';
 import { ListRow } from '@/components/ui/list-row';
-import { useTraining } from '@/lib/hooks/useTraining';
+import { LoadedTab } from '@/components/ui/loaded-tab';
+import { useTraining } from '@/lib/hooks/training/useTraining';
 
 export default function CalendarTab(): ReactElement {
   return (

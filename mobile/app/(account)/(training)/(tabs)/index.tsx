@@ -1,17 +1,17 @@
 import { router } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
 import type { ReactElement } from 'react';
-import { RiskBanners } from '@/components/at-risk/RiskBanners';
+import { RiskBanners } from '@/components/home/RiskBanners';
 import { StreakCard } from '@/components/home/StreakCard';
 import { ThisWeekCard } from '@/components/home/ThisWeekCard';
 import { TodaysCheckIns } from '@/components/home/TodaysCheckIns';
 import { NoPartnersCard } from '@/components/partners/NoPartnersCard';
-import { ZoneOffer } from '@/components/settings/ZoneOffer';
-import { LoadedTab } from '@/components/shell/LoadedTab';
 import { MySkips, SkipsToDecide, SkipsToDecideRow } from '@/components/skips/HomeSkips';
 import { StoryStrip } from '@/components/stories/StoryStrip';
 import { Button } from '@/components/ui/button';
-import { useTraining } from '@/lib/hooks/useTraining';
+import { LoadedTab } from '@/components/ui/loaded-tab';
+import { ZoneOffer } from '@/components/zones/ZoneOffer';
+import { useTraining } from '@/lib/hooks/training/useTraining';
 
 export default function HomeTab(): ReactElement {
   return (

@@ -1,18 +1,18 @@
-import { type Href, router } from 'expo-router';
+import { router } from 'expo-router';
 import BookUser from 'lucide-react-native/icons/book-user';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { ChatList } from '@/components/chat-list/ChatList';
 import { PartnerRequests } from '@/components/contacts/PartnerRequests';
 import { CreateGroupButton } from '@/components/groups/CreateGroupButton';
 import { JoinGroupButton } from '@/components/groups/JoinGroupButton';
 import { InviteButton } from '@/components/invites/InviteButton';
 import { PasteInviteRow } from '@/components/invites/PasteInviteRow';
-import { ChatList } from '@/components/partners/ChatList';
 import { Button } from '@/components/ui/button';
 import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
-import { usePullToRefresh } from '@/lib/hooks/usePullToRefresh';
+import { usePullToRefresh } from '@/lib/hooks/sync/usePullToRefresh';
 
 const ACTION_CLASS = 'grow basis-2/5 px-2';
 
@@ -41,7 +41,7 @@ export default function PartnersTab(): ReactElement {
           title="Skip requests"
           subtitle="Sent and received"
           icon={CalendarOff}
-          onPress={() => router.push('/skips' as Href)}
+          onPress={() => router.push('/skips')}
         />
       </View>
     </Screen>

@@ -1,12 +1,8 @@
 import type { ReactElement } from 'react';
 import { OfferList } from '@/components/rewards/OfferList';
-import { LoadedTab } from '@/components/shell/LoadedTab';
-import { useRouteQuery } from '@/lib/hooks/useRoute';
+import { LoadedTab } from '@/components/ui/loaded-tab';
+import { useRewardOffers } from '@/lib/hooks/rewards/queries';
 
 export default function RewardsTab(): ReactElement {
-  return (
-    <LoadedTab query={useRouteQuery('listOffers', {})}>
-      {({ offers }) => <OfferList offers={offers} />}
-    </LoadedTab>
-  );
+  return <LoadedTab query={useRewardOffers()}>{({ offers }) => <OfferList offers={offers} />}</LoadedTab>;
 }

@@ -1,24 +1,24 @@
 import { appPaths } from '@fitness/core';
-import { type Href, router, useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { GroupCodeCard } from '@/components/groups/GroupCodeCard';
 import { LeaveGroupRow } from '@/components/groups/LeaveGroupRow';
 import { MemberList } from '@/components/groups/MemberList';
-import { LoadedScreen } from '@/components/settings/LoadedScreen';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ListRow } from '@/components/ui/list-row';
+import { LoadedScreen } from '@/components/ui/loaded-screen';
 import { Screen } from '@/components/ui/screen';
 import { isFinalRefusal } from '@/lib/api/errors';
-import { useRouteQuery } from '@/lib/hooks/useRoute';
-import { useSession } from '@/stores/session';
+import { useGroup } from '@/lib/hooks/groups/queries';
+import { useMyId } from '@/stores/login';
 
 export default function GroupScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useRouteQuery('getGroup', { params: { id } });
-  const myId = useSession((state) => state.session?.userId);
+  const query = useGroup(id);
+  const myId = useMyId();
 
   if (!myId || isFinalRefusal(query.error)) {
     return (
@@ -42,7 +42,7 @@ export default function GroupScreen(): ReactElement {
           <ListRow
             title="Chat and leaderboard"
             icon={MessageCircle}
-            onPress={() => router.dismissTo(appPaths.chat(group.chatId) as Href)}
+            onPress={() => router.dismissTo(appPaths.chat(group.chatId))}
           />
           <MemberList group={group} myId={myId} />
           <LeaveGroupRow group={group} myId={myId} />

@@ -2,11 +2,11 @@ import { firstChangeableDate } from '@fitness/core';
 import type { ReactElement } from 'react';
 import { BookHolidayButton } from '@/components/holidays/BookHolidayButton';
 import { HolidayList } from '@/components/holidays/HolidayList';
-import { useHolidays } from '@/components/holidays/useHolidays';
-import { Loaded } from '@/components/Loaded';
+import { Loaded } from '@/components/ui/loaded';
 import { Screen } from '@/components/ui/screen';
-import { usePullToRefresh } from '@/lib/hooks/usePullToRefresh';
-import { useTraining } from '@/lib/hooks/useTraining';
+import { useHolidays } from '@/lib/hooks/holidays/useHolidays';
+import { usePullToRefresh } from '@/lib/hooks/sync/usePullToRefresh';
+import { useTraining } from '@/lib/hooks/training/useTraining';
 
 export default function HolidaysScreen(): ReactElement {
   const training = useTraining();

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { HolidayForm } from '@/components/holidays/HolidayForm';
-import { LoadedScreen } from '@/components/settings/LoadedScreen';
-import { useTraining } from '@/lib/hooks/useTraining';
+import { LoadedScreen } from '@/components/ui/loaded-screen';
+import { useTraining } from '@/lib/hooks/training/useTraining';
 
 export default function NewHolidayScreen(): ReactElement {
   return (

@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { TicketEditor } from '@/components/help/TicketEditor';
-import { submit } from '@/lib/outbox/queue';
+import { useReportUser } from '@/lib/hooks/safety/writes';
 
 export default function ReportScreen(): ReactElement {
   const {
@@ -11,6 +11,7 @@ export default function ReportScreen(): ReactElement {
     name = 'this person',
     messageId,
   } = useLocalSearchParams<{ userId: string; name?: string; messageId?: string }>();
+  const sending = useReportUser();
   return (
     <TicketEditor
       title={messageId ? `Report a message from ${name}` : `Report ${name}`}
@@ -19,7 +20,8 @@ export default function ReportScreen(): ReactElement {
       hint={`It goes to whoever runs this server${messageId ? ', with a copy of the message' : ''}. The person you report is not told.`}
       draftId={`report:${messageId ?? userId}`}
       schema={routes.reportUser.body.shape.text}
-      send={(text) => submit('reportUser', { body: { id: randomUUID(), userId, messageId, text } })}
+      sending={sending}
+      send={(text) => sending.mutateAsync({ body: { id: randomUUID(), userId, messageId, text } })}
     />
   );
 }

@@ -1,11 +1,11 @@
 import Ban from 'lucide-react-native/icons/ban';
 import type { ReactElement } from 'react';
-import { Loaded } from '@/components/Loaded';
 import { BlockedRow } from '@/components/safety/BlockedRow';
 import { EmptyState } from '@/components/ui/empty-state';
+import { Loaded } from '@/components/ui/loaded';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
-import { useBlocked } from '@/lib/chat/blocks';
+import { useBlocked } from '@/lib/hooks/safety/useBlocked';
 
 export default function BlockedScreen(): ReactElement {
   return (

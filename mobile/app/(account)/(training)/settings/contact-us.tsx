@@ -3,12 +3,13 @@ import { randomUUID } from 'expo-crypto';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { TicketEditor } from '@/components/help/TicketEditor';
-import { useDiagnostics } from '@/components/help/useDiagnostics';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
-import { submit } from '@/lib/outbox/queue';
+import { useDiagnostics } from '@/lib/hooks/help/useDiagnostics';
+import { useSendTicket } from '@/lib/hooks/help/writes';
 
 export default function ContactUsScreen(): ReactElement {
+  const sending = useSendTicket();
   const diagnostics = useDiagnostics();
   return (
     <TicketEditor
@@ -18,7 +19,8 @@ export default function ContactUsScreen(): ReactElement {
       hint="It goes to whoever runs this server, with your name and e-mail address."
       draftId="contact-us"
       schema={routes.sendTicket.body.shape.text}
-      send={(text) => submit('sendTicket', { body: { id: randomUUID(), text, diagnostics } })}
+      sending={sending}
+      send={(text) => sending.mutateAsync({ body: { id: randomUUID(), text, diagnostics } })}
     >
       <Card className="gap-2">
         <Text className="font-semibold">Sent with your message</Text>

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
-import { ANSWERS } from '@/components/help/answers';
 import { Topics } from '@/components/help/Topics';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
+import { ANSWERS } from '@/lib/wording/help';
 
 export default function HelpScreen(): ReactElement {
   return (

@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
-import { Editor } from '@/components/settings/Editor';
-import { LoadedScreen } from '@/components/settings/LoadedScreen';
-import { NameField, nameSchema } from '@/components/settings/NameField';
-import { useDraft } from '@/lib/hooks/useDraft';
-import { useMe } from '@/lib/hooks/useMe';
-import { useSave } from '@/lib/hooks/useSave';
+import { NameField } from '@/components/account/NameField';
+import { Editor } from '@/components/ui/editor';
+import { LoadedScreen } from '@/components/ui/loaded-screen';
+import { useMe } from '@/lib/hooks/account/useMe';
+import { useNameDraft } from '@/lib/hooks/account/useNameDraft';
+import { useSaveName } from '@/lib/hooks/account/writes';
 
 function NameEditor({ displayName }: { displayName: string }): ReactElement {
-  const draft = useDraft(nameSchema, { displayName });
-  const saving = useSave('updateMe');
+  const draft = useNameDraft({ displayName });
+  const saving = useSaveName();
 
   function save(): void {
     const body = draft.check();
-    if (body) saving.save({ body }, 'Name saved');
+    if (body) saving.mutate({ body });
   }
 
   return (

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { TopicSwitches } from '@/components/inbox/TopicSwitches';
-import { useMutedTopics } from '@/components/inbox/useMutedTopics';
-import { Loaded } from '@/components/Loaded';
+import { Loaded } from '@/components/ui/loaded';
 import { Screen } from '@/components/ui/screen';
+import { useMutedTopics } from '@/lib/hooks/inbox/useMutedTopics';
 
 export default function NotificationSettingsScreen(): ReactElement {
   const query = useMutedTopics();

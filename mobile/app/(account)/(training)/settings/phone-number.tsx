@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StoredNumber } from '@/components/contacts/StoredNumber';
-import { Loaded } from '@/components/Loaded';
+import { Loaded } from '@/components/ui/loaded';
 import { Screen } from '@/components/ui/screen';
-import { useRouteQuery } from '@/lib/hooks/useRoute';
+import { useContactMatching } from '@/lib/hooks/contacts/queries';
 
 export default function PhoneNumberScreen(): ReactElement {
-  const matching = useRouteQuery('getContactMatching', {});
+  const matching = useContactMatching();
   return (
     <Screen title="Phone number">
       <Loaded query={matching}>{({ enabled }) => <StoredNumber enabled={enabled} />}</Loaded>

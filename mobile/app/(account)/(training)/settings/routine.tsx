@@ -1,8 +1,8 @@
 import { latestRoutine } from '@fitness/core';
 import type { ReactElement } from 'react';
 import { RoutineEditor } from '@/components/routine/RoutineEditor';
-import { LoadedScreen } from '@/components/settings/LoadedScreen';
-import { useTraining } from '@/lib/hooks/useTraining';
+import { LoadedScreen } from '@/components/ui/loaded-screen';
+import { useTraining } from '@/lib/hooks/training/useTraining';
 
 export default function RoutineScreen(): ReactElement {
   return (

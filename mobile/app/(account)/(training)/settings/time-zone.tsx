@@ -1,17 +1,17 @@
 import { type ReactElement, useEffect } from 'react';
-import { Loaded } from '@/components/Loaded';
-import { ZoneList } from '@/components/settings/ZoneList';
+import { Loaded } from '@/components/ui/loaded';
 import { Notice } from '@/components/ui/notice';
-import { Screen, goBack } from '@/components/ui/screen';
+import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
-import { messageOf } from '@/lib/api/errors';
-import { useMe } from '@/lib/hooks/useMe';
-import { useSave } from '@/lib/hooks/useSave';
-import { cityOf } from '@/lib/zones';
+import { ZoneList } from '@/components/zones/ZoneList';
+import { errorTextOf } from '@/lib/api/errors';
+import { useMe } from '@/lib/hooks/account/useMe';
+import { useSaveZone } from '@/lib/hooks/zones/writes';
+import { goBack } from '@/lib/navigation/go-back';
 
 export default function TimeZoneScreen(): ReactElement {
   const me = useMe();
-  const { save, isSuccess, error } = useSave('updateMe');
+  const { mutate: save, isSuccess, error } = useSaveZone();
   useEffect(() => {
     if (isSuccess) goBack();
   }, [isSuccess]);
@@ -21,13 +21,10 @@ export default function TimeZoneScreen(): ReactElement {
       <Text variant="muted" className="px-4 pt-4">
         Your days and weeks follow this zone. A change applies at once, and past check-ins keep their dates.
       </Text>
-      {error && <Notice tone="error" message={messageOf(error)} className="mx-4 mt-4" />}
+      {error && <Notice tone="error" message={errorTextOf(error)} className="mx-4 mt-4" />}
       <Loaded query={me}>
         {({ timezone: current }) => (
-          <ZoneList
-            current={current}
-            onPick={(timezone) => save({ body: { timezone } }, `Time zone set to ${cityOf(timezone)}`)}
-          />
+          <ZoneList current={current} onPick={(timezone) => save({ body: { timezone } })} />
         )}
       </Loaded>
     </Screen>

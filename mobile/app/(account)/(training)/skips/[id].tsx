@@ -1,15 +1,15 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
-import { Loaded } from '@/components/Loaded';
 import { SkipCard } from '@/components/skips/SkipCard';
 import { Button } from '@/components/ui/button';
+import { Loaded } from '@/components/ui/loaded';
 import { Screen } from '@/components/ui/screen';
-import { useRouteQuery } from '@/lib/hooks/useRoute';
+import { useSkipRequest } from '@/lib/hooks/skips/useSkipRequests';
 
 export default function SkipRequestScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useRouteQuery('getSkipRequest', { params: { id } });
+  const query = useSkipRequest(id);
   const chatId = query.data?.skipRequest.chatId;
   return (
     <Screen title="Skip request">

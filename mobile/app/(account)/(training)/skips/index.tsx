@@ -1,35 +1,25 @@
 import { FlashList } from '@shopify/flash-list';
-import { useInfiniteQuery } from '@tanstack/react-query';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import type { ReactElement } from 'react';
-import { Loaded } from '@/components/Loaded';
 import { AskToSkipButton } from '@/components/skips/AskToSkipButton';
 import { SkipRow } from '@/components/skips/SkipRow';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
+import { Loaded } from '@/components/ui/loaded';
 import { Screen } from '@/components/ui/screen';
-import { callApi } from '@/lib/api/client';
-import { cacheKeys } from '@/lib/query/client';
+import { useSkipHistory } from '@/lib/hooks/skips/useSkipHistory';
 
 const GUTTER = 16;
 
 export default function SkipHistoryScreen(): ReactElement {
-  const query = useInfiniteQuery({
-    queryKey: cacheKeys.pages('listSkipRequests', {}),
-    queryFn: ({ pageParam }) => callApi('listSkipRequests', { query: { before: pageParam } }),
-    initialPageParam: Number.MAX_SAFE_INTEGER,
-    getNextPageParam: (page) => page.nextBefore,
-  });
-  const loadOlder = (): void => {
-    if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
-  };
+  const query = useSkipHistory();
 
   return (
     <Screen title="Skip history" scroll={false}>
       <Loaded query={query}>
-        {({ pages }) => (
+        {(requests) => (
           <FlashList
-            data={pages.flatMap((page) => page.skipRequests)}
+            data={requests}
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => <SkipRow request={item} />}
             ListEmptyComponent={
@@ -40,16 +30,16 @@ export default function SkipHistoryScreen(): ReactElement {
               />
             }
             ListFooterComponent={
-              query.hasNextPage ? (
+              query.hasOlder ? (
                 <Button
                   label="Load older requests"
                   variant="ghost"
                   loading={query.isFetching}
-                  onPress={loadOlder}
+                  onPress={query.loadOlder}
                 />
               ) : null
             }
-            onEndReached={loadOlder}
+            onEndReached={query.loadOlder}
             contentContainerStyle={{ paddingHorizontal: GUTTER }}
           />
         )}

@@ -1,16 +1,16 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Loaded } from '@/components/Loaded';
 import { NobodyToAsk } from '@/components/skips/NobodyToAsk';
 import { SkipForm } from '@/components/skips/SkipForm';
+import { Loaded } from '@/components/ui/loaded';
 import { Screen } from '@/components/ui/screen';
-import { useRouteQuery } from '@/lib/hooks/useRoute';
-import { useTraining } from '@/lib/hooks/useTraining';
+import { usePartners } from '@/lib/hooks/partners/queries';
+import { useTraining } from '@/lib/hooks/training/useTraining';
 
 export default function NewSkipScreen(): ReactElement {
   const initial = useLocalSearchParams<{ date?: string; partnerId?: string }>();
   const training = useTraining();
-  const partners = useRouteQuery('listPartners', {});
+  const partners = usePartners();
 
   if (training.data && partners.data?.partners.length) {
     return <SkipForm training={training.data} partners={partners.data.partners} initial={initial} />;

@@ -1,12 +1,8 @@
 import type { ReactElement } from 'react';
 import { Challenge } from '@/components/progress/Challenge';
-import { LoadedTab } from '@/components/shell/LoadedTab';
-import { useRouteQuery } from '@/lib/hooks/useRoute';
+import { LoadedTab } from '@/components/ui/loaded-tab';
+import { useChallenge } from '@/lib/hooks/progress/queries';
 
 export default function ChallengeTab(): ReactElement {
-  return (
-    <LoadedTab query={useRouteQuery('getChallenge', {})}>
-      {(challenge) => <Challenge {...challenge} />}
-    </LoadedTab>
-  );
+  return <LoadedTab query={useChallenge()}>{(challenge) => <Challenge {...challenge} />}</LoadedTab>;
 }

@@ -1,22 +1,20 @@
 import { useLocalSearchParams } from 'expo-router';
-import { TopTabs } from 'expo-router/js-top-tabs';
 import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
 import type { ReactElement } from 'react';
 import { ChatActions } from '@/components/chat/ChatActions';
-import { useTopTabOptions } from '@/components/shell/top-tab-options';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
-import { Screen, goBack } from '@/components/ui/screen';
+import { Screen } from '@/components/ui/screen';
+import { UnderlinedTabs } from '@/components/ui/underlined-tabs';
 import { ChatIdContext } from '@/lib/chat/context';
-import { useIsChatClosed } from '@/lib/chat/useChat';
-import { useRouteQuery } from '@/lib/hooks/useRoute';
+import { useChatDetails } from '@/lib/hooks/chat/queries';
+import { useIsChatClosed } from '@/lib/hooks/chat/useChat';
+import { goBack } from '@/lib/navigation/go-back';
 
 export default function ChatLayout(): ReactElement {
   const { chatId } = useLocalSearchParams<{ chatId: string }>();
-  const chat = useRouteQuery('getChat', { params: { chatId } }).data;
+  const chat = useChatDetails(chatId).data;
   const isClosed = useIsChatClosed(chatId);
-  const tabOptions = useTopTabOptions();
-  const isGroup = Boolean(chat?.groupId);
 
   if (isClosed) {
     return (
@@ -33,14 +31,7 @@ export default function ChatLayout(): ReactElement {
   return (
     <Screen scroll={false} title={chat?.title ?? 'Chat'} right={chat && <ChatActions chat={chat} />}>
       <ChatIdContext value={chatId}>
-        <TopTabs
-          backBehavior="none"
-          tabBar={isGroup ? undefined : () => null}
-          screenOptions={{ ...tabOptions, swipeEnabled: isGroup }}
-        >
-          <TopTabs.Screen name="index" options={{ title: 'Chat' }} />
-          <TopTabs.Screen name="leaderboard" options={{ title: 'Leaderboard' }} />
-        </TopTabs>
+        <UnderlinedTabs locked={!chat?.groupId} tabs={{ index: 'Chat', leaderboard: 'Leaderboard' }} />
       </ChatIdContext>
     </Screen>
   );

@@ -1,28 +1,28 @@
 import { type ReactElement, use, useState } from 'react';
 import { View } from 'react-native';
-import { Loaded } from '@/components/Loaded';
 import { Composer } from '@/components/chat/Composer';
-import { PostList } from '@/components/chat/PostList';
+import { MessageList } from '@/components/chat/MessageList';
+import { Loaded } from '@/components/ui/loaded';
 import { Notice } from '@/components/ui/notice';
 import { ChatIdContext } from '@/lib/chat/context';
-import type { Post } from '@/lib/chat/posts';
-import { useChat } from '@/lib/chat/useChat';
-import { useRouteQuery } from '@/lib/hooks/useRoute';
+import type { ShownMessage } from '@/lib/chat/messages';
+import { useChatDetails } from '@/lib/hooks/chat/queries';
+import { useChat } from '@/lib/hooks/chat/useChat';
 
 export default function ChatScreen(): ReactElement {
   const chatId = use(ChatIdContext);
   const chat = useChat(chatId);
-  const { members, groupId } = useRouteQuery('getChat', { params: { chatId } }).data ?? {};
+  const { members, groupId } = useChatDetails(chatId).data ?? {};
   const isPartnerDeleted = groupId === null && members?.length === 1;
-  const [replyTo, setReplyTo] = useState<Post>();
+  const [replyTo, setReplyTo] = useState<ShownMessage>();
 
   return (
     <>
       <View className="flex-1">
-        <Loaded query={chat.posts}>
-          {(posts) => (
-            <PostList
-              posts={posts}
+        <Loaded query={chat.messages}>
+          {(messages) => (
+            <MessageList
+              messages={messages}
               chat={chat}
               members={members}
               readOnly={isPartnerDeleted}

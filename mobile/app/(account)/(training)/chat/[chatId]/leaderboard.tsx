@@ -1,15 +1,15 @@
 import { appPaths } from '@fitness/core';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, use } from 'react';
-import { Loaded } from '@/components/Loaded';
 import { WeekPager } from '@/components/leaderboard/WeekPager';
+import { Loaded } from '@/components/ui/loaded';
 import { ChatIdContext } from '@/lib/chat/context';
-import { useRouteQuery } from '@/lib/hooks/useRoute';
+import { useChatDetails } from '@/lib/hooks/chat/queries';
 
 export default function LeaderboardScreen(): ReactElement {
   const chatId = use(ChatIdContext);
   const { week } = useLocalSearchParams<{ week?: string }>();
-  const chat = useRouteQuery('getChat', { params: { chatId } });
+  const chat = useChatDetails(chatId);
 
   return (
     <Loaded query={chat}>

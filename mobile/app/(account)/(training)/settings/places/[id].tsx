@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { SavedPlace } from '@/components/places/SavedPlace';
-import { LoadedScreen } from '@/components/settings/LoadedScreen';
-import { usePlaces } from '@/lib/hooks/usePlaces';
+import { LoadedScreen } from '@/components/ui/loaded-screen';
+import { usePlaces } from '@/lib/hooks/places/usePlaces';
 
 export default function EditPlaceScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -4,14 +4,14 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Loaded } from '@/components/Loaded';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ListRow } from '@/components/ui/list-row';
+import { Loaded } from '@/components/ui/loaded';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
-import { usePlaces } from '@/lib/hooks/usePlaces';
+import { usePlaces } from '@/lib/hooks/places/usePlaces';
 
 export default function PlacesScreen(): ReactElement {
   const query = usePlaces();

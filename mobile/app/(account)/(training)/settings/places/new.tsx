@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { PlaceFields } from '@/components/places/PlaceFields';
-import { Editor } from '@/components/settings/Editor';
-import { usePlaceDraft } from '@/lib/hooks/usePlaceDraft';
-import { useSave } from '@/lib/hooks/useSave';
+import { Editor } from '@/components/ui/editor';
+import { usePlaceDraft } from '@/lib/hooks/places/usePlaceDraft';
+import { useCreatePlace } from '@/lib/hooks/places/writes';
 
 export default function NewPlaceScreen(): ReactElement {
   const draft = usePlaceDraft();
-  const saving = useSave('createPlace');
+  const saving = useCreatePlace();
 
   function save(): void {
     const body = draft.check();
-    if (body) saving.save({ body }, 'Place saved');
+    if (body) saving.mutate({ body });
   }
 
   return (

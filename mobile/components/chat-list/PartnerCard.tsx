@@ -1,0 +1,30 @@
+import { type Partner, counted } from '@fitness/core';
+import Clock from 'lucide-react-native/icons/clock';
+import Flame from 'lucide-react-native/icons/flame';
+import type { ReactElement } from 'react';
+import { PartnerMenu } from '@/components/partners/PartnerMenu';
+import { Avatar } from '@/components/ui/avatar';
+import { Badge } from '@/components/ui/badge';
+import { usePendingSkips } from '@/lib/hooks/skips/useSkipRequests';
+import { partnerWeek } from '@/lib/wording/weeks';
+import { ChatCard } from './ChatCard';
+
+export function PartnerCard({ partner }: { partner: Partner }): ReactElement {
+  const { userId, displayName, avatarUrl, streak, week } = partner;
+  const isWaiting = usePendingSkips().received.some((request) => request.userId === userId);
+  return (
+    <ChatCard
+      title={displayName}
+      chat={partner}
+      picture={<Avatar name={displayName} url={avatarUrl} size={44} />}
+      corner={<PartnerMenu partner={partner} />}
+      badges={
+        <>
+          <Badge icon={Flame} label={streak > 0 ? `Streak: ${counted(streak, 'week')}` : 'No streak yet'} />
+          <Badge tone={week.outcome === 'qualified' ? 'success' : 'muted'} label={partnerWeek(partner)} />
+          {isWaiting && <Badge tone="warning" icon={Clock} label="Skip request to decide" />}
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,43 @@
+import type { CheckIn, Place } from '@fitness/core';
+import type { CameraType } from 'expo-camera';
+import { type ReactElement, useState } from 'react';
+import type { Shot } from '@/lib/check-ins/shot';
+import type { Training } from '@/lib/training';
+import { CaptureStep } from './CaptureStep';
+import { ConfirmStep } from './ConfirmStep';
+import { ResultStep } from './ResultStep';
+
+interface CheckInFlowProps {
+  places: Place[];
+  training: Training;
+  /** The camera and the GPS are released while another screen is on top. */
+  focused: boolean;
+}
+
+export function CheckInFlow({ places, training, focused }: CheckInFlowProps): ReactElement | null {
+  const [facing, setFacing] = useState<CameraType>('back');
+  const [shot, setShot] = useState<Shot | null>(null);
+  const [queued, setQueued] = useState<CheckIn | null>(null);
+
+  if (queued) return <ResultStep checkIn={queued} training={training} />;
+  if (shot) {
+    return (
+      <ConfirmStep
+        key={shot.id}
+        shot={shot}
+        places={places}
+        training={training}
+        onRetake={() => setShot(null)}
+        onQueued={setQueued}
+      />
+    );
+  }
+  if (!focused) return null;
+  return (
+    <CaptureStep
+      facing={facing}
+      onFlip={() => setFacing(facing === 'back' ? 'front' : 'back')}
+      onShot={setShot}
+    />
+  );
+}

@@ -1,0 +1,5 @@
+import { type ApiQuery, useApiQuery } from '@/lib/hooks/api/useApiQuery';
+
+export function useContactMatching(): ApiQuery<'getContactMatching'> {
+  return useApiQuery('getContactMatching', {});
+}

@@ -1,0 +1,35 @@
+import type { BottomTabNavigationOptions } from 'expo-router/js-tabs';
+import { useGroups } from '@/lib/hooks/groups/queries';
+import { usePendingSkips } from '@/lib/hooks/skips/useSkipRequests';
+import { usePalette } from '@/lib/theme';
+import { badgeCount } from '@/lib/wording/measures';
+import { usePartnerRequests, usePartners } from './queries';
+
+// The default position covers half of the icon.
+const BADGE_END_OFFSET = -10;
+
+/** The tab’s badge counts unread messages and the skip and partner requests that wait for my decision. */
+export function usePartnersBadge(): BottomTabNavigationOptions {
+  const palette = usePalette();
+  const partners = usePartners().data?.partners ?? [];
+  const groups = useGroups().data?.groups ?? [];
+  const { received } = usePendingSkips();
+  const askers = usePartnerRequests().data?.received ?? [];
+  // A new skip request is an unread message too, and must not count twice.
+  const waiting = partners.reduce(
+    (sum, { userId, unread }) =>
+      sum + Math.max(unread, received.filter((request) => request.userId === userId).length),
+    groups.reduce((sum, { unread }) => sum + unread, askers.length),
+  );
+
+  if (waiting === 0) return {};
+  return {
+    tabBarAccessibilityLabel: `Partners, ${badgeCount(waiting)} waiting`,
+    tabBarBadge: badgeCount(waiting),
+    tabBarBadgeStyle: {
+      backgroundColor: palette.primary,
+      color: palette.primaryForeground,
+      end: BADGE_END_OFFSET,
+    },
+  };
+}

@@ -1,0 +1,10 @@
+import { showToast } from '@/stores/toasts';
+
+/** A toast, which also says when the write is still waiting to be sent. */
+export function confirmSaved(confirmation: string, sent: boolean): void {
+  showToast(
+    sent
+      ? { tone: 'success', message: confirmation }
+      : { message: `${confirmation} on this phone. It will be sent when the server can be reached.` },
+  );
+}

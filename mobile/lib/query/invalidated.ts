@@ -1,0 +1,52 @@
+import type { RouteName, ServerEventName } from '@fitness/core';
+
+/** The routes that show the user's own days and streak. */
+export const STANDING_ROUTES: readonly RouteName[] = ['getHome', 'getCalendar', 'listWeeks'];
+
+export const SKIP_ROUTES: readonly RouteName[] = ['listSkipRequests', 'getSkipRequest', ...STANDING_ROUTES];
+
+export const HOLIDAY_ROUTES: readonly RouteName[] = ['listHolidays', ...SKIP_ROUTES];
+
+/** The routes that a check-in moves on, besides the user's standing. */
+export const PROGRESS_ROUTES: readonly RouteName[] = ['listMedals', 'getChallenge'];
+
+export const CHAT_LIST_ROUTES: readonly RouteName[] = ['listPartners', 'listGroups'];
+
+export const LEADERBOARD_ROUTES: readonly RouteName[] = ['getLeaderboard', 'listMemberCheckIns', 'getGroup'];
+
+/** The routes that show other people's days and streaks. */
+const COMPANION_ROUTES: readonly RouteName[] = [
+  ...CHAT_LIST_ROUTES,
+  ...LEADERBOARD_ROUTES,
+  'getSkipRequest',
+  'listStories',
+];
+
+const ANYONES_STANDING: readonly RouteName[] = [
+  ...STANDING_ROUTES,
+  'listCheckIns',
+  ...PROGRESS_ROUTES,
+  ...COMPANION_ROUTES,
+];
+
+/** The routes whose answers change when someone's day ends or week closes, which no event announces. */
+export const INVALIDATED_BY_TIME: readonly RouteName[] = [...ANYONES_STANDING, 'listSkipRequests'];
+
+/** What to fetch again when each event arrives. */
+export const INVALIDATED_BY_EVENT: Record<ServerEventName, readonly RouteName[]> = {
+  // A new skip request arrives as a card in the chat.
+  'message:new': [...CHAT_LIST_ROUTES, 'listSkipRequests'],
+  'message:updated': [],
+  'checkin:posted': ANYONES_STANDING,
+  'standing:changed': [...ANYONES_STANDING, 'listHolidays'],
+  'skip:decided': [...SKIP_ROUTES, 'listMedals', 'getLeaderboard', 'listNotifications'],
+  'members:changed': [
+    ...COMPANION_ROUTES,
+    'getChat',
+    'listPartnerRequests',
+    'listMessages',
+    'listSkipRequests',
+    'listNotifications',
+  ],
+  'notification:new': ['listWraps', ...PROGRESS_ROUTES, 'listNotifications', 'listPartnerRequests'],
+};

@@ -1,0 +1,232 @@
+import { randomUUID } from 'node:crypto';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS, addDays, formatDate, latestRoutine } from '@fitness/core';
+import { GYM, Phone, eventually } from '@/test/phone';
+import { serverForFile } from '@/test/server';
+
+const UPLOAD = 'POST /checkins/photo';
+const server = serverForFile();
+let phone: Phone;
+let email: string;
+
+beforeEach(async () => {
+  phone = new Phone(server);
+  await phone.launch();
+  email = await phone.signIn();
+}, 90_000);
+afterEach(() => phone.quit());
+
+const statuses = () => phone.writes.map(({ status }) => status);
+const untilStatuses = (...wanted: string[]) => eventually(() => expect(statuses()).toEqual(wanted));
+const savePlace = (changes = {}) =>
+  phone.app.enqueue('createPlace', { body: { id: randomUUID(), name: 'Iron Works', ...GYM, ...changes } });
+
+describe('the outbox', () => {
+  test('keeps writes and their photo over a restart, and sends a lane in order', async () => {
+    phone.setOnline(false);
+    await savePlace();
+    const id = await phone.checkIn();
+    await phone.launch();
+    expect(statuses()).toEqual(['waiting', 'waiting']);
+
+    phone.setOnline(true);
+    await untilStatuses('sent', 'sent');
+    expect(await phone.checkInsOnServer()).toMatchObject([
+      { id, placeName: 'Iron Works', verdict: 'counted' },
+    ]);
+  });
+
+  test('retries a photo three times with backoff, then shows an error, and holds up no other lane', async () => {
+    phone.network.dropsRequest = (request) => request === UPLOAD || request === 'GET /health';
+    await phone.checkIn();
+    await phone.app.enqueue('updateMe', { body: { displayName: 'Ada' } });
+    await untilStatuses('waiting', 'sent');
+    await untilStatuses('stalled', 'sent');
+
+    const times = phone.network.timesOf(UPLOAD);
+    expect(times).toHaveLength(4);
+    [1, 2, 4].forEach((seconds, index) =>
+      expect(times[index + 1]! - times[index]!).toBeGreaterThan(0.95 * seconds * SECOND_MS),
+    );
+    expect(phone.writes[0]?.problem).toMatch(/cannot be reached/);
+
+    phone.setOnline(true);
+    await phone.app.sendNow();
+    expect(await phone.checkInsOnServer()).toHaveLength(1);
+  });
+
+  test('a lost reply duplicates neither the check-in nor its photo', async () => {
+    phone.network.dropsReply = (request) =>
+      request === 'POST /checkins' && phone.network.timesOf(request).length === 1;
+    await phone.checkIn();
+    await untilStatuses('sent');
+    expect(phone.network.timesOf('POST /checkins')).toHaveLength(2);
+    expect(phone.network.timesOf(UPLOAD)).toHaveLength(1);
+    expect(await phone.checkInsOnServer()).toMatchObject([{ verdict: 'counted' }]);
+  });
+
+  test('a refusal is kept with its reason, is never retried, and lets its lane go on', async () => {
+    await savePlace({ radiusM: 1 });
+    await phone.checkIn();
+    await untilStatuses('refused', 'sent');
+    await phone.launch();
+    await phone.app.flushOutbox();
+    expect(phone.writes[0]?.problem).toMatch(/radius/);
+    expect(phone.network.timesOf('POST /places')).toHaveLength(1);
+  });
+
+  test('a refusal goes to the form that is waiting for it', async () => {
+    await expect(phone.app.submit('updateMe', { body: { displayName: ' ' } })).rejects.toThrow(/empty/);
+    await untilStatuses();
+  });
+
+  test('tells the user when the verdict is not the expected one', async () => {
+    await savePlace({ lat: 0 });
+    await phone.checkIn();
+    await untilStatuses('sent', 'sent');
+    expect(phone.writes[1]).toMatchObject({
+      problem: expect.stringMatching(/did not count. Outside every saved place/),
+      request: { expected: { verdict: 'outside-places' } },
+    });
+  });
+
+  test('a photo that never uploads frees its lane after six hours', async () => {
+    phone.network.dropsRequest = (request) => request === UPLOAD;
+    await phone.checkIn(Date.now() - 7 * HOUR_MS);
+    await savePlace();
+    await untilStatuses('refused', 'sent');
+    expect(phone.writes[0]?.problem).toMatch(/six hours/);
+  });
+
+  test('a pause and a holiday that arrive days late say from when they apply', async () => {
+    const { today: madeOn, ledger } = await phone.app.callApi('getHome', {});
+    phone.setOnline(false);
+    const paused = { ...latestRoutine(ledger.facts.routine!), paused: true };
+    await phone.app.enqueue('saveRoutine', { body: { ...paused, madeOn } });
+    const holiday = { id: randomUUID(), start: madeOn, end: addDays(madeOn, 9) };
+    await phone.app.enqueue('bookHoliday', { body: { ...holiday, madeOn } });
+
+    await server.setClockAhead(2 * DAY_MS);
+    phone.setOnline(true);
+    await untilStatuses('sent', 'sent');
+    const arrival = formatDate((await phone.app.callApi('getHome', {})).today);
+    expect(phone.writes.map(({ problem }) => problem)).toEqual([
+      expect.stringContaining(`so it applies from ${arrival}.`),
+      expect.stringContaining(`so it covers ${arrival} to ${formatDate(holiday.end)}.`),
+    ]);
+  });
+
+  test('a wrong phone clock does not expire a check-in', async () => {
+    phone.app.useClock.setState({ skewMs: 9 * HOUR_MS });
+    await phone.checkIn(Date.now());
+    await untilStatuses('sent');
+  });
+
+  test('a write discarded between two attempts stays gone', async () => {
+    phone.network.dropsRequest = (request) => request === UPLOAD;
+    await phone.checkIn();
+    await eventually(() => expect(phone.network.timesOf(UPLOAD)).toHaveLength(1));
+    const sending = phone.app.flushOutbox();
+    await phone.app.discardWrite(phone.writes[0]!);
+    await sending;
+    await phone.launch();
+    expect(phone.writes).toEqual([]);
+    expect(phone.device.files.size).toBe(0);
+  });
+});
+
+describe('the login', () => {
+  test('a 401 signs out and keeps the queue for that account only', async () => {
+    await phone.app.callApi('signOut', {});
+    const id = await phone.checkIn();
+    await eventually(() => expect(phone.login).toBeNull());
+
+    await phone.signIn();
+    await phone.app.flushOutbox();
+    expect(phone.writes).toEqual([]);
+    expect(await phone.checkInsOnServer()).toEqual([]);
+
+    phone.app.signOut();
+    await phone.signIn(email);
+    await eventually(async () => expect(await phone.checkInsOnServer()).toMatchObject([{ id }]));
+  });
+
+  test('a keychain that cannot be read erases nothing', async () => {
+    const { login } = phone;
+    phone.device.keychainFails = true;
+    await phone.launch();
+    expect(phone.app.useLogin.getState()).toEqual({ restored: true, login: null });
+
+    phone.device.keychainFails = false;
+    await phone.app.restoreLogin();
+    expect(phone.login).toEqual(login);
+  });
+
+  test('a reinstall starts signed out, though the keychain kept the token', async () => {
+    phone.device.uninstall();
+    await phone.launch();
+    expect(phone.device.keychain.size).toBe(1);
+    expect(phone.login).toBeNull();
+  });
+});
+
+describe('while the app is closed', () => {
+  const alertTimes = () =>
+    [...phone.device.alerts.values()]
+      .filter(({ identifier }) => !identifier.startsWith('training:'))
+      .map(({ trigger }) => trigger.date);
+
+  test('the background task sends the outbox and withdraws the warning', async () => {
+    phone.setOnline(false);
+    const id = await phone.checkIn();
+    await eventually(() => expect(alertTimes()).toHaveLength(1));
+    phone.launchInBackground();
+    const task = phone.device.tasks.get([...phone.device.registeredTasks][0]!)!;
+    expect(await task()).toBe('failed');
+
+    phone.setOnline(true);
+    expect(await task()).toBe('success');
+    expect(await phone.checkInsOnServer()).toMatchObject([{ id }]);
+    expect(alertTimes()).toEqual([]);
+    // No screen has fetched the result, so the write must go on standing in for it.
+    expect(statuses()).toEqual(['sent']);
+  });
+
+  test('the warning comes five hours after capture on a wrong phone clock, and goes at sign-out', async () => {
+    await server.setClockAhead(3 * HOUR_MS);
+    await phone.app.callApi('getHealth', {});
+    phone.setOnline(false);
+    await phone.checkIn();
+    await eventually(() => expect(alertTimes()).toHaveLength(1));
+    expect(Math.abs(alertTimes()[0]! - Date.now() - 5 * HOUR_MS)).toBeLessThan(MINUTE_MS);
+
+    phone.app.signOut();
+    await eventually(() => expect(alertTimes()).toEqual([]));
+  });
+
+  test('a group of alerts comes to equal its list, and other groups are left alone', async () => {
+    const alert = (id: string, hours: number) => ({
+      id,
+      atMs: Date.now() + hours * HOUR_MS,
+      title: id,
+      body: '',
+      path: '/',
+    });
+    await phone.app.setAlerts('other', [alert('kept', 1)]);
+    void phone.app.setAlerts('days', [alert('monday', 1), alert('tuesday', 2)]);
+    await phone.app.setAlerts('days', [alert('tuesday', 3), alert('past', -1)]);
+    expect([...phone.device.alerts.keys()]).toEqual(['other:kept', 'days:tuesday']);
+  });
+
+  test.each([true, false])('permission is asked once, and the answer %s blocks nothing', async (agrees) => {
+    Object.assign(phone.device, { alertsAllowed: false, agreesToAlerts: agrees });
+    phone.setOnline(false);
+    await phone.checkIn();
+    await phone.app.askForAlerts();
+    await phone.app.askForAlerts();
+    expect(phone.device.timesAsked).toBe(1);
+    expect(alertTimes()).toHaveLength(agrees ? 1 : 0);
+
+    phone.setOnline(true);
+    await untilStatuses('sent');
+  });
+});

@@ -1,0 +1,42 @@
+import { type ChatPreview, DELETED_USER, type Excerpt } from '@fitness/core';
+import { format } from 'date-fns/format';
+
+const CARD_SUMMARIES = {
+  text: '',
+  checkin: 'Checked in',
+  skip: 'Asked for a skip',
+  winner: 'The week’s winner is in',
+};
+
+export function authorOf({ type, senderName }: Pick<Excerpt, 'type' | 'senderName'>): string {
+  return type === 'winner' ? 'Leaderboard' : (senderName ?? DELETED_USER);
+}
+
+/** The empty entry that a deleted account's message becomes. */
+export function isErased({ type, senderName }: Pick<Excerpt, 'type' | 'senderName'>): boolean {
+  return type !== 'winner' && senderName === null;
+}
+
+export function summaryOf(message: Pick<Excerpt, 'type' | 'body' | 'senderName'>): string {
+  return isErased(message) ? 'Message deleted' : (message.body ?? CARD_SUMMARIES[message.type]);
+}
+
+export function sentTimeOf({ createdAt, unsent }: { createdAt?: string; unsent?: boolean }): string {
+  if (createdAt) return format(createdAt, 'EEE d MMM, HH:mm');
+  return unsent ? 'Waiting to send' : 'Sent';
+}
+
+export function latestWords({ lastMessage }: ChatPreview, myId?: string, namesSender?: boolean): string {
+  if (!lastMessage) return 'No messages yet';
+  const summary = summaryOf(lastMessage);
+  if (lastMessage.senderId === myId) return `You: ${summary}`;
+  return namesSender ? `${authorOf(lastMessage)}: ${summary}` : summary;
+}
+
+const MAX_QUOTED_CHARACTERS = 80;
+
+export function shortQuoteOf(text: string): string {
+  const characters = [...text.replace(/\s+/g, ' ')];
+  const ending = characters.length > MAX_QUOTED_CHARACTERS ? '…' : '';
+  return characters.slice(0, MAX_QUOTED_CHARACTERS).join('') + ending;
+}

@@ -1,0 +1,34 @@
+import {
+  type Facts,
+  type Moment,
+  type RouteResponse,
+  counted,
+  daysBetween,
+  mondaysIn,
+  weekOf,
+} from '@fitness/core';
+import type { HolidaySpan } from '@/stores/write-requests';
+import { weekDates } from './days';
+
+export function lengthOf({ start, end }: HolidaySpan): string {
+  return counted(daysBetween(start, end) + 1, 'day');
+}
+
+/** A line for each week that a new holiday touches. */
+export function targetChanges(facts: Facts, span: HolidaySpan, moment: Moment): string {
+  const booked = { ...facts, holidays: [...facts.holidays, span] };
+  return mondaysIn({ from: span.start, to: span.end })
+    .map((monday) => {
+      const before = weekOf(facts, monday, moment).target;
+      const after = weekOf(booked, monday, moment).target;
+      const change = after === before ? `stays at ${before}` : `goes from ${before} to ${after}`;
+      return `${weekDates(monday, moment.today)}: your target ${change}.`;
+    })
+    .join('\n');
+}
+
+export function removalEffect({ streak, streakIfDeleted }: RouteResponse<'previewHolidayRemoval'>): string {
+  return streakIfDeleted === streak
+    ? `If you delete it, your streak stays at ${counted(streak, 'week')}.`
+    : `If you delete it, your streak goes from ${streak} to ${counted(streakIfDeleted, 'week')}.`;
+}

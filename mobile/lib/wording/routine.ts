@@ -1,0 +1,24 @@
+import { type Standing, counted } from '@fitness/core';
+import { sessionsMissing } from './weeks';
+
+/** Monday first. `day` is the routine's number for it. */
+export const WEEKDAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'].map(
+  (name, index) => ({ day: (index + 1) % 7, name, short: name.slice(0, 3) }),
+);
+
+/** "Mon, Wed, Fri". */
+export function listDays(trainingDays: number[]): string {
+  const picked = WEEKDAYS.filter(({ day }) => trainingDays.includes(day));
+  return picked.length === WEEKDAYS.length ? 'Every day' : picked.map(({ short }) => short).join(', ');
+}
+
+export function previewedWeekNote({ week, paused, risk, streak }: Standing): string {
+  const sessions = sessionsMissing(week);
+  const cost = streak.current > 0 ? ' Your streak would end with it.' : '';
+  if (week.outcome === 'qualified') return 'This week already counts.';
+  if (week.outcome === 'paused') return 'The pause covers this week, so your streak is held.';
+  if (paused)
+    return `It is too late for a pause to cover this week: it needs ${sessions}, and only ${counted(week.pausedDays, 'day')} would be paused.${cost}`;
+  if (risk === 'out-of-reach') return `This week needs ${sessions}, and too few days are left.${cost}`;
+  return `This week needs ${sessions}.`;
+}
