@@ -25,6 +25,7 @@ export function TicketEditor(props: TicketEditorProps): ReactElement {
   const text = useChatDraft(draftId);
   const [showsProblem, setShowsProblem] = useState(false);
   const { data, error } = schema.safeParse(text);
+
   function confirmSent({ sent }: { sent: boolean }): void {
     setChatDraft(draftId, '');
     showToast(
