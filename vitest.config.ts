@@ -5,22 +5,38 @@ const TIMEOUT_MS = 60_000;
 
 const { TEST_DATABASE_URL, TEST_S3_URL = '' } = process.env;
 
-function project(name: string, include: string, timeoutMs: number, env = {}): TestProjectInlineConfiguration {
+function project(
+  name: string,
+  include: string | string[],
+  timeoutMs: number,
+  env = {},
+): TestProjectInlineConfiguration {
   // No test replaces a module, so a worker loads the server once for all its files.
   return {
-    test: { name, include: [include], env, isolate: false, testTimeout: timeoutMs, hookTimeout: timeoutMs },
+    test: {
+      name,
+      include: [include].flat(),
+      env,
+      isolate: false,
+      testTimeout: timeoutMs,
+      hookTimeout: timeoutMs,
+    },
   };
 }
 
-// With a photo store to share, each server test on PostgreSQL runs against two servers.
 const SHARED_BUCKET = { SHARED_BUCKET_URL: TEST_S3_URL };
-const POSTGRES_PROJECT = TEST_S3_URL ? 'server-cluster' : 'server-postgres';
 
 const SERVER_TESTS = 'server/src/**/*.test.ts';
+// What these test is the same on both databases, so they run once.
+const RUN_ONCE = 'server/src/{cli/usage,platform/{clock,settings,zones,http/app-links,photos/*}}.test.ts';
 
 export default defineConfig({
   test: {
-    globalSetup: 'scripts/lib/test-executable.ts',
+    globalSetup: [
+      'scripts/lib/test-executable.ts',
+      ...(TEST_DATABASE_URL ? ['server/src/testing/template.ts'] : []),
+    ],
+    tags: [{ name: 'two-servers' }],
     // The default would leave one of two cores idle.
     maxWorkers: '100%',
     projects: [
@@ -28,7 +44,9 @@ export default defineConfig({
       project('tools', '{scripts,bench}/**/*.test.ts', 2 * TIMEOUT_MS),
       project('durability', 'durability/*.test.ts', 5 * TIMEOUT_MS, SHARED_BUCKET),
       project('server-sqlite', SERVER_TESTS, TIMEOUT_MS, { TEST_DATABASE_URL: '' }),
-      ...(TEST_DATABASE_URL ? [project(POSTGRES_PROJECT, SERVER_TESTS, TIMEOUT_MS, SHARED_BUCKET)] : []),
+      ...(TEST_DATABASE_URL
+        ? [project('server-postgres', [SERVER_TESTS, `!${RUN_ONCE}`], TIMEOUT_MS, SHARED_BUCKET)]
+        : []),
     ],
   },
 });

@@ -4,11 +4,7 @@ import { createInterface } from 'node:readline';
 import { BUILT_SERVER } from './paths';
 import { systemClock } from '../../server/src/platform/clock';
 import type { Environment, Host } from '../../server/src/testing';
-import {
-  type IdentityProvider,
-  generateKeys,
-  startIdentityProvider,
-} from '../../server/src/testing/identity-provider';
+import { type IdentityProvider, startIdentityProvider } from '../../server/src/testing/identity-provider';
 
 export interface BuiltServer extends Host {
   /** On loopback, in place of Apple and Google. */
@@ -28,16 +24,13 @@ export const UNTHROTTLED_SETTINGS: Environment = {
   RATE_LIMIT_PER_MINUTE: '1000000000',
 };
 
-// Making them takes as long as starting the server.
-const PROVIDER_KEYS = generateKeys();
-
 /** Runs `dist/server.js` in a process of its own, so that it shares no event loop with the timer. */
 export async function startBuiltServer(
   settings: Environment,
   nodeOptions: string[] = [],
   executable = BUILT_SERVER,
 ): Promise<BuiltServer> {
-  const identityProvider = await startIdentityProvider(systemClock, PROVIDER_KEYS);
+  const identityProvider = await startIdentityProvider(systemClock);
   const child = spawn(process.execPath, [...nodeOptions, executable], {
     env: {
       ...UNTHROTTLED_SETTINGS,

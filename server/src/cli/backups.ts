@@ -7,7 +7,7 @@ import { type Copied, type Installation, copyInstallation } from '../features/ba
 import { isInUse, sealSqliteFile } from '../platform/database/snapshot';
 import { createLog } from '../platform/log';
 import { findPhoto, folderStore, syncFolder } from '../platform/photos/store';
-import { photoStoreOf } from '../platform/services';
+import { photoStoreOf } from '../platform/photos/open';
 import { type Settings, readSettings } from '../platform/settings';
 import { print } from './terminal';
 

@@ -1,6 +1,6 @@
 import { createLog } from '../platform/log';
 import { checkStore } from '../platform/photos/store';
-import { photoStoreOf } from '../platform/services';
+import { photoStoreOf } from '../platform/photos/open';
 import type { Settings } from '../platform/settings';
 import { startServer } from '../server';
 

@@ -5,7 +5,7 @@ import { GYM, MON_WED_FRI, makePhoto } from '../testing';
 import { formGroup, inviteTo, leaderboardOf, remove } from '../testing/groups';
 import { askToSkip, pair } from '../testing/partners';
 import { hearEverything, listen } from '../testing/sockets';
-import { serverForTest } from '../testing/vitest';
+import { TWO_SERVERS, serverForTest } from '../testing/vitest';
 import { unzip } from '../testing/zip';
 
 const SECRET = 'Confidential';
@@ -43,11 +43,11 @@ const SAMPLES = {
   contactHashes: ['b'.repeat(64)],
 };
 
-/** The route's request with each of the ids in turn. A field named like a known id always gets that one. */
+/** The route's request, as JSON, with each of the ids in turn. A field named like a known id always gets that one. */
 function requestsFor(name, ids) {
   // A group made with the photo's key as its id would echo a secret that the walk itself sent.
   const uuids = Object.values(ids).filter((id) => id !== ids.token && id !== ids.photoKey);
-  const requests = [...uuids, randomUUID()].map((id) => {
+  return [...uuids, randomUUID()].map((id) => {
     const parts = ['params', 'query', 'body']
       .filter((part) => routes[name][part])
       .map((part) => {
@@ -62,11 +62,11 @@ function requestsFor(name, ids) {
       });
     return JSON.stringify(Object.fromEntries(parts));
   });
-  return [...new Set(requests)].map((request) => JSON.parse(request));
 }
 
 test.each(['a stranger', 'an ex-partner', 'an ex-member'])(
   'no route or event lets %s see or change anything',
+  TWO_SERVERS,
   async (who) => {
     const server = await serverForTest();
     const [ada, ben, outsider] = await Promise.all([server.signIn(), server.signIn(), server.signIn()]);
@@ -112,7 +112,10 @@ test.each(['a stranger', 'an ex-partner', 'an ex-member'])(
       skipId: skip.id,
       groupId: group.id,
     };
-    const requestsTo = (name) => chats.flatMap((chat) => requestsFor(name, { ...known, ...chat }));
+    const requestsTo = (name) => {
+      const distinct = new Set(chats.flatMap((chat) => requestsFor(name, { ...known, ...chat })));
+      return [...distinct].map((request) => JSON.parse(request));
+    };
     const adasView = () =>
       Promise.all([
         ada.call('getHome'),
@@ -158,5 +161,4 @@ test.each(['a stranger', 'an ex-partner', 'an ex-member'])(
     expect(JSON.stringify(heard)).not.toContain(ada.id);
     expect(await adasView()).toEqual(before);
   },
-  60_000,
 );

@@ -4,8 +4,8 @@ import { openDatabaseToServe } from './database/open';
 import type { Db } from './database/tables';
 import { type Log, createLog } from './log';
 import { type Mailer, createMailer } from './mail';
-import { bucketStore } from './photos/bucket-store';
-import { type PhotoStore, folderStore } from './photos/store';
+import { photoStoreOf } from './photos/open';
+import type { PhotoStore } from './photos/store';
 import type { Settings } from './settings';
 
 /** Everything outside the process that a feature may use. */
@@ -17,10 +17,6 @@ export interface Services {
   photos: PhotoStore;
   mailer: Mailer | null;
   io: Server;
-}
-
-export function photoStoreOf(settings: Settings): PhotoStore {
-  return settings.S3_URL ? bucketStore(settings.S3_URL, settings) : folderStore(settings.DATA_DIR);
 }
 
 export async function openServices(settings: Settings, clock: Clock): Promise<Services> {

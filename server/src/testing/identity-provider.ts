@@ -38,9 +38,17 @@ export interface IdentityProvider {
 
 const generate = promisify(generateKeyPair);
 
-export function generateKeys(): Promise<[KeyPair, KeyPair, KeyPair]> {
+let generated: Promise<[KeyPair, KeyPair, KeyPair]> | undefined;
+
+/** Once for each process, since it takes longer than starting a server. */
+function generateKeys(): Promise<[KeyPair, KeyPair, KeyPair]> {
   const rsa = { modulusLength: 2048 };
-  return Promise.all([generate('rsa', rsa), generate('rsa', rsa), generate('ec', { namedCurve: 'P-256' })]);
+  generated ??= Promise.all([
+    generate('rsa', rsa),
+    generate('rsa', rsa),
+    generate('ec', { namedCurve: 'P-256' }),
+  ]);
+  return generated;
 }
 
 async function isOurClient(form: URLSearchParams, key: KeyObject, clock: Clock): Promise<boolean> {
@@ -56,8 +64,8 @@ async function isOurClient(form: URLSearchParams, key: KeyObject, clock: Clock):
 }
 
 /** Stands in, on a loopback port, for Apple's and Google's key addresses and Apple's token and revoke endpoints. */
-export async function startIdentityProvider(clock: Clock, keys = generateKeys()): Promise<IdentityProvider> {
-  const [apple, google, client] = await keys;
+export async function startIdentityProvider(clock: Clock): Promise<IdentityProvider> {
+  const [apple, google, client] = await generateKeys();
   const signers = { apple, google };
   const unusedCodes = new Set<string>();
 

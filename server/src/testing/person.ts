@@ -13,6 +13,8 @@ export const MON_WED_FRI: Routine = {
   paused: false,
 };
 
+let usualPhoto: Promise<Buffer> | undefined;
+
 const METRES_PER_DEGREE_OF_LATITUDE = 111_195;
 
 export function northOfGym(metres: number): typeof GYM {
@@ -61,7 +63,7 @@ export class Person extends Client {
   }
 
   async uploadPhoto(file?: Uint8Array): Promise<string> {
-    return (await this.call('uploadPhoto', { file: file ?? (await makePhoto()) })).photoKey;
+    return (await this.call('uploadPhoto', { file: file ?? (await (usualPhoto ??= makePhoto())) })).photoKey;
   }
 
   /** A check-in at `GYM`, captured now, with its photo uploaded. */

@@ -48,7 +48,8 @@ export class TestServer<ServerClock extends Clock = Clock> {
     clock: ServerClock,
     settings: Environment = {},
   ): Promise<TestServer<ServerClock>> {
-    const storage = await createStorage();
+    const postgresUrl = settings.DATABASE_URL === '' ? '' : process.env.TEST_DATABASE_URL;
+    const storage = await createStorage(postgresUrl, process.env.TEST_TEMPLATE_DATABASE);
     const environment = { ...DEFAULTS, ...storage.environment, ...settings };
     const ports = [environment.PORT ?? '0', ...(environment.S3_URL ? ['0'] : [])];
     try {

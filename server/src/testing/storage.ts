@@ -27,14 +27,17 @@ function bucketFolder(name: string): Environment {
   };
 }
 
-/** An empty data folder and, when given a PostgreSQL server, an empty database of its own there. */
-export async function createStorage(postgresUrl = process.env.TEST_DATABASE_URL): Promise<ThrowawayStorage> {
+/** An empty data folder and, when given a PostgreSQL server, a database of its own there, empty by default. */
+export async function createStorage(
+  postgresUrl = process.env.TEST_DATABASE_URL,
+  template = 'template1',
+): Promise<ThrowawayStorage> {
   const DATA_DIR = await mkdtemp(join(tmpdir(), 'fitness-test-'));
   const removeFolder = (): Promise<void> => rm(DATA_DIR, { recursive: true, force: true });
   if (!postgresUrl) return { environment: { DATA_DIR }, remove: removeFolder };
 
   const name = `fitness_test_${randomUUID().replaceAll('-', '')}`;
-  await administer(postgresUrl, `create database ${name}`);
+  await administer(postgresUrl, `create database ${name} template ${template}`);
   const url = new URL(postgresUrl);
   url.pathname = name;
   return {

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
-import { serverForTest } from '../../testing/vitest';
+import { TWO_SERVERS, serverForTest } from '../../testing/vitest';
 
-test('demo sign-in gives each address one account and a fixed token', async () => {
+test('demo sign-in gives each address one account and a fixed token', TWO_SERVERS, async () => {
   const server = await serverForTest();
   const [ada, again, ben] = await Promise.all(
     ['ada@example.com', ' ADA@example.com', 'ben@example.com'].map((email) => server.signIn({ email })),

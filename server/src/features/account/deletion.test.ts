@@ -10,7 +10,7 @@ import { formGroup, leaderboardOf, usersIn } from '../../testing/groups';
 import { messagesIn, say } from '../../testing/messages';
 import { askToSkip, decide, pair } from '../../testing/partners';
 import { listen } from '../../testing/sockets';
-import { serverForTest, serverWithProviders } from '../../testing/vitest';
+import { TWO_SERVERS, serverForTest, serverWithProviders } from '../../testing/vitest';
 import { unzip } from '../../testing/zip';
 import { readPhotoKeys } from '../photos/photos';
 
@@ -25,121 +25,137 @@ async function tablesHolding(server, traces) {
   );
 }
 
-test('deleting an account that used every feature leaves nothing of it, and harms nobody', async () => {
-  const { server, provider, ada, ben, dan, group, chatId } = await community();
-  const { db, log } = server.services;
-  const emptyTables = Object.entries(await readEveryTable(server)).filter(([, rows]) => rows.length === 0);
-  expect(emptyTables, 'Make useEveryFeature fill these').toEqual([]);
+test(
+  'deleting an account that used every feature leaves nothing of it, and harms nobody',
+  TWO_SERVERS,
+  async () => {
+    const { server, provider, ada, ben, dan, group, chatId } = await community();
+    const { db, log } = server.services;
+    const emptyTables = Object.entries(await readEveryTable(server)).filter(([, rows]) => rows.length === 0);
+    expect(emptyTables, 'Make useEveryFeature fill these').toEqual([]);
 
-  const { phoneHash } = await db.selectFrom('users').selectAll().where('id', '=', ada.id).executeTakeFirst();
-  const contacts = await db
-    .selectFrom('contactHashes')
-    .select('hash')
-    .where('ownerId', '=', ada.id)
-    .execute();
-  const dansHash = (await db.selectFrom('users').selectAll().where('id', '=', dan.id).executeTakeFirst())
-    .phoneHash;
-  const photoKeys = await readPhotoKeys(db, ada.id);
-  const hashes = [phoneHash, ...contacts.map(({ hash }) => hash).filter((hash) => hash !== dansHash)];
-  const traces = [
-    ada.id,
-    ...Object.values(ADA).map(String),
-    ...hashes,
-    ...photoKeys,
-    ...provider.refreshTokens,
-  ];
-  const othersFiles = (await listPhotoFiles(server)).filter(
-    (name) => !photoKeys.some((key) => name.includes(key)),
-  );
-  const streaks = async () =>
-    (await leaderboardOf(ben, group)).rows
-      .filter(({ userId }) => userId !== ada.id)
-      .map(({ streak }) => streak);
-  const finalBefore = await leaderboardOf(ben, group, '2027-W01');
-  const { changeSeq } = await ben.call('listMessages', { params: { chatId }, query: {} });
-  expect([photoKeys.length, othersFiles.length, provider.refreshTokens.size]).toEqual([4, 6, 1]);
-  expect(await streaks()).toEqual([1, 0]);
-  const { socket } = await listen(server, ada);
-  const errors = vi.spyOn(log, 'error');
-
-  await ada.call('deleteMe');
-
-  expect(await listPhotoFiles(server)).toEqual(othersFiles);
-  await expect.poll(() => socket.connected).toBe(false);
-  await expect(ada.call('getMe')).rejects.toMatchObject({ status: 401 });
-  await expect(listen(server, ada)).rejects.toThrow('Sign in');
-  expect(
-    await tablesHolding(
-      server,
-      traces.filter((trace) => !photoKeys.includes(trace) && !provider.refreshTokens.has(trace)),
-    ),
-  ).toEqual([]);
-  server.clock.advance(MINUTE_MS);
-  await server.runJobs();
-  await expect.poll(() => tablesHolding(server, traces), { timeout: 20_000 }).toEqual([]);
-  expect(provider.refreshTokens.size).toBe(0);
-
-  await ben.saveRoutine({ reminderTime: '07:00' });
-  expect(await streaks()).toEqual([1, 0]);
-  expect((await leaderboardOf(ben, group, '2027-W01')).rows).toEqual(
-    finalBefore.rows.map((row) =>
-      row.userId === ada.id ? { ...row, userId: null, displayName: DELETED_USER, avatarUrl: null } : row,
-    ),
-  );
-  expect((await ben.call('getGroup', { params: group })).ownerId).toBe(ben.id);
-  expect((await ben.call('getChat', { params: { chatId } })).title).toBe(DELETED_USER);
-  expect(
-    (await ben.call('listChatChanges', { params: { chatId }, query: { after: changeSeq } })).erased,
-  ).toBe(true);
-  for (const id of [chatId, group.chatId]) {
-    const reply = (await messagesIn(ben, id)).find(({ body }) => body === 'Well said');
-    expect(reply).toMatchObject({ reactions: [], replyTo: { senderId: null, senderName: null, body: null } });
-  }
-  const { skipRequests } = await ben.call('listSkipRequests', { query: {} });
-  expect(skipRequests).toMatchObject([
-    { status: 'withdrawn' },
-    { status: 'approved', partnerName: DELETED_USER },
-  ]);
-  await ben.call('deleteClosedChat', { params: { chatId } });
-  expect(await ben.call('listPartners')).toEqual({ partners: [], closedChats: [] });
-
-  // As a review does that runs during the deletion.
-  await schedule(db, DAILY_REVIEW, [ada.id], server.clock.nowMs());
-  server.clock.advance(14 * DAY_MS);
-  await server.runJobs();
-  expect(errors).not.toHaveBeenCalled();
-  expect(await tablesHolding(server, traces)).toEqual([]);
-});
-
-test("the export holds a user's data and photos, and nothing private of anyone else", async () => {
-  const { provider, ada, ben, cat, dan } = await community();
-  const { 'data.json': json, ...photos } = await unzip(await ada.call('exportMe'));
-  const data = JSON.parse(String(json));
-  expect(data).toMatchObject({
-    profile: { email: ADA.email, displayName: ADA.displayName },
-    places: [{ lat: ADA.lat, lng: ADA.lng }],
-    skipDecisions: expect.arrayContaining([expect.objectContaining({ note: ADA.word })]),
-  });
-  expect(Object.keys(data).filter((part) => data[part].length === 0)).toEqual([]);
-  expect(Object.keys(photos)).toHaveLength(3);
-  for (const { date, photoKey } of data.checkIns)
-    expect(photos[`photos/${date}-${photoKey}.jpg`]).toEqual(
-      await ada.call('getPhoto', { params: { photoKey }, query: {} }),
+    const { phoneHash } = await db
+      .selectFrom('users')
+      .selectAll()
+      .where('id', '=', ada.id)
+      .executeTakeFirst();
+    const contacts = await db
+      .selectFrom('contactHashes')
+      .select('hash')
+      .where('ownerId', '=', ada.id)
+      .execute();
+    const dansHash = (await db.selectFrom('users').selectAll().where('id', '=', dan.id).executeTakeFirst())
+      .phoneHash;
+    const photoKeys = await readPhotoKeys(db, ada.id);
+    const hashes = [phoneHash, ...contacts.map(({ hash }) => hash).filter((hash) => hash !== dansHash)];
+    const traces = [
+      ada.id,
+      ...Object.values(ADA).map(String),
+      ...hashes,
+      ...photoKeys,
+      ...provider.refreshTokens,
+    ];
+    const othersFiles = (await listPhotoFiles(server)).filter(
+      (name) => !photoKeys.some((key) => name.includes(key)),
     );
-  for (const secret of [
-    OTHERS_WORD,
-    ben.email,
-    cat.email,
-    dan.email,
-    '52.52',
-    ada.token,
-    ...provider.refreshTokens,
-  ])
-    expect(String(json)).not.toContain(secret);
-});
+    const streaks = async () =>
+      (await leaderboardOf(ben, group)).rows
+        .filter(({ userId }) => userId !== ada.id)
+        .map(({ streak }) => streak);
+    const finalBefore = await leaderboardOf(ben, group, '2027-W01');
+    const { changeSeq } = await ben.call('listMessages', { params: { chatId }, query: {} });
+    expect([photoKeys.length, othersFiles.length, provider.refreshTokens.size]).toEqual([4, 6, 1]);
+    expect(await streaks()).toEqual([1, 0]);
+    const { socket } = await listen(server, ada);
+    const errors = vi.spyOn(log, 'error');
+
+    await ada.call('deleteMe');
+
+    expect(await listPhotoFiles(server)).toEqual(othersFiles);
+    await expect.poll(() => socket.connected).toBe(false);
+    await expect(ada.call('getMe')).rejects.toMatchObject({ status: 401 });
+    await expect(listen(server, ada)).rejects.toThrow('Sign in');
+    expect(
+      await tablesHolding(
+        server,
+        traces.filter((trace) => !photoKeys.includes(trace) && !provider.refreshTokens.has(trace)),
+      ),
+    ).toEqual([]);
+    server.clock.advance(MINUTE_MS);
+    await server.runJobs();
+    await expect.poll(() => tablesHolding(server, traces), { timeout: 20_000 }).toEqual([]);
+    expect(provider.refreshTokens.size).toBe(0);
+
+    await ben.saveRoutine({ reminderTime: '07:00' });
+    expect(await streaks()).toEqual([1, 0]);
+    expect((await leaderboardOf(ben, group, '2027-W01')).rows).toEqual(
+      finalBefore.rows.map((row) =>
+        row.userId === ada.id ? { ...row, userId: null, displayName: DELETED_USER, avatarUrl: null } : row,
+      ),
+    );
+    expect((await ben.call('getGroup', { params: group })).ownerId).toBe(ben.id);
+    expect((await ben.call('getChat', { params: { chatId } })).title).toBe(DELETED_USER);
+    expect(
+      (await ben.call('listChatChanges', { params: { chatId }, query: { after: changeSeq } })).erased,
+    ).toBe(true);
+    for (const id of [chatId, group.chatId]) {
+      const reply = (await messagesIn(ben, id)).find(({ body }) => body === 'Well said');
+      expect(reply).toMatchObject({
+        reactions: [],
+        replyTo: { senderId: null, senderName: null, body: null },
+      });
+    }
+    const { skipRequests } = await ben.call('listSkipRequests', { query: {} });
+    expect(skipRequests).toMatchObject([
+      { status: 'withdrawn' },
+      { status: 'approved', partnerName: DELETED_USER },
+    ]);
+    await ben.call('deleteClosedChat', { params: { chatId } });
+    expect(await ben.call('listPartners')).toEqual({ partners: [], closedChats: [] });
+
+    // As a review does that runs during the deletion.
+    await schedule(db, DAILY_REVIEW, [ada.id], server.clock.nowMs());
+    server.clock.advance(14 * DAY_MS);
+    await server.runJobs();
+    expect(errors).not.toHaveBeenCalled();
+    expect(await tablesHolding(server, traces)).toEqual([]);
+  },
+);
+
+test(
+  "the export holds a user's data and photos, and nothing private of anyone else",
+  TWO_SERVERS,
+  async () => {
+    const { provider, ada, ben, cat, dan } = await community();
+    const { 'data.json': json, ...photos } = await unzip(await ada.call('exportMe'));
+    const data = JSON.parse(String(json));
+    expect(data).toMatchObject({
+      profile: { email: ADA.email, displayName: ADA.displayName },
+      places: [{ lat: ADA.lat, lng: ADA.lng }],
+      skipDecisions: expect.arrayContaining([expect.objectContaining({ note: ADA.word })]),
+    });
+    expect(Object.keys(data).filter((part) => data[part].length === 0)).toEqual([]);
+    expect(Object.keys(photos)).toHaveLength(3);
+    for (const { date, photoKey } of data.checkIns)
+      expect(photos[`photos/${date}-${photoKey}.jpg`]).toEqual(
+        await ada.call('getPhoto', { params: { photoKey }, query: {} }),
+      );
+    for (const secret of [
+      OTHERS_WORD,
+      ben.email,
+      cat.email,
+      dan.email,
+      '52.52',
+      ada.token,
+      ...provider.refreshTokens,
+    ])
+      expect(String(json)).not.toContain(secret);
+  },
+);
 
 test.each([0, 3, 8])(
   'writes that race a deletion are done or refused cleanly (after %i)',
+  TWO_SERVERS,
   async (delayedBy) => {
     const server = await serverForTest();
     const { ada, ben, cat, dan } = await usersIn(server, {

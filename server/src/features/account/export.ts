@@ -1,11 +1,12 @@
 import { Readable } from 'node:stream';
 import { finished } from 'node:stream/promises';
 import { ZipFile } from 'yazl';
+import { fileNameOf } from '../../platform/photos/store';
 import type { Services } from '../../platform/services';
 import type { ReadContext } from '../../platform/transaction';
 import { selectSkips, skipRequestOf } from '../../domain/skips/views';
 import { readRoutineHistory } from '../../domain/training/facts';
-import { fileNameOf, readPhoto } from '../photos/photos';
+import { readPhoto } from '../photos/photos';
 import { ME_COLUMNS } from './logins';
 
 const OWN_TABLES = [

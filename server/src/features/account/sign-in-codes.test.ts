@@ -2,7 +2,7 @@ import { HOUR_MS, MINUTE_MS } from '@fitness/core';
 import { expect, test } from 'vitest';
 import { Client } from '../../testing';
 import { mailServerForTest } from '../../testing/mail';
-import { serverForTest } from '../../testing/vitest';
+import { TWO_SERVERS, serverForTest } from '../../testing/vitest';
 
 const ADA = 'ada@example.com';
 const otherThan = (code) => (code === '000000' ? '111111' : '000000');
@@ -62,7 +62,7 @@ test('a code is for one address, and for ten minutes', async () => {
 test.each([
   [4, 'fulfilled'],
   [5, 'rejected'],
-])('after %i wrong tries the right code is %s', async (tries, status) => {
+])('after %i wrong tries the right code is %s', TWO_SERVERS, async (tries, status) => {
   const { askForCode, enter } = await setUp();
   const code = await askForCode();
   const wrongTry = () => expect(enter(otherThan(code))).rejects.toMatchObject({ code: 'wrong-code' });
@@ -70,7 +70,7 @@ test.each([
   expect(await Promise.allSettled([enter(code)])).toMatchObject([{ status }]);
 });
 
-test('asking too often stops one person for the hour, and not their gym', async () => {
+test('asking too often stops one person for the hour, and not their gym', TWO_SERVERS, async () => {
   const { server, mail, askForCode, enter } = await setUp();
   let lastCode;
   for (let asked = 0; asked < 5; asked += 1) lastCode = await askForCode();

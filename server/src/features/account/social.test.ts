@@ -4,7 +4,7 @@ import { expect, test, vi } from 'vitest';
 import { readSettings } from '../../platform/settings';
 import { Client } from '../../testing';
 import { readEveryTable } from '../../testing/contents';
-import { runJobsAt, serverWithProviders } from '../../testing/vitest';
+import { TWO_SERVERS, runJobsAt, serverWithProviders } from '../../testing/vitest';
 
 async function scene() {
   const { server, provider } = await serverWithProviders();
@@ -71,6 +71,7 @@ test('only a verified address joins two accounts', async () => {
 
 test.each([{}, { email: 'ada@example.com', email_verified: true }])(
   'first sign-ins at once make one account (%o)',
+  TWO_SERVERS,
   async (claims) => {
     const { server, provider, send } = await scene();
     const idToken = await provider.idToken('apple', claims);
@@ -99,7 +100,7 @@ test("the provider's name and picture fill what the user has not set", async () 
   expect((await profileAfter({}, { displayName: '💪'.repeat(50) })).displayName).toBe('💪'.repeat(40));
 });
 
-test("deleting an account revokes Apple's token, and waits out an outage", async () => {
+test("deleting an account revokes Apple's token, and waits out an outage", TWO_SERVERS, async () => {
   const { server, provider, signIn } = await scene();
   await server.restart({ LOG_LEVEL: 'silent' });
   const errors = server.servicesOfEach.map(({ log }) => vi.spyOn(log, 'error'));

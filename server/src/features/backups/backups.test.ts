@@ -3,13 +3,13 @@ import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { TABLE_NAMES } from '../../platform/database/migrate';
+import { fileNameOf } from '../../platform/photos/store';
 import { Client } from '../../testing';
 import { runCommand } from '../../testing/command';
 import { listPhotoFiles, readEveryTable } from '../../testing/contents';
 import { useEveryFeature } from '../../testing/every-feature';
 import { pair } from '../../testing/partners';
-import { serverForTest, serverWithProviders, storageForTest } from '../../testing/vitest';
-import { fileNameOf } from '../photos/photos';
+import { TWO_SERVERS, serverForTest, serverWithProviders, storageForTest } from '../../testing/vitest';
 
 const done = (words) => ({ code: 0, out: expect.stringContaining(words), err: '' });
 const failed = (words) => ({ code: 1, out: '', err: expect.stringContaining(words) });
@@ -35,7 +35,7 @@ async function contentsOf(server) {
   };
 }
 
-test('a restored backup has every row and photo, and is never laid over accounts', async () => {
+test('a restored backup has every row and photo, and is never laid over accounts', TWO_SERVERS, async () => {
   const { server, provider } = await serverWithProviders();
   await useEveryFeature(server, provider);
   const [{ folder }, replacement] = [await newFolder(), await serverForTest()];
@@ -86,23 +86,30 @@ test('a backup taken during writes is of one instant, and the writes go on', asy
   for (const { photoKey } of checkIns) await adaAgain.call('getPhoto', { params: { photoKey }, query: {} });
 });
 
-test('a missing photo is reported, and a backup that finds none fails and leaves nothing', async () => {
-  const [server, { parent, folder }] = [await serverForTest(), await newFolder()];
-  const ada = await server.signIn();
-  const [first, second] = [await ada.uploadPhoto(), await ada.uploadPhoto()];
-  for (const photoKey of [first, second]) await ada.checkIn({ photoKey });
+test(
+  'a missing photo is reported, and a backup that finds none fails and leaves nothing',
+  TWO_SERVERS,
+  async () => {
+    const [server, { parent, folder }] = [await serverForTest(), await newFolder()];
+    const ada = await server.signIn();
+    const [first, second] = [await ada.uploadPhoto(), await ada.uploadPhoto()];
+    for (const photoKey of [first, second]) await ada.checkIn({ photoKey });
 
-  await server.services.photos.remove(fileNameOf(first, 'full'));
-  expect(await runCommand(storageOf(server), 'backup', folder)).toEqual(
-    done('1 photo (1 photo could not be found)'),
-  );
-  await server.services.photos.remove(fileNameOf(second, 'full'));
-  expect(await runCommand(storageOf(server), 'backup', `${folder}-2`)).toEqual(failed('None of the photos'));
-  expect(await readdir(parent)).toEqual(['backup']);
-});
+    await server.services.photos.remove(fileNameOf(first, 'full'));
+    expect(await runCommand(storageOf(server), 'backup', folder)).toEqual(
+      done('1 photo (1 photo could not be found)'),
+    );
+    await server.services.photos.remove(fileNameOf(second, 'full'));
+    expect(await runCommand(storageOf(server), 'backup', `${folder}-2`)).toEqual(
+      failed('None of the photos'),
+    );
+    expect(await readdir(parent)).toEqual(['backup']);
+  },
+);
 
 test.runIf(process.env.TEST_DATABASE_URL)(
   'one command moves a SQLite installation to PostgreSQL',
+  TWO_SERVERS,
   async () => {
     const { server, provider } = await serverWithProviders({ DATABASE_URL: '', S3_URL: '' });
     await useEveryFeature(server, provider);

@@ -5,9 +5,7 @@ import { type DatabaseSettings, openDatabase } from '../../platform/database/ope
 import { type Snapshot, withSnapshot } from '../../platform/database/snapshot';
 import type { Db, Tables } from '../../platform/database/tables';
 import type { Log } from '../../platform/log';
-import { PHOTO_SIZES } from '../../platform/photos/develop';
-import { type PhotoStore, findPhoto } from '../../platform/photos/store';
-import { fileNameOf } from '../photos/photos';
+import { PHOTO_SIZES, type PhotoStore, fileNameOf, findPhoto } from '../../platform/photos/store';
 
 /** Where a server keeps everything. A backup is one too: a SQLite file and a folder of photos. */
 export interface Installation {

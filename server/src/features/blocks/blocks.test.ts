@@ -7,14 +7,14 @@ import { trainAt } from '../../testing/groups';
 import { messagesIn, react, say } from '../../testing/messages';
 import { askToSkip, pair } from '../../testing/partners';
 import { hearEverything, listen } from '../../testing/sockets';
-import { runJobsAt } from '../../testing/vitest';
+import { TWO_SERVERS, runJobsAt } from '../../testing/vitest';
 
 const [ADAS, BENS] = ['+447400000001', '+447400000002'];
 
 const about = ({ id }) => ({ params: { userId: id } });
 const trio = () => groupIn({ ada: 'UTC', ben: 'UTC', cat: 'UTC' });
 
-test('a block ends a partnership, and no route makes another until it is lifted', async () => {
+test('a block ends a partnership, and no route makes another until it is lifted', TWO_SERVERS, async () => {
   const { server, ada, ben } = await trio();
   await pair(ada, ben);
   await askToSkip(ben, ada, '2027-01-08');
@@ -44,7 +44,7 @@ test('a block ends a partnership, and no route makes another until it is lifted'
   await pair(ben, ada);
 });
 
-test('in a shared group, nothing of a blocked person reaches the blocker', async () => {
+test('in a shared group, nothing of a blocked person reaches the blocker', TWO_SERVERS, async () => {
   const { server, clock, group, ada, ben, cat } = await trio();
   const { chatId } = group;
   const earlier = await say(ben, chatId, 'Rude before');

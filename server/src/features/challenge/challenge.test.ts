@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { northOfGym } from '../../testing';
 import { groupIn } from '../../testing/group-scene';
 import { trainAt } from '../../testing/groups';
+import { TWO_SERVERS } from '../../testing/vitest';
 
 const challengeOf = (person) => person.call('getChallenge');
 
@@ -18,7 +19,7 @@ test('check-ins add up by their own dates, and a new week starts by itself', asy
   expect(await challengeOf(east)).toMatchObject({ progress: 1, contribution: 1 });
 });
 
-test('a day adds one, whatever is displaced, repeated, unverified or simultaneous', async () => {
+test('a day adds one, whatever is displaced, repeated, unverified or simultaneous', TWO_SERVERS, async () => {
   const { server, ada, ben } = await groupIn({ ada: 'UTC', ben: 'UTC' });
   await ada.savePlace();
   await ada.checkIn(northOfGym(1000));

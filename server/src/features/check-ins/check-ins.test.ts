@@ -1,7 +1,7 @@
 import { DAY_MS, MINUTE_MS } from '@fitness/core';
 import { expect, test } from 'vitest';
 import { northOfGym } from '../../testing';
-import { serverForTest } from '../../testing/vitest';
+import { TWO_SERVERS, serverForTest } from '../../testing/vitest';
 
 async function setUp() {
   const server = await serverForTest();
@@ -57,7 +57,7 @@ test('the earliest capture counts even when it arrives last', async () => {
   expect(await ada.call('createCheckIn', { body: later })).toEqual(firstAnswer);
 });
 
-test('sending an id again returns the first answer and adds nothing, however late', async () => {
+test('sending an id again returns the first answer and adds nothing, however late', TWO_SERVERS, async () => {
   const { server, clock, ada, listed } = await setUp();
   const body = await ada.draftCheckIn();
   const send = (changes) => ada.call('createCheckIn', { body: { ...body, ...changes } });
@@ -70,7 +70,7 @@ test('sending an id again returns the first answer and adds nothing, however lat
   expect(await listed()).toHaveLength(1);
 });
 
-test('of check-ins that arrive together, the earliest capture is the one counted', async () => {
+test('of check-ins that arrive together, the earliest capture is the one counted', TWO_SERVERS, async () => {
   const { ada, listed, sessions } = await setUp();
   const drafts = await Promise.all(
     [5, 2, 7, 0, 3, 6, 1, 4].map((minute) =>
@@ -85,18 +85,22 @@ test('of check-ins that arrive together, the earliest capture is the one counted
   expect(await sessions()).toBe(1);
 });
 
-test("another user's id or photo, or a used photo, is refused, and nothing is lost", async () => {
-  const { server, ada, listed } = await setUp();
-  const ben = await server.signIn();
-  const { id } = await ben.checkIn();
-  const photoKey = await ada.uploadPhoto();
+test(
+  "another user's id or photo, or a used photo, is refused, and nothing is lost",
+  TWO_SERVERS,
+  async () => {
+    const { server, ada, listed } = await setUp();
+    const ben = await server.signIn();
+    const { id } = await ben.checkIn();
+    const photoKey = await ada.uploadPhoto();
 
-  await expect(ada.checkIn({ id, photoKey })).rejects.toMatchObject({ status: 409, code: 'id-taken' });
-  await expect(ben.checkIn({ photoKey })).rejects.toMatchObject({ status: 400, code: 'photo-unavailable' });
-  const race = await Promise.allSettled([ada.checkIn({ photoKey }), ada.checkIn({ photoKey })]);
-  expect(race.flatMap(({ reason }) => reason?.code ?? [])).toEqual(['photo-unavailable']);
-  expect(await listed()).toMatchObject([{ photoKey, verdict: 'counted' }]);
-});
+    await expect(ada.checkIn({ id, photoKey })).rejects.toMatchObject({ status: 409, code: 'id-taken' });
+    await expect(ben.checkIn({ photoKey })).rejects.toMatchObject({ status: 400, code: 'photo-unavailable' });
+    const race = await Promise.allSettled([ada.checkIn({ photoKey }), ada.checkIn({ photoKey })]);
+    expect(race.flatMap(({ reason }) => reason?.code ?? [])).toEqual(['photo-unavailable']);
+    expect(await listed()).toMatchObject([{ photoKey, verdict: 'counted' }]);
+  },
+);
 
 test.each([
   ['2027-01-11T05:29Z', { date: '2027-01-10', counted: true }, 1],

@@ -5,7 +5,7 @@ import { readEveryTable } from '../../testing/contents';
 import { usersIn } from '../../testing/groups';
 import { messagesIn } from '../../testing/messages';
 import { alerts } from '../../testing/partners';
-import { serverForTest } from '../../testing/vitest';
+import { TWO_SERVERS, serverForTest } from '../../testing/vitest';
 
 const [ADAS, BENS, CATS, UNKNOWN] = ['+447400000001', '+447400000002', '+447400000003', '+447400000004'];
 
@@ -21,7 +21,7 @@ async function scene() {
   return { server, matches, ...people };
 }
 
-test('only keyed hashes are stored, and deleting the number removes them', async () => {
+test('only keyed hashes are stored, and deleting the number removes them', TWO_SERVERS, async () => {
   const { server, matches, ada, ben } = await scene();
   expect(matches).toEqual([{ userId: ben.id, displayName: 'ben', avatarUrl: null, contactIndex: 2 }]);
   const stored = await readEveryTable(server);
@@ -59,7 +59,7 @@ test('a search takes up to 10,000 numbers, five times an hour', async () => {
   expect(await findContacts(ada, ADAS, BENS)).toHaveLength(1);
 });
 
-test('only a match can be asked, and nothing is shared until they accept', async () => {
+test('only a match can be asked, and nothing is shared until they accept', TWO_SERVERS, async () => {
   const { ada, ben, cat } = await scene();
   for (const [asker, asked] of [
     [ada, cat],

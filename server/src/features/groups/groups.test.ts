@@ -3,7 +3,7 @@ import { DAY_MS, HOUR_MS } from '@fitness/core';
 import { expect, test } from 'vitest';
 import { groupIn } from '../../testing/group-scene';
 import { inviteTo, join, leave, remove, standingsOf } from '../../testing/groups';
-import { runJobsAt } from '../../testing/vitest';
+import { TWO_SERVERS, runJobsAt } from '../../testing/vitest';
 
 const TRIO = { Ada: 'UTC', Ben: 'UTC', Cy: 'UTC' };
 const NO_GROUPS_CODE = { code: '000000' };
@@ -32,52 +32,64 @@ test('a code has no look-alikes, works as people type it, and makes no partnersh
   expect((await ben.call('listPartners')).partners).toEqual([]);
 });
 
-test('ten wrong codes an hour are allowed to each account, and right ones are free', async () => {
-  const { server, clock, group, Ada } = await groupIn({ Ada: 'UTC' });
-  const [guesser, neighbour] = await crowd(server, 2);
-  expect(await outcomesOf(Array.from({ length: 12 }, () => join(guesser, NO_GROUPS_CODE)))).toEqual([
-    ...Array(2).fill('too-many-requests'),
-    ...Array(10).fill('wrong-code'),
-  ]);
-  expect(await outcomeOf(join(guesser, group))).toBe('too-many-requests');
-  expect(await outcomeOf(join(neighbour, group))).toBe('ok');
-  for (let time = 0; time < 11; time += 1) await join(Ada, group);
-  clock.advance(HOUR_MS);
-  expect(await outcomeOf(join(guesser, group))).toBe('ok');
-});
+test(
+  'ten wrong codes an hour are allowed to each account, and right ones are free',
+  TWO_SERVERS,
+  async () => {
+    const { server, clock, group, Ada } = await groupIn({ Ada: 'UTC' });
+    const [guesser, neighbour] = await crowd(server, 2);
+    expect(await outcomesOf(Array.from({ length: 12 }, () => join(guesser, NO_GROUPS_CODE)))).toEqual([
+      ...Array(2).fill('too-many-requests'),
+      ...Array(10).fill('wrong-code'),
+    ]);
+    expect(await outcomeOf(join(guesser, group))).toBe('too-many-requests');
+    expect(await outcomeOf(join(neighbour, group))).toBe('ok');
+    for (let time = 0; time < 11; time += 1) await join(Ada, group);
+    clock.advance(HOUR_MS);
+    expect(await outcomeOf(join(guesser, group))).toBe('ok');
+  },
+);
 
-test.each(['code', 'invite'])('the cap of 20 holds when 30 people join at once by %s', async (way) => {
-  const { server, group, Ada } = await groupIn({ Ada: 'UTC' });
-  const people = await crowd(server, 30);
-  const invites = await Promise.all(people.map(() => inviteTo(Ada, group)));
-  const enter = (index) =>
-    way === 'code' ? join(people[index], group) : accept(people[index], invites[index]);
-  const outcomes = await Promise.all(people.map((_, index) => outcomeOf(enter(index))));
-  expect(outcomes.toSorted()).toEqual([...Array(11).fill('group-full'), ...Array(19).fill('ok')]);
-  expect((await read(Ada, group)).members).toHaveLength(20);
+test.each(['code', 'invite'])(
+  'the cap of 20 holds when 30 people join at once by %s',
+  TWO_SERVERS,
+  async (way) => {
+    const { server, group, Ada } = await groupIn({ Ada: 'UTC' });
+    const people = await crowd(server, 30);
+    const invites = await Promise.all(people.map(() => inviteTo(Ada, group)));
+    const enter = (index) =>
+      way === 'code' ? join(people[index], group) : accept(people[index], invites[index]);
+    const outcomes = await Promise.all(people.map((_, index) => outcomeOf(enter(index))));
+    expect(outcomes.toSorted()).toEqual([...Array(11).fill('group-full'), ...Array(19).fill('ok')]);
+    expect((await read(Ada, group)).members).toHaveLength(20);
 
-  await leave(people[outcomes.indexOf('ok')], group);
-  expect(await outcomeOf(enter(outcomes.indexOf('group-full')))).toBe('ok');
-});
+    await leave(people[outcomes.indexOf('ok')], group);
+    expect(await outcomeOf(enter(outcomes.indexOf('group-full')))).toBe('ok');
+  },
+);
 
-test('an invite is for one person and 14 days, and neither viewing it nor a member uses it up', async () => {
-  const { server, clock, group, Ada, Ben } = await groupIn(TRIO);
-  const [params, spare] = [await inviteTo(Ada, group), await inviteTo(Ada, group)];
-  const preview = await server.stranger.call('getInvite', { params });
-  expect(preview).toMatchObject({ groupName: 'Dawn Patrol', inviter: { displayName: 'Ada' } });
-  expect(await outcomeOf(accept(Ada, params))).toBe('own-invite');
-  expect(await accept(Ben, params)).toEqual({ chatId: group.chatId });
+test(
+  'an invite is for one person and 14 days, and neither viewing it nor a member uses it up',
+  TWO_SERVERS,
+  async () => {
+    const { server, clock, group, Ada, Ben } = await groupIn(TRIO);
+    const [params, spare] = [await inviteTo(Ada, group), await inviteTo(Ada, group)];
+    const preview = await server.stranger.call('getInvite', { params });
+    expect(preview).toMatchObject({ groupName: 'Dawn Patrol', inviter: { displayName: 'Ada' } });
+    expect(await outcomeOf(accept(Ada, params))).toBe('own-invite');
+    expect(await accept(Ben, params)).toEqual({ chatId: group.chatId });
 
-  clock.advance(14 * DAY_MS - 1);
-  const people = await crowd(server, 3);
-  const outcomes = await Promise.all(people.map((person) => outcomeOf(accept(person, params))));
-  expect(outcomes.toSorted()).toEqual(['invite-invalid', 'invite-invalid', 'ok']);
-  clock.advance(1);
-  const user = people[outcomes.indexOf('ok')];
-  expect(await accept(user, params)).toEqual({ chatId: group.chatId });
-  expect((await user.call('listPartners')).partners).toEqual([]);
-  expect(await outcomeOf(accept(await server.signIn(), spare))).toBe('invite-invalid');
-});
+    clock.advance(14 * DAY_MS - 1);
+    const people = await crowd(server, 3);
+    const outcomes = await Promise.all(people.map((person) => outcomeOf(accept(person, params))));
+    expect(outcomes.toSorted()).toEqual(['invite-invalid', 'invite-invalid', 'ok']);
+    clock.advance(1);
+    const user = people[outcomes.indexOf('ok')];
+    expect(await accept(user, params)).toEqual({ chatId: group.chatId });
+    expect((await user.call('listPartners')).partners).toEqual([]);
+    expect(await outcomeOf(accept(await server.signIn(), spare))).toBe('invite-invalid');
+  },
+);
 
 test('only the owner removes, which changes the code and ends the member’s links', async () => {
   const { server, group, Ada, Ben } = await groupIn(TRIO);
@@ -98,7 +110,7 @@ test('only the owner removes, which changes the code and ends the member’s lin
   expect(await outcomeOf(join(friend, changed))).toBe('ok');
 });
 
-test('an invite made at the moment of its maker’s removal lets nobody in', async () => {
+test('an invite made at the moment of its maker’s removal lets nobody in', TWO_SERVERS, async () => {
   const { server, group, Ada, Ben } = await groupIn(TRIO);
   const friend = await server.signIn();
   for (let round = 0; round < 5; round += 1) {
@@ -114,7 +126,7 @@ test('an invite made at the moment of its maker’s removal lets nobody in', asy
   }
 });
 
-test('a group’s id makes one group, sent again or by several people at once', async () => {
+test('a group’s id makes one group, sent again or by several people at once', TWO_SERVERS, async () => {
   const { server } = await groupIn({ Ada: 'UTC' });
   const people = await crowd(server, 5);
   const body = { id: randomUUID(), name: 'Night Shift' };
@@ -140,7 +152,7 @@ test('someone who rejoins keeps their week and goes to the back, and the longest
   expect(await outcomeOf(remove(Ada, group, Ben))).toBe('not-owner');
 });
 
-test('when everyone leaves at once the group goes, with its code and its invites', async () => {
+test('when everyone leaves at once the group goes, with its code and its invites', TWO_SERVERS, async () => {
   const { server, group, Ada, Ben, Cy } = await groupIn(TRIO);
   await Ada.checkIn();
   await runJobsAt(server, '2027-01-11T06:00Z');

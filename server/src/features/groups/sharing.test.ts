@@ -4,7 +4,7 @@ import { groupIn } from '../../testing/group-scene';
 import { join, leaderboardOf, leave, remove, standingsOf, trainAt } from '../../testing/groups';
 import { alerts } from '../../testing/partners';
 import { hearEverything, listen } from '../../testing/sockets';
-import { runJobsAt } from '../../testing/vitest';
+import { TWO_SERVERS, runJobsAt } from '../../testing/vitest';
 
 const PAIR = { Ada: 'UTC', Ben: 'UTC' };
 
@@ -52,7 +52,7 @@ test('a member gets no proof about someone outside the group', async () => {
   expect(await proofOf(Ada, group, outsider)).toEqual([]);
 });
 
-test.each(['leaving', 'removal'])('%s cuts off live events and alerts at once', async (how) => {
+test.each(['leaving', 'removal'])('%s cuts off live events and alerts at once', TWO_SERVERS, async (how) => {
   const { server, clock, group, Ada, Ben } = await groupIn(PAIR);
   await Ben.checkIn();
   const { socket, heard } = await listen(server, Ben);

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { groupIn } from '../../testing/group-scene';
 import { join, leaderboardOf, leave, remove, standingsOf, trainAt, usersIn } from '../../testing/groups';
 import { alerts } from '../../testing/partners';
-import { runJobsAt } from '../../testing/vitest';
+import { TWO_SERVERS, runJobsAt } from '../../testing/vitest';
 
 const BERLIN = 'Europe/Berlin';
 const LOS_ANGELES = 'America/Los_Angeles';
@@ -15,31 +15,35 @@ async function winnerCards(viewer, { chatId }) {
   );
 }
 
-test('a week is provisional until 06:00 for the last member, and its winner is announced then, once', async () => {
-  const { server, clock, group, Kai, Ben, Lea } = await groupIn({
-    Kai: 'Pacific/Kiritimati',
-    Ben: BERLIN,
-    Lea: LOS_ANGELES,
-  });
-  await Kai.checkIn();
-  await trainAt(clock, Lea, '2027-01-05T20:00Z');
-  await runJobsAt(server, '2027-01-11T13:58Z');
-  await Lea.checkIn({ capturedAt: '2027-01-11T07:59:00Z' });
-  await runJobsAt(server, '2027-01-11T13:59:59Z');
-  expect((await leaderboardOf(Kai, group, '2027-W01')).finalAt).toBe('2027-01-11T14:00:00.000Z');
-  expect(await winnerCards(Ben, group)).toEqual([]);
+test(
+  'a week is provisional until 06:00 for the last member, and its winner is announced then, once',
+  TWO_SERVERS,
+  async () => {
+    const { server, clock, group, Kai, Ben, Lea } = await groupIn({
+      Kai: 'Pacific/Kiritimati',
+      Ben: BERLIN,
+      Lea: LOS_ANGELES,
+    });
+    await Kai.checkIn();
+    await trainAt(clock, Lea, '2027-01-05T20:00Z');
+    await runJobsAt(server, '2027-01-11T13:58Z');
+    await Lea.checkIn({ capturedAt: '2027-01-11T07:59:00Z' });
+    await runJobsAt(server, '2027-01-11T13:59:59Z');
+    expect((await leaderboardOf(Kai, group, '2027-W01')).finalAt).toBe('2027-01-11T14:00:00.000Z');
+    expect(await winnerCards(Ben, group)).toEqual([]);
 
-  await runJobsAt(server, '2027-01-11T14:00Z');
-  expect(await winnerCards(Ben, group)).toEqual(['2027-W01 Lea 2']);
-  await server.restart();
-  await runJobsAt(server, '2027-01-11T14:01Z');
-  expect((await leaderboardOf(Kai, group, '2027-W01')).finalAt).toBeNull();
-  expect(await winnerCards(Ben, group)).toEqual(['2027-W01 Lea 2']);
-  expect(await alerts(Kai, 'week-won')).toMatchObject([{ title: 'Lea won the week' }]);
-  expect(await alerts(Lea, 'week-won')).toMatchObject([{ title: 'You won the week' }]);
-});
+    await runJobsAt(server, '2027-01-11T14:00Z');
+    expect(await winnerCards(Ben, group)).toEqual(['2027-W01 Lea 2']);
+    await server.restart();
+    await runJobsAt(server, '2027-01-11T14:01Z');
+    expect((await leaderboardOf(Kai, group, '2027-W01')).finalAt).toBeNull();
+    expect(await winnerCards(Ben, group)).toEqual(['2027-W01 Lea 2']);
+    expect(await alerts(Kai, 'week-won')).toMatchObject([{ title: 'Lea won the week' }]);
+    expect(await alerts(Lea, 'week-won')).toMatchObject([{ title: 'You won the week' }]);
+  },
+);
 
-test('a job that is a day late, and races with readers, posts one card', async () => {
+test('a job that is a day late, and races with readers, posts one card', TWO_SERVERS, async () => {
   const { server, clock, group, Ada, Ben } = await groupIn({ Ada: BERLIN, Ben: BERLIN });
   await Ben.checkIn();
   await trainAt(clock, Ada, '2027-01-11T12:00Z', '2027-01-12T05:00Z');

@@ -7,7 +7,7 @@ import { groupIn } from '../../testing/group-scene';
 import { trainAt } from '../../testing/groups';
 import { bookHoliday } from '../../testing/holidays';
 import { alerts, askToSkip, decide, pair } from '../../testing/partners';
-import { runJobsAt } from '../../testing/vitest';
+import { TWO_SERVERS, runJobsAt } from '../../testing/vitest';
 
 const mondayOfWeek = (week) => addWeeks('2027-01-04', week - 1);
 const medalsOf = async (person) => (await person.call('listMedals')).medals;
@@ -46,7 +46,7 @@ test('each medal is earned at its goal, once, and outlasts the streak', async ()
   ).toHaveLength(5);
 });
 
-test('only a counted check-in earns anything, and several at once earn it once', async () => {
+test('only a counted check-in earns anything, and several at once earn it once', TWO_SERVERS, async () => {
   const { ada } = await groupIn({ ada: 'UTC' });
   await ada.savePlace();
   await ada.checkIn(northOfGym(1000));
@@ -73,7 +73,7 @@ test('a fourth week that a holiday covers earns the medal by the Monday job', as
   expect(await announced(ada)).toContain('New medal: One month');
 });
 
-test('a medal whose goal is reached is never shown locked, even before that job', async () => {
+test('a medal whose goal is reached is never shown locked, even before that job', TWO_SERVERS, async () => {
   const { ada, clock } = await trainedWeekly(3);
   await bookHoliday(ada, '2027-01-26');
   clock.set('2027-01-25T00:05Z');

@@ -3,7 +3,7 @@ import { DAY_MS } from '@fitness/core';
 import { expect, test } from 'vitest';
 import { askToSkip, pair } from '../../testing/partners';
 import { listen } from '../../testing/sockets';
-import { serverForTest } from '../../testing/vitest';
+import { TWO_SERVERS, serverForTest } from '../../testing/vitest';
 
 async function setUp() {
   const server = await serverForTest();
@@ -26,25 +26,29 @@ test('an invite is for one other person, and for 14 days', async () => {
   await expect(cat.call('acceptInvite', unused)).rejects.toMatchObject({ message: 'Link no longer valid' });
 });
 
-test('messages arrive once each and in order, and catching up brings later reactions', async () => {
-  const { server, ada, ben } = await setUp();
-  const chatId = await pair(ada, ben);
-  const [{ socket }, { heard }] = [await listen(server, ada), await listen(server, ben)];
-  const drafts = ['one', 'two', 'three'].map((body) => ({ id: randomUUID(), chatId, body }));
-  await Promise.all([...drafts, ...drafts].map((draft) => socket.emitWithAck('message:send', draft)));
-  const { changeSeq } = await ben.call('listMessages', { params: { chatId }, query: {} });
-  const reaction = { messageId: drafts[0].id, emoji: '💪' };
-  await socket.emitWithAck('reaction:add', reaction);
-  const reacted = { body: 'one', reactions: [{ emoji: '💪', userId: ada.id }] };
-  await expect
-    .poll(() => heard)
-    .toMatchObject([...drafts.map((draft) => ['message:new', draft]), ['message:updated', reacted]]);
-  const changes = await ben.call('listChatChanges', { params: { chatId }, query: { after: changeSeq } });
-  expect(changes.messages).toMatchObject([reacted]);
-  expect((await socket.emitWithAck('reaction:remove', reaction)).message.reactions).toEqual([]);
-  expect(await socket.emitWithAck('message:send', { ...drafts[0], body: ' ' })).toHaveProperty('error');
-  expect((await ben.call('listPartners')).partners).toMatchObject([{ unread: 3 }]);
-});
+test(
+  'messages arrive once each and in order, and catching up brings later reactions',
+  TWO_SERVERS,
+  async () => {
+    const { server, ada, ben } = await setUp();
+    const chatId = await pair(ada, ben);
+    const [{ socket }, { heard }] = [await listen(server, ada), await listen(server, ben)];
+    const drafts = ['one', 'two', 'three'].map((body) => ({ id: randomUUID(), chatId, body }));
+    await Promise.all([...drafts, ...drafts].map((draft) => socket.emitWithAck('message:send', draft)));
+    const { changeSeq } = await ben.call('listMessages', { params: { chatId }, query: {} });
+    const reaction = { messageId: drafts[0].id, emoji: '💪' };
+    await socket.emitWithAck('reaction:add', reaction);
+    const reacted = { body: 'one', reactions: [{ emoji: '💪', userId: ada.id }] };
+    await expect
+      .poll(() => heard)
+      .toMatchObject([...drafts.map((draft) => ['message:new', draft]), ['message:updated', reacted]]);
+    const changes = await ben.call('listChatChanges', { params: { chatId }, query: { after: changeSeq } });
+    expect(changes.messages).toMatchObject([reacted]);
+    expect((await socket.emitWithAck('reaction:remove', reaction)).message.reactions).toEqual([]);
+    expect(await socket.emitWithAck('message:send', { ...drafts[0], body: ' ' })).toHaveProperty('error');
+    expect((await ben.call('listPartners')).partners).toMatchObject([{ unread: 3 }]);
+  },
+);
 
 test('ending a partnership cuts off photos for good, and withdraws only pending skips', async () => {
   const { ada, ben } = await setUp();

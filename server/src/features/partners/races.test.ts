@@ -3,7 +3,7 @@ import { LIMITS } from '@fitness/core';
 import { expect, test } from 'vitest';
 import { transact } from '../../platform/transaction';
 import { alerts, askToSkip, pair } from '../../testing/partners';
-import { serverForTest } from '../../testing/vitest';
+import { TWO_SERVERS, serverForTest } from '../../testing/vitest';
 import { jobs } from '..';
 
 /** Long enough for a request that nothing blocks to finish. */
@@ -18,7 +18,7 @@ const accept = (person, link) =>
 const partnerIds = async (person) => (await person.call('listPartners')).partners.map(({ userId }) => userId);
 const crowd = (server, length) => Promise.all(Array.from({ length }, () => server.signIn()));
 
-test('an invite that several people accept at once pairs exactly one', async () => {
+test('an invite that several people accept at once pairs exactly one', TWO_SERVERS, async () => {
   const [ada, ...others] = await crowd(await serverForTest(), 6);
   const link = await inviteFrom(ada);
   const answers = await Promise.all(others.map((person) => accept(person, link)));
@@ -27,33 +27,38 @@ test('an invite that several people accept at once pairs exactly one', async () 
   expect(await alerts(ada, 'partner-joined')).toHaveLength(1);
 });
 
-test("two people who accept each other's invites at once share one chat", async () => {
+test("two people who accept each other's invites at once share one chat", TWO_SERVERS, async () => {
   const [ada, ben] = await crowd(await serverForTest(), 2);
   const [adas, bens] = [await inviteFrom(ada), await inviteFrom(ben)];
   const [first, second] = await Promise.all([ben.call('acceptInvite', adas), ada.call('acceptInvite', bens)]);
   expect(first).toEqual(second);
 });
 
-test('the partner cap holds from both sides at once, and a refused invite works once there is room', async () => {
-  const [ada, ben, cat, dan, eve, ...old] = await crowd(await serverForTest(), LIMITS.partners + 4);
-  for (const person of old) await pair(ada, person);
-  const attempts = [
-    [ben, await inviteFrom(ada)],
-    [cat, await inviteFrom(ada)],
-    [ada, await inviteFrom(dan)],
-    [ada, await inviteFrom(eve)],
-  ];
-  const answers = await Promise.all(attempts.map(([person, link]) => accept(person, link)));
-  expect(answers.toSorted()).toEqual(['paired', ...Array(3).fill('too-many-partners')]);
-  expect(await partnerIds(ada)).toHaveLength(50);
-  expect((await Promise.all([ben, cat, dan, eve].map(partnerIds))).flat()).toEqual([ada.id]);
+test(
+  'the partner cap holds from both sides at once, and a refused invite works once there is room',
+  TWO_SERVERS,
+  async () => {
+    const [ada, ben, cat, dan, eve, ...old] = await crowd(await serverForTest(), LIMITS.partners + 4);
+    for (const person of old) await pair(ada, person);
+    const attempts = [
+      [ben, await inviteFrom(ada)],
+      [cat, await inviteFrom(ada)],
+      [ada, await inviteFrom(dan)],
+      [ada, await inviteFrom(eve)],
+    ];
+    const answers = await Promise.all(attempts.map(([person, link]) => accept(person, link)));
+    expect(answers.toSorted()).toEqual(['paired', ...Array(3).fill('too-many-partners')]);
+    expect(await partnerIds(ada)).toHaveLength(50);
+    expect((await Promise.all([ben, cat, dan, eve].map(partnerIds))).flat()).toEqual([ada.id]);
 
-  await ada.call('endPartnership', { params: { userId: old[0].id } });
-  expect(await accept(...attempts[answers.indexOf('too-many-partners')])).toBe('paired');
-});
+    await ada.call('endPartnership', { params: { userId: old[0].id } });
+    expect(await accept(...attempts[answers.indexOf('too-many-partners')])).toBe('paired');
+  },
+);
 
 test.each(['daily-review', 'skip-reminder'])(
   'a partnership that ends while the %s job runs leaves no alert behind',
+  TWO_SERVERS,
   async (kind) => {
     const server = await serverForTest();
     const [ada, ben] = await crowd(server, 2);

@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
-import { serverForTest } from '../../testing/vitest';
+import { fileNameOf } from '../../platform/photos/store';
+import { TWO_SERVERS, serverForTest } from '../../testing/vitest';
 import { unzip } from '../../testing/zip';
-import { fileNameOf } from './photos';
 
-test('a lost file is not found, and the export goes on without it', async () => {
+test('a lost file is not found, and the export goes on without it', TWO_SERVERS, async () => {
   const server = await serverForTest();
   const ada = await server.signIn();
   const [lost, kept] = [await ada.uploadPhoto(), await ada.uploadPhoto()];

@@ -3,15 +3,13 @@ import { DAY_MS, MINUTE_MS } from '@fitness/core';
 import { firstOrThrow, prepared } from '../../platform/database/prepared';
 import type { Db } from '../../platform/database/tables';
 import { type Job, schedule } from '../../platform/jobs';
-import { PHOTO_SIZES, type PhotoSize, developPhoto } from '../../platform/photos/develop';
-import { findPhoto } from '../../platform/photos/store';
+import { developPhoto } from '../../platform/photos/develop';
+import { PHOTO_SIZES, fileNameOf, findPhoto } from '../../platform/photos/store';
 import { invalid, unavailable } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
 import type { Tx } from '../../platform/transaction';
 
 const UNCLAIMED_KEPT_MS = DAY_MS;
-
-export const fileNameOf = (photoKey: string, size: PhotoSize): string => `${photoKey}-${size}.jpg`;
 
 export async function storePhoto(
   { db, clock, photos }: Services,

@@ -1,8 +1,9 @@
 import type { Db } from '../../platform/database/tables';
 import type { Handlers } from '../../platform/http/handlers';
+import { fileNameOf } from '../../platform/photos/store';
 import { notFound } from '../../platform/refusal';
 import { isVisibleTo } from '../../domain/chats/visibility';
-import { fileNameOf, readPhoto, storePhoto } from './photos';
+import { readPhoto, storePhoto } from './photos';
 
 async function maySeePhoto(db: Db, userId: string, photoKey: string): Promise<boolean> {
   const visible = await db

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { GYM } from '../../testing';
-import { serverForTest } from '../../testing/vitest';
+import { TWO_SERVERS, serverForTest } from '../../testing/vitest';
 
 test('a place is saved once, edited and deleted', async () => {
   const ada = await (await serverForTest()).signIn();
@@ -33,7 +33,7 @@ test("nobody can see or change another user's place", async () => {
   expect(await ada.call('listPlaces')).toEqual({ places: [place] });
 });
 
-test('the cap of 50 holds when places arrive together', async () => {
+test('the cap of 50 holds when places arrive together', TWO_SERVERS, async () => {
   const ada = await (await serverForTest()).signIn();
   const results = await Promise.allSettled(Array.from({ length: 53 }, () => ada.savePlace()));
   expect(results.flatMap(({ reason }) => reason?.code ?? [])).toEqual(Array(3).fill('too-many-places'));

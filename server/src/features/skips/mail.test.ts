@@ -1,7 +1,7 @@
 import { expect, test, vi } from 'vitest';
 import { mailServerForTest } from '../../testing/mail';
 import { askToSkip, decide, pair } from '../../testing/partners';
-import { runJobsAt, serverForTest } from '../../testing/vitest';
+import { TWO_SERVERS, runJobsAt, serverForTest } from '../../testing/vitest';
 
 const FRIDAY = '2027-01-08';
 
@@ -24,15 +24,19 @@ async function setUp() {
   return { server, mail, ada, ben, chatId, request, triesBy };
 }
 
-test('a request unseen for 15 minutes is mailed once, with a link and without the reason', async () => {
-  const { mail, ben, request, triesBy } = await setUp();
-  expect([await triesBy('12:14:59'), await triesBy('12:15'), await triesBy('18:00')]).toEqual([0, 1, 1]);
-  expect(mail.inbox).toMatchObject([{ to: [ben.email] }]);
-  const message = mail.inbox[0].message.replaceAll('=\r\n', '');
-  expect(message).toContain('Subject: Ada asks to skip Friday 8 January');
-  expect(message).toContain(request.id);
-  expect(message).not.toContain('Dentist');
-});
+test(
+  'a request unseen for 15 minutes is mailed once, with a link and without the reason',
+  TWO_SERVERS,
+  async () => {
+    const { mail, ben, request, triesBy } = await setUp();
+    expect([await triesBy('12:14:59'), await triesBy('12:15'), await triesBy('18:00')]).toEqual([0, 1, 1]);
+    expect(mail.inbox).toMatchObject([{ to: [ben.email] }]);
+    const message = mail.inbox[0].message.replaceAll('=\r\n', '');
+    expect(message).toContain('Subject: Ada asks to skip Friday 8 January');
+    expect(message).toContain(request.id);
+    expect(message).not.toContain('Dentist');
+  },
+);
 
 const readChat = ({ ben, chatId }) => ben.call('markChatRead', { params: { chatId }, body: { seq: 100 } });
 
@@ -58,7 +62,7 @@ test('having read the chat before a card came is not having seen it', async () =
   expect(scene.mail.inbox[0].message).toContain('Wednesday 6 January');
 });
 
-test('a mail that met an outage is sent once afterwards, even across a restart', async () => {
+test('a mail that met an outage is sent once afterwards, even across a restart', TWO_SERVERS, async () => {
   const { server, mail, ben, triesBy } = await setUp();
   const retry = server.services.db.selectFrom('jobs').select('dueAtMs').where('kind', '=', 'skip-mail');
   mail.failing = true;

@@ -4,13 +4,13 @@ import { groupIn } from '../../testing/group-scene';
 import { trainAt } from '../../testing/groups';
 import { bookHoliday } from '../../testing/holidays';
 import { alerts } from '../../testing/partners';
-import { runJobsAt } from '../../testing/vitest';
+import { TWO_SERVERS, runJobsAt } from '../../testing/vitest';
 
 const wrapsOf = async (person) => (await person.call('listWraps', { query: {} })).wraps;
 const weeksOf = async (person) => (await wrapsOf(person)).map(({ week }) => week.id);
 const announced = async (person) => (await alerts(person, 'wrap')).map(({ body }) => body);
 
-test("the wrap is published once, on Monday at 08:00 in each user's zone", async () => {
+test("the wrap is published once, on Monday at 08:00 in each user's zone", TWO_SERVERS, async () => {
   const { server, ada, ben } = await groupIn({ ada: 'Europe/Berlin', ben: 'America/Los_Angeles' });
   const publishedAt = async (instant) => {
     await runJobsAt(server, instant);

@@ -155,8 +155,7 @@ test('health needs no token, and carries the time', async () => {
 });
 
 test('the rate limit is for each user and each minute', async () => {
-  // One server, since each counts by itself.
-  const server = await serverForTest({ RATE_LIMIT_PER_MINUTE: '2', S3_URL: '' });
+  const server = await serverForTest({ RATE_LIMIT_PER_MINUTE: '2' });
   const [ada, ben] = [await server.signIn(), await server.signIn(), await server.signIn()];
   const statusFor = async (person) => (await person.send('getMe')).status;
   expect([await statusFor(ada), await statusFor(ada), await statusFor(ben)]).toEqual([200, 200, 200]);

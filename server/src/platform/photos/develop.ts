@@ -1,9 +1,7 @@
 import { LIMITS } from '@fitness/core';
 import sharp, { type OutputInfo, type ResizeOptions } from 'sharp';
 import { Refusal, invalid } from '../refusal';
-
-export const PHOTO_SIZES = ['full', 'thumbnail'] as const;
-export type PhotoSize = (typeof PHOTO_SIZES)[number];
+import type { PhotoSize } from './store';
 
 const LONGEST_SIDE_PX: Record<PhotoSize, number> = { full: 1280, thumbnail: 360 };
 const JPEG_QUALITY = 75;

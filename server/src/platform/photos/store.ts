@@ -3,6 +3,11 @@ import { mkdir, open, readFile, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { type Log, reasonOf } from '../log';
 
+export const PHOTO_SIZES = ['full', 'thumbnail'] as const;
+export type PhotoSize = (typeof PHOTO_SIZES)[number];
+
+export const fileNameOf = (photoKey: string, size: PhotoSize): string => `${photoKey}-${size}.jpg`;
+
 export class MissingPhoto extends Error {
   constructor(name: string) {
     super(`The photo store has no ${name}.`);
