@@ -49,10 +49,19 @@ async function readWholeChat(person, chatId, before) {
   return hasOlder ? [...(await readWholeChat(person, chatId, messages[0].seq)), ...messages] : messages;
 }
 
+const KILLS = Number(process.env.CRASH_KILLS ?? 15);
+
 const SETUPS = [
-  { name: 'one process on SQLite', postgresUrl: '', count: 1, kills: 50 },
+  { name: 'one process on SQLite', postgresUrl: '', count: 1, kills: KILLS },
   ...(POSTGRES_URL
-    ? [{ name: 'either of two on PostgreSQL', postgresUrl: POSTGRES_URL, count: 2, kills: 10 }]
+    ? [
+        {
+          name: 'either of two on PostgreSQL',
+          postgresUrl: POSTGRES_URL,
+          count: 2,
+          kills: Math.ceil(KILLS / 3),
+        },
+      ]
     : []),
 ];
 

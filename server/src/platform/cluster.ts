@@ -18,12 +18,8 @@ function keepEventsLocalWhen(adapter: PostgresAdapter, mayBeAlone: () => boolean
 
 /** Carries live events between all the server processes on one PostgreSQL. Resolves with the way to leave. */
 export async function joinCluster(io: Server, databaseUrl: string, log: Log): Promise<() => Promise<void>> {
-  // One connection keeps the events in order, and they need not outlive a crash.
-  const publisher = createPool(databaseUrl, log, {
-    ...SERVING_LIMITS,
-    max: 1,
-    options: '-c synchronous_commit=off',
-  });
+  // One connection keeps the events in order.
+  const publisher = createPool(databaseUrl, log, { ...SERVING_LIMITS, max: 1 });
   let listener: pg.Client | undefined;
   let connectedAtMs = Infinity;
   let hasLeft = false;

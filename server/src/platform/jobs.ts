@@ -1,7 +1,7 @@
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import { MINUTE_MS } from '@fitness/core';
 import { Cron } from 'croner';
-import { prepared } from './database/prepared';
+import { type Param, prepared } from './database/prepared';
 import type { Db, Tables } from './database/tables';
 import type { Services } from './services';
 import { type Tx, transact } from './transaction';
@@ -22,7 +22,7 @@ const BATCH_SIZE = 25;
 /** A batch holds locks that requests wait for, and on SQLite the only connection. What it leaves stays due. */
 const BATCH_MS = 20;
 
-const upsertJobs = prepared((db, due: DueJob[]) =>
+const upsertJobs = prepared((db, due: Param<DueJob[]>) =>
   db
     .insertInto('jobs')
     .values(due)
@@ -31,7 +31,7 @@ const upsertJobs = prepared((db, due: DueJob[]) =>
     ),
 );
 
-const claimJob = prepared((db, due: DueJob) =>
+const claimJob = prepared((db, due: Param<DueJob>) =>
   db
     .deleteFrom('jobs')
     .where((row) => row.and(due))

@@ -16,6 +16,13 @@ export function blockedIdsOf(userId: UserId): RawBuilder<string | null> {
   return sql`(select string_agg("blockedId", ',') from "blocks" where "blocks"."userId" = ${userId})`;
 }
 
+/** Turns a row's `blockedIdsOf` into a list. */
+export function withBlockedIds<Row extends { blockedIds: string | null }>(
+  row: Row,
+): Omit<Row, 'blockedIds'> & { blockedIds: string[] } {
+  return { ...row, blockedIds: row.blockedIds?.split(',') ?? [] };
+}
+
 /** Whether one user has had dealings with another: only such a person can be reported or blocked. */
 export async function hasMet(db: Db, userId: string, otherId: string): Promise<boolean> {
   const { rows } = await sql`

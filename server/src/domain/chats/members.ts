@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { type Expression, type RawBuilder, sql } from 'kysely';
 import { idList } from '../../platform/database/lists';
-import { firstOrThrow, prepared } from '../../platform/database/prepared';
+import { type Param, firstOrThrow, prepared } from '../../platform/database/prepared';
 import type { Db } from '../../platform/database/tables';
 import { emitAfterCommit } from '../../platform/realtime';
 import { notFound } from '../../platform/refusal';
 import type { Tx } from '../../platform/transaction';
-import { blockedIdsOf } from '../blocks/queries';
+import { blockedIdsOf, withBlockedIds } from '../blocks/queries';
 import type { User } from '../training/users';
 
 /** A member sees only the messages numbered after `joinedSeq`. */
@@ -14,12 +14,12 @@ export interface Viewer {
   chatId: string;
   userId: string;
   joinedSeq: number;
-  /** Those whose posts are hidden from this member, joined by commas. */
-  blockedIds: string | null;
+  /** Those whose messages are hidden from this member. */
+  blockedIds: string[];
 }
 
 export function hides({ blockedIds }: Viewer, userId: string | null): boolean {
-  return blockedIds !== null && userId !== null && blockedIds.includes(userId);
+  return userId !== null && blockedIds.includes(userId);
 }
 
 export type Member = Viewer & { displayName: string; avatarUrl: string | null };
@@ -40,20 +40,26 @@ const selectMembers = (db: Db) =>
     .select(['chatId', 'userId', 'joinedSeq', 'displayName', 'avatarUrl'])
     .select((row) => blockedIdsOf(row.ref('chatMembers.userId')).as('blockedIds'));
 
-const selectChatIdsOf = (db: Db, userId: string) =>
+const selectChatIdsOf = (db: Db, userId: Param<string>) =>
   db.selectFrom('chatMembers').select('chatId').where('userId', '=', userId);
 
-const selectMembersIn = prepared((db, chatIds: string[]) => selectMembers(db).where('chatId', 'in', chatIds));
+const selectMembersIn = prepared((db, chatIds: Param<string[]>) =>
+  selectMembers(db).where('chatId', 'in', chatIds),
+);
 
-export const readMembersInChatsOf = prepared((db, userId: string) =>
+const selectMembersInChatsOf = prepared((db, userId: Param<string>) =>
   selectMembers(db).where('chatId', 'in', selectChatIdsOf(db, userId)),
 );
 
-export function readMembers(db: Db, chatIds: string[]): Promise<Member[]> {
-  return selectMembersIn(db, idList(chatIds));
+export async function readMembers(db: Db, chatIds: string[]): Promise<Member[]> {
+  return (await selectMembersIn(db, idList(chatIds))).map(withBlockedIds);
 }
 
-const selectViewer = prepared((db, { chatId, userId }: { chatId: string; userId: string }) =>
+export async function readMembersInChatsOf(db: Db, userId: string): Promise<Member[]> {
+  return (await selectMembersInChatsOf(db, userId)).map(withBlockedIds);
+}
+
+const selectViewer = prepared((db, { chatId, userId }: Param<{ chatId: string; userId: string }>) =>
   db
     .selectFrom('chatMembers')
     .innerJoin('chats', 'chats.id', 'chatId')
@@ -73,10 +79,10 @@ export async function readViewer(
   chatId: string,
   userId: string,
 ): Promise<Viewer & { changeSeq: number; erasedSeq: number }> {
-  return firstOrThrow(await selectViewer(db, { chatId, userId }), noSuchChat);
+  return withBlockedIds(firstOrThrow(await selectViewer(db, { chatId, userId }), noSuchChat));
 }
 
-const advanceChat = prepared((db, chatId: string) =>
+const advanceChat = prepared((db, chatId: Param<string>) =>
   db
     .updateTable('chats')
     .set((row) => ({ changeSeq: row('changeSeq', '+', 1) }))
@@ -90,7 +96,7 @@ export async function nextSeq({ db }: Tx, chatId: string): Promise<number> {
 }
 
 /** The same for a user's chats, closed ones aside. They are locked in one order, so that two users cannot deadlock. */
-export const nextSeqInChatsOf = prepared((db, userId: string) => {
+export const nextSeqInChatsOf = prepared((db, userId: Param<string>) => {
   const locked = db
     .selectFrom('chats')
     .select('id')
@@ -129,7 +135,7 @@ export async function addMember(tx: Tx, chatId: string, { id: userId, moment }: 
     .execute();
 }
 
-const selectCompanions = prepared((db, userId: string) =>
+const selectCompanions = prepared((db, userId: Param<string>) =>
   db
     .selectFrom('chatMembers as mine')
     .innerJoin('chatMembers as theirs', 'theirs.chatId', 'mine.chatId')

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Message } from '@fitness/core';
-import { prepared } from '../../platform/database/prepared';
+import { lockThenRead } from '../../platform/database/lock-then-read';
+import { type Param, prepared } from '../../platform/database/prepared';
 import type { Tables } from '../../platform/database/tables';
 import { emitAfterCommit } from '../../platform/realtime';
 import type { Tx } from '../../platform/transaction';
@@ -45,11 +46,15 @@ interface Destination {
 }
 
 export async function destinationOf(tx: Tx, chatId: string): Promise<Destination> {
-  const [changeSeq, members] = await Promise.all([nextSeq(tx, chatId), readMembers(tx.db, [chatId])]);
+  const [changeSeq, members] = await lockThenRead(
+    tx,
+    () => nextSeq(tx, chatId),
+    () => readMembers(tx.db, [chatId]),
+  );
   return { chats: [{ id: chatId, changeSeq }], members };
 }
 
-const insertMessages = prepared((db, rows: Tables['messages'][]) =>
+const insertMessages = prepared((db, rows: Param<Tables['messages'][]>) =>
   db
     .insertInto('messages')
     .values(rows)
@@ -84,7 +89,7 @@ export async function postMessage(
   return messages;
 }
 
-const renumber = prepared((db, { id, changeSeq }: { id: string; changeSeq: number }) =>
+const renumber = prepared((db, { id, changeSeq }: Param<{ id: string; changeSeq: number }>) =>
   db.updateTable('messages').set({ changeSeq }).where('id', '=', id),
 );
 
@@ -100,7 +105,7 @@ export async function republish(tx: Tx, row: MessageRow, changeSeq: number): Pro
   return message;
 }
 
-const selectCards = prepared((db, subject: { type: Message['type']; subjectId: string }) =>
+const selectCards = prepared((db, subject: Param<{ type: Message['type']; subjectId: string }>) =>
   selectMessages(db)
     .where((row) => row.and(subject))
     .orderBy('chatId'),

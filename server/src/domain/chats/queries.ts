@@ -1,7 +1,7 @@
 import { type Chat, type ChatPreview, DELETED_USER, type Message, type RouteResponse } from '@fitness/core';
 import type { ExpressionBuilder, ExpressionWrapper, SqlBool } from 'kysely';
 import { idList } from '../../platform/database/lists';
-import { prepared } from '../../platform/database/prepared';
+import { type Param, prepared } from '../../platform/database/prepared';
 import type { Db, Tables } from '../../platform/database/tables';
 import type { ReadContext } from '../../platform/transaction';
 import { hasBlocked } from '../blocks/queries';
@@ -38,14 +38,15 @@ async function shownTo(context: ReadContext, viewer: Viewer, rows: MessageRow[])
   return messages.map((message) => seenBy(viewer, message));
 }
 
-const selectPage = prepared((db, page: Viewer & { before: number; limit: number }) =>
-  selectMessages(db)
-    .where('chatId', '=', page.chatId)
-    .where('seq', '>', page.joinedSeq)
-    .where('seq', '<', page.before)
-    .where((row) => row.not(hasBlocked(page.userId, row.ref('senderId'))))
-    .orderBy('seq', 'desc')
-    .limit(page.limit),
+const selectPage = prepared(
+  (db, page: Param<Omit<Viewer, 'blockedIds'> & { before: number; limit: number }>) =>
+    selectMessages(db)
+      .where('chatId', '=', page.chatId)
+      .where('seq', '>', page.joinedSeq)
+      .where('seq', '<', page.before)
+      .where((row) => row.not(hasBlocked(page.userId, row.ref('senderId'))))
+      .orderBy('seq', 'desc')
+      .limit(page.limit),
 );
 
 // Both readers take the chat's number first, so that catching up from it can repeat a change but never miss one.
@@ -57,7 +58,13 @@ export async function readPage(
   { limit, before }: { limit: number; before: number },
 ): Promise<RouteResponse<'listMessages'>> {
   const viewer = await readViewer(context.db, chatId, userId);
-  const rows = await selectPage(context.db, { before, limit: limit + 1, ...viewer });
+  const rows = await selectPage(context.db, {
+    chatId,
+    userId,
+    joinedSeq: viewer.joinedSeq,
+    before,
+    limit: limit + 1,
+  });
   const messages = await shownTo(context, viewer, rows.slice(0, limit).reverse());
   return { messages, hasOlder: rows.length > limit, changeSeq: viewer.changeSeq };
 }

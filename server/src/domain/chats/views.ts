@@ -2,7 +2,7 @@ import type { Excerpt, Message } from '@fitness/core';
 import type { SelectQueryBuilder } from 'kysely';
 import { isoOf } from '../../platform/clock';
 import { idList } from '../../platform/database/lists';
-import { prepared } from '../../platform/database/prepared';
+import { type Param, prepared } from '../../platform/database/prepared';
 import type { Db, Tables } from '../../platform/database/tables';
 import type { ReadContext } from '../../platform/transaction';
 import { readCheckIns } from '../check-ins/views';
@@ -69,7 +69,7 @@ async function lookUp<Found extends { id: string }>(
   return (id) => found.get(id);
 }
 
-const selectReactions = prepared((db, messageIds: string[]) =>
+const selectReactions = prepared((db, messageIds: Param<string[]>) =>
   db
     .selectFrom('reactions')
     .select(['messageId', 'userId', 'emoji'])
@@ -77,7 +77,7 @@ const selectReactions = prepared((db, messageIds: string[]) =>
     .orderBy('changeSeq'),
 );
 
-const selectQuoted = prepared((db, ids: string[]) => selectMessages(db).where('id', 'in', ids));
+const selectQuoted = prepared((db, ids: Param<string[]>) => selectMessages(db).where('id', 'in', ids));
 
 async function readReactions(
   db: Db,

@@ -1,6 +1,6 @@
 import type { CheckIn, DateRange } from '@fitness/core';
 import type { ExpressionBuilder, ExpressionWrapper, SqlBool } from 'kysely';
-import { prepared } from '../../platform/database/prepared';
+import { type Param, prepared } from '../../platform/database/prepared';
 import type { Db, Tables } from '../../platform/database/tables';
 import { SHARED_CHECK_IN_COLUMNS, checkInOf } from '../check-ins/views';
 import { isVisibleToMember } from './queries';
@@ -10,7 +10,7 @@ type CheckInFilter = (
 ) => ExpressionWrapper<Tables, 'checkIns', SqlBool>;
 
 /** A check-in is seen by its author, and by current members of a chat that it was posted in since they joined. */
-export function isVisibleTo(viewerId: string): CheckInFilter {
+export function isVisibleTo(viewerId: string | Param<string>): CheckInFilter {
   return (row) =>
     row.or([
       row('checkIns.userId', '=', viewerId),
@@ -27,7 +27,7 @@ export function isVisibleTo(viewerId: string): CheckInFilter {
 }
 
 const selectVisible = prepared(
-  (db, { viewerId, authorId, from, to }: DateRange & { viewerId: string; authorId: string }) =>
+  (db, { viewerId, authorId, from, to }: Param<DateRange & { viewerId: string; authorId: string }>) =>
     db
       .selectFrom('checkIns')
       .select(SHARED_CHECK_IN_COLUMNS)

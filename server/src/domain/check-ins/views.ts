@@ -1,7 +1,7 @@
 import { type CheckIn, SENT_LATE_AFTER_MS } from '@fitness/core';
 import { isoOf } from '../../platform/clock';
 import { idList } from '../../platform/database/lists';
-import { prepared } from '../../platform/database/prepared';
+import { type Param, prepared } from '../../platform/database/prepared';
 import type { Db, Tables } from '../../platform/database/tables';
 
 /** The columns that other people may see. Coordinates are not among them. */
@@ -39,7 +39,7 @@ export function checkInOf(row: SharedCheckInRow): CheckIn {
   };
 }
 
-const selectByIds = prepared((db, ids: string[]) =>
+const selectByIds = prepared((db, ids: Param<string[]>) =>
   db.selectFrom('checkIns').select(SHARED_CHECK_IN_COLUMNS).where('id', 'in', ids),
 );
 

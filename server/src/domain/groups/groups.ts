@@ -1,4 +1,4 @@
-import { prepared } from '../../platform/database/prepared';
+import { type Param, prepared } from '../../platform/database/prepared';
 import type { Db, Tables } from '../../platform/database/tables';
 import { notFound } from '../../platform/refusal';
 import type { ReadContext, Tx } from '../../platform/transaction';
@@ -23,9 +23,11 @@ const selectGroups = (db: Db) =>
     .select(['name', 'code', 'ownerId', 'firstMonday'])
     .orderBy('joinedSeq');
 
-const selectGroup = prepared((db, groupId: string) => selectGroups(db).where('groups.id', '=', groupId));
+const selectGroup = prepared((db, groupId: Param<string>) =>
+  selectGroups(db).where('groups.id', '=', groupId),
+);
 
-const selectGroupsOf = prepared((db, userId: string) =>
+const selectGroupsOf = prepared((db, userId: Param<string>) =>
   selectGroups(db).where(
     'groups.chatId',
     'in',

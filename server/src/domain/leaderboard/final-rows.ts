@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { DELETED_USER, type DateString, type LeaderboardRow, type Winner, weekIdOf } from '@fitness/core';
 import type { SelectQueryBuilder } from 'kysely';
 import { idList } from '../../platform/database/lists';
-import { prepared } from '../../platform/database/prepared';
+import { type Param, prepared } from '../../platform/database/prepared';
 import type { Db, Tables } from '../../platform/database/tables';
 
 type Figures = Omit<LeaderboardRow, 'userId' | 'displayName' | 'avatarUrl'>;
@@ -48,7 +48,9 @@ export async function readFinalTable(db: Db, groupId: string, monday: DateString
   return rows.map(rowOf);
 }
 
-const selectWinners = prepared((db, winIds: string[]) => selectFinalRows(db).where('winId', 'in', winIds));
+const selectWinners = prepared((db, winIds: Param<string[]>) =>
+  selectFinalRows(db).where('winId', 'in', winIds),
+);
 
 export async function readWinners(db: Db, winIds: string[]): Promise<Winner[]> {
   const rows = await selectWinners(db, idList(winIds));

@@ -1,7 +1,7 @@
 import { type AlertTopic, type InboxItem, type RouteResponse, appPaths } from '@fitness/core';
 import { isoOf } from '../../platform/clock';
 import { PAGE_SIZE, idList, nextPosition, pageOf } from '../../platform/database/lists';
-import { prepared } from '../../platform/database/prepared';
+import { type Param, prepared } from '../../platform/database/prepared';
 import type { Db, Tables } from '../../platform/database/tables';
 import { emitAfterCommit } from '../../platform/realtime';
 import type { Tx } from '../../platform/transaction';
@@ -19,7 +19,7 @@ function itemOf({ position, kind, aboutUserId, title, body, path, createdAtMs, r
 }
 
 const selectMuted = prepared(
-  (db, [topic, aboutUserId, ...userIds]: [AlertTopic, string | null, ...string[]]) =>
+  (db, [topic, aboutUserId, ...userIds]: Param<[AlertTopic, string | null, ...string[]]>) =>
     db
       .selectFrom('mutedTopics')
       .select('userId')
@@ -39,7 +39,7 @@ export async function listeningTo(
   return userIds.filter((id) => !muted.some(({ userId }) => userId === id));
 }
 
-const insertAlerts = prepared((db, rows: Row[]) =>
+const insertAlerts = prepared((db, rows: Param<Row[]>) =>
   db
     .insertInto('notifications')
     .values(rows)
@@ -84,11 +84,12 @@ export function notify(tx: Tx, userIds: string[], alert: Alert): Promise<void> {
 }
 
 /** For an alert that asked for something which can no longer be done. */
-export const settleAlert = prepared((db, { userId, key, body }: Pick<Row, 'userId' | 'key' | 'body'>) =>
-  db
-    .updateTable('notifications')
-    .set({ body, read: 1 })
-    .where((row) => row.and({ userId, key })),
+export const settleAlert = prepared(
+  (db, { userId, key, body }: Param<Pick<Row, 'userId' | 'key' | 'body'>>) =>
+    db
+      .updateTable('notifications')
+      .set({ body, read: 1 })
+      .where((row) => row.and({ userId, key })),
 );
 
 export async function forgetAlertsAbout({ db }: Tx, userId: string, aboutUserId: string): Promise<void> {

@@ -1,4 +1,4 @@
-import { prepared } from '../../platform/database/prepared';
+import { type Param, prepared } from '../../platform/database/prepared';
 import type { Db } from '../../platform/database/tables';
 
 /** One side of an active partnership. */
@@ -7,7 +7,7 @@ export interface Pairing {
   chatId: string;
 }
 
-export const readPairings = prepared((db, userId: string) =>
+export const readPairings = prepared((db, userId: Param<string>) =>
   db.selectFrom('partners').select(['partnerId', 'chatId']).where('userId', '=', userId),
 );
 

@@ -2,7 +2,7 @@ import { DELETED_USER, FORMER_PARTNER, type SkipRequest, skipStatusAt } from '@f
 import type { SelectQueryBuilder } from 'kysely';
 import { isoOf } from '../../platform/clock';
 import { idList } from '../../platform/database/lists';
-import { prepared } from '../../platform/database/prepared';
+import { type Param, prepared } from '../../platform/database/prepared';
 import type { Db, Tables } from '../../platform/database/tables';
 import { notFound } from '../../platform/refusal';
 import type { ReadContext } from '../../platform/transaction';
@@ -44,7 +44,7 @@ export function skipRequestOf(row: SkipRow, nowMs: number): SkipRequest {
   };
 }
 
-const selectByIds = prepared((db, ids: string[]) => selectSkips(db).where('id', 'in', ids));
+const selectByIds = prepared((db, ids: Param<string[]>) => selectSkips(db).where('id', 'in', ids));
 
 export async function readSkipRequests({ db, nowMs }: ReadContext, ids: string[]): Promise<SkipRequest[]> {
   const rows = await selectByIds(db, idList(ids));

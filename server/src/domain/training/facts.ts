@@ -1,6 +1,6 @@
 import { type DateRange, type DateString, type Facts, type RoutineHistory, settle } from '@fitness/core';
 import { sql } from 'kysely';
-import { prepared } from '../../platform/database/prepared';
+import { type Param, prepared } from '../../platform/database/prepared';
 import type { Db } from '../../platform/database/tables';
 import type { Tx } from '../../platform/transaction';
 import type { User } from './users';
@@ -21,7 +21,7 @@ export async function readRoutineHistory(db: Db, userId: string): Promise<Routin
 
 // One round trip for every kind of fact: this is on the path of each check-in.
 const selectFacts = prepared(
-  (_, { userId, from, to }: DateRange & { userId: string }) => sql<FactRow>`
+  (_, { userId, from, to }: Param<DateRange & { userId: string }>) => sql<FactRow>`
     select 'session' as "kind", "date", "capturedAtMs" as "atMs", "timezone" as "detail" from "checkIns"
       where "userId" = ${userId} and "verdict" = 'counted' and "date" between ${from} and ${to}
     union all
@@ -65,7 +65,7 @@ export async function withFactsOfWeek<Each extends User>(
   return { ...user, ledger: { settled: null, facts } };
 }
 
-const storeLedger = prepared((db, { id, ledger }: { id: string; ledger: string }) =>
+const storeLedger = prepared((db, { id, ledger }: Param<{ id: string; ledger: string }>) =>
   db.updateTable('users').set({ ledger }).where('id', '=', id),
 );
 

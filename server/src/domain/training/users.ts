@@ -1,15 +1,13 @@
 import {
   type DateString,
-  EMPTY_LEDGER,
   type Ledger,
   type Moment,
   type Person,
   firstOpenMonday,
   laterOf,
-  memoized,
   momentOfChange,
 } from '@fitness/core';
-import { firstOrThrow, prepared } from '../../platform/database/prepared';
+import { type Param, firstOrThrow, prepared } from '../../platform/database/prepared';
 import type { Db, Tables } from '../../platform/database/tables';
 import { signedOut } from '../../platform/refusal';
 import type { ReadContext, Tx } from '../../platform/transaction';
@@ -41,13 +39,18 @@ export function momentIn(timezone: string, closedBefore: string | null, nowMs: n
   return { today: wallClock.date, nowMs, openFrom: laterOf(firstOpenMonday(wallClock), closedBefore ?? '') };
 }
 
-// A group reads the same ledgers after each check-in. Comparing the text is quicker than hashing or parsing it.
-const lastReadOf = memoized((_userId: string) => ({ json: '', ledger: EMPTY_LEDGER }));
+const MAX_PARSED_LEDGERS = 2000;
+/** By user. A group reads the same ledgers after each check-in, and comparing their text is quicker than parsing it. */
+const parsedLedgers = new Map<string, { json: string; ledger: Ledger }>();
 
+/** Requests share the result, so it is never changed in place. */
 function ledgerIn({ id, ledger: json }: UserRow): Ledger {
-  const lastRead = lastReadOf(id);
-  if (lastRead.json !== json) Object.assign(lastRead, { json, ledger: JSON.parse(json) as Ledger });
-  return lastRead.ledger;
+  const parsed = parsedLedgers.get(id);
+  if (parsed?.json === json) return parsed.ledger;
+  if (parsedLedgers.size === MAX_PARSED_LEDGERS) parsedLedgers.clear();
+  const ledger = JSON.parse(json) as Ledger;
+  parsedLedgers.set(id, { json, ledger });
+  return ledger;
 }
 
 export function userOf(row: UserRow, nowMs: number): User {
@@ -64,10 +67,10 @@ export function personOf({ id, displayName, avatarUrl }: User): Person {
   return { userId: id, displayName, avatarUrl };
 }
 
-const selectUser = (db: Db, userId: string) =>
+const selectUser = (db: Db, userId: Param<string>) =>
   db.selectFrom('users').select(USER_COLUMNS).where('id', '=', userId);
 const readRow = prepared(selectUser);
-const lockRow = prepared((db, userId: string) => selectUser(db, userId).forNoKeyUpdate());
+const lockRow = prepared((db, userId: Param<string>) => selectUser(db, userId).forNoKeyUpdate());
 
 export async function findUser({ db, nowMs }: ReadContext, userId: string): Promise<User | undefined> {
   const [row] = await readRow(db, userId);

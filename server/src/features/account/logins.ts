@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DEFAULT_DISPLAY_NAME, EMPTY_LEDGER, type Me, type SignedIn } from '@fitness/core';
-import { firstOrThrow, prepared } from '../../platform/database/prepared';
+import { type Param, firstOrThrow, prepared } from '../../platform/database/prepared';
 import { randomToken, sha256 } from '../../platform/hashing';
 import type { Authenticate } from '../../platform/http/handlers';
 import { signedOut } from '../../platform/refusal';
@@ -46,7 +46,7 @@ export async function createLogin(
   return { token, user };
 }
 
-const findLogin = prepared((db, tokenHash: string) =>
+const findLogin = prepared((db, tokenHash: Param<string>) =>
   db.selectFrom('sessions').select(['userId', 'tokenHash']).where('tokenHash', '=', tokenHash),
 );
 

@@ -8,7 +8,7 @@ import {
   sundayOf,
 } from '@fitness/core';
 import { sql } from 'kysely';
-import { prepared } from '../../platform/database/prepared';
+import { type Param, prepared } from '../../platform/database/prepared';
 import type { Db } from '../../platform/database/tables';
 import type { ReadContext } from '../../platform/transaction';
 import { readUser } from '../../domain/training/users';
@@ -19,7 +19,7 @@ const SETTLED_COMMUNITY_PEOPLE = 20;
 // character of the user's id, so that everyone's check-ins do not queue for one row.
 const shardOf = (userId: string): string => userId.charAt(0);
 
-const raiseTally = prepared((db, { date, shard }: { date: DateString; shard: string }) =>
+const raiseTally = prepared((db, { date, shard }: Param<{ date: DateString; shard: string }>) =>
   db
     .insertInto('checkInTallies')
     .values({ date, shard, count: 1 })

@@ -8,7 +8,8 @@ import {
   isVerified,
   judgeCheckIn,
 } from '@fitness/core';
-import { firstOrThrow, prepared } from '../../platform/database/prepared';
+import { lockThenRead } from '../../platform/database/lock-then-read';
+import { type Param, firstOrThrow, prepared } from '../../platform/database/prepared';
 import { type Tables, flagOf } from '../../platform/database/tables';
 import { idTaken, invalid } from '../../platform/refusal';
 import type { Tx } from '../../platform/transaction';
@@ -91,14 +92,14 @@ async function displaceLaterCapture(tx: Tx, userId: string, date: string): Promi
   await republishCards(tx, 'checkin', displaced.id);
 }
 
-const selectOwn = prepared((db, own: { id: string; userId: string }) =>
+const selectOwn = prepared((db, own: Param<{ id: string; userId: string }>) =>
   db
     .selectFrom('checkIns')
     .select(['id', 'date', 'firstVerdict'])
     .where((row) => row.and(own)),
 );
 
-const insertCheckIn = prepared((db, row: CheckInRow) =>
+const insertCheckIn = prepared((db, row: Param<CheckInRow>) =>
   db
     .insertInto('checkIns')
     .values(row)
@@ -107,11 +108,11 @@ const insertCheckIn = prepared((db, row: CheckInRow) =>
 );
 
 export async function checkIn(tx: Tx, userId: string, input: CheckInInput): Promise<Answer> {
-  const [user, [earlier], places] = await Promise.all([
-    lockUser(tx, userId),
-    selectOwn(tx.db, { id: input.id, userId }),
-    readPlaces(tx.db, userId),
-  ]);
+  const [user, [[earlier], places]] = await lockThenRead(
+    tx,
+    () => lockUser(tx, userId),
+    () => Promise.all([selectOwn(tx.db, { id: input.id, userId }), readPlaces(tx.db, userId)]),
+  );
   if (earlier) return answerOf(earlier);
 
   const row = judgedRow(user, places, input);

@@ -1,4 +1,5 @@
 import type { CheckIn } from '@fitness/core';
+import { lockThenRead } from '../../platform/database/lock-then-read';
 import { emitAfterCommit } from '../../platform/realtime';
 import type { Tx } from '../../platform/transaction';
 import { hides, nextSeqInChatsOf, readMembersInChatsOf } from '../../domain/chats/members';
@@ -8,10 +9,11 @@ import { postMessage } from '../../domain/chats/posting';
 export async function shareCheckIn(tx: Tx, checkIn: CheckIn): Promise<void> {
   const { id: subjectId, userId: senderId } = checkIn;
   // Membership is read after the locks, since the author may have been removed while waiting for them.
-  const [locked, everyone] = await Promise.all([
-    nextSeqInChatsOf(tx.db, senderId),
-    readMembersInChatsOf(tx.db, senderId),
-  ]);
+  const [locked, everyone] = await lockThenRead(
+    tx,
+    () => nextSeqInChatsOf(tx.db, senderId),
+    () => readMembersInChatsOf(tx.db, senderId),
+  );
   const chats = locked.filter(({ id }) => everyone.some(({ chatId }) => chatId === id));
   const members = everyone.filter(({ chatId }) => chats.some(({ id }) => id === chatId));
 

@@ -9,7 +9,7 @@ import {
 } from '@fitness/core';
 import { sql } from 'kysely';
 import { isoOf } from '../../platform/clock';
-import { prepared } from '../../platform/database/prepared';
+import { type Param, prepared } from '../../platform/database/prepared';
 import type { Db } from '../../platform/database/tables';
 import type { Tx } from '../../platform/transaction';
 import { notify } from '../../domain/notifications/inbox';
@@ -19,7 +19,7 @@ import type { User } from '../../domain/training/users';
 const CHECK_INS_COUNTED = MEDALS['check-ins-50'].goal;
 
 const selectRecord = prepared(
-  (_, id: string) => sql<{ code: string; value: number }>`
+  (_, id: Param<string>) => sql<{ code: string; value: number }>`
     select "code", "earnedAtMs" as "value" from "medals" where "userId" = ${id}
     union all
     select 'check-ins', count(*) from (

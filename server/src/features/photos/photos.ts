@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, MINUTE_MS } from '@fitness/core';
-import { firstOrThrow, prepared } from '../../platform/database/prepared';
+import { type Param, firstOrThrow, prepared } from '../../platform/database/prepared';
 import type { Db } from '../../platform/database/tables';
 import { type Job, schedule } from '../../platform/jobs';
 import { developPhoto } from '../../platform/photos/develop';
@@ -35,7 +35,7 @@ export async function readPhoto({ photos, log }: Services, name: string): Promis
   return bytes;
 }
 
-const deleteUpload = prepared((db, upload: { photoKey: string; userId: string }) =>
+const deleteUpload = prepared((db, upload: Param<{ photoKey: string; userId: string }>) =>
   db
     .deleteFrom('uploads')
     .where((row) => row.and(upload))

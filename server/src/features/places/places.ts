@@ -1,5 +1,5 @@
 import { LIMITS, type Place, isMovedOrWidened } from '@fitness/core';
-import { prepared } from '../../platform/database/prepared';
+import { type Param, prepared } from '../../platform/database/prepared';
 import type { Db } from '../../platform/database/tables';
 import { conflict, idTaken, notFound } from '../../platform/refusal';
 import type { Tx } from '../../platform/transaction';
@@ -7,13 +7,14 @@ import { lockUser } from '../../domain/training/users';
 
 export type SavedPlace = Place & { drawnAtMs: number };
 
-export const readPlaces: (db: Db, userId: string) => Promise<SavedPlace[]> = prepared((db, userId) =>
-  db
-    .selectFrom('places')
-    .select(['id', 'name', 'lat', 'lng', 'radiusM', 'drawnAtMs'])
-    .where('userId', '=', userId)
-    .orderBy('name')
-    .orderBy('id'),
+export const readPlaces: (db: Db, userId: string) => Promise<SavedPlace[]> = prepared(
+  (db, userId: Param<string>) =>
+    db
+      .selectFrom('places')
+      .select(['id', 'name', 'lat', 'lng', 'radiusM', 'drawnAtMs'])
+      .where('userId', '=', userId)
+      .orderBy('name')
+      .orderBy('id'),
 );
 
 export async function createPlace(tx: Tx, userId: string, place: Place): Promise<void> {

@@ -8,6 +8,7 @@ import {
   skipsLeft,
 } from '@fitness/core';
 import { nextPosition } from '../../platform/database/lists';
+import { lockThenRead } from '../../platform/database/lock-then-read';
 import { Refusal, conflict, idTaken } from '../../platform/refusal';
 import type { Tx } from '../../platform/transaction';
 import { instantIn } from '../../platform/zones';
@@ -94,10 +95,11 @@ export async function decideSkip(
 ): Promise<SkipRequest> {
   const { userId } = await readOwnSkipRequest(tx, id, deciderId);
   if (userId === deciderId) throw notYours('Only the partner whom you asked can decide.');
-  const [requester, request] = await Promise.all([
-    lockUser(tx, userId, noSuchRequest),
-    readOwnSkipRequest(tx, id, deciderId),
-  ]);
+  const [requester, request] = await lockThenRead(
+    tx,
+    () => lockUser(tx, userId, noSuchRequest),
+    () => readOwnSkipRequest(tx, id, deciderId),
+  );
   if (request.status === decision) return request;
   refuseUnlessPending(request, deciderId);
 

@@ -1,5 +1,5 @@
 import { type SkipRequest, appPaths, formatDate } from '@fitness/core';
-import { prepared } from '../../platform/database/prepared';
+import { type Param, prepared } from '../../platform/database/prepared';
 import { emitAfterCommit } from '../../platform/realtime';
 import type { Tx } from '../../platform/transaction';
 import { republishCards } from '../../domain/chats/posting';
@@ -11,8 +11,9 @@ const PROMPTS_TO_DECIDE = ['skip-requested', 'skip-reminder'] as const;
 
 const alertKey = (kind: Alert['kind'], id: string): string => `${kind}:${id}`;
 
-const storeState = prepared((db, { id, status, note, withdrawnBy }: SkipRequest) =>
-  db.updateTable('skipRequests').set({ status, note, withdrawnBy }).where('id', '=', id),
+const storeState = prepared(
+  (db, { id, status, note, withdrawnBy }: Param<Pick<SkipRequest, 'id' | keyof Change>>) =>
+    db.updateTable('skipRequests').set({ status, note, withdrawnBy }).where('id', '=', id),
 );
 
 /** Records a request's new state, and shows it on both phones. The requester must be locked. */

@@ -14,7 +14,7 @@ import {
   weekOf,
   wrapOf,
 } from '@fitness/core';
-import { prepared } from '../../platform/database/prepared';
+import { type Param, prepared } from '../../platform/database/prepared';
 import type { Tables } from '../../platform/database/tables';
 import type { Job } from '../../platform/jobs';
 import type { Tx } from '../../platform/transaction';
@@ -29,9 +29,9 @@ import { awardMedals } from '../medals/medals';
 
 const WEEKS_CAUGHT_UP = 8;
 
-const insertWrap = prepared((db, row: Tables['wraps']) => db.insertInto('wraps').values(row));
+const insertWrap = prepared((db, row: Param<Tables['wraps']>) => db.insertInto('wraps').values(row));
 
-const selectLastWrap = prepared((db, userId: string) =>
+const selectLastWrap = prepared((db, userId: Param<string>) =>
   db.selectFrom('wraps').select('monday').where('userId', '=', userId).orderBy('monday', 'desc').limit(1),
 );
 

@@ -43,37 +43,23 @@ export function createPool(connectionString: string, log: Log, changes: pg.PoolC
 }
 
 type Answer = Promise<pg.QueryResult>;
-type Statement = (client: pg.PoolClient) => Answer;
 
 const nameOf = perStatement((_, index) => `s${index}`);
 
 /** It is named, so that each connection parses and plans it once. */
-function statementOf(text: string, values: unknown[]): Statement {
-  return (client) =>
-    new Promise((resolve, reject) => {
-      // Given a config object instead, `pg` would copy it, slowly.
-      const query = new pg.Query(text, values, (error, result) => (error ? reject(error) : resolve(result)));
-      client.query(Object.assign(query, { name: values.length > 0 ? nameOf(text) : undefined }));
-    });
-}
-
-/** Statements that are started together leave in one packet, since sending costs more than answering. */
-function send(client: pg.PoolClient, statement: Statement): Answer {
-  const { stream } = client.connection;
-  stream.cork();
-  process.nextTick(() => stream.uncork());
-  return statement(client);
+function statementOf(text: string, values: unknown[]): pg.QueryConfig {
+  return { text, values, name: values.length > 0 ? nameOf(text) : undefined };
 }
 
 /** The reads of one turn of the event loop, whoever they are for, share a connection. */
-function readingTogether(pool: pg.Pool): (read: Statement) => Answer {
-  let batch: { reads: Statement[]; answers: Promise<Answer[]> } | undefined;
+function readingTogether(pool: pg.Pool): (read: pg.QueryConfig) => Answer {
+  let batch: { reads: pg.QueryConfig[]; answers: Promise<Answer[]> } | undefined;
 
-  const sendAll = async (reads: Statement[]): Promise<Answer[]> => {
+  const sendAll = async (reads: pg.QueryConfig[]): Promise<Answer[]> => {
     await nextTurn();
     batch = undefined;
     const client = await pool.connect();
-    const answers = reads.map((read) => send(client, read));
+    const answers = reads.map((read) => client.query(read));
     void Promise.allSettled(answers).then(() => client.release());
     return answers;
   };
@@ -92,14 +78,11 @@ export function postgresDialect(pool: pg.Pool): Dialect {
   // A transaction or a write takes a connection of its own at its first statement.
   const connect = async (): Promise<PostgresPoolClient> => {
     let own: pg.PoolClient | undefined;
-    const query = async (text: string, values: unknown[]): Promise<Partial<pg.QueryResult>> => {
+    const query = async (text: string, values: unknown[]): Answer => {
       const statement = statementOf(text, values);
       if (!own && text.startsWith('select')) return readTogether(statement);
-      const answer = send((own ??= await pool.connect()), statement);
-      if (text !== 'begin') return answer;
-      // BEGIN leaves with the next statement. It fails only with its connection, and then so does that one.
-      answer.catch(() => undefined);
-      return {};
+      own ??= await pool.connect();
+      return own.query(statement);
     };
     return { query: query as never, release: () => own?.release() };
   };

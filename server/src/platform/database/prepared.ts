@@ -1,49 +1,76 @@
-import type { CompiledQuery, DatabaseConnection } from 'kysely';
+import { isDeepStrictEqual } from 'node:util';
+import { type CompiledQuery, type Expression, sql } from 'kysely';
+import { execute } from './lock-then-read';
 import type { Db } from './tables';
 
-/** Stands in for an argument while its query is built. */
-class Slot {
-  constructor(readonly path: readonly string[]) {}
+type Value = string | number | null;
 
-  valueIn(args: unknown): unknown {
-    let value = args;
-    for (const key of this.path) value = (value as Record<string, unknown>)[key];
-    return value;
-  }
-}
+/** What a prepared query is built from: its arguments, with an SQL placeholder in place of each value. */
+export type Param<Args> = [Args] extends [Value]
+  ? Expression<Args>
+  : { [Key in keyof Args]: Param<Args[Key]> };
 
-function slotsFor(value: unknown, path: readonly string[] = []): unknown {
-  if (typeof value !== 'object' || value === null) return new Slot(path);
-  const slots = Object.entries(value).map(([key, part]) => [key, slotsFor(part, [...path, key])] as const);
-  return Array.isArray(value) ? slots.map(([, slot]) => slot) : Object.fromEntries(slots);
-}
+type Field = Expression<Value> | Expression<Value>[];
+type AnyParam = Field | Record<string, Field> | Record<string, Field>[];
 
-const connections = new WeakMap<Db, Promise<DatabaseConnection>>();
+type ArgsOf<Params> =
+  Params extends Expression<infer Arg> ? Arg : { [Key in keyof Params]: ArgsOf<Params[Key]> };
 
-/** Kysely would hold each statement of a transaction back until the one before it is answered. */
-function connectionOf(transaction: Db): Promise<DatabaseConnection> {
-  const connection =
-    connections.get(transaction) ?? transaction.getExecutor().provideConnection(async (own) => own);
-  connections.set(transaction, connection);
-  return connection;
+class Placeholder {
+  constructor(readonly index: number) {}
 }
 
 /**
- * For the busiest queries, which cost more to build than to run. `build` runs once, or once for each length if
- * the argument is a list. It gets stand-ins, which it must hand to Kysely unread, and every call must pass the
- * same fields. Within a transaction, those that are started together share one round trip, and run in order.
+ * Collects the values, and returns the shape of the arguments: their fields, their lengths, and which values are
+ * null or empty, since the types cannot stop a query from branching on that.
  */
-export function prepared<Args, Row>(
-  build: (db: Db, args: Args) => { compile(db: Db): CompiledQuery<Row> },
-): (db: Db, args: Args) => Promise<Row[]> {
+function flatten(args: unknown, values: unknown[]): string {
+  if (typeof args !== 'object' || args === null) {
+    values.push(args);
+    return args ? '?' : String(args);
+  }
+  let shape = '';
+  for (const [key, part] of Object.entries(args)) shape += `${key}(${flatten(part, values)})`;
+  return shape;
+}
+
+/** Numbered in the order of `flatten`. */
+function placeholdersFor(args: unknown, counter = { next: 0 }): unknown {
+  if (typeof args !== 'object' || args === null) return sql.val(new Placeholder(counter.next++));
+  if (Array.isArray(args)) return args.map((part) => placeholdersFor(part, counter));
+  return Object.fromEntries(Object.entries(args).map(([key, part]) => [key, placeholdersFor(part, counter)]));
+}
+
+function bind<Row>(query: CompiledQuery<Row>, values: unknown[]): CompiledQuery<Row> {
+  const parameters = query.parameters.map((each) =>
+    each instanceof Placeholder ? values[each.index] : each,
+  );
+  return { ...query, parameters };
+}
+
+/**
+ * For the busiest queries, which cost more to build than to run. `build` gets placeholders, which it can only hand
+ * to Kysely. The first call of each shape also builds the query from its real values, and throws if the two differ.
+ */
+export function prepared<Params extends AnyParam, Row>(
+  build: (db: Db, params: Params) => { compile(db: Db): CompiledQuery<Row> },
+): (db: Db, args: ArgsOf<Params>) => Promise<Row[]> {
   const queries = new Map<string, CompiledQuery<Row>>();
+
+  const compile = (db: Db, args: unknown, values: unknown[]): CompiledQuery<Row> => {
+    const query = build(db, placeholdersFor(args) as Params).compile(db);
+    const plain = build(db, args as Params).compile(db);
+    if (query.sql !== plain.sql || !isDeepStrictEqual(bind(query, values).parameters, plain.parameters))
+      throw new Error(`A prepared query may only hand its arguments to Kysely, not read them: ${query.sql}`);
+    return query;
+  };
+
   return async (db, args) => {
-    const shape = `${db.getExecutor().adapter.constructor.name} ${Array.isArray(args) ? args.length : ''}`;
-    const query = queries.get(shape) ?? build(db, slotsFor(args) as Args).compile(db);
-    queries.set(shape, query);
-    const parameters = query.parameters.map((each) => (each instanceof Slot ? each.valueIn(args) : each));
-    const runner = db.isTransaction ? await connectionOf(db) : db;
-    return (await runner.executeQuery<Row>({ ...query, parameters })).rows;
+    const values: unknown[] = [];
+    const shape = db.getExecutor().adapter.constructor.name + flatten(args, values);
+    let query = queries.get(shape);
+    if (!query) queries.set(shape, (query = compile(db, args, values)));
+    return (await execute(db, bind(query, values))).rows;
   };
 }
 
