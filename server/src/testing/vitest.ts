@@ -9,7 +9,7 @@ export const MONDAY_NOON = '2027-01-04T12:00:00Z';
 
 /**
  * A test's options, for races, sockets, jobs and photos: on PostgreSQL its requests go to two servers in turn,
- * which share a bucket. Other tests get one server and a folder of photos, which take half the time.
+ * which share a bucket. Other tests get one server and a folder of photos, which is quicker.
  */
 export const TWO_SERVERS = { tags: 'two-servers' };
 
