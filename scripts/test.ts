@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { ensureChromium } from './lib/chromium';
 import { MOBILE_DIR } from './lib/paths';
-import { expoExport, run, runScript, say } from './lib/run';
+import { expoExport, run, runScript, say, writeRouteTypes } from './lib/run';
 import { chosenSteps } from './lib/steps';
 
 // The server's own tests cover PostgreSQL, and a SQLite file is quicker to set up for the app's.
@@ -14,12 +14,17 @@ const NATIVE_TSC = 'node_modules/typescript-native/bin/tsc';
 
 /** Quickest first. They run one at a time, because each already uses every core. */
 const STEPS: Record<string, () => Promise<unknown>> = {
-  lint: () => run`eslint . --max-warnings 0`,
+  async lint() {
+    await writeRouteTypes();
+    await run`eslint . --max-warnings 0`;
+  },
 
-  types: () =>
-    Promise.all(
+  async types() {
+    await writeRouteTypes();
+    await Promise.all(
       ['core', 'server', 'mobile', '.'].map((project) => run`node ${NATIVE_TSC} --project ${project}`),
-    ),
+    );
+  },
 
   server: () => run`vitest run --project !durability`,
 
@@ -38,7 +43,8 @@ const STEPS: Record<string, () => Promise<unknown>> = {
       '--output-dir',
       folder,
     ];
-    await expoExport(args).finally(() => rm(folder, { recursive: true, force: true }));
+    const env = { EXPO_OVERRIDE_METRO_CONFIG: join(import.meta.dirname, 'bundle-check', 'metro.config.cjs') };
+    await expoExport(args, env).finally(() => rm(folder, { recursive: true, force: true }));
   },
 
   build: () => run`tsx scripts/build.ts`,

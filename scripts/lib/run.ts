@@ -16,6 +16,11 @@ export async function expoExport(args: string[], env: NodeJS.ProcessEnv = {}): P
   });
 }
 
+/** Writes `mobile/.expo/types`, without which tsc takes any text for a route's path. */
+export async function writeRouteTypes(): Promise<void> {
+  await run({ cwd: MOBILE_DIR, env: EXPO_ENV })`expo customize tsconfig.json`;
+}
+
 export function say(line: string): void {
   process.stdout.write(`${line}\n`);
 }
