@@ -2,6 +2,9 @@ import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { LAUNCH_OPTIONS } from './e2e/support/browser';
 
+// A page is gone before optimised code would repay its compiling.
+const SHORT_LIVED_PAGES = '--js-flags=--no-maglev --no-turbofan --min-semi-space-size=32';
+
 export default defineConfig({
   testDir: 'e2e',
   testMatch: '*.spec.ts',
@@ -11,7 +14,11 @@ export default defineConfig({
   workers: Math.max(2, Math.floor(availableParallelism() / 2)),
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
-  timeout: 90_000,
+  timeout: 180_000,
   expect: { timeout: 15_000 },
-  use: { launchOptions: LAUNCH_OPTIONS, actionTimeout: 15_000, screenshot: 'only-on-failure' },
+  use: {
+    launchOptions: { ...LAUNCH_OPTIONS, args: [...LAUNCH_OPTIONS.args, SHORT_LIVED_PAGES] },
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+  },
 });

@@ -3,7 +3,8 @@ import { appPaths } from '@fitness/core';
 import type { Page } from '@playwright/test';
 import { formGroup } from '../server/src/testing/groups';
 import { expect, test } from './support';
-import { button, checkInByPhone } from './support/check-in';
+import { checkInByPhone, leaveResult } from './support/check-in';
+import { button, leaderboardRows, tab, tap } from './support/screen';
 import { faultsOn } from './support/tour/faults';
 import { fillAccount } from './support/tour/full-account';
 import * as tour from './support/tour/stops';
@@ -23,8 +24,6 @@ function pathsOf(routeFile: string): RegExp {
   return new RegExp(`^/${path}$`);
 }
 
-const STILL = { reducedMotion: 'reduce' } as const;
-
 test('every screen is accessible in light and dark, and fits 360 points', async ({ server, openPhone }) => {
   test.slow();
   const account = await fillAccount(server);
@@ -38,7 +37,7 @@ test('every screen is accessible in light and dark, and fits 360 points', async 
   ] as const) {
     // Demo sign-in asks for no code, and turning it off ends its sessions.
     if (!person) await server.restart({ DEMO_SIGN_IN: '0' });
-    const phone = await openPhone({ person, width: 360, timezone: tour.PHONE_ZONE, context: STILL });
+    const phone = await openPhone({ person, width: 360, timezone: tour.PHONE_ZONE });
     await phone.getByRole('button').first().waitFor();
     for (const stop of stops) {
       await test.step(stop.name, async () => {
@@ -89,17 +88,16 @@ for (const [reducedMotion, expected] of [
       shows: 'Sam',
     });
     await sam.checkIn();
-    await expect(phone.getByTestId('table').getByRole('button').first()).toHaveAccessibleName(/^1st, Sam/);
-    await button(phone, 'How this is scored').click();
-    await button(phone, 'Close').click();
+    await expect(leaderboardRows(phone).first()).toHaveAccessibleName(/^1st, Sam/);
+    await tap(phone, 'How this is scored', 'Close');
 
     await tour.reach(phone, { name: 'Home', steps: ['/'], shows: 'This week' });
     await checkInByPhone(phone);
     await expect.poll(async () => (await maya.call('getHome')).week.sessions).toBe(1);
-    await button(phone, 'Done').click();
+    await leaveResult(phone);
 
     await phone.route('**/api/v1/offers', () => undefined);
-    await phone.getByRole('tab', { name: 'Rewards' }).click();
+    await tab(phone, 'Rewards').click();
     await phone.getByRole('progressbar', { name: 'Loading' }).click();
 
     const noted = () =>

@@ -1,108 +1,140 @@
 import { HOUR_MS, SECOND_MS } from '@fitness/core';
-import type { Page } from '@playwright/test';
-import type { Person, TestServer } from '../server/src/testing';
 import { expect, test } from './support';
+import { checkInByPhone, checkInsOf, leaveResult, takePhoto } from './support/check-in';
+import { goOffline, goOnline, queuedWriteCount, untilStored } from './support/device';
+import { button, loadedWidth, streakButton, tab, tap, weekScore } from './support/screen';
+import { signUpWithRoutine } from './support/training';
 
-const MONDAY = { from: '2027-01-04', to: '2027-01-04' };
-
-const streak = (phone: Page) => phone.getByRole('button', { name: /^Streak:/ });
-const bar = (phone: Page, name: RegExp) => phone.getByRole('button', { name });
-
-async function user(server: TestServer): Promise<Person> {
-  const person = await server.signIn();
-  await person.saveRoutine();
-  await person.savePlace();
-  return person;
-}
-
-async function untilCached(phone: Page, person: Person): Promise<void> {
-  await expect(streak(phone)).toBeVisible();
-  await phone.waitForFunction((id) => {
-    const cache = localStorage.getItem(`cache:${id}`) ?? '';
-    return ['getHome', 'getMe', 'listPlaces'].every((route) => cache.includes(route));
-  }, person.id);
-}
-
-async function checkIn(phone: Page): Promise<void> {
-  await phone.getByRole('button', { name: /^Check in/ }).click();
-  await phone.getByRole('button', { name: /Take.*photo/ }).click();
-  await phone.getByRole('button', { name: 'Submit' }).click();
-  await phone.getByRole('button', { name: 'Done' }).click();
-}
-
-test('a slow server shows that it is loading, and is asked once more', async ({ server, openPhone }) => {
-  let requests = 0;
-  const phone = await openPhone({
-    person: await user(server),
-    prepare: (page) =>
-      page.route('**/api/v1/home', (route) => (++requests === 1 ? undefined : route.continue())),
-  });
-  await expect(phone.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
-  await expect(streak(phone)).toBeVisible({ timeout: 30_000 });
-  expect(requests).toBe(2);
-});
-
-test('with the server down the app opens from its cache, and a check-in arrives later', async ({
-  server,
-  openPhone,
-}) => {
-  const person = await user(server);
+test('the installed app works without a connection or a server', async ({ server, openPhone }) => {
+  server.clock.set('2027-01-04T23:30:00Z');
+  const person = await signUpWithRoutine(server);
   const phone = await openPhone({ person, installed: true });
-  await untilCached(phone, person);
-  await server.halt();
-  await phone.reload();
-  await expect(streak(phone)).toBeVisible();
-  await expect(phone.getByText('No answer from the server')).toBeVisible();
+  await expect(weekScore(phone)).toHaveText('0/3');
+  for (const route of ['getHome', 'getMe', 'listPlaces']) await untilStored(phone, route);
 
-  await checkIn(phone);
-  await bar(phone, /Check-in not sent yet, 5 h 5\d min left/).click();
-  await expect(phone.getByRole('dialog').getByText('cannot be reached')).toBeVisible();
+  await test.step('offline, a double tap on Submit queues one check-in', async () => {
+    await goOffline(phone);
+    await takePhoto(phone);
+    await expect(button(phone, 'Submit')).toBeEnabled();
+    await button(phone, 'Submit').evaluate((submit: HTMLElement) => [submit.click(), submit.click()]);
+    await expect(phone.getByText('Saved on this device')).toBeVisible();
+    await expect(phone.getByRole('heading', { name: 'Waiting to send' })).toBeVisible();
+    await leaveResult(phone);
+    expect(await queuedWriteCount(phone)).toBe(1);
+  });
 
-  await server.restart();
-  await expect(phone.getByRole('dialog')).toBeHidden();
-  await expect(phone.getByText('No answer from the server')).toBeHidden();
-  expect((await person.call('listCheckIns', { query: MONDAY })).checkIns).toHaveLength(1);
-  await phone.waitForFunction(() => !Object.keys(localStorage).some((key) => key.startsWith('outbox:')));
+  await test.step('acceptance 11: it survives a restart, shows once and counts for its capture day', async () => {
+    server.clock.advance(2 * HOUR_MS);
+    await phone.clock.setSystemTime(Date.now() + 2 * HOUR_MS);
+    await phone.reload();
+    await expect(weekScore(phone)).toHaveText('1/3');
+    await tab(phone, 'Calendar').click();
+    await phone.getByRole('radio', { name: 'Monday 4 January, done' }).click();
+    const card = phone.getByRole('article');
+    await expect(card).toContainText('Waiting to send');
+    await expect.poll(() => loadedWidth(card.locator('img'))).toBeGreaterThan(0);
+    expect(await checkInsOf(person)).toEqual([]);
+
+    await goOnline(phone);
+    await expect(card).not.toContainText('Waiting to send');
+    await expect(card).toHaveCount(1);
+    await expect
+      .poll(() => checkInsOf(person))
+      .toMatchObject([{ verdict: 'counted', date: '2027-01-04', sentLate: true }]);
+  });
+
+  await test.step('with the server down the app opens from its cache, at any address', async () => {
+    await server.halt();
+    const failedFiles: string[] = [];
+    phone.on('requestfailed', (request) => {
+      if (!['fetch', 'xhr'].includes(request.resourceType())) failedFiles.push(request.url());
+    });
+    expect((await phone.goto('/calendar'))?.fromServiceWorker()).toBe(true);
+    await tab(phone, 'Home').click();
+    await expect(streakButton(phone)).toBeVisible();
+    await expect(phone.getByText('No answer from the server')).toBeVisible();
+    expect(failedFiles).toEqual([]);
+  });
+
+  await test.step('a check-in made meanwhile arrives when the server is back', async () => {
+    await checkInByPhone(phone);
+    await leaveResult(phone);
+    await tap(phone, /Check-in not sent yet, 5 h 5\d min left/);
+    await expect(phone.getByRole('dialog').getByText('cannot be reached')).toBeVisible();
+
+    await server.restart();
+    await phone.clock.fastForward(5 * SECOND_MS);
+    await expect(phone.getByRole('dialog')).toBeHidden();
+    await expect(phone.getByText('No answer from the server')).toBeHidden();
+    expect(await checkInsOf(person)).toHaveLength(2);
+    await expect.poll(() => queuedWriteCount(phone)).toBe(0);
+  });
+
+  await test.step("the service worker leaves the server's own addresses alone", async () => {
+    for (const path of ['/api/v1/auth/methods', '/socket.io/?EIO=4', '/.well-known/assetlinks.json']) {
+      expect((await phone.goto(path))?.fromServiceWorker(), path).toBe(false);
+    }
+  });
 });
 
-test('a 401 leads to Welcome', async ({ server, openPhone }) => {
-  const person = await user(server);
-  const phone = await openPhone({ person });
-  await untilCached(phone, person);
-  await person.call('signOut');
-  await phone.reload();
-  await expect(phone.getByLabel('E-mail address')).toBeVisible();
-});
+test('a server that is slow or refuses is never mistaken for success', async ({ server, openPhone }) => {
+  const person = await signUpWithRoutine(server);
+  let homeRequests = 0;
+  let isSocketOpen = false;
+  const phone = await openPhone({
+    person,
+    async prepare(page) {
+      await page.clock.install();
+      await page.route('**/api/v1/home', (route) => (++homeRequests === 1 ? undefined : route.continue()));
+      // "40" is how Socket.IO accepts a connection.
+      page.on('websocket', (socket) =>
+        socket.on('framereceived', ({ payload }) => (isSocketOpen ||= String(payload).startsWith('40'))),
+      );
+    },
+  });
 
-test('a check-in refused after six hours says so until it is dismissed', async ({ server, openPhone }) => {
-  const person = await user(server);
-  const phone = await openPhone({ person });
-  await untilCached(phone, person);
-  await phone.context().setOffline(true);
-  await expect(phone.getByText('Offline. Changes will be sent later.')).toBeVisible();
-  await checkIn(phone);
-  await expect(bar(phone, /Check-in waiting to send, \d h/)).toBeVisible();
+  await test.step('a slow server shows that it is loading, and is asked once more', async () => {
+    await expect(phone.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+    // A socket that opened later would fetch everything again.
+    await expect.poll(() => isSocketOpen && homeRequests).toBe(1);
+    await phone.clock.fastForward(10 * SECOND_MS);
+    await expect(streakButton(phone)).toBeVisible();
+    expect(homeRequests).toBe(2);
+  });
 
-  server.clock.advance(6.1 * HOUR_MS);
-  await phone.context().setOffline(false);
-  await expect(bar(phone, /Check-in not accepted/)).toBeVisible();
-  await phone.reload();
-  await bar(phone, /Check-in not accepted/).click();
-  await expect(phone.getByText('more than six hours old')).toBeVisible();
-  await phone.getByRole('button', { name: 'Dismiss' }).click();
-  await expect(bar(phone, /Check-in not accepted/)).toBeHidden();
-  expect((await person.call('listCheckIns', { query: MONDAY })).checkIns).toEqual([]);
-});
+  await test.step('a check-in refused after six hours says so until it is dismissed', async () => {
+    const refusal = button(phone, /Check-in not accepted/);
+    await untilStored(phone, 'listPlaces');
+    await goOffline(phone);
+    await expect(phone.getByText('Offline. Changes will be sent later.')).toBeVisible();
+    await checkInByPhone(phone);
+    await leaveResult(phone);
+    await expect(button(phone, /Check-in waiting to send, \d h/)).toBeVisible();
 
-test('the bar waits before it shows a check-in that is being sent', async ({ server, openPhone }) => {
-  const phone = await openPhone({ person: await user(server) });
-  await phone.route('**/api/v1/checkins/photo', () => undefined);
-  await phone.getByRole('button', { name: /^Check in/ }).click();
-  await phone.getByRole('button', { name: 'Take photo' }).click();
-  const submit = phone.getByRole('button', { name: 'Submit' });
-  await expect(submit).toBeEnabled();
-  const submittedAtMs = Date.now();
-  await submit.click();
-  await phone.getByText('Check-in waiting to send').waitFor({ state: 'attached' });
-  expect(Date.now() - submittedAtMs).toBeGreaterThan(2 * SECOND_MS);
+    server.clock.advance(6.1 * HOUR_MS);
+    await goOnline(phone);
+    await expect(refusal).toBeVisible();
+    await phone.reload();
+    await refusal.click();
+    await expect(phone.getByText('more than six hours old')).toBeVisible();
+    await tap(phone, /^Dismiss/);
+    await expect(refusal).toBeHidden();
+    expect(await checkInsOf(person)).toEqual([]);
+  });
+
+  await test.step('the bar waits before it shows a check-in that is being sent', async () => {
+    await phone.route('**/api/v1/checkins/photo', () => undefined);
+    await takePhoto(phone);
+    await expect(button(phone, 'Submit')).toBeEnabled();
+    const submittedAtMs = Date.now();
+    await tap(phone, 'Submit');
+    await phone.getByText('Check-in waiting to send').waitFor({ state: 'attached' });
+    expect(Date.now() - submittedAtMs).toBeGreaterThan(2 * SECOND_MS);
+  });
+
+  await test.step('a 401 leads to Welcome', async () => {
+    await person.call('signOut');
+    await phone.goto('/');
+    await expect(phone.getByLabel('E-mail address')).toBeVisible();
+  });
 });

@@ -1,76 +1,87 @@
 import jsQR from 'jsqr';
 import sharp from 'sharp';
 import { expect, test } from './support';
-import { button } from './support/check-in';
-import { startSigningUp } from './support/sign-up';
+import { CLIPBOARD, clipboardOf, goTo } from './support/device';
+import {
+  CHAT_URL,
+  button,
+  composer,
+  dismissToasts,
+  tab,
+  takeInviteLink,
+  tap,
+  weekScore,
+} from './support/screen';
+import { signOut, signUpAsInvited } from './support/sign-up';
 import { signUpWithRoutine } from './support/training';
 
-const CHAT_URL = /\/chat\/[\w-]+$/;
+async function readQrCode(file: string) {
+  const { data, info } = await sharp(file).ensureAlpha().raw().toBuffer({ resolveWithObject: true });
+  return jsQR(new Uint8ClampedArray(data), info.width, info.height)?.data;
+}
 
-test('acceptance 5: an invite survives sign-up and a restart, pairs two people and works once', async ({
-  openPhone,
-  server,
-}) => {
-  const maya = await openPhone({
-    person: await signUpWithRoutine(server),
-    permissions: ['clipboard-read', 'clipboard-write'],
-  });
-  await expect(maya.getByText('No partners yet')).toBeVisible();
-  await button(maya, 'Invite a partner').click();
-  const link = await maya.getByTestId('invite-link').innerText();
-  await button(maya, 'Share link').click();
-  await expect(maya.getByText('Link copied')).toBeVisible();
-  expect(await maya.evaluate('navigator.clipboard.readText()')).toContain(link);
-  const [download] = await Promise.all([
-    maya.waitForEvent('download'),
-    button(maya, 'Download QR code').click(),
-  ]);
-  const { data, info } = await sharp(await download.path())
-    .ensureAlpha()
-    .raw()
-    .toBuffer({ resolveWithObject: true });
-  expect(jsQR(new Uint8ClampedArray(data), info.width, info.height)?.data).toBe(link);
-  await button(maya, 'Close').last().click();
-
-  const ada = await openPhone({ path: link, colorScheme: 'dark', width: 360 });
-  await expect(ada.getByText('Maya Okafor invited you')).toBeVisible();
-  await button(ada, 'Accept invite').click();
-  await startSigningUp(ada, 'Ada');
-  await expect(ada.getByText('Step 2 of 4')).toBeVisible();
-  for (const name of ['Next', 'Next', 'Skip']) await button(ada, name).click();
-  await expect(ada).toHaveURL(CHAT_URL);
-  const chatUrl = ada.url();
-
-  await expect(maya.getByText('No partners yet')).toBeHidden();
-  await maya.getByLabel(/^Partners/).click();
-  await maya.getByRole('button', { name: /Ada.*0\/1 this week/ }).click();
-  await expect(maya).toHaveURL(chatUrl);
-
-  await ada.goto(link);
-  await expect(ada).toHaveURL(chatUrl);
-  await button(ada, 'Back').click();
-  await expect(ada.getByTestId('week-score')).toBeVisible();
-  for (const person of [undefined, await signUpWithRoutine(server)]) {
-    const latecomer = await openPhone({ person, path: link });
-    await expect(latecomer.getByText('Link no longer valid')).toBeVisible();
-  }
-});
-
-test('a pasted link pairs, and a check-in then badges the tab', async ({ openPhone, server }) => {
+test('an invite link pairs two people, once', async ({ openPhone, server }) => {
   const inviter = await signUpWithRoutine(server);
-  const { token } = await inviter.call('createInvite', { body: {} });
-  const phone = await openPhone({ person: await signUpWithRoutine(server), path: '/partners', width: 360 });
-  await button(phone, 'Paste an invite link').click();
-  await phone.getByLabel('Invite or group link').fill('hello');
-  await button(phone, 'Open invite').click();
-  await expect(phone.getByText('That is not an invite link.')).toBeVisible();
-  await phone.getByLabel('Invite or group link').fill(` Join me: ${server.url}/invite/${token}. `);
-  await button(phone, 'Open invite').click();
-  await button(phone, 'Accept invite').click();
-  await expect(phone).toHaveURL(CHAT_URL);
+  const maya = await openPhone({ person: inviter, permissions: CLIPBOARD });
 
-  await phone.goto('/partners');
-  await inviter.checkIn();
-  await expect(phone.getByLabel('Partners, 1 waiting')).toBeVisible();
-  await expect(phone.getByRole('button', { name: /Maya Okafor.*1\/3 this week.*1 new/ })).toBeVisible();
+  const link = await test.step('it is shared as text or as a QR code', async () => {
+    await expect(maya.getByText('No partners yet')).toBeVisible();
+    await tap(maya, 'Invite a partner', 'Share link');
+    await expect(maya.getByText('Link copied')).toBeVisible();
+    const [download] = await Promise.all([maya.waitForEvent('download'), tap(maya, 'Download QR code')]);
+    const shown = await takeInviteLink(maya);
+    expect(await clipboardOf(maya)).toContain(shown);
+    expect(await readQrCode(await download.path())).toBe(shown);
+    return shown;
+  });
+  const ada = await openPhone({ path: link, colorScheme: 'dark', width: 360 });
+
+  await test.step('acceptance 5: it survives sign-up and a restart, and both see the chat', async () => {
+    await expect(ada.getByText('Maya Okafor invited you')).toBeVisible();
+    await tap(ada, 'Accept invite');
+    await signUpAsInvited(ada, 'Ada');
+    await expect(ada).toHaveURL(CHAT_URL);
+
+    await expect(maya.getByText('No partners yet')).toBeHidden();
+    await tab(maya, 'Partners').click();
+    await dismissToasts(maya);
+    await tap(maya, /Ada.*0\/1 this week/);
+    await expect(maya).toHaveURL(ada.url());
+  });
+
+  await test.step('for whoever used it, it leads to the chat', async () => {
+    await ada.goto(link);
+    await expect(ada).toHaveURL(maya.url());
+    await tap(ada, 'Back');
+    await expect(weekScore(ada)).toBeVisible();
+  });
+  await maya.close();
+  const ben = await openPhone({ person: await signUpWithRoutine(server, 'Ben'), path: link });
+
+  await test.step('for anyone else it is no longer valid, signed out or in', async () => {
+    await signOut(ada);
+    await goTo(ada, link);
+    await expect(ada.getByText('Link no longer valid')).toBeVisible();
+    await expect(ben.getByText('Link no longer valid')).toBeVisible();
+  });
+
+  await test.step('a pasted link pairs', async () => {
+    const { token } = await inviter.call('createInvite', { body: {} });
+    await goTo(ben, '/partners');
+    await tap(ben, 'Paste an invite link');
+    await ben.getByLabel('Invite or group link').fill('hello');
+    await tap(ben, 'Open invite');
+    await expect(ben.getByText('That is not an invite link.')).toBeVisible();
+    await ben.getByLabel('Invite or group link').fill(` Join me: ${server.url}/invite/${token}. `);
+    await tap(ben, 'Open invite', 'Accept invite');
+    await expect(ben).toHaveURL(CHAT_URL);
+  });
+
+  await test.step('the new partner’s check-in badges the tab', async () => {
+    await goTo(ben, '/partners');
+    await expect(composer(ben)).toBeHidden();
+    await inviter.checkIn();
+    await expect(ben.getByLabel('Partners, 1 waiting')).toBeVisible();
+    await expect(button(ben, /Maya Okafor.*1\/3 this week.*1 new/)).toBeVisible();
+  });
 });

@@ -1,114 +1,108 @@
 import { appPaths } from '@fitness/core';
-import type { Locator, Page } from '@playwright/test';
-import type { Person } from '../server/src/testing';
-import { type TestGroup, formGroup, join, remove } from '../server/src/testing/groups';
+import { formGroup, join, remove } from '../server/src/testing/groups';
 import { pair } from '../server/src/testing/partners';
-import { expect, northOfGym, test as base } from './support';
-import { button, checkInByPhone } from './support/check-in';
-import { FIRST_MONDAY, goToDay, signUpWithRoutine, trainOn } from './support/training';
+import { expect, northOfGym, test } from './support';
+import { checkInByPhone, leaveResult } from './support/check-in';
+import { bringToFront, goOffline, goTo, untilStored } from './support/device';
+import { button, dismissToasts, leaderboardRows, photoButton, tab, tap } from './support/screen';
+import { goToDay, signUpWithRoutine, signUpWithoutPlace } from './support/training';
 
-const test = base.extend<{ crew: { maya: Person; sam: Person; group: TestGroup; path: string } }>({
-  async crew({ server }, provide) {
-    const maya = await signUpWithRoutine(server);
-    const sam = await server.signIn({ displayName: 'Sam Reyes' });
-    await sam.saveRoutine();
-    const group = await formGroup(maya);
-    await provide({ maya, sam, group, path: appPaths.leaderboard(group.chatId, '2027-W01') });
-  },
-});
-
-const rowsOn = (phone: Page): Locator => phone.getByTestId('table').getByRole('button');
-const tab = (phone: Page, name: string): Locator => phone.getByRole('tab', { name });
-
-test('acceptance 9: B joins with the code, checks in twice and ranks first with 2', async ({
-  openPhone,
-  server,
-  crew: { maya, sam, group, path },
-}) => {
+test('a table follows its week live, until it is final', async ({ openPhone, server }) => {
+  const maya = await signUpWithRoutine(server);
+  const sam = await signUpWithoutPlace(server, 'Sam Reyes');
+  const group = await formGroup(maya);
+  const path = appPaths.leaderboard(group.chatId, '2027-W01');
   await maya.checkIn();
   await pair(maya, sam);
-  const watcher = await openPhone({ person: maya, path });
-  await expect(rowsOn(watcher)).toHaveCount(1);
+  const hers = await openPhone({ person: maya, path });
+  const his = await openPhone({ person: sam, path: '/partners' });
+  const [herRows, hisRows] = [leaderboardRows(hers), leaderboardRows(his)];
 
-  const phone = await openPhone({ person: sam, path: '/partners' });
-  await button(phone, 'Join group').click();
-  await phone.getByRole('textbox', { name: 'Group code' }).fill(group.code.toLowerCase());
-  await button(phone, 'Join').click();
-  await expect(rowsOn(watcher).nth(1)).toHaveAccessibleName(/^No rank, Sam Reyes, 0 check-ins/);
+  await test.step('acceptance 9: a newcomer joins with the code, checks in twice and ranks first with 2', async () => {
+    await expect(herRows).toHaveCount(1);
+    await tap(his, 'Join group');
+    await his.getByRole('textbox', { name: 'Group code' }).fill(group.code.toLowerCase());
+    await tap(his, 'Join');
+    await expect(herRows.nth(1)).toHaveAccessibleName(/^No rank, Sam Reyes, 0 check-ins/);
 
-  await phone.goto('/');
-  await checkInByPhone(phone);
-  await expect(rowsOn(watcher).nth(1)).toContainText('Tied on 1: you got there first');
-  // The open table shows the check-in, so no banner announces it for this chat or for the pair's.
-  expect(await watcher.getByText('Sam Reyes checked in').count()).toBe(0);
-  goToDay(server, '2027-01-05');
-  await phone.goto('/');
-  await expect(phone.getByRole('img', { name: /Tuesday 5 January, today/ })).toBeVisible();
-  await checkInByPhone(phone);
-  await expect(rowsOn(watcher).first()).toHaveAccessibleName(/^1st, Sam Reyes, 2 check-ins/);
-  await expect(rowsOn(watcher).nth(1)).toContainText('2 more takes 1st');
-  await expect(watcher.getByText('3 of 6')).toBeVisible();
+    await tap(his, 'Back');
+    await tab(his, 'Home').click();
+    await checkInByPhone(his);
+    await expect(herRows.nth(1)).toContainText('Tied on 1: you got there first');
+    // The open table shows the check-in, so no banner announces it for this chat or for the pair's.
+    expect(await hers.getByText('Sam Reyes checked in').count()).toBe(0);
+    await leaveResult(his);
+    goToDay(server, '2027-01-05');
+    await bringToFront(his);
+    await expect(his.getByRole('img', { name: /Tuesday 5 January, today/ })).toBeVisible();
+    await checkInByPhone(his);
+    await expect(herRows.first()).toHaveAccessibleName(/^1st, Sam Reyes, 2 check-ins/);
+    await expect(herRows.nth(1)).toContainText('2 more takes 1st');
+    await expect(hers.getByText('3 of 6')).toBeVisible();
+  });
 
-  await phone.goto(appPaths.chat(group.chatId));
-  await tab(phone, 'Leaderboard').click();
-  await expect(rowsOn(phone).first()).toHaveAccessibleName(/^1st, Sam Reyes, 2 check-ins/);
-  await rowsOn(phone).nth(1).click();
-  await expect(phone.getByRole('dialog')).toContainText('1 counted check-in is private');
-  await button(watcher, '1st place: Sam Reyes').click();
-  await expect(watcher.getByRole('dialog').getByRole('button', { name: /Open the photo/ })).toHaveCount(2);
+  await test.step('a row opens its photos, but not those from before I joined', async () => {
+    await goTo(his, path);
+    await expect(hisRows.first()).toHaveAccessibleName(/^1st, Sam Reyes, 2 check-ins/);
+    await hisRows.nth(1).click();
+    await expect(his.getByRole('dialog')).toContainText('1 counted check-in is private');
+    await tap(his, 'Close');
+    await tap(hers, '1st place: Sam Reyes');
+    await expect(photoButton(hers.getByRole('dialog'))).toHaveCount(2);
+    await hers.close();
+  });
+
+  await test.step('the week turns final on an open table', async () => {
+    server.clock.set('2027-01-11T01:00:00Z');
+    await bringToFront(his);
+    await expect(his.getByText('The table is final on Mon 11 Jan, 06:00')).toBeVisible();
+    await expect(button(his, 'Previous week')).toBeDisabled();
+
+    server.clock.set('2027-01-11T06:00:01Z');
+    await server.runJobs();
+    await expect(his.getByText('Final', { exact: true })).toBeVisible();
+    await dismissToasts(his);
+    await tap(his, 'Next week');
+    await expect(button(his, /^No rank, Sam Reyes.* 1 win/)).toBeVisible();
+    await expect(button(his, 'Next week')).toBeDisabled();
+  });
+
+  await test.step('the winner’s card links to that table, and a removed member is told', async () => {
+    await tab(his, 'Chat').click();
+    await tap(his, /You won the week.*See the final table/);
+    await expect(tab(his, 'Leaderboard')).toHaveAttribute('aria-selected', 'true');
+    await expect(hisRows.first()).toHaveAccessibleName(/^1st, Sam Reyes, 2 check-ins/);
+    await remove(maya, group, sam);
+    await expect(his.getByText('This chat is closed')).toBeVisible();
+  });
 });
 
-test('a week turns final on an open table, its winner card links to it, and a removed member is told', async ({
-  openPhone,
-  server,
-  crew: { maya, sam, group, path },
-}) => {
-  await join(sam, group);
-  await trainOn(server, maya, [FIRST_MONDAY, '2027-01-06']);
-  server.clock.set('2027-01-11T01:00:00Z');
-  const phone = await openPhone({ person: sam, path });
-  await expect(phone.getByText('The table is final on Mon 11 Jan, 06:00')).toBeVisible();
-  await expect(button(phone, 'Previous week')).toBeDisabled();
-
-  server.clock.set('2027-01-11T06:00:01Z');
-  await server.runJobs();
-  await expect(phone.getByText('Final', { exact: true })).toBeVisible();
-  await button(phone, 'Next week').click();
-  await expect(rowsOn(phone).first()).toHaveAccessibleName(/^No rank, Maya Okafor.* 1 win/);
-  await expect(button(phone, 'Next week')).toBeDisabled();
-
-  await tab(phone, 'Chat').click();
-  await phone.getByRole('button', { name: /Maya Okafor won the week.*See the final table/ }).click();
-  await expect(tab(phone, 'Leaderboard')).toHaveAttribute('aria-selected', 'true');
-  await expect(rowsOn(phone).first()).toHaveAccessibleName(/^1st, Maya Okafor, 2 check-ins/);
-
-  await remove(maya, group, sam);
-  await expect(phone.getByText('This chat is closed')).toBeVisible();
-});
-
-test('my row stays in view and explains itself, and offline the last table shows with its time', async ({
-  openPhone,
-  server,
-  crew: { maya, group, path },
-}) => {
-  for (let count = 0; count < 6; count++) {
-    const rival = await server.signIn();
-    await rival.saveRoutine();
+test('a long table keeps my row in view, and opens offline', async ({ openPhone, server }) => {
+  const maya = await signUpWithRoutine(server);
+  const group = await formGroup(maya);
+  for (let count = 1; count <= 6; count++) {
+    const rival = await signUpWithoutPlace(server, `Rival ${count}`);
     await join(rival, group);
     await rival.checkIn();
   }
   await maya.checkIn(northOfGym(1000));
+  const path = appPaths.leaderboard(group.chatId, '2027-W01');
   const phone = await openPhone({ person: maya, path, installed: true });
-  await expect(phone.getByTestId('pinned-row')).toContainText('1 check-in takes 7th');
-  await expect(rowsOn(phone).last()).toContainText('did not score. Outside every saved place');
-  await phone.getByTestId('table').evaluate((table) => table.scrollIntoView({ block: 'end' }));
-  await expect(phone.getByTestId('pinned-row')).toHaveCount(0);
 
-  await phone.waitForFunction(() => Object.values(localStorage).join().includes('lostTieBy'));
-  await phone.context().setOffline(true);
-  await phone.reload();
-  await expect(phone.getByText(/This table is from Mon 4 Jan, 10:0\d/)).toBeVisible();
-  await expect(rowsOn(phone)).toHaveCount(7);
-  await button(phone, 'How this is scored').click();
-  await expect(phone.getByRole('dialog')).toContainText('One point a day');
+  await test.step('my row is pinned until it scrolls into view, and explains itself', async () => {
+    await expect(phone.getByTestId('pinned-row')).toContainText('1 check-in takes 7th');
+    await expect(leaderboardRows(phone).last()).toContainText('did not score. Outside every saved place');
+    await phone.getByTestId('table').evaluate((table) => table.scrollIntoView({ block: 'end' }));
+    await expect(phone.getByTestId('pinned-row')).toHaveCount(0);
+  });
+
+  await test.step('offline, the last table shows with its time and its rules', async () => {
+    await untilStored(phone, 'lostTieBy');
+    await goOffline(phone);
+    await phone.reload();
+    await expect(phone.getByText(/This table is from Mon 4 Jan, 10:0\d/)).toBeVisible();
+    await expect(leaderboardRows(phone)).toHaveCount(7);
+    await tap(phone, 'How this is scored');
+    await expect(phone.getByRole('dialog')).toContainText('One point a day');
+  });
 });

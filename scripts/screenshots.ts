@@ -6,9 +6,10 @@ import { type Browser, type Locator, type Page, chromium } from '@playwright/tes
 import sharp from 'sharp';
 import { webFolder } from '../bench/web-app';
 import { LAUNCH_OPTIONS } from '../e2e/support/browser';
-import { button, takePhoto } from '../e2e/support/check-in';
+import { takePhoto } from '../e2e/support/check-in';
 import { TickingClock } from '../e2e/support/clock';
 import { launchPhone, moveTo } from '../e2e/support/phone';
+import { button } from '../e2e/support/screen';
 import { TestServer, northOfGym } from '../server/src/testing';
 import { Chance, inTurn } from './demo/chance';
 import { makeDemo } from './demo/folder';
@@ -121,7 +122,7 @@ async function photograph(browser: Browser, server: TestServer): Promise<void> {
 async function launchWithCamera(folder: string): Promise<Browser> {
   const footage = join(folder, 'camera.mjpeg');
   await writeFile(footage, inTurn(await drawPhotos('weights', new Chance(1)), 2));
-  const args = [...(LAUNCH_OPTIONS.args ?? []), `--use-file-for-fake-video-capture=${footage}`];
+  const args = [...LAUNCH_OPTIONS.args, `--use-file-for-fake-video-capture=${footage}`];
   return chromium.launch({ ...LAUNCH_OPTIONS, args });
 }
 

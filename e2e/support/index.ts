@@ -43,6 +43,8 @@ export const test = base.extend<Fixtures>({
     await provide((options = {}) =>
       launchPhone(browser, server.url, {
         ...options,
+        // Without a graphics card, every frame of an animation is drawn by the processor.
+        context: { reducedMotion: 'reduce', ...options.context },
         prepare(phone) {
           contexts.push(phone.context());
           phone.context().on('weberror', (event) => errors.push(event.error()));

@@ -43,6 +43,19 @@ function storageOf(origin: string, { token, id }: Person): BrowserContextOptions
   return { cookies: [], origins: [{ origin, localStorage: [session] }] };
 }
 
+/** Runs in the page. Chromium's fake camera opens whatever the permission says. */
+function obeyCameraPermission(): void {
+  const { mediaDevices, permissions } = navigator;
+  // The blank page that a tab starts on has no camera.
+  if (!mediaDevices) return;
+  const openCamera = mediaDevices.getUserMedia.bind(mediaDevices);
+  mediaDevices.getUserMedia = async (constraints) => {
+    const { state } = await permissions.query({ name: 'camera' });
+    if (state !== 'granted') throw new DOMException('Permission denied', 'NotAllowedError');
+    return openCamera(constraints);
+  };
+}
+
 /** Opens the web app in a browser profile of its own, shaped like a phone. */
 export async function launchPhone(browser: Browser, serverUrl: string, options: PhoneOptions): Promise<Page> {
   const { person, path = '/', location = GYM, installed } = options;
@@ -59,6 +72,9 @@ export async function launchPhone(browser: Browser, serverUrl: string, options: 
     storageState: person && storageOf(serverUrl, person),
     ...options.context,
   });
+  await context.addInitScript(obeyCameraPermission);
+  // The headless shell does not report every change there. Without it NetInfo hears `online`, as in Safari.
+  await context.addInitScript('delete Navigator.prototype.connection');
   const phone = await context.newPage();
   await moveTo(phone, location);
   await options.prepare?.(phone);

@@ -7,10 +7,16 @@ type Server = TestServer<TickingClock>;
 /** The day on which a test's clock starts. */
 export const FIRST_MONDAY = '2027-01-04';
 
-/** Trains on Monday, Wednesday and Friday, at one saved place. */
-export async function signUpWithRoutine(server: Server): Promise<Person> {
-  const person = await server.signIn({ displayName: 'Maya Okafor' });
+/** Trains on Monday, Wednesday and Friday, anywhere. */
+export async function signUpWithoutPlace(server: Server, displayName: string): Promise<Person> {
+  const person = await server.signIn({ displayName });
   await person.saveRoutine();
+  return person;
+}
+
+/** Trains on the same days, at one saved place. */
+export async function signUpWithRoutine(server: Server, displayName = 'Maya Okafor'): Promise<Person> {
+  const person = await signUpWithoutPlace(server, displayName);
   await person.savePlace();
   return person;
 }

@@ -1,17 +1,23 @@
-import { AxeBuilder } from '@axe-core/playwright';
+import { readFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
 import type { Page } from '@playwright/test';
+import type Axe from 'axe-core';
 
+declare const axe: typeof Axe;
+
+const AXE_SCRIPT = createRequire(import.meta.url).resolve('axe-core/axe.min.js');
 const MIN_TARGET = 44;
 
-/** Sending axe's source takes longer than running it, so a page that has it is sent nothing new. */
-async function axeFor(page: Page): Promise<AxeBuilder> {
-  const axeSource = (await page.evaluate(() => 'axe' in window)) ? 'undefined' : undefined;
-  // Legacy mode spares opening a second page for each run, and the app has no frames.
-  return new AxeBuilder({ page, axeSource }).setLegacyMode().options({ resultTypes: ['violations'] });
-}
-
-async function seriousViolations(axe: AxeBuilder): Promise<string[]> {
-  const { violations } = await axe.analyze();
+/** Runs in the page, since sending axe's whole report out of it is slow. */
+async function seriousViolations(options: Axe.RunOptions): Promise<string[]> {
+  // After a change of scheme, colours that are set from code follow a frame later.
+  await new Promise(requestAnimationFrame);
+  const { violations } = await axe.run({
+    ...options,
+    resultTypes: ['violations'],
+    selectors: false,
+    preload: false,
+  });
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => `${id}: ${failureSummary} ${html}`));
@@ -45,13 +51,16 @@ function layoutFaults(minTarget: number): string[] {
 
 /** What is wrong with whatever the phone shows, in light and dark. It leaves the phone in the other scheme. */
 export async function faultsOn(page: Page): Promise<string[]> {
+  const { hasAxe, isDark } = await page.evaluate(() => ({
+    hasAxe: 'axe' in window,
+    isDark: matchMedia('(prefers-color-scheme: dark)').matches,
+  }));
+  // The app's content security policy would refuse a script tag.
+  if (!hasAxe) await page.evaluate(await readFile(AXE_SCRIPT, 'utf8'));
   const layout = await page.evaluate(layoutFaults, MIN_TARGET);
   // The rule on landmarks is slow, and never serious.
-  const inThisScheme = await seriousViolations((await axeFor(page)).disableRules('region'));
-  const isDark = await page.evaluate(() => matchMedia('(prefers-color-scheme: dark)').matches);
+  const inThisScheme = await page.evaluate(seriousViolations, { rules: { region: { enabled: false } } });
   await page.emulateMedia({ colorScheme: isDark ? 'light' : 'dark' });
-  // Colours that are set from code follow a frame later.
-  await page.evaluate(() => new Promise(requestAnimationFrame));
-  const inTheOther = await seriousViolations((await axeFor(page)).withRules('color-contrast'));
+  const inTheOther = await page.evaluate(seriousViolations, { runOnly: ['color-contrast'] });
   return [...layout, ...inThisScheme, ...inTheOther];
 }

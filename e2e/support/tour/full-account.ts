@@ -8,7 +8,7 @@ import { bookHoliday } from '../../../server/src/testing/holidays';
 import { react, say } from '../../../server/src/testing/messages';
 import { askToSkip, decide, pair } from '../../../server/src/testing/partners';
 import type { TickingClock } from '../clock';
-import { goToDay, trainOn } from '../training';
+import { goToDay, signUpWithoutPlace, trainOn } from '../training';
 
 type Server = TestServer<TickingClock>;
 
@@ -25,11 +25,7 @@ export interface FullAccount {
 const longest = (name: string): string => name.padEnd(LIMITS.nameCharacters, 'w');
 const [MY_NUMBER, THEIR_NUMBER] = ['+447400123456', '+447400654321'];
 
-async function signUp(server: Server, name: string): Promise<Person> {
-  const person = await server.signIn({ displayName: longest(name) });
-  await person.saveRoutine();
-  return person;
-}
+const signUp = (server: Server, name: string): Promise<Person> => signUpWithoutPlace(server, longest(name));
 
 /** Wednesday of the second week, with something on every screen and every name at its longest. */
 export async function fillAccount(server: Server): Promise<FullAccount> {

@@ -1,5 +1,6 @@
 import { appPaths } from '@fitness/core';
 import { type Page, expect } from '@playwright/test';
+import { goOffline, goTo } from '../device';
 import type { FullAccount } from './full-account';
 
 type Step = string | RegExp | ((phone: Page) => Promise<unknown>);
@@ -108,7 +109,7 @@ function pickMonday(phone: Page): Promise<void> {
 
 async function saveNameOffline(phone: Page): Promise<void> {
   await phone.getByLabel('Display name').fill('Alex');
-  await phone.context().setOffline(true);
+  await goOffline(phone);
   await phone.getByRole('button', { name: 'Save' }).click();
 }
 
@@ -118,20 +119,12 @@ async function breakOffers(phone: Page): Promise<void> {
   );
 }
 
-/** As the browser's forward button would, so that the app is not loaded again. */
-function moveInsideApp(phone: Page, path: string): Promise<void> {
-  return phone.evaluate((url) => {
-    history.pushState(null, '', url);
-    dispatchEvent(new PopStateEvent('popstate'));
-  }, path);
-}
-
 export async function reach(phone: Page, { steps, shows }: Stop): Promise<void> {
   const dialog = phone.getByRole('dialog').last();
   const topLayer = async () => ((await dialog.count()) > 0 ? dialog : phone);
   for (const step of steps) {
     if (typeof step === 'function') await step(phone);
-    else if (typeof step === 'string' && step.startsWith('/')) await moveInsideApp(phone, step);
+    else if (typeof step === 'string' && step.startsWith('/')) await goTo(phone, step);
     else await (await topLayer()).getByRole('button', { name: step, exact: true }).last().click();
   }
   await expect(phone.getByText(shows).filter({ visible: true }).first()).toBeVisible();

@@ -11,7 +11,7 @@ const streakOf = async (person) => (await person.call('getHome')).streak;
 const weekOf = async (person) => (await person.call('getHome')).week;
 const refusal = (code) => ({ code });
 
-test('acceptance check 8: 12-14 overlaps 10-12, and a single day saves', async () => {
+test('acceptance 8: 12-14 overlaps 10-12, and a single day saves', async () => {
   const { ada, ben } = await groupIn({ ada: 'UTC', ben: 'UTC' });
   await bookHoliday(ada, '2027-01-10', '2027-01-12');
   await expect(bookHoliday(ada, '2027-01-12', '2027-01-14')).rejects.toMatchObject({
