@@ -10,8 +10,8 @@ const MIN_TARGET = 44;
 
 /** Runs in the page, since sending axe's whole report out of it is slow. */
 async function seriousViolations(options: Axe.RunOptions): Promise<string[]> {
-  // After a change of scheme, colours that are set from code follow a frame later.
-  await new Promise(requestAnimationFrame);
+  // A change of scheme takes a frame to reach the styles, one to be announced and one for colours set from code.
+  for (let frames = 0; frames < 3; frames++) await new Promise(requestAnimationFrame);
   const { violations } = await axe.run({
     ...options,
     resultTypes: ['violations'],
