@@ -2,6 +2,22 @@ import { builtinModules } from 'node:module';
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
+import { folderCircles } from './scripts/lint/folder-circles.js';
+import { layers } from './scripts/lint/layers.js';
+
+// Highest first: each may import those after it.
+const SERVER_LAYERS = ['cli', 'features', 'domain', 'platform'];
+const APP_LAYERS = [
+  'app',
+  'components',
+  'components/ui',
+  'lib/hooks',
+  'lib',
+  'lib/wording',
+  'lib/theme',
+  'stores',
+];
+const SOURCE_FOLDERS = ['core/src', 'server/src', 'mobile/components', 'mobile/lib', 'mobile/stores'];
 
 const TESTS = ['**/*.test.{ts,tsx}', '**/*.spec.ts', '**/testing/**', 'mobile/test/**'];
 
@@ -10,7 +26,11 @@ const workspace = (name) => ({
   message: 'The app and the server share only core, which depends on neither.',
 });
 const coreByPath = { regex: '^(\\.\\./)+core/', message: 'Import @fitness/core.' };
-const features = { regex: '/features(/|$)', message: 'Features import the platform, never the reverse.' };
+const serverData = {
+  regex: '^(@tanstack/|@/lib/api/client$)',
+  allowTypeImports: true,
+  message: 'Screens reach the server through a hook in lib/hooks.',
+};
 const iconBarrel = {
   regex: '^lucide-react-native(/icons)?$',
   allowTypeImports: true,
@@ -21,6 +41,17 @@ const impure = {
   message: 'Core runs everywhere, so it uses neither Node nor React.',
 };
 const banImports = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
+
+const NOT_IN_HERMES = [
+  { property: 'toSorted' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Array', property: 'fromAsync' },
+  ...['Segmenter', 'PluralRules', 'RelativeTimeFormat', 'ListFormat'].map((property) => ({
+    object: 'Intl',
+    property,
+  })),
+].map((builtIn) => ({ ...builtIn, message: 'Hermes, the engine on phones, lacks it.' }));
 
 export default defineConfig(
   globalIgnores([
@@ -67,7 +98,52 @@ export default defineConfig(
   },
   { files: ['core/**/*.ts'], rules: banImports(workspace('server'), workspace('mobile'), impure) },
   { files: ['server/**/*.ts'], rules: banImports(workspace('mobile'), coreByPath) },
-  { files: ['server/src/platform/**/*.ts'], rules: banImports(workspace('mobile'), coreByPath, features) },
+  {
+    files: ['{core,server,mobile}/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    plugins: { project: { rules: { layers, 'folder-circles': folderCircles } } },
+    rules: {
+      'project/layers': [
+        'error',
+        ...SERVER_LAYERS.map((layer) => `server/src/${layer}`),
+        ...APP_LAYERS.map((layer) => `mobile/${layer}`),
+      ],
+      'project/folder-circles': ['error', ...SOURCE_FOLDERS],
+    },
+  },
+  {
+    files: ['mobile/{app,components}/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: banImports(workspace('server'), coreByPath, iconBarrel, serverData),
+  },
+  {
+    files: ['mobile/{app,components,lib}/**/*.{ts,tsx}'],
+    ignores: [...TESTS, 'mobile/lib/{hooks,theme}/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'ExportNamedDeclaration [id.name=/^use[A-Z]/]',
+          message: 'Hooks live in lib/hooks/<feature>.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['{core,mobile}/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: { 'no-restricted-properties': ['error', ...NOT_IN_HERMES] },
+  },
+  {
+    files: ['{server,mobile}/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname } },
+    rules: {
+      '@typescript-eslint/await-thenable': 'error',
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/no-misused-promises': 'error',
+    },
+  },
   {
     files: ['{core,server}/**/*.ts'],
     ignores: [...TESTS, 'server/src/platform/clock.ts'],
