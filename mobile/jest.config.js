@@ -2,17 +2,32 @@ const { getAndroidPreset, getIOSPreset } = require('jest-expo/config/getPlatform
 
 const UNTRANSPILED_PACKAGES = ['nativewind', '@rn-primitives', '@shopify/flash-list'];
 
-// The outbox and the cache have no code for one platform, and their tests are slow.
-const SAME_ON_BOTH = ['lib/sync/offline', 'test/bad-network', 'test/samples/', 'lib/login/deletion'];
+// Large, and free of Flow.
+const COMPILED_BY_ESBUILD = [
+  '@shopify/flash-list',
+  'expo-router',
+  'react-native-gesture-handler/(lib|src)',
+  'react-native-reanimated',
+  'react-native-screens',
+  'react-native-svg',
+  'react-native-worklets',
+];
 
-function project({ watchPlugins, ...preset }, leftOut = []) {
+// The tests that reach code with a branch for Android, the app's or a navigator's. The rest run as iOS alone.
+const ALSO_ON_ANDROID = ['CheckInFlow', 'PlaceMap', 'push', 'social', 'whole-app'];
+
+function project({ watchPlugins, ...preset }, testNames) {
   return {
     ...preset,
-    testMatch: ['<rootDir>/**/*.test.ts?(x)'],
-    testPathIgnorePatterns: ['/node_modules/', ...leftOut.map((path) => `<rootDir>/${path}`)],
+    testMatch: testNames.map((name) => `<rootDir>/**/${name}.test.ts?(x)`),
     setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
-    transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transform: {
+      [`/node_modules/(${COMPILED_BY_ESBUILD.join('|')})/.*\\.[jt]sx?$`]:
+        '<rootDir>/test/library-transformer.js',
+      ...preset.transform,
+      '\\.mjs$': preset.transform['\\.[jt]sx?$'],
+    },
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', `(?!(${UNTRANSPILED_PACKAGES.join('|')}|`),
     ),
@@ -28,6 +43,6 @@ function project({ watchPlugins, ...preset }, leftOut = []) {
 
 // With a cold cache, a file's first test also compiles much of React Native.
 module.exports = {
-  projects: [project(getIOSPreset()), project(getAndroidPreset(), SAME_ON_BOTH)],
+  projects: [project(getIOSPreset(), ['*']), project(getAndroidPreset(), ALSO_ON_ANDROID)],
   testTimeout: 120_000,
 };

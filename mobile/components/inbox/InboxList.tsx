@@ -1,6 +1,6 @@
 import type { InboxItem } from '@fitness/core';
 import { FlashList } from '@shopify/flash-list';
-import { type Href, router, useFocusEffect } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import { type ReactElement, useCallback, useState } from 'react';
 import { Badge } from '@/components/ui/badge';
@@ -44,7 +44,7 @@ export function InboxList({
           subtitle={`${item.body}\n${new Date(item.createdAt).toLocaleString(undefined, SENT_AT)}`}
           trailing={item.position > readUpTo && <Badge label="New" tone="primary" />}
           chevron={item.position <= readUpTo}
-          onPress={() => router.navigate(item.path as Href)}
+          onPress={() => router.navigate(item.path)}
           className="border-b border-border px-4 py-3"
         />
       )}
