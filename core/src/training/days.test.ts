@@ -37,3 +37,10 @@ test('a rest day is missed once its skip request expires', () => {
   expect(dayStateOf(facts, date, noonOn(date))).toBe('rest');
   expect(dayStateOf(facts, date, noonOn('2027-01-06'))).toBe('missed');
 });
+
+test('a day held after an outage is paused, so at 2/3 the streak holds with no gain', () => {
+  const facts = { ...diary('D.D.D.. D.D'), heldDates: ['2027-01-13', '2027-01-17'] };
+  expect(statesOn('2027-01-17', facts)).toBe('done rest done rest missed rest paused');
+  expect(standingOn('2027-01-17', facts)).toMatchObject({ risk: null, paused: false });
+  expect(standingOn('2027-01-19', facts).streak).toEqual({ current: 1, best: 1 });
+});

@@ -26,7 +26,7 @@ export function dayStateOf(facts: Facts, date: DateString, { today, nowMs }: Mom
 
   const { routine } = facts;
   if (!routine || date < routine.startedOn) return 'rest';
-  if (isPausedOn(routine, date)) return 'paused';
+  if (isPausedOn(routine, date) || facts.heldDates?.includes(date)) return 'paused';
   if (date >= today) return isTrainingDay(routine, date) ? 'upcoming' : 'rest';
   return isTrainingDay(routine, date) || hasExpiredSkip(facts, date, nowMs) ? 'missed' : 'rest';
 }

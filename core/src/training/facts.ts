@@ -26,6 +26,8 @@ export const factsSchema = z.object({
   /** Skip requests with no answer: pending until `expiresAtMs`, and expired from then on. */
   unansweredSkips: z.array(z.object({ date, expiresAtMs: z.number() })),
   holidays: z.array(z.object({ start: date, end: date })),
+  /** Dates whose check-in was lost to the server's own outage. Stored ledgers may lack it. */
+  heldDates: z.array(date).optional(),
 });
 export type Facts = z.infer<typeof factsSchema>;
 

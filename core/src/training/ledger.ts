@@ -62,6 +62,7 @@ function factsFrom(facts: Facts, from: DateString): Facts {
     excusedDates: facts.excusedDates.filter((date) => date >= from),
     unansweredSkips: facts.unansweredSkips.filter(({ date }) => date >= from),
     holidays: facts.holidays.filter(({ end }) => end >= from),
+    heldDates: facts.heldDates?.filter((date) => date >= from),
   };
 }
 
