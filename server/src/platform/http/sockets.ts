@@ -34,7 +34,8 @@ export function serveSockets(app: FastifyInstance, services: Services, api: Api)
   const { io, log } = services;
   io.attach(app.server);
   io.use((socket, next) => {
-    api.authenticate(services, String(socket.handshake.auth.token)).then(
+    const token: unknown = socket.handshake.auth.token;
+    api.authenticate(services, typeof token === 'string' ? token : '').then(
       (caller) => {
         socket.data = caller;
         next();
