@@ -14,7 +14,7 @@ export const weekScore = (phone: Page): Locator => phone.getByTestId('week-score
 export const streakButton = (phone: Page): Locator => button(phone, /^Streak:/);
 export const inboxButton = (phone: Page): Locator => button(phone, /^Inbox/);
 export const photoButton = (within: Page | Locator): Locator => button(within, /^Open the photo/);
-export const messagesOn = (phone: Page): Locator => phone.getByTestId('post');
+export const messagesOn = (phone: Page): Locator => phone.getByTestId('message');
 export const composer = (phone: Page): Locator => phone.getByRole('textbox', { name: 'Message' });
 export const leaderboardRows = (phone: Page): Locator => phone.getByTestId('table').getByRole('button');
 

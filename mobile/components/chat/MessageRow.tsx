@@ -45,7 +45,7 @@ export function MessageRow(props: MessageRowProps): ReactElement {
   const myId = useMyId();
   const emojis = message.reactions.map(({ emoji }) => emoji);
   return (
-    <View testID="post" className="gap-2 border-b border-border px-4 pb-3 pt-2">
+    <View testID="message" className="gap-2 border-b border-border px-4 pb-3 pt-2">
       <View className="flex-row items-center">
         {message.winner ? (
           <View className="h-9 w-9 items-center justify-center rounded-full bg-warning-soft">
