@@ -43,8 +43,7 @@ const STEPS: Record<string, () => Promise<unknown>> = {
       '--output-dir',
       folder,
     ];
-    const env = { EXPO_OVERRIDE_METRO_CONFIG: join(import.meta.dirname, 'bundle-check', 'metro.config.cjs') };
-    await expoExport(args, env).finally(() => rm(folder, { recursive: true, force: true }));
+    await expoExport(args).finally(() => rm(folder, { recursive: true, force: true }));
   },
 
   build: () => run`tsx scripts/build.ts`,
