@@ -50,7 +50,7 @@ export function watchErasures(): () => void {
       ({ checkIn }) => checkIn && !checkIn.photoKey && forgetPhoto(checkIn.id),
     ),
     // After a failure, the chat catches up when it is next opened.
-    onServerEvent('members:changed', ({ chatId }) => catchUpIfStored(chatId).catch(() => undefined)),
+    onServerEvent('members:changed', ({ chatId }) => void catchUpIfStored(chatId).catch(() => undefined)),
   ];
   return () => stops.forEach((stop) => stop());
 }
