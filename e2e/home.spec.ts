@@ -61,7 +61,8 @@ test('Home follows a routine from its first day to a lost streak', async ({ serv
     await trainOn(server, person, ['2027-01-25']);
     goToDay(server, '2027-01-31');
     await bringToFront(phone);
-    await expect(phone.getByText(/Too few days are left/)).toBeVisible();
+    await expect(phone.getByText('This week is out of reach')).toBeVisible();
+    await expect(phone.getByRole('button', { name: /^(Pause|Book a holiday)$/ })).toHaveCount(0);
     await expect(streakButton(phone)).toHaveAccessibleName('Streak: 3 weeks. Best: 3 weeks.');
 
     goToDay(server, '2027-02-01');

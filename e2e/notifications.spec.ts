@@ -18,7 +18,7 @@ test('news reaches the inbox, and banners follow their switches', async ({ serve
     await expect(button(hers, 'Ask for a skip')).toBeVisible();
     // Maya's inbox also says that Ben joined.
     await tap(hers, 'Inbox, 2 new');
-    await expect(button(hers, /You need 3 sessions/)).toHaveCount(1);
+    await expect(button(hers, /Three sessions by Sunday/)).toHaveCount(1);
     await tap(hers, 'Back');
     await expect(button(hers, 'Inbox')).toBeVisible();
 

@@ -1,11 +1,11 @@
 import type { AlertTopic } from '../contract/notifications';
 import { appPaths } from '../social/links';
 import { type DateString, addDays, datesBetween, laterOf, mondayOf } from '../time/dates';
-import { type ZoneOffsets, instantAt } from '../time/wall-clock';
+import { instantAt } from '../time/wall-clock';
 import { counted } from '../wording';
 import { dayStateOf } from '../training/days';
 import type { Moment } from '../training/facts';
-import type { Ledger } from '../training/ledger';
+import type { Basis } from '../training/change-cost';
 import { AT_RISK_ALERT_TIME, describeOwnRisk } from '../training/risk-wording';
 import { type Standing, standingOf } from '../training/standing';
 
@@ -22,12 +22,6 @@ export interface LocalAlert {
   body: string;
   /** The screen that a tap opens. */
   path: string;
-}
-
-interface Basis {
-  ledger: Ledger;
-  moment: Moment;
-  offsets: ZoneOffsets;
 }
 
 export const RISK_ID_PREFIX = 'risk-';
@@ -64,9 +58,9 @@ function reminderOn(basis: Basis, date: DateString): LocalAlert[] {
 
 function riskAlertOn(basis: Basis, date: DateString): LocalAlert[] {
   const moment = momentOn(basis, date, AT_RISK_ALERT_TIME);
-  const { risk, week } = standingOf(basis.ledger, moment);
-  if (!risk) return [];
-  const wording = describeOwnRisk(risk, week);
+  const standing = standingOf(basis.ledger, moment);
+  if (!standing.risk) return [];
+  const wording = describeOwnRisk(standing.risk, standing);
   return [{ id: RISK_ID_PREFIX + date, atMs: moment.nowMs, path: appPaths.home, ...wording }];
 }
 

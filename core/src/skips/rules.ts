@@ -5,7 +5,7 @@ import { dayStateOf } from '../training/days';
 import type { Facts, Moment } from '../training/facts';
 import type { Ledger } from '../training/ledger';
 import { standingOf } from '../training/standing';
-import { weekOf, weekSchema } from '../training/weeks';
+import { freeDaysOf, weekOf, weekSchema } from '../training/weeks';
 
 export const SKIPS_PER_WEEK = 2;
 export const SKIP_DAYS_AHEAD = 7;
@@ -56,6 +56,12 @@ export function skipObstacleOf(facts: Facts, date: DateString, moment: Moment): 
   if (facts.unansweredSkips.some((skip) => skip.date === date && skip.expiresAtMs > moment.nowMs))
     return 'pending';
   return skipsLeft(facts, date) === 0 ? 'no-skips-left' : null;
+}
+
+/** The first day left in this week that a partner could excuse. */
+export function firstSkippableDate(facts: Facts, moment: Moment): DateString | undefined {
+  const week = weekOf(facts, mondayOf(moment.today), moment);
+  return freeDaysOf(week, moment.today).find(({ date }) => !skipObstacleOf(facts, date, moment))?.date;
 }
 
 /** The week of the requested date and the streak, as they are and as approval would leave them. */

@@ -1,6 +1,7 @@
+import { SUNDAY, weekdayOf } from '../time/dates';
 import { counted } from '../wording';
-import type { Risk } from './standing';
-import type { Week } from './weeks';
+import type { Risk, Standing } from './standing';
+import { type Week, sessionsToHold } from './weeks';
 
 export const AT_RISK_ALERT_TIME = '09:00';
 
@@ -9,41 +10,39 @@ export interface Wording {
   body: string;
 }
 
-function riskAndWaysOut(risk: Risk, shortfall: number): Wording {
-  const sessions = counted(shortfall, 'session');
-  switch (risk) {
-    case 'add-a-day':
-      return {
-        title: 'Add a day this week',
-        body: `You need ${sessions}, more than your training days left. Add a day, or cover one with a skip, a holiday or a pause.`,
-      };
-    case 'last-chance':
-      return {
-        title: 'Last chance this week',
-        body: `You need ${sessions}, with no day to spare. Train, or cover a day with a skip, a holiday or a pause.`,
-      };
-    case 'out-of-reach':
-      return {
-        title: 'This week is out of reach',
-        body: `You need ${sessions}, and there are too few days left. A skip, a holiday or a pause covers only the days still to come. Next week starts fresh.`,
-      };
-  }
+const OWN_TITLES: Record<Risk, string> = {
+  'add-a-day': 'Add a day this week',
+  'last-chance': 'Last chance this week',
+  'out-of-reach': 'This week is out of reach',
+};
+
+const NUMBERS = ['No', 'One', 'Two', 'Three', 'Four', 'Five', 'Six', 'Seven'];
+
+/** What the sessions that a week still needs would do, as a verb and its object. */
+export function stakeOf({ week, streak }: Standing): [verb: string, object: string] {
+  if (week.pausedDays > 0) return streak.current > 0 ? ['hold', 'your streak'] : ['cover', 'this week'];
+  return streak.current > 0 ? ['keep', 'your streak'] : ['start', 'your streak'];
 }
 
-export function describeOwnRisk(risk: Risk, { shortfall, warmUp }: Week): Wording {
-  const { title, body } = riskAndWaysOut(risk, shortfall);
-  if (!warmUp) return { title, body };
-  const needs = `You need ${counted(shortfall, 'session')} to start a streak this week`;
-  const advice = {
-    'add-a-day': `${needs}, and any day counts.`,
-    'last-chance': `${needs}, with no day to spare.`,
-    'out-of-reach': `Too few days are left for ${counted(shortfall, 'more session')}.`,
-  }[risk];
-  return { title, body: `${advice} It is your warm-up week, so there is nothing to lose.` };
+function whatItTakes(risk: Risk, standing: Standing): string {
+  const { week, today } = standing;
+  const needed = sessionsToHold(week);
+  if (risk === 'out-of-reach')
+    return `Too few days are left for ${counted(needed, 'more session')}. Monday starts fresh.`;
+  const [verb, object] = stakeOf(standing);
+  const [sessions, does] = needed === 1 ? ['session', `${verb}s`] : ['sessions', verb];
+  const when = weekdayOf(today) === SUNDAY ? 'today' : 'by Sunday';
+  return `${NUMBERS[needed]} ${week.sessions > 0 ? 'more' : sessions} ${when} ${does} ${object}.`;
 }
 
-export function describePartnerRisk(risk: Risk, shortfall: number, name: string): Wording {
-  const needs = `${name} needs ${counted(shortfall, 'more session')}`;
+/** "One more by Sunday keeps your streak." */
+export function describeOwnRisk(risk: Risk, standing: Standing): Wording {
+  const comfort = standing.week.warmUp ? ' It is your warm-up week, so there is nothing to lose.' : '';
+  return { title: OWN_TITLES[risk], body: whatItTakes(risk, standing) + comfort };
+}
+
+export function describePartnerRisk(risk: Risk, week: Week, name: string): Wording {
+  const needs = `${name} needs ${counted(sessionsToHold(week), 'more session')}`;
   switch (risk) {
     case 'add-a-day':
       return { title: `${name}'s week is at risk`, body: `${needs} and has to add a day. A nudge may help.` };

@@ -74,6 +74,7 @@ describe('at risk', () => {
     ['Friday at 2/3', 'D.D..', null],
     ['Sunday at 2/3', 'D.D....', 'last-chance'],
     ['Sunday at 2/3, having trained today', 'D.....D', 'out-of-reach'],
+    ['Sunday at 0/3, resumed after a Friday pause', '....P.R', 'last-chance'],
     ['Sunday at 3/3', 'D.D.D..', null],
     ['Tuesday after an excused Monday', 'E.', null],
     ['an open week with the routine paused', '......P', null],

@@ -2,9 +2,9 @@ import { SUNDAY, mondayOf, weekdayOf } from '../time/dates';
 import type { Moment } from './facts';
 import { type Ledger, type Streak, streakIncluding } from './ledger';
 import { isPaused } from './routine';
-import { type Week, weekOf } from './weeks';
+import { type Week, freeDaysOf, isPausedThroughout, sessionsToHold, weekOf } from './weeks';
 
-/** How much room is left: a spare day, exactly enough days, or too few. */
+/** How much room is left to hold the streak: a spare day, exactly enough days, or too few. */
 export type Risk = 'add-a-day' | 'last-chance' | 'out-of-reach';
 
 export interface Standing {
@@ -12,18 +12,20 @@ export interface Standing {
   streak: Streak;
   week: Week;
   paused: boolean;
+  /** A pause from before this week keeps it from counting. */
+  pausedThroughout: boolean;
   risk: Risk | null;
 }
 
-function riskOf({ days, outcome, shortfall }: Week, { today, openFrom }: Moment): Risk | null {
+function riskOf(week: Week, { today, openFrom }: Moment): Risk | null {
+  const { days, outcome, shortfall } = week;
   if (outcome !== 'open' || shortfall === 0 || today < openFrom) return null;
   const trainingDaysLeft = days.filter(({ state }) => state === 'upcoming').length;
   if (trainingDaysLeft >= shortfall && weekdayOf(today) !== SUNDAY) return null;
 
-  const spareDaysLeft = days.filter(({ date, state }) => state === 'rest' && date >= today).length;
-  const freeDays = trainingDaysLeft + spareDaysLeft;
-  if (freeDays < shortfall) return 'out-of-reach';
-  return freeDays === shortfall ? 'last-chance' : 'add-a-day';
+  const spareDays = freeDaysOf(week, today).length - sessionsToHold(week);
+  if (spareDays < 0) return 'out-of-reach';
+  return spareDays === 0 ? 'last-chance' : 'add-a-day';
 }
 
 /** Where a user stands. The server answers with this, and the app previews with it. */
@@ -36,6 +38,13 @@ export function standingOf(ledger: Ledger, moment: Moment): Standing {
     streak: streakIncluding(ledger, week, moment),
     week,
     paused,
+    pausedThroughout: isPausedThroughout(ledger.facts, week.monday),
     risk: paused ? null : riskOf(week, moment),
   };
+}
+
+/** Nothing that the user does can keep this week from being missed. */
+export function isWeekLost({ week, today }: Standing): boolean {
+  if (week.outcome !== 'open') return week.outcome === 'missed';
+  return freeDaysOf(week, today).length < sessionsToHold(week);
 }

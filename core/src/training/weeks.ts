@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { type DateString, DAYS_IN_WEEK, addDays, datesOfWeek, weekIdOf } from '../time/dates';
+import { type DateString, datesOfWeek, sundayOf, weekIdOf } from '../time/dates';
 import { DAY_STATES, type DayState, dayStateOf } from './days';
 import type { Facts, Moment, RoutineHistory } from './facts';
 
@@ -30,15 +30,17 @@ export function sessionsPerWeekIn(routine: RoutineHistory, monday: DateString): 
   return target?.sessionsPerWeek ?? 0;
 }
 
-function isPausedThroughout(routine: RoutineHistory, monday: DateString, sunday: DateString): boolean {
-  return routine.pauses.some(
+/** Such a week cannot add to the streak, however many sessions it has. */
+export function isPausedThroughout({ routine }: Facts, monday: DateString): boolean {
+  const sunday = sundayOf(monday);
+  return (routine?.pauses ?? []).some(
     ({ start, liftedOn }) => start < monday && (liftedOn === null || liftedOn > sunday),
   );
 }
 
 export function weekOf(facts: Facts, monday: DateString, moment: Moment): Week {
   const { routine } = facts;
-  const sunday = addDays(monday, DAYS_IN_WEEK - 1);
+  const sunday = sundayOf(monday);
   const days = datesOfWeek(monday).map((date) => ({ date, state: dayStateOf(facts, date, moment) }));
   const count = (state: DayState): number => days.filter((day) => day.state === state).length;
 
@@ -52,7 +54,7 @@ export function weekOf(facts: Facts, monday: DateString, moment: Moment): Week {
 
   const outcomeOf = (): Week['outcome'] => {
     if (!routine || sunday < routine.startedOn) return 'open';
-    if (isPausedThroughout(routine, monday, sunday)) return 'paused';
+    if (isPausedThroughout(facts, monday)) return 'paused';
     if (shortfall === 0) return 'qualified';
     if (pausedDays >= shortfall) return 'paused';
     // Travelling west can put today back in a week that has closed.
@@ -73,4 +75,14 @@ export function weekOf(facts: Facts, monday: DateString, moment: Moment): Week {
     outcome: outcomeOf(),
     warmUp: routine !== null && monday <= routine.startedOn && routine.startedOn <= sunday,
   };
+}
+
+/** The sessions without which the week is missed. Paused days stand in for the rest, though with no gain. */
+export function sessionsToHold({ shortfall, pausedDays }: Week): number {
+  return Math.max(0, shortfall - pausedDays);
+}
+
+/** The days that a session, a skip, a holiday or a pause can still fill. Each is worth one, however it is filled. */
+export function freeDaysOf({ days }: Week, today: DateString): Week['days'] {
+  return days.filter(({ date, state }) => date >= today && (state === 'upcoming' || state === 'rest'));
 }

@@ -1,4 +1,10 @@
-import { type Partner, appPaths, describeOwnRisk, describePartnerRisk } from '@fitness/core';
+import {
+  type Partner,
+  appPaths,
+  describeOwnRisk,
+  describePartnerRisk,
+  firstSkippableDate,
+} from '@fitness/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -7,26 +13,39 @@ import { PauseRoutineButton } from '@/components/routine/PauseRoutineButton';
 import { AskToSkipButton } from '@/components/skips/AskToSkipButton';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
-import { usePartners } from '@/lib/hooks/partners/queries';
+import { useHasPartner, usePartners } from '@/lib/hooks/partners/queries';
 import type { Training } from '@/lib/training';
+import { otherWaysOut } from '@/lib/wording/weeks';
 
 function OwnRisk({ training }: { training: Training }): ReactElement | null {
-  const { risk, week } = training;
+  const { risk, week, ledger, moment } = training;
+  const hasPartner = useHasPartner();
   if (!risk) return null;
-  const { title, body } = describeOwnRisk(risk, week);
-  const actions = (
+  const { title, body } = describeOwnRisk(risk, training);
+  const skipDate = firstSkippableDate(ledger.facts, moment);
+  // Each of these fills only days that are left, so none helps once those are too few.
+  const actions = risk !== 'out-of-reach' && (
     <View className="flex-row flex-wrap gap-2">
-      <AskToSkipButton label="Ask for a skip" />
+      {skipDate && <AskToSkipButton label="Ask for a skip" date={skipDate} />}
       <BookHolidayButton variant="outline" />
       <PauseRoutineButton training={training} label="Pause" />
     </View>
   );
-  return <Notice tone={week.warmUp ? 'info' : 'warning'} title={title} message={body} action={actions} />;
+  return (
+    <Notice
+      tone={week.warmUp ? 'info' : 'warning'}
+      title={title}
+      message={
+        actions && !week.warmUp ? `${body} ${otherWaysOut(week, Boolean(hasPartner && skipDate))}` : body
+      }
+      action={actions}
+    />
+  );
 }
 
 function PartnerRisk({ risk, week, displayName, chatId }: Partner): ReactElement | null {
   if (!risk) return null;
-  const { title, body } = describePartnerRisk(risk, week.shortfall, displayName);
+  const { title, body } = describePartnerRisk(risk, week, displayName);
   const openChat = (): void => router.push(appPaths.chat(chatId));
   return (
     <Notice

@@ -21,7 +21,14 @@ const OUTCOME_BADGES = {
 } as const;
 const WARM_UP_BADGE = { label: 'Warm-up', icon: Sprout };
 
-export function WeekCard({ week, today }: { week: Week; today: DateString }): ReactElement {
+interface WeekCardProps {
+  week: Week;
+  /** The weeks before it, newest first. */
+  earlier: Week[];
+  today: DateString;
+}
+
+export function WeekCard({ week, earlier, today }: WeekCardProps): ReactElement {
   const title = isWithin(today, periodOf(week.monday, 'week')) ? 'This week' : weekDates(week.monday, today);
   const badge = week.warmUp && week.outcome === 'missed' ? WARM_UP_BADGE : OUTCOME_BADGES[week.outcome];
   return (
@@ -32,7 +39,7 @@ export function WeekCard({ week, today }: { week: Week; today: DateString }): Re
         <Text className="font-bold">{weekScore(week)}</Text>
       </View>
       <WeekStrip week={week} today={today} size="compact" />
-      <Text variant="muted">{[weekReason(week), scoreNote(week)].filter(Boolean).join(' ')}</Text>
+      <Text variant="muted">{[weekReason(week, earlier), scoreNote(week)].filter(Boolean).join(' ')}</Text>
     </Card>
   );
 }

@@ -50,7 +50,9 @@ export function WeekHistory({ training }: { training: Training }): ReactElement 
     <FlashList
       data={history.weeks}
       keyExtractor={(week) => week.id}
-      renderItem={({ item }) => <WeekCard week={item} today={training.today} />}
+      renderItem={({ item, index }) => (
+        <WeekCard week={item} earlier={history.weeks.slice(index + 1)} today={training.today} />
+      )}
       ListHeaderComponent={<StreakSummary streak={training.streak} />}
       ListFooterComponent={<OlderWeeks history={history} />}
       onEndReached={history.loadOlder}

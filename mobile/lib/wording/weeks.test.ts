@@ -34,12 +34,15 @@ it.each([
   [{ today: 15 }, 'Check in today, Saturday and Sunday to make this week count.'],
   [{ today: 16, done: [11, 16] }, 'Check in Sunday to make this week count.'],
   [{ today: 17, done: [11, 13] }, 'Check in today to make this week count.'],
-  [{ today: 16 }, 'Too few days are left'],
+  [{ today: 16 }, 'This week will not count'],
   [{ today: 15, done: [11, 13], excused: [15] }, 'This week counts toward your streak'],
   [{ today: 11, holiday: [11, 11] }, 'Enjoy your holiday: 2 sessions to go, next on Wednesday.'],
   [{ today: 11, holiday: [11, 17] }, 'Your holiday covers this week'],
   [{ today: 12, pause: [12] }, 'your streak stays as it is'],
-  [{ today: 17, pause: [17] }, 'paused, but this week still needs 3 sessions'],
+  [{ today: 17, pause: [17] }, 'too late to cover this week'],
+  [{ today: 17, done: [4, 6, 8], pause: [15, 17] }, 'Check in today to hold your streak.'],
+  [{ today: 13, done: [4, 6, 8], pause: [11, 13] }, 'it takes 1 session to hold your streak.'],
+  [{ today: 15, done: [11, 13, 15], pause: [9] }, 'add nothing to your streak until you resume'],
   [{ today: 16, done: [11, 13, 15], pause: [16] }, 'This week counts, and your routine is paused'],
   [{ today: 15, pause: [11, 15] }, 'cannot break your streak. 3 sessions would still add to it.'],
   [{ today: 18, done: [4, 6, 8] }, 'A fresh start: 3 sessions will begin a new streak.'],
@@ -56,7 +59,28 @@ it('says when skips and holidays are in the score', () => {
 });
 
 it('does not blame a short first week for a lost streak', () => {
-  const { week } = standing({ today: 9, started: 9 });
-  expect(describeOwnRisk('out-of-reach', week).body).toContain('nothing to lose');
-  expect(weekReason({ ...week, outcome: 'missed' })).toContain('no streak to lose');
+  const warmUp = standing({ today: 9, started: 9 });
+  expect(describeOwnRisk('out-of-reach', warmUp).body).toContain('nothing to lose');
+  expect(weekReason({ ...warmUp.week, outcome: 'missed' }, [])).toContain('no streak to lose');
+});
+
+it('says that a streak ended only where there was one', () => {
+  const { week } = standing({ today: 17 });
+  const reasonAfter = (...outcomes) =>
+    weekReason(
+      { ...week, outcome: 'missed' },
+      outcomes.map((outcome) => ({ ...week, outcome })),
+    );
+  expect(reasonAfter('paused', 'qualified')).toContain('went back to 0');
+  expect(reasonAfter('missed', 'qualified')).toBe('It ended 3 sessions short.');
+});
+
+it.each([
+  [{ today: 16, done: [4, 6, 8, 11, 13] }, 'One more by Sunday keeps your streak.'],
+  [{ today: 17, done: [4, 6, 8], pause: [15, 17] }, 'One session today holds your streak.'],
+  [{ today: 12 }, 'Three sessions by Sunday start your streak.'],
+  [{ today: 17, done: [11] }, 'Too few days are left for 2 more sessions. Monday starts fresh.'],
+])('words the risk for %j', (situation, body) => {
+  const atRisk = standing(situation);
+  expect(describeOwnRisk(atRisk.risk, atRisk).body).toBe(body);
 });

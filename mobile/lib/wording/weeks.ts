@@ -6,6 +6,9 @@ import {
   type Wrap,
   counted,
   formatDate,
+  freeDaysOf,
+  sessionsToHold,
+  stakeOf,
 } from '@fitness/core';
 
 /** "2/3". An excused day counts as done, and a week that a holiday covers has no target to score against. */
@@ -27,21 +30,20 @@ export function sessionsMissing({ sessions, excused, shortfall }: Week): string 
   return counted(shortfall, sessions + excused > 0 ? 'more session' : 'session');
 }
 
-function freeDaysOf({ week, today }: Standing): Week['days'] {
-  return week.days.filter(({ date, state }) => date >= today && (state === 'upcoming' || state === 'rest'));
-}
+export const PAUSED_SESSIONS =
+  'Your routine is paused, so this week’s sessions add nothing to your streak until you resume it.';
 
-function whenPaused(standing: Standing): string {
-  const { week, paused } = standing;
+function whenPaused({ week, today, paused, pausedThroughout }: Standing): string {
   if (!paused) {
-    const isInReach = freeDaysOf(standing).length >= week.shortfall;
+    const isInReach = freeDaysOf(week, today).length >= week.shortfall;
     const gain = isInReach ? ` ${sessionsMissing(week)} would still add to it.` : '';
     return `Your paused days cover this week, so it cannot break your streak.${gain}`;
   }
   if (week.outcome === 'qualified')
     return 'This week counts, and your routine is paused until you resume it.';
+  if (pausedThroughout && week.sessions > 0) return PAUSED_SESSIONS;
   if (week.outcome === 'paused') return 'Your routine is paused, so your streak stays as it is.';
-  return `Your routine is paused, but this week still needs ${sessionsMissing(week)} to count.`;
+  return 'Your routine is paused, but the pause came too late to cover this week.';
 }
 
 function todayStateOf({ week, today }: Standing): DayState | undefined {
@@ -75,19 +77,22 @@ export function weekNeeds(standing: Standing): string {
   }
 
   const missing = sessionsMissing(week);
+  const aim = week.pausedDays > 0 ? stakeOf(standing).join(' ') : 'make this week count';
   switch (risk) {
     case 'out-of-reach':
       return week.warmUp
         ? 'This is your warm-up week, so train when you can and start your streak on Monday.'
-        : 'Too few days are left to reach this week’s target, and Monday is a fresh start.';
+        : 'This week will not count, but any session is still worth doing.';
     case 'last-chance': {
-      const days = freeDaysOf(standing).map(({ date }) =>
+      const days = freeDaysOf(week, today).map(({ date }) =>
         date === today ? 'today' : formatDate(date, 'EEEE'),
       );
       const listed = [days.slice(0, -1).join(', '), days.at(-1)].filter(Boolean).join(' and ');
-      return `Check in ${listed} to make this week count.`;
+      return `Check in ${listed} to ${aim}.`;
     }
     case 'add-a-day':
+      if (week.pausedDays > 0)
+        return `With your paused days, it takes ${counted(sessionsToHold(week), 'session')} to ${aim}.`;
       if (todayStateOf(standing) === 'done') return `Today is done: ${missing} to go, so use a rest day too.`;
       return week.warmUp
         ? `Warm-up week: ${missing} will start your streak, and rest days count too.`
@@ -97,8 +102,14 @@ export function weekNeeds(standing: Standing): string {
   }
 }
 
-/** Why a week counted or did not. */
-export function weekReason(week: Week): string {
+/** How the banner's buttons help a week that can still be saved. */
+export function otherWaysOut(week: Week, canSkip: boolean): string {
+  const cover = canSkip ? 'A skip or a holiday day' : 'A holiday day';
+  return `${cover} stands in for ${sessionsToHold(week) === 1 ? 'it' : 'one'}, and a pause covers the week.`;
+}
+
+/** Why a week counted or did not. `earlier` has the weeks before it, newest first. */
+export function weekReason(week: Week, earlier: Week[]): string {
   const shortBy = `${counted(week.shortfall, 'session')} short`;
   switch (week.outcome) {
     case 'qualified':
@@ -110,9 +121,10 @@ export function weekReason(week: Week): string {
     case 'open':
       return `It needs ${sessionsMissing(week)} to count.`;
     case 'missed':
-      return week.warmUp
-        ? `Your first week was ${shortBy}, with no streak to lose.`
-        : `It ended ${shortBy}, so the streak went back to 0.`;
+      if (week.warmUp) return `Your first week was ${shortBy}, with no streak to lose.`;
+      return earlier.find(({ outcome }) => outcome !== 'paused')?.outcome === 'qualified'
+        ? `It ended ${shortBy}, so the streak went back to 0.`
+        : `It ended ${shortBy}.`;
   }
 }
 

@@ -15,7 +15,8 @@ import { DAILY_REVIEW } from '../../domain/training/reviews';
 import { type User, findUser, lockUser } from '../../domain/training/users';
 
 async function alertIfAtRisk(tx: Tx, { id, displayName, ledger, moment }: User): Promise<void> {
-  const { risk, week } = standingOf(ledger, moment);
+  const standing = standingOf(ledger, moment);
+  const { risk, week } = standing;
   if (!risk) return;
 
   const alert = { kind: 'at-risk', key: `at-risk:${id}:${moment.today}`, aboutUserId: id } as const;
@@ -23,11 +24,11 @@ async function alertIfAtRisk(tx: Tx, { id, displayName, ledger, moment }: User):
     ...alert,
     topic: 'own-risk',
     path: appPaths.home,
-    ...describeOwnRisk(risk, week),
+    ...describeOwnRisk(risk, standing),
   });
   // Ending a partnership takes this lock too, so that no alert reaches someone who has just left.
   await lockUser(tx, id);
-  const wording = describePartnerRisk(risk, week.shortfall, displayName);
+  const wording = describePartnerRisk(risk, week, displayName);
   for (const { partnerId, chatId } of await readPairings(tx.db, id)) {
     await notify(tx, [partnerId], {
       ...alert,
