@@ -23,12 +23,12 @@ const WARM_UP_BADGE = { label: 'Warm-up', icon: Sprout };
 
 interface WeekCardProps {
   week: Week;
-  /** The weeks before it, newest first. */
-  earlier: Week[];
+  /** A streak was running when it began. */
+  hadStreak: boolean;
   today: DateString;
 }
 
-export function WeekCard({ week, earlier, today }: WeekCardProps): ReactElement {
+export function WeekCard({ week, hadStreak, today }: WeekCardProps): ReactElement {
   const title = isWithin(today, periodOf(week.monday, 'week')) ? 'This week' : weekDates(week.monday, today);
   const badge = week.warmUp && week.outcome === 'missed' ? WARM_UP_BADGE : OUTCOME_BADGES[week.outcome];
   return (
@@ -39,7 +39,7 @@ export function WeekCard({ week, earlier, today }: WeekCardProps): ReactElement 
         <Text className="font-bold">{weekScore(week)}</Text>
       </View>
       <WeekStrip week={week} today={today} size="compact" />
-      <Text variant="muted">{[weekReason(week, earlier), scoreNote(week)].filter(Boolean).join(' ')}</Text>
+      <Text variant="muted">{[weekReason(week, hadStreak), scoreNote(week)].filter(Boolean).join(' ')}</Text>
     </Card>
   );
 }

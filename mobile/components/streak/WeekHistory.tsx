@@ -13,6 +13,7 @@ import { Text } from '@/components/ui/text';
 import { errorTextOf } from '@/lib/api/errors';
 import { useWeekHistory } from '@/lib/hooks/training/useWeekHistory';
 import type { Training } from '@/lib/training';
+import { endInStreak } from '@/lib/wording/weeks';
 import { WeekCard } from './WeekCard';
 
 const GUTTER = 16;
@@ -51,7 +52,11 @@ export function WeekHistory({ training }: { training: Training }): ReactElement 
       data={history.weeks}
       keyExtractor={(week) => week.id}
       renderItem={({ item, index }) => (
-        <WeekCard week={item} earlier={history.weeks.slice(index + 1)} today={training.today} />
+        <WeekCard
+          week={item}
+          hadStreak={endInStreak(history.weeks.slice(index + 1))}
+          today={training.today}
+        />
       )}
       ListHeaderComponent={<StreakSummary streak={training.streak} />}
       ListFooterComponent={<OlderWeeks history={history} />}

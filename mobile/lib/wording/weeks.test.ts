@@ -1,5 +1,5 @@
 import { NO_FACTS, describeOwnRisk, mondayOf, standingOf } from '@fitness/core';
-import { scoreNote, weekNeeds, weekReason, weekScore } from './weeks';
+import { endInStreak, scoreNote, weekNeeds, weekReason, weekScore } from './weeks';
 
 const january = (day) => `2027-01-${String(day).padStart(2, '0')}`;
 
@@ -61,7 +61,7 @@ it('says when skips and holidays are in the score', () => {
 it('does not blame a short first week for a lost streak', () => {
   const warmUp = standing({ today: 9, started: 9 });
   expect(describeOwnRisk('out-of-reach', warmUp).body).toContain('nothing to lose');
-  expect(weekReason({ ...warmUp.week, outcome: 'missed' }, [])).toContain('no streak to lose');
+  expect(weekReason({ ...warmUp.week, outcome: 'missed' })).toContain('no streak to lose');
 });
 
 it('says that a streak ended only where there was one', () => {
@@ -69,7 +69,7 @@ it('says that a streak ended only where there was one', () => {
   const reasonAfter = (...outcomes) =>
     weekReason(
       { ...week, outcome: 'missed' },
-      outcomes.map((outcome) => ({ ...week, outcome })),
+      endInStreak(outcomes.map((outcome) => ({ ...week, outcome }))),
     );
   expect(reasonAfter('paused', 'qualified')).toContain('went back to 0');
   expect(reasonAfter('missed', 'qualified')).toBe('It ended 3 sessions short.');

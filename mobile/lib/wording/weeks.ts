@@ -108,8 +108,13 @@ export function otherWaysOut(week: Week, canSkip: boolean): string {
   return `${cover} stands in for ${sessionsToHold(week) === 1 ? 'it' : 'one'}, and a pause covers the week.`;
 }
 
-/** Why a week counted or did not. `earlier` has the weeks before it, newest first. */
-export function weekReason(week: Week, earlier: Week[]): string {
+/** Whether a streak was running after these weeks, which are newest first. */
+export function endInStreak(weeks: Week[]): boolean {
+  return weeks.find(({ outcome }) => outcome !== 'paused')?.outcome === 'qualified';
+}
+
+/** Why a week counted or did not. */
+export function weekReason(week: Week, hadStreak = false): string {
   const shortBy = `${counted(week.shortfall, 'session')} short`;
   switch (week.outcome) {
     case 'qualified':
@@ -122,9 +127,7 @@ export function weekReason(week: Week, earlier: Week[]): string {
       return `It needs ${sessionsMissing(week)} to count.`;
     case 'missed':
       if (week.warmUp) return `Your first week was ${shortBy}, with no streak to lose.`;
-      return earlier.find(({ outcome }) => outcome !== 'paused')?.outcome === 'qualified'
-        ? `It ended ${shortBy}, so the streak went back to 0.`
-        : `It ended ${shortBy}.`;
+      return hadStreak ? `It ended ${shortBy}, so the streak went back to 0.` : `It ended ${shortBy}.`;
   }
 }
 
