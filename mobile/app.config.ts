@@ -81,6 +81,8 @@ const config: ExpoConfig = {
   experiments: { typedRoutes: true },
   plugins: [
     ['./plugins/without-entitlements', unusedEntitlements],
+    // Built with Xcode 27, an app without scenes stops at launch. From SDK 58 on they are the default.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-router',
     'expo-font',
     ['expo-secure-store', { faceIDPermission: false }],

@@ -49,6 +49,8 @@ async function prebuild(settings: Record<string, string>) {
   const permissions: XmlElement[] = manifest['uses-permission'];
   const filters: (Partial<XmlElement> & { data: XmlElement[] })[] = application.activity[0]['intent-filter'];
   const info = plist.parse(await readIos('Info.plist'));
+  const appDelegate = await readIos('AppDelegate.swift');
+  const scenes = info.UIApplicationSceneManifest?.UISceneConfigurations.UIWindowSceneSessionRoleApplication;
   return {
     android: {
       asked: namesOf(permissions.filter(({ $ }) => $['tools:node'] !== 'remove')),
@@ -64,10 +66,13 @@ async function prebuild(settings: Record<string, string>) {
     },
     ios: {
       texts: Object.fromEntries(Object.entries(info).filter(([key]) => key.endsWith('UsageDescription'))),
+      sceneDelegate: scenes?.[0].UISceneDelegateClassName,
+      leavesStartToScene:
+        appDelegate.includes('ExpoReactNativeFactoryProvider') && !appDelegate.includes('startReactNative'),
       backgroundModes: info.UIBackgroundModes,
       backgroundTasks: info.BGTaskSchedulerPermittedIdentifiers,
       httpHosts: Object.keys(info.NSAppTransportSecurity.NSExceptionDomains ?? {}),
-      mapsKey: /provideAPIKey\("(.*)"\)/.exec(await readIos('AppDelegate.swift'))?.[1],
+      mapsKey: /provideAPIKey\("(.*)"\)/.exec(appDelegate)?.[1],
       schemes: info.CFBundleURLTypes.flatMap(
         (type: Record<string, string[]>) => type.CFBundleURLSchemes,
       ).sort(),
@@ -100,6 +105,8 @@ const PLAIN_IOS = {
     NSLocationWhenInUseUsageDescription: LOCATION_TEXT,
     NSMotionUsageDescription: expect.stringContaining('motion'),
   },
+  sceneDelegate: 'EXExpoAppSceneDelegate',
+  leavesStartToScene: true,
   backgroundModes: ['fetch', 'processing'],
   backgroundTasks: ['com.expo.modules.backgroundtask.processing'],
   httpHosts: [],

@@ -30,6 +30,7 @@ test('a token needs the right signature, issuer, audience, expiry and nonce', as
     'no expiry': () => signIn('google', { exp: undefined }),
     'no subject': () => signIn('google', { sub: undefined }),
     'another nonce': () => signIn('apple', { nonce: 'one' }, { nonce: 'two' }),
+    'another nonce from Google': () => signIn('google', { nonce: 'one' }, { nonce: 'two' }),
     'nonce not sent': () => signIn('apple', { nonce: 'one' }),
     'nonce not signed': () => signIn('apple', {}, { nonce: 'one' }),
   };
@@ -38,6 +39,7 @@ test('a token needs the right signature, issuer, audience, expiry and nonce', as
   expect((await readEveryTable(server)).users).toEqual([]);
 
   await signIn('google', { iss: 'accounts.google.com' });
+  await signIn('google', { nonce: 'added by the iOS library' });
   const { token, user } = await signIn('apple', { nonce: 'one' }, { nonce: 'one' });
   expect(await new Client(server, token).call('getMe')).toEqual(user);
 });

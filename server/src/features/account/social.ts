@@ -74,7 +74,9 @@ async function verifiedClaims(
   }).catch((error: unknown) => {
     throw error instanceof errors.JOSEError ? rejected : error;
   });
-  if (payload.nonce !== nonce) throw rejected;
+  // Google's iOS library adds a nonce of its own, which the app neither sets nor sees.
+  const isLibrarysNonce = provider === 'google' && nonce === undefined;
+  if (payload.nonce !== nonce && !isLibrarysNonce) throw rejected;
   return payload;
 }
 
