@@ -22,6 +22,7 @@ export type RefusalCode =
   | 'wrong-code'
   // Check-ins
   | 'bad-photo'
+  | 'empty-upload'
   | 'captured-in-future'
   | 'photo-unavailable'
   | 'too-late'

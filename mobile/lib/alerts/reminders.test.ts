@@ -63,6 +63,22 @@ test('a later reminder time does not fire again on the same day', async () => {
   expect(scheduled(`reminder-${MONDAY}`)).toBeUndefined();
 });
 
+test('reminders and the expiry warning are set again after a force-stop, offline too', async () => {
+  phone.setOnline(false);
+  await phone.checkIn();
+  await eventually(() => {
+    expect([...phone.device.alerts.keys()]).toContainEqual(expect.stringMatching(/^check-in-expiry/));
+    expect(phone.device.storage.get(`cache:${phone.login!.userId}`)).toContain('getHome');
+  });
+  await phone.app.reapplyAlerts();
+  // Android goes on listing these, though their alarms are gone.
+  const dead = new Map(phone.device.alerts);
+  const setAgain = () => [...phone.device.alerts].filter(([id, alert]) => dead.get(id) !== alert);
+
+  await phone.launch();
+  await eventually(() => expect(new Set(setAgain().map(([id]) => id))).toEqual(new Set(dead.keys())));
+});
+
 test('a closed app learns of a holiday booked elsewhere', async () => {
   await phone.app.callApi('bookHoliday', { body: { id: randomUUID(), start: MONDAY, end: MONDAY } });
   phone.launchInBackground();

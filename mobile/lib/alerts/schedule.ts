@@ -9,13 +9,16 @@ import { eraseDueTimes, readDueTimes, storeDueTimes } from './due-times';
 const CHANNEL_ID = 'reminders';
 const ASKED_KEY = 'asked-for-alerts';
 const wantedByGroup = new Map<string, readonly LocalAlert[]>();
+/** After a force-stop Android still lists alerts whose alarms are gone, so only these are trusted. */
+const scheduledSinceLaunch = new Set<string>();
 let lastChange = Promise.resolve();
 
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
     shouldShowBanner: true,
     shouldShowList: true,
-    shouldPlaySound: false,
+    // Android shows no banner for a silent alert.
+    shouldPlaySound: Platform.OS === 'android',
     shouldSetBadge: false,
   }),
 });
@@ -64,11 +67,11 @@ async function applyGroup(group: string): Promise<void> {
     const alert = missing.get(identifier);
     const isCurrent =
       alert && requestFor(group, alert).content.data.fingerprint === content.data?.fingerprint;
-    if (isCurrent) {
-      missing.delete(identifier);
-    } else {
+    if (!isCurrent) {
       await Notifications.cancelScheduledNotificationAsync(identifier);
       delete dueTimes[identifier];
+    } else if (scheduledSinceLaunch.has(identifier)) {
+      missing.delete(identifier);
     }
   }
 
@@ -79,6 +82,7 @@ async function applyGroup(group: string): Promise<void> {
     await createChannel();
     for (const [identifier, alert] of upcoming) {
       await Notifications.scheduleNotificationAsync(requestFor(group, alert));
+      scheduledSinceLaunch.add(identifier);
       dueTimes[identifier] = alert.atMs;
     }
   }

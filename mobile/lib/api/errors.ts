@@ -24,9 +24,11 @@ export function unreachable(): ApiError {
   });
 }
 
-/** Any 4xx: asking again at once would get the same answer. */
+/** Asking again at once would get the same answer: any 4xx, but for an upload that was lost on the way. */
 export function isRefusal(error: unknown): error is ApiError {
-  return error instanceof ApiError && error.status >= 400 && error.status < 500;
+  return (
+    error instanceof ApiError && error.status >= 400 && error.status < 500 && error.code !== 'empty-upload'
+  );
 }
 
 /** A refusal of the write itself. Being signed out or too quick passes, so the write is worth keeping. */

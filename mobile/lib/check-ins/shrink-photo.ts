@@ -1,5 +1,5 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import type { Picture } from './shot';
+import type { Picture } from './picture';
 
 const TARGET_BYTES = 200_000;
 const BYTES_PER_BASE64_CHARACTER = 3 / 4;

@@ -7,7 +7,8 @@ const STEPS: Record<Blocker, string> = {
   camera: allowInBrowser('Camera'),
   contacts: 'A browser cannot read contacts. Use the phone app.',
   denied: allowInBrowser('Location'),
-  approximate: 'Turn on precise location for this browser in the device’s settings, then try again.',
+  approximate:
+    'Turn on precise location for this browser in the device’s settings, then try again. A computer may have none, so use a phone.',
   'services-off': 'Turn on location in the device’s settings, or use another browser.',
 };
 

@@ -13,6 +13,9 @@ const WATCH_OPTIONS = {
   mayShowUserSettingsDialog: false,
 };
 
+/** A phone reports an approximate location with its permission, so a rough reading is only a weak signal. */
+export const APPROXIMATE_FROM_M: number = Infinity;
+
 /** Throws what stands in the way of a precise position. `ask` lets the system show its prompt. */
 export async function requireLocationAccess(ask: boolean): Promise<void> {
   if (!(await Location.hasServicesEnabledAsync())) throw new LocationError('services-off');

@@ -3,6 +3,9 @@ import type { GpsReading } from './fix';
 
 // expo-location's web watch drops errors and mixes up the ids of its watches, so this uses the browser's own.
 
+/** A browser does not say that its location is approximate. Every reading is just this rough, or worse. */
+export const APPROXIMATE_FROM_M: number = 1000;
+
 /** The browser asks, and reports a refusal, when the watch starts. */
 export async function requireLocationAccess(): Promise<void> {
   if (!('geolocation' in navigator)) throw new LocationError('services-off');

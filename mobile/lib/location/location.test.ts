@@ -64,6 +64,30 @@ test('gives up at 20 s, and removes a subscription that arrives later still', as
   expect(remove).toHaveBeenCalledTimes(1);
 });
 
+test('a rough position on a phone is a weak signal', async () => {
+  const failure = getCurrentFix().catch(({ reason }) => reason);
+  await jest.advanceTimersByTimeAsync(0);
+  report(3000);
+  await jest.advanceTimersByTimeAsync(20_000);
+  expect(await failure).toBe('no-fix');
+});
+
+test.each([
+  [[2000, 5000], 'approximate'],
+  [[2000, 400, 2000], 'no-fix'],
+  [[], 'no-fix'],
+])('in a browser, accuracies of %j m end as %s', async (accuracies, expected) => {
+  const watchPosition = (onPosition: (position: object) => void) =>
+    accuracies.forEach((accuracy) => onPosition({ coords: { accuracy } }));
+  Object.assign(globalThis, { navigator: { geolocation: { watchPosition, clearWatch() {} } } });
+  jest.resetModules();
+  jest.doMock('./gps', () => jest.requireActual('./gps.web'));
+  const inBrowser = require('./current-fix') as typeof import('./current-fix');
+  const failure = inBrowser.getCurrentFix().catch(({ reason }) => reason);
+  await jest.advanceTimersByTimeAsync(20_000);
+  expect(await failure).toBe(expected);
+});
+
 test('names the area and never the street', async () => {
   geocode.mockResolvedValue([{ name: '5 Elm St', street: 'Elm St', district: 'Mitte', city: 'Berlin' }]);
   expect(await areaNameAt(HERE)).toBe('Mitte, Berlin');

@@ -18,6 +18,15 @@ async function refuseIfExpired(checkIn: QueuedCheckIn): Promise<void> {
   });
 }
 
+async function photoToSend(checkInId: string): Promise<Blob> {
+  const file = await photoFile(checkInId);
+  if (file) return file;
+  throw new ApiError(400, {
+    code: 'bad-photo',
+    message: 'Its photo is no longer on this device. Check in again.',
+  });
+}
+
 /** The photo goes first. `amend` stores its key, so that a later attempt does not upload it again. */
 export async function deliverCheckIn(
   { body, expected }: QueuedCheckIn,
@@ -27,7 +36,7 @@ export async function deliverCheckIn(
   let { photoKey } = body;
   if (!photoKey) {
     await refuseIfExpired({ body, expected });
-    ({ photoKey } = await callApi('uploadPhoto', {}, { token, file: await photoFile(body.id) }));
+    ({ photoKey } = await callApi('uploadPhoto', {}, { token, file: await photoToSend(body.id) }));
     await amend({ body: { ...body, photoKey }, expected });
   }
   return callApi('createCheckIn', { body: { ...body, photoKey } }, { token });

@@ -10,8 +10,9 @@ export async function keepPhoto(checkInId: string, uri: string): Promise<void> {
   await new File(uri).move(fileOf(checkInId));
 }
 
-export async function photoFile(checkInId: string): Promise<Blob> {
-  return fileOf(checkInId);
+export async function photoFile(checkInId: string): Promise<Blob | undefined> {
+  const file = fileOf(checkInId);
+  return file.exists ? file : undefined;
 }
 
 export async function keptPhotoUri(checkInId: string): Promise<string> {

@@ -54,6 +54,31 @@ describe('the outbox', () => {
     expect(await phone.checkInsOnServer()).toHaveLength(1);
   });
 
+  test.each(['request', 'file'])('an upload whose %s arrives empty is sent again', async (emptied) => {
+    const emptyFile = new FormData();
+    emptyFile.append('photo', new Blob([]));
+    const send = globalThis.fetch;
+    globalThis.fetch = (url, init) => {
+      if (!(init?.body instanceof FormData)) return send(url, init);
+      globalThis.fetch = send;
+      const headers = { ...init.headers, 'content-type': 'multipart/form-data; boundary=x' };
+      return send(url, emptied === 'file' ? { ...init, body: emptyFile } : { ...init, headers, body: '' });
+    };
+    const id = await phone.checkIn();
+    await untilStatuses('sent');
+    expect(phone.network.timesOf(UPLOAD)).toHaveLength(2);
+    expect(await phone.checkInsOnServer()).toMatchObject([{ id }]);
+  });
+
+  test('a check-in whose photo is gone says so, and lets the next one through', async () => {
+    phone.setOnline(false);
+    await phone.app.discardPhoto(await phone.checkIn());
+    await phone.checkIn();
+    phone.setOnline(true);
+    await untilStatuses('refused', 'sent');
+    expect(phone.writes[0]?.problem).toMatch(/no longer on this device/);
+  });
+
   test('a lost reply duplicates neither the check-in nor its photo', async () => {
     phone.network.dropsReply = (request) =>
       request === 'POST /checkins' && phone.network.timesOf(request).length === 1;

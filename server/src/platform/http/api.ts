@@ -13,6 +13,8 @@ declare module 'fastify' {
   }
 }
 
+const EMPTY_UPLOAD = invalid('empty-upload', 'The photo did not arrive. Try again.');
+
 function readJson(request: FastifyRequest): unknown {
   // The multipart parser leaves no body, which would pass for an empty one.
   if (request.isMultipart()) throw NOT_JSON;
@@ -20,13 +22,14 @@ function readJson(request: FastifyRequest): unknown {
 }
 
 async function readUpload(request: FastifyRequest, field: string): Promise<Buffer> {
-  const missing = invalid('invalid-input', `Send the file as multipart form data, in the field "${field}".`);
+  if (request.headers['content-length'] === '0') throw EMPTY_UPLOAD;
   const part = await request.file().catch(() => undefined);
-  if (part?.fieldname !== field) throw missing;
+  if (part?.fieldname !== field)
+    throw invalid('invalid-input', `Send the file as multipart form data, in the field "${field}".`);
   const bytes = await part.toBuffer().catch(() => undefined);
   // The parser can cut a file off at the limit without failing, so its flag is what decides.
   if (part.file.truncated) throw new request.server.multipartErrors.RequestFileTooLargeError();
-  if (!bytes) throw missing;
+  if (!bytes?.length) throw EMPTY_UPLOAD;
   return bytes;
 }
 
