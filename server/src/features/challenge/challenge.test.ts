@@ -55,3 +55,16 @@ test('the goal follows the active people, and holds for its week once there are 
   expect(await goalAt('2027-02-08T12:00Z')).toBe(6);
   expect(await goalAt('2027-02-15T12:00Z')).toBe(3);
 });
+
+test('a reached goal is not raised by a newcomer or by someone who returns, though nobody saw it reached', async () => {
+  const { server, clock, ada, ben } = await groupIn({ ada: 'UTC', ben: 'UTC' });
+  await trainAt(clock, ada, ...['04', '05', '06', '07'].map((day) => `2027-01-${day}T12:00Z`));
+  clock.set('2027-01-08T12:00Z');
+  const newcomer = await server.signIn();
+  expect(await challengeOf(newcomer)).toMatchObject({ progress: 4, goal: 4 });
+
+  await trainAt(clock, ada, ...['01', '02', '03'].map((day) => `2027-03-${day}T12:00Z`));
+  await trainAt(clock, ben, '2027-03-04T12:00Z');
+  await newcomer.checkIn();
+  expect(await challengeOf(ada)).toMatchObject({ progress: 5, goal: 3 });
+});
