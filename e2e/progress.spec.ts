@@ -35,9 +35,7 @@ test('a week of training brings medals, a wrap, stories and rewards', async ({ s
     await expect(phone).toHaveURL(appPaths.wrap);
     const wrap = card('4 – 10 Jan');
     await expect(wrap).toBeInViewport();
-    await expect(wrap).toContainText(
-      /3 sessions, target 3.*Streak: 1 weekUp from 0.*Top place, with 3 sessions/,
-    );
+    await expect(wrap).toContainText(/Sessions: 3\/3.*Streak: 1 weekUp from 0.*Top place, with 3 sessions/);
     await expect(wrap.getByRole('listitem')).toHaveCount(2);
   });
 

@@ -110,8 +110,9 @@ function topPlaceOf(visits: Visit[]): Wrap['topPlace'] {
 }
 
 /** The week in one line, for the wrap's notification. */
-export function describeWeek({ outcome, sessions, target }: Week): string {
-  const trained = `${counted(sessions, 'session')} last week`;
+export function describeWeek({ outcome, sessions, excused, target }: Week): string {
+  const skips = excused > 0 ? ` and ${counted(excused, 'excused day')}` : '';
+  const trained = `${counted(sessions, 'session')}${skips} last week`;
   if (outcome === 'paused') return `${trained}, and your pause covered the rest.`;
   return target === 0
     ? `${trained}, and your holiday covered the target.`

@@ -11,7 +11,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { weekDates } from '@/lib/wording/days';
-import { scoreNote, streakChange, weekReason } from '@/lib/wording/weeks';
+import { scoreNote, streakChange, weekReason, weekScore } from '@/lib/wording/weeks';
 
 export function WrapCard({ wrap, today }: { wrap: Wrap; today: DateString }): ReactElement {
   const { week, streakAfter, topPlace, tips } = wrap;
@@ -23,7 +23,7 @@ export function WrapCard({ wrap, today }: { wrap: Wrap; today: DateString }): Re
       <View>
         <ListRow
           icon={Dumbbell}
-          title={`${counted(week.sessions, 'session')}, target ${week.target}`}
+          title={`Sessions: ${weekScore(week)}`}
           subtitle={scoreNote(week) ?? weekReason(week)}
         />
         <ListRow

@@ -5,7 +5,7 @@ export const STANDING_ROUTES: readonly RouteName[] = ['getHome', 'getCalendar', 
 
 export const SKIP_ROUTES: readonly RouteName[] = ['listSkipRequests', 'getSkipRequest', ...STANDING_ROUTES];
 
-export const HOLIDAY_ROUTES: readonly RouteName[] = ['listHolidays', ...SKIP_ROUTES];
+export const HOLIDAY_ROUTES: readonly RouteName[] = ['listHolidays', 'listWraps', ...SKIP_ROUTES];
 
 /** The routes that a check-in moves on, besides the user's standing. */
 export const PROGRESS_ROUTES: readonly RouteName[] = ['listMedals', 'getChallenge'];
@@ -38,7 +38,7 @@ export const INVALIDATED_BY_EVENT: Record<ServerEventName, readonly RouteName[]>
   'message:new': [...CHAT_LIST_ROUTES, 'listSkipRequests'],
   'message:updated': [],
   'checkin:posted': ANYONES_STANDING,
-  'standing:changed': [...ANYONES_STANDING, 'listHolidays'],
+  'standing:changed': [...ANYONES_STANDING, 'listHolidays', 'listWraps'],
   'skip:decided': [...SKIP_ROUTES, 'listMedals', 'getLeaderboard', 'listNotifications'],
   'members:changed': [
     ...COMPANION_ROUTES,

@@ -1,11 +1,13 @@
 import type { Wrap } from '@fitness/core';
 import type { Handlers } from '../../platform/http/handlers';
+import { readContext } from '../../platform/transaction';
+import { withCorrections } from './wraps';
 
 const WRAPS_PER_PAGE = 8;
 
 export const wrapHandlers = {
-  async listWraps({ userId, query: { before } }, { db }) {
-    const rows = await db
+  async listWraps({ userId, query: { before } }, services) {
+    const rows = await services.db
       .selectFrom('wraps')
       .select(['monday', 'wrap'])
       .where('userId', '=', userId)
@@ -13,7 +15,8 @@ export const wrapHandlers = {
       .orderBy('monday', 'desc')
       .limit(WRAPS_PER_PAGE + 1)
       .execute();
-    const wraps = rows.slice(0, WRAPS_PER_PAGE).map(({ wrap }) => JSON.parse(wrap) as Wrap);
+    const published = rows.slice(0, WRAPS_PER_PAGE).map(({ wrap }) => JSON.parse(wrap) as Wrap);
+    const wraps = await withCorrections(readContext(services), userId, published);
     return { wraps, nextBefore: rows.length > WRAPS_PER_PAGE ? (wraps.at(-1)?.week.monday ?? null) : null };
   },
 } satisfies Partial<Handlers>;

@@ -5,27 +5,20 @@ import {
   addWeeks,
   appPaths,
   describeWeek,
-  isPaused,
   laterOf,
   mondayOf,
-  streakBefore,
-  streakIncluding,
-  sundayOf,
-  weekOf,
-  wrapOf,
 } from '@fitness/core';
 import { type Param, prepared } from '../../platform/database/prepared';
 import type { Tables } from '../../platform/database/tables';
 import type { Job } from '../../platform/jobs';
 import type { Tx } from '../../platform/transaction';
 import { instantIn } from '../../platform/zones';
-import { readVisibleCheckIns } from '../../domain/chats/visibility';
 import { notify } from '../../domain/notifications/inbox';
-import { readPairings } from '../../domain/partners/pairings';
 import { withFactsOfWeek, refreshLedger } from '../../domain/training/facts';
 import { WEEKLY_REVIEW } from '../../domain/training/reviews';
 import { type User, lockUser } from '../../domain/training/users';
 import { awardMedals } from '../medals/medals';
+import { composeWrap } from './wraps';
 
 const WEEKS_CAUGHT_UP = 8;
 
@@ -36,22 +29,8 @@ const selectLastWrap = prepared((db, userId: Param<string>) =>
 );
 
 async function writeWrap({ db }: Tx, user: User, monday: DateString): Promise<Wrap> {
-  const { id, ledger, moment } = await withFactsOfWeek(db, user, monday);
-  const week = weekOf(ledger.facts, monday, moment);
-  const [checkIns, pairings] = await Promise.all([
-    readVisibleCheckIns(db, id, id, { from: monday, to: sundayOf(monday) }),
-    readPairings(db, id),
-  ]);
-  const wrap = wrapOf({
-    week,
-    streakBefore: streakBefore(ledger, monday, moment).current,
-    streakAfter: streakIncluding(ledger, week, moment).current,
-    visits: checkIns.filter(({ verdict }) => verdict === 'counted'),
-    outsidePlaces: checkIns.filter(({ verdict }) => verdict === 'outside-places').length,
-    stillPaused: isPaused(ledger.facts.routine),
-    hasPartner: pairings.length > 0,
-  });
-  await insertWrap(db, { userId: id, monday, wrap: JSON.stringify(wrap) });
+  const wrap = await composeWrap(db, await withFactsOfWeek(db, user, monday), monday);
+  await insertWrap(db, { userId: user.id, monday, wrap: JSON.stringify(wrap) });
   return wrap;
 }
 

@@ -3,7 +3,7 @@ import { northOfGym } from '../../testing';
 import { groupIn } from '../../testing/group-scene';
 import { trainAt } from '../../testing/groups';
 import { bookHoliday } from '../../testing/holidays';
-import { alerts } from '../../testing/partners';
+import { alerts, askToSkip, decide, pair } from '../../testing/partners';
 import { TWO_SERVERS, runJobsAt } from '../../testing/vitest';
 
 const wrapsOf = async (person) => (await person.call('listWraps', { query: {} })).wraps;
@@ -104,4 +104,40 @@ test('a week away or paused is not worded as a failure, and someone with no rout
   expect(await announced(ben)).toEqual(['0 sessions last week, and your pause covered the rest.']);
   expect((await wrapsOf(ben))[0].tips[0]).toMatch(/^Your routine is paused/);
   expect(await wrapsOf(newcomer)).toEqual([]);
+});
+
+test('deleting an old holiday corrects its wrap and every later one', async () => {
+  const { server, clock, ada } = await groupIn({ ada: 'UTC' });
+  await ada.saveRoutine({ sessionsPerWeek: 1 });
+  await ada.checkIn();
+  await bookHoliday(ada, '2027-01-11', '2027-01-17');
+  await trainAt(clock, ada, '2027-01-18T12:00Z', '2027-01-25T12:00Z');
+  await runJobsAt(server, '2027-02-01T08:00Z');
+  const published = await wrapsOf(ada);
+  expect(published.map(({ streakAfter }) => streakAfter)).toEqual([4, 3, 2, 1]);
+
+  const [{ id }] = (await ada.call('listHolidays')).holidays;
+  await ada.call('deleteHoliday', { params: { id } });
+  await ada.saveRoutine({ paused: true });
+  expect((await ada.call('getHome')).streak.current).toBe(2);
+  expect(await wrapsOf(ada)).toMatchObject([
+    { streakBefore: 1, streakAfter: 2 },
+    { streakBefore: 0, streakAfter: 1 },
+    {
+      streakBefore: 1,
+      streakAfter: 0,
+      week: { outcome: 'missed', holidays: 0 },
+      tips: expect.arrayContaining([expect.stringMatching(/^Start small/)]),
+    },
+    published[3],
+  ]);
+});
+
+test('an excused day is announced as part of the score', async () => {
+  const { server, clock, ada, ben } = await groupIn({ ada: 'UTC', ben: 'UTC' });
+  await pair(ada, ben);
+  await decide(ben, await askToSkip(ada, ben, '2027-01-08'), 'approved');
+  await trainAt(clock, ada, '2027-01-04T12:00Z', '2027-01-06T12:00Z');
+  await runJobsAt(server, '2027-01-11T08:00Z');
+  expect(await announced(ada)).toEqual(['2 sessions and 1 excused day last week, against a target of 3.']);
 });
