@@ -28,6 +28,8 @@ export * from './progress/wrap';
 export * from './skips/rules';
 export * from './social/links';
 export * from './social/member';
+export * from './text/emoji';
+export * from './text/invisible';
 export * from './time/dates';
 export * from './time/durations';
 export * from './time/ranges';

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { personSchema } from '../social/member';
+import { firstEmojiIn, standardEmoji } from '../text/emoji';
 import { checkInSchema } from './check-ins';
 import { idField, integerBetween, queryInteger, requiredText } from './fields';
 import { LIMITS } from './limits';
@@ -63,18 +64,18 @@ const chatSchema = z.object({
 });
 export type Chat = z.infer<typeof chatSchema>;
 
-const EMOJI =
-  /^(?=.*[\p{Extended_Pictographic}\p{Regional_Indicator}\u20E3])[\p{Extended_Pictographic}\p{Emoji_Component}]+$/u;
+const EMOJI_MESSAGE = 'A reaction must be one emoji.';
+const MAX_EMOJI_LENGTH = 32;
+
+/** A stored reaction may be a row of emoji, which can still be taken back. */
+const storedEmojiField = z
+  .string('Pick an emoji.')
+  .trim()
+  .max(MAX_EMOJI_LENGTH, { error: EMOJI_MESSAGE, abort: true })
+  .overwrite(standardEmoji);
+const emojiField = storedEmojiField.refine((emoji) => firstEmojiIn(emoji) === emoji, EMOJI_MESSAGE);
 
 const byChatId = z.object({ chatId: idField });
-const reactionInput = z.object({
-  messageId: idField,
-  emoji: z
-    .string('Pick an emoji.')
-    .trim()
-    .max(16, 'Pick one emoji.')
-    .regex(EMOJI, 'A reaction must be an emoji.'),
-});
 const oneMessage = z.object({ message: messageSchema });
 
 export const chatRoutes = {
@@ -139,14 +140,14 @@ export const chatRoutes = {
     method: 'POST',
     path: '/reactions',
     summary: 'React to a message (the same as the `reaction:add` event)',
-    body: reactionInput,
+    body: z.object({ messageId: idField, emoji: emojiField }),
     response: oneMessage,
   },
   removeReaction: {
     method: 'POST',
     path: '/reactions/removal',
     summary: 'Take a reaction back (the same as the `reaction:remove` event)',
-    body: reactionInput,
+    body: z.object({ messageId: idField, emoji: storedEmojiField }),
     response: oneMessage,
   },
 } as const satisfies RouteTable;

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { PLACE_RADIUS_M } from '../check-ins/places';
 import { MAX_ACCURACY_M, VERDICTS } from '../check-ins/verdict';
 import { personSchema } from '../social/member';
+import { tidyName } from '../text/invisible';
 import {
   byId,
   coordinateFields,
@@ -35,7 +36,7 @@ const checkInInput = z.object({
   accuracyM: numberBetween('GPS accuracy in metres', 0, MAX_ACCURACY_M),
   capturedAt: instantField,
   placeId: idField.nullish(),
-  placeName: optionalText('A place name', LIMITS.areaNameCharacters).nullish(),
+  placeName: optionalText('A place name', LIMITS.areaNameCharacters, tidyName).nullish(),
   mocked: z.boolean('Mocked must be true or false.').optional(),
   fromBrowser: z.boolean().optional(),
 });

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { tidyName, tidyText, visiblePartOf } from '../text/invisible';
 import { LIMITS } from './limits';
 
 // Ids are compared as text, so one spelling is kept.
@@ -27,6 +28,7 @@ export const timeField = z
 
 export const emailField = z
   .string('Enter your e-mail address.')
+  .overwrite(visiblePartOf)
   .trim()
   .toLowerCase()
   .max(254, 'That e-mail address is too long.')
@@ -36,25 +38,23 @@ export const emailField = z
 // Neither database can store a NUL or half of a surrogate pair unchanged.
 const UNSTORABLE = /[\0\p{Surrogate}]/u;
 
-/** Trimmed text that may be empty. Its length is in characters, so an emoji counts once. */
-export function optionalText(label: string, maxCharacters: number): z.ZodString {
+/** Tidied text that may be empty. Its length is in characters, so an emoji counts once. */
+export function optionalText(label: string, maxCharacters: number, tidy = tidyText): z.ZodString {
   const fits = (text: string): boolean =>
     text.length <= maxCharacters || (text.length <= 2 * maxCharacters && [...text].length <= maxCharacters);
   return z
     .string(`${label} must be text.`)
-    .trim()
-    .refine(fits, `${label} can be at most ${maxCharacters.toLocaleString('en')} characters.`)
     .refine((text) => !UNSTORABLE.test(text), `${label} contains a character that cannot be stored.`)
+    .overwrite(tidy)
+    .refine(fits, `${label} can be at most ${maxCharacters.toLocaleString('en')} characters.`)
     .meta({ maxLength: maxCharacters });
 }
 
-export function requiredText(label: string, maxCharacters: number): z.ZodString {
-  return optionalText(label, maxCharacters).min(1, `${label} cannot be empty.`);
+export function requiredText(label: string, maxCharacters: number, tidy = tidyText): z.ZodString {
+  return optionalText(label, maxCharacters, tidy).min(1, `${label} cannot be empty.`);
 }
 
-export const nameField = requiredText('A name', LIMITS.nameCharacters).overwrite((name) =>
-  name.replace(/\s+/g, ' '),
-);
+export const nameField = requiredText('A name', LIMITS.nameCharacters, tidyName);
 
 export function numberBetween(label: string, min: number, max: number): z.ZodNumber {
   const message = `${label} must be a number from ${min} to ${max}.`;

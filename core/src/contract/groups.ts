@@ -14,7 +14,12 @@ export const GROUP_CODE_LENGTH = 6;
 
 export const groupCodeField = z
   .string('Enter the group code.')
-  .overwrite((code) => code.replace(/[\s\u2010-\u2015-]/g, '').toUpperCase())
+  .overwrite((code) =>
+    code
+      .normalize('NFKC')
+      .replace(/[^a-z\d]/gi, '')
+      .toUpperCase(),
+  )
   .regex(new RegExp(`^[A-Z0-9]{${GROUP_CODE_LENGTH}}$`), 'A group code has six letters and digits.');
 
 const WEEK_MESSAGE = 'Use a real week, written like 2027-W01.';

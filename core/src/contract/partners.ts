@@ -13,7 +13,8 @@ const partnerSchema = z.object({
 });
 export type Partner = z.infer<typeof partnerSchema>;
 
-const byToken = z.object({ token: z.string().trim() });
+// A link in a sentence is often opened with the punctuation that follows it.
+const byToken = z.object({ token: z.string().overwrite((token) => token.replace(/[^\w-]/g, '')) });
 export const byUserId = z.object({ userId: idField });
 
 export const partnerRoutes = {

@@ -1,5 +1,5 @@
 import { appPaths, groupCodeField } from '@fitness/core';
-import { router } from 'expo-router';
+import { type Href, router } from 'expo-router';
 import LogIn from 'lucide-react-native/icons/log-in';
 import { type ReactElement, useState } from 'react';
 import { z } from 'zod';
@@ -9,7 +9,7 @@ import { TextField } from '@/components/ui/text-field';
 import { errorTextOf } from '@/lib/api/errors';
 import { useDraft } from '@/lib/hooks/forms/useDraft';
 import { useJoinGroup } from '@/lib/hooks/groups/writes';
-import { linkedCodeIn } from '@/lib/invites/pasted-links';
+import { invitePathIn, linkedCodeIn } from '@/lib/invites/pasted-links';
 
 const typedCodeSchema = z.object({
   code: z
@@ -22,9 +22,11 @@ export function JoinGroupButton({ className }: { className?: string }): ReactEle
   const [open, setOpen] = useState(false);
   const draft = useDraft(typedCodeSchema, { code: '' });
   const joining = useJoinGroup();
+  // A one-person link has no code, and may be to a partnership. Its own screen says which, and asks.
+  const invitePath = invitePathIn(draft.values.code);
 
   function start(): void {
-    if (joining.isSuccess) draft.change({ code: '' });
+    if (joining.isSuccess || invitePath) draft.change({ code: '' });
     joining.reset();
     setOpen(true);
   }
@@ -34,15 +36,15 @@ export function JoinGroupButton({ className }: { className?: string }): ReactEle
     draft.change({ code });
   }
 
+  function leaveFor(path: Href): void {
+    setOpen(false);
+    router.push(path);
+  }
+
   function join(): void {
+    if (invitePath) return leaveFor(invitePath);
     const body = draft.check();
-    if (!body || joining.isPending || joining.isSuccess) return;
-    joining.mutate(body, {
-      onSuccess({ chatId }) {
-        setOpen(false);
-        router.push(appPaths.chat(chatId));
-      },
-    });
+    if (body) joining.mutate(body, { onSuccess: ({ chatId }) => leaveFor(appPaths.chat(chatId)) });
   }
 
   return (

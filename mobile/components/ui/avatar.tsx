@@ -1,3 +1,4 @@
+import { firstEmojiIn, tidyName } from '@fitness/core';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -5,13 +6,14 @@ import { Text } from './text';
 
 const FONT_TO_DIAMETER = 0.38;
 
-function initialsOf(name: string): string {
+function initialsOf(storedName: string): string {
+  const name = tidyName(storedName);
   const letters = name
     .normalize()
     .split(/\s+/)
     .flatMap((word) => word.match(/[\p{L}\p{N}]/u) ?? []);
   const initials = letters.filter((_, index) => index === 0 || index === letters.length - 1).join('');
-  return initials.toUpperCase() || (Array.from(name.trim())[0] ?? '?');
+  return initials.toUpperCase() || (firstEmojiIn(name) ?? Array.from(name)[0] ?? '?');
 }
 
 interface AvatarProps {

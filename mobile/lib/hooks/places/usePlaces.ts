@@ -1,4 +1,4 @@
-import { type Place, placeInput } from '@fitness/core';
+import { PLACE_RADIUS_M, type Place, type RouteRequest } from '@fitness/core';
 import { useMemo } from 'react';
 import { type Loadable, withData } from '@/lib/hooks/api/loadable';
 import { useApiQuery } from '@/lib/hooks/api/useApiQuery';
@@ -7,12 +7,16 @@ import type { QueuedWrite } from '@/stores/outbox';
 
 function withWrite(places: Place[], write: QueuedWrite): Place[] {
   const without = (id: string): Place[] => places.filter((place) => place.id !== id);
-  const including = (place: Place): Place[] => [...without(place.id), place];
+  // Not parsed again: it may have been queued under an earlier release's rules.
+  const including = ({
+    radiusM = PLACE_RADIUS_M.default,
+    ...place
+  }: RouteRequest<'createPlace'>['body']): Place[] => [...without(place.id), { ...place, radiusM }];
   switch (write.kind) {
     case 'createPlace':
-      return including(placeInput.parse(write.request.body));
+      return including(write.request.body);
     case 'updatePlace':
-      return including(placeInput.parse({ ...write.request.params, ...write.request.body }));
+      return including({ ...write.request.params, ...write.request.body });
     case 'deletePlace':
       return without(write.request.params.id);
     default:

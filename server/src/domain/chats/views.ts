@@ -1,4 +1,4 @@
-import type { Excerpt, Message } from '@fitness/core';
+import { type Excerpt, type Message, standardEmoji } from '@fitness/core';
 import type { SelectQueryBuilder } from 'kysely';
 import { isoOf } from '../../platform/clock';
 import { idList } from '../../platform/database/lists';
@@ -79,6 +79,12 @@ const selectReactions = prepared((db, messageIds: Param<string[]>) =>
 
 const selectQuoted = prepared((db, ids: Param<string[]>) => selectMessages(db).where('id', 'in', ids));
 
+/** Stored rows may spell one person's emoji in several ways. */
+function distinctReactions(rows: Message['reactions']): Message['reactions'] {
+  const reactions = rows.map(({ emoji, userId }) => ({ emoji: standardEmoji(emoji), userId }));
+  return [...new Map(reactions.map((each) => [each.userId + each.emoji, each])).values()];
+}
+
 async function readReactions(
   db: Db,
   messageIds: string[],
@@ -86,7 +92,7 @@ async function readReactions(
   const rows = await selectReactions(db, idList(messageIds));
   return messageIds.map((id) => ({
     id,
-    list: rows.filter(({ messageId }) => messageId === id).map(({ emoji, userId }) => ({ emoji, userId })),
+    list: distinctReactions(rows.filter(({ messageId }) => messageId === id)),
   }));
 }
 

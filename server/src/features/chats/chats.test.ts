@@ -145,3 +145,24 @@ test('a check-in is not posted to the chat of a partner who has deleted their ac
   expect((await page()).messages).toEqual([]);
   expect((await cat.call('listMessages', { params: { chatId }, query: {} })).messages).toHaveLength(1);
 });
+
+test('reactions that are stored in other spellings, or as a row of emoji, show once and can be taken back', async () => {
+  const { server, ada, ben, say } = await setUp();
+  const { id: messageId } = await say(ben, 'Done');
+  const flames = '🔥'.repeat(6);
+  await server.services.db
+    .insertInto('reactions')
+    .values(
+      ['👍\uFE0F', '\u2764', flames].map((emoji) => ({ messageId, userId: ada.id, emoji, changeSeq: 0 })),
+    )
+    .execute();
+  const after = async (route, emoji) =>
+    (await ada.call(route, { body: { messageId, emoji } })).message.reactions
+      .map((each) => each.emoji)
+      .sort();
+
+  expect(await after('addReaction', '👍')).toEqual(['❤️', '👍', flames]);
+  expect(await after('removeReaction', '👍')).toEqual(['❤️', flames]);
+  expect(await after('removeReaction', '❤️')).toEqual([flames]);
+  expect(await after('removeReaction', flames)).toEqual([]);
+});

@@ -1,4 +1,4 @@
-import type { Message, ParsedRouteRequest } from '@fitness/core';
+import { type Message, type ParsedRouteRequest, standardEmoji } from '@fitness/core';
 import { conflict, idTaken, notFound } from '../../platform/refusal';
 import type { Tx } from '../../platform/transaction';
 import { type Viewer, nextSeq, noSuchChat, readViewer } from '../../domain/chats/members';
@@ -86,12 +86,23 @@ export async function addReaction(tx: Tx, reaction: Reaction): Promise<Message> 
 }
 
 export function removeReaction(tx: Tx, reaction: Reaction): Promise<Message> {
-  return changeReactions(tx, reaction, () =>
-    tx.db
+  const mine = { messageId: reaction.messageId, userId: reaction.userId };
+  return changeReactions(tx, reaction, async () => {
+    const stored = await tx.db
+      .selectFrom('reactions')
+      .select('emoji')
+      .where((row) => row.and(mine))
+      .execute();
+    const spellings = stored
+      .map(({ emoji }) => emoji)
+      .filter((emoji) => standardEmoji(emoji) === reaction.emoji);
+    if (spellings.length === 0) return;
+    await tx.db
       .deleteFrom('reactions')
-      .where((row) => row.and(reaction))
-      .execute(),
-  );
+      .where((row) => row.and(mine))
+      .where('emoji', 'in', spellings)
+      .execute();
+  });
 }
 
 export async function markRead({ db }: Tx, chatId: string, userId: string, seq: number): Promise<void> {
