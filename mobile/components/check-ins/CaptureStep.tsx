@@ -1,13 +1,13 @@
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { LocationProblem } from '@/components/location/LocationProblem';
 import { AccessProblem } from '@/components/ui/access-problem';
 import { Screen } from '@/components/ui/screen';
 import { remedyFor } from '@/lib/device/access';
 import { useCameraAccess } from '@/lib/hooks/check-ins/useCameraAccess';
 import { useGpsWatch } from '@/lib/hooks/location/useGpsWatch';
 import { usePalette } from '@/lib/theme';
+import { NoFix } from './NoFix';
 import { type CaptureProps, Viewfinder } from './Viewfinder';
 
 const FREE_THE_CAMERA = { steps: 'Close any other app that is using it, then try again.' };
@@ -26,7 +26,7 @@ function CameraWithGps(props: CaptureProps & { onFailure: () => void }): ReactEl
   if (!error) return <Viewfinder key={props.facing} reading={reading} {...props} />;
   return (
     <Interruption>
-      <LocationProblem error={error} onRetry={retry} />
+      <NoFix error={error} onRetry={retry} />
     </Interruption>
   );
 }

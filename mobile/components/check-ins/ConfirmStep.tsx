@@ -1,9 +1,8 @@
 import { type CheckIn, MINUTE_MS, type Place, counted } from '@fitness/core';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Timer from 'lucide-react-native/icons/timer';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { View } from 'react-native';
-import { LocationProblem } from '@/components/location/LocationProblem';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
@@ -15,6 +14,8 @@ import { useReview } from '@/lib/hooks/check-ins/useReview';
 import type { Training } from '@/lib/training';
 import { showToast } from '@/stores/toasts';
 import { CheckInAudience } from './CheckInAudience';
+import { NamePlaceForm } from './NamePlaceForm';
+import { NoFix } from './NoFix';
 import { PlaceChoices } from './PlaceChoices';
 import { ShotPreview } from './ShotPreview';
 import { VerdictNotice } from './VerdictNotice';
@@ -29,6 +30,7 @@ interface ConfirmStepProps {
 
 export function ConfirmStep({ shot, places, training, onRetake, onQueued }: ConfirmStepProps): ReactElement {
   const { fix, search, draft, timeLeftMs, submission, pickPlace } = useReview(shot, places, training);
+  const [namingPlace, setNamingPlace] = useState(false);
   const expired = timeLeftMs <= 0;
 
   useEffect(() => {
@@ -71,17 +73,22 @@ export function ConfirmStep({ shot, places, training, onRetake, onQueued }: Conf
     return (
       <Screen title="Check in" nav="close" footer={footer}>
         <Notice icon={Timer} message={`Your photo is kept for ${minutesLeft}.`} />
-        <LocationProblem error={search.error} onRetry={search.retry} className="grow justify-center" />
+        <NoFix error={search.error} onRetry={search.retry} className="grow justify-center" />
       </Screen>
     );
   }
 
+  // In the footer it stays above the keyboard, and Submit cannot pass over a name that is typed but not saved.
+  const placeForm = namingPlace && fix && <NamePlaceForm fix={fix} onClose={() => setNamingPlace(false)} />;
   return (
-    <Screen title="Check in" nav="close" footer={footer}>
+    <Screen title="Check in" nav="close" footer={placeForm || footer}>
       <ShotPreview uri={shot.picture.uri} fix={fix} />
       {draft && fix ? (
         <>
-          <VerdictNotice checkIn={draft.expected} />
+          <VerdictNotice
+            checkIn={draft.expected}
+            onSavePlace={namingPlace || busy ? undefined : () => setNamingPlace(true)}
+          />
           <CheckInAudience />
           <Text variant="heading">Place</Text>
           <PlaceChoices

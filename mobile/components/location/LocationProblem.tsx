@@ -2,7 +2,7 @@ import Locate from 'lucide-react-native/icons/locate';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import SatelliteDish from 'lucide-react-native/icons/satellite-dish';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { AccessProblem } from '@/components/ui/access-problem';
 import { remedyFor } from '@/lib/device/access';
 import type { LocationError } from '@/lib/location/errors';
@@ -19,6 +19,7 @@ const FIND_SIGNAL = { steps: 'Move near a window or the entrance and turn on Wi-
 interface LocationProblemProps {
   error: LocationError;
   onRetry: () => void;
+  alternative?: ReactNode;
   className?: string;
 }
 

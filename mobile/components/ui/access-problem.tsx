@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Remedy } from '@/lib/device/access';
 import { Button } from './button';
@@ -11,6 +11,8 @@ interface AccessProblemProps {
   reason: string;
   remedy: Remedy;
   onRetry: () => void;
+  /** What to do instead, offered after "Try again". */
+  alternative?: ReactNode;
   className?: string;
 }
 
@@ -21,6 +23,7 @@ export function AccessProblem({
   reason,
   remedy: { steps, openSettings },
   onRetry,
+  alternative,
   className,
 }: AccessProblemProps): ReactElement {
   return (
@@ -33,6 +36,7 @@ export function AccessProblem({
           <>
             {openSettings && <Button label="Open Settings" onPress={() => void openSettings()} />}
             <Button label="Try again" variant={openSettings ? 'outline' : 'primary'} onPress={onRetry} />
+            {alternative}
           </>
         }
       />

@@ -18,10 +18,11 @@ export function checkInDateAndTime(checkIn: Timed): string {
   return `${formatDate(checkIn.date)}, ${checkIn.localTime}${isOnThisClock(checkIn) ? '' : ' local time'}`;
 }
 
-export function verdictAdvice({ verdict, atSavedPlace }: CheckIn): string {
+/** Why to save the spot as a place. Empty where there is no reason to. */
+export function placeAdvice({ verdict, atSavedPlace }: CheckIn): string {
   if (verdict === 'outside-places') return ' If you train here, save this place and it will count.';
-  if (verdict === 'counted' && !atSavedPlace) return ' Save a place in Settings to check in under its name.';
-  return '';
+  if (atSavedPlace || verdict === 'mocked') return '';
+  return ' Save this place, and your check-ins are verified against it.';
 }
 
 const MAX_NAMED = 3;

@@ -13,13 +13,20 @@ const pinnedPlace = placeInput
   .extend({ pin: z.object(coordinateFields, 'Set where this place is.') })
   .transform(({ pin, ...place }) => ({ ...place, ...pin }));
 
+export function newPlaceAt(pin: Coordinates | null): PlaceValues {
+  return { id: randomUUID(), name: '', radiusM: PLACE_RADIUS_M.default, pin };
+}
+
 function valuesOf(place?: Place): PlaceValues {
-  if (!place) return { id: randomUUID(), name: '', radiusM: PLACE_RADIUS_M.default, pin: null };
+  if (!place) return newPlaceAt(null);
   const { lat, lng, ...rest } = place;
   return { ...rest, pin: { lat, lng } };
 }
 
 /** A saved place being edited, or a new one. `unsaved` resumes an interrupted form. */
 export function usePlaceDraft(place?: Place, unsaved?: PlaceValues): PlaceDraft {
-  return useDraft(pinnedPlace, unsaved ?? valuesOf(place));
+  const draft = useDraft(pinnedPlace, unsaved ?? valuesOf(place));
+  if (place || !draft.parsed) return draft;
+  // A complete new place may have been sent already, and the server would take other values under its id for a repeat.
+  return { ...draft, change: (changes) => draft.change({ ...changes, id: randomUUID() }) };
 }
