@@ -1,9 +1,10 @@
 import { type ChatPreview, appPaths } from '@fitness/core';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
+import { SingleTap } from '@/components/ui/single-tap';
 import { Text } from '@/components/ui/text';
 import { latestWords } from '@/lib/wording/chat';
 import { badgeCount } from '@/lib/wording/measures';
@@ -26,7 +27,7 @@ export function ChatCard(props: ChatCardProps): ReactElement {
   const myId = useMyId();
   return (
     <Card className="p-0">
-      <Pressable
+      <SingleTap
         role="button"
         onPress={() => router.push(appPaths.chat(chat.chatId))}
         className="gap-3 p-4 active:opacity-60"
@@ -47,7 +48,7 @@ export function ChatCard(props: ChatCardProps): ReactElement {
           {chat.unread > 0 && <Badge tone="primary" label={`${badgeCount(chat.unread)} new`} />}
         </View>
         {children}
-      </Pressable>
+      </SingleTap>
       <View className="absolute right-1 top-4">{corner}</View>
     </Card>
   );

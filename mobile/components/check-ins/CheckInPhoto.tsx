@@ -2,8 +2,9 @@ import { Image } from 'expo-image';
 import ImageIcon from 'lucide-react-native/icons/image';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { type ReactElement, useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
+import { SingleTap } from '@/components/ui/single-tap';
 import { Text } from '@/components/ui/text';
 import type { ShownCheckIn } from '@/lib/hooks/check-ins/useCheckInsOn';
 import { type PhotoSize, usePhotoSource } from '@/lib/hooks/check-ins/usePhotoSource';
@@ -39,7 +40,7 @@ export function CheckInPhoto({ checkIn, size, className }: CheckInPhotoProps): R
   }
   return (
     <>
-      <Pressable
+      <SingleTap
         role="button"
         aria-label={`Open the photo taken at ${checkIn.localTime}`}
         onPress={() => setEnlarged(true)}
@@ -55,7 +56,7 @@ export function CheckInPhoto({ checkIn, size, className }: CheckInPhotoProps): R
           recyclingKey={checkIn.id}
           style={StyleSheet.absoluteFill}
         />
-      </Pressable>
+      </SingleTap>
       {enlarged && <PhotoViewer checkIn={checkIn} onClose={() => setEnlarged(false)} />}
     </>
   );

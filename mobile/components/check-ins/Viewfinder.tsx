@@ -3,9 +3,10 @@ import { StatusBar } from 'expo-status-bar';
 import SwitchCamera from 'lucide-react-native/icons/switch-camera';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useRef, useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui/icon-button';
+import { SingleTap } from '@/components/ui/single-tap';
 import { type Shot, takeShot } from '@/lib/check-ins/shot';
 import type { GpsReading } from '@/lib/location/fix';
 import { goBack } from '@/lib/navigation/go-back';
@@ -63,7 +64,7 @@ export function Viewfinder({ facing, reading, onFlip, onShot, onFailure }: Viewf
         </View>
         <View className="mt-auto flex-row items-center justify-between px-10 pb-8">
           <View className="w-11" />
-          <Pressable
+          <SingleTap
             role="button"
             aria-label="Take photo"
             disabled={!canShoot}
@@ -74,7 +75,7 @@ export function Viewfinder({ facing, reading, onFlip, onShot, onFailure }: Viewf
             )}
           >
             <View className="flex-1 rounded-full bg-primary" />
-          </Pressable>
+          </SingleTap>
           <IconButton
             icon={SwitchCamera}
             label={facing === 'back' ? 'Use front camera' : 'Use back camera'}

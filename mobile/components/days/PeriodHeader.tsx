@@ -31,6 +31,7 @@ export function PeriodHeader({
   return (
     <View className="flex-row items-center">
       <IconButton
+        repeatable
         icon={ChevronLeft}
         label={`Previous ${span}`}
         disabled={from <= earliest}
@@ -40,6 +41,7 @@ export function PeriodHeader({
         {span === 'week' ? weekDates(from, today) : formatDate(from, 'MMMM yyyy')}
       </Text>
       <IconButton
+        repeatable
         icon={ChevronRight}
         label={`Next ${span}`}
         disabled={latest !== undefined && to >= latest}

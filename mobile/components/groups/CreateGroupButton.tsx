@@ -1,5 +1,4 @@
 import { groupRoutes } from '@fitness/core';
-import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
@@ -10,21 +9,22 @@ import { errorTextOf } from '@/lib/api/errors';
 import { useDraft } from '@/lib/hooks/forms/useDraft';
 import { useCreateGroup } from '@/lib/hooks/groups/writes';
 
+const nameSchema = groupRoutes.createGroup.body.pick({ name: true });
+
 export function CreateGroupButton({ className }: { className?: string }): ReactElement {
   const [open, setOpen] = useState(false);
-  // The id outlives a failure, so that trying again cannot make a second group.
-  const draft = useDraft(groupRoutes.createGroup.body, { id: '', name: '' });
+  const draft = useDraft(nameSchema, { name: '' });
   const creating = useCreateGroup();
 
   function start(): void {
-    if (creating.isSuccess || !draft.values.id) draft.change({ id: randomUUID(), name: '' });
+    if (creating.isSuccess) draft.change({ name: '' });
     creating.reset();
     setOpen(true);
   }
 
   function create(): void {
     const body = draft.check();
-    if (!body || creating.isPending || creating.isSuccess) return;
+    if (!body) return;
     creating.mutate(body, {
       onSuccess({ id }) {
         setOpen(false);

@@ -10,11 +10,12 @@ import type { LucideIcon } from 'lucide-react-native';
 import Flame from 'lucide-react-native/icons/flame';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { DayGlyph } from '@/components/days/DayGlyph';
 import { Avatar } from '@/components/ui/avatar';
 import { Badge } from '@/components/ui/badge';
 import { Icon } from '@/components/ui/icon';
+import { SingleTap } from '@/components/ui/single-tap';
 import { Text } from '@/components/ui/text';
 import type { Entry } from '@/lib/hooks/leaderboard/useEntries';
 import type { Tone } from '@/lib/theme';
@@ -83,7 +84,7 @@ export function MemberRow({ entry, brief, onPress }: MemberRowProps): ReactEleme
   const { row, isMine, wins, outlook } = entry;
   const notes = brief ? [] : entry.notes;
   return (
-    <Pressable
+    <SingleTap
       role="button"
       aria-label={[rowLabel(row, wins), outlook, ...notes].filter(Boolean).join('. ')}
       accessibilityHint="Shows the week’s check-ins"
@@ -158,6 +159,6 @@ export function MemberRow({ entry, brief, onPress }: MemberRowProps): ReactEleme
           {note}
         </Text>
       ))}
-    </Pressable>
+    </SingleTap>
   );
 }

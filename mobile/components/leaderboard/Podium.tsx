@@ -2,10 +2,11 @@ import { counted, ordinal } from '@fitness/core';
 import Crown from 'lucide-react-native/icons/crown';
 import User from 'lucide-react-native/icons/user';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { Avatar } from '@/components/ui/avatar';
 import { Icon } from '@/components/ui/icon';
+import { SingleTap } from '@/components/ui/single-tap';
 import { Text } from '@/components/ui/text';
 import type { Entry } from '@/lib/hooks/leaderboard/useEntries';
 import { usePalette } from '@/lib/theme';
@@ -32,7 +33,7 @@ function Step({ step: { rank, diameter, height }, holder, vacancy, onOpen }: Ste
   const surface = isLeader ? 'bg-primary' : 'bg-primary-soft';
   const tone = isLeader ? 'onPrimary' : 'primary';
   return (
-    <Pressable
+    <SingleTap
       role={holder ? 'button' : 'img'}
       aria-label={`${ordinal(rank)} place: ${holder?.row.displayName ?? vacancy}`}
       disabled={!holder}
@@ -85,7 +86,7 @@ function Step({ step: { rank, diameter, height }, holder, vacancy, onOpen }: Ste
           </Text>
         )}
       </View>
-    </Pressable>
+    </SingleTap>
   );
 }
 

@@ -6,9 +6,10 @@ import Globe from 'lucide-react-native/icons/globe';
 import Scale from 'lucide-react-native/icons/scale';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { type ReactElement, useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { ListRow } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
+import { SingleTap } from '@/components/ui/single-tap';
 import { Text } from '@/components/ui/text';
 
 const TITLE = 'How this is scored';
@@ -46,7 +47,7 @@ export function ScoringRules(): ReactElement {
   const [open, setOpen] = useState(false);
   return (
     <>
-      <Pressable
+      <SingleTap
         role="button"
         onPress={() => setOpen(true)}
         className="min-h-11 justify-center active:opacity-60"
@@ -54,7 +55,7 @@ export function ScoringRules(): ReactElement {
         <Text variant="caption" tone="primary" className="font-semibold underline">
           {TITLE}
         </Text>
-      </Pressable>
+      </SingleTap>
       <Sheet open={open} title={TITLE} onClose={() => setOpen(false)}>
         <View>
           {RULES.map((rule) => (

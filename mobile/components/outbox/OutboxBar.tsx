@@ -2,8 +2,9 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { type ReactElement, useEffect, useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
+import { SingleTap } from '@/components/ui/single-tap';
 import { Text } from '@/components/ui/text';
 import { askForAlerts } from '@/lib/alerts/schedule';
 import { useNoticeableWrites } from '@/lib/hooks/outbox/useNoticeableWrites';
@@ -27,7 +28,7 @@ function Bar({ first, writes }: { first: QueuedWrite; writes: QueuedWrite[] }): 
 
   return (
     <View aria-live="polite" className="bg-background px-2.5 py-2">
-      <Pressable
+      <SingleTap
         role="button"
         aria-label={timeLeft ? `${headline}, ${timeLeft}` : headline}
         onPress={() => setOpen(true)}
@@ -46,7 +47,7 @@ function Bar({ first, writes }: { first: QueuedWrite; writes: QueuedWrite[] }): 
           </Text>
         ) : null}
         <Icon as={ChevronUp} tone="onPrimary" size={16} />
-      </Pressable>
+      </SingleTap>
       <OutboxSheet open={open} onClose={() => setOpen(false)} writes={writes} nowMs={nowMs} />
     </View>
   );

@@ -2,9 +2,10 @@ import { type DateString, FORMER_PARTNER, type SkipRequest, appPaths, formatDate
 import { router } from 'expo-router';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Avatar } from '@/components/ui/avatar';
 import { Badge } from '@/components/ui/badge';
+import { SingleTap } from '@/components/ui/single-tap';
 import { Text } from '@/components/ui/text';
 import { usePartner } from '@/lib/hooks/partners/queries';
 import { useCurrentRequest, useIsMine } from '@/lib/hooks/skips/useSkipRequests';
@@ -41,7 +42,7 @@ export function SkipRow({ request }: { request: SkipRequest }): ReactElement {
   const avatarUrl = request.chatId ? other?.avatarUrl : null;
   const name = isMine ? request.partnerName : request.userName;
   return (
-    <Pressable
+    <SingleTap
       role="button"
       aria-label={`${formatDate(request.date)}, ${whoAsked(request, isMine)}, ${status}`}
       onPress={() => router.push(appPaths.skipRequest(request.id))}
@@ -53,7 +54,7 @@ export function SkipRow({ request }: { request: SkipRequest }): ReactElement {
         badge={<SkipStatusBadge status={status} />}
         caption={whoAsked(request, isMine)}
       />
-    </Pressable>
+    </SingleTap>
   );
 }
 

@@ -1,7 +1,8 @@
 import type { Story } from '@fitness/core';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Avatar } from '@/components/ui/avatar';
+import { SingleTap } from '@/components/ui/single-tap';
 import { Text } from '@/components/ui/text';
 import { TIGHT_TEXT_SCALE } from '@/lib/theme/text-size';
 import { cn } from '@/lib/utils';
@@ -23,7 +24,7 @@ export function StoryBubble({
   const unseen = checkIns.find(({ id }) => !seenIds.includes(id));
   const first = unseen ?? checkIns[0];
   return (
-    <Pressable
+    <SingleTap
       role="button"
       aria-label={`${displayName}’s story, ${unseen ? 'new' : 'seen'}`}
       onPress={() => first && onOpen(first.id)}
@@ -49,6 +50,6 @@ export function StoryBubble({
       <Text variant="caption" tone={unseen ? 'primary' : 'muted'} className={cn(unseen && 'font-bold')}>
         {unseen ? 'New' : 'Seen'}
       </Text>
-    </Pressable>
+    </SingleTap>
   );
 }

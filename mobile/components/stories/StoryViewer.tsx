@@ -56,6 +56,7 @@ export function StoryViewer({ stories, checkInId, onShow }: StoryViewerProps): R
             />
           )}
           <IconButton
+            repeatable
             icon={ChevronLeft}
             label="Previous"
             tone="onPrimary"
@@ -66,7 +67,7 @@ export function StoryViewer({ stories, checkInId, onShow }: StoryViewerProps): R
           <Text variant="label" tone="onPrimary" aria-live="polite">
             {index + 1} of {slides.length}
           </Text>
-          <IconButton icon={ChevronRight} label="Next" tone="onPrimary" size={28} {...stepBy(1)} />
+          <IconButton repeatable icon={ChevronRight} label="Next" tone="onPrimary" size={28} {...stepBy(1)} />
         </View>
       </View>
     </PhotoViewer>

@@ -9,6 +9,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { FONT_FILES } from '@/lib/theme/fonts';
 import { useRouterTheme } from '@/lib/theme/navigation';
+import { TapShield } from './single-tap';
 import { ToastHost } from './toast-host';
 
 void SplashScreen.preventAutoHideAsync();
@@ -46,6 +47,7 @@ export function AppFrame({ ready = true, strip, children }: AppFrameProps): Reac
               <PortalHost />
               <ToastHost screenTop={screenTop} />
             </View>
+            <TapShield />
           </View>
         </ThemeProvider>
       </SafeAreaProvider>

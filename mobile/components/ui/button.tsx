@@ -1,11 +1,12 @@
 import { cva } from 'class-variance-authority';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, Pressable, type PressableProps } from 'react-native';
+import { ActivityIndicator, type PressableProps } from 'react-native';
 import { TONE_COLOR, usePalette, type Tone } from '@/lib/theme';
 import { useLargeText } from '@/lib/theme/text-size';
 import { cn } from '@/lib/utils';
 import { Icon } from './icon';
+import { SingleTap } from './single-tap';
 import { Text } from './text';
 
 const buttonVariants = cva(
@@ -51,7 +52,7 @@ export function Button({
   const hasRoomForIcon = !useLargeText();
   const tone = LABEL_TONE[variant];
   return (
-    <Pressable
+    <SingleTap
       role="button"
       aria-label={label}
       aria-busy={loading}
@@ -67,6 +68,6 @@ export function Button({
       <Text tone={tone} className="shrink text-center font-semibold">
         {label}
       </Text>
-    </Pressable>
+    </SingleTap>
   );
 }

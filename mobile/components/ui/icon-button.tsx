@@ -1,14 +1,15 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { Pressable, type PressableProps, View } from 'react-native';
+import { View } from 'react-native';
 import type { Tone } from '@/lib/theme';
 import { TIGHT_TEXT_SCALE } from '@/lib/theme/text-size';
 import { cn } from '@/lib/utils';
 import { badgeCount } from '@/lib/wording/measures';
 import { Icon } from './icon';
+import { SingleTap, type SingleTapProps } from './single-tap';
 import { Text } from './text';
 
-interface IconButtonProps extends Omit<PressableProps, 'children'> {
+interface IconButtonProps extends Omit<SingleTapProps, 'children'> {
   icon: LucideIcon;
   label: string;
   count?: number;
@@ -26,7 +27,7 @@ export function IconButton({
   ...props
 }: IconButtonProps): ReactElement {
   return (
-    <Pressable
+    <SingleTap
       role="button"
       aria-label={count > 0 ? `${label}, ${count} new` : label}
       className={cn(
@@ -49,6 +50,6 @@ export function IconButton({
           </Text>
         </View>
       )}
-    </Pressable>
+    </SingleTap>
   );
 }

@@ -1,4 +1,4 @@
-import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Modal } from 'react-native';
 import { useLogin } from '@/stores/login';
@@ -20,6 +20,30 @@ it('ignores presses on a loading button', async () => {
   render(<Button label="Save" loading onPress={onPress} />);
   await userEvent.press(screen.getByRole('button', { name: 'Save', busy: true }));
   expect(onPress).not.toHaveBeenCalled();
+});
+
+it('takes a double tap as one, even across two buttons, but not on a stepper', () => {
+  jest.useFakeTimers();
+  const pressed: string[] = [];
+  render(
+    <>
+      <Button label="Save" onPress={() => pressed.push('save')} />
+      <Button label="Add" onPress={() => pressed.push('add')} />
+      <Stepper label="Radius" value={1} min={0} max={9} onChange={() => pressed.push('step')} />
+    </>,
+  );
+  const tapsAt = (pageY: number, ...names: string[]) => {
+    for (const name of names)
+      fireEvent.press(screen.getByRole('button', { name }), { nativeEvent: { pageX: 100, pageY } });
+    return pressed.splice(0);
+  };
+  expect(tapsAt(700, 'Save', 'Save', 'Add')).toEqual(['save']);
+  act(() => jest.runOnlyPendingTimers());
+  expect(tapsAt(700, 'Add')).toEqual(['add']);
+  expect(tapsAt(600, 'Save')).toEqual(['save']);
+  expect(tapsAt(300, 'Increase radius', 'Increase radius')).toEqual(['step', 'step']);
+  act(() => jest.runOnlyPendingTimers());
+  jest.useRealTimers();
 });
 
 it('keeps a stepper within its limits', async () => {
@@ -87,6 +111,9 @@ it.each([
   ['李雷', '李'],
   ['🔥 Sam', 'S'],
   ['🔥', '🔥'],
+  ['🇳🇿', '🇳🇿'],
+  ['🏋🏿‍♀️🔥', '🏋🏿‍♀️'],
+  ['\u3164', '?'],
   ['', '?'],
 ])('draws initials for %j', (name, initials) => {
   render(<Avatar name={name} />);

@@ -1,11 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import type { Tone } from '@/lib/theme';
 import { useLargeText } from '@/lib/theme/text-size';
 import { cn } from '@/lib/utils';
 import { Icon } from './icon';
+import { SingleTap } from './single-tap';
 import { Text } from './text';
 
 interface ListRowProps {
@@ -57,8 +58,8 @@ export function ListRow({
       </View>
     );
   return (
-    <Pressable role="button" onPress={onPress} className={cn(rowClass, 'active:opacity-60')} {...props}>
+    <SingleTap role="button" onPress={onPress} className={cn(rowClass, 'active:opacity-60')} {...props}>
       {content}
-    </Pressable>
+    </SingleTap>
   );
 }

@@ -4,6 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { cn } from '@/lib/utils';
 import { Modal } from './modal';
+import { TapShield } from './single-tap';
 
 interface OverlayProps {
   open: boolean;
@@ -43,6 +44,7 @@ export function Overlay({ open, onClose, label, className, children }: OverlayPr
           {children}
         </View>
       </KeyboardAvoidingView>
+      <TapShield />
     </Modal>
   );
 }

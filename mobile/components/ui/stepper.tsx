@@ -29,6 +29,7 @@ export function Stepper({
       <Text className="shrink font-medium">{label}</Text>
       <View className="flex-row items-center gap-2">
         <IconButton
+          repeatable
           icon={Minus}
           label={`Decrease ${label.toLowerCase()}`}
           disabled={value <= min}
@@ -39,6 +40,7 @@ export function Stepper({
           {format(value)}
         </Text>
         <IconButton
+          repeatable
           icon={Plus}
           label={`Increase ${label.toLowerCase()}`}
           disabled={value >= max}

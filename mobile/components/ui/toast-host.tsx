@@ -1,13 +1,14 @@
 import { type Href, router } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, Pressable, View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TIGHT_TEXT_SCALE } from '@/lib/theme/text-size';
 import { dismissToast, useToasts, type Toast } from '@/stores/toasts';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
 import { NOTICE_LOOKS } from './notice';
+import { SingleTap } from './single-tap';
 import { Text } from './text';
 
 const VISIBLE_MS = 4000;
@@ -32,7 +33,7 @@ function ToastCard({ toast }: { toast: Toast }): ReactElement {
 
   return (
     <View className="flex-row items-center rounded-lg border border-border bg-muted shadow-lg">
-      <Pressable
+      <SingleTap
         role="button"
         onPress={handlePress}
         className="min-h-12 flex-1 flex-row items-center gap-3 p-3 active:opacity-60"
@@ -47,7 +48,7 @@ function ToastCard({ toast }: { toast: Toast }): ReactElement {
           {toast.message}
         </Text>
         {!toast.path && <Icon as={X} tone="muted" size={CROSS_SIZE} />}
-      </Pressable>
+      </SingleTap>
       {toast.path && (
         <IconButton
           icon={X}

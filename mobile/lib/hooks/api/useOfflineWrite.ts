@@ -3,12 +3,15 @@ import { confirmSaved } from '@/lib/outbox/confirm';
 import { type Submitted, enqueue, submit } from '@/lib/outbox/queue';
 import type { WriteKind, WriteRequests } from '@/stores/write-requests';
 import type { Write } from './useOnlineWrite';
+import { useUnrepeated } from './useUnrepeated';
 
 export type OfflineWrite<Kind extends WriteKind> = Write<WriteRequests[Kind], Submitted<Kind>>;
 
 interface Options<Request> {
-  /** For a form, which saves once: the words of its toast. `mutate` then ignores a second press. */
+  /** For a form: the words of its toast. */
   confirmation?(request: Request): string;
+  /** Ignores every press after the one that saves. By default, true with a `confirmation`. */
+  once?: boolean;
   /** False succeeds as soon as the write is stored, and leaves a refusal to the outbox. */
   waitsForAnswer?: boolean;
 }
@@ -19,7 +22,11 @@ interface Options<Request> {
  */
 export function useOfflineWrite<Kind extends WriteKind>(
   kind: Kind,
-  { confirmation, waitsForAnswer = true }: Options<WriteRequests[Kind]> = {},
+  {
+    confirmation,
+    once = confirmation !== undefined,
+    waitsForAnswer = true,
+  }: Options<WriteRequests[Kind]> = {},
 ): OfflineWrite<Kind> {
   const write = useMutation({
     retry: false,
@@ -32,6 +39,5 @@ export function useOfflineWrite<Kind extends WriteKind>(
       if (confirmation) confirmSaved(confirmation(request), sent);
     },
   });
-  const isSpent = confirmation && (write.isPending || write.isSuccess);
-  return isSpent ? { ...write, mutate: () => undefined } : write;
+  return useUnrepeated(write, once);
 }

@@ -1,6 +1,7 @@
 import type { RouteName } from '@fitness/core';
 import { type UseMutationResult, useMutation } from '@tanstack/react-query';
 import { refresh } from '@/lib/query/client';
+import { useUnrepeated } from './useUnrepeated';
 
 export type Write<Input = void, Result = unknown> = UseMutationResult<Result, Error, Input>;
 
@@ -9,6 +10,8 @@ interface Options {
   invalidates?: readonly RouteName[];
   /** For a call that is not safe to repeat. Others are tried twice. */
   retry?: false;
+  /** For a form: ignores every press after the one that saves, until `reset`. */
+  once?: boolean;
   onSuccess?(): void;
   onError?(error: Error): unknown;
 }
@@ -16,9 +19,9 @@ interface Options {
 /** A write that needs a connection: it is no use without its answer, or must not seem done before it is. */
 export function useOnlineWrite<Input = void, Result = unknown>(
   send: (input: Input) => Promise<Result>,
-  { invalidates = [], onSuccess, ...options }: Options = {},
+  { invalidates = [], once = false, onSuccess, ...options }: Options = {},
 ): Write<Input, Result> {
-  return useMutation({
+  const write = useMutation({
     ...options,
     mutationFn: send,
     async onSuccess() {
@@ -26,4 +29,5 @@ export function useOnlineWrite<Input = void, Result = unknown>(
       onSuccess?.();
     },
   });
+  return useUnrepeated(write, once);
 }

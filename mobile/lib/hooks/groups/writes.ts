@@ -1,13 +1,32 @@
 import type { RouteRequest, RouteResponse } from '@fitness/core';
+import { randomUUID } from 'expo-crypto';
+import { useRef } from 'react';
 import { callApi } from '@/lib/api/client';
 import { type Write, useOnlineWrite } from '@/lib/hooks/api/useOnlineWrite';
 
-export function useCreateGroup(): Write<RouteRequest<'createGroup'>['body'], RouteResponse<'createGroup'>> {
-  return useOnlineWrite((body) => callApi('createGroup', { body }), { invalidates: ['listGroups'] });
+/**
+ * A call that failed may have made its group all the same. So a name keeps its id until it is answered: trying
+ * again cannot make a second group, and another name cannot open the first.
+ */
+export function useCreateGroup(): Write<{ name: string }, RouteResponse<'createGroup'>> {
+  const unansweredIds = useRef(new Map<string, string>());
+  return useOnlineWrite(
+    async ({ name }) => {
+      const id = unansweredIds.current.get(name) ?? randomUUID();
+      unansweredIds.current.set(name, id);
+      const group = await callApi('createGroup', { body: { id, name } });
+      unansweredIds.current.delete(name);
+      return group;
+    },
+    { invalidates: ['listGroups'], once: true },
+  );
 }
 
 export function useJoinGroup(): Write<RouteRequest<'joinGroup'>['body'], RouteResponse<'joinGroup'>> {
-  return useOnlineWrite((body) => callApi('joinGroup', { body }), { invalidates: ['listGroups'] });
+  return useOnlineWrite((body) => callApi('joinGroup', { body }), {
+    invalidates: ['listGroups'],
+    once: true,
+  });
 }
 
 export function useLeaveGroup(id: string, myId: string): Write {

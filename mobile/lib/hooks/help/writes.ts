@@ -1,5 +1,5 @@
 import { type OfflineWrite, useOfflineWrite } from '@/lib/hooks/api/useOfflineWrite';
 
 export function useSendTicket(): OfflineWrite<'sendTicket'> {
-  return useOfflineWrite('sendTicket');
+  return useOfflineWrite('sendTicket', { once: true });
 }
