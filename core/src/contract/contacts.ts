@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { personSchema } from '../social/member';
 import { LIMITS } from './limits';
+import { bounded } from './lists';
 import { byUserId } from './partners';
 import type { RouteTable } from './route';
 
@@ -32,12 +33,11 @@ export const contactRoutes = {
     summary: 'Store my hashed number and contacts, and list who among them is here',
     body: z.object({
       phoneHash: hashField,
-      contactHashes: z
-        .array(hashField)
-        .max(
-          LIMITS.contactHashes,
-          `At most ${LIMITS.contactHashes.toLocaleString('en')} numbers can be matched.`,
-        ),
+      contactHashes: bounded(
+        z.array(hashField),
+        LIMITS.contactHashes,
+        `At most ${LIMITS.contactHashes.toLocaleString('en')} numbers can be matched.`,
+      ),
     }),
     response: z.object({ matches: z.array(matchSchema) }),
   },

@@ -1,6 +1,6 @@
 export const LIMITS = {
   photoBytes: 10 * 1024 * 1024,
-  photoPixels: 50_000_000,
+  photoPixels: 52_000_000,
   jsonBytes: 1024 * 1024,
   nameCharacters: 40,
   /** A reverse-geocoded name comes from the phone's system, so it gets more room than a typed one. */
@@ -14,3 +14,6 @@ export const LIMITS = {
   groupMembers: 20,
   calendarDays: 366,
 } as const;
+
+/** What one user may store in a UTC day. */
+export const DAILY_LIMITS = { checkIns: 20, photos: 60, messages: 5000, invites: 100, tickets: 20 } as const;

@@ -5,6 +5,7 @@ import type { SkipObstacle, SkipStatus } from '../skips/rules';
 /** Every reason that the server gives for a "no". Programs act on these, so none is ever renamed. */
 export type RefusalCode =
   // Any route
+  | 'daily-limit'
   | 'id-taken'
   | 'invalid-input'
   | 'just-deleted'

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { personSchema } from '../social/member';
 import { idField, optionalText, requiredText } from './fields';
 import { LIMITS } from './limits';
+import { bounded } from './lists';
 import { byUserId } from './partners';
 import type { RouteTable } from './route';
 
@@ -18,13 +19,11 @@ export const supportRoutes = {
     body: z.object({
       id: idField,
       text: requiredText('Your message', LIMITS.messageCharacters),
-      diagnostics: z
-        .record(diagnostic, diagnostic)
-        .refine(
-          (all) => Object.keys(all).length <= MAX_DIAGNOSTICS,
-          `Send at most ${MAX_DIAGNOSTICS} diagnostics.`,
-        )
-        .default({}),
+      diagnostics: bounded(
+        z.record(diagnostic, diagnostic),
+        MAX_DIAGNOSTICS,
+        `Send at most ${MAX_DIAGNOSTICS} diagnostics.`,
+      ).default({}),
     }),
   },
   reportUser: {

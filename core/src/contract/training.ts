@@ -5,13 +5,21 @@ import { ledgerSchema, streakSchema } from '../training/ledger';
 import { weekSchema } from '../training/weeks';
 import { dateField, integerBetween, madeOnField, queryInteger, timeField } from './fields';
 import { LIMITS } from './limits';
+import { bounded } from './lists';
 import type { RouteTable } from './route';
 
+/** More than seven, since a day that is repeated counts once. */
+const MAX_LISTED_DAYS = 50;
+
 export const routineInput = z.object({
-  trainingDays: z
-    .array(integerBetween('A training day', 0, 6), 'Pick your training days.')
-    .min(1, 'Pick at least one training day.')
-    .overwrite((days) => [...new Set(days)].sort()),
+  trainingDays: bounded(
+    z
+      .array(integerBetween('A training day', 0, 6), 'Pick your training days.')
+      .min(1, 'Pick at least one training day.')
+      .overwrite((days) => [...new Set(days)].sort()),
+    MAX_LISTED_DAYS,
+    'A week has at most seven training days.',
+  ),
   sessionsPerWeek: integerBetween('Sessions per week', 1, 7),
   reminderTime: timeField,
   paused: z.boolean('Paused must be true or false.').default(false),

@@ -8,6 +8,7 @@ import {
   isVerified,
   judgeCheckIn,
 } from '@fitness/core';
+import { countToday, countTowardLimit, overDailyLimit } from '../../platform/daily-limits';
 import { lockThenRead } from '../../platform/database/lock-then-read';
 import { type Param, firstOrThrow, prepared } from '../../platform/database/prepared';
 import { type Tables, flagOf } from '../../platform/database/tables';
@@ -92,6 +93,13 @@ async function displaceLaterCapture(tx: Tx, userId: string, date: string): Promi
   await republishCards(tx, 'checkin', displaced.id);
 }
 
+/** So that the limit never costs a session, each date has room for one more check-in that counts. */
+async function refuseOverDailyLimit(tx: Tx, { userId, date, verdict }: CheckInRow): Promise<void> {
+  if (await countTowardLimit(tx, userId, 'checkIns')) return;
+  if (verdict === 'counted' && (await countToday(tx, `spare-check-in:${userId}:${date}`, 1))) return;
+  throw overDailyLimit(tx, 'checkIns');
+}
+
 const selectOwn = prepared((db, own: Param<{ id: string; userId: string }>) =>
   db
     .selectFrom('checkIns')
@@ -118,6 +126,7 @@ export async function checkIn(tx: Tx, userId: string, input: CheckInInput): Prom
   const row = judgedRow(user, places, input);
   const counts = row.verdict === 'counted';
   const displaces = counts && user.ledger.facts.sessions.some(({ date }) => date === row.date);
+  await refuseOverDailyLimit(tx, row);
   await claimPhoto(tx, userId, input.photoKey);
   if (displaces) await displaceLaterCapture(tx, userId, row.date);
   firstOrThrow(await insertCheckIn(tx.db, row), idTaken);

@@ -1,7 +1,9 @@
-import { DAY_MS, INVITE_DAYS, type RouteResponse } from '@fitness/core';
+import { DAY_MS, HOUR_MS, INVITE_DAYS, type RouteResponse } from '@fitness/core';
 import { isoOf } from '../../platform/clock';
+import { spendDailyAllowance } from '../../platform/daily-limits';
 import type { Tables } from '../../platform/database/tables';
 import { randomToken, sha256 } from '../../platform/hashing';
+import type { Job } from '../../platform/jobs';
 import { Refusal, conflict } from '../../platform/refusal';
 import type { ReadContext, Tx } from '../../platform/transaction';
 import { findGroup, findMember, lockGroup, noSuchGroup } from '../../domain/groups/groups';
@@ -29,6 +31,7 @@ export async function createInvite(
     const group = await lockGroup(tx, groupId);
     if (!group || !findMember(group, inviterId)) throw noSuchGroup();
   }
+  await spendDailyAllowance(tx, inviterId, 'invites');
   const token = randomToken(TOKEN_BYTES);
   const expiresAtMs = nowMs + INVITE_DAYS * DAY_MS;
   await db
@@ -37,6 +40,16 @@ export async function createInvite(
     .execute();
   return { token, expiresAt: isoOf(expiresAtMs) };
 }
+
+/** A used invite stays as long as its chat, which it opens again for whoever used it. */
+export const sweepInvitesJob: Job = {
+  kind: 'sweep-invites',
+  perpetual: true,
+  async run({ db, nowMs }) {
+    await db.deleteFrom('invites').where('usedBy', 'is', null).where('expiresAtMs', '<=', nowMs).execute();
+    return nowMs + HOUR_MS;
+  },
+};
 
 function readInvite({ db }: ReadContext, token: string): Promise<Invite> {
   return db

@@ -1,31 +1,59 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, MINUTE_MS } from '@fitness/core';
+import { countTowardLimit } from '../../platform/daily-limits';
 import { type Param, firstOrThrow, prepared } from '../../platform/database/prepared';
 import type { Db } from '../../platform/database/tables';
+import type { ReadUpload } from '../../platform/http/handlers';
 import { type Job, schedule } from '../../platform/jobs';
 import { developPhoto } from '../../platform/photos/develop';
 import { PHOTO_SIZES, fileNameOf, findPhoto } from '../../platform/photos/store';
 import { invalid, unavailable } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
-import type { Tx } from '../../platform/transaction';
+import { type Tx, transact } from '../../platform/transaction';
+import { turns } from '../../platform/turns';
 
 const UNCLAIMED_KEPT_MS = DAY_MS;
 
-export async function storePhoto(
-  { db, clock, photos }: Services,
-  userId: string,
-  upload: Buffer,
-): Promise<string> {
-  const developed = await developPhoto(upload);
-  const photoKey = randomUUID();
-  // The row goes first, so that files left by a crash are swept with it.
-  await db.insertInto('uploads').values({ photoKey, userId, uploadedAtMs: clock.nowMs() }).execute();
-  try {
-    await Promise.all(PHOTO_SIZES.map((size) => photos.put(fileNameOf(photoKey, size), developed[size])));
-  } catch (error) {
-    throw unavailable('The server could not store the photo just now. Try again in a moment.', error);
-  }
-  return photoKey;
+/** Each user has one photo at a time in the shared queue, so that sending many puts nobody else further back. */
+const inUsersTurn = turns({ atOnce: 1, maxWaiting: 100 });
+
+/** Past the day's limit it takes the place of the oldest unclaimed upload, whose key is returned. */
+async function recordUpload(tx: Tx, userId: string, photoKey: string): Promise<string | undefined> {
+  const { db, nowMs } = tx;
+  const isWithinLimit = await countTowardLimit(tx, userId, 'photos');
+  const replaced = isWithinLimit ? undefined : await dropOldestUpload(tx, userId);
+  await db.insertInto('uploads').values({ photoKey, userId, uploadedAtMs: nowMs }).execute();
+  return replaced;
+}
+
+async function dropOldestUpload(tx: Tx, userId: string): Promise<string | undefined> {
+  const own = tx.db.selectFrom('uploads').select('photoKey').where('userId', '=', userId);
+  const dropped = await tx.db
+    .deleteFrom('uploads')
+    .where('photoKey', '=', own.orderBy('uploadedAtMs').limit(1))
+    .returning('photoKey')
+    .executeTakeFirst();
+  if (dropped) await erasePhotos(tx, [dropped.photoKey]);
+  return dropped?.photoKey;
+}
+
+export function storePhoto(services: Services, userId: string, readUpload: ReadUpload): Promise<string> {
+  return inUsersTurn(userId, async () => {
+    const developed = await developPhoto(readUpload);
+    const photoKey = randomUUID();
+    // The row goes first, so that files left by a crash are swept with it.
+    const replaced = await transact(services, (tx) => recordUpload(tx, userId, photoKey));
+    try {
+      // Without waiting for its job: a minute's worth of uploads would be far past the limit.
+      if (replaced) await removePhotoFiles(services, replaced);
+      await Promise.all(
+        PHOTO_SIZES.map((size) => services.photos.put(fileNameOf(photoKey, size), developed[size])),
+      );
+    } catch (error) {
+      throw unavailable('The server could not store the photo just now. Try again in a moment.', error);
+    }
+    return photoKey;
+  });
 }
 
 /** Null if the file is lost, which trying again would not mend. */

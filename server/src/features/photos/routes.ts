@@ -22,7 +22,9 @@ async function maySeePhoto(db: Db, userId: string, photoKey: string): Promise<bo
 }
 
 export const photoHandlers = {
-  uploadPhoto: async ({ userId, file }, services) => ({ photoKey: await storePhoto(services, userId, file) }),
+  uploadPhoto: async ({ userId, readUpload }, services) => ({
+    photoKey: await storePhoto(services, userId, readUpload),
+  }),
 
   async getPhoto({ userId, params: { photoKey }, query: { size } }, services) {
     if (!(await maySeePhoto(services.db, userId, photoKey))) throw notFound('photo');

@@ -1,22 +1,35 @@
+import { spendDailyAllowance } from '../../platform/daily-limits';
 import type { Db, Tables } from '../../platform/database/tables';
 import type { Handlers } from '../../platform/http/handlers';
 import { idTaken, notFound } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
+import { transact } from '../../platform/transaction';
 import { hasMet } from '../../domain/blocks/queries';
 import { noSuchPerson } from '../partners/commands';
 
 type Ticket = Pick<Tables['tickets'], 'id' | 'userId' | 'aboutUserId' | 'text'>;
 
-async function fileTicket({ db, clock }: Services, ticket: Ticket, diagnostics: object): Promise<void> {
-  await db
-    .insertInto('tickets')
-    .values({ ...ticket, diagnostics: JSON.stringify(diagnostics), createdAtMs: clock.nowMs() })
+async function isFiled(db: Db, own: Pick<Ticket, 'id' | 'userId'>): Promise<boolean> {
+  const filed = db
+    .selectFrom('tickets')
+    .select('id')
+    .where('id', '=', own.id)
+    .where('userId', '=', own.userId);
+  return (await filed.executeTakeFirst()) !== undefined;
+}
+
+function fileTicket(services: Services, ticket: Ticket, diagnostics: object): Promise<void> {
+  return transact(services, async (tx) => {
+    const stored = await tx.db
+      .insertInto('tickets')
+      .values({ ...ticket, diagnostics: JSON.stringify(diagnostics), createdAtMs: tx.nowMs })
+      .onConflict((row) => row.column('id').doNothing())
+      .returning('id')
+      .executeTakeFirst();
+    if (stored) return spendDailyAllowance(tx, ticket.userId, 'tickets');
     // Its sender may repeat a ticket, which changes nothing.
-    .onConflict((row) =>
-      row.column('id').doUpdateSet({ id: ticket.id }).where('tickets.userId', '=', ticket.userId),
-    )
-    .returning('id')
-    .executeTakeFirstOrThrow(idTaken);
+    if (!(await isFiled(tx.db, ticket))) throw idTaken();
+  });
 }
 
 /**
@@ -39,11 +52,7 @@ export const supportHandlers = {
 
   async reportUser({ userId, body: { id, userId: aboutUserId, messageId, text } }, services) {
     // A repeat must succeed, though a block may since have ended the chat that held the message.
-    const filed = services.db
-      .selectFrom('tickets')
-      .select('id')
-      .where((row) => row.and({ id, userId }));
-    if (await filed.executeTakeFirst()) return;
+    if (await isFiled(services.db, { id, userId })) return;
     if (!(await hasMet(services.db, userId, aboutUserId))) throw noSuchPerson();
     const message = messageId ? await readReportedMessage(services.db, userId, aboutUserId, messageId) : {};
     await fileTicket(services, { id, userId, aboutUserId, text }, message);

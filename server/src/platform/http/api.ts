@@ -1,11 +1,12 @@
 import multipart from '@fastify/multipart';
 import { API_PREFIX, LIMITS, type RouteName, type RouteSpec, routes } from '@fitness/core';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import { invalid } from '../refusal';
 import type { Services } from '../services';
 import { NOT_JSON } from './errors';
 import type { AnyHandler, Api, Caller, Download } from './handlers';
 import { documentationOf } from './openapi';
+import { limitTransfers } from './transfers';
+import { withUpload } from './uploads';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -13,24 +14,10 @@ declare module 'fastify' {
   }
 }
 
-const EMPTY_UPLOAD = invalid('empty-upload', 'The photo did not arrive. Try again.');
-
 function readJson(request: FastifyRequest): unknown {
   // The multipart parser leaves no body, which would pass for an empty one.
   if (request.isMultipart()) throw NOT_JSON;
   return request.body === undefined ? {} : request.body;
-}
-
-async function readUpload(request: FastifyRequest, field: string): Promise<Buffer> {
-  if (request.headers['content-length'] === '0') throw EMPTY_UPLOAD;
-  const part = await request.file().catch(() => undefined);
-  if (part?.fieldname !== field)
-    throw invalid('invalid-input', `Send the file as multipart form data, in the field "${field}".`);
-  const bytes = await part.toBuffer().catch(() => undefined);
-  // The parser can cut a file off at the limit without failing, so its flag is what decides.
-  if (part.file.truncated) throw new request.server.multipartErrors.RequestFileTooLargeError();
-  if (!bytes?.length) throw EMPTY_UPLOAD;
-  return bytes;
 }
 
 async function sendDownload(reply: FastifyReply, type: string, download: Download): Promise<FastifyReply> {
@@ -55,6 +42,7 @@ function addRoute(app: FastifyInstance, services: Services, api: Api, name: Rout
     method: spec.method,
     url: API_PREFIX + spec.path,
     schema: documentationOf(name, spec),
+    config: { longAnswer: name === 'exportMe' },
     // Before the body is read, so that a stranger's upload costs nothing.
     async onRequest(request) {
       if (spec.public) return;
@@ -63,16 +51,15 @@ function addRoute(app: FastifyInstance, services: Services, api: Api, name: Rout
       api.countRequest(request.caller.userId);
     },
     async handler(request, reply) {
-      const answer = await handler(
-        {
-          params: spec.params?.parse(request.params),
-          query: spec.query?.parse(request.query),
-          body: spec.body?.parse(readJson(request)),
-          file: spec.upload && (await readUpload(request, spec.upload)),
-          ...(request.caller ?? { ip: request.ip }),
-        },
-        services,
-      );
+      const incoming = {
+        params: spec.params?.parse(request.params),
+        query: spec.query?.parse(request.query),
+        body: spec.body?.parse(readJson(request)),
+        ...(request.caller ?? { ip: request.ip }),
+      };
+      const answer = await (spec.upload
+        ? withUpload(request, spec.upload, (readUpload) => handler({ ...incoming, readUpload }, services))
+        : handler(incoming, services));
       if (spec.download) return sendDownload(reply, spec.download, answer as Download);
       reply.header('cache-control', 'no-store');
       return spec.response ? reply.send(answer) : reply.code(204).send();
@@ -95,6 +82,7 @@ export async function serveApi(app: FastifyInstance, services: Services, api: Ap
   });
   acceptEmptyJson(app);
   app.decorateRequest('caller', null);
+  limitTransfers(app);
   // A route's schema is its documentation. The contract's zod schemas do the checking, in the handler.
   app.setValidatorCompiler(() => () => true);
   app.setSerializerCompiler(() => (answer) => JSON.stringify(answer));

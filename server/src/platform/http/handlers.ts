@@ -16,9 +16,12 @@ export interface Download {
   read(): Promise<Buffer | Readable>;
 }
 
+/** Brings an uploaded file into memory. It works until the handler has answered. */
+export type ReadUpload = () => Promise<Buffer>;
+
 type Incoming<Name extends RouteName> = ParsedRouteRequest<Name> &
   (Routes[Name] extends { public: true } ? { ip: string } : Caller) &
-  (Routes[Name] extends { upload: string } ? { file: Buffer } : unknown);
+  (Routes[Name] extends { upload: string } ? { readUpload: ReadUpload } : unknown);
 
 type Answer<Name extends RouteName> = Routes[Name] extends { download: string }
   ? Download

@@ -1,37 +1,48 @@
-import { type RouteSpec, clientEvents, routes } from '@fitness/core';
+import { setImmediate as yieldToOthers } from 'node:timers/promises';
+import { type RouteName, type RouteSpec, clientEvents, routes } from '@fitness/core';
 import type { FastifyInstance } from 'fastify';
 import type { Socket } from 'socket.io';
 import { loginRoom, userRoom } from '../realtime';
 import type { Services } from '../services';
+import { turns } from '../turns';
 import { explain } from './errors';
 import type { AnyHandler, Api, Caller } from './handlers';
 
-function answerEvents(socket: Socket, services: Services, { handlers, countRequest }: Api): void {
-  const caller = socket.data as Caller;
-  // One at a time, so that a burst of messages is stored in the order that it was sent.
-  let previous: Promise<unknown> = Promise.resolve();
+type EventHandler = (caller: Caller, name: RouteName, payload: unknown) => Promise<unknown>;
 
-  socket.onAny((event: string, payload: unknown, acknowledge: unknown) => {
-    if (!Object.hasOwn(clientEvents, event)) return;
-    const name = clientEvents[event as keyof typeof clientEvents];
+function eventHandler(services: Services, { handlers, countRequest }: Api): EventHandler {
+  // One at a time, so that a burst of messages is stored in the order that it was sent.
+  const inTurn = turns({ atOnce: 1, maxWaiting: 10_000 });
+  return async (caller, name, payload) => {
+    countRequest(caller.userId);
     const spec: RouteSpec = routes[name];
-    const handle = async (): Promise<unknown> => {
-      countRequest(caller.userId);
-      return (handlers[name] as AnyHandler)({ body: spec.body?.parse(payload), ...caller }, services);
-    };
-    previous = previous
-      .then(handle)
+    // Only a checked copy waits. Trimmed text would keep the whole of what was sent in memory.
+    const body = structuredClone(spec.body?.parse(payload));
+    return inTurn(caller.userId, async () => {
+      // SQLite answers without waiting, so a burst would otherwise run to its end before anyone else is heard.
+      await yieldToOthers();
+      return (handlers[name] as AnyHandler)({ body, ...caller }, services);
+    });
+  };
+}
+
+function answerEvents(socket: Socket, { log }: Services, handle: EventHandler): void {
+  socket.onAny((event: string, ...sent: unknown[]) => {
+    if (!Object.hasOwn(clientEvents, event)) return;
+    const acknowledge = sent.find((each) => typeof each === 'function');
+    void handle(socket.data as Caller, clientEvents[event as keyof typeof clientEvents], sent[0])
       .catch((error: unknown) => {
-        const { body, status } = explain(error, services.log, event);
+        const { body, status } = explain(error, log, event);
         return { ...body, status };
       })
-      .then((answer) => typeof acknowledge === 'function' && acknowledge(answer));
+      .then((answer) => void acknowledge?.(answer));
   });
 }
 
 /** Serves Socket.IO on the API's port. */
 export function serveSockets(app: FastifyInstance, services: Services, api: Api): void {
   const { io, log } = services;
+  const handle = eventHandler(services, api);
   io.attach(app.server);
   io.use((socket, next) => {
     const token: unknown = socket.handshake.auth.token;
@@ -49,6 +60,6 @@ export function serveSockets(app: FastifyInstance, services: Services, api: Api)
   io.on('connection', (socket) => {
     const { userId, tokenHash } = socket.data as Caller;
     void socket.join([userRoom(userId), loginRoom(tokenHash)]);
-    answerEvents(socket, services, api);
+    answerEvents(socket, services, handle);
   });
 }

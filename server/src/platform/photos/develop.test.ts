@@ -1,9 +1,9 @@
 import sharp from 'sharp';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { makePhoto } from '../../testing/photos';
 import { developPhoto } from './develop';
 
-const developed = async (upload) => sharp((await developPhoto(upload)).full);
+const developed = async (upload) => sharp((await developPhoto(async () => upload)).full);
 
 // How a camera stores the upright picture "ab/cd/ef" under each EXIF orientation, from 1 to 8.
 const STORED_AS = [
@@ -42,6 +42,22 @@ test('all eight EXIF orientations come back upright', async () => {
     expect([info.width, info.height]).toEqual([2 * CELL_PX, 3 * CELL_PX]);
     expect([0, 1, 2].map((row) => cellAt(row, 0) + cellAt(row, 1)).join('/'), picture).toBe('ab/cd/ef');
   }
+});
+
+test("a phone's 50 MP size is accepted, and holds up no ordinary photo", async () => {
+  const [large, ordinary] = [await makePhoto({ width: 8160, height: 6144 }), await makePhoto()];
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  // The first read is for its size, and the second in its turn among the large ones.
+  const reads = [1, 2, 3].map(() => vi.fn().mockResolvedValueOnce(large).mockReturnValue(released));
+  const waiting = reads.map(developPhoto);
+  await expect.poll(() => reads.flatMap(({ mock }) => mock.calls)).toHaveLength(4);
+
+  await developPhoto(async () => ordinary);
+  expect(reads.flatMap(({ mock }) => mock.calls)).toHaveLength(4);
+  release(large);
+  for (const { full } of await Promise.all(waiting))
+    expect(await sharp(full).metadata()).toMatchObject({ width: 1280, height: 964 });
 });
 
 test('other formats and colour spaces are accepted', async () => {

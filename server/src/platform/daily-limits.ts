@@ -1,0 +1,53 @@
+import { DAILY_LIMITS, DAY_MS, HOUR_MS } from '@fitness/core';
+import { type Param, prepared } from './database/prepared';
+import { sha256 } from './hashing';
+import { type Refusal, conflict } from './refusal';
+import type { Tx } from './transaction';
+
+type Kind = keyof typeof DAILY_LIMITS;
+
+const DOING: Record<Exclude<Kind, 'photos'>, [verb: string, things: string]> = {
+  checkIns: ['make', 'check-ins'],
+  messages: ['send', 'messages'],
+  invites: ['make', 'invite links'],
+  tickets: ['send', 'reports and help requests'],
+};
+
+const endOfDayMs = (nowMs: number): number => (Math.floor(nowMs / DAY_MS) + 1) * DAY_MS;
+
+const raiseCount = prepared((db, counter: Param<{ key: string; windowEndsMs: number }>) =>
+  db
+    .insertInto('attempts')
+    .values({ ...counter, count: 1 })
+    .onConflict((row) => row.column('key').doUpdateSet((eb) => ({ count: eb('attempts.count', '+', 1) })))
+    .returning('count'),
+);
+
+/**
+ * Counts one more in this UTC day, and says whether it is within the limit. The count is part of the command, so a
+ * refused one costs nothing, and deleting what was stored gives nothing back.
+ */
+export async function countToday({ db, nowMs }: Tx, subject: string, limit: number): Promise<boolean> {
+  const windowEndsMs = endOfDayMs(nowMs);
+  const raised = await raiseCount(db, { key: sha256(`${windowEndsMs}:${subject}`), windowEndsMs });
+  return raised.every(({ count }) => count <= limit);
+}
+
+export function countTowardLimit(tx: Tx, userId: string, kind: Kind): Promise<boolean> {
+  return countToday(tx, `${kind}:${userId}`, DAILY_LIMITS[kind]);
+}
+
+/** Not a 429, which the app would keep sending while it held up the writes behind it. */
+export function overDailyLimit({ nowMs }: Tx, kind: keyof typeof DOING): Refusal {
+  const [verb, things] = DOING[kind];
+  const hoursLeft = Math.ceil((endOfDayMs(nowMs) - nowMs) / HOUR_MS);
+  return conflict(
+    'daily-limit',
+    `You can ${verb} at most ${DAILY_LIMITS[kind].toLocaleString('en')} ${things} a day. ` +
+      `Try again in ${hoursLeft === 1 ? 'an hour' : `${hoursLeft} hours`}.`,
+  );
+}
+
+export async function spendDailyAllowance(tx: Tx, userId: string, kind: keyof typeof DOING): Promise<void> {
+  if (!(await countTowardLimit(tx, userId, kind))) throw overDailyLimit(tx, kind);
+}

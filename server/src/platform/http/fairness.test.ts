@@ -1,0 +1,40 @@
+import { randomUUID } from 'node:crypto';
+import { expect, onTestFinished, test } from 'vitest';
+import { makePhoto, stallUpload } from '../../testing';
+import { pair } from '../../testing/partners';
+import { listen } from '../../testing/sockets';
+import { serverForTest } from '../../testing/vitest';
+
+test('a burst down one socket keeps its order, and others are heard before it ends', async () => {
+  const server = await serverForTest();
+  const [ada, ben] = [await server.signIn(), await server.signIn()];
+  const chatId = await pair(ada, ben);
+  const [hers, his] = [await listen(server, ada), await listen(server, ben)];
+  const seqOfNext = async ({ socket }) =>
+    (await socket.emitWithAck('message:send', { id: randomUUID(), chatId, body: 'Hi' })).message.seq;
+
+  const interruption = new Promise((resolve) =>
+    his.socket.once('message:new', () => resolve(seqOfNext(his))),
+  );
+  const burst = await Promise.all(Array.from({ length: 150 }, () => seqOfNext(hers)));
+  expect(burst).toEqual(burst.toSorted((a, b) => a - b));
+  expect(await interruption).toBeLessThan(burst.at(-1));
+});
+
+test("one account's stalled uploads are bounded, hold up nobody else, and free their turns when dropped", async () => {
+  const server = await serverForTest();
+  const [ada, ben] = [await server.signIn(), await server.signIn()];
+  const photo = Buffer.concat([await makePhoto()], 20_000);
+  const stalled = Array.from({ length: 209 }, () => stallUpload(server.url, ada.token, photo));
+  const drop = () => stalled.forEach((upload) => upload.destroy());
+  onTestFinished(drop);
+
+  const answers = stalled.map((upload) => new Promise((resolve) => upload.once('response', resolve)));
+  expect((await Promise.race(answers)).statusCode).toBe(429);
+  await ben.uploadPhoto(photo);
+  await ada.call('getHome');
+
+  drop();
+  const status = async () => (await ada.send('uploadPhoto', { file: photo })).status;
+  await expect.poll(status, { timeout: 30_000 }).toBe(200);
+});

@@ -1,0 +1,45 @@
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { turns } from '../turns';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    /** The route's answer is large, however small the request. */
+    longAnswer?: boolean;
+  }
+}
+
+const SMALL_BODY_BYTES = 16 * 1024;
+
+function isLarge({ headers, routeOptions }: FastifyRequest): boolean {
+  return (
+    routeOptions.config.longAnswer === true ||
+    'transfer-encoding' in headers ||
+    Number(headers['content-length']) > SMALL_BODY_BYTES
+  );
+}
+
+function answeredOrLost({ raw, request: { socket } }: FastifyReply): Promise<void> {
+  return new Promise((resolve) => {
+    const end = (): void => {
+      socket.off('close', end);
+      resolve();
+    };
+    raw.once('close', end);
+    // An answer that waits behind another on its connection is not told when that closes.
+    socket.once('close', end);
+  });
+}
+
+/** A slow transfer holds memory or disk until it ends, so each caller gets a few at once. The rest wait unread. */
+export function limitTransfers(app: FastifyInstance): void {
+  const inTurn = turns({ atOnce: 8, maxWaiting: 200 });
+  app.addHook('preParsing', (request, reply, _body, proceed) => {
+    if (!isLarge(request)) return proceed();
+    inTurn(request.caller?.userId ?? request.ip, async () => {
+      if (request.socket.destroyed) return;
+      const over = answeredOrLost(reply);
+      proceed();
+      await over;
+    }).catch(proceed);
+  });
+}
