@@ -1,9 +1,10 @@
 import { DAY_MS, MINUTE_MS, PHOTO_KEPT_MS, SECOND_MS } from '@fitness/core';
+import { pair } from '../server/src/testing/partners';
 import { GYM, expect, moveTo, northOfGym, test } from './support';
 import { checkInsOf, leaveResult, storedPhotoCount, takePhoto } from './support/check-in';
-import { allowOnly, bringToFront, queuedWriteCount } from './support/device';
+import { allowOnly, bringToFront, goOffline, goOnline, queuedWriteCount } from './support/device';
 import { button, tap, weekScore } from './support/screen';
-import { goToDay, signUpWithRoutine } from './support/training';
+import { goToDay, signUpWithRoutine, signUpWithoutPlace } from './support/training';
 
 test('a check-in needs the camera and a location, and counts by where it was taken', async ({
   openPhone,
@@ -133,7 +134,8 @@ test('a check-in needs the camera and a location, and counts by where it was tak
 });
 
 test('a check-in copes with poor GPS on a phone whose clock is wrong', async ({ openPhone, server }) => {
-  const person = await signUpWithRoutine(server);
+  const person = await signUpWithoutPlace(server, 'Maya');
+  await pair(person, await server.signIn());
   const wrongTimeMs = Date.parse('2031-06-01T03:00:00Z');
   const phone = await openPhone({
     person,
@@ -171,7 +173,7 @@ test('a check-in copes with poor GPS on a phone whose clock is wrong', async ({ 
     await phone.goto('/');
   });
 
-  await test.step('with no fix in 20 s the photo is kept for another try', async () => {
+  await test.step('with no fix in 20 s the photo is kept for another try, and a skip is offered', async () => {
     await moveTo(phone, { ...GYM, accuracyM: 400 });
     await tap(phone, 'Check in');
     await expect(phone.getByText('Improving GPS ±400 m')).toBeVisible();
@@ -181,8 +183,29 @@ test('a check-in copes with poor GPS on a phone whose clock is wrong', async ({ 
     await expect(phone.getByText('No GPS fix yet')).toBeVisible();
     await expect(phone.getByText('Your photo is kept for 10 more minutes.')).toBeVisible();
     await expect(button(phone, 'Submit')).toBeDisabled();
+    await tap(phone, 'Ask to skip today');
+    await expect(phone.getByRole('radio', { name: /Today|4 Jan/ })).toBeChecked();
+    await tap(phone, 'Back');
     await moveTo(phone, GYM);
-    await tap(phone, 'Try again', 'Submit');
+    await tap(phone, 'Try again');
+  });
+
+  await test.step('the first place is named on the review, offline, from the fix in hand', async () => {
+    await expect(phone.getByRole('radio', { name: /Unknown place/ })).toBeChecked();
+    await moveTo(phone, northOfGym(1000));
+    await goOffline(phone);
+    await tap(phone, 'Save this place');
+    await tap(phone, 'Save place');
+    await expect(phone.getByText('A name cannot be empty.')).toBeVisible();
+    await phone.getByLabel('Place name').fill('Iron Works');
+    // The second tap falls where Submit comes back.
+    await button(phone, 'Save place').dblclick();
+    await expect(phone.getByRole('radio', { name: /Iron Works/ })).toBeChecked();
+    await tap(phone, 'Submit');
+    await goOnline(phone);
+    await expect
+      .poll(() => checkInsOf(person))
+      .toMatchObject([{ placeName: 'Iron Works', atSavedPlace: true }]);
   });
 
   await test.step("it counts at the server's time, and the photo left behind is cleared", async () => {

@@ -7,18 +7,30 @@ import { signUpAsInvited } from './support/sign-up';
 import { signUpWithRoutine, signUpWithoutPlace, trainOn } from './support/training';
 
 test('a group is created, joined by its links and handed over', async ({ openPhone, server }) => {
-  const maya = await openPhone({
-    person: await signUpWithRoutine(server),
-    path: '/partners',
-    permissions: CLIPBOARD,
-  });
+  const owner = await signUpWithRoutine(server);
+  const maya = await openPhone({ person: owner, path: '/partners', permissions: CLIPBOARD });
 
-  const code = await test.step('it needs a name, and gets a code to copy', async () => {
+  await test.step('it needs a name, and says when no answer came', async () => {
     await tap(maya, 'Create group', 'Create');
     await expect(maya.getByRole('alert')).toContainText('name');
+    await maya.getByLabel('Group name').fill('Dusk Crew');
+    await maya.route('**/api/v1/groups', async (route) => {
+      await route.fetch();
+      await route.abort();
+    });
+    await tap(maya, 'Create');
+    await expect(maya.getByRole('dialog').getByRole('alert')).toContainText('reached');
+    await maya.unrouteAll({ behavior: 'wait' });
+  });
+
+  const code = await test.step('another name is another group, with a code to copy', async () => {
     await maya.getByLabel('Group name').fill(' Dawn  Crew ');
     await tap(maya, 'Create');
     const shown = await maya.getByTestId('group-code').innerText();
+    const { groups } = await owner.call('listGroups');
+    expect(groups.map(({ name }) => name).sort()).toEqual(['Dawn Crew', 'Dusk Crew']);
+    const { id } = groups.find(({ name }) => name === 'Dusk Crew');
+    await owner.call('removeGroupMember', { params: { id, userId: owner.id } });
     await tap(maya, 'Copy code');
     await expect(maya.getByText('Code copied')).toBeVisible();
     expect(await clipboardOf(maya)).toBe(shown);
@@ -45,9 +57,16 @@ test('a group is created, joined by its links and handed over', async ({ openPho
     await expect(ada.getByText('Link no longer valid')).toBeVisible();
   });
 
-  await test.step('a personal invite lets them back in', async () => {
+  await test.step('a personal invite lets them back in, opened with a full stop or pasted as a code', async () => {
     await tap(maya, 'Invite one person');
-    await ada.goto(await takeInviteLink(maya));
+    const invite = await takeInviteLink(maya);
+    await ada.goto(`${invite}.`);
+    await expect(button(ada, 'Accept invite')).toBeVisible();
+    await tap(ada, 'Not now');
+    await tab(ada, 'Partners').click();
+    await tap(ada, 'Join group');
+    await ada.getByLabel('Group code').fill(`Come back: ${invite}`);
+    await tap(ada, 'Join');
     await expect(ada.getByText('Maya Okafor invited you to join Dawn Crew')).toBeVisible();
     await tap(ada, 'Accept invite');
     await expect(ada).toHaveURL(CHAT_URL);

@@ -3,7 +3,7 @@ import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 import { GYM, expect, test } from './support';
 import { untilStored } from './support/device';
-import { takeInviteLink, tap, weekScore } from './support/screen';
+import { button, takeInviteLink, tap, weekScore } from './support/screen';
 import { enterAddress, enterName, pickDays } from './support/sign-up';
 
 const ADA = 'ada@example.com';
@@ -18,7 +18,8 @@ test('acceptance 1: a new user picks Mon/Wed/Fri and sees 0/3 and a streak of 0'
   await expect(phone.getByLabel('Display name')).toHaveValue('');
   await enterName(phone, 'Ada');
   await pickDays(phone, 'Monday', 'Wednesday', 'Friday');
-  await tap(phone, 'Next');
+  // A double tap passes one step.
+  await button(phone, 'Next').dblclick();
   await expect(phone.getByText('Time zone: Berlin')).toBeVisible();
   await tap(phone, 'Next', 'Skip');
   await expect(phone.getByText('Step 5 of 5')).toBeVisible();

@@ -3,7 +3,7 @@ import { say } from '../server/src/testing/messages';
 import { pair } from '../server/src/testing/partners';
 import { expect, test } from './support';
 import { goOffline, goOnline, untilStored } from './support/device';
-import { dismissToasts, messagesOn, openSetting, tap } from './support/screen';
+import { button, dismissToasts, messagesOn, openSetting, tap } from './support/screen';
 import { signUpWithRoutine, signUpWithoutPlace } from './support/training';
 
 test('someone reports, blocks, unblocks and writes to support', async ({ openPhone, server }) => {
@@ -24,7 +24,7 @@ test('someone reports, blocks, unblocks and writes to support', async ({ openPho
     await messages.filter({ hasNotText: 'Not okay' }).getByLabel('Report or block').click();
     await tap(phone, 'Report this message');
     await phone.getByLabel('What is wrong?').fill('Bullying');
-    await tap(phone, 'Send report');
+    await button(phone, 'Send report').evaluate((send: HTMLElement) => [send.click(), send.click()]);
     await expect(phone.getByText('Your report was sent')).toBeVisible();
     expect(await ticketsSaying('Bullying')).toMatchObject([
       { aboutUserId: sam.id, diagnostics: expect.stringContaining('Just give up') },

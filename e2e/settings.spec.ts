@@ -105,7 +105,9 @@ test('the zone, the places and the name are edited', async ({ openPhone, server 
     await allowOnly(phone, ['geolocation']);
     await tap(phone, 'Use my current location');
     await expect(phone.getByText('Pinned at')).toBeVisible();
-    await tap(phone, 'Save', 'Iron Works Within 150 m', 'Increase radius', 'Save', 'Iron Works Within 175 m');
+    // The second tap falls where "Add a place" comes back.
+    await button(phone, 'Save').dblclick({ delay: 80 });
+    await tap(phone, 'Iron Works Within 150 m', 'Increase radius', 'Save', 'Iron Works Within 175 m');
     expect((await person.call('listPlaces', {})).places).toMatchObject([{ radiusM: 175 }]);
     await tap(phone, 'Delete place');
     await expect(phone.getByText('It is your last place.')).toBeVisible();
