@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { program } from 'commander';
+import { accountsCommand } from './cli/accounts';
 import { backupCommand, moveCommand, restoreCommand } from './cli/backups';
 import { challengeCommand } from './cli/challenge';
 import { offersCommand } from './cli/offers';
@@ -18,8 +19,9 @@ function settings(): Settings {
 program
   .name('fitness-accountability')
   .description(
-    'Settings come from the environment. Offers, tickets, the challenge and backups work while the server runs.',
+    'Settings come from the environment. Accounts, offers, tickets, the challenge and backups work while the server runs.',
   )
+  .addCommand(accountsCommand)
   .addCommand(offersCommand)
   .addCommand(ticketsCommand)
   .addCommand(challengeCommand)

@@ -20,10 +20,27 @@ export type Me = z.infer<typeof meSchema>;
 const signedInSchema = z.object({ token: z.string(), user: meSchema });
 export type SignedIn = z.infer<typeof signedInSchema>;
 
+export const SHORT_CODE = { alphabet: '0123456789', length: 6, minutes: 10 };
+/**
+ * Too long to guess, so its tries need no limit. It outlasts the hour in which an address's mails can be used up.
+ * With no digits, its start is never taken for a short code.
+ */
+export const LONG_CODE = { alphabet: 'ACDEFGHJKMNPQRTWXY', length: 16, minutes: 70 };
+
 const signInCodeField = z
   .string('Enter the code.')
-  .overwrite((code) => code.replace(/[\s-]/g, ''))
-  .regex(/^\d{6}$/, 'The code has six digits.');
+  .overwrite((code) => code.replace(/[\s.\u2010-\u2015-]/g, '').toUpperCase())
+  .regex(
+    new RegExp(`^(\\d{${SHORT_CODE.length}}|[A-Z]{${LONG_CODE.length}})$`),
+    `The code has six digits, or ${LONG_CODE.length} letters.`,
+  );
+
+/** What lets a new account be made under `SIGN_UP=invited`. Any other sign-in ignores it. */
+const invitationSchema = z.object({
+  inviteToken: z.string('The invite token must be text.').optional(),
+  groupCode: z.string('The group code must be text.').optional(),
+});
+export type Invitation = z.infer<typeof invitationSchema>;
 
 const providerField = z.enum(['apple', 'google'], 'The provider must be "apple" or "google".');
 
@@ -44,17 +61,22 @@ export const accountRoutes = {
   requestSignInCode: {
     method: 'POST',
     path: '/auth/code',
-    summary: 'Send a six-digit sign-in code',
+    summary: 'Send a sign-in code',
     public: true,
     body: z.object({ email: emailField }),
-    response: z.object({ sentBy: z.enum(['email', 'terminal']) }),
+    response: z.object({
+      /** With "operator" nothing was sent: whoever runs the server issues the code. */
+      sentBy: z.enum(['email', 'terminal', 'operator']),
+      /** The mail server is slow, and has not taken the mail yet. */
+      delayed: z.boolean().optional(),
+    }),
   },
   signInWithCode: {
     method: 'POST',
     path: '/auth/verify',
     summary: 'Exchange a sign-in code for a token',
     public: true,
-    body: z.object({ email: emailField, code: signInCodeField }),
+    body: z.object({ email: emailField, code: signInCodeField, ...invitationSchema.shape }),
     response: signedInSchema,
   },
   signInWithProvider: {
@@ -71,6 +93,7 @@ export const accountRoutes = {
       displayName: z.string().optional(),
       /** Apple's, so that its token can be revoked when the account is deleted. */
       authorizationCode: optionalText('The authorization code', 1024).nullish(),
+      ...invitationSchema.shape,
     }),
     response: signedInSchema,
   },
@@ -79,10 +102,15 @@ export const accountRoutes = {
     path: '/auth/demo',
     summary: 'Sign in with any address and no code (only under DEMO_SIGN_IN=1)',
     public: true,
-    body: z.object({ email: emailField }),
+    body: z.object({ email: emailField, ...invitationSchema.shape }),
     response: signedInSchema,
   },
   signOut: { method: 'POST', path: '/auth/sign-out', summary: 'Revoke this token' },
+  signOutOthers: {
+    method: 'POST',
+    path: '/auth/sign-out-others',
+    summary: 'Revoke all my tokens but this one',
+  },
   getMe: { method: 'GET', path: '/me', summary: 'Read my profile', response: meSchema },
   updateMe: {
     method: 'PATCH',

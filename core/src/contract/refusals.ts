@@ -18,6 +18,7 @@ export type RefusalCode =
   | 'address-rejected'
   | 'bad-id-token'
   | 'code-expired'
+  | 'invite-needed'
   | 'provider-off'
   | 'unknown-timezone'
   | 'wrong-code'

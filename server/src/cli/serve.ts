@@ -23,6 +23,8 @@ export async function serve(settings: Settings): Promise<void> {
 
   const lines = [`Fitness Accountability is running at ${settings.PUBLIC_URL ?? server.url}`];
   if (settings.DEMO_SIGN_IN) lines.push('Demo sign-in is on: any e-mail address works, with no code.');
+  else if (!settings.SMTP_URL && settings.PUBLIC_URL)
+    lines.push('SMTP_URL is not set, so issue each sign-in code with: accounts code <address>');
   else if (!settings.SMTP_URL) lines.push('SMTP_URL is not set, so sign-in codes are printed here.');
   process.stdout.write(`${lines.join('\n')}\n`);
 }

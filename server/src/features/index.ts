@@ -2,6 +2,7 @@ import type { Handlers } from '../platform/http/handlers';
 import type { Job } from '../platform/jobs';
 import { forgetAttemptsJob } from '../platform/rate-limits';
 import { appleGrantJob } from './account/apple-grants';
+import { expireLoginsJob } from './account/logins';
 import { accountHandlers } from './account/routes';
 import { dailyReviewJob } from './at-risk/daily-review';
 import { blockHandlers } from './blocks/routes';
@@ -53,6 +54,7 @@ export const handlers: Handlers = {
 
 export const jobs: Job[] = [
   forgetAttemptsJob,
+  expireLoginsJob,
   sweepUploadsJob,
   erasePhotoJob,
   appleGrantJob,

@@ -1,13 +1,23 @@
+import { type AppPath, SECOND_MS } from '@fitness/core';
 import { createTransport } from 'nodemailer';
 import type SMTPConnection from 'nodemailer/lib/smtp-connection';
 import { invalid, unavailable } from './refusal';
 import type { Settings } from './settings';
 
-export interface Mailer {
-  send(mail: { to: string; subject: string; text: string }): Promise<void>;
+export interface Mail {
+  to: string;
+  subject: string;
+  /** Those that are undefined are left out. */
+  paragraphs: (string | undefined)[];
 }
 
-const SMTP_TIMEOUT_MS = 8000;
+export interface Mailer {
+  send(mail: Mail): Promise<void>;
+}
+
+const CONNECT_TIMEOUT_MS = 8 * SECOND_MS;
+// Giving up early on a server that then delivers would leave its reader with a cancelled code.
+const REPLY_TIMEOUT_MS = 60 * SECOND_MS;
 
 const BAD_MAILBOX_REPLIES = [501, 550, 551, 553];
 /** Such as "relaying denied", which is about our account with the mail server and not about the address. */
@@ -18,18 +28,25 @@ function isAddressRejected(error: unknown): boolean {
   return command === 'RCPT TO' && BAD_MAILBOX_REPLIES.includes(responseCode) && !POLICY_STATUS.test(response);
 }
 
+/** The whole address of a screen, unless the server knows none that a mail's reader could open. */
+export function linkTo({ PUBLIC_URL, DEMO_SIGN_IN, PORT }: Settings, path: AppPath): string | undefined {
+  if (PUBLIC_URL) return PUBLIC_URL + path;
+  return DEMO_SIGN_IN ? `http://localhost:${PORT}${path}` : undefined;
+}
+
 /** Null when no mail server is set. */
 export function createMailer({ SMTP_URL, MAIL_FROM, PUBLIC_URL }: Settings): Mailer | null {
   if (!SMTP_URL) return null;
   const from = MAIL_FROM ?? `Fitness Accountability <no-reply@${new URL(PUBLIC_URL ?? SMTP_URL).hostname}>`;
   const transport = createTransport({
     url: SMTP_URL,
-    connectionTimeout: SMTP_TIMEOUT_MS,
-    greetingTimeout: SMTP_TIMEOUT_MS,
-    socketTimeout: SMTP_TIMEOUT_MS,
+    connectionTimeout: CONNECT_TIMEOUT_MS,
+    greetingTimeout: REPLY_TIMEOUT_MS,
+    socketTimeout: REPLY_TIMEOUT_MS,
   });
   return {
-    async send({ to, subject, text }) {
+    async send({ to, subject, paragraphs }) {
+      const text = paragraphs.filter(Boolean).join('\n\n');
       try {
         await transport.sendMail({ from, to: { name: '', address: to }, subject, text });
       } catch (error) {

@@ -1,4 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from '@fitness/core';
+import ipaddr from 'ipaddr.js';
 import { sha256 } from './hashing';
 import type { Job } from './jobs';
 import { tooMany } from './refusal';
@@ -20,36 +21,79 @@ export function perMinuteLimiter(limit: number, clock: Clock): (userId: string) 
   };
 }
 
+/** What counts as one caller: an IPv4 address, or the /64 that an IPv6 subscriber has all of. */
+export function networkOf(ip: string): string {
+  if (!ipaddr.isValid(ip)) return ip;
+  const address = ipaddr.process(ip);
+  return address instanceof ipaddr.IPv6 ? address.parts.slice(0, 4).join(':') : address.toString();
+}
+
+/** Counted in the database, so it holds across processes and restarts. Windows are fixed, and start from 1970 in UTC. */
+export interface Budget {
+  key: string;
+  limit: number;
+  windowMs: number;
+}
+
+export type Refund = () => Promise<unknown>;
+
+async function take({ db, nowMs }: ReadContext, budget: Budget, cost: number): Promise<Refund | undefined> {
+  if (cost > budget.limit) return undefined;
+  const window = Math.floor(nowMs / budget.windowMs);
+  const key = sha256(`${window}:${budget.key}`);
+  const taken = await db
+    .insertInto('attempts')
+    .values({ key, count: cost, windowEndsMs: (window + 1) * budget.windowMs })
+    .onConflict((row) =>
+      row
+        .column('key')
+        .doUpdateSet((eb) => ({ count: eb('attempts.count', '+', cost) }))
+        .where('attempts.count', '<=', budget.limit - cost),
+    )
+    .returning('count')
+    .executeTakeFirst();
+  if (!taken) return undefined;
+  return () =>
+    db
+      .updateTable('attempts')
+      .set((row) => ({ count: row('count', '-', cost) }))
+      .where('key', '=', key)
+      .execute();
+}
+
+/**
+ * Takes the cost from every budget, and returns a way to give it back. If one has no room, it takes nothing.
+ * Call it outside the command's transaction, or a refused guess would be rolled back and go uncounted.
+ */
+export async function trySpending(
+  context: ReadContext,
+  budgets: Budget[],
+  cost = 1,
+): Promise<Refund | undefined> {
+  const refunds: Refund[] = [];
+  const refundAll: Refund = () => Promise.all(refunds.map((refund) => refund()));
+  for (const budget of budgets) {
+    const refund = await take(context, budget, cost);
+    if (!refund) return void (await refundAll());
+    refunds.push(refund);
+  }
+  return refundAll;
+}
+
 export interface Allowance {
   key: string;
   perHour: number;
   message: string;
 }
 
-/**
- * Counts one attempt at something guessable, across all processes, and refuses it past the allowance.
- * Call it outside the command's transaction, or a refused guess would be rolled back and go uncounted.
- * Returns a way to give the attempt back.
- */
+/** Spends one attempt of an hourly budget, or refuses with the message. */
 export async function spendAttempt(
-  { db, nowMs }: ReadContext,
+  context: ReadContext,
   { key, perHour, message }: Allowance,
-): Promise<() => Promise<unknown>> {
-  const hour = Math.floor(nowMs / HOUR_MS);
-  const hourKey = sha256(`${hour}:${key}`);
-  const { count } = await db
-    .insertInto('attempts')
-    .values({ key: hourKey, count: 1, windowEndsMs: (hour + 1) * HOUR_MS })
-    .onConflict((row) => row.column('key').doUpdateSet((eb) => ({ count: eb('attempts.count', '+', 1) })))
-    .returning('count')
-    .executeTakeFirstOrThrow();
-  if (count > perHour) throw tooMany(message);
-  return () =>
-    db
-      .updateTable('attempts')
-      .set((row) => ({ count: row('count', '-', 1) }))
-      .where('key', '=', hourKey)
-      .execute();
+): Promise<Refund> {
+  const refund = await trySpending(context, [{ key, limit: perHour, windowMs: HOUR_MS }]);
+  if (!refund) throw tooMany(message);
+  return refund;
 }
 
 export const forgetAttemptsJob: Job = {
@@ -57,7 +101,6 @@ export const forgetAttemptsJob: Job = {
   perpetual: true,
   async run({ db, nowMs }) {
     await db.deleteFrom('attempts').where('windowEndsMs', '<=', nowMs).execute();
-    await db.deleteFrom('signInCodes').where('expiresAtMs', '<=', nowMs).execute();
     return nowMs + HOUR_MS;
   },
 };

@@ -1,6 +1,5 @@
 import { createPrivateKey } from 'node:crypto';
 import { resolve } from 'node:path';
-import type { AppPath } from '@fitness/core';
 import { z } from 'zod';
 
 const APPLE_KEYS_URL = 'https://appleid.apple.com/auth/keys';
@@ -60,6 +59,11 @@ const settingsSchema = z
       .optional(),
     SMTP_URL: urlWith(/^smtps?$/, 'smtps://user:password@mail.example.com').optional(),
     MAIL_FROM: z.string().optional(),
+    SIGN_UP: z
+      .string()
+      .toLowerCase()
+      .pipe(z.enum(['open', 'invited'], 'must be open or invited'))
+      .default('open'),
     RATE_LIMIT_PER_MINUTE: wholeNumber(1, Number.MAX_SAFE_INTEGER).default(1200),
     TRUST_PROXY: z
       .string()
@@ -102,11 +106,6 @@ const settingsSchema = z
   });
 
 export type Settings = z.infer<typeof settingsSchema>;
-
-/** The whole address of a screen, for a mail. */
-export function linkTo({ PUBLIC_URL, PORT }: Settings, path: AppPath): string {
-  return (PUBLIC_URL ?? `http://localhost:${PORT}`) + path;
-}
 
 /** A blank variable counts as unset. */
 export function readSettings(environment: Record<string, string | undefined>): Settings {

@@ -2,15 +2,17 @@ import { DEMO_EMAIL, type Me } from '@fitness/core';
 import { sql } from 'kysely';
 import type { Db } from '../../platform/database/tables';
 import type { Handlers } from '../../platform/http/handlers';
-import { loginRoom } from '../../platform/realtime';
+import { networkOf } from '../../platform/rate-limits';
 import { signedOut } from '../../platform/refusal';
 import { transact } from '../../platform/transaction';
 import { listZones } from '../../platform/zones';
 import { changeZone } from '../training/commands';
+import { admissionFor } from './admission';
+import { sendSignInCode } from './code-delivery';
 import { deleteAccount } from './deletion';
 import { exportAccount } from './export';
-import { ME_COLUMNS, accountFor, demoTokenFor, createLogin } from './logins';
-import { sendSignInCode, signInWithCode } from './sign-in-codes';
+import { ME_COLUMNS, accountFor, createLogin, demoTokenFor, revokeLogins } from './logins';
+import { signInWithCode } from './sign-in-codes';
 import { providersOf, signInWithProvider } from './social';
 
 function readMe(db: Db, userId: string): Promise<Me> {
@@ -37,20 +39,27 @@ export const accountHandlers = {
     return { providers, demo: true, demoEmail: visitor && DEMO_EMAIL };
   },
 
-  requestSignInCode: ({ body, ip }, services) => sendSignInCode(services, body.email, ip),
+  requestSignInCode: ({ body, ip }, services) => sendSignInCode(services, body.email, networkOf(ip)),
 
-  signInWithCode: ({ body }, services) => signInWithCode(services, body.email, body.code),
+  signInWithCode: ({ body, ip }, services) => signInWithCode(services, body, networkOf(ip)),
 
   signInWithProvider: ({ body }, services) => signInWithProvider(services, body),
 
   // Served only under DEMO_SIGN_IN, and `authenticate` refuses its tokens otherwise.
-  signInAsDemo: ({ body: { email } }, services) =>
-    transact(services, async (tx) => createLogin(tx, await accountFor(tx, email), demoTokenFor(email))),
-
-  async signOut({ tokenHash }, { db, io }) {
-    await db.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
-    io.in(loginRoom(tokenHash)).disconnectSockets(true);
+  async signInAsDemo({ body: { email, ...invitation } }, services) {
+    const admit = await admissionFor(services, invitation, email);
+    return transact(services, async (tx) =>
+      createLogin(tx, await accountFor(tx, email, admit), demoTokenFor(email)),
+    );
   },
+
+  signOut: ({ tokenHash }, services) =>
+    transact(services, (tx) => revokeLogins(tx, (login) => login('tokenHash', '=', tokenHash))),
+
+  signOutOthers: ({ userId, tokenHash }, services) =>
+    transact(services, (tx) =>
+      revokeLogins(tx, (login) => login('userId', '=', userId).and('tokenHash', '!=', tokenHash)),
+    ),
 
   getMe: ({ userId }, { db }) => readMe(db, userId),
 

@@ -1,93 +1,104 @@
 import { randomInt } from 'node:crypto';
-import { MINUTE_MS, type RouteResponse, type SignedIn } from '@fitness/core';
+import { LONG_CODE, MINUTE_MS, type ParsedRouteRequest, SHORT_CODE, type SignedIn } from '@fitness/core';
 import { sha256 } from '../../platform/hashing';
-import { spendAttempt } from '../../platform/rate-limits';
-import { invalid } from '../../platform/refusal';
+import { type Refund, trySpending } from '../../platform/rate-limits';
+import { type Refusal, invalid } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
-import { readContext, transact } from '../../platform/transaction';
+import { type ReadContext, readContext, transact } from '../../platform/transaction';
+import { admissionFor } from './admission';
+import { chancesAt, mailboxOf } from './code-limits';
 import { accountFor, createLogin } from './logins';
 
-const CODE_MINUTES = 10;
-const MAX_TRIES = 5;
-// A whole gym may share one network address, so its allowance is far above one person's.
-const CODES_PER_HOUR = { personAtAddress: 5, person: 10, address: 300 };
+/** Two ways to type one sign-in: using either uses up both. */
+export interface Codes {
+  long: string;
+  short: string | undefined;
+  cancel(): Promise<unknown>;
+}
 
 const hashOf = (email: string, code: string): string => sha256(`${email}:${code}`);
 
-/** Returns a way to give the person their attempt back. The network address never gets its own back. */
-async function spendCodeAllowance(
-  services: Services,
-  email: string,
-  ip: string,
-): Promise<() => Promise<unknown>> {
-  const message = 'Too many codes were asked for. Use the last one, or try again in an hour.';
-  const spend = (key: string, perHour: number): ReturnType<typeof spendAttempt> =>
-    spendAttempt(readContext(services), { key: `sign-in:${key}`, perHour, message });
-  const refundAtAddress = await spend(`${email}:${ip}`, CODES_PER_HOUR.personAtAddress);
-  await spend(ip, CODES_PER_HOUR.address);
-  const refundPerson = await spend(email, CODES_PER_HOUR.person);
-  return () => Promise.all([refundAtAddress(), refundPerson()]);
-}
+const randomCode = ({ alphabet, length }: typeof LONG_CODE): string =>
+  Array.from({ length }, () => alphabet.charAt(randomInt(alphabet.length))).join('');
 
-async function storeCode({ db, clock }: Services, email: string, code: string): Promise<void> {
-  const stored = {
-    codeHash: hashOf(email, code),
-    tries: 0,
-    expiresAtMs: clock.nowMs() + CODE_MINUTES * MINUTE_MS,
-  };
+const expired = (): Refusal =>
+  invalid('code-expired', 'That code has expired or was used. Ask for a new one.');
+
+export async function issueCodes(
+  { db, nowMs }: ReadContext,
+  email: string,
+  { withShort }: { withShort: boolean },
+): Promise<Codes> {
+  const long = randomCode(LONG_CODE);
+  const short = withShort ? randomCode(SHORT_CODE) : undefined;
+  const longHash = hashOf(email, long);
   await db
     .insertInto('signInCodes')
-    .values({ email, ...stored })
-    .onConflict((row) => row.column('email').doUpdateSet(stored))
+    .values({ email, longHash, shortHash: short ? hashOf(email, short) : null, issuedAtMs: nowMs })
+    .execute();
+  return {
+    long: long.replace(/.{4}\B/g, '$&-'),
+    short,
+    cancel: () => db.deleteFrom('signInCodes').where('longHash', '=', longHash).execute(),
+  };
+}
+
+export function readLiveCodes(
+  { db, nowMs }: ReadContext,
+  email: string,
+  kind: 'short' | 'long',
+): Promise<{ hash: string | null; longHash: string }[]> {
+  const { minutes } = kind === 'short' ? SHORT_CODE : LONG_CODE;
+  return db
+    .selectFrom('signInCodes')
+    .select([`${kind}Hash as hash`, 'longHash'])
+    .where('email', '=', email)
+    .where(`${kind}Hash`, 'is not', null)
+    .where('issuedAtMs', '>', nowMs - minutes * MINUTE_MS)
     .execute();
 }
 
-export async function sendSignInCode(
-  services: Services,
+async function spendChances(
+  context: ReadContext,
   email: string,
-  ip: string,
-): Promise<RouteResponse<'requestSignInCode'>> {
-  const { mailer } = services;
-  const refund = await spendCodeAllowance(services, email, ip);
-  const code = String(randomInt(1_000_000)).padStart(6, '0');
-
-  // Mailed before it is stored, so that an outage neither cancels the last code nor locks anyone out.
-  try {
-    await mailer?.send({
-      to: email,
-      subject: `${code} is your Fitness Accountability code`,
-      text: `Your sign-in code is ${code}. It works for ${CODE_MINUTES} minutes.\n\nIf you did not ask for it, ignore this message.`,
-    });
-  } catch (error) {
-    await refund();
-    throw error;
-  }
-  await storeCode(services, email, code);
-
-  if (!mailer) process.stdout.write(`Sign-in code for ${email}: ${code}\n`);
-  return { sentBy: mailer ? 'email' : 'terminal' };
+  network: string,
+  chances: number,
+): Promise<Refund> {
+  const refund = await trySpending(context, chancesAt(email, network), chances);
+  if (refund) return refund;
+  throw invalid(
+    'code-expired',
+    'Too many six-digit codes were tried. Enter the long code that came with it.',
+  );
 }
 
-export async function signInWithCode(services: Services, email: string, code: string): Promise<SignedIn> {
-  const expired = invalid('code-expired', 'That code has expired or was tried too often. Ask for a new one.');
-  // The try is committed on its own, so that a wrong guess counts.
-  const { codeHash } = await services.db
-    .updateTable('signInCodes')
-    .set((row) => ({ tries: row('tries', '+', 1) }))
-    .where('email', '=', email)
-    .where('tries', '<', MAX_TRIES)
-    .where('expiresAtMs', '>', services.clock.nowMs())
-    .returning('codeHash')
-    .executeTakeFirstOrThrow(() => expired);
-  if (codeHash !== hashOf(email, code))
-    throw invalid('wrong-code', 'That code is not right. Check it and try again.');
+/** Returns the key of the code's row. It runs outside the sign-in's transaction, so that a wrong guess counts. */
+async function findCode(context: ReadContext, email: string, code: string, network: string): Promise<string> {
+  const isShort = code.length === SHORT_CODE.length;
+  const live = await readLiveCodes(context, email, isShort ? 'short' : 'long');
+  if (live.length === 0) throw expired();
 
+  // Spent first and given back after, so that guesses made at once are all counted.
+  const refund = isShort ? await spendChances(context, email, network, live.length) : undefined;
+  const match = live.find(({ hash }) => hash === hashOf(email, code));
+  if (!match) throw invalid('wrong-code', 'That code is not right. Check it and try again.');
+  await refund?.();
+  return match.longHash;
+}
+
+export async function signInWithCode(
+  services: Services,
+  { email, code, ...invitation }: ParsedRouteRequest<'signInWithCode'>['body'],
+  network: string,
+): Promise<SignedIn> {
+  const longHash = await findCode(readContext(services), email, code, network);
+  const admit = await admissionFor(services, invitation, mailboxOf(email));
   return transact(services, async (tx) => {
     await tx.db
       .deleteFrom('signInCodes')
-      .where((row) => row.and({ email, codeHash }))
+      .where('longHash', '=', longHash)
       .returning('email')
-      .executeTakeFirstOrThrow(() => expired);
-    return createLogin(tx, await accountFor(tx, email));
+      .executeTakeFirstOrThrow(expired);
+    return createLogin(tx, await accountFor(tx, email, admit));
   });
 }

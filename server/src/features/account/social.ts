@@ -13,6 +13,7 @@ import { invalid, unavailable } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
 import type { Settings } from '../../platform/settings';
 import { type Tx, transact } from '../../platform/transaction';
+import { type Admit, admissionFor } from './admission';
 import { APPLE_ISSUER, keepAppleCode } from './apple-grants';
 import { ME_COLUMNS, accountFor, createLogin } from './logins';
 
@@ -101,7 +102,7 @@ async function withProfile(
     .executeTakeFirstOrThrow();
 }
 
-async function accountOf(tx: Tx, provider: string, claims: JWTPayload): Promise<Me> {
+async function accountOf(tx: Tx, provider: string, claims: JWTPayload, admit: Admit): Promise<Me> {
   const identity = { provider, subject: String(claims.sub) };
   const ownerId = tx.db
     .selectFrom('identities')
@@ -119,7 +120,7 @@ async function accountOf(tx: Tx, provider: string, claims: JWTPayload): Promise<
   // An unverified address is dropped, or it would open someone else's account. Apple may send the flag as text.
   const email =
     String(claims.email_verified) === 'true' ? emailField.safeParse(claims.email).data : undefined;
-  const user = await accountFor(tx, email ?? null);
+  const user = await accountFor(tx, email ?? null, admit);
   const { numInsertedOrUpdatedRows } = await tx.db
     .insertInto('identities')
     .values({ ...identity, userId: user.id })
@@ -129,13 +130,14 @@ async function accountOf(tx: Tx, provider: string, claims: JWTPayload): Promise<
 
   // Another first sign-in of the same person got there first.
   if (!email) await tx.db.deleteFrom('users').where('id', '=', user.id).execute();
-  return accountOf(tx, provider, claims);
+  return accountOf(tx, provider, claims, admit);
 }
 
 export async function signInWithProvider(services: Services, input: SocialInput): Promise<SignedIn> {
   const claims = await verifiedClaims(services, input);
+  const admit = await admissionFor(services, input, `${input.provider}:${claims.sub}`);
   return transact(services, async (tx) => {
-    const user = await accountOf(tx, input.provider, claims);
+    const user = await accountOf(tx, input.provider, claims, admit);
     if (input.provider === 'apple' && input.authorizationCode && services.settings.APPLE_PRIVATE_KEY)
       await keepAppleCode(tx, user.id, String(claims.aud), input.authorizationCode);
     return createLogin(tx, await withProfile(tx, user, claims, input.displayName));

@@ -6,9 +6,9 @@ import {
   appPaths,
 } from '@fitness/core';
 import { type Job, schedule } from '../../platform/jobs';
+import { linkTo } from '../../platform/mail';
 import { Refusal } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
-import { linkTo } from '../../platform/settings';
 import type { Tx } from '../../platform/transaction';
 import { listeningTo } from '../../domain/notifications/inbox';
 import { readSkipRequests, selectSkips, skipRequestOf } from '../../domain/skips/views';
@@ -60,15 +60,16 @@ async function mailRequest(
   to: string,
   request: SkipRequest,
 ): Promise<void> {
+  const link = linkTo(settings, appPaths.skipRequest(request.id));
   try {
     await mailer?.send({
       to,
       subject: `${request.userName} asks to skip ${dayOf(request)}`,
-      text: [
+      paragraphs: [
         `${request.userName} asks you to excuse ${dayOf(request)}. The request expires when that day ends for them.`,
-        `Approve or decline: ${linkTo(settings, appPaths.skipRequest(request.id))}`,
+        link ? `Approve or decline: ${link}` : 'Open the app to approve or decline.',
         'You can turn these e-mails off in the app, under Settings, Notifications.',
-      ].join('\n\n'),
+      ],
     });
   } catch (error) {
     if (error instanceof Refusal && error.code === 'address-rejected') return;

@@ -38,6 +38,20 @@ test(
   },
 );
 
+test.each([
+  ['', 'Open the app to approve or decline.'],
+  ['https://train.example.com', 'https://train.example.com/skips/'],
+])('with PUBLIC_URL "%s", a real server’s mail has no link to localhost', async (PUBLIC_URL, line) => {
+  const { server, mail } = await setUp();
+  await server.restart({ DEMO_SIGN_IN: '0', PUBLIC_URL });
+  const send = vi.spyOn(server.services.mailer, 'send');
+  await runJobsAt(server, '2027-01-04T12:15Z');
+  await send.mock.results[0].value;
+  const message = mail.inbox[0].message.replaceAll('=\r\n', '');
+  expect(message).toContain(line);
+  expect(message).not.toContain('http://localhost');
+});
+
 const readChat = ({ ben, chatId }) => ben.call('markChatRead', { params: { chatId }, body: { seq: 100 } });
 
 test.each(

@@ -3,6 +3,7 @@ import { checkInTables } from './migrations/001-check-ins';
 import { partnerTables } from './migrations/002-partners';
 import { groupTables } from './migrations/003-groups';
 import { progressAndSafetyTables } from './migrations/004-progress-and-safety';
+import { signInTables } from './migrations/005-sign-in';
 import type { Db, Tables } from './tables';
 
 /** SQL that both databases accept, in order. A released migration is never edited or removed. */
@@ -11,11 +12,13 @@ const MIGRATIONS: Record<string, string> = {
   '002-partners': partnerTables,
   '003-groups': groupTables,
   '004-progress-and-safety': progressAndSafetyTables,
+  '005-sign-in': signInTables,
 };
 
-export const TABLE_NAMES = Object.values(MIGRATIONS).flatMap((script) =>
+const createdTables = Object.values(MIGRATIONS).flatMap((script) =>
   [...script.matchAll(/create table "(\w+)"/g)].map(([, name]) => name as keyof Tables),
 );
+export const TABLE_NAMES = [...new Set(createdTables)];
 
 const MIGRATION_LOCK_ID = 20_270_104;
 

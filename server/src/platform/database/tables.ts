@@ -20,9 +20,9 @@ export interface Tables {
   migrations: { name: string };
   jobs: { kind: string; subject: string; dueAtMs: number };
   attempts: { key: string; count: number; windowEndsMs: number };
-  signInCodes: { email: string; codeHash: string; tries: number; expiresAtMs: number };
+  signInCodes: { longHash: string; shortHash: string | null; email: string; issuedAtMs: number };
   /** Logins: one row for each signed-in device. Everywhere else a session is a workout. */
-  sessions: { tokenHash: string; userId: string; createdAtMs: number };
+  sessions: { tokenHash: string; userId: string; createdAtMs: number; usedAtMs: number | null };
   users: {
     id: string;
     email: string | null;
@@ -82,6 +82,8 @@ export interface Tables {
     groupId: string | null;
     expiresAtMs: number;
     usedBy: string | null;
+    /** It has let someone sign up under `SIGN_UP=invited`. */
+    madeAccountAtMs: number | null;
     /** Where it took its user. */
     chatId: string | null;
   };

@@ -1,0 +1,47 @@
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { runCommand } from '../testing/command';
+import { pair } from '../testing/partners';
+import { serverForTest } from '../testing/vitest';
+
+async function setUp(settings) {
+  const server = await serverForTest(settings);
+  server.clock.set(Date.now());
+  const { DATA_DIR, DATABASE_URL } = server.services.settings;
+  return { server, accounts: (...words) => runCommand({ DATA_DIR, DATABASE_URL }, 'accounts', ...words) };
+}
+
+test('a public server with no mail prints no code, and the operator issues one', async () => {
+  const { server, accounts } = await setUp({ DEMO_SIGN_IN: '0', PUBLIC_URL: 'https://train.example.com' });
+  const output = vi.spyOn(process.stdout, 'write');
+  onTestFinished(() => output.mockRestore());
+  const email = 'ada@example.com';
+  expect(await server.stranger.call('requestSignInCode', { body: { email } })).toEqual({
+    sentBy: 'operator',
+  });
+  expect(output).not.toHaveBeenCalled();
+
+  const [, code] = /: (\S+)/.exec((await accounts('code', ' Ada@Example.com')).out);
+  expect((await server.stranger.call('signInWithCode', { body: { email, code } })).user.email).toBe(email);
+});
+
+test('accounts are listed, given a new address and removed while the server runs', async () => {
+  const { server, accounts } = await setUp();
+  const [ada, ben] = [await server.signIn({ displayName: 'Ada' }), await server.signIn()];
+  await ada.saveRoutine();
+  await pair(ada, ben);
+  await ada.checkIn();
+
+  expect((await accounts('set-email', ada.email, ben.email)).err).toContain('already has that address');
+  await accounts('set-email', ada.id.slice(0, 8), 'New@example.com');
+  expect((await accounts('list')).out).toMatch(/new@example.com +Ada\n/);
+  expect((await server.signIn({ email: 'new@example.com' })).id).toBe(ada.id);
+
+  expect((await accounts('remove', '%', '--yes')).err).toContain('No account matches');
+  expect(await accounts('remove', 'new@example.com')).toMatchObject({
+    code: 1,
+    err: expect.stringContaining('--yes'),
+  });
+  expect(await accounts('remove', 'new@example.com', '--yes')).toMatchObject({ code: 0, err: '' });
+  await expect(ada.call('getMe')).rejects.toMatchObject({ status: 401 });
+  expect((await ben.call('listPartners')).partners).toEqual([]);
+});
