@@ -1,4 +1,5 @@
 import { type Message, type ParsedRouteRequest, standardEmoji } from '@fitness/core';
+import { spendDailyAllowance } from '../../platform/daily-limits';
 import { conflict, idTaken, notFound } from '../../platform/refusal';
 import type { Tx } from '../../platform/transaction';
 import { type Viewer, nextSeq, noSuchChat, readViewer } from '../../domain/chats/members';
@@ -38,7 +39,10 @@ export async function sendMessage(
     { id, type: 'text', senderId, body, replyToId },
     { replyTo },
   );
-  if (posted) return posted;
+  if (posted) {
+    await spendDailyAllowance(tx, senderId, 'messages');
+    return posted;
+  }
 
   const repeated = await selectMessages(tx.db)
     .where((row) => row.and({ id, chatId, senderId }))
