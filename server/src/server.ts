@@ -7,6 +7,8 @@ import { JobRunner } from './platform/jobs';
 import { perMinuteLimiter } from './platform/rate-limits';
 import { type Services, openServices } from './platform/services';
 import type { Settings } from './platform/settings';
+import { readContext } from './platform/transaction';
+import { recordSignOfLife, recordStart } from './platform/uptime';
 
 export interface RunningServer {
   url: string;
@@ -30,12 +32,18 @@ export async function startServer(settings: Settings, clock: Clock = systemClock
   });
   const runner = new JobRunner(services, jobs);
   const stop = async (): Promise<void> => {
-    await Promise.all([runner.stop(), app.close()]);
+    // If the database does not take it, the last minute's stands.
+    const lastSign = recordSignOfLife(readContext(services)).catch(() => undefined);
+    await Promise.all([runner.stop(), app.close(), lastSign]);
     await Promise.all([leaveCluster?.(), services.db.destroy()]);
   };
 
   try {
     const url = await app.listen({ port: settings.PORT, host: settings.HOST });
+    // Only now, since a process that keeps failing to listen ends no outage.
+    await recordStart(readContext(services)).catch((err: unknown) =>
+      services.log.error({ err }, 'Could not record the start'),
+    );
     return { url, services, jobs: runner, stop };
   } catch (error) {
     await stop();

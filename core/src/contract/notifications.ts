@@ -28,6 +28,7 @@ const NOTIFICATION_KINDS = [
   'overtaken',
   'week-won',
   'partner-requested',
+  'day-held',
   'medal',
   'wrap',
 ] as const;

@@ -13,3 +13,6 @@ export function isoOf(instantMs: number): string {
   const rest = String(instantMs % MINUTE_MS).padStart(5, '0');
   return `${date}T${time}:${rest.slice(0, 2)}.${rest.slice(2)}Z`;
 }
+
+/** When the job runner next wakes. */
+export const nextMinuteMs = (nowMs: number): number => nowMs - (nowMs % MINUTE_MS) + MINUTE_MS;

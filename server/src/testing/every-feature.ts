@@ -150,6 +150,8 @@ export async function useEveryFeature(server: Server, provider: IdentityProvider
   };
 
   await trainForAWeek(server, community);
+  // As an outage would leave it. Her next command brings her ledger up to date.
+  await server.services.db.insertInto('heldDays').values({ userId: ada.id, date: '2027-01-10' }).execute();
   await talk(community);
   await leaveThingsPending(community);
   await reportAndBlock(community);

@@ -6,7 +6,7 @@ import type { Tx } from '../../platform/transaction';
 import type { User } from './users';
 
 interface FactRow {
-  kind: 'session' | 'excused' | 'unanswered' | 'holiday';
+  kind: 'session' | 'excused' | 'unanswered' | 'holiday' | 'held';
   date: DateString;
   atMs: number;
   detail: string;
@@ -30,6 +30,8 @@ const selectFacts = prepared(
     union all
     select 'holiday', "start", 0, "end" from "holidays"
       where "userId" = ${userId} and "end" >= ${from} and "start" <= ${to}
+    union all
+    select 'held', "date", 0, '' from "heldDays" where "userId" = ${userId} and "date" between ${from} and ${to}
   `,
 );
 
@@ -51,6 +53,7 @@ export async function readFacts(
     excusedDates: all('excused').map(({ date }) => date),
     unansweredSkips: all('unanswered').map(({ date, atMs }) => ({ date, expiresAtMs: atMs })),
     holidays: all('holiday').map(({ date, detail }) => ({ start: date, end: detail })),
+    heldDates: all('held').map(({ date }) => date),
   };
 }
 

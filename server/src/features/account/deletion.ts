@@ -3,6 +3,7 @@ import { userRoom } from '../../platform/realtime';
 import { signedOut } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
 import { type Tx, transact } from '../../platform/transaction';
+import { emptyWriteAheadLog } from '../../platform/write-ahead-log';
 import { readGroupsOf } from '../../domain/groups/groups';
 import { readPairings } from '../../domain/partners/pairings';
 import { lockUser } from '../../domain/training/users';
@@ -65,6 +66,12 @@ async function deleteRows(tx: Tx, userId: string): Promise<string[]> {
   // Joined by `or`, the two would have PostgreSQL read every job.
   await db.deleteFrom('jobs').where('subject', '=', userId).execute();
   await db.deleteFrom('jobs').where('subject', 'in', skipIds).execute();
+  // A reporter's own words stay for the operator. The copy of what they reported goes.
+  await db
+    .updateTable('tickets')
+    .set({ aboutUserId: null, aboutDeletedUser: 1, diagnostics: '{}', photo: null })
+    .where('aboutUserId', '=', userId)
+    .execute();
   await db.deleteFrom('users').where('id', '=', userId).execute();
   // Their number, in other people's contacts.
   await db.deleteFrom('contactHashes').where('hash', '=', phoneHash).execute();
@@ -75,6 +82,9 @@ async function deleteRows(tx: Tx, userId: string): Promise<string[]> {
 export async function deleteAccount(services: Services, userId: string): Promise<void> {
   const photoKeys = await transact(services, (tx) => deleteRows(tx, userId));
   services.io.in(userRoom(userId)).disconnectSockets(true);
-  // The files go now if they can. If not, the job that was committed with the rows keeps trying.
-  await Promise.allSettled(photoKeys.map((photoKey) => removePhotoFiles(services, photoKey)));
+  // The files and the log's old pages go now if they can. If not, jobs keep trying.
+  await Promise.allSettled([
+    emptyWriteAheadLog(services),
+    ...photoKeys.map((photoKey) => removePhotoFiles(services, photoKey)),
+  ]);
 }

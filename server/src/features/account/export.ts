@@ -12,11 +12,13 @@ import { ME_COLUMNS } from './logins';
 const OWN_TABLES = [
   'places',
   'holidays',
+  'heldDays',
   'medals',
   'reactions',
   'mutedTopics',
   'notifications',
   'partners',
+  'pastCompanions',
   'blocks',
   'identities',
   'finalRows',

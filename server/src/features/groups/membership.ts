@@ -3,6 +3,8 @@ import { GROUP_CODE_ALPHABET, GROUP_CODE_LENGTH, LIMITS, type RouteResponse, mon
 import type { Db } from '../../platform/database/tables';
 import { Refusal, conflict, idTaken } from '../../platform/refusal';
 import type { Tx } from '../../platform/transaction';
+import { recordParting } from '../../domain/blocks/past-companions';
+import { hasBlocked } from '../../domain/blocks/queries';
 import { addMember, announceMembers, createChat } from '../../domain/chats/members';
 import { type GroupWithMembers, findGroup, findMember, noSuchGroup } from '../../domain/groups/groups';
 import { barFromOpenInvites } from '../../domain/invites/bars';
@@ -63,6 +65,10 @@ export async function createGroup(
 
 /** The newcomer must be locked, and the group too: that is what holds the cap when people join at once. */
 export async function admitToGroup(tx: Tx, group: GroupWithMembers, newcomer: User): Promise<void> {
+  const { blocked } = await tx.db
+    .selectNoFrom(hasBlocked(group.ownerId, newcomer.id).as('blocked'))
+    .executeTakeFirstOrThrow();
+  if (blocked) throw conflict('cannot-join', 'You cannot join this group.');
   if (group.members.length >= LIMITS.groupMembers) {
     throw conflict('group-full', `This group is full: it has ${LIMITS.groupMembers} members.`);
   }
@@ -91,6 +97,7 @@ export async function dropMember(tx: Tx, group: GroupWithMembers, userId: string
   const { id: groupId, chatId } = group;
   await announceMembers(tx, chatId);
   await forgetAlertsOfChat(tx, userId, chatId);
+  await recordParting(tx, chatId, userId);
 
   const longestStanding = group.members.find(({ id }) => id !== userId);
   if (!longestStanding) return void (await db.deleteFrom('chats').where('id', '=', chatId).execute());

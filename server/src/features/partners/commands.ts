@@ -1,6 +1,7 @@
 import { LIMITS, appPaths } from '@fitness/core';
 import { conflict, notFound } from '../../platform/refusal';
 import type { Tx } from '../../platform/transaction';
+import { recordParting } from '../../domain/blocks/past-companions';
 import { isBlockedEitherWay } from '../../domain/blocks/queries';
 import { addMember, announceMembers, createChat } from '../../domain/chats/members';
 import { barFromOpenInvites } from '../../domain/invites/bars';
@@ -71,6 +72,7 @@ export async function endPartnership(tx: Tx, userId: string, partnerId: string):
   await forgetAlertsAbout(tx, partnerId, userId);
   await barFromOpenInvites(tx, partnerId, { inviterId: userId });
   await barFromOpenInvites(tx, userId, { inviterId: partnerId });
+  await recordParting(tx, pairing.chatId, userId);
   await announceMembers(tx, pairing.chatId);
   // The partnership, its members and its messages all go with the chat.
   await tx.db.deleteFrom('chats').where('id', '=', pairing.chatId).execute();

@@ -1,4 +1,4 @@
-import { mkdirSync } from 'node:fs';
+import { chmodSync, existsSync, mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
@@ -16,8 +16,10 @@ import {
 import { perStatement } from './statement-cache';
 
 export const SQLITE_FILE = 'fitness.sqlite';
+/** What `move-to-postgres` renames it to. */
+export const RETIRED_FILE = `${SQLITE_FILE}.moved-to-postgres`;
 
-const BUSY_TIMEOUT_MS = 10_000;
+export const BUSY_TIMEOUT_MS = 10_000;
 const ROW_LOCKS: SelectModifierNode['modifier'][] = ['ForUpdate', 'ForNoKeyUpdate', 'SkipLocked'];
 const WAL_TRIES = 50;
 const WAL_RETRY_MS = 40;
@@ -53,9 +55,26 @@ async function switchToWal(file: Sqlite.Database, triesLeft = WAL_TRIES): Promis
   }
 }
 
+function makePrivate(path: string): void {
+  try {
+    chmodSync(path, 0o600);
+  } catch (error) {
+    // Not there, or another user's to set.
+    if (!['ENOENT', 'EPERM'].includes((error as NodeJS.ErrnoException).code ?? '')) throw error;
+  }
+}
+
 async function openFile(dataDir: string): Promise<SqliteDatabase> {
+  const path = join(dataDir, SQLITE_FILE);
+  if (!existsSync(path) && existsSync(join(dataDir, RETIRED_FILE))) {
+    throw new Error(
+      `It was moved to PostgreSQL. Set DATABASE_URL, or move ${RETIRED_FILE} away to start anew.`,
+    );
+  }
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  const file = new Sqlite(join(dataDir, SQLITE_FILE), { timeout: BUSY_TIMEOUT_MS });
+  const file = new Sqlite(path, { timeout: BUSY_TIMEOUT_MS });
+  // New side files take the database's mode, but a crash may have left older ones.
+  for (const suffix of ['', '-wal', '-shm']) makePrivate(path + suffix);
   await switchToWal(file);
   file.pragma('synchronous = FULL');
   file.pragma('foreign_keys = ON');

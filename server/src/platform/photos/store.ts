@@ -65,7 +65,7 @@ export function folderStore(dataDir: string): PhotoStore {
     async put(name, bytes) {
       const path = pathOf(name);
       const firstCreated = await mkdir(dirname(path), { recursive: true, mode: 0o700 });
-      await writeFile(path, bytes, { flush: true });
+      await writeFile(path, bytes, { flush: true, mode: 0o600 });
       await syncFolder(dirname(path));
       if (firstCreated) await syncFolder(dirname(firstCreated));
     },
