@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { readdir } from 'node:fs/promises';
+import { readFile, readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { TABLE_NAMES } from '../../platform/database/migrate';
 import { fileNameOf } from '../../platform/photos/store';
 import { Client } from '../../testing';
 import { runCommand } from '../../testing/command';
+import { findContacts } from '../../testing/contacts';
 import { listPhotoFiles, readEveryTable } from '../../testing/contents';
 import { useEveryFeature } from '../../testing/every-feature';
 import { pair } from '../../testing/partners';
@@ -24,8 +25,8 @@ async function newFolder() {
   return { parent: environment.DATA_DIR, folder: join(environment.DATA_DIR, 'backup') };
 }
 
-async function contentsOf(server) {
-  const tables = Object.entries(await readEveryTable(server));
+async function contentsOf(server, leftOut = 'secrets') {
+  const tables = Object.entries(await readEveryTable(server)).filter(([name]) => name !== leftOut);
   const files = await listPhotoFiles(server);
   return {
     tables: Object.fromEntries(
@@ -60,6 +61,25 @@ test('a restored backup has every row and photo, and is never laid over accounts
     ]),
   ).toEqual([failed('already exists'), failed('already has accounts'), failed('There is no fitness.sqlite')]);
   expect(await contentsOf(server)).toEqual(original);
+});
+
+test('a backup lacks the contact secret, and a restore says so unless it is given', TWO_SERVERS, async () => {
+  const [server, { folder }] = [await serverForTest(), await newFolder()];
+  const [ada, ben] = [await server.signIn(), await server.signIn()];
+  await findContacts(ben, '+447400000002');
+  const secret = (await runCommand(storageOf(server), 'contact-secret')).out.trim();
+  expect(await runCommand(storageOf(server), 'backup', folder)).toEqual(done('contact secret is not in it'));
+  expect((await readFile(join(folder, 'fitness.sqlite'))).includes(secret)).toBe(false);
+
+  for (const CONTACT_SECRET of ['', 'some-other-long-secret']) {
+    const restored = await runCommand({ ...(await storageForTest('')), CONTACT_SECRET }, 'restore', folder);
+    expect(restored).toEqual(done('match nobody'));
+  }
+  const replacement = await serverForTest({ CONTACT_SECRET: secret });
+  const { out } = await runCommand({ ...storageOf(replacement), CONTACT_SECRET: secret }, 'restore', folder);
+  expect(out).toBe('Restored 2 accounts and 0 photos.\n');
+  const adaAgain = new Client(replacement, ada.token);
+  expect(await findContacts(adaAgain, '+447400000001', '+447400000002')).toMatchObject([{ userId: ben.id }]);
 });
 
 test('a backup taken during writes is of one instant, and the writes go on', async () => {
@@ -115,7 +135,7 @@ test.runIf(process.env.TEST_DATABASE_URL)(
     await useEveryFeature(server, provider);
     const moved = await serverForTest({ DATA_DIR: server.services.settings.DATA_DIR });
 
-    const original = await contentsOf(server);
+    const original = await contentsOf(server, null);
     expect(await runCommand(storageOf(moved), 'move-to-postgres')).toEqual(failed('Stop the server'));
 
     if (moved.services.settings.S3_URL) {
@@ -126,6 +146,10 @@ test.runIf(process.env.TEST_DATABASE_URL)(
     }
     await server.halt();
     expect(await runCommand(storageOf(moved), 'move-to-postgres')).toEqual(done('Moved'));
-    expect(await contentsOf(moved)).toEqual(original);
+    expect(await contentsOf(moved, null)).toEqual(original);
+
+    const { DATA_DIR } = server.services.settings;
+    expect(await readdir(DATA_DIR)).toEqual(['fitness.sqlite.moved-to-postgres', 'photos']);
+    await expect(server.restart()).rejects.toThrow('moved to PostgreSQL');
   },
 );

@@ -13,8 +13,13 @@ export interface Installation {
   photos: PhotoStore;
 }
 
+type Secrets = Tables['secrets'][];
+
 export interface Copied {
   accounts: number;
+  phoneNumbers: number;
+  /** As the destination has them. */
+  secrets: Secrets;
   photos: number;
   /** Check-ins whose photo was not there, as when it is removed during a backup. They are kept without it. */
   missingPhotos: number;
@@ -32,12 +37,24 @@ async function refuseUnlessEmpty(db: Db): Promise<void> {
   }
 }
 
-async function copyRows(snapshot: Snapshot, db: Db): Promise<void> {
+async function copyRows(
+  snapshot: Snapshot,
+  db: Db,
+  secretsToCopy: (all: Secrets) => Secrets,
+): Promise<Secrets> {
+  const all: Secrets = [];
   for (const table of new Set([...REFERRED_TO, ...TABLE_NAMES])) {
     // A server that has only been started leaves rows of its own, such as its jobs.
     await sql`delete from ${sql.table(table)}`.execute(db);
-    for await (const rows of snapshot(table)) await db.insertInto(table).values(rows).execute();
+    for await (const rows of snapshot(table)) {
+      // One that is left out must never touch the destination's disk.
+      if (table === 'secrets') all.push(...(rows as Secrets));
+      else await db.insertInto(table).values(rows).execute();
+    }
   }
+  const secrets = secretsToCopy(all);
+  if (secrets.length > 0) await db.insertInto('secrets').values(secrets).execute();
+  return secrets;
 }
 
 async function copyPhoto(from: PhotoStore, to: PhotoStore, photoKey: string): Promise<boolean> {
@@ -68,7 +85,11 @@ async function copyPhotosOf(
   return { copied: total - missing.length, missing };
 }
 
-async function copyPhotos(db: Db, from: PhotoStore, to: PhotoStore): Promise<Omit<Copied, 'accounts'>> {
+async function copyPhotos(
+  db: Db,
+  from: PhotoStore,
+  to: PhotoStore,
+): Promise<Pick<Copied, 'photos' | 'missingPhotos'>> {
   const copy = (photoKey: string): Promise<boolean> => copyPhoto(from, to, photoKey);
   const { copied, missing } = await copyPhotosOf(db, 'checkIns', copy);
   // Every photo missing means the wrong folder or bucket, and the copy must not pass for a whole one.
@@ -83,19 +104,27 @@ async function copyPhotos(db: Db, from: PhotoStore, to: PhotoStore): Promise<Omi
 }
 
 /** All or nothing: a copy that fails leaves the destination's database empty, and can be run again. */
-export async function copyInstallation(from: Installation, to: Installation, log: Log): Promise<Copied> {
+export async function copyInstallation(
+  from: Installation,
+  to: Installation,
+  log: Log,
+  secretsToCopy = (all: Secrets): Secrets => all,
+): Promise<Copied> {
   const scratchDir = to.database.DATA_DIR;
   await mkdir(scratchDir, { recursive: true, mode: 0o700 });
   return withSnapshot(from.database, { scratchDir, log }, async (snapshot) => {
     const destination = await openDatabase(to.database, log);
     const fill = async (db: Db): Promise<Copied> => {
       await refuseUnlessEmpty(db);
-      await copyRows(snapshot, db);
-      const { accounts } = await db
+      const secrets = await copyRows(snapshot, db, secretsToCopy);
+      const counts = await db
         .selectFrom('users')
-        .select((row) => row.fn.countAll<number>().as('accounts'))
+        .select((row) => [
+          row.fn.countAll<number>().as('accounts'),
+          row.fn.count<number>('phoneHash').as('phoneNumbers'),
+        ])
         .executeTakeFirstOrThrow();
-      return { accounts, ...(await copyPhotos(db, from.photos, to.photos)) };
+      return { ...counts, secrets, ...(await copyPhotos(db, from.photos, to.photos)) };
     };
     return destination
       .transaction()

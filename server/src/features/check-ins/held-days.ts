@@ -22,7 +22,6 @@ import { type User, lockUser } from '../../domain/training/users';
 import { awardMedals } from '../medals/medals';
 import { claimPhoto, erasePhotos } from '../photos/photos';
 import { readPlaces } from '../places/places';
-import { rewriteWrapsFrom } from '../wraps/weekly-review';
 
 const DOWNTIME_THAT_HOLDS_MS = HOUR_MS;
 
@@ -31,9 +30,7 @@ const explanationFor = (date: DateString): string =>
 
 async function holdDay(tx: Tx, user: User, date: DateString): Promise<void> {
   await tx.db.insertInto('heldDays').values({ userId: user.id, date }).execute();
-  const refreshed = await refreshLedger(tx, user);
-  await awardMedals(tx, refreshed);
-  await rewriteWrapsFrom(tx, refreshed, mondayOf(date));
+  await awardMedals(tx, await refreshLedger(tx, user));
   await announceStanding(tx, user.id);
 }
 

@@ -96,3 +96,12 @@ test('a declined request is gone and alerts once, and two who ask each other are
   await ben.call('requestPartnership', about(ada));
   expect((await ada.call('listPartners')).partners).toMatchObject([{ userId: ben.id }]);
 });
+
+test('a number that two accounts claim matches neither, until one gives it up', async () => {
+  const { ada, ben, cat } = await scene();
+  await findContacts(cat, BENS);
+  expect(await findContacts(ada, ADAS, BENS)).toEqual([]);
+  await expect(ada.call('requestPartnership', about(cat))).rejects.toMatchObject({ status: 404 });
+  await cat.call('deletePhoneNumber');
+  expect(await findContacts(ada, ADAS, BENS)).toMatchObject([{ userId: ben.id }]);
+});

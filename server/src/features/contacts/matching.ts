@@ -1,34 +1,22 @@
 import { createHmac } from 'node:crypto';
 import type { ContactMatch, ParsedRouteRequest } from '@fitness/core';
 import type { Db } from '../../platform/database/tables';
-import { randomToken } from '../../platform/hashing';
-import type { Services } from '../../platform/services';
 import type { Tx } from '../../platform/transaction';
 import { isBlockedEitherWay } from '../../domain/blocks/queries';
 import { lockUser } from '../../domain/training/users';
 
-const SECRET_BYTES = 32;
 // Keeps a statement under both databases' limits on parameters.
 const ROWS_PER_INSERT = 1000;
-
-/** The app's salt is public, so stored hashes are keyed with this: without it they cannot be tried against numbers. */
-export async function contactSecretOf({ db, settings }: Services): Promise<string> {
-  if (settings.CONTACT_SECRET) return settings.CONTACT_SECRET;
-  const { value } = await db
-    .insertInto('secrets')
-    .values({ name: 'contacts', value: randomToken(SECRET_BYTES) })
-    .onConflict((row) => row.column('name').doUpdateSet({ name: 'contacts' }))
-    .returning('value')
-    .executeTakeFirstOrThrow();
-  return value;
-}
 
 export async function forgetPhoneNumber({ db }: Tx, userId: string): Promise<void> {
   await db.updateTable('users').set({ phoneHash: null }).where('id', '=', userId).execute();
   await db.deleteFrom('contactHashes').where('ownerId', '=', userId).execute();
 }
 
-/** The people whose own number is among this user's stored contacts. */
+/**
+ * The people whose own number is among this user's stored contacts. Nothing proves whose a number is, so one that
+ * two accounts claim matches neither.
+ */
 export function readMatches(
   db: Db,
   userId: string,
@@ -40,6 +28,17 @@ export function readMatches(
     .where('ownerId', '=', userId)
     .where('users.id', '!=', userId)
     .where((row) => row.not(isBlockedEitherWay(userId, row.ref('users.id'))))
+    .where((row) =>
+      row.not(
+        row.exists(
+          row
+            .selectFrom('users as rival')
+            .select('rival.id')
+            .whereRef('rival.phoneHash', '=', 'hash')
+            .whereRef('rival.id', '!=', 'users.id'),
+        ),
+      ),
+    )
     .orderBy('displayName')
     .orderBy('users.id')
     .execute();

@@ -2,8 +2,9 @@ import type { Handlers } from '../../platform/http/handlers';
 import { spendAttempt } from '../../platform/rate-limits';
 import { readContext, transact } from '../../platform/transaction';
 import { dropRequestsBetween } from '../../domain/partners/pairings';
-import { contactSecretOf, forgetPhoneNumber, matchContacts } from './matching';
+import { forgetPhoneNumber, matchContacts } from './matching';
 import { acceptPartnership, readPartnerRequests, requestPartnership } from './partner-requests';
+import { contactSecretOf } from './secret';
 
 // Each match could be 10,000 guesses at who has which number.
 const MATCHES_PER_HOUR = 5;
@@ -20,7 +21,7 @@ export const contactHandlers = {
       perHour: MATCHES_PER_HOUR,
       message: 'You have searched your contacts several times just now. Try again in an hour.',
     });
-    const secret = await contactSecretOf(services);
+    const secret = await contactSecretOf(services.db, services.settings.CONTACT_SECRET);
     return { matches: await transact(services, (tx) => matchContacts(tx, userId, body, secret)) };
   },
 
