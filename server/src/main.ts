@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { program } from 'commander';
 import { accountsCommand } from './cli/accounts';
-import { backupCommand, moveCommand, restoreCommand } from './cli/backups';
+import { backupCommand, contactSecretCommand, moveCommand, restoreCommand } from './cli/backups';
 import { challengeCommand } from './cli/challenge';
 import { offersCommand } from './cli/offers';
 import { ticketsCommand } from './cli/tickets';
@@ -27,6 +27,7 @@ program
   .addCommand(challengeCommand)
   .addCommand(backupCommand)
   .addCommand(restoreCommand)
+  .addCommand(contactSecretCommand)
   .addCommand(moveCommand)
   .command('serve')
   .description('serve the API and the web app (the default)')

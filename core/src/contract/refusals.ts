@@ -26,10 +26,12 @@ export type RefusalCode =
   | 'bad-photo'
   | 'empty-upload'
   | 'captured-in-future'
+  | 'day-held'
   | 'photo-unavailable'
   | 'too-late'
   | 'too-many-places'
   // Partners, groups and chats
+  | 'cannot-join'
   | 'cannot-pair'
   | 'group-full'
   | 'invite-invalid'

@@ -1,4 +1,6 @@
+import { writeFile } from 'node:fs/promises';
 import { Command } from 'commander';
+import type { Selectable } from 'kysely';
 import { isoOf } from '../platform/clock';
 import type { Db, Tables } from '../platform/database/tables';
 import { typedCount } from './fields';
@@ -7,7 +9,7 @@ import { columns, inUtc, onlyMatch, operate, parsedBy, shortId } from './termina
 const LISTED_BY_DEFAULT = 50;
 const EXCERPT_CHARACTERS = 60;
 
-type Ticket = Tables['tickets'] & {
+type Ticket = Selectable<Tables['tickets']> & {
   name: string;
   email: string | null;
   aboutName: string | null;
@@ -33,7 +35,8 @@ function readTickets(db: Db, idStart: string, limit: number): Promise<Ticket[]> 
     .execute();
 }
 
-const kindOf = ({ aboutUserId }: Ticket): string => (aboutUserId ? 'report' : 'message');
+const kindOf = ({ aboutUserId, aboutDeletedUser }: Ticket): string =>
+  aboutUserId || aboutDeletedUser ? 'report' : 'message';
 
 function excerptOf(text: string): string {
   const characters = [...text.replace(/\s+/g, ' ')];
@@ -58,10 +61,21 @@ async function list(db: Db, limit: number): Promise<string[]> {
   return [...columns([['ID', 'SENT', 'KIND', 'FROM', 'TEXT'], ...rows]), ...more];
 }
 
-async function read(db: Db, typed: string): Promise<string[]> {
+async function findTicket(db: Db, typed: string): Promise<Ticket> {
   const idStart = typed.trim().toLowerCase();
   const matches = /^[\da-f-]+$/.test(idStart) ? await readTickets(db, idStart, LISTED_BY_DEFAULT) : [];
-  const ticket = onlyMatch(matches, 'ticket', typed);
+  return onlyMatch(matches, 'ticket', typed);
+}
+
+async function savePhoto(db: Db, typed: string, path: string): Promise<string[]> {
+  const { photo } = await findTicket(db, typed);
+  if (!photo) throw new Error('That ticket has no photo.');
+  await writeFile(path, photo, { encoding: 'base64', flag: 'wx', mode: 0o600 });
+  return [`Saved ${path}.`];
+}
+
+async function read(db: Db, typed: string): Promise<string[]> {
+  const ticket = await findTicket(db, typed);
   const person = (name: string | null, email: string | null, id: string): string =>
     `${name} <${email ?? 'no e-mail address'}> ${id}`;
   const details = Object.entries(JSON.parse(ticket.diagnostics) as Record<string, unknown>)
@@ -76,12 +90,14 @@ async function read(db: Db, typed: string): Promise<string[]> {
       ...(ticket.aboutUserId
         ? [['About', person(ticket.aboutName, ticket.aboutEmail, ticket.aboutUserId)]]
         : []),
+      ...(ticket.aboutDeletedUser ? [['About', 'an account that has since been deleted']] : []),
+      ...(ticket.photo ? [['Photo', `save it with: tickets photo ${shortId(ticket.id)} <file>`]] : []),
     ]),
     '',
     // Quoted, so that no line of theirs can pass for one of these headings.
     ...ticket.text.split(/\r?\n/).map((line) => `> ${line}`),
     ...(details.length > 0
-      ? ['', ticket.aboutUserId ? 'Reported message' : 'Diagnostics', ...columns(details)]
+      ? ['', ticket.aboutUserId ? 'Copied from the chat' : 'Diagnostics', ...columns(details)]
       : []),
   ];
 }
@@ -100,3 +116,10 @@ ticketsCommand
   .description('print a ticket, with its diagnostics or the reported message')
   .argument('<id>', 'its id, or the start of it')
   .action((typed: string) => operate((db) => read(db, typed)));
+
+ticketsCommand
+  .command('photo')
+  .description("save the copy of a reported check-in's photo")
+  .argument('<id>', "the report's id, or the start of it")
+  .argument('<file>', 'a new JPEG file')
+  .action((typed: string, path: string) => operate((db) => savePhoto(db, typed, path)));

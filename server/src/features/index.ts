@@ -1,6 +1,8 @@
 import type { Handlers } from '../platform/http/handlers';
 import type { Job } from '../platform/jobs';
 import { forgetAttemptsJob } from '../platform/rate-limits';
+import { signOfLifeJob } from '../platform/uptime';
+import { emptyLogJob } from '../platform/write-ahead-log';
 import { appleGrantJob } from './account/apple-grants';
 import { expireLoginsJob } from './account/logins';
 import { accountHandlers } from './account/routes';
@@ -55,6 +57,8 @@ export const handlers: Handlers = {
 export const jobs: Job[] = [
   forgetAttemptsJob,
   expireLoginsJob,
+  signOfLifeJob,
+  emptyLogJob,
   sweepUploadsJob,
   erasePhotoJob,
   appleGrantJob,

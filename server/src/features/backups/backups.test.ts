@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readFile, readdir } from 'node:fs/promises';
 import { join } from 'node:path';
+import { HOUR_MS } from '@fitness/core';
 import { expect, test } from 'vitest';
 import { TABLE_NAMES } from '../../platform/database/migrate';
 import { fileNameOf } from '../../platform/photos/store';
@@ -90,11 +91,14 @@ test('a backup taken during writes is of one instant, and the writes go on', asy
 
   let answer;
   void runCommand(storageOf(server), 'backup', folder).then((ended) => (answer = ended));
-  while (!answer)
+  while (!answer) {
+    // Keeps the writes under the daily limits.
+    server.clock.advance(2 * HOUR_MS);
     await Promise.all([
       ada.checkIn(),
       ben.call('sendMessage', { body: { id: randomUUID(), chatId, body: 'Hi' } }),
     ]);
+  }
   expect(answer).toEqual(done('Backed up 2 accounts'));
 
   const copy = await serverForTest({ DATA_DIR: folder, DATABASE_URL: '', S3_URL: '' });

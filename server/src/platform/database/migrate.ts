@@ -4,6 +4,7 @@ import { partnerTables } from './migrations/002-partners';
 import { groupTables } from './migrations/003-groups';
 import { progressAndSafetyTables } from './migrations/004-progress-and-safety';
 import { signInTables } from './migrations/005-sign-in';
+import { outageAndSafetyTables } from './migrations/006-outages-and-safety';
 import type { Db, Tables } from './tables';
 
 /** SQL that both databases accept, in order. A released migration is never edited or removed. */
@@ -13,6 +14,7 @@ const MIGRATIONS: Record<string, string> = {
   '003-groups': groupTables,
   '004-progress-and-safety': progressAndSafetyTables,
   '005-sign-in': signInTables,
+  '006-outages-and-safety': outageAndSafetyTables,
 };
 
 const createdTables = Object.values(MIGRATIONS).flatMap((script) =>

@@ -19,6 +19,8 @@ export const flagOf = (value: boolean | undefined): Flag => (value ? 1 : 0);
 export interface Tables {
   migrations: { name: string };
   jobs: { kind: string; subject: string; dueAtMs: number };
+  /** From one start of a server process to the last sign of life from any, before the next start. */
+  uptimes: { fromMs: number; untilMs: number };
   attempts: { key: string; count: number; windowEndsMs: number };
   signInCodes: { longHash: string; shortHash: string | null; email: string; issuedAtMs: number };
   /** Logins: one row for each signed-in device. Everywhere else a session is a workout. */
@@ -73,7 +75,15 @@ export interface Tables {
   /** `erasedSeq` is the change at which a deleted account last left it. */
   chats: { id: string; changeSeq: number; erasedSeq: Generated<number> };
   /** `joinedOn` is the member's own date. */
-  chatMembers: { chatId: string; userId: string; joinedSeq: number; joinedOn: string; readSeq: number };
+  chatMembers: {
+    chatId: string;
+    userId: string;
+    joinedSeq: number;
+    joinedOn: string;
+    readSeq: number;
+    /** Rises when old messages stop looking the same to this member. */
+    revision: Generated<number>;
+  };
   /** An active partnership is two rows, one from each side. */
   partners: { userId: string; partnerId: string; chatId: string; createdAtMs: number };
   invites: {
@@ -152,6 +162,8 @@ export interface Tables {
     figures: Json;
   };
   holidays: { id: string; userId: string; start: string; end: string };
+  /** Dates whose check-in was lost to the server's own outage. */
+  heldDays: { userId: string; date: string };
   medals: { userId: string; code: MedalCode; earnedAtMs: number };
   wraps: { userId: string; monday: string; wrap: Json };
   challenges: { monday: string; goal: number };
@@ -162,13 +174,19 @@ export interface Tables {
   /** Pending partnerships. */
   partnerRequests: { fromId: string; toId: string; createdAtMs: number };
   blocks: { userId: string; blockedId: string };
-  /** `aboutUserId` is set on a report. */
+  /** Someone who was in a partnership or a group with the user, by the name that they had when it ended. */
+  pastCompanions: { userId: string; otherId: string; displayName: string; partedAtMs: number };
+  /** `aboutUserId` is set on a report, until that account is deleted. */
   tickets: {
     id: string;
     userId: string;
     aboutUserId: string | null;
     text: string;
+    /** On a report, the copy of what was reported. */
     diagnostics: Json;
+    /** A reported check-in's thumbnail, in base64. */
+    photo: string | null;
+    aboutDeletedUser: Generated<Flag>;
     createdAtMs: number;
   };
   identities: { provider: string; subject: string; userId: string };
