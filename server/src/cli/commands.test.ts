@@ -60,7 +60,13 @@ test('offers are added, hidden when they expire, listed and removed while the se
 
 test("tickets and reports are listed and read, with users' control characters made harmless", async () => {
   const { server, ada, operator } = await runningServer();
-  const ben = await server.signIn({ displayName: 'Ben\u001b[2J\u202e', email: 'ben@example.com' });
+  const ben = await server.signIn({ email: 'ben@example.com' });
+  // Format 1 stored names as they were sent.
+  await server.services.db
+    .updateTable('users')
+    .set({ displayName: 'Ben\u001b[2J\u202e' })
+    .where('id', '=', ben.id)
+    .execute();
   const [ticketId, reportId] = [`aaaa1111${randomUUID().slice(8)}`, `aaaa2222${randomUUID().slice(8)}`];
   const diagnostics = { 'os\u0007': 'iOS\n18' };
   await ben.call('sendTicket', {

@@ -1,4 +1,4 @@
-import { type AppPath, SECOND_MS } from '@fitness/core';
+import { type AppPath, SECOND_MS, tidyText } from '@fitness/core';
 import { createTransport } from 'nodemailer';
 import type SMTPConnection from 'nodemailer/lib/smtp-connection';
 import { invalid, unavailable } from './refusal';
@@ -48,7 +48,9 @@ export function createMailer({ SMTP_URL, MAIL_FROM, PUBLIC_URL }: Settings): Mai
     async send({ to, subject, paragraphs }) {
       const text = paragraphs.filter(Boolean).join('\n\n');
       try {
-        await transport.sendMail({ from, to: { name: '', address: to }, subject, text });
+        // A stored name may hold a direction override, which would reverse the rest of its line.
+        const words = { subject: tidyText(subject), text: tidyText(text) };
+        await transport.sendMail({ from, to: { name: '', address: to }, ...words });
       } catch (error) {
         if (isAddressRejected(error))
           throw invalid('address-rejected', 'That address does not accept e-mail. Check it and try again.');
