@@ -3,6 +3,8 @@ import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { Client } from './testing';
 import { runCommand } from './testing/command';
+import { findContacts } from './testing/contacts';
+import { ADA } from './testing/every-feature';
 import {
   SAMPLES_DIR,
   answerTo,
@@ -38,6 +40,11 @@ test.each(readdirSync(SAMPLES_DIR))('the data of %s opens whole', async (format)
     // A later release may add fields.
     expect({ now }, `${route} for ${by}`).toMatchObject({ now: answer });
   }
+  // Dan and Ada were partners once, and he has her number.
+  const [dan, userId] = [new Client(server, logins.dan.token), logins.ada.userId];
+  expect((await dan.call('listPastCompanions')).people).toMatchObject([{ userId }]);
+  expect(await findContacts(dan, '+447400654321', ADA.number)).toMatchObject([{ userId }]);
+
   const later = await inboxesAWeekLater(server, logins);
   for (const [name, inbox] of Object.entries(inboxes))
     expect(later[name]).toEqual(expect.arrayContaining(inbox));

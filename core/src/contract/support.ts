@@ -43,6 +43,19 @@ export const supportRoutes = {
     summary: 'List the people whom I have blocked',
     response: z.object({ blocked: z.array(personSchema) }),
   },
+  listPastCompanions: {
+    method: 'GET',
+    path: '/past-companions',
+    summary: 'List former partners and group members whom I have not blocked, latest first',
+    response: z.object({ people: z.array(personSchema.pick({ userId: true, displayName: true })) }),
+  },
+  listGrants: {
+    method: 'GET',
+    path: '/grants',
+    summary: 'List the chats and groups that I may read',
+    /** A version for each id. When one changes or goes, what is stored of it must be dropped. */
+    response: z.object({ grants: z.record(z.string(), z.string()) }),
+  },
   blockUser: {
     method: 'PUT',
     path: '/blocks/:userId',

@@ -1,5 +1,8 @@
+import type { RouteResponse } from '@fitness/core';
 import { sql } from 'kysely';
+import type { Db } from '../../platform/database/tables';
 import type { Tx } from '../../platform/transaction';
+import { hasBlocked } from './queries';
 
 /** Call while the user is still in the chat. They and its other members can then still report or block each other. */
 export async function recordParting({ db, nowMs }: Tx, chatId: string, userId: string): Promise<void> {
@@ -13,4 +16,25 @@ export async function recordParting({ db, nowMs }: Tx, chatId: string, userId: s
     on conflict ("userId", "otherId") do update
     set "displayName" = "excluded"."displayName", "partedAtMs" = "excluded"."partedAtMs"
   `.execute(db);
+}
+
+/** Leaves out those whom the user has blocked, or shares a chat with again. */
+export function readPastCompanions(
+  db: Db,
+  userId: string,
+): Promise<RouteResponse<'listPastCompanions'>['people']> {
+  const companionIds = db
+    .selectFrom('chatMembers as mine')
+    .innerJoin('chatMembers as theirs', 'theirs.chatId', 'mine.chatId')
+    .select('theirs.userId')
+    .where('mine.userId', '=', userId);
+  return db
+    .selectFrom('pastCompanions')
+    .select(['otherId as userId', 'displayName'])
+    .where('pastCompanions.userId', '=', userId)
+    .where('otherId', 'not in', companionIds)
+    .where((row) => row.not(hasBlocked(userId, row.ref('otherId'))))
+    .orderBy('partedAtMs', 'desc')
+    .orderBy('displayName')
+    .execute();
 }

@@ -16,11 +16,22 @@ export function blockedIdsOf(userId: UserId): RawBuilder<string | null> {
   return sql`(select string_agg("blockedId", ',') from "blocks" where "blocks"."userId" = ${userId})`;
 }
 
-/** Turns a row's `blockedIdsOf` into a list. */
-export function withBlockedIds<Row extends { blockedIds: string | null }>(
+/** The same for those who have blocked the user. */
+export function blockerIdsOf(userId: UserId): RawBuilder<string | null> {
+  return sql`(select string_agg("blocks"."userId", ',') from "blocks" where "blocks"."blockedId" = ${userId})`;
+}
+
+type BlockList = 'blockedIds' | 'blockerIds';
+
+/** Turns a row's `blockedIdsOf` and `blockerIdsOf` into lists. */
+export function withBlockLists<Row extends Record<BlockList, string | null>>(
   row: Row,
-): Omit<Row, 'blockedIds'> & { blockedIds: string[] } {
-  return { ...row, blockedIds: row.blockedIds?.split(',') ?? [] };
+): Omit<Row, BlockList> & Record<BlockList, string[]> {
+  return {
+    ...row,
+    blockedIds: row.blockedIds?.split(',') ?? [],
+    blockerIds: row.blockerIds?.split(',') ?? [],
+  };
 }
 
 /** Whether one user has had dealings with another: only such a person can be reported or blocked. */
@@ -32,6 +43,7 @@ export async function hasMet(db: Db, userId: string, otherId: string): Promise<b
         exists (select 1 from "messages" where "chatId" = "mine"."chatId" and "senderId" = ${otherId})
       ))
       or exists (select 1 from "partnerRequests" where "fromId" = ${otherId} and "toId" = ${userId})
+      or exists (select 1 from "pastCompanions" where "userId" = ${userId} and "otherId" = ${otherId})
       or ${hasBlocked(userId, otherId)}
     )
   `.execute(db);

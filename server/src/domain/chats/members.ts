@@ -6,7 +6,7 @@ import type { Db } from '../../platform/database/tables';
 import { emitAfterCommit } from '../../platform/realtime';
 import { notFound } from '../../platform/refusal';
 import type { Tx } from '../../platform/transaction';
-import { blockedIdsOf, withBlockedIds } from '../blocks/queries';
+import { blockedIdsOf, blockerIdsOf, withBlockLists } from '../blocks/queries';
 import type { User } from '../training/users';
 
 /** A member sees only the messages numbered after `joinedSeq`. */
@@ -16,10 +16,16 @@ export interface Viewer {
   joinedSeq: number;
   /** Those whose messages are hidden from this member. */
   blockedIds: string[];
+  /** Those whose check-ins are hidden from this member. */
+  blockerIds: string[];
 }
 
 export function hides({ blockedIds }: Viewer, userId: string | null): boolean {
   return userId !== null && blockedIds.includes(userId);
+}
+
+export function hidesCheckInsOf(viewer: Viewer, userId: string | null): boolean {
+  return hides(viewer, userId) || viewer.blockerIds.some((id) => id === userId);
 }
 
 export type Member = Viewer & { displayName: string; avatarUrl: string | null };
@@ -38,7 +44,10 @@ const selectMembers = (db: Db) =>
     .selectFrom('chatMembers')
     .innerJoin('users', 'users.id', 'userId')
     .select(['chatId', 'userId', 'joinedSeq', 'displayName', 'avatarUrl'])
-    .select((row) => blockedIdsOf(row.ref('chatMembers.userId')).as('blockedIds'));
+    .select((row) => [
+      blockedIdsOf(row.ref('chatMembers.userId')).as('blockedIds'),
+      blockerIdsOf(row.ref('chatMembers.userId')).as('blockerIds'),
+    ]);
 
 const selectChatIdsOf = (db: Db, userId: Param<string>) =>
   db.selectFrom('chatMembers').select('chatId').where('userId', '=', userId);
@@ -52,11 +61,11 @@ const selectMembersInChatsOf = prepared((db, userId: Param<string>) =>
 );
 
 export async function readMembers(db: Db, chatIds: string[]): Promise<Member[]> {
-  return (await selectMembersIn(db, idList(chatIds))).map(withBlockedIds);
+  return (await selectMembersIn(db, idList(chatIds))).map(withBlockLists);
 }
 
 export async function readMembersInChatsOf(db: Db, userId: string): Promise<Member[]> {
-  return (await selectMembersInChatsOf(db, userId)).map(withBlockedIds);
+  return (await selectMembersInChatsOf(db, userId)).map(withBlockLists);
 }
 
 const selectViewer = prepared((db, { chatId, userId }: Param<{ chatId: string; userId: string }>) =>
@@ -70,6 +79,7 @@ const selectViewer = prepared((db, { chatId, userId }: Param<{ chatId: string; u
       'changeSeq',
       'erasedSeq',
       blockedIdsOf(userId).as('blockedIds'),
+      blockerIdsOf(userId).as('blockerIds'),
     ])
     .where((row) => row.and({ chatId, userId })),
 );
@@ -79,7 +89,7 @@ export async function readViewer(
   chatId: string,
   userId: string,
 ): Promise<Viewer & { changeSeq: number; erasedSeq: number }> {
-  return withBlockedIds(firstOrThrow(await selectViewer(db, { chatId, userId }), noSuchChat));
+  return withBlockLists(firstOrThrow(await selectViewer(db, { chatId, userId }), noSuchChat));
 }
 
 const advanceChat = prepared((db, chatId: Param<string>) =>

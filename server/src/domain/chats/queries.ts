@@ -1,5 +1,5 @@
 import { type Chat, type ChatPreview, DELETED_USER, type Message, type RouteResponse } from '@fitness/core';
-import type { ExpressionBuilder, ExpressionWrapper, SqlBool } from 'kysely';
+import { type Expression, type ExpressionBuilder, type ExpressionWrapper, type SqlBool, sql } from 'kysely';
 import { idList } from '../../platform/database/lists';
 import { type Param, prepared } from '../../platform/database/prepared';
 import type { Db, Tables } from '../../platform/database/tables';
@@ -38,13 +38,19 @@ async function shownTo(context: ReadContext, viewer: Viewer, rows: MessageRow[])
   return messages.map((message) => seenBy(viewer, message));
 }
 
+function isUnblockedFor(viewerId: string | Expression<string>): Expression<SqlBool> {
+  const senderId = sql.ref<string>('messages.senderId');
+  return sql`(not ${hasBlocked(viewerId, senderId)}
+    and not ("messages"."type" = 'checkin' and ${hasBlocked(senderId, viewerId)}))`;
+}
+
 const selectPage = prepared(
-  (db, page: Param<Omit<Viewer, 'blockedIds'> & { before: number; limit: number }>) =>
+  (db, page: Param<Pick<Viewer, 'chatId' | 'userId' | 'joinedSeq'> & { before: number; limit: number }>) =>
     selectMessages(db)
       .where('chatId', '=', page.chatId)
       .where('seq', '>', page.joinedSeq)
       .where('seq', '<', page.before)
-      .where((row) => row.not(hasBlocked(page.userId, row.ref('senderId'))))
+      .where(isUnblockedFor(page.userId))
       .orderBy('seq', 'desc')
       .limit(page.limit),
 );
@@ -100,7 +106,7 @@ export function isVisibleToMember(
   return row.and([
     row('messages.chatId', '=', row.ref('chatMembers.chatId')),
     row('messages.seq', '>', row.ref('chatMembers.joinedSeq')),
-    row.not(hasBlocked(row.ref('chatMembers.userId'), row.ref('messages.senderId'))),
+    isUnblockedFor(row.ref('chatMembers.userId')),
   ]);
 }
 

@@ -8,7 +8,7 @@ import type { ReadContext } from '../../platform/transaction';
 import { readCheckIns } from '../check-ins/views';
 import { readWinners } from '../leaderboard/final-rows';
 import { readSkipRequests } from '../skips/views';
-import { type Viewer, hides } from './members';
+import { type Viewer, hides, hidesCheckInsOf } from './members';
 
 const EXCERPT_CHARACTERS = 120;
 
@@ -124,8 +124,12 @@ export async function withAttachments(context: ReadContext, rows: MessageRow[]):
   );
 }
 
-export function maySee(viewer: Viewer, { seq, senderId }: Pick<Excerpt, 'seq' | 'senderId'>): boolean {
-  return seq > viewer.joinedSeq && !hides(viewer, senderId);
+export function maySee(
+  viewer: Viewer,
+  { seq, type, senderId }: Pick<Excerpt, 'seq' | 'type' | 'senderId'>,
+): boolean {
+  const isHidden = type === 'checkin' ? hidesCheckInsOf(viewer, senderId) : hides(viewer, senderId);
+  return seq > viewer.joinedSeq && !isHidden;
 }
 
 /** Without a quote or reactions that the viewer may not see. The same object, if there are none. */

@@ -1,6 +1,8 @@
 import type { Handlers } from '../../platform/http/handlers';
 import { type Tx, transact } from '../../platform/transaction';
+import { readPastCompanions } from '../../domain/blocks/past-companions';
 import { hasMet } from '../../domain/blocks/queries';
+import { readGrants, reviseGrantsOfBlock } from '../../domain/chats/grants';
 import { forgetAlertsAbout } from '../../domain/notifications/inbox';
 import { dropRequestsBetween } from '../../domain/partners/pairings';
 import { endPartnership, lockBoth, noSuchPerson } from '../partners/commands';
@@ -8,14 +10,26 @@ import { endPartnership, lockBoth, noSuchPerson } from '../partners/commands';
 async function block(tx: Tx, userId: string, blockedId: string): Promise<void> {
   if (!(await hasMet(tx.db, userId, blockedId))) throw noSuchPerson();
   await lockBoth(tx, userId, blockedId);
-  await tx.db
+  const added = await tx.db
     .insertInto('blocks')
     .values({ userId, blockedId })
     .onConflict((row) => row.doNothing())
-    .execute();
+    .returning('userId')
+    .executeTakeFirst();
+  if (!added) return;
   await endPartnership(tx, userId, blockedId);
   await dropRequestsBetween(tx.db, userId, blockedId);
   await forgetAlertsAbout(tx, userId, blockedId);
+  await reviseGrantsOfBlock(tx, userId, blockedId);
+}
+
+async function unblock(tx: Tx, userId: string, blockedId: string): Promise<void> {
+  const lifted = await tx.db
+    .deleteFrom('blocks')
+    .where((row) => row.and({ userId, blockedId }))
+    .returning('userId')
+    .executeTakeFirst();
+  if (lifted) await reviseGrantsOfBlock(tx, userId, blockedId);
 }
 
 export const blockHandlers = {
@@ -32,10 +46,10 @@ export const blockHandlers = {
 
   blockUser: ({ userId, params }, services) => transact(services, (tx) => block(tx, userId, params.userId)),
 
-  async unblockUser({ userId, params }, { db }) {
-    await db
-      .deleteFrom('blocks')
-      .where((row) => row.and({ userId, blockedId: params.userId }))
-      .execute();
-  },
+  unblockUser: ({ userId, params }, services) =>
+    transact(services, (tx) => unblock(tx, userId, params.userId)),
+
+  listPastCompanions: async ({ userId }, { db }) => ({ people: await readPastCompanions(db, userId) }),
+
+  listGrants: async ({ userId }, { db }) => ({ grants: await readGrants(db, userId) }),
 } satisfies Partial<Handlers>;

@@ -1,5 +1,6 @@
 import { notFound } from '../../platform/refusal';
 import type { Tx } from '../../platform/transaction';
+import { reviseGrantsOfCheckIn } from '../../domain/chats/grants';
 import { announceStanding } from '../../domain/chats/members';
 import { republishCards } from '../../domain/chats/posting';
 import { erasePhotos } from '../photos/photos';
@@ -16,5 +17,6 @@ export async function removePhoto(tx: Tx, userId: string, id: string): Promise<v
   await tx.db.updateTable('checkIns').set({ photoKey: null }).where('id', '=', id).execute();
   await erasePhotos(tx, [photoKey]);
   await republishCards(tx, 'checkin', id);
+  await reviseGrantsOfCheckIn(tx, id);
   await announceStanding(tx, userId);
 }

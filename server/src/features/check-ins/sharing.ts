@@ -2,7 +2,7 @@ import type { CheckIn } from '@fitness/core';
 import { lockThenRead } from '../../platform/database/lock-then-read';
 import { emitAfterCommit } from '../../platform/realtime';
 import type { Tx } from '../../platform/transaction';
-import { hides, nextSeqInChatsOf, readMembersInChatsOf } from '../../domain/chats/members';
+import { hidesCheckInsOf, nextSeqInChatsOf, readMembersInChatsOf } from '../../domain/chats/members';
 import { postMessage } from '../../domain/chats/posting';
 
 /** Posts a card in every chat that its author is in. */
@@ -19,6 +19,6 @@ export async function shareCheckIn(tx: Tx, checkIn: CheckIn): Promise<void> {
 
   if (chats.length > 0)
     await postMessage(tx, { chats, members }, { type: 'checkin', senderId, subjectId }, { checkIn });
-  const audience = members.filter((member) => !hides(member, senderId));
+  const audience = members.filter((member) => !hidesCheckInsOf(member, senderId));
   emitAfterCommit(tx, [senderId, ...audience.map(({ userId }) => userId)], 'checkin:posted', checkIn);
 }

@@ -1,13 +1,14 @@
 import { spendDailyAllowance } from '../../platform/daily-limits';
 import type { Db, Tables } from '../../platform/database/tables';
 import type { Handlers } from '../../platform/http/handlers';
-import { idTaken, notFound } from '../../platform/refusal';
+import { idTaken } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
 import { transact } from '../../platform/transaction';
 import { hasMet } from '../../domain/blocks/queries';
 import { noSuchPerson } from '../partners/commands';
+import { copyEvidence } from './evidence';
 
-type Ticket = Pick<Tables['tickets'], 'id' | 'userId' | 'aboutUserId' | 'text'>;
+type Ticket = Pick<Tables['tickets'], 'id' | 'userId' | 'aboutUserId' | 'text' | 'photo'>;
 
 async function isFiled(db: Db, own: Pick<Ticket, 'id' | 'userId'>): Promise<boolean> {
   const filed = db
@@ -32,29 +33,15 @@ function fileTicket(services: Services, ticket: Ticket, diagnostics: object): Pr
   });
 }
 
-/**
- * Copied into the ticket, since the chat may be gone by the time that the operator reads it.
- * A message that a block now hides can still be reported.
- */
-function readReportedMessage(db: Db, reporterId: string, senderId: string, id: string): Promise<object> {
-  return db
-    .selectFrom('messages')
-    .innerJoin('chatMembers', 'chatMembers.chatId', 'messages.chatId')
-    .select(['id as messageId', 'type', 'body', 'subjectId'])
-    .where((row) => row.and({ id, senderId, userId: reporterId }))
-    .whereRef('seq', '>', 'joinedSeq')
-    .executeTakeFirstOrThrow(() => notFound('message'));
-}
-
 export const supportHandlers = {
   sendTicket: ({ userId, body: { id, text, diagnostics } }, services) =>
-    fileTicket(services, { id, userId, aboutUserId: null, text }, diagnostics),
+    fileTicket(services, { id, userId, aboutUserId: null, text, photo: null }, diagnostics),
 
   async reportUser({ userId, body: { id, userId: aboutUserId, messageId, text } }, services) {
-    // A repeat must succeed, though a block may since have ended the chat that held the message.
+    // A repeat must succeed, though the request that brought the two together may have been withdrawn.
     if (await isFiled(services.db, { id, userId })) return;
     if (!(await hasMet(services.db, userId, aboutUserId))) throw noSuchPerson();
-    const message = messageId ? await readReportedMessage(services.db, userId, aboutUserId, messageId) : {};
-    await fileTicket(services, { id, userId, aboutUserId, text }, message);
+    const { copy, photo } = await copyEvidence(services, userId, aboutUserId, messageId);
+    await fileTicket(services, { id, userId, aboutUserId, text, photo }, copy);
   },
 } satisfies Partial<Handlers>;
