@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { addDays, utcDateOf } from '@fitness/core';
+import { DAILY_LIMITS, addDays, utcDateOf } from '@fitness/core';
 import { expect, test } from 'vitest';
 import { systemClock } from '../server/src/platform/clock';
 import { Person } from '../server/src/testing';
@@ -15,14 +15,26 @@ async function keepWriting(host, isOver) {
   const chatId = await pair(ada, ben);
   const date = addDays(utcDateOf(Date.now()), 3);
 
+  // One person may make only so many check-ins in a day, so Ben's partners take over from each other.
+  const authors = [];
+  async function nextAuthor() {
+    if (written.checkin.length % DAILY_LIMITS.checkIns === 0) {
+      const person = await untilAnswered(() => Person.signIn(host));
+      await untilAnswered(() => person.saveRoutine());
+      authors.push({ person, chatId: await untilAnswered(() => pair(person, ben)) });
+    }
+    return authors.at(-1).person;
+  }
+
   const kinds = {
     async text() {
       const body = { id: randomUUID(), chatId, body: 'Still here' };
       return (await untilAnswered(() => ben.call('sendMessage', { body }))).message;
     },
     async checkin() {
-      const body = await untilAnswered(() => ada.draftCheckIn());
-      await untilAnswered(() => ada.call('createCheckIn', { body }));
+      const author = await nextAuthor();
+      const body = await untilAnswered(() => author.draftCheckIn());
+      await untilAnswered(() => author.call('createCheckIn', { body }));
       return body;
     },
     async skip() {
@@ -37,7 +49,7 @@ async function keepWriting(host, isOver) {
       while (!isOver()) written[kind].push(await write());
     }),
   );
-  return { ada, chatId, written, finished };
+  return { ben, chatId, authors, written, finished };
 }
 
 async function readWholeChat(person, chatId, before) {
@@ -77,7 +89,7 @@ test.each(SETUPS)(
         return processes[turn % count].url;
       },
     };
-    const { ada, chatId, written, finished } = await keepWriting(host, () => turn === kills);
+    const { ben, chatId, authors, written, finished } = await keepWriting(host, () => turn === kills);
 
     while (turn < kills) {
       // Every kind of write gets through between two kills, however slow the machine is.
@@ -94,21 +106,24 @@ test.each(SETUPS)(
     await finished;
 
     const { checkin, skip } = written;
-    const chat = await readWholeChat(ada, chatId);
+    const chats = await Promise.all([{ chatId }, ...authors].map((each) => readWholeChat(ben, each.chatId)));
     const idsIn = (type) =>
-      chat
+      chats
+        .flat()
         .filter((message) => message.type === type)
         .map((each) => (each.checkIn ?? each.skipRequest ?? each).id);
     for (const [type, acknowledged] of Object.entries(written)) {
       expect(idsIn(type), type).toEqual(acknowledged.map(({ id }) => id));
     }
-    for (const request of skip) expect(await stateOf(ada, request)).toBe('declined');
+    for (const request of skip) expect(await stateOf(ben, request)).toBe('declined');
     for (const { photoKey } of checkin) {
-      expect((await ada.call('getPhoto', { params: { photoKey }, query: {} })).length).toBeGreaterThan(0);
+      expect((await ben.call('getPhoto', { params: { photoKey }, query: {} })).length).toBeGreaterThan(0);
     }
-    const counted = chat
-      .filter(({ checkIn }) => checkIn?.verdict === 'counted')
-      .map(({ checkIn }) => checkIn.date);
-    expect(counted).toEqual([...new Set(chat.flatMap(({ checkIn }) => checkIn?.date ?? []))]);
+    for (const chat of chats) {
+      const counted = chat
+        .filter(({ checkIn }) => checkIn?.verdict === 'counted')
+        .map(({ checkIn }) => checkIn.date);
+      expect(counted).toEqual([...new Set(chat.flatMap(({ checkIn }) => checkIn?.date ?? []))]);
+    }
   },
 );

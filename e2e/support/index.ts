@@ -19,7 +19,7 @@ interface Fixtures {
   settings: Environment;
   /** This test's own server, with empty storage. */
   server: TestServer<TickingClock>;
-  /** Opens one more phone. An uncaught error on any of them fails the test. */
+  /** Opens one more phone. An uncaught error on any of them, or a breach of the content policy, fails the test. */
   openPhone(options?: PhoneOptions): Promise<Page>;
 }
 
@@ -48,6 +48,9 @@ export const test = base.extend<Fixtures>({
         prepare(phone) {
           contexts.push(phone.context());
           phone.context().on('weberror', (event) => errors.push(event.error()));
+          phone.context().on('console', (message) => {
+            if (message.text().includes('Content Security Policy')) errors.push(new Error(message.text()));
+          });
           return options.prepare?.(phone);
         },
       }),

@@ -14,6 +14,7 @@ import { checkInHandlers } from './check-ins/routes';
 import { contactHandlers } from './contacts/routes';
 import { groupHandlers } from './groups/routes';
 import { holidayHandlers } from './holidays/routes';
+import { sweepInvitesJob } from './invites/invites';
 import { inviteHandlers } from './invites/routes';
 import { finaliseWeeksJob } from './leaderboard/finals';
 import { leaderboardHandlers } from './leaderboard/routes';
@@ -60,6 +61,7 @@ export const jobs: Job[] = [
   signOfLifeJob,
   emptyLogJob,
   sweepUploadsJob,
+  sweepInvitesJob,
   erasePhotoJob,
   appleGrantJob,
   dailyReviewJob,

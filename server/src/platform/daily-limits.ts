@@ -1,6 +1,5 @@
 import { DAILY_LIMITS, DAY_MS, HOUR_MS } from '@fitness/core';
-import { type Param, prepared } from './database/prepared';
-import { sha256 } from './hashing';
+import { trySpending } from './rate-limits';
 import { type Refusal, conflict } from './refusal';
 import type { Tx } from './transaction';
 
@@ -13,24 +12,12 @@ const DOING: Record<Exclude<Kind, 'photos'>, [verb: string, things: string]> = {
   tickets: ['send', 'reports and help requests'],
 };
 
-const endOfDayMs = (nowMs: number): number => (Math.floor(nowMs / DAY_MS) + 1) * DAY_MS;
-
-const raiseCount = prepared((db, counter: Param<{ key: string; windowEndsMs: number }>) =>
-  db
-    .insertInto('attempts')
-    .values({ ...counter, count: 1 })
-    .onConflict((row) => row.column('key').doUpdateSet((eb) => ({ count: eb('attempts.count', '+', 1) })))
-    .returning('count'),
-);
-
 /**
  * Counts one more in this UTC day, and says whether it is within the limit. The count is part of the command, so a
  * refused one costs nothing, and deleting what was stored gives nothing back.
  */
-export async function countToday({ db, nowMs }: Tx, subject: string, limit: number): Promise<boolean> {
-  const windowEndsMs = endOfDayMs(nowMs);
-  const raised = await raiseCount(db, { key: sha256(`${windowEndsMs}:${subject}`), windowEndsMs });
-  return raised.every(({ count }) => count <= limit);
+export async function countToday(tx: Tx, key: string, limit: number): Promise<boolean> {
+  return (await trySpending(tx, [{ key, limit, windowMs: DAY_MS }])) !== undefined;
 }
 
 export function countTowardLimit(tx: Tx, userId: string, kind: Kind): Promise<boolean> {
@@ -40,7 +27,7 @@ export function countTowardLimit(tx: Tx, userId: string, kind: Kind): Promise<bo
 /** Not a 429, which the app would keep sending while it held up the writes behind it. */
 export function overDailyLimit({ nowMs }: Tx, kind: keyof typeof DOING): Refusal {
   const [verb, things] = DOING[kind];
-  const hoursLeft = Math.ceil((endOfDayMs(nowMs) - nowMs) / HOUR_MS);
+  const hoursLeft = Math.ceil((DAY_MS - (nowMs % DAY_MS)) / HOUR_MS);
   return conflict(
     'daily-limit',
     `You can ${verb} at most ${DAILY_LIMITS[kind].toLocaleString('en')} ${things} a day. ` +

@@ -1,5 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '@fitness/core';
 import ipaddr from 'ipaddr.js';
+import { type Param, prepared } from './database/prepared';
 import { sha256 } from './hashing';
 import type { Job } from './jobs';
 import { tooMany } from './refusal';
@@ -37,21 +38,34 @@ export interface Budget {
 
 export type Refund = () => Promise<unknown>;
 
+const raiseCount = prepared(
+  (
+    db,
+    {
+      key,
+      cost,
+      fullAbove,
+      windowEndsMs,
+    }: Param<{ key: string; cost: number; fullAbove: number; windowEndsMs: number }>,
+  ) =>
+    db
+      .insertInto('attempts')
+      .values({ key, count: cost, windowEndsMs })
+      .onConflict((row) =>
+        row
+          .column('key')
+          .doUpdateSet((eb) => ({ count: eb('attempts.count', '+', cost) }))
+          .where('attempts.count', '<=', fullAbove),
+      )
+      .returning('count'),
+);
+
 async function take({ db, nowMs }: ReadContext, budget: Budget, cost: number): Promise<Refund | undefined> {
   if (cost > budget.limit) return undefined;
   const window = Math.floor(nowMs / budget.windowMs);
   const key = sha256(`${window}:${budget.key}`);
-  const taken = await db
-    .insertInto('attempts')
-    .values({ key, count: cost, windowEndsMs: (window + 1) * budget.windowMs })
-    .onConflict((row) =>
-      row
-        .column('key')
-        .doUpdateSet((eb) => ({ count: eb('attempts.count', '+', cost) }))
-        .where('attempts.count', '<=', budget.limit - cost),
-    )
-    .returning('count')
-    .executeTakeFirst();
+  const windowEndsMs = (window + 1) * budget.windowMs;
+  const [taken] = await raiseCount(db, { key, cost, fullAbove: budget.limit - cost, windowEndsMs });
   if (!taken) return undefined;
   return () =>
     db
@@ -63,7 +77,7 @@ async function take({ db, nowMs }: ReadContext, budget: Budget, cost: number): P
 
 /**
  * Takes the cost from every budget, and returns a way to give it back. If one has no room, it takes nothing.
- * Call it outside the command's transaction, or a refused guess would be rolled back and go uncounted.
+ * For guesses, call it outside the command's transaction, or a refused one would be rolled back and go uncounted.
  */
 export async function trySpending(
   context: ReadContext,

@@ -107,6 +107,11 @@ const settingsSchema = z
 
 export type Settings = z.infer<typeof settingsSchema>;
 
+/** A server that listens only on loopback can be reached from outside only through a proxy on its own machine. */
+export function trustedProxies({ TRUST_PROXY, HOST }: Settings): string | false {
+  return TRUST_PROXY ?? (LOOPBACK_HOST.test(HOST) && 'loopback');
+}
+
 /** A blank variable counts as unset. */
 export function readSettings(environment: Record<string, string | undefined>): Settings {
   const given = Object.entries(environment)

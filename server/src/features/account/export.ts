@@ -1,6 +1,7 @@
-import { Readable } from 'node:stream';
+import { PassThrough, Readable, addAbortSignal } from 'node:stream';
 import { finished } from 'node:stream/promises';
 import { ZipFile } from 'yazl';
+import type { Db } from '../../platform/database/tables';
 import { fileNameOf } from '../../platform/photos/store';
 import type { Services } from '../../platform/services';
 import type { ReadContext } from '../../platform/transaction';
@@ -8,6 +9,8 @@ import { selectSkips, skipRequestOf } from '../../domain/skips/views';
 import { readRoutineHistory } from '../../domain/training/facts';
 import { readPhoto } from '../photos/photos';
 import { ME_COLUMNS } from './logins';
+
+const MESSAGES_AT_ONCE = 100;
 
 const OWN_TABLES = [
   'places',
@@ -32,12 +35,6 @@ async function readOwnRows({ db, nowMs }: ReadContext, userId: string): Promise<
       .where('id', '=', userId)
       .executeTakeFirst(),
     routine: await readRoutineHistory(db, userId),
-    messages: await db
-      .selectFrom('messages')
-      .select(['id', 'chatId', 'type', 'body', 'createdAtMs'])
-      .where('senderId', '=', userId)
-      .orderBy('createdAtMs')
-      .execute(),
     // A former partner's note went with their chat. The user's own reason is still theirs.
     skipRequests: (await selectSkips(db).where('userId', '=', userId).execute()).map((row) => ({
       ...skipRequestOf(row, nowMs),
@@ -82,7 +79,35 @@ async function readOwnRows({ db, nowMs }: ReadContext, userId: string): Promise<
   return rows;
 }
 
-/** A zip of `data.json` and the photos. Photos are read one at a time, as the download goes. */
+async function* readOwnMessages(db: Db, senderId: string): AsyncGenerator<object> {
+  const own = db.selectFrom('messages').where('senderId', '=', senderId);
+  for (const { chatId } of await own.select('chatId').distinct().execute()) {
+    let afterSeq: number | undefined = 0;
+    while (afterSeq !== undefined) {
+      const page: { seq: number }[] = await own
+        .select(['id', 'chatId', 'seq', 'type', 'body', 'createdAtMs'])
+        .where('chatId', '=', chatId)
+        .where('seq', '>', afterSeq)
+        .orderBy('seq')
+        .limit(MESSAGES_AT_ONCE)
+        .execute();
+      yield* page;
+      afterSeq = page[MESSAGES_AT_ONCE - 1]?.seq;
+    }
+  }
+}
+
+async function* jsonOf(rows: object, messages: AsyncIterable<object>): AsyncGenerator<string> {
+  yield JSON.stringify(rows, null, 2).replace(/\n}$/, ',\n  "messages": [');
+  let comma = '';
+  for await (const message of messages) {
+    yield `${comma}\n    ${JSON.stringify(message)}`;
+    comma = ',';
+  }
+  yield '\n  ]\n}';
+}
+
+/** A zip of `data.json` and the photos. Messages and photos are read as the download goes. */
 export async function exportAccount(services: Services, userId: string): Promise<Readable> {
   const { db, clock } = services;
   const checkIns = await db
@@ -96,20 +121,21 @@ export async function exportAccount(services: Services, userId: string): Promise
   const zip = new ZipFile();
   const output = zip.outputStream as Readable;
   zip.on('error', (error: Error) => output.destroy(error));
-  zip.addBuffer(Buffer.from(JSON.stringify(data, null, 2)), 'data.json', { mtime: new Date(clock.nowMs()) });
-  const addPhotos = async (): Promise<void> => {
+  const dropped = new AbortController();
+  output.once('close', () => dropped.abort());
+  const add = (name: string, content: Readable, madeAtMs: number): Promise<void> => {
+    zip.addReadStream(content, name, { compress: name.endsWith('.json'), mtime: new Date(madeAtMs) });
+    return finished(addAbortSignal(dropped.signal, content));
+  };
+  const fill = async (): Promise<void> => {
+    await add('data.json', Readable.from(jsonOf(data, readOwnMessages(db, userId))), clock.nowMs());
     for (const { photoKey, date, capturedAtMs } of checkIns) {
       const bytes = photoKey && (await readPhoto(services, fileNameOf(photoKey, 'full')));
-      if (!bytes) continue;
-      const photo = Readable.from(bytes);
-      zip.addReadStream(photo, `photos/${date}-${photoKey}.jpg`, {
-        compress: false,
-        mtime: new Date(capturedAtMs),
-      });
-      await finished(photo);
+      // The zip keeps every stream to the end, and one made by `Readable.from` would keep its bytes too.
+      if (bytes) await add(`photos/${date}-${photoKey}.jpg`, new PassThrough().end(bytes), capturedAtMs);
     }
     zip.end();
   };
-  addPhotos().catch((error: Error) => output.destroy(error));
+  fill().catch((error: Error) => output.destroy(error));
   return output;
 }

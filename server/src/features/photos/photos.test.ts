@@ -71,6 +71,17 @@ test('what is not a whole photo of a fair size is refused, and leaves nothing', 
     ],
     ['over 10 MB', paddedTo(LIMITS.photoBytes + 1, jpeg), 413],
     ['far over 10 MB', paddedTo(3 * LIMITS.photoBytes, jpeg), 413],
+    ['too wide', await makePhoto({ width: 16_385, height: 8 }), 413],
+    [
+      'interlaced in 16 bits, over 13 megapixels',
+      await sharp(jpeg)
+        .greyscale()
+        .resize(3700, 3700, { kernel: 'nearest' })
+        .toColourspace('grey16')
+        .png({ progressive: true, compressionLevel: 1 })
+        .toBuffer(),
+      413,
+    ],
     ['over 52 megapixels', await makePhoto({ width: 10_000, height: 5201 }), 413],
   ]) {
     expect(await ada.uploadPhoto(file).catch((refusal) => refusal), label).toMatchObject({ status });

@@ -1,4 +1,6 @@
+import { MINUTE_MS } from '@fitness/core';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { networkOf } from '../rate-limits';
 import { turns } from '../turns';
 
 declare module 'fastify' {
@@ -9,6 +11,8 @@ declare module 'fastify' {
 }
 
 const SMALL_BODY_BYTES = 16 * 1024;
+/** A phone that lost its signal never closes its connection, and would keep its turn. */
+const SILENCE_MS = 2 * MINUTE_MS;
 
 function isLarge({ headers, routeOptions }: FastifyRequest): boolean {
   return (
@@ -35,9 +39,10 @@ export function limitTransfers(app: FastifyInstance): void {
   const inTurn = turns({ atOnce: 8, maxWaiting: 200 });
   app.addHook('preParsing', (request, reply, _body, proceed) => {
     if (!isLarge(request)) return proceed();
-    inTurn(request.caller?.userId ?? request.ip, async () => {
+    inTurn(request.caller?.userId ?? networkOf(request.ip), async () => {
       if (request.socket.destroyed) return;
       const over = answeredOrLost(reply);
+      reply.raw.setTimeout(SILENCE_MS);
       proceed();
       await over;
     }).catch(proceed);

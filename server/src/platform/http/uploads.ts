@@ -42,6 +42,8 @@ export async function withUpload<Result>(
   try {
     await receive(request, field, file);
     return await use(async () => {
+      // Its sender has given up waiting, and will send it again.
+      if (request.socket.destroyed) throw EMPTY_UPLOAD;
       const { size } = await file.stat();
       return (await file.read({ buffer: Buffer.alloc(size), position: 0 })).buffer;
     });

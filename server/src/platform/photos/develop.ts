@@ -1,6 +1,6 @@
 import { availableParallelism } from 'node:os';
 import { LIMITS } from '@fitness/core';
-import sharp, { type ResizeOptions, type Sharp } from 'sharp';
+import sharp, { type Metadata, type ResizeOptions, type Sharp } from 'sharp';
 import { Refusal, invalid } from '../refusal';
 import { turns } from '../turns';
 import type { PhotoSize } from './store';
@@ -11,6 +11,8 @@ const JPEG_QUALITY = 75;
 const ACCEPTED_SIGNATURES = /^(\xff\xd8|\x89PNG|RIFF.{4}WEBP)/s;
 /** Well above what the app sends. */
 const ORDINARY_PIXELS = 4_000_000;
+/** Room for a phone's panorama. */
+const MAX_SIDE_PX = 16_384;
 
 type Developed = Record<PhotoSize, Buffer>;
 
@@ -25,12 +27,24 @@ const fitting = (size: PhotoSize): ResizeOptions => ({
 });
 
 // Decoding shares Node's four worker threads with reading files, so these leave one free. An interlaced
-// picture is decoded whole, which at the limit takes 400 MB, so large ones have a queue of their own.
+// picture is decoded whole, which at the limit takes 300 MB, so large ones have a queue of their own.
 const amongOrdinary = turns({ atOnce: availableParallelism() > 2 ? 2 : 1, maxWaiting: 1000 });
 const amongLarge = turns({ atOnce: 1, maxWaiting: 500 });
 
 function refuseDamaged(): never {
   throw invalid('bad-photo', 'That file is not a photo, or it is damaged.');
+}
+
+const tooLarge = (message: string): Refusal => new Refusal(413, 'too-large', message);
+
+function refuseOversized({ width, height, isProgressive, depth, space }: Metadata): void {
+  const [megapixels, limit] = [(width * height) / 1e6, LIMITS.photoPixels / 1e6];
+  if (megapixels > limit) throw tooLarge(`A photo can be at most ${limit} megapixels.`);
+  // No phone writes the next two kinds, and each needs far more memory for its pixels than a photo does.
+  if (Math.max(width, height) > MAX_SIDE_PX)
+    throw tooLarge(`A photo can be at most ${MAX_SIDE_PX.toLocaleString('en')} pixels wide or high.`);
+  if (isProgressive && (depth !== 'uchar' || space === 'cmyk') && megapixels > limit / 4)
+    throw tooLarge(`An interlaced photo in 16-bit or CMYK colour can be at most ${limit / 4} megapixels.`);
 }
 
 async function inspect(upload: Buffer): Promise<{ image: Sharp; pixels: number }> {
@@ -39,11 +53,9 @@ async function inspect(upload: Buffer): Promise<{ image: Sharp; pixels: number }
     throw invalid('bad-photo', 'A photo must be a JPEG, PNG or WebP image.');
   // Some phones write harmless oddities that count as warnings. A cut-off file is still an error.
   const image = sharp(upload, { failOn: 'error', limitInputPixels: false });
-  const { width, height } = await image.metadata().catch(refuseDamaged);
-  if (width * height > LIMITS.photoPixels) {
-    throw new Refusal(413, 'too-large', `A photo can be at most ${LIMITS.photoPixels / 1e6} megapixels.`);
-  }
-  return { image, pixels: width * height };
+  const metadata = await image.metadata().catch(refuseDamaged);
+  refuseOversized(metadata);
+  return { image, pixels: metadata.width * metadata.height };
 }
 
 async function redraw({ image }: { image: Sharp }): Promise<Developed> {
