@@ -7,12 +7,13 @@ import {
   button,
   composer,
   dismissToasts,
+  openSetting,
   tab,
   takeInviteLink,
   tap,
   weekScore,
 } from './support/screen';
-import { signOut, signUpAsInvited } from './support/sign-up';
+import { enterAddress, signOut, signUpAsInvited } from './support/sign-up';
 import { signUpWithRoutine } from './support/training';
 
 async function readQrCode(file: string) {
@@ -55,6 +56,7 @@ test('an invite link pairs two people, once', async ({ openPhone, server }) => {
     await tap(ada, 'Back');
     await expect(weekScore(ada)).toBeVisible();
   });
+  const chatUrl = maya.url();
   await maya.close();
   const ben = await openPhone({ person: await signUpWithRoutine(server, 'Ben'), path: link });
 
@@ -63,6 +65,31 @@ test('an invite link pairs two people, once', async ({ openPhone, server }) => {
     await goTo(ada, link);
     await expect(ada.getByText('Link no longer valid')).toBeVisible();
     await expect(ben.getByText('Link no longer valid')).toBeVisible();
+  });
+
+  await test.step('a link that needs an account survives signing in, and a reload on the way', async () => {
+    await ada.goto(chatUrl);
+    await expect(ada.getByLabel('E-mail address')).toBeVisible();
+    await ada.reload();
+    await enterAddress(ada, 'ada@example.com');
+    await expect(ada).toHaveURL(chatUrl);
+    await tap(ada, 'Back');
+    await openSetting(ada, 'Sign out other devices');
+    await tap(ada, 'Sign them out');
+    await expect(ada.getByText('Your other devices are signed out')).toBeVisible();
+    await tap(ada.getByRole('dialog'), 'Close');
+    await dismissToasts(ada);
+    await signOut(ada);
+  });
+
+  await test.step('where sign-up is by invitation, a newcomer is told, and can paste one', async () => {
+    await server.restart({ SIGN_UP: 'invited' });
+    await enterAddress(ada, 'cleo@example.com');
+    await expect(ada.getByText('by invitation only')).toBeVisible();
+    const { token } = await inviter.call('createInvite', { body: {} });
+    await ada.getByLabel('Invite link or group code').fill(`${server.url}/invite/${token}`);
+    await signUpAsInvited(ada, 'Cleo');
+    await expect(button(ada, 'Accept invite')).toBeVisible();
   });
 
   await test.step('a pasted link pairs', async () => {

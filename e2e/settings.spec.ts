@@ -123,7 +123,7 @@ test('the zone, the places and the name are edited', async ({ openPhone, server 
     await goOffline(phone);
     await tap(phone, 'Save');
     await expect(phone.getByText('Name saved on this phone.')).toBeVisible();
-    await openSetting(phone, 'Sign out');
+    await tap(phone, 'Settings', 'Sign out');
     await expect(phone.getByText('1 change has not been sent yet')).toBeVisible();
     await tap(phone, 'Sign out anyway');
     await expect(phone.getByLabel('E-mail address')).toBeVisible();

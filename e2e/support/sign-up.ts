@@ -1,5 +1,5 @@
 import { type Page, expect } from '@playwright/test';
-import { openSetting, tap } from './screen';
+import { tap } from './screen';
 
 export async function enterAddress(phone: Page, email: string): Promise<void> {
   await phone.getByLabel('E-mail address').fill(email);
@@ -29,7 +29,7 @@ export async function signUpAsInvited(phone: Page, name: string): Promise<void> 
 
 /** From any tab to Welcome. */
 export async function signOut(phone: Page): Promise<void> {
-  await openSetting(phone, 'Sign out');
+  await tap(phone, 'Settings', 'Sign out');
   await tap(phone.getByLabel('Sign out?'), 'Sign out');
   await expect(phone.getByLabel('E-mail address')).toBeVisible();
 }

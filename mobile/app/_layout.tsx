@@ -3,6 +3,7 @@ import { Stack } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
 import { NoConnectionStrip } from '@/components/outbox/NoConnectionStrip';
 import { AppFrame } from '@/components/ui/app-frame';
+import { useKeptLinks } from '@/lib/hooks/login/useKeptLinks';
 import { CacheProvider } from '@/lib/query/provider';
 import { startSyncing } from '@/lib/sync';
 import { useLogin } from '@/stores/login';
@@ -10,6 +11,7 @@ import { useLogin } from '@/stores/login';
 export default function RootLayout(): ReactElement {
   const { restored, login } = useLogin();
   useEffect(() => startSyncing(), []);
+  useKeptLinks();
 
   return (
     <CacheProvider>

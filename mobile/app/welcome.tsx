@@ -4,21 +4,23 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
-import { CodeForm, type SentCode } from '@/components/welcome/CodeForm';
+import { CodeForm } from '@/components/welcome/CodeForm';
 import { EmailForm } from '@/components/welcome/EmailForm';
+import { InvitationField } from '@/components/welcome/InvitationField';
 import { Pitch } from '@/components/welcome/Pitch';
 import { SocialButtons } from '@/components/welcome/SocialButtons';
 import { useSystemBack } from '@/lib/hooks/navigation/useSystemBack';
 import { usePendingInvite } from '@/stores/pending-invite';
+import { resetSignInSteps, useSignInSteps } from '@/stores/sign-in-steps';
 
 export default function WelcomeScreen(): ReactElement {
-  const [sent, setSent] = useState<SentCode | null>(null);
+  const sent = useSignInSteps((steps) => steps.sent);
   const [lastEmail, setLastEmail] = useState('');
   const isInvited = usePendingInvite((invite) => invite.accepted);
 
   function changeAddress(): void {
     setLastEmail(sent?.email ?? '');
-    setSent(null);
+    resetSignInSteps();
   }
   useSystemBack(sent && changeAddress);
 
@@ -28,8 +30,9 @@ export default function WelcomeScreen(): ReactElement {
       <Pitch />
       <View className="gap-3">
         {isInvited && <Notice message="Your invite is saved. Sign in to finish joining." />}
-        <EmailForm initialEmail={lastEmail} onCodeSent={setSent} />
+        <EmailForm initialEmail={lastEmail} />
         <SocialButtons />
+        <InvitationField />
       </View>
       <Button
         label="Privacy"

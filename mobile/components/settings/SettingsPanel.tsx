@@ -14,6 +14,7 @@ import { useMe } from '@/lib/hooks/account/useMe';
 import { useSettingsRows } from '@/lib/hooks/settings/useSettingsRows';
 import { TIGHT_TEXT_SCALE } from '@/lib/theme/text-size';
 import { useSettingsPanel } from '@/stores/settings-panel';
+import { SignOutOthersRow } from './SignOutOthersRow';
 import { SignOutRow } from './SignOutRow';
 
 const SLIDE_MS = 200;
@@ -61,6 +62,7 @@ export function SettingsPanel(): ReactElement {
               <ListRow key={row.title} {...row} onPress={() => leaveFor(href)} />
             ))}
             <View className="mt-auto border-t border-border py-2">
+              <SignOutOthersRow />
               <SignOutRow />
               <ListRow
                 icon={Trash}

@@ -36,6 +36,10 @@ export function isFinalRefusal(error: unknown): error is ApiError {
   return isRefusal(error) && error.status !== TOO_MANY_REQUESTS && error.status !== SIGNED_OUT;
 }
 
+export function isSignedOut(error: unknown): boolean {
+  return isRefusal(error) && error.status === SIGNED_OUT;
+}
+
 export function errorTextOf(error: unknown): string {
   return error instanceof ApiError ? error.message : 'Something went wrong. Try again.';
 }

@@ -1,4 +1,4 @@
-import { appPaths, tidyName } from '@fitness/core';
+import { type Invitation, appPaths, tidyName } from '@fitness/core';
 import type { Href } from 'expo-router';
 
 // People paste the whole message, not only its link, and mail apps hide break points in a long link.
@@ -9,9 +9,13 @@ export function linkedCodeIn(text: string): string | undefined {
   return CODE_IN_TEXT.exec(tidyName(text))?.[1];
 }
 
+export function invitationIn(text: string): Invitation {
+  return { inviteToken: TOKEN_IN_TEXT.exec(tidyName(text))?.[1], groupCode: linkedCodeIn(text) };
+}
+
 /** The screen that a pasted one-person link opens. */
 export function invitePathIn(text: string): Href | undefined {
-  const token = TOKEN_IN_TEXT.exec(tidyName(text))?.[1];
+  const token = invitationIn(text).inviteToken;
   return token ? appPaths.invite(token) : undefined;
 }
 

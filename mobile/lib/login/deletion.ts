@@ -1,35 +1,45 @@
+import { MINUTE_MS } from '@fitness/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { callApi } from '@/lib/api/client';
-import { discardPhoto, photosKeptBefore } from '@/lib/outbox/photo-files';
-import { removeWrite } from '@/lib/outbox/storage';
-import { useLogin } from '@/stores/login';
-import { useOutbox } from '@/stores/outbox';
-import { useZoneOffer } from '@/stores/zone-offer';
+import { isRefusal, isSignedOut } from '@/lib/api/errors';
+import { serverNowMs } from '@/stores/clock';
+import { type Login, useLogin } from '@/stores/login';
+import { deletionKeyOf } from './erasure';
 import { endLogin } from './lifecycle';
 
-/** Whatever is stored for one account has its id in the key. Another account's queued photos stay. */
-async function eraseStored(userId: string): Promise<void> {
-  const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
-  const mine = stored.filter(([key]) => key.includes(userId));
-  await Promise.all(mine.map(([key]) => AsyncStorage.removeItem(key)));
+/** The server may still be at work on a deletion that the app has stopped waiting for. */
+const LONGEST_DELETION_MS = MINUTE_MS;
 
-  const others = stored.filter((entry) => !mine.includes(entry));
-  const unclaimedIds = (await photosKeptBefore(Infinity)).filter(
-    (id) => !others.some(([, json]) => json?.includes(id)),
-  );
-  await Promise.all(unclaimedIds.map(discardPhoto));
+async function sendDeletion({ userId, token }: Login): Promise<void> {
+  // Shows that the token was good, so that a 401 from here on means that the account is gone.
+  await callApi('getMe', {}, { token });
+  await AsyncStorage.setItem(deletionKeyOf(userId), String(serverNowMs()));
+  try {
+    await callApi('deleteMe', {}, { token });
+  } catch (error) {
+    const isGone = await callApi('getMe', {}, { token }).then(() => false, isSignedOut);
+    if (isGone) return;
+    if (isRefusal(error)) await AsyncStorage.removeItem(deletionKeyOf(userId));
+    throw error;
+  }
 }
 
-/** Deletes the account on the server, and only then what signing out would leave on this device. */
+/** The device's copy goes when the login ends: now or, if the answer is lost, at the next 401. */
 export async function deleteAccount(): Promise<void> {
-  // Read first: the server closes the socket before it answers, which may already end the login.
   const { login } = useLogin.getState();
-  const { writes } = useOutbox.getState();
   if (!login) throw new Error('Deleting needs a signed-in account');
-  await callApi('deleteMe', {});
-
+  await sendDeletion(login);
   await endLogin();
-  useZoneOffer.setState(useZoneOffer.getInitialState());
-  // Removing each write also stops an attempt that is under way from storing it again.
-  await Promise.allSettled([...writes.map(removeWrite), eraseStored(login.userId)]);
+}
+
+/** Once the account has outlived a deletion, a later sign-out must keep its unsent writes. It never throws. */
+export async function forgetFailedDeletion({ userId, token }: Login): Promise<void> {
+  try {
+    const sentAtMs = await AsyncStorage.getItem(deletionKeyOf(userId));
+    if (!sentAtMs || serverNowMs() - Number(sentAtMs) < LONGEST_DELETION_MS) return;
+    await callApi('getMe', {}, { token });
+    await AsyncStorage.removeItem(deletionKeyOf(userId));
+  } catch {
+    // The next catch-up asks again.
+  }
 }

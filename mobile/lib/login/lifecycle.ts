@@ -1,26 +1,38 @@
 import type { SignedIn } from '@fitness/core';
 import { Image } from 'expo-image';
 import { cancelAllAlerts } from '@/lib/alerts/schedule';
-import { callApi } from '@/lib/api/client';
 import { loadOutbox } from '@/lib/outbox/storage';
 import { cacheKeys, queryClient } from '@/lib/query/client';
 import { openStoredCache } from '@/lib/query/stored-cache';
 import { eraseChatDrafts } from '@/stores/chat-drafts';
 import { useClock } from '@/stores/clock';
+import { useLanding } from '@/stores/landing';
 import { type Login, useLogin } from '@/stores/login';
 import { useOutbox } from '@/stores/outbox';
+import { usePendingInvite } from '@/stores/pending-invite';
+import { resetSignInSteps } from '@/stores/sign-in-steps';
+import { useToasts } from '@/stores/toasts';
+import { useZoneOffer } from '@/stores/zone-offer';
 import { discardArchive } from './archive';
+import { eraseIfDeleted } from './erasure';
+import { revoke } from './revocation';
 import { eraseLogin, readLogin, writeLogin } from './vault';
 
 let restoring: Promise<void> | undefined;
 let closing: Promise<void> | undefined;
 
-/** The stored outbox stays, for when this account signs in again. */
-async function closeAccount(eraseCache: () => Promise<void>): Promise<void> {
+/** Leaves nothing to act for, or show to, the next account. The stored outbox waits for this one to return. */
+async function closeAccount(userId: string, eraseCache: () => Promise<void>): Promise<void> {
+  const { writes } = useOutbox.getState();
   useOutbox.setState({ writes: [] });
+  useToasts.setState({ toasts: [] });
+  usePendingInvite.setState({ path: null, accepted: false });
+  useLanding.setState({ path: null });
+  useZoneOffer.setState({ declined: '' });
   eraseChatDrafts();
   await Promise.allSettled([
     eraseCache(),
+    eraseIfDeleted(userId, writes),
     eraseLogin(),
     cancelAllAlerts(),
     discardArchive(),
@@ -38,7 +50,7 @@ async function openAccount(login: Login): Promise<void> {
   const unsubscribe = useLogin.subscribe((state) => {
     if (state.login === login) return;
     unsubscribe();
-    closing = closeAccount(eraseCache);
+    closing = closeAccount(login.userId, eraseCache);
   });
 }
 
@@ -71,10 +83,12 @@ export async function beginLogin({ token, user }: SignedIn): Promise<void> {
   await writeLogin(login);
   queryClient.setQueryData(cacheKeys.one('getMe', {}), user);
   await openAccount(login);
+  resetSignInSteps();
 }
 
-/** Signs out at once, offline too. The server revokes the token if it can be reached. */
+/** Signs out at once, offline too. The server revokes the token as soon as it can be reached. */
 export function signOut(): void {
-  callApi('signOut', {}).catch(() => undefined);
+  const { login } = useLogin.getState();
+  if (login) void revoke(login.token);
   useLogin.setState({ login: null });
 }

@@ -3,6 +3,7 @@ import * as SecureStore from 'expo-secure-store';
 import type { Login } from '@/stores/login';
 
 const TOKEN_KEY = 'token';
+const UNREVOKED_KEY = 'unrevoked';
 // Kept apart from the token because iOS's keychain outlives a reinstall, which should start signed out.
 const USER_ID_KEY = 'userId';
 // The background task runs while the phone is locked.
@@ -24,4 +25,14 @@ export async function writeLogin({ token, userId }: Login): Promise<void> {
 export async function eraseLogin(): Promise<void> {
   await AsyncStorage.removeItem(USER_ID_KEY);
   await SecureStore.deleteItemAsync(TOKEN_KEY, OPTIONS);
+}
+
+export async function readUnrevoked(): Promise<string[]> {
+  return (await SecureStore.getItemAsync(UNREVOKED_KEY, OPTIONS))?.split(' ') ?? [];
+}
+
+export function writeUnrevoked(tokens: string[]): Promise<void> {
+  return tokens.length > 0
+    ? SecureStore.setItemAsync(UNREVOKED_KEY, tokens.join(' '), OPTIONS)
+    : SecureStore.deleteItemAsync(UNREVOKED_KEY, OPTIONS);
 }

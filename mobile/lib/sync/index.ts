@@ -6,7 +6,9 @@ import { reapplyAlerts } from '@/lib/alerts/schedule';
 import { callApi } from '@/lib/api/client';
 import { watchNetwork } from '@/lib/api/network';
 import { watchErasures } from '@/lib/chat/erasures';
+import { forgetFailedDeletion } from '@/lib/login/deletion';
 import { restoreLogin } from '@/lib/login/lifecycle';
+import { finishSignOuts } from '@/lib/login/revocation';
 import { flushOutbox } from '@/lib/outbox/sender';
 import { queryClient } from '@/lib/query/client';
 import { watchPassingTime } from '@/lib/query/passing-time';
@@ -20,7 +22,10 @@ const RESEND_EVERY_MS = 60 * SECOND_MS;
 
 /** Sends what is queued and fetches what is on screen. */
 export async function catchUp(): Promise<void> {
-  if (!useLogin.getState().login) return;
+  void finishSignOuts();
+  const { login } = useLogin.getState();
+  if (!login) return;
+  void forgetFailedDeletion(login);
   await Promise.all([flushOutbox(), queryClient.invalidateQueries(undefined, { cancelRefetch: false })]);
 }
 
@@ -39,6 +44,7 @@ function probeServer(): void {
 /** Keeps the app in step with the server while it is open. Returns a function that stops it. */
 export function startSyncing(): () => void {
   void restoreLogin();
+  void finishSignOuts();
   const foreground = AppState.addEventListener('change', (state) => {
     if (state !== 'active') return;
     void restoreLogin().then(catchUp);

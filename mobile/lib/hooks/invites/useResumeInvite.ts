@@ -1,9 +1,7 @@
 import { type Href, router, useFocusEffect } from 'expo-router';
 import { useCallback, useEffect } from 'react';
-import { create } from 'zustand';
+import { useLanding } from '@/stores/landing';
 import { usePendingInvite } from '@/stores/pending-invite';
-
-const useLanding = create<{ path: Href | null }>(() => ({ path: null }));
 
 /** Leaves a link's screen for `path`, with the tabs beneath. `withAnchor` would leave `?initial=false` in the URL. */
 export function landOverTabs(path: Href): void {
@@ -11,7 +9,7 @@ export function landOverTabs(path: Href): void {
   router.dismissTo('/');
 }
 
-/** For the tabs: reopens the invite that sign-up and onboarding interrupted, and then where it leads. */
+/** For the tabs: reopens the link that signing in interrupted and, after an invite, where it leads. */
 export function useResumeInvite(): void {
   const invitePath = usePendingInvite((state) => state.path);
   useEffect(() => {

@@ -16,8 +16,9 @@ function mailWith({ short, long }: Codes, to: string): Mail {
     subject: `${code} is your Fitness Accountability code`,
     paragraphs: [
       `Your sign-in code is ${code}. It works for ${(short ? SHORT_CODE : LONG_CODE).minutes} minutes.`,
-      short &&
-        `If it is refused, enter this long code, which works for ${LONG_CODE.minutes} minutes:\n${long}`,
+      short
+        ? `If it is refused, enter this long code, which works for ${LONG_CODE.minutes} minutes:\n${long}`
+        : 'It is a long code, because many wrong ones were tried for this address.',
       'If you did not ask for it, ignore this message.',
     ],
   };
