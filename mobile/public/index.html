@@ -11,6 +11,10 @@
       name="description"
       content="Photo-and-GPS check-ins, weekly streaks and crews that keep you training."
     />
+    <meta name="theme-color" media="(prefers-color-scheme: light)" content="#ffffff" />
+    <meta name="theme-color" media="(prefers-color-scheme: dark)" content="#09090b" />
+    <link rel="manifest" href="/manifest.json" />
+    <link rel="apple-touch-icon" href="/icons/180.png" />
     <title>Fitness Accountability</title>
     <style id="expo-reset">
       /* In development the stylesheet arrives late, and NativeWind throws unless it finds this first. */

@@ -1,4 +1,4 @@
-// Redraws the images in assets/: node mobile/scripts/render-icons.mjs
+// Redraws the images in assets/ and public/icons/: node mobile/scripts/render-icons.mjs
 import { readFileSync } from 'node:fs';
 import { Buffer } from 'node:buffer';
 import { fileURLToPath } from 'node:url';
@@ -20,15 +20,16 @@ const pin = (scale) => `
 const tile = (radius) => `<rect width="100" height="100" rx="${radius}" fill="${primary}"/>`;
 
 const IMAGES = [
-  { name: 'icon', sizePx: 1024, shapes: tile(0) + pin(1) },
-  { name: 'adaptive-icon', sizePx: 1024, shapes: pin(0.68) },
-  { name: 'mark', sizePx: 384, shapes: tile(24) + pin(1) },
-  { name: 'favicon', sizePx: 64, shapes: tile(24) + pin(1.15) },
+  { name: 'assets/icon', sizePx: 1024, shapes: tile(0) + pin(1) },
+  { name: 'assets/adaptive-icon', sizePx: 1024, shapes: pin(0.68) },
+  { name: 'assets/mark', sizePx: 384, shapes: tile(24) + pin(1) },
+  { name: 'assets/favicon', sizePx: 64, shapes: tile(24) + pin(1.15) },
+  ...[180, 192, 512].map((sizePx) => ({ name: `public/icons/${sizePx}`, sizePx, shapes: tile(0) + pin(1) })),
 ];
 
 for (const { name, sizePx, shapes } of IMAGES) {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${sizePx}" height="${sizePx}" viewBox="0 0 100 100">${shapes}</svg>`;
   await sharp(Buffer.from(svg))
     .png()
-    .toFile(fileURLToPath(new URL(`../assets/${name}.png`, import.meta.url)));
+    .toFile(fileURLToPath(new URL(`../${name}.png`, import.meta.url)));
 }

@@ -15,3 +15,13 @@ type PathOf<Entry> = Entry extends (...ids: string[]) => infer Path ? Path : Ent
 
 /** Where a notification or a mail may lead. */
 export type AppPath = PathOf<(typeof appPaths)[keyof typeof appPaths]>;
+
+export function invitationTitle({
+  inviter,
+  groupName,
+}: {
+  inviter: { displayName: string };
+  groupName: string | null;
+}): string {
+  return `${inviter.displayName} invited you to ${groupName ? `join ${groupName}` : 'train together'}`;
+}

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import PhoneOff from 'lucide-react-native/icons/phone-off';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
@@ -6,6 +5,7 @@ import { ConfirmAction } from '@/components/ui/confirm-action';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Text } from '@/components/ui/text';
 import { useDeletePhoneNumber } from '@/lib/hooks/contacts/writes';
+import { FindContactsButton } from './FindContactsButton';
 import { MatchingTerms } from './MatchingTerms';
 
 export function StoredNumber({ enabled }: { enabled: boolean }): ReactElement {
@@ -17,9 +17,7 @@ export function StoredNumber({ enabled }: { enabled: boolean }): ReactElement {
         icon={PhoneOff}
         title="No number is stored"
         text="We hold nothing from your contacts, and nobody can find you by your number."
-        action={
-          <Button label="Find contacts" variant="outline" onPress={() => router.push('/find-contacts')} />
-        }
+        action={<FindContactsButton />}
       />
     );
   }

@@ -1,3 +1,4 @@
+import { invitationTitle } from '@fitness/core';
 import type { ReactElement } from 'react';
 import { Avatar } from '@/components/ui/avatar';
 import { Loaded } from '@/components/ui/loaded';
@@ -12,11 +13,11 @@ export function InviteOffer({ token, reader }: { token: string; reader: Reader }
   return (
     <OfferScreen offer={offer} acceptLabel={preview.data && 'Accept invite'}>
       <Loaded query={preview}>
-        {({ inviter: { displayName, avatarUrl }, groupName }) => (
+        {(invite) => (
           <OfferTerms
-            picture={<Avatar name={displayName} url={avatarUrl} size={88} />}
-            title={`${displayName} invited you to ${groupName ? `join ${groupName}` : 'train together'}`}
-            kind={groupName ? 'group' : 'partners'}
+            picture={<Avatar name={invite.inviter.displayName} url={invite.inviter.avatarUrl} size={88} />}
+            title={invitationTitle(invite)}
+            kind={invite.groupName ? 'group' : 'partners'}
             reader={reader}
           />
         )}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { TextField } from '@/components/ui/text-field';
 import { readTypedTime } from '@/lib/routine/typed-time';
+import { WHEN_REMINDED } from '@/lib/wording/reminders';
 
 interface ReminderFieldProps {
   value: string;
@@ -13,7 +14,7 @@ export function ReminderField({ value, error, onChange }: ReminderFieldProps): R
   return (
     <TextField
       label="Reminder time"
-      hint={time ? `${time} on training days` : 'Such as 18:30 or 7pm'}
+      hint={time ? `${time} ${WHEN_REMINDED}` : 'Such as 18:30 or 7pm'}
       value={value}
       error={error}
       onChangeText={onChange}

@@ -1,2 +1,7 @@
-// A closed tab runs nothing. Its outbox is sent when the app is next opened.
-export {};
+import { useLogin } from '@/stores/login';
+
+// A closed tab runs nothing, so the browser is asked to keep the outbox until the app is next opened.
+useLogin.subscribe((now, before) => {
+  // A page without https has no `storage`.
+  if (now.login && !before.login) navigator.storage?.persist().catch(() => undefined);
+});

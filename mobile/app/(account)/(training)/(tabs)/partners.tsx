@@ -1,15 +1,14 @@
 import { router } from 'expo-router';
-import BookUser from 'lucide-react-native/icons/book-user';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ChatList } from '@/components/chat-list/ChatList';
+import { FindContactsButton } from '@/components/contacts/FindContactsButton';
 import { PartnerRequests } from '@/components/contacts/PartnerRequests';
 import { CreateGroupButton } from '@/components/groups/CreateGroupButton';
 import { JoinGroupButton } from '@/components/groups/JoinGroupButton';
 import { InviteButton } from '@/components/invites/InviteButton';
 import { PasteInviteRow } from '@/components/invites/PasteInviteRow';
-import { Button } from '@/components/ui/button';
 import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
 import { usePullToRefresh } from '@/lib/hooks/sync/usePullToRefresh';
@@ -24,13 +23,7 @@ export default function PartnersTab(): ReactElement {
       <View className="flex-row flex-wrap gap-2">
         <CreateGroupButton className={ACTION_CLASS} />
         <JoinGroupButton className={ACTION_CLASS} />
-        <Button
-          label="Find contacts"
-          icon={BookUser}
-          variant="outline"
-          onPress={() => router.push('/find-contacts')}
-          className={ACTION_CLASS}
-        />
+        <FindContactsButton className={ACTION_CLASS} />
         <InviteButton label="Invite link" className={ACTION_CLASS} />
       </View>
       <ChatList />

@@ -1,0 +1,4 @@
+/** The phone app is installed already. */
+export function InstallHint(): null {
+  return null;
+}
