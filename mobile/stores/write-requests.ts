@@ -13,6 +13,8 @@ export interface QueuedCheckIn {
   body: Omit<CheckInInput, 'photoKey'> & { photoKey?: string };
   /** What the app worked out, to show until the server has decided. */
   expected: CheckIn;
+  /** The clock's correction when it was stamped. */
+  skewMs?: number;
 }
 
 /** On the server's clock. */
@@ -48,6 +50,16 @@ export type WriteRequests = { [Kind in PlainKind]: RouteRequest<Kind> } & {
 } & {
   // The dates as an ending leaves them, or as they were deleted. The facts know holidays by date only.
   [Kind in HolidayChange]: Pick<RouteRequest<Kind>, 'params'> & { span: HolidaySpan };
-} & { createCheckIn: QueuedCheckIn };
+} & {
+  createCheckIn: QueuedCheckIn;
+  /** With a new zone's offset, so that it applies before the server has answered. */
+  updateMe: { offsetMinutes?: number };
+  saveRoutine: { changesTarget?: boolean };
+};
 
 export type WriteKind = keyof WriteRequests;
+
+/** A write, whether or not it has been queued. */
+export type Change<Kind extends WriteKind = WriteKind> = {
+  [Each in Kind]: { kind: Each; request: WriteRequests[Each] };
+}[Kind];

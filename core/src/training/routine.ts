@@ -97,8 +97,8 @@ export function changeRoutine(facts: Facts, routine: Routine, moment: Moment): R
 }
 
 /** A routine that was set moments ago in a zone further east must not start tomorrow in the new one. */
-export function startedBy(history: RoutineHistory, date: DateString): RoutineHistory {
-  if (history.startedOn <= date) return history;
+export function startedBy(history: RoutineHistory, { today: date, openFrom }: Moment): RoutineHistory {
+  if (history.startedOn <= date || date < openFrom) return history;
   const backdated = <Version extends { from: DateString }>(
     versions: Version[],
     from: DateString,

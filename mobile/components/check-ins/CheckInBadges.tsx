@@ -21,8 +21,11 @@ function VerdictBadge({ verdict }: Pick<ShownCheckIn, 'verdict'>): ReactElement 
 export function CheckInBadges({ checkIn }: { checkIn: ShownCheckIn }): ReactElement {
   return (
     <View className="flex-row flex-wrap gap-1.5">
-      <VerdictBadge verdict={checkIn.verdict} />
-      {checkIn.outbox === 'unsent' && <Badge label="Waiting to send" tone="primary" icon={CloudUpload} />}
+      {checkIn.outbox === 'unsent' ? (
+        <Badge label="Waiting to send" tone="primary" icon={CloudUpload} />
+      ) : (
+        <VerdictBadge verdict={checkIn.verdict} />
+      )}
       {!checkIn.atSavedPlace && <Badge label="Unregistered place" icon={MapPinOff} />}
       {checkIn.newPlace && <Badge label="New place" icon={MapPinPlus} />}
       {checkIn.sentLate && <Badge label="Sent late" icon={Clock} />}

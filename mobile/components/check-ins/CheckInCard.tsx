@@ -1,4 +1,4 @@
-import { VERDICT_EXPLANATIONS } from '@fitness/core';
+import { VERDICT_EXPLANATIONS, isVerified } from '@fitness/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/card';
@@ -11,6 +11,9 @@ import { CheckInPhoto } from './CheckInPhoto';
 
 export function CheckInCard({ checkIn }: { checkIn: ShownCheckIn }): ReactElement {
   const stacked = useLargeText();
+  // A second one that is queued still counts if the first lapses.
+  const isKnownNotToCount =
+    checkIn.outbox === 'unsent' ? !isVerified(checkIn.verdict) : checkIn.verdict !== 'counted';
   return (
     <Card role="article" className={stacked ? 'gap-3 p-3' : 'flex-row gap-3 p-3'}>
       <CheckInPhoto checkIn={checkIn} size="thumbnail" className="h-28 w-24" />
@@ -20,9 +23,7 @@ export function CheckInCard({ checkIn }: { checkIn: ShownCheckIn }): ReactElemen
           <Text variant="muted">{checkInTime(checkIn)}</Text>
         </View>
         <CheckInBadges checkIn={checkIn} />
-        {checkIn.verdict !== 'counted' && (
-          <Text variant="muted">{VERDICT_EXPLANATIONS[checkIn.verdict]}</Text>
-        )}
+        {isKnownNotToCount && <Text variant="muted">{VERDICT_EXPLANATIONS[checkIn.verdict]}</Text>}
       </View>
     </Card>
   );

@@ -1,21 +1,26 @@
 import { type CheckIn, VERDICT_EXPLANATIONS, formatDate, isVerified, mondayOf, weekOf } from '@fitness/core';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Camera from 'lucide-react-native/icons/camera';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Flame from 'lucide-react-native/icons/flame';
 import Trophy from 'lucide-react-native/icons/trophy';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { View } from 'react-native';
+import { PausedWeekNotice } from '@/components/routine/PausedWeekNotice';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { StatTile } from '@/components/ui/stat-tile';
 import { Text } from '@/components/ui/text';
-import { useHeldUpWrite } from '@/lib/hooks/check-ins/useHeldUpWrite';
+import { announceCheckIn } from '@/lib/check-ins/announce';
+import { useDelivery } from '@/lib/hooks/check-ins/useDelivery';
 import { useHasElapsed } from '@/lib/hooks/time/useHasElapsed';
 import { goBack } from '@/lib/navigation/go-back';
 import { usePalette } from '@/lib/theme';
 import type { Training } from '@/lib/training';
+import { weekScore } from '@/lib/wording/weeks';
+import { isOnline, useConnection } from '@/stores/connection';
 import { isUnsent } from '@/stores/outbox';
 import { Celebration } from './Celebration';
 import { DeliveryNotice } from './DeliveryNotice';
@@ -28,29 +33,48 @@ function DoneButton(): ReactElement {
   return <Button label="Done" disabled={!useHasElapsed(DOUBLE_TAP_MS)} onPress={goBack} />;
 }
 
-export function ResultStep({ checkIn, training }: { checkIn: CheckIn; training: Training }): ReactElement {
+/** Shows at once, and celebrates only when the server has said that the check-in counts. */
+export function ResultStep({
+  checkIn: submitted,
+  training,
+}: {
+  checkIn: CheckIn;
+  training: Training;
+}): ReactElement {
   const palette = usePalette();
+  const { checkIn, unconfirmed } = useDelivery(submitted);
   const { verdict, date } = checkIn;
-  const heldUp = useHeldUpWrite(checkIn.id);
-  const didCount = verdict === 'counted';
+  const isConfirmed = !unconfirmed;
+  const isQueued = !isConfirmed && isUnsent(unconfirmed);
+  const isOnItsWay = useConnection(isOnline) && unconfirmed?.status === 'waiting';
+  const didCount = isConfirmed && verdict === 'counted';
   // A photo taken late on Sunday belongs to that week, even when it is submitted on Monday.
   const week = weekOf(training.ledger.facts, mondayOf(date), training.moment);
   const isThisWeek = week.monday === training.week.monday;
+  const weekLabel = isThisWeek ? 'This week' : 'Last week';
   const countedTitle = week.outcome === 'qualified' ? 'Week complete!' : 'Session counted!';
-  const heldUpTitle = heldUp && (isUnsent(heldUp) ? 'Waiting to send' : 'Not counted');
+  const confirmedTitle = didCount ? countedTitle : 'Saved, not counted';
+  const queuedTitle = isOnItsWay ? 'Sending…' : 'Waiting to send';
+  const unconfirmedTitle = isQueued ? queuedTitle : 'Not counted';
+  const plainIcon = isQueued ? CloudUpload : Camera;
+
+  const announce = useEffectEvent(() => announceCheckIn(checkIn));
+  useEffect(() => {
+    if (isConfirmed) announce();
+  }, [isConfirmed]);
 
   return (
     <View className="flex-1 overflow-hidden">
       <Screen className="justify-center" footer={<DoneButton />}>
         <View className="items-center gap-2 pb-4">
           <Icon
-            as={didCount ? Trophy : Camera}
+            as={didCount ? Trophy : plainIcon}
             size={60}
             strokeWidth={1.5}
             color={didCount ? palette.warning : palette.mutedForeground}
           />
-          <Text variant="title" className="mt-2 text-center">
-            {didCount ? (heldUpTitle ?? countedTitle) : 'Saved, not counted'}
+          <Text variant="title" aria-live="polite" className="mt-2 text-center">
+            {isConfirmed ? confirmedTitle : unconfirmedTitle}
           </Text>
           <Text tone="muted" className="max-w-full text-center">
             {`${checkIn.placeName}\n${formatDate(date)}, ${checkIn.localTime}`}
@@ -60,26 +84,29 @@ export function ResultStep({ checkIn, training }: { checkIn: CheckIn; training: 
           <StatTile
             testID="result-progress"
             icon={CalendarCheck}
-            label={isThisWeek ? 'This week' : 'Last week'}
-            value={`${week.sessions}/${week.target}`}
+            label={isQueued ? 'Week, once sent' : weekLabel}
+            value={weekScore(week)}
           />
           <StatTile
             testID="result-streak"
             icon={Flame}
             tone="warning"
-            label="Week streak"
+            label={isQueued ? 'Streak, once sent' : 'Week streak'}
             value={training.streak.current}
           />
         </View>
-        {!didCount && (
+        {verdict !== 'counted' && (
           <Notice
             tone={isVerified(verdict) ? 'info' : 'warning'}
             title={isVerified(verdict) ? undefined : 'Unverified'}
             message={VERDICT_EXPLANATIONS[verdict]}
           />
         )}
-        {isThisWeek && <GroupRanks training={training} />}
-        {heldUp && <DeliveryNotice write={heldUp} />}
+        {unconfirmed && (
+          <DeliveryNotice write={unconfirmed} isOnItsWay={isOnItsWay} offsets={training.offsets} />
+        )}
+        {isThisWeek && verdict === 'counted' && <PausedWeekNotice training={training} />}
+        {isThisWeek && isConfirmed && <GroupRanks training={training} />}
       </Screen>
       {didCount && <Celebration />}
     </View>

@@ -1,14 +1,22 @@
-import { type DateString, type Holiday, formatDate, formatSpan } from '@fitness/core';
+import { type Holiday, firstChangeableDate, formatDate, formatSpan } from '@fitness/core';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
+import type { Training } from '@/lib/training';
 import { lengthOf } from '@/lib/wording/holidays';
 import { HolidayRemoval } from './HolidayRemoval';
 
-export function HolidayList({ holidays, today }: { holidays: Holiday[]; today: DateString }): ReactElement {
+export function HolidayList({
+  holidays,
+  training,
+}: {
+  holidays: Holiday[];
+  training: Training;
+}): ReactElement {
+  const today = firstChangeableDate(training.moment);
   const [opened, setOpened] = useState<Holiday | null>(null);
   const sections = [
     { title: 'Now', rows: holidays.filter(({ start, end }) => start <= today && today <= end) },
@@ -40,7 +48,7 @@ export function HolidayList({ holidays, today }: { holidays: Holiday[]; today: D
           ))}
         </View>
       ))}
-      {opened && <HolidayRemoval holiday={opened} today={today} onClose={() => setOpened(null)} />}
+      {opened && <HolidayRemoval holiday={opened} training={training} onClose={() => setOpened(null)} />}
     </>
   );
 }

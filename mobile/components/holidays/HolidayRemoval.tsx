@@ -1,52 +1,40 @@
-import { type DateString, type Holiday, formatSpan } from '@fitness/core';
+import { type Holiday, firstChangeableDate, formatSpan } from '@fitness/core';
 import { type ReactElement, useEffect } from 'react';
+import { type MakeAttempt, StreakGuard } from '@/components/streak/StreakGuard';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
-import { RetryButton } from '@/components/ui/retry-button';
 import { Sheet } from '@/components/ui/sheet';
-import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { errorTextOf } from '@/lib/api/errors';
 import { useHolidayRemovalPreview } from '@/lib/hooks/holidays/useHolidays';
 import { useDeleteHoliday, useEndHoliday } from '@/lib/hooks/holidays/writes';
-import { removalEffect } from '@/lib/wording/holidays';
+import type { Training } from '@/lib/training';
+import { describeCost } from '@/lib/wording/change-cost';
 
-type Preview = ReturnType<typeof useHolidayRemovalPreview>;
+const ONCE_TRAINED = 'It costs nothing once you have met this week’s target without those days.';
 
-/** Only the server has the settled weeks. An older answer of its could understate the loss, so none is shown. */
-function StreakEffect({ preview }: { preview: Preview }): ReactElement {
-  if (preview.isFetching) return <Skeleton className="h-12" />;
-  if (preview.isSuccess) {
-    const { streak, streakIfDeleted } = preview.data;
-    return (
-      <Notice tone={streakIfDeleted < streak ? 'warning' : 'info'} message={removalEffect(preview.data)} />
-    );
-  }
-  return (
-    <Notice
-      tone="warning"
-      title="Deleting it may shorten your streak"
-      message={`That could not be checked. ${errorTextOf(preview.error)}`}
-      action={<RetryButton onRetry={preview.refetch} />}
-    />
-  );
+/** An older answer of the server's could understate the loss, so none is used. */
+function settledLossOf(preview: ReturnType<typeof useHolidayRemovalPreview>): string | undefined {
+  if (!preview.isSuccess) return 'It may shorten your streak, and the server could not be asked.';
+  const { streak: from, streakIfDeleted: to } = preview.data;
+  return to < from ? describeCost({ kind: 'lowers-streak', from, to }) : undefined;
 }
 
 interface HolidayRemovalProps {
   holiday: Holiday;
-  /** The first date that can still change. */
-  today: DateString;
+  training: Training;
   onClose: () => void;
 }
 
-export function HolidayRemoval({ holiday, today, onClose }: HolidayRemovalProps): ReactElement {
+export function HolidayRemoval({ holiday, training, onClose }: HolidayRemovalProps): ReactElement {
   const { id, start, end } = holiday;
+  const today = firstChangeableDate(training.moment);
   const params = { id };
-  const hasBegun = start <= today;
-  const canEnd = hasBegun && today < end;
+  const canEnd = start <= today && today < end;
   const ending = useEndHoliday();
   const deleting = useDeleteHoliday();
-  const preview = useHolidayRemovalPreview(id, hasBegun);
+  const isSettled = start < (training.ledger.settled?.before ?? start);
+  const preview = useHolidayRemovalPreview(id, isSettled);
   const error = ending.error ?? deleting.error;
 
   const isDone = ending.isSuccess || deleting.isSuccess;
@@ -54,32 +42,58 @@ export function HolidayRemoval({ holiday, today, onClose }: HolidayRemovalProps)
     if (isDone) onClose();
   }, [isDone, onClose]);
 
+  function endToday(attempt: MakeAttempt): void {
+    const request = { params, span: { start, end: today } };
+    attempt({
+      change: { kind: 'endHoliday', request },
+      verb: 'End it',
+      whenHarmless: ONCE_TRAINED,
+      apply: () => ending.mutate(request),
+    });
+  }
+
+  function remove(attempt: MakeAttempt): void {
+    const request = { params, span: { start, end } };
+    attempt({
+      change: { kind: 'deleteHoliday', request },
+      verb: 'Delete it',
+      whenHarmless:
+        start < training.week.monday
+          ? 'Past weeks may rest on it, and keeping it costs nothing.'
+          : ONCE_TRAINED,
+      warning: isSettled ? settledLossOf(preview) : undefined,
+      apply: () => deleting.mutate(request),
+    });
+  }
+
   return (
     <Sheet open title={formatSpan(holiday)} onClose={onClose}>
-      {hasBegun ? (
-        <StreakEffect preview={preview} />
-      ) : (
-        <Text tone="muted">It has not begun. If you delete it, those weeks get their usual target back.</Text>
-      )}
-      {canEnd && (
-        <>
-          <Text tone="muted">Back early? End it today, and the days so far stay covered.</Text>
-          <Button
-            label="End it today"
-            loading={ending.isPending}
-            disabled={deleting.isPending}
-            onPress={() => ending.mutate({ params, span: { start, end: today } })}
-          />
-        </>
-      )}
-      {error && <Notice tone="error" message={errorTextOf(error)} />}
-      <Button
-        label="Delete holiday"
-        variant="destructive"
-        loading={deleting.isPending}
-        disabled={ending.isPending || preview.isFetching}
-        onPress={() => deleting.mutate({ params, span: { start, end } })}
-      />
+      <StreakGuard training={training}>
+        {(attempt) => (
+          <>
+            {canEnd && (
+              <>
+                <Text tone="muted">Back early? End it today, and the days so far stay covered.</Text>
+                <Button
+                  label="End it today"
+                  loading={ending.isPending}
+                  disabled={deleting.isPending}
+                  onPress={() => endToday(attempt)}
+                />
+              </>
+            )}
+            <Text tone="muted">If you delete it, its weeks get their usual target back.</Text>
+            {error && <Notice tone="error" message={errorTextOf(error)} />}
+            <Button
+              label="Delete holiday"
+              variant="destructive"
+              loading={deleting.isPending || preview.isFetching}
+              disabled={ending.isPending}
+              onPress={() => remove(attempt)}
+            />
+          </>
+        )}
+      </StreakGuard>
     </Sheet>
   );
 }

@@ -10,8 +10,7 @@ import { weekDates } from '@/lib/wording/days';
 import { scoreNote, weekNeeds, weekScore } from '@/lib/wording/weeks';
 
 export function ThisWeekCard({ training }: { training: Training }): ReactElement {
-  const { week, today, paused } = training;
-  const { routine } = training.ledger.facts;
+  const { week, today } = training;
   const qualified = week.outcome === 'qualified';
   const note = scoreNote(week);
   return (
@@ -38,7 +37,7 @@ export function ThisWeekCard({ training }: { training: Training }): ReactElement
       <WeekStrip week={week} today={today} />
       <View className="gap-3 border-t border-border pt-3">
         <Text aria-live="polite">{weekNeeds(training)}</Text>
-        {paused && routine && <ResumeRoutineButton routine={routine} today={training.today} />}
+        <ResumeRoutineButton training={training} />
       </View>
     </Card>
   );

@@ -7,19 +7,16 @@ import { Card } from '@/components/ui/card';
 import { ConfirmAction } from '@/components/ui/confirm-action';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
+import { useTraining } from '@/lib/hooks/training/useTraining';
 import { discardWrite } from '@/lib/outbox/sender';
-import { headlineOf, subjectOf, timeLeftOf } from '@/lib/wording/outbox';
+import { deadlineOf, headlineOf, subjectOf, timeLeftOf } from '@/lib/wording/outbox';
 import { type QueuedWrite, isUnsent } from '@/stores/outbox';
 
-interface OutboxEntryProps {
-  write: QueuedWrite;
-  nowMs: number;
-}
-
-export function OutboxEntry({ write, nowMs }: OutboxEntryProps): ReactElement {
+export function OutboxEntry({ write }: { write: QueuedWrite }): ReactElement {
+  const training = useTraining().data;
   const remove = (): void => void discardWrite(write);
   const subject = subjectOf(write);
-  const timeLeft = timeLeftOf(write, nowMs);
+  const timeLeft = training && timeLeftOf(write, training);
   return (
     <Card className="gap-3">
       <View className="gap-1">
@@ -32,8 +29,8 @@ export function OutboxEntry({ write, nowMs }: OutboxEntryProps): ReactElement {
       ) : null}
       {isUnsent(write) && (
         <Text variant="muted">
-          It is saved on this device, and is sent as soon as the server can be reached.
-          {timeLeft ? ' A check-in must arrive within six hours of its photo.' : ''}
+          It is saved on this device, and is sent as soon as the server can be reached.{' '}
+          {training && deadlineOf(write, training.offsets)?.note}
         </Text>
       )}
       {/* The question closes by itself if the write is sent meanwhile. */}

@@ -11,10 +11,9 @@ interface OutboxSheetProps {
   open: boolean;
   onClose: () => void;
   writes: QueuedWrite[];
-  nowMs: number;
 }
 
-export function OutboxSheet({ open, onClose, writes, nowMs }: OutboxSheetProps): ReactElement {
+export function OutboxSheet({ open, onClose, writes }: OutboxSheetProps): ReactElement {
   const attempt = useSendNow();
 
   const footer = writes.some(isUnsent) && (
@@ -27,7 +26,7 @@ export function OutboxSheet({ open, onClose, writes, nowMs }: OutboxSheetProps):
   return (
     <Sheet open={open} onClose={onClose} title="Outbox" footer={footer}>
       {writes.map((write) => (
-        <OutboxEntry key={write.id} write={write} nowMs={nowMs} />
+        <OutboxEntry key={write.id} write={write} />
       ))}
     </Sheet>
   );

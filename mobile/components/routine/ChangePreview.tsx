@@ -6,14 +6,16 @@ import { Text } from '@/components/ui/text';
 import { previewRoutine } from '@/lib/routine/preview';
 import { TIGHT_TEXT_SCALE } from '@/lib/theme/text-size';
 import type { Training } from '@/lib/training';
+import { weekScore } from '@/lib/wording/weeks';
+import { isOnline, useConnection } from '@/stores/connection';
 
 const FIGURES = [
-  { label: 'This week', of: ({ week }: Standing) => `${week.sessions}/${week.target}` },
+  { label: 'This week', of: ({ week }: Standing) => weekScore(week) },
   { label: 'Streak', of: ({ streak }: Standing) => counted(streak.current, 'week') },
 ];
 
 export function ChangePreview({ training, routine }: { training: Training; routine: Routine }): ReactElement {
-  const { standing, notes } = previewRoutine(training, routine);
+  const { standing, notes } = previewRoutine(training, routine, useConnection(isOnline));
   return (
     <Card role="status" aria-label="Preview" aria-live="polite" className="gap-3">
       <Text variant="heading">With this routine</Text>

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Selectable } from '@/components/ui/selectable';
 import { Text } from '@/components/ui/text';
-import type { SkipDay } from '@/lib/hooks/skips/useSkipDays';
+import type { SkipDay } from '@/lib/training/skip-days';
 import { useLargeText } from '@/lib/theme/text-size';
 import { cn } from '@/lib/utils';
 import { longDate } from '@/lib/wording/days';

@@ -9,7 +9,7 @@ import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { useDraft } from '@/lib/hooks/forms/useDraft';
-import { useSkipDays } from '@/lib/hooks/skips/useSkipDays';
+import { skipDaysOf } from '@/lib/training/skip-days';
 import { useRequestSkip } from '@/lib/hooks/skips/writes';
 import type { SkipFormStart } from '@/lib/navigation/skip-form';
 import type { Training } from '@/lib/training';
@@ -26,7 +26,7 @@ interface SkipFormProps {
 
 export function SkipForm({ training, partners, initial }: SkipFormProps): ReactElement {
   const [id] = useState(() => randomUUID());
-  const days = useSkipDays(training);
+  const days = skipDaysOf(training);
   const trainingToday = days.find(({ isToday, isRestDay }) => isToday && !isRestDay);
   const [pickedDate, setPickedDate] = useState(initial.date ?? trainingToday?.date);
   const [pickedPartnerId, setPickedPartnerId] = useState(initial.partnerId);

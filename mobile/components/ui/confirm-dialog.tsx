@@ -11,6 +11,8 @@ export interface Question {
   confirmLabel: string;
   cancelLabel?: string;
   destructive?: boolean;
+  /** Makes cancelling the main button. */
+  discouraged?: boolean;
 }
 
 interface ConfirmDialogProps extends Question {
@@ -29,11 +31,16 @@ export function ConfirmDialog({
   confirmLabel,
   cancelLabel = 'Cancel',
   destructive,
+  discouraged,
   loading,
   error,
   onConfirm,
   onClose,
 }: ConfirmDialogProps): ReactElement {
+  const cancel = (
+    <Button label={cancelLabel} variant={discouraged ? 'primary' : 'outline'} onPress={onClose} />
+  );
+  const confirmVariant = destructive ? 'destructive' : 'primary';
   return (
     <Overlay open={open} onClose={onClose} label={title} className="justify-center p-6">
       <View className="shrink rounded-lg border border-border bg-card">
@@ -43,13 +50,14 @@ export function ConfirmDialog({
         </ScrollView>
         <View className="gap-2 p-5">
           {error ? <Notice tone="error" message={error} /> : null}
+          {discouraged && cancel}
           <Button
             label={confirmLabel}
-            variant={destructive ? 'destructive' : 'primary'}
+            variant={discouraged ? 'outline' : confirmVariant}
             loading={loading}
             onPress={onConfirm}
           />
-          <Button label={cancelLabel} variant="outline" onPress={onClose} />
+          {!discouraged && cancel}
         </View>
       </View>
     </Overlay>

@@ -17,7 +17,7 @@ import { type Zone, cityOf, searchZones } from '@/lib/zones';
 
 interface ZoneListProps {
   current: string;
-  onPick: (zoneName: string) => void;
+  onPick: (zone: Zone) => void;
 }
 
 /** Fills a screen that does not scroll. The current zone and the phone's come first. */
@@ -42,7 +42,7 @@ export function ZoneList({ current, onPick }: ZoneListProps): ReactElement {
           </View>
         }
         chevron={false}
-        onPress={() => onPick(name)}
+        onPress={() => onPick({ name, offsetMinutes })}
         className="border-b border-border px-4"
       />
     );

@@ -1,56 +1,53 @@
 import Globe from 'lucide-react-native/icons/globe';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { StreakGuard } from '@/components/streak/StreakGuard';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
-import { errorTextOf } from '@/lib/api/errors';
-import { useMe } from '@/lib/hooks/account/useMe';
-import { useTraining } from '@/lib/hooks/training/useTraining';
 import { usePhoneZone } from '@/lib/hooks/zones/usePhoneZone';
-import { useSaveZone } from '@/lib/hooks/zones/writes';
-import { cityOf, zonesDiffer } from '@/lib/zones';
+import { saveChange } from '@/lib/outbox/save-change';
+import type { Training } from '@/lib/training';
+import { SWITCHING_ZONE, zoneSaved } from '@/lib/wording/zones';
+import { cityOf, phoneZoneNamed, zoneChange, zonesDiffer } from '@/lib/zones';
+import { useMyId } from '@/stores/login';
 import { useZoneOffer } from '@/stores/zone-offer';
 
-function Offer({ from, to, onDecline }: { from: string; to: string; onDecline: () => void }): ReactElement {
-  const { mutate: save, isPending, error } = useSaveZone();
+export function ZoneOffer({ training }: { training: Training }): ReactElement | null {
+  const myId = useMyId();
+  const phoneZone = usePhoneZone();
+  const declined = useZoneOffer((state) => state.declined);
+  if (!phoneZone) return null;
+
+  const zone = phoneZoneNamed(phoneZone);
+  const offer = [myId, training.timezone, phoneZone].join(' ');
+  if (offer === declined || !zonesDiffer(zone, training, training.moment.nowMs)) return null;
+
+  const current = cityOf(training.timezone);
+  const change = zoneChange(zone);
+  const apply = (): void => saveChange(change, zoneSaved(phoneZone));
   return (
     <Notice
       icon={Globe}
-      tone={error ? 'error' : 'info'}
-      title={`Your phone is on ${cityOf(to)} time`}
-      message={error ? errorTextOf(error) : `Your days and weeks still follow ${cityOf(from)} time.`}
+      title={`Your phone is on ${cityOf(phoneZone)} time`}
+      message={`Your days and weeks still follow ${current} time.`}
       action={
         <View className="flex-row flex-wrap gap-2">
+          <StreakGuard training={training}>
+            {(attempt) => (
+              <Button
+                label="Switch"
+                variant="outline"
+                onPress={() => attempt({ ...SWITCHING_ZONE, change, apply })}
+              />
+            )}
+          </StreakGuard>
           <Button
-            label="Switch"
-            variant="outline"
-            loading={isPending}
-            onPress={() => save({ body: { timezone: to } })}
+            label={`Keep ${current}`}
+            variant="ghost"
+            onPress={() => useZoneOffer.setState({ declined: offer })}
           />
-          <Button label={`Keep ${cityOf(from)}`} variant="ghost" onPress={onDecline} />
         </View>
       }
-    />
-  );
-}
-
-export function ZoneOffer(): ReactElement | null {
-  const me = useMe().data;
-  const training = useTraining().data;
-  const phoneZone = usePhoneZone();
-  const declined = useZoneOffer((state) => state.declined);
-  if (!me || !training || !phoneZone) return null;
-
-  const { nowMs } = training.moment;
-  const phone = { name: phoneZone, offsetMinutes: -new Date(nowMs).getTimezoneOffset() };
-  const offer = [me.id, training.timezone, phoneZone].join(' ');
-  if (offer === declined || !zonesDiffer(phone, training, nowMs)) return null;
-  return (
-    <Offer
-      key={offer}
-      from={training.timezone}
-      to={phoneZone}
-      onDecline={() => useZoneOffer.setState({ declined: offer })}
     />
   );
 }

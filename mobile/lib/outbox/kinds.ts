@@ -14,8 +14,8 @@ interface Delivery<Request> {
 }
 
 export interface WritePolicy<Request> {
-  /** Writes keep their order within a lane, and a stuck lane holds up no other. */
-  lane(request: Request): string;
+  /** A write waits for every earlier one that shares a lane with it, and for no other. */
+  lanes(request: Request): string[];
   retries: number;
   /** The routes whose answers it changes. */
   invalidates: readonly RouteName[];
@@ -32,7 +32,7 @@ function plain<Kind extends PlainKind>(
   invalidates: readonly RouteName[],
 ): WritePolicy<WriteRequests[Kind]> {
   return {
-    lane: () => lane,
+    lanes: () => [lane],
     retries: 1,
     invalidates,
     deliver: (request, { token }) => callApi(kind, request as RouteRequest<Kind>, { token }),
@@ -40,15 +40,21 @@ function plain<Kind extends PlainKind>(
 }
 
 const IN_CHAT = {
-  lane: ({ chatId }: { chatId: string }) => `chat:${chatId}`,
+  lanes: ({ chatId }: { chatId: string }) => [`chat:${chatId}`],
   retries: 3,
   invalidates: ['listMessages'],
 } as const;
 
 export const WRITE_POLICIES: { [Kind in WriteKind]: WritePolicy<WriteRequests[Kind]> } = {
-  updateMe: plain('updateMe', 'account', ['getMe', ...STANDING_ROUTES]),
+  updateMe: {
+    ...plain('updateMe', 'account', ['getMe', ...STANDING_ROUTES]),
+    // The zone in force on arrival gives everything else its date.
+    lanes: ({ body }) => (body.timezone ? ['account', 'plan', 'check-ins'] : ['account']),
+  },
   saveRoutine: {
-    ...plain('saveRoutine', 'account', STANDING_ROUTES),
+    ...plain('saveRoutine', 'plan', STANDING_ROUTES),
+    // When a target starts depends on the sessions before it. A pause does not, so no stuck photo delays one.
+    lanes: ({ changesTarget }) => (changesTarget ? ['plan', 'check-ins'] : ['plan']),
     correct: (request, answer) => lateRoutineCorrection(request, answer as RouteResponse<'saveRoutine'>),
   },
   // Places share the check-ins' lane, since each check-in is judged by the places saved before it.
@@ -57,20 +63,20 @@ export const WRITE_POLICIES: { [Kind in WriteKind]: WritePolicy<WriteRequests[Ki
   deletePlace: plain('deletePlace', 'check-ins', ['listPlaces']),
   switchTopic: plain('switchTopic', 'account', ['listMutedTopics']),
   bookHoliday: {
-    ...plain('bookHoliday', 'holidays', HOLIDAY_ROUTES),
+    ...plain('bookHoliday', 'plan', HOLIDAY_ROUTES),
     correct: (request, answer) => lateHolidayCorrection(request, answer as RouteResponse<'bookHoliday'>),
   },
   endHoliday: {
-    lane: () => 'holidays',
+    lanes: () => ['plan'],
     retries: 1,
     invalidates: HOLIDAY_ROUTES,
     deliver: ({ params, span }, { token }) =>
       callApi('endHoliday', { params, query: { on: span.end } }, { token }),
   },
-  deleteHoliday: plain('deleteHoliday', 'holidays', HOLIDAY_ROUTES),
-  requestSkip: plain('requestSkip', 'skips', SKIP_ROUTES),
-  decideSkip: plain('decideSkip', 'skips', SKIP_ROUTES),
-  withdrawSkip: plain('withdrawSkip', 'skips', SKIP_ROUTES),
+  deleteHoliday: plain('deleteHoliday', 'plan', HOLIDAY_ROUTES),
+  requestSkip: plain('requestSkip', 'plan', SKIP_ROUTES),
+  decideSkip: plain('decideSkip', 'decisions', SKIP_ROUTES),
+  withdrawSkip: plain('withdrawSkip', 'plan', SKIP_ROUTES),
   sendTicket: plain('sendTicket', 'support', []),
   reportUser: plain('reportUser', 'support', []),
   sendMessage: {
@@ -86,7 +92,7 @@ export const WRITE_POLICIES: { [Kind in WriteKind]: WritePolicy<WriteRequests[Ki
     deliver: ({ body }, { token }) => emitEvent('reaction:remove', { body }, token),
   },
   createCheckIn: {
-    lane: () => 'check-ins',
+    lanes: () => ['check-ins'],
     retries: 3,
     invalidates: ['listCheckIns', ...STANDING_ROUTES, ...PROGRESS_ROUTES],
     deliver: (request, { token, amend }) => deliverCheckIn(request, token, amend),

@@ -5,7 +5,7 @@ import { isOnline } from '@/stores/connection';
 import { useLogin } from '@/stores/login';
 import { type QueuedWrite, useOutbox } from '@/stores/outbox';
 import type { WriteKind, WriteRequests } from '@/stores/write-requests';
-import { listeners, sendLaneOf } from './sender';
+import { listeners, sendInTurn } from './sender';
 import { addWrite } from './storage';
 
 /** How long a form shows its spinner before it lets the user go on. */
@@ -24,7 +24,7 @@ export async function enqueue<Kind extends WriteKind>(
   const position = (useOutbox.getState().writes.at(-1)?.position ?? 0) + 1;
   const write = { id, userId, position, kind, request, status: 'waiting' } as QueuedWrite;
   await addWrite(write);
-  void sendLaneOf(write);
+  void sendInTurn(write);
 }
 
 /** Queues a write and waits briefly for the answer, so that a refusal can be thrown to the form that made it. */

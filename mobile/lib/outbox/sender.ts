@@ -1,9 +1,10 @@
 import { SECOND_MS } from '@fitness/core';
 import { errorTextOf, isFinalRefusal, isRefusal } from '@/lib/api/errors';
 import { refresh, showsFreshAnswers } from '@/lib/query/client';
+import { serverNowMs } from '@/stores/clock';
 import { useConnection } from '@/stores/connection';
 import { type Login, useLogin } from '@/stores/login';
-import { type QueuedWrite, isUnsent, needsAttention, useOutbox } from '@/stores/outbox';
+import { type QueuedWrite, hasLapsed, isUnsent, needsAttention, useOutbox } from '@/stores/outbox';
 import type { WriteKind, WriteRequests } from '@/stores/write-requests';
 import { WRITE_POLICIES, type WritePolicy } from './kinds';
 import { removeWrite, replaceWrite, wasRemoved } from './storage';
@@ -15,13 +16,13 @@ type Result = { answer: unknown } | { error: unknown };
 /** Whoever is waiting to hear how a write ends, by its id. A refusal that is heard needs no keeping. */
 export const listeners = new Map<string, (result: Result) => void>();
 
-const draining = new Map<string, Promise<void>>();
+const turns = new Map<string, Promise<boolean>>();
 
 function policyOf({ kind }: QueuedWrite): WritePolicy<WriteRequests[WriteKind]> {
   return WRITE_POLICIES[kind];
 }
 
-const laneOf = (write: QueuedWrite): string => policyOf(write).lane(write.request);
+const lanesOf = (write: QueuedWrite): string[] => policyOf(write).lanes(write.request);
 
 const maySend = (login: Login): boolean =>
   useLogin.getState().login === login && useConnection.getState().hasNetwork;
@@ -33,11 +34,15 @@ export async function discardWrite(write: QueuedWrite): Promise<void> {
 
 /** Drops accepted writes once the cache shows them. All go together, or an older one would mask a newer. */
 async function retireSentWrites(): Promise<void> {
-  const sent = useOutbox.getState().writes.filter((write) => write.status === 'sent');
+  const sent = useOutbox.getState().writes.filter((write) => write.status === 'sent' && !write.isCached);
   const invalidated = [...new Set(sent.flatMap((write) => policyOf(write).invalidates))];
   await refresh(invalidated);
   if (!showsFreshAnswers(invalidated)) return;
-  await Promise.allSettled(sent.filter((write) => !needsAttention(write)).map(discardWrite));
+  await Promise.allSettled(
+    sent.map((write) =>
+      needsAttention(write) ? replaceWrite({ ...write, isCached: true }) : discardWrite(write),
+    ),
+  );
 }
 
 /** `interrupted`: the network or the login went away before the retries ran out. */
@@ -64,7 +69,7 @@ async function deliverWithRetries(queued: QueuedWrite, login: Login): Promise<At
   }
 }
 
-/** Resolves to whether the lane may go on. */
+/** Resolves to whether later writes may go on. */
 async function send(queued: QueuedWrite, login: Login): Promise<boolean> {
   const { write, result, interrupted } = await deliverWithRetries(queued, login);
   const policy = policyOf(write);
@@ -88,30 +93,41 @@ async function send(queued: QueuedWrite, login: Login): Promise<boolean> {
   }
 
   if (!interrupted) await replaceWrite({ ...write, status: 'stalled', problem });
-  return wasRemoved(write);
+  // A photo that can never be uploaded must not block its lane for good.
+  return wasRemoved(write) || hasLapsed(write, serverNowMs());
 }
 
-async function drainLane(lane: string, login: Login): Promise<void> {
-  while (maySend(login)) {
-    const next = useOutbox.getState().writes.find((write) => isUnsent(write) && laneOf(write) === lane);
-    if (!next || !(await send(next, login))) return;
-  }
+async function takeTurn(write: QueuedWrite, login: Login): Promise<boolean> {
+  const { writes } = useOutbox.getState();
+  const lanes = lanesOf(write);
+  const ahead = writes
+    .slice(
+      0,
+      Math.max(
+        0,
+        writes.findIndex(({ id }) => id === write.id),
+      ),
+    )
+    .filter((earlier) => isUnsent(earlier) && lanesOf(earlier).some((lane) => lanes.includes(lane)));
+  if ((await Promise.all(ahead.map(sendInTurn))).includes(false) || !maySend(login)) return false;
+
+  const current = useOutbox.getState().writes.find(({ id }) => id === write.id);
+  return !current || !isUnsent(current) || send(current, login);
 }
 
-/** Sends the writes of this one's lane, unless that is already under way. */
-export function sendLaneOf(write: QueuedWrite): Promise<void> {
+/** Sends the writes that this one waits for and then itself, unless that is already under way. */
+export function sendInTurn(write: QueuedWrite): Promise<boolean> {
   const { login } = useLogin.getState();
-  if (!login) return Promise.resolve();
+  if (!login || !maySend(login)) return Promise.resolve(false);
 
-  const lane = laneOf(write);
-  const key = `${login.token}:${lane}`;
-  const running = draining.get(key) ?? drainLane(lane, login).finally(() => draining.delete(key));
-  draining.set(key, running);
-  return running;
+  const key = `${login.token}:${write.id}`;
+  const turn = turns.get(key) ?? takeTurn(write, login).finally(() => turns.delete(key));
+  turns.set(key, turn);
+  return turn;
 }
 
 /** Tries everything that is queued. Resolves when each lane is empty or has stalled. */
 export async function flushOutbox(): Promise<void> {
   const { writes } = useOutbox.getState();
-  await Promise.allSettled([...writes.filter(isUnsent).map(sendLaneOf), retireSentWrites()]);
+  await Promise.allSettled([...writes.filter(isUnsent).map(sendInTurn), retireSentWrites()]);
 }

@@ -1,5 +1,6 @@
 import { type Routine, type Standing, changeRoutine, formatDate, latestRoutine } from '@fitness/core';
 import { type Training, standingWith } from '@/lib/training';
+import { arrivalNote } from '@/lib/wording/outbox';
 import { previewedWeekNote } from '@/lib/wording/routine';
 
 export interface RoutinePreview {
@@ -8,7 +9,7 @@ export interface RoutinePreview {
   notes: string[];
 }
 
-export function previewRoutine(training: Training, routine: Routine): RoutinePreview {
+export function previewRoutine(training: Training, routine: Routine, online: boolean): RoutinePreview {
   const { facts } = training.ledger;
   const history = changeRoutine(facts, routine, training.moment);
   const standing = standingWith(training, { ...facts, routine: history });
@@ -31,5 +32,6 @@ export function previewRoutine(training: Training, routine: Routine): RoutinePre
       routine.paused ? 'The pause starts today and lasts until you resume.' : 'Your routine resumes today.',
     );
   }
+  if (!online) notes.push(arrivalNote(training.today));
   return { standing, notes };
 }

@@ -1,74 +1,124 @@
 import {
+  type Basis,
+  type DateString,
   type Facts,
   type Home,
-  type Ledger,
   type Moment,
   type Standing,
-  type TimeString,
   type ZoneOffsets,
+  addDays,
   changeRoutine,
   firstOpenMonday,
+  instantAt,
+  isVerified,
+  judgeCheckIn,
   laterOf,
-  momentOfChange,
   routineInput,
+  skipObstacleOf,
   standingOf,
+  startedBy,
   wallClockAt,
   withSession,
 } from '@fitness/core';
-import type { QueuedWrite } from '@/stores/outbox';
+import { type QueuedWrite, pendingAt } from '@/stores/outbox';
+import type { Change, QueuedCheckIn, WriteRequests } from '@/stores/write-requests';
+import { type AppliedChange, momentOnArrival } from './arrival';
 import { holidaysAfter } from './holidays';
 
-/** The user's own standing, and what is needed to preview a change to it. */
-export interface Training extends Standing {
-  ledger: Ledger;
-  moment: Moment;
+interface ZonedBasis extends Basis {
   timezone: string;
-  offsets: ZoneOffsets;
 }
 
-/** Applying a write that the facts already hold changes nothing. */
-function withWrite(
-  facts: Facts,
-  write: QueuedWrite,
-  moment: Moment,
-  timezone: string,
-  localTime: TimeString,
-): Facts {
-  switch (write.kind) {
+/** The user's own standing, and what is needed to preview a change to it. */
+export interface Training extends Standing, ZonedBasis {}
+
+function momentAt(offsets: ZoneOffsets, nowMs: number, closedBefore: DateString): Moment {
+  const wallClock = wallClockAt(offsets, nowMs);
+  return { today: wallClock.date, nowMs, openFrom: laterOf(closedBefore, firstOpenMonday(wallClock)) };
+}
+
+function inNewZone(basis: ZonedBasis, { body, offsetMinutes }: WriteRequests['updateMe']): ZonedBasis {
+  const { timezone = basis.timezone } = body;
+  if (timezone === basis.timezone || offsetMinutes === undefined) return basis;
+  const offsets = [{ fromMs: 0, minutes: offsetMinutes }];
+  return {
+    ...basis,
+    timezone,
+    offsets,
+    moment: momentAt(offsets, basis.moment.nowMs, basis.moment.openFrom),
+  };
+}
+
+function withCheckIn(basis: ZonedBasis, { body, expected }: QueuedCheckIn, isDecided: boolean): Facts {
+  const {
+    ledger: { facts },
+    moment,
+    offsets,
+    timezone,
+  } = basis;
+  if (!isVerified(expected.verdict)) return facts;
+  const capturedAtMs = Date.parse(body.capturedAt);
+  const date = isDecided ? expected.date : wallClockAt(offsets, capturedAtMs).date;
+  const attempt = { ...body, date, capturedAtMs, timezone };
+  // Its place is settled, but whether it counts is not: one queued before it may have lapsed.
+  const { verdict } = isDecided ? expected : judgeCheckIn(attempt, [], facts, moment);
+  return verdict === 'counted' ? withSession(facts, attempt) : facts;
+}
+
+/** Applying a change that the facts already hold changes nothing. */
+function factsAfter(basis: ZonedBasis, change: AppliedChange): Facts {
+  const {
+    ledger: { facts },
+    moment,
+    offsets,
+  } = basis;
+  switch (change.kind) {
+    case 'updateMe':
+      return { ...facts, routine: facts.routine && startedBy(facts.routine, moment) };
     case 'saveRoutine': {
-      const { body } = write.request;
-      const made = momentOfChange(moment, localTime, body.madeOn);
+      const { body } = change.request;
+      const made = momentOnArrival(basis, body.madeOn);
       return { ...facts, routine: changeRoutine(facts, routineInput.parse(body), made) };
     }
-    case 'createCheckIn': {
-      const { verdict, date, capturedAt } = write.request.expected;
-      if (verdict !== 'counted') return facts;
-      return withSession(facts, { date, capturedAtMs: Date.parse(capturedAt), timezone });
+    case 'createCheckIn':
+      return withCheckIn(basis, change.request, change.status === 'sent');
+    case 'requestSkip': {
+      const { date } = change.request.body;
+      if (skipObstacleOf(facts, date, moment)) return facts;
+      const expiresAtMs = instantAt(offsets, addDays(date, 1), '00:00');
+      return { ...facts, unansweredSkips: [...facts.unansweredSkips, { date, expiresAtMs }] };
     }
     case 'bookHoliday':
     case 'endHoliday':
     case 'deleteHoliday':
-      return { ...facts, holidays: holidaysAfter(facts.holidays, write) };
+      return { ...facts, holidays: holidaysAfter(facts.holidays, change, basis) };
     default:
       return facts;
   }
 }
 
-/** The last Home from the server, brought up to `nowMs` and with the outbox applied. */
-export function trainingAt(home: Home, pending: QueuedWrite[], nowMs: number): Training {
-  const { timezone, offsets } = home;
-  const wallClock = wallClockAt(offsets, nowMs);
-  const moment = {
-    today: wallClock.date,
-    nowMs,
-    openFrom: laterOf(home.openFrom, firstOpenMonday(wallClock)),
-  };
-  const facts = pending.reduce(
-    (soFar, write) => withWrite(soFar, write, moment, timezone, wallClock.time),
-    home.ledger.facts,
-  );
-  const ledger = { ...home.ledger, facts };
-  return { ...standingOf(ledger, moment), ledger, moment, timezone, offsets };
+function withChange(before: ZonedBasis, change: AppliedChange): ZonedBasis {
+  const basis = change.kind === 'updateMe' ? inNewZone(before, change.request) : before;
+  return { ...basis, ledger: { ...basis.ledger, facts: factsAfter(basis, change) } };
+}
+
+function trainingOf(basis: ZonedBasis): Training {
+  return { ...basis, ...standingOf(basis.ledger, basis.moment) };
+}
+
+/**
+ * The week as the user should see it: the last Home from the server, brought up to `nowMs`, with the queued writes
+ * that can still arrive. Every score, badge and sentence is drawn from this.
+ */
+export function trainingAt(home: Home, writes: QueuedWrite[], nowMs: number): Training {
+  const { ledger, timezone, offsets } = home;
+  const basis = { ledger, timezone, offsets, moment: momentAt(offsets, nowMs, home.openFrom) };
+  return trainingOf(pendingAt(writes, nowMs).reduce<ZonedBasis>(withChange, basis));
+}
+
+/** Where the user would stand after one more change. */
+export function trainingAfter(training: Training, change: Change): Training {
+  return trainingOf(withChange(training, change));
 }
 
 /** Where the user would stand with other facts. */

@@ -1,12 +1,4 @@
-import {
-  type Facts,
-  type Moment,
-  type RouteResponse,
-  counted,
-  daysBetween,
-  mondaysIn,
-  weekOf,
-} from '@fitness/core';
+import { type Facts, type Moment, counted, daysBetween, mondaysIn, weekOf } from '@fitness/core';
 import type { HolidaySpan } from '@/stores/write-requests';
 import { weekDates } from './days';
 
@@ -25,10 +17,4 @@ export function targetChanges(facts: Facts, span: HolidaySpan, moment: Moment): 
       return `${weekDates(monday, moment.today)}: your target ${change}.`;
     })
     .join('\n');
-}
-
-export function removalEffect({ streak, streakIfDeleted }: RouteResponse<'previewHolidayRemoval'>): string {
-  return streakIfDeleted === streak
-    ? `If you delete it, your streak stays at ${counted(streak, 'week')}.`
-    : `If you delete it, your streak goes from ${streak} to ${counted(streakIfDeleted, 'week')}.`;
 }

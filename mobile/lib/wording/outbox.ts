@@ -1,6 +1,19 @@
-import { MINUTE_MS, formatDate, formatSpan } from '@fitness/core';
+import {
+  type Basis,
+  DAY_MS,
+  type DateString,
+  MINUTE_MS,
+  WEEK_CLOSES_AT,
+  type ZoneOffsets,
+  addDays,
+  formatDate,
+  formatSpan,
+  instantAt,
+  wallClockAt,
+} from '@fitness/core';
+import { cityOf } from '@/lib/zones';
 import { type QueuedWrite, isUnsent } from '@/stores/outbox';
-import { type WriteKind, sendDeadlineMs } from '@/stores/write-requests';
+import { type Change, type WriteKind, sendDeadlineMs } from '@/stores/write-requests';
 import { formatDuration } from './measures';
 
 const TITLES: Record<WriteKind, string> = {
@@ -43,6 +56,12 @@ export function subjectOf(write: QueuedWrite): string | undefined {
       const { placeName, date, localTime } = write.request.expected;
       return `${placeName} · ${formatDate(date)}, ${localTime}`;
     }
+    case 'updateMe':
+      return write.request.body.timezone && `Time zone: ${cityOf(write.request.body.timezone)}`;
+    case 'saveRoutine':
+      return write.request.body.paused ? 'Pause' : undefined;
+    case 'requestSkip':
+      return formatDate(write.request.body.date);
     case 'bookHoliday':
       return formatSpan(write.request.body);
     case 'endHoliday':
@@ -61,10 +80,44 @@ export function subjectOf(write: QueuedWrite): string | undefined {
   }
 }
 
-/** "5 h 12 min left", for a check-in that is still to be sent. */
-export function timeLeftOf(write: QueuedWrite, nowMs: number): string | undefined {
-  if (write.kind !== 'createCheckIn' || !isUnsent(write)) return undefined;
-  const leftMs = sendDeadlineMs(write.request) - nowMs;
+/** For a change of routine or a holiday that has not been sent. */
+export function arrivalNote(madeOn: DateString): string {
+  const [day, nextDay] = [madeOn, addDays(madeOn, 1)].map((date) => formatDate(date, 'EEEE'));
+  return `To count from ${day}, it must reach the server by ${WEEK_CLOSES_AT} on ${nextDay}.`;
+}
+
+/** When a write must arrive to do what the app has shown. */
+export function deadlineOf(change: Change, offsets: ZoneOffsets): { atMs: number; note: string } | undefined {
+  const toCountFrom = (date: DateString) => ({
+    atMs: instantAt(offsets, addDays(date, 1), WEEK_CLOSES_AT),
+    note: arrivalNote(date),
+  });
+  const beforeEndOf = (date: DateString) => ({
+    atMs: instantAt(offsets, addDays(date, 1), '00:00'),
+    note: `It must reach the server by the end of ${formatDate(date)}.`,
+  });
+  switch (change.kind) {
+    case 'createCheckIn': {
+      const atMs = sendDeadlineMs(change.request);
+      return { atMs, note: `To count, it must reach the server by ${wallClockAt(offsets, atMs).time}.` };
+    }
+    case 'saveRoutine':
+      return change.request.body.madeOn ? toCountFrom(change.request.body.madeOn) : undefined;
+    case 'bookHoliday': {
+      const { start, madeOn } = change.request.body;
+      return start === madeOn ? toCountFrom(start) : beforeEndOf(start);
+    }
+    case 'requestSkip':
+      return beforeEndOf(change.request.body.date);
+    default:
+      return undefined;
+  }
+}
+
+/** "5 h 12 min left", for a write that is still to be sent and has under two days to go. */
+export function timeLeftOf(write: QueuedWrite, { offsets, moment }: Basis): string | undefined {
+  const leftMs = (deadlineOf(write, offsets)?.atMs ?? Infinity) - moment.nowMs;
+  if (!isUnsent(write) || leftMs > 2 * DAY_MS) return undefined;
   if (leftMs <= 0) return 'Time ran out';
   return leftMs < MINUTE_MS ? 'Under 1 min left' : `${formatDuration(leftMs)} left`;
 }

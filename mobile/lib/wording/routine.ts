@@ -1,4 +1,4 @@
-import { type Standing, counted } from '@fitness/core';
+import { type Standing, counted, sessionsToHold } from '@fitness/core';
 import { sessionsMissing } from './weeks';
 
 /** Monday first. `day` is the routine's number for it. */
@@ -12,6 +12,8 @@ export function listDays(trainingDays: number[]): string {
   return picked.length === WEEKDAYS.length ? 'Every day' : picked.map(({ short }) => short).join(', ');
 }
 
+export const HARMLESS_ON_MONDAY = 'Wait until Monday, and this week stays as it is.';
+
 export function previewedWeekNote({ week, paused, risk, streak }: Standing): string {
   const sessions = sessionsMissing(week);
   const cost = streak.current > 0 ? ' Your streak would end with it.' : '';
@@ -20,5 +22,7 @@ export function previewedWeekNote({ week, paused, risk, streak }: Standing): str
   if (paused)
     return `It is too late for a pause to cover this week: it needs ${sessions}, and only ${counted(week.pausedDays, 'day')} would be paused.${cost}`;
   if (risk === 'out-of-reach') return `This week needs ${sessions}, and too few days are left.${cost}`;
+  if (week.pausedDays > 0)
+    return `With your paused days, it takes ${counted(sessionsToHold(week), 'session')} to cover this week.`;
   return `This week needs ${sessions}.`;
 }

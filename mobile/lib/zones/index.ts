@@ -1,4 +1,5 @@
 import { type RouteResponse, type ZoneOffsets, wallClockAt, wallClockWithOffset } from '@fitness/core';
+import type { Change } from '@/stores/write-requests';
 import { ZONE_ALIASES } from './aliases';
 
 export type Zone = RouteResponse<'listTimezones'>['timezones'][number];
@@ -9,6 +10,14 @@ const TYPED_OFFSET = /^(?:utc|gmt)?\s*([+-])\s*(\d\d?)(?::?(\d\d))?$/i;
 /** "New York" for America/New_York. */
 export function cityOf(zoneName: string): string {
   return zoneName.slice(zoneName.lastIndexOf('/') + 1).replaceAll('_', ' ');
+}
+
+export function phoneZoneNamed(name: string): Zone {
+  return { name, offsetMinutes: -new Date().getTimezoneOffset() };
+}
+
+export function zoneChange({ name, offsetMinutes }: Zone): Change<'updateMe'> {
+  return { kind: 'updateMe', request: { body: { timezone: name }, offsetMinutes } };
 }
 
 function wordsOf(text: string): string[] {

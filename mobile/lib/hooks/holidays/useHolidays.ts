@@ -2,13 +2,18 @@ import type { Holiday } from '@fitness/core';
 import { type Loadable, withData } from '@/lib/hooks/api/loadable';
 import { type ApiQuery, useApiQuery } from '@/lib/hooks/api/useApiQuery';
 import { usePendingWrites } from '@/lib/hooks/outbox/usePendingWrites';
+import { useTraining } from '@/lib/hooks/training/useTraining';
 import { holidaysAfter } from '@/lib/training/holidays';
 
 /** Earliest first, with the outbox applied. */
 export function useHolidays(): Loadable<Holiday[]> {
   const query = useApiQuery('listHolidays', {});
   const pending = usePendingWrites();
-  const holidays = query.data && [...pending.reduce(holidaysAfter<Holiday>, query.data.holidays)];
+  const training = useTraining().data;
+  const holidays =
+    query.data &&
+    training &&
+    pending.reduce((soFar, write) => holidaysAfter(soFar, write, training), [...query.data.holidays]);
   return withData(
     query,
     holidays?.sort((first, second) => first.start.localeCompare(second.start)),

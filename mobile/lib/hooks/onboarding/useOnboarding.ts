@@ -7,6 +7,7 @@ import { useOfflineWrite } from '@/lib/hooks/api/useOfflineWrite';
 import { type Draft, useDraft } from '@/lib/hooks/forms/useDraft';
 import { type PlaceDraft, usePlaceDraft } from '@/lib/hooks/places/usePlaceDraft';
 import { usePhoneZone } from '@/lib/hooks/zones/usePhoneZone';
+import { useZoneNamed } from '@/lib/hooks/zones/useZoneNamed';
 import { type Schedule, scheduleSchema, typedRoutine } from '@/lib/routine/schemas';
 import { type Position, forgetProgress, keepProgress, readProgress } from './progress';
 
@@ -62,6 +63,7 @@ export function useOnboarding(me: Me): Onboarding {
     [position, name.values, schedule.values, reminder.values, place.values, timezone, targetFollowsDays],
   );
 
+  const offsetMinutes = useZoneNamed(timezone)?.offsetMinutes;
   const saveMe = useOfflineWrite('updateMe').mutateAsync;
   const savePlace = useOfflineWrite('createPlace').mutateAsync;
   const saveRoutine = useOfflineWrite('saveRoutine').mutateAsync;
@@ -70,7 +72,7 @@ export function useOnboarding(me: Me): Onboarding {
     onSuccess: forgetProgress,
     async mutationFn({ skipped }: { skipped: string[] }) {
       if (!name.parsed || !schedule.parsed || !reminder.parsed) throw new Error('A step was left unchecked');
-      await saveMe({ body: { ...name.parsed, timezone } });
+      await saveMe({ body: { ...name.parsed, timezone }, offsetMinutes });
       if (place.parsed && !skipped.includes('place')) await savePlace({ body: place.parsed });
       // Last: it ends onboarding, and its first day is read in the zone saved above.
       await saveRoutine({ body: { ...schedule.parsed, ...reminder.parsed } });

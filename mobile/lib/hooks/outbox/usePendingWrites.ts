@@ -1,8 +1,10 @@
 import { useMemo } from 'react';
-import { type QueuedWrite, useOutbox } from '@/stores/outbox';
+import { useNow } from '@/lib/hooks/time/useNow';
+import { type QueuedWrite, pendingAt, useOutbox } from '@/stores/outbox';
 
-/** The writes that cached answers may not show yet, oldest first. Hooks lay them over those answers. */
+/** Oldest first. Hooks lay them over cached answers. */
 export function usePendingWrites(): QueuedWrite[] {
   const writes = useOutbox((state) => state.writes);
-  return useMemo(() => writes.filter(({ status }) => status !== 'refused'), [writes]);
+  const nowMs = useNow();
+  return useMemo(() => pendingAt(writes, nowMs), [writes, nowMs]);
 }

@@ -1,8 +1,8 @@
 import { type OfflineWrite, useOfflineWrite } from '@/lib/hooks/api/useOfflineWrite';
-import { cityOf } from '@/lib/zones';
+import { zoneSaved } from '@/lib/wording/zones';
 
 export function useSaveZone(): OfflineWrite<'updateMe'> {
   return useOfflineWrite('updateMe', {
-    confirmation: ({ body: { timezone = '' } }) => `Time zone set to ${cityOf(timezone)}`,
+    confirmation: ({ body: { timezone = '' } }) => zoneSaved(timezone),
   });
 }

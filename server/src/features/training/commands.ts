@@ -61,10 +61,5 @@ export async function changeZone(tx: Tx, userId: string, typedZone: string): Pro
   if (!routine) return;
 
   const moment = momentIn(timezone, openFrom, tx.nowMs);
-  const isTodayOpen = moment.today >= moment.openFrom;
-  await storeRoutine(
-    tx,
-    { ...user, timezone, moment },
-    isTodayOpen ? startedBy(routine, moment.today) : routine,
-  );
+  await storeRoutine(tx, { ...user, timezone, moment }, startedBy(routine, moment));
 }

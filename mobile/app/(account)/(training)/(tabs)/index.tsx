@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
 import type { ReactElement } from 'react';
+import { LostCheckInNotice } from '@/components/home/LostCheckInNotice';
 import { RiskBanners } from '@/components/home/RiskBanners';
 import { StreakCard } from '@/components/home/StreakCard';
 import { ThisWeekCard } from '@/components/home/ThisWeekCard';
@@ -26,8 +27,9 @@ export default function HomeTab(): ReactElement {
             onPress={() => router.push('/check-in')}
             className="min-h-14"
           />
+          <LostCheckInNotice training={training} />
           <ThisWeekCard training={training} />
-          <ZoneOffer />
+          <ZoneOffer training={training} />
           <SkipsToDecide />
           <RiskBanners training={training} />
           <StoryStrip />

@@ -1,7 +1,7 @@
-import { firstChangeableDate } from '@fitness/core';
 import type { ReactElement } from 'react';
 import { BookHolidayButton } from '@/components/holidays/BookHolidayButton';
 import { HolidayList } from '@/components/holidays/HolidayList';
+import { OutboxEntries } from '@/components/outbox/OutboxEntries';
 import { Loaded } from '@/components/ui/loaded';
 import { Screen } from '@/components/ui/screen';
 import { useHolidays } from '@/lib/hooks/holidays/useHolidays';
@@ -14,11 +14,10 @@ export default function HolidaysScreen(): ReactElement {
   const pullToRefresh = usePullToRefresh();
   return (
     <Screen title="Holidays" {...pullToRefresh} footer={<BookHolidayButton />}>
+      <OutboxEntries kinds={['bookHoliday', 'endHoliday', 'deleteHoliday']} />
       <Loaded query={training}>
-        {({ moment }) => (
-          <Loaded query={query}>
-            {(holidays) => <HolidayList holidays={holidays} today={firstChangeableDate(moment)} />}
-          </Loaded>
+        {(loaded) => (
+          <Loaded query={query}>{(holidays) => <HolidayList holidays={holidays} training={loaded} />}</Loaded>
         )}
       </Loaded>
     </Screen>

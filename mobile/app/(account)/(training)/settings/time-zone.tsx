@@ -1,16 +1,19 @@
 import { type ReactElement, useEffect } from 'react';
+import { StreakGuard } from '@/components/streak/StreakGuard';
 import { Loaded } from '@/components/ui/loaded';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { ZoneList } from '@/components/zones/ZoneList';
 import { errorTextOf } from '@/lib/api/errors';
-import { useMe } from '@/lib/hooks/account/useMe';
+import { useTraining } from '@/lib/hooks/training/useTraining';
 import { useSaveZone } from '@/lib/hooks/zones/writes';
 import { goBack } from '@/lib/navigation/go-back';
+import { SWITCHING_ZONE } from '@/lib/wording/zones';
+import { zoneChange } from '@/lib/zones';
 
 export default function TimeZoneScreen(): ReactElement {
-  const me = useMe();
+  const query = useTraining();
   const { mutate: save, isSuccess, error } = useSaveZone();
   useEffect(() => {
     if (isSuccess) goBack();
@@ -22,9 +25,19 @@ export default function TimeZoneScreen(): ReactElement {
         Your days and weeks follow this zone. A change applies at once, and past check-ins keep their dates.
       </Text>
       {error && <Notice tone="error" message={errorTextOf(error)} className="mx-4 mt-4" />}
-      <Loaded query={me}>
-        {({ timezone: current }) => (
-          <ZoneList current={current} onPick={(timezone) => save({ body: { timezone } })} />
+      <Loaded query={query}>
+        {(training) => (
+          <StreakGuard training={training}>
+            {(attempt) => (
+              <ZoneList
+                current={training.timezone}
+                onPick={(zone) => {
+                  const change = zoneChange(zone);
+                  attempt({ ...SWITCHING_ZONE, change, apply: () => save(change.request) });
+                }}
+              />
+            )}
+          </StreakGuard>
         )}
       </Loaded>
     </Screen>

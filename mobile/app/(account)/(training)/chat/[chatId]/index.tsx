@@ -1,5 +1,6 @@
 import { type ReactElement, use, useState } from 'react';
 import { View } from 'react-native';
+import { ChatOutbox } from '@/components/chat/ChatOutbox';
 import { Composer } from '@/components/chat/Composer';
 import { MessageList } from '@/components/chat/MessageList';
 import { Loaded } from '@/components/ui/loaded';
@@ -31,6 +32,7 @@ export default function ChatScreen(): ReactElement {
           )}
         </Loaded>
       </View>
+      <ChatOutbox chatId={chatId} />
       <View className="gap-2 border-t border-border p-4">
         {isPartnerDeleted ? (
           <Notice message="Your partner deleted their account, so this chat is read-only." />

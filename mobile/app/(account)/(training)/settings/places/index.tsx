@@ -4,6 +4,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { OutboxEntries } from '@/components/outbox/OutboxEntries';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ListRow } from '@/components/ui/list-row';
@@ -24,6 +25,7 @@ export default function PlacesScreen(): ReactElement {
 
   return (
     <Screen title="Places" footer={footer}>
+      <OutboxEntries kinds={['createPlace', 'updatePlace', 'deletePlace']} />
       <Loaded query={query}>
         {(places) =>
           places.length === 0 ? (

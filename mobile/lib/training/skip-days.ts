@@ -8,7 +8,6 @@ import {
   skipObstacleOf,
   skipsLeft,
 } from '@fitness/core';
-import { usePendingWrites } from '@/lib/hooks/outbox/usePendingWrites';
 import type { Training } from '@/lib/training';
 
 export interface SkipDay {
@@ -20,14 +19,11 @@ export interface SkipDay {
   skipsLeft: number;
 }
 
-/** Today and the week ahead. A request that is still in the outbox holds its day. */
-export function useSkipDays({ ledger: { facts }, moment, today }: Training): SkipDay[] {
-  const queuedDates = usePendingWrites().flatMap((write) =>
-    write.kind === 'requestSkip' ? [write.request.body.date] : [],
-  );
+/** Today and the week ahead. */
+export function skipDaysOf({ ledger: { facts }, moment, today }: Training): SkipDay[] {
   return datesBetween(today, addDays(today, SKIP_DAYS_AHEAD)).map((date) => ({
     date,
-    obstacle: skipObstacleOf(facts, date, moment) ?? (queuedDates.includes(date) ? 'pending' : null),
+    obstacle: skipObstacleOf(facts, date, moment),
     isRestDay: dayStateOf(facts, date, moment) === 'rest',
     isToday: date === today,
     skipsLeft: skipsLeft(facts, date),

@@ -1,0 +1,58 @@
+import { costOfChange } from '@fitness/core';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { ConfirmDialog } from '@/components/ui/confirm-dialog';
+import { type Training, trainingAfter } from '@/lib/training';
+import { describeCost } from '@/lib/wording/change-cost';
+import type { Change } from '@/stores/write-requests';
+
+interface Attempt {
+  change: Change;
+  /** "Resume" gives "Resume now?" and "Resume anyway". */
+  verb: string;
+  /** A sentence on when the same change would cost nothing. */
+  whenHarmless: string;
+  /** For a cost that the phone cannot work out, since only the server has the settled weeks. */
+  warning?: string;
+  apply(): void;
+}
+
+export type MakeAttempt = (attempt: Attempt) => void;
+
+interface StreakGuardProps {
+  training: Training;
+  /** Draws the controls that change the plan. */
+  children: (attempt: MakeAttempt) => ReactNode;
+}
+
+/** Every change of plan goes through this. A harmless one applies at once, and any other says its cost and asks. */
+export function StreakGuard({ training, children }: StreakGuardProps): ReactElement {
+  const [held, setHeld] = useState<Attempt | null>(null);
+
+  function attempt(wanted: Attempt): void {
+    const cost = costOfChange(training, trainingAfter(training, wanted.change));
+    const warning = wanted.warning ?? (cost && describeCost(cost));
+    if (warning) setHeld({ ...wanted, warning });
+    else wanted.apply();
+  }
+
+  return (
+    <>
+      {children(attempt)}
+      {held && (
+        <ConfirmDialog
+          open
+          discouraged
+          title={`${held.verb} now?`}
+          message={`${held.warning}\n\n${held.whenHarmless}`}
+          confirmLabel={`${held.verb} anyway`}
+          cancelLabel="Not now"
+          onConfirm={() => {
+            setHeld(null);
+            held.apply();
+          }}
+          onClose={() => setHeld(null)}
+        />
+      )}
+    </>
+  );
+}

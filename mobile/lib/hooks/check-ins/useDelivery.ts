@@ -1,0 +1,23 @@
+import type { CheckIn } from '@fitness/core';
+import { type QueuedWrite, useOutbox } from '@/stores/outbox';
+
+interface Delivery {
+  /** With the server's verdict and date, once it has given them. */
+  checkIn: CheckIn;
+  /** Its write, until the server has accepted it. */
+  unconfirmed: QueuedWrite | undefined;
+}
+
+/** What has become of a submitted check-in. One that has left the outbox ended as expected. */
+export function useDelivery(submitted: CheckIn): Delivery {
+  const write = useOutbox(({ writes }) =>
+    writes.find(
+      (each): each is QueuedWrite<'createCheckIn'> =>
+        each.kind === 'createCheckIn' && each.request.body.id === submitted.id,
+    ),
+  );
+  return {
+    checkIn: write?.request.expected ?? submitted,
+    unconfirmed: write?.status === 'sent' ? undefined : write,
+  };
+}

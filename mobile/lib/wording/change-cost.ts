@@ -1,0 +1,13 @@
+import { type ChangeCost, counted, describeOwnRisk } from '@fitness/core';
+
+export function describeCost(cost: ChangeCost): string {
+  if (cost.kind === 'lowers-streak')
+    return `Your streak would go from ${cost.from} to ${counted(cost.to, 'week')}.`;
+  const { kind, standing } = cost;
+  if (kind === 'loses-week') {
+    const streak = standing.streak.current > 0 ? ', and your streak would end with it' : '';
+    return `This week would be out of reach${streak}.`;
+  }
+  const effect = kind === 'shortens-week' ? 'end sooner' : 'be at risk';
+  return `This week would ${effect}. ${describeOwnRisk('last-chance', standing).body}`;
+}
