@@ -41,7 +41,10 @@ test('partners share a check-in, talk, settle a skip and part', async ({ openPho
   await test.step('a skip request is made from the chat and decided on its card', async () => {
     await tap(hers, 'Ask for a skip');
     await hers.getByRole('radio', { name: /^Friday/ }).click();
+    await goOffline(hers);
     await tap(hers, 'Send request');
+    await expect(hers.getByText('A skip for Sam Reyes to decide').filter({ visible: true })).toBeVisible();
+    await goOnline(hers);
     await button(his, 'Approve').dblclick();
     await expect(messagesOn(hers).filter({ hasText: 'Sam Reyes approved it' })).toHaveCount(1);
     await expect(messagesOn(his).filter({ hasText: /Approved/ })).toHaveCount(1);

@@ -2,7 +2,7 @@ import { HOUR_MS, SECOND_MS } from '@fitness/core';
 import { expect, test } from './support';
 import { checkInByPhone, checkInsOf, leaveResult, takePhoto } from './support/check-in';
 import { goOffline, goOnline, queuedWriteCount, untilStored } from './support/device';
-import { button, loadedWidth, streakButton, tab, tap, weekScore } from './support/screen';
+import { button, dismissToasts, loadedWidth, streakButton, tab, tap, weekScore } from './support/screen';
 import { signUpWithRoutine } from './support/training';
 
 test('the installed app works without a connection or a server', async ({ server, openPhone }) => {
@@ -111,7 +111,12 @@ test('a server that is slow or refuses is never mistaken for success', async ({ 
     await leaveResult(phone);
     await expect(button(phone, /Check-in waiting to send, \d h/)).toBeVisible();
 
+    await expect(weekScore(phone)).toHaveText('1/3');
+
     server.clock.advance(6.1 * HOUR_MS);
+    await phone.clock.fastForward(6.1 * HOUR_MS);
+    await expect(weekScore(phone)).toHaveText('0/3');
+    await expect(phone.getByText('Check in again to count today.')).toBeVisible();
     await goOnline(phone);
     await expect(refusal).toBeVisible();
     await phone.reload();
@@ -122,13 +127,31 @@ test('a server that is slow or refuses is never mistaken for success', async ({ 
     expect(await checkInsOf(person)).toEqual([]);
   });
 
-  await test.step('the bar waits before it shows a check-in that is being sent', async () => {
+  await test.step("the result gives the server's verdict when the place was moved meanwhile", async () => {
+    await takePhoto(phone);
+    await expect(phone.getByText('Will count for')).toBeVisible();
+    const [{ id, ...place }] = (await person.call('listPlaces')).places;
+    await phone.route('**/api/v1/checkins', async (route) => {
+      await person.call('updatePlace', { params: { id }, body: { ...place, lat: 0 } });
+      await route.continue();
+    });
+    await tap(phone, 'Submit');
+    await expect(phone.getByRole('heading', { name: 'Saved, not counted' })).toBeVisible();
+    await expect(phone.getByTestId('result-progress')).toContainText('0/3');
+    await leaveResult(phone);
+    await dismissToasts(phone);
+    await tap(phone, /Check-in ended differently/, /^Dismiss/);
+  });
+
+  await test.step('a photo that hangs shows as sending, with its deadline, and then in the bar', async () => {
     await phone.route('**/api/v1/checkins/photo', () => undefined);
     await takePhoto(phone);
     await expect(button(phone, 'Submit')).toBeEnabled();
     const submittedAtMs = Date.now();
     await tap(phone, 'Submit');
+    await expect(phone.getByText(/it must reach the server by 22:\d\d/)).toBeVisible();
     await phone.getByText('Check-in waiting to send').waitFor({ state: 'attached' });
+    await expect(phone.getByRole('heading', { name: 'Sending…' })).toBeVisible();
     expect(Date.now() - submittedAtMs).toBeGreaterThan(2 * SECOND_MS);
   });
 

@@ -73,14 +73,14 @@ test('holidays are booked, seen by others, cut short and deleted', async ({ serv
     await bringToFront(phone);
     await tab(phone, 'Calendar').click();
     await dismissToasts(phone);
-    await tap(phone, /^Holidays/, /^Mon 18 Jan to Wed 3 Feb/);
-    await expect(phone.getByText('your streak goes from 4 to 0 weeks')).toBeVisible();
-    await tap(phone, 'End it today');
+    await tap(phone, /^Holidays/, /^Mon 18 Jan to Wed 3 Feb/, 'Delete holiday');
+    await expect(phone.getByText('Your streak would go from 4 to 0 weeks')).toBeVisible();
+    await tap(phone, 'Not now', 'End it today');
     await expect(phone.getByRole('dialog')).toBeHidden();
     await expect.poll(booked).toContain('2027-01-18 2027-01-27');
 
     await dismissToasts(phone);
-    await tap(phone, /^Mon 18 Jan to Wed 27 Jan/, 'Delete holiday');
+    await tap(phone, /^Mon 18 Jan to Wed 27 Jan/, 'Delete holiday', 'Delete it anyway');
     await expect.poll(async () => (await maya.call('getHome')).streak.current).toBe(0);
   });
 

@@ -108,7 +108,7 @@ test('a skip is declined, asked again and put to another partner', async ({ serv
     await hers.getByRole('radio', { name: /^Friday 8 January/ }).click();
     await goOffline(hers);
     await tap(hers, 'Send request');
-    const queued = hers.getByText('For Ben Adler to decide');
+    const queued = hers.getByText('A skip for Ben Adler to decide');
     await expect(queued).toBeVisible();
     const toast = await hers.getByRole('status').getByRole('button').boundingBox();
     const bell = await inboxButton(hers).boundingBox();

@@ -35,6 +35,7 @@ export * from './time/durations';
 export * from './time/ranges';
 export * from './time/wall-clock';
 export * from './training/calendar';
+export * from './training/change-cost';
 export * from './training/days';
 export * from './training/facts';
 export * from './training/ledger';

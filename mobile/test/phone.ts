@@ -109,10 +109,16 @@ export class Phone {
   async checkIn(capturedAtMs = this.app.serverNowMs()) {
     const id = randomUUID();
     const capturedAt = new Date(capturedAtMs).toISOString();
-    const expected = { id, capturedAt, date: capturedAt.slice(0, 10), verdict: 'counted' } as CheckIn;
+    const [date, localTime] = capturedAt.slice(0, 16).split('T');
+    const { skewMs } = this.app.useClock.getState();
+    const expected = { id, capturedAt, date, localTime, verdict: 'counted' } as CheckIn;
     this.device.files.set('file:///cache/shot.jpg', PHOTO);
     await this.app.keepPhoto(id, 'file:///cache/shot.jpg');
-    await this.app.enqueue('createCheckIn', { body: { id, ...GYM, accuracyM: 10, capturedAt }, expected });
+    await this.app.enqueue('createCheckIn', {
+      body: { id, ...GYM, accuracyM: 10, capturedAt },
+      expected,
+      skewMs,
+    });
     return id;
   }
 

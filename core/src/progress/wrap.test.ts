@@ -44,6 +44,7 @@ test.each([
   ['d.d.hhh', {}, /first session back/, /in a row/],
   ['hhh.d..', {}, /in a row/, /diary/],
   ['.....d.', { startedOn: '2027-01-16' }, /warm-up week/, /One full week/],
+  ['....d..', { startedOn: '2027-01-13' }, /warm-up week/, /One full week/],
   ['.......', { pauses: PAUSE, stillPaused: true }, /resume/, /in a row/],
   ['.......', { pauses: PAUSE }, /first week back/, /in a row/],
 ])('the tips for %s with %j fit that week', (days, changes, ...tips) => {

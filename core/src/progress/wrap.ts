@@ -69,7 +69,8 @@ const TIP_RULES: ((review: WeekInReview) => string | false | undefined)[] = [
     week.shortfall > 1 &&
     `A target of ${week.sessionsPerWeek} may be too many for now. A lower one that you hit builds a streak.`,
   ({ week }) => {
-    const missed = week.sessions > 0 && firstMissedDay(week);
+    // The day of signing up may have been all but over.
+    const missed = !week.warmUp && week.sessions > 0 && firstMissedDay(week);
     return (
       missed &&
       `You missed ${formatDate(missed, 'EEEE')}. If that day is often hard, swap it for another in your routine.`

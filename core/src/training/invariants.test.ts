@@ -4,7 +4,9 @@ import { judgeCheckIn, withSession } from '../check-ins/verdict';
 import { FIRST_MONDAY, diary, noonOn, saving, sessionOn, standingOn } from '../testing/scenarios';
 import { addDays, addWeeks, mondayOf } from '../time/dates';
 import { HOUR_MS } from '../time/durations';
+import { costOfChange } from './change-cost';
 import { settle } from './ledger';
+import { latestRoutine } from './routine';
 import { standingOf } from './standing';
 import { weekOf } from './weeks';
 
@@ -35,6 +37,22 @@ test('a check-in never lowers a streak', () => {
       const after = standingOn(today, withSession(facts, sessionOn(addDays(today, -daysAgo)))).streak;
       expect(after.current).toBeGreaterThanOrEqual(before.current);
       expect(after.best).toBeGreaterThanOrEqual(before.best);
+    }),
+  );
+});
+
+test('a pause or a new holiday never costs anything', () => {
+  fc.assert(
+    fc.property(anyStory, fc.nat(9), ({ today, facts }, days) => {
+      const basisOf = (known) => ({
+        ledger: { settled: null, facts: known },
+        moment: noonOn(today),
+        offsets: [],
+      });
+      const paused = saving(facts, today, { ...latestRoutine(facts.routine), paused: true });
+      const away = { ...facts, holidays: [...facts.holidays, { start: today, end: addDays(today, days) }] };
+      expect(costOfChange(basisOf(facts), basisOf(paused))).toBeNull();
+      expect(costOfChange(basisOf(facts), basisOf(away))).toBeNull();
     }),
   );
 });

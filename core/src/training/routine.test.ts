@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { diary, saving, standingOn } from '../testing/scenarios';
+import { diary, noonOn, saving, standingOn } from '../testing/scenarios';
 import { addWeeks } from '../time/dates';
 import { NO_FACTS } from './facts';
 import { latestRoutine, startedBy } from './routine';
@@ -48,5 +48,7 @@ test('a pause lifted on the day that it began leaves no trace', () => {
 
 test.each([false, true])('a routine (paused: %s) carried west over midnight starts today', (paused) => {
   const { routine } = saving(NO_FACTS, '2027-01-07', { paused });
-  expect(startedBy(routine, '2027-01-06')).toEqual(saving(NO_FACTS, '2027-01-06', { paused }).routine);
+  expect(startedBy(routine, noonOn('2027-01-06'))).toEqual(
+    saving(NO_FACTS, '2027-01-06', { paused }).routine,
+  );
 });

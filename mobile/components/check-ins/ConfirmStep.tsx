@@ -3,12 +3,12 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Timer from 'lucide-react-native/icons/timer';
 import { type ReactElement, useEffect, useState } from 'react';
 import { View } from 'react-native';
+import { PausedWeekNotice } from '@/components/routine/PausedWeekNotice';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
-import { announceCheckIn } from '@/lib/check-ins/announce';
 import type { Shot } from '@/lib/check-ins/shot';
 import { useReview } from '@/lib/hooks/check-ins/useReview';
 import type { Training } from '@/lib/training';
@@ -42,7 +42,6 @@ export function ConfirmStep({ shot, places, training, onRetake, onQueued }: Conf
   async function submit(): Promise<void> {
     if (!draft || !(await submission.submit(draft))) return;
     onQueued(draft.expected);
-    announceCheckIn(draft.expected);
   }
 
   const busy = submission.submitting !== null;
@@ -89,6 +88,7 @@ export function ConfirmStep({ shot, places, training, onRetake, onQueued }: Conf
             checkIn={draft.expected}
             onSavePlace={namingPlace || busy ? undefined : () => setNamingPlace(true)}
           />
+          <PausedWeekNotice training={training} />
           <CheckInAudience />
           <Text variant="heading">Place</Text>
           <PlaceChoices

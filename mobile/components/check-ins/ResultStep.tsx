@@ -15,7 +15,6 @@ import { StatTile } from '@/components/ui/stat-tile';
 import { Text } from '@/components/ui/text';
 import { announceCheckIn } from '@/lib/check-ins/announce';
 import { useDelivery } from '@/lib/hooks/check-ins/useDelivery';
-import { useHasElapsed } from '@/lib/hooks/time/useHasElapsed';
 import { goBack } from '@/lib/navigation/go-back';
 import { usePalette } from '@/lib/theme';
 import type { Training } from '@/lib/training';
@@ -25,13 +24,6 @@ import { isUnsent } from '@/stores/outbox';
 import { Celebration } from './Celebration';
 import { DeliveryNotice } from './DeliveryNotice';
 import { GroupRanks } from './GroupRanks';
-
-const DOUBLE_TAP_MS = 400;
-
-/** It appears where Submit was, so the second half of a double tap must not close the result. */
-function DoneButton(): ReactElement {
-  return <Button label="Done" disabled={!useHasElapsed(DOUBLE_TAP_MS)} onPress={goBack} />;
-}
 
 /** Shows at once, and celebrates only when the server has said that the check-in counts. */
 export function ResultStep({
@@ -65,7 +57,7 @@ export function ResultStep({
 
   return (
     <View className="flex-1 overflow-hidden">
-      <Screen className="justify-center" footer={<DoneButton />}>
+      <Screen className="justify-center" footer={<Button label="Done" onPress={goBack} />}>
         <View className="items-center gap-2 pb-4">
           <Icon
             as={didCount ? Trophy : plainIcon}

@@ -47,7 +47,7 @@ export function Wizard({ me }: { me: Me }): ReactElement {
   if (choosingZone) {
     return (
       <Screen title="Time zone" onBack={back} scroll={false}>
-        <ZoneList current={answers.timezone} onPick={pickZone} />
+        <ZoneList current={answers.timezone} onPick={({ name }) => pickZone(name)} />
       </Screen>
     );
   }

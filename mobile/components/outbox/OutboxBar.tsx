@@ -8,23 +8,23 @@ import { SingleTap } from '@/components/ui/single-tap';
 import { Text } from '@/components/ui/text';
 import { askForAlerts } from '@/lib/alerts/schedule';
 import { useNoticeableWrites } from '@/lib/hooks/outbox/useNoticeableWrites';
-import { useNow } from '@/lib/hooks/time/useNow';
+import { useTraining } from '@/lib/hooks/training/useTraining';
 import { cn } from '@/lib/utils';
 import { headlineOf, timeLeftOf } from '@/lib/wording/outbox';
-import { type QueuedWrite, needsAttention } from '@/stores/outbox';
+import { type QueuedWrite, isUnsent, needsAttention } from '@/stores/outbox';
 import { OutboxSheet } from './OutboxSheet';
 
 function Bar({ first, writes }: { first: QueuedWrite; writes: QueuedWrite[] }): ReactElement {
   const [open, setOpen] = useState(false);
-  const nowMs = useNow();
+  const training = useTraining().data;
   const isError = needsAttention(first);
   const headline = headlineOf(first) + (writes.length > 1 ? `, and ${writes.length - 1} more` : '');
-  const timeLeft = writes.map((write) => timeLeftOf(write, nowMs)).find(Boolean);
+  const timeLeft = training && writes.map((write) => timeLeftOf(write, training)).find(Boolean);
 
-  const hasDeadline = timeLeft !== undefined;
+  const hasWaitingCheckIn = writes.some((write) => write.kind === 'createCheckIn' && isUnsent(write));
   useEffect(() => {
-    if (hasDeadline) void askForAlerts();
-  }, [hasDeadline]);
+    if (hasWaitingCheckIn) void askForAlerts();
+  }, [hasWaitingCheckIn]);
 
   return (
     <View aria-live="polite" className="bg-background px-2.5 py-2">
@@ -48,13 +48,17 @@ function Bar({ first, writes }: { first: QueuedWrite; writes: QueuedWrite[] }): 
         ) : null}
         <Icon as={ChevronUp} tone="onPrimary" size={16} />
       </SingleTap>
-      <OutboxSheet open={open} onClose={() => setOpen(false)} writes={writes} nowMs={nowMs} />
+      <OutboxSheet open={open} onClose={() => setOpen(false)} writes={writes} />
     </View>
   );
 }
 
-/** Goes just above the tab bar. It takes its own room, so it covers nothing. */
-export function OutboxBar(): ReactElement | null {
-  const writes = useNoticeableWrites();
+/** Goes just above the tab bar or a composer. It takes its own room, so it covers nothing. */
+export function OutboxBar({
+  only = () => true,
+}: {
+  only?: (write: QueuedWrite) => boolean;
+}): ReactElement | null {
+  const writes = useNoticeableWrites().filter(only);
   return writes[0] ? <Bar first={writes[0]} writes={writes} /> : null;
 }

@@ -24,7 +24,7 @@ export function WrapCard({ wrap, today }: { wrap: Wrap; today: DateString }): Re
         <ListRow
           icon={Dumbbell}
           title={`Sessions: ${weekScore(week)}`}
-          subtitle={scoreNote(week) ?? weekReason(week)}
+          subtitle={scoreNote(week) ?? weekReason(week, wrap.streakBefore > 0)}
         />
         <ListRow
           icon={Flame}

@@ -66,7 +66,7 @@ export function QueuedSkipRow({ date, partnerId }: { date: DateString; partnerId
       date={date}
       avatar={<Avatar name={partner?.displayName ?? '?'} url={partner?.avatarUrl} />}
       badge={<Badge label="Waiting to send" icon={CloudUpload} />}
-      caption={`For ${partner?.displayName ?? 'your partner'} to decide`}
+      caption={`A skip for ${partner?.displayName ?? 'your partner'} to decide`}
     />
   );
 }

@@ -4,7 +4,7 @@ import { cacheKeys, queryClient } from '@/lib/query/client';
 import { trainingAt } from '@/lib/training';
 import { serverNowMs } from '@/stores/clock';
 import { useLogin } from '@/stores/login';
-import { useOutbox } from '@/stores/outbox';
+import { pendingAt, useOutbox } from '@/stores/outbox';
 import { dueTimesOf, setAlerts } from './schedule';
 import { mutedTopicsWith } from './topics';
 
@@ -21,7 +21,7 @@ function cached<Name extends (typeof SOURCES)[number]>(name: Name): RouteRespons
 export async function updateReminders(): Promise<void> {
   const home = cached('getHome');
   if (!home) return;
-  const pending = useOutbox.getState().writes.filter(({ status }) => status !== 'refused');
+  const pending = pendingAt(useOutbox.getState().writes, serverNowMs());
   const muted = mutedTopicsWith(cached('listMutedTopics')?.muted, pending);
   await setAlerts(GROUP, planAlerts(trainingAt(home, pending, serverNowMs()), muted));
 }

@@ -2,6 +2,7 @@ import { type Place, UNKNOWN_PLACE, judgeCheckIn, wallClockAt } from '@fitness/c
 import { Platform } from 'react-native';
 import type { Fix } from '@/lib/location/fix';
 import type { Training } from '@/lib/training';
+import { useClock } from '@/stores/clock';
 import type { QueuedCheckIn } from '@/stores/write-requests';
 import type { Shot } from './shot';
 
@@ -31,6 +32,7 @@ export function draftCheckIn(parts: DraftParts): QueuedCheckIn {
 
   return {
     body: { ...shared, lat, lng, accuracyM, mocked, placeId: place?.id ?? null, placeName: areaName },
+    skewMs: useClock.getState().skewMs,
     expected: {
       ...shared,
       userId,

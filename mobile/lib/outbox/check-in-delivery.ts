@@ -1,21 +1,32 @@
-import { type RouteResponse, VERDICT_EXPLANATIONS, formatDate } from '@fitness/core';
+import {
+  type RouteResponse,
+  UNKNOWN_PLACE,
+  VERDICT_EXPLANATIONS,
+  formatDate,
+  wallClockWithOffset,
+} from '@fitness/core';
 import { callApi } from '@/lib/api/client';
 import { ApiError } from '@/lib/api/errors';
-import { serverNowMs } from '@/stores/clock';
+import { serverNowMs, useClock } from '@/stores/clock';
 import { type QueuedCheckIn, sendDeadlineMs } from '@/stores/write-requests';
 import { photoFile } from './photo-files';
 
-/** Without this, a photo that can never be uploaded would block its lane for good. */
-async function refuseIfExpired(checkIn: QueuedCheckIn): Promise<void> {
-  const hasExpired = (): boolean => serverNowMs() > sendDeadlineMs(checkIn);
-  if (!hasExpired()) return;
-  // The phone's clock may have been changed since the server last answered.
-  await callApi('getHealth', {});
-  if (!hasExpired()) return;
-  throw new ApiError(400, {
-    code: 'too-late',
-    message: 'That check-in is more than six hours old, so it can no longer be sent.',
-  });
+/** The phone's clock was put forward while offline. The server's answer has just shown by how much. */
+function withClockCorrected({ body, expected, skewMs: skewAtStampMs }: QueuedCheckIn): QueuedCheckIn {
+  const { skewMs } = useClock.getState();
+  const stampedMs = Date.parse(body.capturedAt);
+  // A clock that has since been put right shows no difference, and then now is the best guess.
+  const errorMs = Math.max((skewAtStampMs ?? skewMs) - skewMs, stampedMs - serverNowMs());
+  const capturedAt = new Date(stampedMs - errorMs).toISOString();
+  const { date, time } = wallClockWithOffset(
+    Date.parse(`${expected.date}T${expected.localTime}Z`) - errorMs,
+    0,
+  );
+  return {
+    body: { ...body, capturedAt },
+    expected: { ...expected, capturedAt, date, localTime: time },
+    skewMs,
+  };
 }
 
 async function photoToSend(checkInId: string): Promise<Blob> {
@@ -27,19 +38,30 @@ async function photoToSend(checkInId: string): Promise<Blob> {
   });
 }
 
-/** The photo goes first. `amend` stores its key, so that a later attempt does not upload it again. */
+/**
+ * The photo goes first. `amend` stores its key, so that a later attempt does not upload it again.
+ * A lapsed check-in is sent too: after an outage of its own, the server holds that day.
+ */
 export async function deliverCheckIn(
-  { body, expected }: QueuedCheckIn,
+  queued: QueuedCheckIn,
   token: string,
   amend: (checkIn: QueuedCheckIn) => Promise<void>,
 ): Promise<RouteResponse<'createCheckIn'>> {
-  let { photoKey } = body;
-  if (!photoKey) {
-    await refuseIfExpired({ body, expected });
-    ({ photoKey } = await callApi('uploadPhoto', {}, { token, file: await photoToSend(body.id) }));
-    await amend({ body: { ...body, photoKey }, expected });
+  const photoKey =
+    queued.body.photoKey ??
+    (await callApi('uploadPhoto', {}, { token, file: await photoToSend(queued.body.id) })).photoKey;
+
+  async function post(checkIn: QueuedCheckIn): Promise<RouteResponse<'createCheckIn'>> {
+    const body = { ...checkIn.body, photoKey };
+    await amend({ ...checkIn, body });
+    return callApi('createCheckIn', { body }, { token });
   }
-  return callApi('createCheckIn', { body: { ...body, photoKey } }, { token });
+
+  return post(queued).catch((error: unknown) => {
+    if (error instanceof ApiError && error.code === 'captured-in-future')
+      return post(withClockCorrected(queued));
+    throw error;
+  });
 }
 
 export function correctionOf(
@@ -47,8 +69,12 @@ export function correctionOf(
   { verdict, date, counted }: RouteResponse<'createCheckIn'>,
 ): { request: QueuedCheckIn; problem: string } | undefined {
   if (verdict === expected.verdict && date === expected.date) return undefined;
+  const place = verdict === 'outside-places' && {
+    atSavedPlace: false,
+    placeName: body.placeName ?? UNKNOWN_PLACE,
+  };
   return {
-    request: { body, expected: { ...expected, verdict, date } },
+    request: { body, expected: { ...expected, ...place, verdict, date } },
     problem: counted
       ? `It counted for ${formatDate(date)}, which is not what the app first showed.`
       : `It did not count. ${VERDICT_EXPLANATIONS[verdict]}`,

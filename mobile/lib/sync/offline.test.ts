@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS, addDays, formatDate, latestRoutine } from '@fitness/core';
+import fc from 'fast-check';
 import { GYM, Phone, eventually } from '@/test/phone';
+import { closeScreen, openScreen } from '@/test/screens';
 import { serverForFile } from '@/test/server';
 
 const UPLOAD = 'POST /checkins/photo';
@@ -13,7 +15,10 @@ beforeEach(async () => {
   await phone.launch();
   email = await phone.signIn();
 }, 90_000);
-afterEach(() => phone.quit());
+afterEach(() => {
+  closeScreen();
+  phone.quit();
+});
 
 const statuses = () => phone.writes.map(({ status }) => status);
 const untilStatuses = (...wanted: string[]) => eventually(() => expect(statuses()).toEqual(wanted));
@@ -114,13 +119,58 @@ describe('the outbox', () => {
     });
   });
 
-  test('a photo that never uploads frees its lane after six hours', async () => {
-    phone.network.dropsRequest = (request) => request === UPLOAD;
+  test('a lapsed check-in frees its lane, and is offered until the server answers', async () => {
+    phone.network.dropsRequest = (request) => request === UPLOAD || request === 'GET /health';
     await phone.checkIn(Date.now() - 7 * HOUR_MS);
     await savePlace();
+    await untilStatuses('stalled', 'sent');
+
+    phone.setOnline(true);
+    await phone.app.sendNow();
     await untilStatuses('refused', 'sent');
+    expect(phone.network.timesOf('POST /checkins')).toHaveLength(1);
     expect(phone.writes[0]?.problem).toMatch(/six hours/);
   });
+
+  test('a stuck photo holds up a new target and a new zone, but no pause', async () => {
+    const routine = { trainingDays: [1, 3, 5], sessionsPerWeek: 3, reminderTime: '18:00', paused: true };
+    phone.network.dropsRequest = (request) => request === UPLOAD;
+    await phone.checkIn();
+    await phone.app.enqueue('saveRoutine', { body: routine });
+    await phone.app.enqueue('saveRoutine', { body: { ...routine, sessionsPerWeek: 4 }, changesTarget: true });
+    await phone.app.enqueue('updateMe', { body: { timezone: 'Asia/Tokyo' } });
+    await untilStatuses('waiting', 'sent', 'waiting', 'waiting');
+
+    phone.setOnline(true);
+    await untilStatuses('sent', 'sent', 'sent', 'sent');
+    const sent = phone.network.log
+      .map(({ request }) => request)
+      .filter((request) => !request.startsWith('GET'));
+    expect(sent.slice(-3)).toEqual(['POST /checkins', 'PUT /routine', 'PATCH /me']);
+  });
+
+  test.each([
+    ['stays forward', 0, 20],
+    ['is put right again', HOUR_MS, 0],
+  ])(
+    'a check-in is not lost to a clock that is put forward offline and %s',
+    async (_, backMs, ageMinutes) => {
+      const realNowMs = Date.now;
+      phone.setOnline(false);
+      const clock = jest.spyOn(Date, 'now').mockImplementation(() => realNowMs() + HOUR_MS);
+      try {
+        await phone.checkIn(phone.app.serverNowMs() - 20 * MINUTE_MS);
+        clock.mockImplementation(() => realNowMs() + HOUR_MS - backMs);
+        phone.setOnline(true);
+        await untilStatuses('sent');
+      } finally {
+        clock.mockRestore();
+      }
+      const [saved] = await phone.checkInsOnServer();
+      expect(saved?.verdict).toBe('counted');
+      expect((Date.now() - Date.parse(saved!.capturedAt)) / MINUTE_MS).toBeCloseTo(ageMinutes, 0);
+    },
+  );
 
   test('a pause and a holiday that arrive days late say from when they apply', async () => {
     const { today: madeOn, ledger } = await phone.app.callApi('getHome', {});
@@ -138,6 +188,15 @@ describe('the outbox', () => {
       expect.stringContaining(`so it applies from ${arrival}.`),
       expect.stringContaining(`so it covers ${arrival} to ${formatDate(holiday.end)}.`),
     ]);
+
+    // Until they are dismissed they stay in the outbox, where they must not mask what happens next.
+    const home = openScreen('(account)/(training)/(tabs)/index');
+    await home.press('Resume routine');
+    await eventually(async () =>
+      expect((await phone.app.callApi('getRoutine', {})).routine?.paused).toBe(false),
+    );
+    await eventually(() => phone.app.flushOutbox().then(() => expect(phone.writes).toHaveLength(2)));
+    await eventually(() => expect(home.screen.queryByText('Resume routine')).toBeNull());
   });
 
   test('a wrong phone clock does not expire a check-in', async () => {
@@ -156,6 +215,91 @@ describe('the outbox', () => {
     await phone.launch();
     expect(phone.writes).toEqual([]);
     expect(phone.device.files.size).toBe(0);
+  });
+});
+
+describe('the week that the app shows offline', () => {
+  const ACTIONS = {
+    checkIn: () => phone.checkIn(),
+    pause: (training) => saveRoutine(training, { paused: true }),
+    resume: (training) => saveRoutine(training, { paused: false }),
+    retarget: (training, pick) => saveRoutine(training, { sessionsPerWeek: 1 + (pick % 4) }),
+    book({ today: madeOn }, pick) {
+      const start = addDays(madeOn, pick % 3);
+      const body = { id: randomUUID(), start, end: addDays(start, pick % 4), madeOn };
+      return phone.app.enqueue('bookHoliday', { body });
+    },
+    cancel(_, pick, holidays) {
+      const { id, ...span } = holidays[pick % holidays.length] ?? {};
+      return id && phone.app.enqueue('deleteHoliday', { params: { id }, span });
+    },
+    travel(_, pick) {
+      const [name, hours] = [
+        ['Asia/Tokyo', 9],
+        ['Pacific/Honolulu', -10],
+        ['UTC', 0],
+      ][pick % 3];
+      const { request } = require('@/lib/zones').zoneChange({ name, offsetMinutes: hours * 60 });
+      return phone.app.enqueue('updateMe', request);
+    },
+  };
+
+  function saveRoutine(training, changes) {
+    const routine = { ...latestRoutine(training.ledger.facts.routine), ...changes };
+    return phone.app.enqueue(
+      'saveRoutine',
+      require('@/lib/routine/change').routineChange(training, routine).request,
+    );
+  }
+
+  const anyStep = fc.record({
+    action: fc.constantFrom('checkIn', 'checkIn', 'checkIn', ...Object.keys(ACTIONS)),
+    pick: fc.nat(11),
+    // No sum of these is six hours, where a check-in's fate would hang on how fast the test runs.
+    hoursAfter: fc.constantFrom(1.1, 1.1, 1.1, 4.3, 9, 25),
+  });
+  const anySpellsOffline = fc.array(fc.array(anyStep, { minLength: 1, maxLength: 5 }), {
+    minLength: 10,
+    maxLength: 10,
+  });
+
+  /** HISTORY_RUNS=100 tries more. */
+  test('is what the server then decides, over random histories', async () => {
+    const { app } = phone;
+    const trainingNow = (home) => require('@/lib/training').trainingAt(home, phone.writes, app.serverNowMs());
+    const setTime = (atMs: number) => app.useClock.setState({ skewMs: Math.round(atMs - Date.now()) });
+    const reconnect = async () => {
+      await server.setClockAhead(app.useClock.getState().skewMs);
+      phone.setOnline(true);
+      await app.flushOutbox();
+    };
+
+    const agrees = fc.asyncProperty(anySpellsOffline, async (spells) => {
+      setTime(Date.parse('2031-01-09T09:02Z'));
+      await reconnect();
+      await phone.signIn();
+      for (const steps of spells) {
+        const home = await app.callApi('getHome', {});
+        const { holidays } = await app.callApi('listHolidays', {});
+        phone.setOnline(false);
+        for (const { action, pick, hoursAfter } of steps) {
+          await ACTIONS[action](trainingNow(home), pick, holidays);
+          setTime(app.serverNowMs() + hoursAfter * HOUR_MS);
+        }
+        const { today, week, streak, risk } = trainingNow(home);
+
+        await reconnect();
+        expect(await app.callApi('getHome', {})).toMatchObject({
+          today,
+          week,
+          streak,
+          atRisk: risk !== null,
+        });
+        await Promise.all(phone.writes.map(app.discardWrite));
+      }
+    });
+    const numRuns = Number(process.env.HISTORY_RUNS ?? 6);
+    await fc.assert(agrees, { seed: 20270110, numRuns, unbiased: true, endOnFailure: true });
   });
 });
 

@@ -114,7 +114,7 @@ export function endInStreak(weeks: Week[]): boolean {
 }
 
 /** Why a week counted or did not. */
-export function weekReason(week: Week, hadStreak = false): string {
+export function weekReason(week: Week, hadStreak: boolean): string {
   const shortBy = `${counted(week.shortfall, 'session')} short`;
   switch (week.outcome) {
     case 'qualified':
