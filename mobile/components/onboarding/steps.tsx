@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/button';
 import { ListRow } from '@/components/ui/list-row';
 import type { Onboarding } from '@/lib/hooks/onboarding/useOnboarding';
 import { signOut } from '@/lib/login/lifecycle';
-import { cityOf } from '@/lib/zones';
+import { cityOf } from '@/lib/wording/zones';
 import { PartnerBenefits } from './PartnerBenefits';
 
 interface StepActions {

@@ -13,7 +13,8 @@ import { TextField } from '@/components/ui/text-field';
 import { useNow } from '@/lib/hooks/time/useNow';
 import { useZones } from '@/lib/hooks/zones/queries';
 import { usePhoneZone } from '@/lib/hooks/zones/usePhoneZone';
-import { type Zone, cityOf, searchZones } from '@/lib/zones';
+import { cityOf } from '@/lib/wording/zones';
+import { type Zone, searchZones } from '@/lib/zones';
 
 interface ZoneListProps {
   current: string;

@@ -7,8 +7,8 @@ import { Notice } from '@/components/ui/notice';
 import { usePhoneZone } from '@/lib/hooks/zones/usePhoneZone';
 import { saveChange } from '@/lib/outbox/save-change';
 import type { Training } from '@/lib/training';
-import { SWITCHING_ZONE, zoneSaved } from '@/lib/wording/zones';
-import { cityOf, phoneZoneNamed, zoneChange, zonesDiffer } from '@/lib/zones';
+import { SWITCHING_ZONE, cityOf, zoneSaved } from '@/lib/wording/zones';
+import { phoneZoneNamed, zoneChange, zonesDiffer } from '@/lib/zones';
 import { useMyId } from '@/stores/login';
 import { useZoneOffer } from '@/stores/zone-offer';
 

@@ -8,7 +8,7 @@ import {
 import { callApi } from '@/lib/api/client';
 import { ApiError } from '@/lib/api/errors';
 import { serverNowMs, useClock } from '@/stores/clock';
-import { type QueuedCheckIn, sendDeadlineMs } from '@/stores/write-requests';
+import type { QueuedCheckIn } from '@/stores/write-requests';
 import { photoFile } from './photo-files';
 
 /** The phone's clock was put forward while offline. The server's answer has just shown by how much. */

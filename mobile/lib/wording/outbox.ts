@@ -11,10 +11,10 @@ import {
   instantAt,
   wallClockAt,
 } from '@fitness/core';
-import { cityOf } from '@/lib/zones';
 import { type QueuedWrite, isUnsent } from '@/stores/outbox';
 import { type Change, type WriteKind, sendDeadlineMs } from '@/stores/write-requests';
 import { formatDuration } from './measures';
+import { cityOf } from './zones';
 
 const TITLES: Record<WriteKind, string> = {
   updateMe: 'Profile change',

@@ -1,4 +1,7 @@
-import { cityOf } from '@/lib/zones';
+/** "New York" for America/New_York. */
+export function cityOf(zoneName: string): string {
+  return zoneName.slice(zoneName.lastIndexOf('/') + 1).replaceAll('_', ' ');
+}
 
 export const SWITCHING_ZONE = {
   verb: 'Switch',

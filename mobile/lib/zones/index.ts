@@ -7,11 +7,6 @@ export type Zone = RouteResponse<'listTimezones'>['timezones'][number];
 const FILLER_WORDS = new Set(['time', 'zone', 'timezone', 'standard', 'daylight', 'summer']);
 const TYPED_OFFSET = /^(?:utc|gmt)?\s*([+-])\s*(\d\d?)(?::?(\d\d))?$/i;
 
-/** "New York" for America/New_York. */
-export function cityOf(zoneName: string): string {
-  return zoneName.slice(zoneName.lastIndexOf('/') + 1).replaceAll('_', ' ');
-}
-
 export function phoneZoneNamed(name: string): Zone {
   return { name, offsetMinutes: -new Date().getTimezoneOffset() };
 }
