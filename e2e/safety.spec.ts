@@ -1,8 +1,8 @@
 import { formGroup } from '../server/src/testing/groups';
 import { say } from '../server/src/testing/messages';
-import { pair } from '../server/src/testing/partners';
+import { askToSkip, pair } from '../server/src/testing/partners';
 import { expect, test } from './support';
-import { goOffline, goOnline, untilStored } from './support/device';
+import { goOffline, goOnline, goTo, untilStored } from './support/device';
 import { button, dismissToasts, messagesOn, openSetting, tap } from './support/screen';
 import { signUpWithRoutine, signUpWithoutPlace } from './support/training';
 
@@ -10,7 +10,7 @@ test('someone reports, blocks, unblocks and writes to support', async ({ openPho
   const maya = await signUpWithRoutine(server);
   const sam = await signUpWithoutPlace(server, 'Sam Reyes');
   const ada = await signUpWithoutPlace(server, 'Ada');
-  await pair(maya, ada);
+  await say(ada, await pair(maya, ada), 'You will never manage');
   const { chatId } = await formGroup(maya, sam, ada);
   const rude = await say(sam, chatId, 'Just give up');
   await say(ada, chatId, 'Not okay', rude.id);
@@ -39,12 +39,16 @@ test('someone reports, blocks, unblocks and writes to support', async ({ openPho
     await expect(phone.getByText('Just give up')).toHaveCount(0);
 
     await dismissToasts(phone);
-    await tap(phone, 'Back', 'Partner options', 'Block', 'Block them');
+    await tap(phone, 'Back', 'Partner options', 'Block', 'Report and block');
+    await phone.getByLabel('What is wrong?').fill('Put-downs');
+    await tap(phone, 'Send report and block');
+    await expect(phone.getByText('Your report was sent, and Ada is blocked')).toBeVisible();
+    expect((await ticketsSaying('Put-downs'))[0].diagnostics).toContain('You will never manage');
     await expect(phone.getByText('Your partners')).toHaveCount(0);
   });
 
   await test.step('Settings lifts it', async () => {
-    await openSetting(phone, 'Blocked');
+    await openSetting(phone, 'Block or report');
     await dismissToasts(phone);
     await tap(phone, 'Unblock Sam Reyes');
     await expect(phone.getByText('Sam Reyes is no longer blocked')).toBeVisible();
@@ -62,6 +66,25 @@ test('someone reports, blocks, unblocks and writes to support', async ({ openPho
     await maya.call('blockUser', { params: { userId: sam.id } });
     await phone.reload();
     await expect(messages).toHaveText([/Not okay/]);
+    await tap(phone, 'Back');
+  });
+
+  await test.step('someone who ends it first takes their request along, and can still be blocked', async () => {
+    const kit = await signUpWithoutPlace(server, 'Kit');
+    await pair(maya, kit);
+    const { id } = await askToSkip(kit, maya, '2027-01-08', 'A funeral');
+    await goTo(phone, `/skips/${id}`);
+    await untilStored(phone, 'A funeral');
+    await kit.call('endPartnership', { params: { userId: maya.id } });
+    await expect(phone.getByText('That skip request was not found.')).toBeVisible();
+    await expect(phone.getByText('A funeral')).toHaveCount(0);
+
+    await dismissToasts(phone);
+    await tap(phone, 'Back');
+    await openSetting(phone, 'Block or report');
+    await tap(phone, 'Report or block Kit', 'Block', 'Block them');
+    await expect(phone.getByRole('button', { name: 'Report Kit' })).toBeVisible();
+    await dismissToasts(phone);
     await tap(phone, 'Back');
   });
 

@@ -31,10 +31,8 @@ export async function startServer(settings: Settings, clock: Clock = systemClock
     disabled: settings.DEMO_SIGN_IN ? [] : ['signInAsDemo'],
   });
   const runner = new JobRunner(services, jobs);
-  const stop = async (): Promise<void> => {
-    // If the database does not take it, the last minute's stands.
-    const lastSign = recordSignOfLife(readContext(services)).catch(() => undefined);
-    await Promise.all([runner.stop(), app.close(), lastSign]);
+  const close = async (lastWrite?: Promise<void>): Promise<void> => {
+    await Promise.all([runner.stop(), app.close(), lastWrite]);
     await Promise.all([leaveCluster?.(), services.db.destroy()]);
   };
 
@@ -44,9 +42,11 @@ export async function startServer(settings: Settings, clock: Clock = systemClock
     await recordStart(readContext(services)).catch((err: unknown) =>
       services.log.error({ err }, 'Could not record the start'),
     );
+    // If the database does not take it, the last minute's sign of life stands.
+    const stop = (): Promise<void> => close(recordSignOfLife(readContext(services)).catch(() => undefined));
     return { url, services, jobs: runner, stop };
   } catch (error) {
-    await stop();
+    await close();
     throw error;
   }
 }

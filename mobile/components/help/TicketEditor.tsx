@@ -9,6 +9,8 @@ interface TicketEditorProps {
   title: string;
   /** What it is called in the button and the confirmation. */
   noun: 'message' | 'report';
+  saveLabel?: string;
+  confirmation?: string;
   label: string;
   hint: string;
   /** Unsent words are stored under this, like a chat's, so leaving needs no question. */
@@ -22,6 +24,7 @@ interface TicketEditorProps {
 /** A form that writes to the server's operator. */
 export function TicketEditor(props: TicketEditorProps): ReactElement {
   const { title, noun, label, hint, draftId, schema, sending, send, children } = props;
+  const { saveLabel = `Send ${noun}`, confirmation = `Your ${noun} was sent` } = props;
   const text = useChatDraft(draftId);
   const [showsProblem, setShowsProblem] = useState(false);
   const { data, error } = schema.safeParse(text);
@@ -30,7 +33,7 @@ export function TicketEditor(props: TicketEditorProps): ReactElement {
     setChatDraft(draftId, '');
     showToast(
       sent
-        ? { tone: 'success', message: `Your ${noun} was sent` }
+        ? { tone: 'success', message: confirmation }
         : { message: `Your ${noun} is saved, and will be sent when the server can be reached.` },
     );
   }
@@ -42,7 +45,7 @@ export function TicketEditor(props: TicketEditorProps): ReactElement {
   }
 
   return (
-    <Editor title={title} saveLabel={`Send ${noun}`} changed={false} saving={sending} onSave={save}>
+    <Editor title={title} saveLabel={saveLabel} changed={false} saving={sending} onSave={save}>
       <TextField
         multiline
         label={label}

@@ -1,10 +1,15 @@
 import type { Person } from '@fitness/core';
+import { router } from 'expo-router';
+import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { Avatar } from '@/components/ui/avatar';
 import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
 import { ListRow } from '@/components/ui/list-row';
 import { showErrorToast } from '@/lib/api/errors';
-import { useBlockChange } from '@/lib/hooks/safety/useBlocked';
+import { useBlockChange } from '@/lib/hooks/safety/writes';
+import { reportFormOf } from '@/lib/navigation/report-form';
 import { showToast } from '@/stores/toasts';
 
 export function BlockedRow({ person: { userId, displayName, avatarUrl } }: { person: Person }): ReactElement {
@@ -21,13 +26,21 @@ export function BlockedRow({ person: { userId, displayName, avatarUrl } }: { per
       leading={<Avatar name={displayName} url={avatarUrl} />}
       title={displayName}
       trailing={
-        <Button
-          label="Unblock"
-          aria-label={`Unblock ${displayName}`}
-          variant="outline"
-          loading={unblocking.isPending}
-          onPress={unblock}
-        />
+        <View className="flex-row items-center gap-1">
+          <IconButton
+            icon={Flag}
+            label={`Report ${displayName}`}
+            tone="muted"
+            onPress={() => router.push(reportFormOf({ userId, displayName }))}
+          />
+          <Button
+            label="Unblock"
+            aria-label={`Unblock ${displayName}`}
+            variant="outline"
+            loading={unblocking.isPending}
+            onPress={unblock}
+          />
+        </View>
       }
     />
   );

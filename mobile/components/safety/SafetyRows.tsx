@@ -5,7 +5,10 @@ import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
 import { ConfirmAction } from '@/components/ui/confirm-action';
 import { ListRow } from '@/components/ui/list-row';
-import { useBlockChange, useBlocked } from '@/lib/hooks/safety/useBlocked';
+import { useIsBlocked } from '@/lib/hooks/safety/queries';
+import { useBlockChange } from '@/lib/hooks/safety/writes';
+import { reportFormOf } from '@/lib/navigation/report-form';
+import { BLOCK_EFFECTS } from '@/lib/wording/safety';
 import { showToast } from '@/stores/toasts';
 
 export interface SafetyTarget extends Pick<Person, 'userId' | 'displayName'> {
@@ -22,7 +25,7 @@ interface SafetyRowsProps {
 export function SafetyRows({ target, onClose, onBlocked }: SafetyRowsProps): ReactElement {
   const { userId, displayName, messageId } = target;
   const blocking = useBlockChange('blockUser', userId);
-  const isBlocked = useBlocked().data?.blocked.some((person) => person.userId === userId);
+  const isBlocked = useIsBlocked(userId);
 
   function leaveFor(href: Href): void {
     onClose();
@@ -41,12 +44,7 @@ export function SafetyRows({ target, onClose, onBlocked }: SafetyRowsProps): Rea
       <ListRow
         title={messageId ? 'Report this message' : 'Report'}
         icon={Flag}
-        onPress={() =>
-          leaveFor({
-            pathname: '/report/[userId]',
-            params: { userId, name: displayName, ...(messageId && { messageId }) },
-          })
-        }
+        onPress={() => leaveFor(reportFormOf(target))}
       />
       {isBlocked ? (
         <ListRow
@@ -59,8 +57,12 @@ export function SafetyRows({ target, onClose, onBlocked }: SafetyRowsProps): Rea
         <ConfirmAction
           destructive
           title={`Block ${displayName}?`}
-          message="You stop seeing their posts, and they cannot pair with you or notify you. If you are partners, that ends and your chat is deleted. In a group that you share, they still see your posts and you both stay on the leaderboard."
+          message={BLOCK_EFFECTS}
           confirmLabel="Block them"
+          alternative={{
+            label: 'Report and block',
+            onPress: () => leaveFor(reportFormOf(target, { block: true })),
+          }}
           onConfirm={block}
         >
           {(ask) => <ListRow title="Block" icon={Ban} tone="destructive" chevron={false} onPress={ask} />}

@@ -10,6 +10,8 @@ export interface Question {
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
+  /** Another way to go ahead. */
+  alternative?: { label: string; onPress: () => void };
   destructive?: boolean;
   /** Makes cancelling the main button. */
   discouraged?: boolean;
@@ -30,6 +32,7 @@ export function ConfirmDialog({
   message,
   confirmLabel,
   cancelLabel = 'Cancel',
+  alternative,
   destructive,
   discouraged,
   loading,
@@ -57,6 +60,17 @@ export function ConfirmDialog({
             loading={loading}
             onPress={onConfirm}
           />
+          {alternative && (
+            <Button
+              label={alternative.label}
+              variant="outline"
+              disabled={loading}
+              onPress={() => {
+                onClose();
+                alternative.onPress();
+              }}
+            />
+          )}
           {!discouraged && cancel}
         </View>
       </View>

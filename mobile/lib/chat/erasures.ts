@@ -2,7 +2,7 @@ import type { RouteName } from '@fitness/core';
 import { Image } from 'expo-image';
 import { cacheKeys, queryClient, refresh } from '@/lib/query/client';
 import { onServerEvent } from '@/lib/realtime/events';
-import { fetchHistory, historyKey } from './history';
+import { checkGrants } from './grants';
 
 const PHOTO_ROUTES: readonly RouteName[] = [
   'listCheckIns',
@@ -32,25 +32,14 @@ export function forgetPhoto(checkInId: string): void {
   void Promise.allSettled([refresh(PHOTO_ROUTES), Image.clearMemoryCache(), Image.clearDiskCache()]);
 }
 
-/** An open chat catches up by itself. */
-async function catchUpIfStored(chatId: string): Promise<void> {
-  const queryKey = historyKey(chatId);
-  const stored = queryClient.getQueryCache().find({ queryKey, type: 'inactive' });
-  if (!stored?.state.data) return;
-  const history = await fetchHistory(chatId);
-  // Not if the chat was dropped meanwhile, by a block or by signing out.
-  if (queryClient.getQueryData(queryKey)) queryClient.setQueryData(queryKey, history);
-}
-
-/** Erases removed photos and deleted accounts' messages from screens that are not open. Returns a function that stops it. */
+/** Erases what others take back, also from screens that are not open. Returns a function that stops it. */
 export function watchErasures(): () => void {
   const stops = [
     onServerEvent(
       'message:updated',
       ({ checkIn }) => checkIn && !checkIn.photoKey && forgetPhoto(checkIn.id),
     ),
-    // After a failure, the chat catches up when it is next opened.
-    onServerEvent('members:changed', ({ chatId }) => void catchUpIfStored(chatId).catch(() => undefined)),
+    onServerEvent('members:changed', () => void checkGrants()),
   ];
   return () => stops.forEach((stop) => stop());
 }

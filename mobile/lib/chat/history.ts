@@ -4,6 +4,8 @@ import { ApiError } from '@/lib/api/errors';
 import { cacheKeys, queryClient, refresh } from '@/lib/query/client';
 
 const NOT_FOUND = 404;
+/** The `changeSeq` of a history that no list of changes can put right. */
+const OUTDATED = 0;
 
 /** An unbroken run of a chat's latest messages, oldest first, known to be complete up to `changeSeq`. */
 export type History = RouteResponse<'listMessages'>;
@@ -27,7 +29,7 @@ function merge(history: History, arrivals: Message[], oldestSeq = history.messag
 async function catchUp(chatId: string): Promise<History> {
   const params = { chatId };
   const known = cached(chatId);
-  if (known) {
+  if (known && known.changeSeq !== OUTDATED) {
     const changes = await callApi('listChatChanges', { params, query: { after: known.changeSeq } });
     // The cache is read again, since events and older pages may have landed meanwhile.
     if (!changes.hasMore && !changes.erased)
@@ -46,6 +48,12 @@ export async function fetchHistory(chatId: string): Promise<History | null> {
     if (error instanceof ApiError && error.status === NOT_FOUND) return null;
     throw error;
   }
+}
+
+/** The next fetch replaces what is stored of the chat, which stays on screen until then. */
+export function outdateHistory(chatId: string): void {
+  const history = cached(chatId);
+  if (history) queryClient.setQueryData(historyKey(chatId), { ...history, changeSeq: OUTDATED });
 }
 
 export async function fetchOlderPage(chatId: string): Promise<void> {

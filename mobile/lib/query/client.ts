@@ -1,5 +1,5 @@
 import { type RouteName, SECOND_MS } from '@fitness/core';
-import { QueryClient } from '@tanstack/react-query';
+import { QueryCache, QueryClient } from '@tanstack/react-query';
 import { isRefusal } from '@/lib/api/errors';
 
 const retryOnce = (failures: number, error: Error): boolean => failures < 1 && !isRefusal(error);
@@ -8,6 +8,12 @@ const retryOnce = (failures: number, error: Error): boolean => failures < 1 && !
 const SHARED = { retry: retryOnce, retryDelay: SECOND_MS, networkMode: 'always' } as const;
 
 export const queryClient = new QueryClient({
+  queryCache: new QueryCache({
+    // A stored answer outlives a failure, but not the server's word that it is no longer mine to see.
+    onError(error, query) {
+      if (isRefusal(error) && error.code === 'not-found') query.setState({ data: undefined });
+    },
+  }),
   defaultOptions: {
     queries: { ...SHARED, staleTime: 30 * SECOND_MS, gcTime: Infinity, refetchOnWindowFocus: false },
     mutations: { ...SHARED, gcTime: 0 },

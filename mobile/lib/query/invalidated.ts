@@ -22,6 +22,17 @@ const COMPANION_ROUTES: readonly RouteName[] = [
   'listStories',
 ];
 
+/** Every route that shows something of other people, which they can take back. */
+export const GRANTED_ROUTES: readonly RouteName[] = [
+  ...COMPANION_ROUTES,
+  'getChat',
+  'listPartnerRequests',
+  'listPastCompanions',
+  'listMessages',
+  'listSkipRequests',
+  'listNotifications',
+];
+
 const ANYONES_STANDING: readonly RouteName[] = [
   ...STANDING_ROUTES,
   'listCheckIns',
@@ -40,13 +51,6 @@ export const INVALIDATED_BY_EVENT: Record<ServerEventName, readonly RouteName[]>
   'checkin:posted': ANYONES_STANDING,
   'standing:changed': [...ANYONES_STANDING, 'listHolidays', 'listWraps'],
   'skip:decided': [...SKIP_ROUTES, 'listMedals', 'getLeaderboard', 'listNotifications'],
-  'members:changed': [
-    ...COMPANION_ROUTES,
-    'getChat',
-    'listPartnerRequests',
-    'listMessages',
-    'listSkipRequests',
-    'listNotifications',
-  ],
+  'members:changed': [...GRANTED_ROUTES, 'listBlocked'],
   'notification:new': ['listWraps', ...PROGRESS_ROUTES, 'listNotifications', 'listPartnerRequests'],
 };

@@ -6,6 +6,7 @@ import { reapplyAlerts } from '@/lib/alerts/schedule';
 import { callApi } from '@/lib/api/client';
 import { watchNetwork } from '@/lib/api/network';
 import { watchErasures } from '@/lib/chat/erasures';
+import { checkGrants } from '@/lib/chat/grants';
 import { forgetFailedDeletion } from '@/lib/login/deletion';
 import { restoreLogin } from '@/lib/login/lifecycle';
 import { finishSignOuts } from '@/lib/login/revocation';
@@ -26,6 +27,7 @@ export async function catchUp(): Promise<void> {
   const { login } = useLogin.getState();
   if (!login) return;
   void forgetFailedDeletion(login);
+  void checkGrants();
   await Promise.all([flushOutbox(), queryClient.invalidateQueries(undefined, { cancelRefetch: false })]);
 }
 

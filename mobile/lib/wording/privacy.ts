@@ -5,8 +5,8 @@ export const PRIVACY_TOPICS: Topic[] = [
     title: 'What the server stores',
     paragraphs: [
       'Your account: name, e-mail address, time zone and sign-ins. With Apple or Google, also their id for you and any profile picture.',
-      'Your training: routine, saved places with their coordinates, skip requests, holidays, medals and weekly wraps. Each check-in keeps its photo, time and coordinates. Photos are stored without their metadata.',
-      'Your people: partners, groups and their weekly tables, invites, messages, reactions, notifications and blocks, and any help messages and reports that you send.',
+      'Your training: routine, saved places with their coordinates, skip requests, holidays, days held after an outage, medals and weekly wraps. Each check-in keeps its photo, time and coordinates. Photos are stored without their metadata.',
+      'Your people: partners, the names of former partners and group members, groups and their weekly tables, invites, messages, reactions, notifications and blocks, and any help messages and reports that you send.',
       'Only if you turn on contact matching: hashes of your phone number and your contacts’ numbers. Their names never leave your phone.',
     ],
   },
@@ -16,7 +16,7 @@ export const PRIVACY_TOPICS: Topic[] = [
       'Partners and members of your groups see your name, picture, streak and weekly progress, and what you post to their chat from the day they join. A group’s past tables, with the days you trained, are open to those who join later. A check-in shows its photo, time and place name. A skip’s reason goes only to the partner you ask.',
       'Anyone with your invite link, or with your number if you turn on contact matching, can see your name and picture.',
       'No other user receives your coordinates, e-mail address or phone number.',
-      'Whoever runs this server can read what it stores, including chats, and receives help messages and reports. If they have turned on crash reports, those go to Bugsnag, without coordinates or sign-in tokens. Maps and area names come from Google or Apple.',
+      'Whoever runs this server can read what it stores, including chats, and receives help messages and reports. A report keeps a copy of what was reported, and of that person’s latest messages to the reporter. If they have turned on crash reports, those go to Bugsnag, without coordinates or sign-in tokens. Maps and area names come from Google or Apple.',
     ],
   },
   {
@@ -39,7 +39,7 @@ export const DELETION_TOPICS: Topic[] = [
   {
     title: 'What others keep',
     paragraphs: [
-      'Your messages become empty entries from “Deleted user”. Skips that you approved and your rows in final leaderboards stay without your name, so nobody’s streak changes.',
+      'Your messages become empty entries from “Deleted user”. Skips that you approved and your rows in final leaderboards stay without your name, so nobody’s streak changes. A report about you keeps only the reporter’s own words.',
     ],
   },
 ];

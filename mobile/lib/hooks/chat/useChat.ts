@@ -7,7 +7,6 @@ import { useMe } from '@/lib/hooks/account/useMe';
 import { type Loadable, withData } from '@/lib/hooks/api/loadable';
 import { useOfflineWrite } from '@/lib/hooks/api/useOfflineWrite';
 import { usePendingWrites } from '@/lib/hooks/outbox/usePendingWrites';
-import { useBlocked } from '@/lib/hooks/safety/useBlocked';
 import { onServerEvent } from '@/lib/realtime/events';
 import { useMyId } from '@/stores/login';
 import { showToast } from '@/stores/toasts';
@@ -40,8 +39,6 @@ export function useChat(chatId: string): OpenChat {
   const myId = useMyId();
   const me = useMe().data;
   const writes = usePendingWrites();
-  // Kept fresh from here, so that a block made on another device hides stored messages too.
-  useBlocked();
   const history = query.data;
   const latestSeq = history?.messages.at(-1)?.seq;
 

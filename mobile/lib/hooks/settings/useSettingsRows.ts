@@ -48,7 +48,7 @@ export function useSettingsRows(): SettingsRow[] {
     { title: 'Name', subtitle: me?.displayName, icon: UserRound, href: '/settings/name' },
     { title: 'Time zone', subtitle: me && cityOf(me.timezone), icon: Globe, href: '/settings/time-zone' },
     { title: 'Phone number', subtitle: 'For contact matching', icon: Phone, href: '/settings/phone-number' },
-    { title: 'Blocked', icon: Ban, href: '/settings/blocked' },
+    { title: 'Block or report', icon: Ban, href: '/settings/blocked' },
     { title: 'Help', icon: LifeBuoy, href: '/settings/help' },
     { title: 'Privacy', icon: Shield, href: '/privacy' },
   ];

@@ -93,6 +93,8 @@ test('there is no outage while another process runs, and one that dies unannounc
 
   // With its jobs not run, the first has given no sign of life since.
   server.clock.set(at('23:30'));
+  const onTakenPort = { ...server.services.settings, PORT: Number(new URL(server.url).port) };
+  await expect(startServer(onTakenPort, server.clock)).rejects.toThrow('EADDRINUSE');
   await startAnother();
   await expect(ada.checkIn({ capturedAt: at('17:10:00') })).rejects.toMatchObject({ code: 'day-held' });
 });
