@@ -2,18 +2,22 @@ import { EMPTY_LEDGER, changeRoutine, standingOf } from '@fitness/core';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
+import { randomUUID } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
 import { notificationAsync } from 'expo-haptics';
 import * as Location from 'expo-location';
-import { AppState, Linking, Platform } from 'react-native';
+import { AppState, BackHandler, Linking, Platform } from 'react-native';
 import { keptPhotoUri } from '@/lib/outbox/photo-files';
-import { enqueue } from '@/lib/outbox/queue';
+import { enqueue, submit } from '@/lib/outbox/queue';
 import { cacheKeys, queryClient } from '@/lib/query/client';
 import { useLogin } from '@/stores/login';
 import { CheckInFlow } from './CheckInFlow';
 
-jest.mock('@/lib/outbox/queue', () => ({ enqueue: jest.fn(async () => undefined) }));
-jest.mock('expo-crypto', () => ({ randomUUID: () => 'shot-id' }));
+jest.mock('@/lib/outbox/queue', () => ({ enqueue: jest.fn(async () => undefined), submit: jest.fn() }));
+jest.mock('expo-router', () => ({
+  useFocusEffect: (effect: () => void) => jest.requireActual('react').useEffect(effect, [effect]),
+}));
+jest.mock('expo-crypto', () => ({ randomUUID: () => '00000000-0000-4000-8000-000000000001' }));
 jest.mock('expo-haptics', () => ({
   NotificationFeedbackType: { Success: 'success', Warning: 'warning' },
   notificationAsync: jest.fn(async () => undefined),
@@ -23,6 +27,7 @@ jest.mock('expo-location', () => ({
   hasServicesEnabledAsync: jest.fn(),
   requestForegroundPermissionsAsync: jest.fn(),
   getForegroundPermissionsAsync: jest.fn(),
+  reverseGeocodeAsync: async () => [],
   watchPositionAsync: jest.fn(async () => ({ remove() {} })),
 }));
 jest.mock('expo-camera', () => ({
@@ -82,7 +87,7 @@ async function openFlow() {
   await act(async () => undefined);
 }
 
-async function checkIn(extras: object = {}) {
+async function takePhoto(extras: object = {}) {
   await openFlow();
   await act(async () => {
     camera().props.onCameraReady();
@@ -90,6 +95,10 @@ async function checkIn(extras: object = {}) {
     mocked(Location.watchPositionAsync).mock.lastCall[1]({ coords, timestamp: Date.now(), ...extras });
   });
   await press('Take photo');
+}
+
+async function checkIn(extras: object = {}) {
+  await takePhoto(extras);
   await press('Submit');
 }
 
@@ -106,7 +115,7 @@ beforeEach(async () => {
   mocked(Location.hasServicesEnabledAsync).mockResolvedValue(true);
   allowLocation({ granted: true });
   allowCamera(true);
-  const leftOver = new File(await keptPhotoUri('shot-id'));
+  const leftOver = new File(await keptPhotoUri(randomUUID()));
   if (leftOver.exists) leftOver.delete();
 });
 
@@ -151,7 +160,7 @@ test('a denied camera, and one that fails to start, each say so', async () => {
 
 test('a check-in moves its photo out of the cache, is queued and is felt', async () => {
   await checkIn();
-  const kept = new File(await keptPhotoUri('shot-id'));
+  const kept = new File(await keptPhotoUri(randomUUID()));
   expect(kept.uri.startsWith(Paths.document.uri)).toBe(true);
   expect([kept.exists, cachedPhoto().exists]).toEqual([true, false]);
   expect(mocked(enqueue).mock.calls).toMatchObject([
@@ -170,4 +179,23 @@ test('a simulated location is sent as such, and does not count', async () => {
     expected: { verdict: 'mocked' },
   });
   expect(screen.getByText('Saved, not counted')).toBeTruthy();
+});
+
+test('naming the place sends the fix in hand once, keeps the name if it fails, and Back keeps the photo', async () => {
+  const listenForBack = jest.spyOn(BackHandler, 'addEventListener');
+  mocked(submit).mockRejectedValue(new Error('The disk is full'));
+  await takePhoto({ coords: { latitude: 48, longitude: 11, accuracy: 9 } });
+  await press('Save this place');
+  const field = screen.getByLabelText('Place name');
+  fireEvent.changeText(field, 'Hotel gym');
+  fireEvent(field, 'submitEditing');
+  fireEvent(field, 'submitEditing');
+  await screen.findByRole('alert');
+  expect(mocked(submit).mock.calls).toMatchObject([
+    ['createPlace', { body: { name: 'Hotel gym', lat: 48, lng: 11 } }],
+  ]);
+  expect(field.props.value).toBe('Hotel gym');
+
+  await act(async () => listenForBack.mock.lastCall[1]());
+  expect(screen.getByRole('button', { name: 'Submit' })).toBeEnabled();
 });
