@@ -2,6 +2,7 @@ import cors from '@fastify/cors';
 import { LIMITS, SERVER_TIME_HEADER } from '@fitness/core';
 import Fastify, { type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
 import type { Services } from '../services';
+import { trustedProxies } from '../settings';
 import { serveApi } from './api';
 import { serveAppLinks } from './app-links';
 import { drainOnClose } from './draining';
@@ -9,6 +10,7 @@ import { explain } from './errors';
 import type { Api } from './handlers';
 import { serveLinkPreviews } from './link-previews';
 import { serveDocumentation } from './openapi';
+import { sendSecurityHeaders } from './security-headers';
 import { serveSockets } from './sockets';
 import { serveWebApp } from './web-app';
 
@@ -25,20 +27,16 @@ export async function createHttpApp(services: Services, api: Api): Promise<Fasti
   const app = Fastify({
     bodyLimit: LIMITS.jsonBytes,
     requestTimeout: REQUEST_TIMEOUT_MS,
-    trustProxy: settings.TRUST_PROXY ?? false,
+    trustProxy: trustedProxies(settings),
     frameworkErrors: refuse,
   });
   app.setErrorHandler(refuse);
   app.addHook('onSend', (_request, reply, _payload, done) => {
-    reply.headers({
-      [SERVER_TIME_HEADER]: clock.nowMs(),
-      'x-content-type-options': 'nosniff',
-      'x-frame-options': 'DENY',
-      'referrer-policy': 'no-referrer',
-    });
+    reply.header(SERVER_TIME_HEADER, clock.nowMs());
     done();
   });
 
+  await sendSecurityHeaders(app, settings.WEB_DIR);
   if (settings.CORS_ORIGIN) {
     await app.register(cors, {
       origin: settings.CORS_ORIGIN,
