@@ -1,10 +1,11 @@
-import { HOUR_MS } from '@fitness/core';
+import { HOUR_MS, appPaths } from '@fitness/core';
 import { bookHoliday } from '../server/src/testing/holidays';
+import { pair } from '../server/src/testing/partners';
 import { expect, test } from './support';
 import { checkInByPhone, leaveResult } from './support/check-in';
-import { bringToFront, goOffline, goOnline } from './support/device';
+import { bringToFront, goOffline, goOnline, goTo } from './support/device';
 import { button, dismissToasts, openSetting, streakButton, tap, weekScore } from './support/screen';
-import { goToDay, signUpWithRoutine, trainOn } from './support/training';
+import { goToDay, signUpWithRoutine, signUpWithoutPlace, trainOn } from './support/training';
 
 test('no single tap costs a streak', async ({ server, openPhone }) => {
   const maya = await signUpWithRoutine(server);
@@ -80,5 +81,20 @@ test('no single tap costs a streak', async ({ server, openPhone }) => {
     server.clock.advance(24 * HOUR_MS);
     await goOnline(phone);
     await expect(phone.getByRole('alert').filter({ hasText: 'cannot start in the past' })).toBeVisible();
+    await dismissToasts(phone);
+    await tap(phone, /^Dismiss/);
+  });
+
+  await test.step('a skip request that is refused later says so in its chat', async () => {
+    await pair(maya, await signUpWithoutPlace(server, 'Ben'));
+    await goTo(phone, appPaths.chat((await maya.call('listPartners')).partners[0].chatId));
+    await tap(phone, 'Ask for a skip');
+    await phone.getByRole('radio', { name: /^Monday 25/ }).click();
+    await goOffline(phone);
+    await tap(phone, 'Send request');
+    await bookHoliday(maya, '2027-01-25', '2027-01-25');
+    await goOnline(phone);
+    await tap(phone, /Skip request not accepted/);
+    await expect(phone.getByText('A holiday already covers that day.')).toBeVisible();
   });
 });
