@@ -80,7 +80,11 @@ test('Home follows a routine from its first day to a lost streak', async ({ serv
   });
 
   await test.step('months later it pages back to the first week', async () => {
-    goToDay(server, addWeeks(FIRST_MONDAY, 30));
+    // A login that is left unused for months ends.
+    for (const weeks of [10, 20, 30]) {
+      goToDay(server, addWeeks(FIRST_MONDAY, weeks));
+      await person.call('getMe');
+    }
     await bringToFront(phone);
     await streakButton(phone).click();
     await weekCard('19 – 25 Jul').hover();

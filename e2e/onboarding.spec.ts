@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 import { GYM, expect, test } from './support';
-import { untilStored } from './support/device';
+import { goOffline, goOnline, untilStored } from './support/device';
 import { button, takeInviteLink, tap, weekScore } from './support/screen';
 import { enterAddress, enterName, pickDays } from './support/sign-up';
 
@@ -12,6 +12,7 @@ test('acceptance 1: a new user picks Mon/Wed/Fri and sees 0/3 and a streak of 0'
   openPhone,
   server,
 }) => {
+  server.clock.set('2027-01-04T23:30:00Z');
   const phone = await openPhone({ timezone: 'Europe/Berlin' });
   await expect(phone.getByText('This is a demo')).toBeVisible();
   await enterAddress(phone, ' Ada@Example.com ');
@@ -23,7 +24,11 @@ test('acceptance 1: a new user picks Mon/Wed/Fri and sees 0/3 and a streak of 0'
   await expect(phone.getByText('Time zone: Berlin')).toBeVisible();
   await tap(phone, 'Next', 'Skip');
   await expect(phone.getByText('Step 5 of 5')).toBeVisible();
+  await goOffline(phone);
   await tap(phone, 'Skip');
+  // The zone applies before the server has it.
+  await expect(phone.getByRole('img', { name: /^Tuesday 5 January, today/ })).toBeVisible();
+  await goOnline(phone);
 
   await expect(weekScore(phone)).toHaveText('0/3');
   await expect(phone.getByTestId('streak')).toHaveText('0');

@@ -29,14 +29,14 @@ test('a change of routine says what it will do to the week', async ({ openPhone,
   await test.step('a pause on Wednesday holds the streak, and can be lifted', async () => {
     goToDay(server, '2027-01-13');
     await bringToFront(phone);
-    for (const [note, outcome] of [
+    for (const [note, outcome, ...confirmation] of [
       ['your streak is held', 'paused'],
-      ['Your routine resumes today.', 'open'],
+      ['Your routine resumes today.', 'open', 'Save anyway'],
     ]) {
       await openSetting(phone, 'Routine');
       await pause.click();
       await expect(preview).toContainText(note);
-      await tap(phone, 'Save');
+      await tap(phone, 'Save', ...confirmation);
       await expect(button(phone, 'Save')).toBeHidden();
       expect(await person.call('getHome', {})).toMatchObject({ week: { outcome }, streak: { current: 1 } });
     }

@@ -6,13 +6,19 @@ import { ListRow } from '@/components/ui/list-row';
 import { useRankedGroups } from '@/lib/hooks/groups/useRankedGroups';
 import type { Training } from '@/lib/training';
 
-export function GroupRanks({ training }: { training: Training }): ReactElement | null {
+export function GroupRanks({
+  training,
+  isQueued,
+}: {
+  training: Training;
+  isQueued: boolean;
+}): ReactElement | null {
   const rows = (useRankedGroups(training).data ?? []).flatMap(({ id, name, members, myRank }) =>
     myRank ? (
       <ListRow
         key={id}
         icon={Trophy}
-        title={`${ordinal(myRank)} in ${name}`}
+        title={`${ordinal(myRank)} in ${name}${isQueued ? ', once sent' : ''}`}
         subtitle={members.length > 1 ? `Of ${members.length} members this week` : 'Only you so far'}
       />
     ) : (

@@ -98,7 +98,7 @@ export function ResultStep({
           <DeliveryNotice write={unconfirmed} isOnItsWay={isOnItsWay} offsets={training.offsets} />
         )}
         {isThisWeek && verdict === 'counted' && <PausedWeekNotice training={training} />}
-        {isThisWeek && isConfirmed && <GroupRanks training={training} />}
+        {isThisWeek && <GroupRanks training={training} isQueued={isQueued} />}
       </Screen>
       {didCount && <Celebration />}
     </View>

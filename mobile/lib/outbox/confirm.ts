@@ -5,6 +5,9 @@ export function confirmSaved(confirmation: string, sent: boolean): void {
   showToast(
     sent
       ? { tone: 'success', message: confirmation }
-      : { message: `${confirmation} on this phone. It will be sent when the server can be reached.` },
+      : {
+          tone: 'info',
+          message: `${confirmation} on this phone. It will be sent when the server can be reached.`,
+        },
   );
 }

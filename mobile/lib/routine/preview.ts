@@ -1,7 +1,8 @@
-import { type Routine, type Standing, changeRoutine, formatDate, latestRoutine } from '@fitness/core';
-import { type Training, standingWith } from '@/lib/training';
+import { type Routine, type Standing, formatDate, latestRoutine } from '@fitness/core';
+import { type Training, trainingAfter } from '@/lib/training';
 import { arrivalNote } from '@/lib/wording/outbox';
 import { previewedWeekNote } from '@/lib/wording/routine';
+import { routineChange } from './change';
 
 export interface RoutinePreview {
   standing: Standing;
@@ -11,11 +12,10 @@ export interface RoutinePreview {
 
 export function previewRoutine(training: Training, routine: Routine, online: boolean): RoutinePreview {
   const { facts } = training.ledger;
-  const history = changeRoutine(facts, routine, training.moment);
-  const standing = standingWith(training, { ...facts, routine: history });
+  const standing = trainingAfter(training, routineChange(training, routine));
   const saved = facts.routine && latestRoutine(facts.routine);
   const { week } = standing;
-  const targetFrom = history.targets.at(-1)?.from ?? week.monday;
+  const targetFrom = standing.ledger.facts.routine?.targets.at(-1)?.from ?? week.monday;
 
   const notes = [previewedWeekNote(standing)];
   if (targetFrom > week.monday) {

@@ -13,7 +13,6 @@ import {
   isVerified,
   judgeCheckIn,
   laterOf,
-  routineInput,
   skipObstacleOf,
   standingOf,
   startedBy,
@@ -78,7 +77,9 @@ function factsAfter(basis: ZonedBasis, change: AppliedChange): Facts {
     case 'saveRoutine': {
       const { body } = change.request;
       const made = momentOnArrival(basis, body.madeOn);
-      return { ...facts, routine: changeRoutine(facts, routineInput.parse(body), made) };
+      // Not parsed: the editor previews a routine while it is still being typed.
+      const routine = { ...body, trainingDays: [...body.trainingDays].sort(), paused: body.paused ?? false };
+      return { ...facts, routine: changeRoutine(facts, routine, made) };
     }
     case 'createCheckIn':
       return withCheckIn(basis, change.request, change.status === 'sent');
@@ -119,9 +120,4 @@ export function trainingAt(home: Home, writes: QueuedWrite[], nowMs: number): Tr
 /** Where the user would stand after one more change. */
 export function trainingAfter(training: Training, change: Change): Training {
   return trainingOf(withChange(training, change));
-}
-
-/** Where the user would stand with other facts. */
-export function standingWith({ ledger, moment }: Training, facts: Facts): Standing {
-  return standingOf({ ...ledger, facts }, moment);
 }

@@ -60,4 +60,3 @@ export function zonesDiffer(
     phone.name !== account.timezone && (onPhone.date !== onAccount.date || onPhone.time !== onAccount.time)
   );
 }
-export { cityOf } from '@/lib/wording/zones';

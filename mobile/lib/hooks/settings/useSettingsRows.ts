@@ -15,7 +15,7 @@ import { useMe } from '@/lib/hooks/account/useMe';
 import { usePlaces } from '@/lib/hooks/places/usePlaces';
 import { useTraining } from '@/lib/hooks/training/useTraining';
 import { listDays } from '@/lib/wording/routine';
-import { cityOf } from '@/lib/zones';
+import { cityOf } from '@/lib/wording/zones';
 
 interface SettingsRow {
   title: string;
