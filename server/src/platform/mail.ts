@@ -7,8 +7,7 @@ import type { Settings } from './settings';
 export interface Mail {
   to: string;
   subject: string;
-  /** Those that are undefined are left out. */
-  paragraphs: (string | undefined)[];
+  paragraphs: string[];
 }
 
 export interface Mailer {
@@ -46,7 +45,7 @@ export function createMailer({ SMTP_URL, MAIL_FROM, PUBLIC_URL }: Settings): Mai
   });
   return {
     async send({ to, subject, paragraphs }) {
-      const text = paragraphs.filter(Boolean).join('\n\n');
+      const text = paragraphs.join('\n\n');
       try {
         // A stored name may hold a direction override, which would reverse the rest of its line.
         const words = { subject: tidyText(subject), text: tidyText(text) };
