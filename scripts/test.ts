@@ -5,6 +5,7 @@ import { ensureChromium } from './lib/chromium';
 import { MOBILE_DIR } from './lib/paths';
 import { expoExport, run, runScript, say, writeRouteTypes } from './lib/run';
 import { chosenSteps } from './lib/steps';
+import { WEBKIT_LEFT_OUT, ensureWebKit, hasWebKit } from './lib/webkit';
 
 // The server's own tests cover PostgreSQL, and a SQLite file is quicker to set up for the app's.
 const ON_SQLITE = { TEST_DATABASE_URL: '' };
@@ -52,6 +53,7 @@ const STEPS: Record<string, () => Promise<unknown>> = {
 
   async browser() {
     await ensureChromium();
+    await ensureWebKit();
     await run({ env: ON_SQLITE })`playwright test`;
   },
 };
@@ -68,6 +70,7 @@ await runScript(async () => {
     timings.push(`${name} (${Math.round((performance.now() - startMs) / 1000)} s)`);
   }
   say(`\nPassed: ${timings.join(', ')}.`);
+  if (!hasWebKit()) say(WEBKIT_LEFT_OUT);
   const { TEST_DATABASE_URL, TEST_S3_URL } = process.env;
   if (!TEST_DATABASE_URL) say('PostgreSQL was left out. Set TEST_DATABASE_URL to test on it too.');
   if (!TEST_DATABASE_URL || !TEST_S3_URL)

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { join } from 'node:path';
 import { appPaths } from '@fitness/core';
 import type { Href } from 'expo-router';
@@ -19,8 +20,9 @@ afterAll(() => {
   phone.quit();
 });
 
-/** Starts the app anew, with its real route tree. Everything is loaded late, since each launch has its own React. */
-function openApp() {
+/** Starts the app anew from a link, with its real route tree. Everything is loaded late, since each launch has its own React. */
+function openApp(link = 'fitness-accountability://') {
+  unmount?.();
   phone.launchInBackground();
   process.env.RNTL_SKIP_AUTO_CLEANUP = 'true';
   jest.doMock('expo-font', () => ({ useFonts: () => [true, null] }));
@@ -56,11 +58,22 @@ function openApp() {
   phone.network.install();
   // `renderRouter` would turn on fake timers, which a real server does not follow.
   const context = library.getMockContext(join(__dirname, '../app'));
-  const screen = library.render(createElement(ExpoRoot, { context, location: '/' }));
+  // iOS hands over the first link through Expo, and Android through React Native.
+  const linking = require('expo-linking');
+  jest.spyOn(linking, 'getLinkingURL').mockReturnValue(link);
+  jest.spyOn(require('react-native').Linking, 'getInitialURL').mockResolvedValue(link);
+  const listening = jest.spyOn(linking, 'addEventListener') as jest.Mock;
+  const screen = library.render(createElement(ExpoRoot, { context }));
   ({ unmount } = screen);
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   const { store } = require('expo-router/build/global-state/router-store');
-  return { screen, router, pathname: () => store.getRouteInfo().pathname };
+  return {
+    screen,
+    router,
+    pathname: () => store.getRouteInfo().pathname,
+    followLink: (url: string) => listening.mock.lastCall[1]({ url }),
+    press: (name: string) => eventually(() => library.fireEvent.press(screen.getByRole('button', { name, disabled: false }))),
+  };
 }
 
 test('the screens open with a phone’s components and styles, and without a warning', async () => {
@@ -115,4 +128,34 @@ test('the screens open with a phone’s components and styles, and without a war
   phone.app.signOut();
   await eventually(() => expect([pathname(), isShown(/e-mail/i)]).toEqual(['/welcome', true]));
   expect(warnings).toEqual([]);
+});
+
+test('a link from the share sheet starts the app and outlasts sign-in, and another reaches the open app', async () => {
+  phone.device.appConfig = configWith({});
+  await phone.launch();
+  await phone.signIn();
+  const inviterId = phone.login!.userId;
+  const group = await phone.app.callApi('createGroup', { body: { id: randomUUID(), name: 'Early Birds' } });
+  const friend = await phone.app.callApi('signInAsDemo', { body: { email: 'friend@example.com' } });
+  const body = { trainingDays: [1], sessionsPerWeek: 1, reminderTime: '18:00' };
+  await phone.app.callApi('saveRoutine', { body }, { token: friend.token });
+
+  const inviters = openApp('fitness-accountability://partners');
+  const shareSheet = jest.spyOn(require('react-native').Share, 'share').mockResolvedValue({}) as jest.Mock;
+  await inviters.press('Invite link');
+  await inviters.press('Share link');
+  const link: string = shareSheet.mock.lastCall[0].message.replace('Be my training partner: ', '');
+  expect(link).toContain(`${server.url}/invite/`);
+  await phone.app.endLogin();
+
+  const { pathname, press, followLink } = openApp(link);
+  await press('Accept invite');
+  await eventually(() => expect(pathname()).toBe('/welcome'));
+  await phone.app.beginLogin(friend);
+  await eventually(() => expect(pathname()).toMatch(/^\/chat\//));
+  expect(JSON.stringify(await phone.app.callApi('listPartners', {}))).toContain(inviterId);
+
+  await followLink(server.url + appPaths.join(group.code));
+  await press('Join this group');
+  await eventually(() => expect(pathname()).toBe(appPaths.chat(group.chatId)));
 });
