@@ -15,8 +15,9 @@ const LIST_SIZE = { x: 0, y: 0, width: 390, height: 800 };
 const server = serverForFile();
 const phone = new Phone(server);
 let unmount: (() => void) | undefined;
-afterAll(() => {
+afterEach(() => {
   unmount?.();
+  unmount = undefined;
   phone.quit();
 });
 
@@ -72,7 +73,8 @@ function openApp(link = 'fitness-accountability://') {
     router,
     pathname: () => store.getRouteInfo().pathname,
     followLink: (url: string) => listening.mock.lastCall[1]({ url }),
-    press: (name: string) => eventually(() => library.fireEvent.press(screen.getByRole('button', { name, disabled: false }))),
+    press: (name: string) =>
+      eventually(() => library.fireEvent.press(screen.getByRole('button', { name, disabled: false }))),
   };
 }
 

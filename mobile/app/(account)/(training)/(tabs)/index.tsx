@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
 import type { ReactElement } from 'react';
 import { LostCheckInNotice } from '@/components/home/LostCheckInNotice';
+import { InstallHint } from '@/components/home/InstallHint';
 import { RiskBanners } from '@/components/home/RiskBanners';
 import { StreakCard } from '@/components/home/StreakCard';
 import { ThisWeekCard } from '@/components/home/ThisWeekCard';
@@ -35,6 +36,7 @@ export default function HomeTab(): ReactElement {
           <StoryStrip />
           <TodaysCheckIns today={training.today} />
           <MySkips training={training} />
+          <InstallHint />
           <NoPartnersCard />
         </>
       )}
