@@ -60,6 +60,9 @@ export async function deliverCheckIn(
   return post(queued).catch((error: unknown) => {
     if (error instanceof ApiError && error.code === 'captured-in-future')
       return post(withClockCorrected(queued));
+    // An upload from before a long outage has been swept up.
+    if (error instanceof ApiError && error.code === 'photo-unavailable' && queued.body.photoKey)
+      return deliverCheckIn({ ...queued, body: { ...queued.body, photoKey: undefined } }, token, amend);
     throw error;
   });
 }

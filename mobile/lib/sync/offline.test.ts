@@ -399,3 +399,11 @@ describe('while the app is closed', () => {
     await untilStatuses('sent');
   });
 });
+
+test('a photo whose upload the server no longer has is uploaded again', async () => {
+  phone.setOnline(false);
+  const id = await phone.checkIn();
+  phone.writes[0].request.body.photoKey = '00000000-0000-4000-8000-000000000000';
+  phone.setOnline(true);
+  await eventually(async () => expect(await phone.checkInsOnServer()).toMatchObject([{ id }]));
+});
