@@ -104,6 +104,28 @@ describe('the outbox', () => {
     expect(phone.network.timesOf('POST /places')).toHaveLength(1);
   });
 
+  test('a photo that the server no longer holds is uploaded again', async () => {
+    phone.setOnline(false);
+    await phone.checkIn();
+    phone.writes[0].request.body.photoKey = randomUUID();
+    phone.setOnline(true);
+    await untilStatuses('sent');
+    expect(await phone.checkInsOnServer()).toMatchObject([{ verdict: 'counted' }]);
+  });
+
+  test('a write past a daily limit keeps its words, shows why, and is not sent again', async () => {
+    const ticket = (text) => ({ body: { id: randomUUID(), text } });
+    for (let sent = 0; sent < 20; sent += 1) await phone.app.callApi('sendTicket', ticket('Help'));
+    await phone.app.enqueue('sendTicket', ticket('One more'));
+    await untilStatuses('refused');
+    await phone.launch();
+    await phone.app.flushOutbox();
+    expect(phone.writes).toMatchObject([
+      { request: { body: { text: 'One more' } }, problem: expect.stringContaining('at most 20') },
+    ]);
+    expect(phone.network.timesOf('POST /tickets')).toHaveLength(21);
+  });
+
   test('a refusal goes to the form that is waiting for it', async () => {
     await expect(phone.app.submit('updateMe', { body: { displayName: ' ' } })).rejects.toThrow(/empty/);
     await untilStatuses();
