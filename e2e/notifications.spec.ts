@@ -23,7 +23,10 @@ test('news reaches the inbox, and banners follow their switches', async ({ serve
     await expect(button(hers, 'Inbox')).toBeVisible();
 
     const his = await openPhone({ person: ben });
-    await expect(button(his, 'Message Maya Okafor')).toBeVisible();
+    await tap(his, 'Nudge Maya Okafor');
+    await expect(button(his, 'Nudged Maya Okafor today')).toBeDisabled();
+    await expect(button(hers, 'Inbox, 1 new')).toBeVisible();
+    await dismissToasts(hers);
     // Ben's also holds the medal for his first check-in.
     await tap(his, 'Inbox, 2 new');
     await expect(button(his, /Maya Okafor needs 3 more sessions/)).toHaveCount(1);

@@ -28,6 +28,7 @@ export * from './progress/wrap';
 export * from './skips/rules';
 export * from './social/links';
 export * from './social/member';
+export * from './social/nudges';
 export * from './text/emoji';
 export * from './text/invisible';
 export * from './time/dates';

@@ -7,6 +7,7 @@ import type { RouteTable } from './route';
 export const ALERT_TOPICS = [
   'own-risk',
   'partner-risk',
+  'nudges',
   'skips',
   'skip-mail',
   'partners',
@@ -20,6 +21,7 @@ export type AlertTopic = (typeof ALERT_TOPICS)[number];
 
 const NOTIFICATION_KINDS = [
   'at-risk',
+  'nudge',
   'skip-requested',
   'skip-reminder',
   'skip-decided',

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { personSchema, sharedStandingSchema } from '../social/member';
+import { NUDGE_STATES } from '../social/nudges';
 import { chatPreviewSchema } from './chats';
 import { idField } from './fields';
 import type { RouteTable } from './route';
@@ -10,6 +11,8 @@ const partnerSchema = z.object({
   ...personSchema.shape,
   ...sharedStandingSchema.shape,
   ...chatPreviewSchema.shape,
+  /** Whether I can nudge them in their today. */
+  nudge: z.enum(NUDGE_STATES),
 });
 export type Partner = z.infer<typeof partnerSchema>;
 
@@ -32,6 +35,12 @@ export const partnerRoutes = {
     method: 'DELETE',
     path: '/partners/:userId',
     summary: 'End a partnership',
+    params: byUserId,
+  },
+  nudgePartner: {
+    method: 'POST',
+    path: '/partners/:userId/nudge',
+    summary: 'Nudge a partner, once in each of their days',
     params: byUserId,
   },
   createInvite: {

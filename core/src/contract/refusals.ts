@@ -31,11 +31,13 @@ export type RefusalCode =
   | 'too-late'
   | 'too-many-places'
   // Partners, groups and chats
+  | 'already-nudged'
   | 'cannot-join'
   | 'cannot-pair'
   | 'group-full'
   | 'invite-invalid'
   | 'not-owner'
+  | 'nudge-not-needed'
   | 'own-invite'
   | 'too-many-groups'
   | 'too-many-partners'

@@ -19,11 +19,13 @@ interface ChatCardProps {
   badges: ReactNode;
   /** A control of its own, beside the title. */
   corner: ReactNode;
+  /** Another, in a row under the rest. */
+  action?: ReactNode;
   children?: ReactNode;
 }
 
 export function ChatCard(props: ChatCardProps): ReactElement {
-  const { title, chat, namesSender, picture, badges, corner, children } = props;
+  const { title, chat, namesSender, picture, badges, corner, action, children } = props;
   const myId = useMyId();
   return (
     <Card className="p-0">
@@ -49,6 +51,7 @@ export function ChatCard(props: ChatCardProps): ReactElement {
         </View>
         {children}
       </SingleTap>
+      {action}
       <View className="absolute right-1 top-4">{corner}</View>
     </Card>
   );

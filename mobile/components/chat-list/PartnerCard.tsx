@@ -2,6 +2,7 @@ import { type Partner, counted } from '@fitness/core';
 import Clock from 'lucide-react-native/icons/clock';
 import Flame from 'lucide-react-native/icons/flame';
 import type { ReactElement } from 'react';
+import { NudgeButton } from '@/components/partners/NudgeButton';
 import { PartnerMenu } from '@/components/partners/PartnerMenu';
 import { Avatar } from '@/components/ui/avatar';
 import { Badge } from '@/components/ui/badge';
@@ -18,6 +19,7 @@ export function PartnerCard({ partner }: { partner: Partner }): ReactElement {
       chat={partner}
       picture={<Avatar name={displayName} url={avatarUrl} size={44} />}
       corner={<PartnerMenu partner={partner} />}
+      action={<NudgeButton partner={partner} className="mx-4 mb-4" />}
       badges={
         <>
           <Badge icon={Flame} label={streak > 0 ? `Streak: ${counted(streak, 'week')}` : 'No streak yet'} />

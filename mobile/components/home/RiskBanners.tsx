@@ -1,17 +1,10 @@
-import {
-  type Partner,
-  appPaths,
-  describeOwnRisk,
-  describePartnerRisk,
-  firstSkippableDate,
-} from '@fitness/core';
-import { router } from 'expo-router';
+import { type Partner, describeOwnRisk, describePartnerRisk, firstSkippableDate } from '@fitness/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { BookHolidayButton } from '@/components/holidays/BookHolidayButton';
+import { NudgeButton } from '@/components/partners/NudgeButton';
 import { PauseRoutineButton } from '@/components/routine/PauseRoutineButton';
 import { AskToSkipButton } from '@/components/skips/AskToSkipButton';
-import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { useHasPartner, usePartners } from '@/lib/hooks/partners/queries';
 import type { Training } from '@/lib/training';
@@ -43,17 +36,10 @@ function OwnRisk({ training }: { training: Training }): ReactElement | null {
   );
 }
 
-function PartnerRisk({ risk, week, displayName, chatId }: Partner): ReactElement | null {
-  if (!risk) return null;
-  const { title, body } = describePartnerRisk(risk, week, displayName);
-  const openChat = (): void => router.push(appPaths.chat(chatId));
-  return (
-    <Notice
-      title={title}
-      message={body}
-      action={<Button label={`Message ${displayName}`} variant="outline" onPress={openChat} />}
-    />
-  );
+function PartnerRisk(partner: Partner): ReactElement | null {
+  if (!partner.risk) return null;
+  const { title, body } = describePartnerRisk(partner.risk, partner.week, partner.displayName);
+  return <Notice title={title} message={body} action={<NudgeButton partner={partner} />} />;
 }
 
 export function RiskBanners({ training }: { training: Training }): ReactElement {

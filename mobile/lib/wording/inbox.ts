@@ -3,6 +3,7 @@ import type { AlertTopic } from '@fitness/core';
 export const TOPIC_LABELS: Record<AlertTopic, { title: string; subtitle: string }> = {
   'own-risk': { title: 'My week is at risk', subtitle: 'At most once a day, in the morning.' },
   'partner-risk': { title: "A partner's week is at risk", subtitle: 'So that you can send a nudge.' },
+  nudges: { title: 'Nudges', subtitle: 'At most one a day from each partner.' },
   skips: { title: 'Skip requests', subtitle: 'Requests, reminders and decisions.' },
   'skip-mail': { title: 'Skip requests by e-mail', subtitle: 'When you have not seen one in the app.' },
   partners: { title: 'New partners', subtitle: 'When someone asks you, or accepts.' },

@@ -8,7 +8,7 @@ import { findContacts } from './contacts';
 import { type TestGroup, formGroup, inviteTo, leave, usersIn } from './groups';
 import type { IdentityProvider } from './identity-provider';
 import { react, say } from './messages';
-import { askToSkip, decide, pair } from './partners';
+import { askToSkip, decide, nudge, pair } from './partners';
 import type { Person } from './person';
 import type { TestServer } from './server';
 
@@ -109,6 +109,8 @@ async function talk({ ada, ben, dan, group, chatId }: Community): Promise<void> 
 async function leaveThingsPending({ ada, ben, dan, group }: Community): Promise<void> {
   await askToSkip(ada, ben, '2027-01-15', ADA.word);
   await askToSkip(ben, ada, '2027-01-15');
+  await nudge(ada, ben);
+  await nudge(ben, ada);
   await ada.call('bookHoliday', { body: { id: randomUUID(), start: '2027-02-01', end: '2027-02-05' } });
   await ada.call('createInvite', { body: {} });
   await inviteTo(ada, group);

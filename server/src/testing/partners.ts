@@ -8,6 +8,10 @@ export async function pair(inviter: Person, invited: Person): Promise<string> {
   return (await invited.call('acceptInvite', { params: { token } })).chatId;
 }
 
+export function nudge(sender: Person, { id: userId }: Person): Promise<void> {
+  return sender.call('nudgePartner', { params: { userId } });
+}
+
 export function askToSkip(
   asker: Person,
   partner: Person,

@@ -21,6 +21,7 @@ const OWN_TABLES = [
   'mutedTopics',
   'notifications',
   'partners',
+  'nudges',
   'pastCompanions',
   'blocks',
   'identities',

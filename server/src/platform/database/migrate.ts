@@ -5,6 +5,7 @@ import { groupTables } from './migrations/003-groups';
 import { progressAndSafetyTables } from './migrations/004-progress-and-safety';
 import { signInTables } from './migrations/005-sign-in';
 import { outageAndSafetyTables } from './migrations/006-outages-and-safety';
+import { nudgeAndMailTables } from './migrations/007-nudges-and-mail';
 import type { Db, Tables } from './tables';
 
 /** SQL that both databases accept, in order. A released migration is never edited or removed. */
@@ -15,6 +16,7 @@ const MIGRATIONS: Record<string, string> = {
   '004-progress-and-safety': progressAndSafetyTables,
   '005-sign-in': signInTables,
   '006-outages-and-safety': outageAndSafetyTables,
+  '007-nudges-and-mail': nudgeAndMailTables,
 };
 
 const createdTables = Object.values(MIGRATIONS).flatMap((script) =>

@@ -86,6 +86,8 @@ export interface Tables {
   };
   /** An active partnership is two rows, one from each side. */
   partners: { userId: string; partnerId: string; chatId: string; createdAtMs: number };
+  /** The user's latest nudge of each partner. `date` is the partner's. */
+  nudges: { userId: string; partnerId: string; date: string };
   invites: {
     tokenHash: string;
     inviterId: string;
