@@ -11,7 +11,7 @@ export function ClosedChatCard({ chat }: { chat: ChatPreview }): ReactElement {
     <ChatCard
       title={DELETED_USER}
       chat={chat}
-      picture={<Avatar name="?" size={44} />}
+      picture={<Avatar id={null} name="?" size={44} />}
       badges={<Badge icon={Lock} label="Read-only" />}
       corner={<DeleteChatButton chatId={chat.chatId} />}
     />

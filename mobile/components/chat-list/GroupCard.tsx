@@ -44,7 +44,7 @@ export function GroupCard({ group }: { group: RankedGroup }): ReactElement {
       title={name}
       chat={group}
       namesSender
-      picture={<Avatar name={name} size={44} />}
+      picture={<Avatar id={id} name={name} size={44} />}
       badges={
         <>
           {myRank !== undefined && (

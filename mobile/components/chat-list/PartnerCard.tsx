@@ -17,7 +17,7 @@ export function PartnerCard({ partner }: { partner: Partner }): ReactElement {
     <ChatCard
       title={displayName}
       chat={partner}
-      picture={<Avatar name={displayName} url={avatarUrl} size={44} />}
+      picture={<Avatar id={userId} name={displayName} url={avatarUrl} size={44} />}
       corner={<PartnerMenu partner={partner} />}
       action={<NudgeButton partner={partner} className="mx-4 mb-4" />}
       badges={

@@ -29,7 +29,7 @@ export function RequestCard({ person, detail }: { person: Person; detail: string
       <ListRow
         title={displayName}
         subtitle={detail}
-        leading={<Avatar name={displayName} url={avatarUrl} size={44} />}
+        leading={<Avatar id={person.userId} name={displayName} url={avatarUrl} size={44} />}
         trailing={badge && <Badge label={badge} tone="primary" />}
         className="py-0"
       />

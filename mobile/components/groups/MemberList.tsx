@@ -26,7 +26,7 @@ export function MemberList({ group, myId }: { group: Group; myId: string }): Rea
         return (
           <ListRow
             key={userId}
-            leading={<Avatar name={displayName} url={avatarUrl} />}
+            leading={<Avatar id={userId} name={displayName} url={avatarUrl} />}
             title={userId === myId ? `${displayName} (you)` : displayName}
             subtitle={memberRecord(member, userId === ownerId)}
             trailing={

@@ -15,7 +15,14 @@ export function InviteOffer({ token, reader }: { token: string; reader: Reader }
       <Loaded query={preview}>
         {(invite) => (
           <OfferTerms
-            picture={<Avatar name={invite.inviter.displayName} url={invite.inviter.avatarUrl} size={88} />}
+            picture={
+              <Avatar
+                id={invite.inviter.userId}
+                name={invite.inviter.displayName}
+                url={invite.inviter.avatarUrl}
+                size={88}
+              />
+            }
             title={invitationTitle(invite)}
             kind={invite.groupName ? 'group' : 'partners'}
             reader={reader}

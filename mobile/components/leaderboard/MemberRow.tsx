@@ -105,7 +105,7 @@ export function MemberRow({ entry, brief, onPress }: MemberRowProps): ReactEleme
           {row.rank ?? '–'}
         </Text>
         <View>
-          <Avatar name={row.displayName} url={row.avatarUrl} size={AVATAR_DIAMETER} />
+          <Avatar id={row.userId} name={row.displayName} url={row.avatarUrl} size={AVATAR_DIAMETER} />
           {isMine && <View className="absolute inset-0 rounded-full border-2 border-primary-text" />}
         </View>
         <View className="flex-1 gap-1">

@@ -44,7 +44,12 @@ function Step({ step: { rank, diameter, height }, holder, vacancy, onOpen }: Ste
         {isLeader && <Icon as={Crown} color={palette.warning} size={22} filled />}
         {holder ? (
           <View className={cn('rounded-full border-2 p-0.5', isLeader ? 'border-warning' : 'border-border')}>
-            <Avatar name={holder.row.displayName} url={holder.row.avatarUrl} size={diameter} />
+            <Avatar
+              id={holder.row.userId}
+              name={holder.row.displayName}
+              url={holder.row.avatarUrl}
+              size={diameter}
+            />
           </View>
         ) : (
           <View

@@ -23,7 +23,7 @@ export function BlockedRow({ person: { userId, displayName, avatarUrl } }: { per
 
   return (
     <ListRow
-      leading={<Avatar name={displayName} url={avatarUrl} />}
+      leading={<Avatar id={userId} name={displayName} url={avatarUrl} />}
       title={displayName}
       trailing={
         <View className="flex-row items-center gap-1">

@@ -16,7 +16,7 @@ export function PastCompanions(): ReactElement {
       {people.map((person) => (
         <ListRow
           key={person.userId}
-          leading={<Avatar name={person.displayName} />}
+          leading={<Avatar id={person.userId} name={person.displayName} />}
           title={person.displayName}
           aria-label={`Report or block ${person.displayName}`}
           onPress={() => setTarget(person)}

@@ -47,7 +47,7 @@ export function SettingsPanel(): ReactElement {
           <ScrollView contentContainerClassName="grow px-4">
             {me && (
               <View className="mb-2 flex-row items-center gap-3 border-b border-border py-4">
-                <Avatar name={me.displayName} url={me.avatarUrl} size={56} />
+                <Avatar id={me.id} name={me.displayName} url={me.avatarUrl} size={56} />
                 <View className="flex-1">
                   <Text numberOfLines={2} maxFontSizeMultiplier={TIGHT_TEXT_SCALE} className="font-semibold">
                     {me.displayName}

@@ -21,7 +21,7 @@ export function TabHeader(): ReactElement {
           onPress={() => useSettingsPanel.setState({ open: true })}
           className="absolute left-3 top-2 h-11 w-11 items-center justify-center rounded-full active:opacity-60"
         >
-          <Avatar name={me?.displayName ?? DEFAULT_DISPLAY_NAME} url={me?.avatarUrl} size={36} />
+          <Avatar id={me?.id} name={me?.displayName ?? DEFAULT_DISPLAY_NAME} url={me?.avatarUrl} size={36} />
         </SingleTap>
         <Wordmark />
         <InboxBell className="absolute right-3 top-2" />

@@ -73,7 +73,7 @@ export function SkipForm({ training, partners, initial }: SkipFormProps): ReactE
           <ChoiceCard
             key={userId}
             title={displayName}
-            leading={<Avatar name={displayName} url={avatarUrl} size={28} />}
+            leading={<Avatar id={userId} name={displayName} url={avatarUrl} size={28} />}
             selected={userId === partner?.userId}
             onPress={() => setPickedPartnerId(userId)}
           />

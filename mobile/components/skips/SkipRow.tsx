@@ -39,7 +39,7 @@ export function SkipRow({ request }: { request: SkipRequest }): ReactElement {
   const isMine = useIsMine(request);
   const other = usePartner(isMine ? request.partnerId : request.userId);
   // A request from an ended partnership names nobody, even if the two have paired again.
-  const avatarUrl = request.chatId ? other?.avatarUrl : null;
+  const shown = request.chatId ? other : undefined;
   const name = isMine ? request.partnerName : request.userName;
   return (
     <SingleTap
@@ -50,7 +50,9 @@ export function SkipRow({ request }: { request: SkipRequest }): ReactElement {
     >
       <RowContent
         date={request.date}
-        avatar={<Avatar name={name === FORMER_PARTNER ? '?' : name} url={avatarUrl} />}
+        avatar={
+          <Avatar id={shown?.userId} name={name === FORMER_PARTNER ? '?' : name} url={shown?.avatarUrl} />
+        }
         badge={<SkipStatusBadge status={status} />}
         caption={whoAsked(request, isMine)}
       />
@@ -64,7 +66,7 @@ export function QueuedSkipRow({ date, partnerId }: { date: DateString; partnerId
   return (
     <RowContent
       date={date}
-      avatar={<Avatar name={partner?.displayName ?? '?'} url={partner?.avatarUrl} />}
+      avatar={<Avatar id={partner?.userId} name={partner?.displayName ?? '?'} url={partner?.avatarUrl} />}
       badge={<Badge label="Waiting to send" icon={CloudUpload} />}
       caption={`A skip for ${partner?.displayName ?? 'your partner'} to decide`}
     />

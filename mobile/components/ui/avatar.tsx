@@ -2,6 +2,8 @@ import { firstEmojiIn, tidyName } from '@fitness/core';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { usePalette } from '@/lib/theme';
+import { personColorOf } from '@/lib/theme/person-colors';
 import { Text } from './text';
 
 const FONT_TO_DIAMETER = 0.38;
@@ -17,21 +19,23 @@ function initialsOf(storedName: string): string {
 }
 
 interface AvatarProps {
+  /** A user's or a group's, which picks the colour. Someone who is no longer named has none, and is grey. */
+  id?: string | null;
   name: string;
   url?: string | null;
   size?: number;
 }
 
 /** Decorative. The initials stay underneath a picture, so they show while it loads or if it fails. */
-export function Avatar({ name, url, size = 40 }: AvatarProps): ReactElement {
+export function Avatar({ id, name, url, size = 40 }: AvatarProps): ReactElement {
+  const palette = usePalette();
   return (
     <View
       aria-hidden
-      className="items-center justify-center overflow-hidden rounded-full bg-primary-soft"
-      style={{ width: size, height: size }}
+      className="items-center justify-center overflow-hidden rounded-full"
+      style={{ width: size, height: size, backgroundColor: palette[id ? personColorOf(id) : 'muted'] }}
     >
       <Text
-        tone="primary"
         allowFontScaling={false}
         className="font-semibold"
         style={{ fontSize: size * FONT_TO_DIAMETER, lineHeight: size }}

@@ -1,4 +1,5 @@
 import palettes from './palettes.json';
+import { PERSON_COLORS } from './person-colors';
 
 const ACCENTS = ['primary', 'success', 'warning', 'destructive', 'info'];
 const SURFACES = ['background', 'card', 'muted', ...ACCENTS.map((accent) => `${accent}Soft`)];
@@ -23,6 +24,10 @@ describe.each(Object.entries(palettes))('the %s palette', (_scheme, palette) => 
 
   it.each(ACCENTS)('keeps text on a %s fill at 4.5:1', (accent) => {
     expect(contrast(palette[`${accent}Foreground`], palette[accent])).toBeGreaterThanOrEqual(4.5);
+  });
+
+  it("keeps initials at 4.5:1 on every person's colour", () => {
+    expect(PERSON_COLORS.filter((color) => contrast(palette.foreground, palette[color]) < 4.5)).toEqual([]);
   });
 
   it('keeps the outline of a field at 3:1', () => {
