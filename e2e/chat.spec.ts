@@ -4,7 +4,16 @@ import { pair } from '../server/src/testing/partners';
 import { expect, test } from './support';
 import { checkInByPhone, leaveResult } from './support/check-in';
 import { goOffline, goOnline, goTo, storedOn, untilStored } from './support/device';
-import { button, composer, dismissToasts, messagesOn, sendMessage, tab, tap } from './support/screen';
+import {
+  button,
+  composer,
+  dismissToasts,
+  messagesOn,
+  photoButton,
+  sendMessage,
+  tab,
+  tap,
+} from './support/screen';
 import { signOut } from './support/sign-up';
 import { signUpWithRoutine, signUpWithoutPlace } from './support/training';
 
@@ -26,9 +35,12 @@ test('partners share a check-in, talk, settle a skip and part', async ({ openPho
     await tab(hers, 'Partners').click();
     await dismissToasts(hers);
     await tap(hers, /Sam Reyes/);
-    await tap(his, 'React');
     await his.getByRole('checkbox', { name: '🔥' }).click();
     await expect(hers.getByRole('checkbox', { name: '🔥 1' })).toBeVisible();
+    await photoButton(his).hover();
+    await his.mouse.down();
+    await expect(button(his, 'Report this message')).toBeVisible();
+    await his.mouse.up();
     await tap(his, 'Reply');
     await expect(composer(his)).toBeFocused();
     await sendMessage(his, 'Strong start');

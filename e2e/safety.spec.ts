@@ -21,7 +21,7 @@ test('someone reports, blocks, unblocks and writes to support', async ({ openPho
 
   await test.step('a report carries the message', async () => {
     await phone.getByText('Dawn Patrol').click();
-    await messages.filter({ hasNotText: 'Not okay' }).getByLabel('Report or block').click();
+    await messages.filter({ hasNotText: 'Not okay' }).getByLabel('Message options').click();
     await tap(phone, 'Report this message');
     await phone.getByLabel('What is wrong?').fill('Bullying');
     await button(phone, 'Send report').evaluate((send: HTMLElement) => [send.click(), send.click()]);

@@ -46,7 +46,7 @@ export const socialStops = ({ group, partnerChatId, partnerId, skipId }: FullAcc
   { name: 'partner menu', steps: ['Partner options'], shows: 'End partnership' },
   { name: 'break-up dialog', steps: ['End partnership'], shows: 'End your partnership' },
   { name: 'group chat', steps: ['Cancel', appPaths.chat(group.chatId)], shows: 'Count me in' },
-  { name: 'reactions', steps: ['React'], shows: /^React$/ },
+  { name: 'message menu', steps: ['Message options'], shows: /^Reply$/ },
   { name: 'leaderboard', steps: ['Close', appPaths.leaderboard(group.chatId, '2027-W02')], shows: 'How this is scored' },
   { name: 'proof sheet', steps: [/^1st place/], shows: /^Check-ins$/ },
   { name: 'scoring sheet', steps: ['Close', 'How this is scored'], shows: 'One point a day' },

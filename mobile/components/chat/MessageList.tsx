@@ -1,20 +1,20 @@
 import type { Person } from '@fitness/core';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { View } from 'react-native';
-import type { SafetyTarget } from '@/components/safety/SafetyRows';
-import { SafetySheet } from '@/components/safety/SafetySheet';
-import { Chip } from '@/components/ui/chip';
+import { type ReactElement, use, useEffect, useRef, useState } from 'react';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Notice } from '@/components/ui/notice';
 import { RetryButton } from '@/components/ui/retry-button';
-import { Sheet } from '@/components/ui/sheet';
+import { ChatIdContext } from '@/lib/chat/context';
 import type { ShownMessage } from '@/lib/chat/messages';
+import { breaksBefore } from '@/lib/chat/runs';
 import type { OpenChat } from '@/lib/hooks/chat/useChat';
+import { useToggleReaction } from '@/lib/hooks/chat/useToggleReaction';
+import { useNow } from '@/lib/hooks/time/useNow';
+import { MessageMenu } from './MessageMenu';
 import { MessageRow } from './MessageRow';
 
-const EMOJIS = ['💪', '🔥', '👏', '❤️', '😂', '👍'];
+const END_GAP = { paddingBottom: 12 };
 const FOLLOW_LATEST = {
   startRenderingFromBottom: true,
   autoscrollToBottomThreshold: 0.3,
@@ -30,8 +30,10 @@ interface MessageListProps {
 }
 
 export function MessageList({ messages, chat, members, readOnly, onReply }: MessageListProps): ReactElement {
-  const [reactingTo, setReactingTo] = useState<ShownMessage>();
-  const [safetyTarget, setSafetyTarget] = useState<SafetyTarget>();
+  const [menuId, setMenuId] = useState<string>();
+  const inMenu = messages.find(({ id }) => id === menuId);
+  const toggleReaction = useToggleReaction(use(ChatIdContext));
+  const nowMs = useNow();
   const list = useRef<FlashListRef<ShownMessage>>(null);
   const justWrittenId = messages.findLast(({ createdAt }) => !createdAt)?.id;
 
@@ -68,36 +70,26 @@ export function MessageList({ messages, chat, members, readOnly, onReply }: Mess
         maintainVisibleContentPosition={FOLLOW_LATEST}
         onStartReached={chat.loadOlder}
         keyboardShouldPersistTaps="handled"
-        renderItem={({ item }) => (
+        contentContainerStyle={END_GAP}
+        renderItem={({ item, index }) => (
           <MessageRow
             message={item}
-            chat={chat}
+            {...breaksBefore(item, messages[index - 1], nowMs)}
             avatarUrl={members?.find(({ userId }) => userId === item.senderId)?.avatarUrl}
             readOnly={readOnly}
-            onReply={onReply}
-            onReact={setReactingTo}
-            onOptions={setSafetyTarget}
+            onReact={toggleReaction}
+            onMenu={setMenuId}
           />
         )}
       />
-      {safetyTarget && <SafetySheet target={safetyTarget} onClose={() => setSafetyTarget(undefined)} />}
-      {reactingTo && (
-        <Sheet open title="React" onClose={() => setReactingTo(undefined)}>
-          <View className="flex-row flex-wrap gap-2">
-            {EMOJIS.map((emoji) => (
-              <Chip
-                key={emoji}
-                label={emoji}
-                className="flex-1 px-0"
-                selected={chat.isMyReaction(reactingTo, emoji)}
-                onPress={() => {
-                  chat.toggleReaction(reactingTo, emoji);
-                  setReactingTo(undefined);
-                }}
-              />
-            ))}
-          </View>
-        </Sheet>
+      {inMenu && (
+        <MessageMenu
+          message={inMenu}
+          readOnly={readOnly}
+          onReact={toggleReaction}
+          onReply={onReply}
+          onClose={() => setMenuId(undefined)}
+        />
       )}
     </>
   );

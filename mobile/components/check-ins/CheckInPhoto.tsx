@@ -19,10 +19,11 @@ interface CheckInPhotoProps {
   size: PhotoSize;
   /** Gives it a width and a height. */
   className: string;
+  onLongPress?: () => void;
 }
 
 /** Opens full screen when tapped. The icon stays underneath, so it shows until the photo has loaded. */
-export function CheckInPhoto({ checkIn, size, className }: CheckInPhotoProps): ReactElement {
+export function CheckInPhoto({ checkIn, size, className, onLongPress }: CheckInPhotoProps): ReactElement {
   const source = usePhotoSource(checkIn, size);
   const [enlarged, setEnlarged] = useState(false);
   const [failed, setFailed] = useState(false);
@@ -44,6 +45,7 @@ export function CheckInPhoto({ checkIn, size, className }: CheckInPhotoProps): R
         role="button"
         aria-label={`Open the photo taken at ${checkIn.localTime}`}
         onPress={() => setEnlarged(true)}
+        onLongPress={onLongPress}
         className={cn(FRAME_CLASS, 'active:opacity-80', className)}
       >
         <Icon as={ImageIcon} tone="muted" size={24} />

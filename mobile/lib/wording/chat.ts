@@ -1,5 +1,7 @@
 import { type ChatPreview, DELETED_USER, type Excerpt } from '@fitness/core';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
+import { isSameYear } from 'date-fns/isSameYear';
 
 const CARD_SUMMARIES = {
   text: '',
@@ -21,9 +23,15 @@ export function summaryOf(message: Pick<Excerpt, 'type' | 'body' | 'senderName'>
   return isErased(message) ? 'Message deleted' : (message.body ?? CARD_SUMMARIES[message.type]);
 }
 
-export function sentTimeOf({ createdAt, unsent }: { createdAt?: string; unsent?: boolean }): string {
-  if (createdAt) return format(createdAt, 'EEE d MMM, HH:mm');
-  return unsent ? 'Waiting to send' : 'Sent';
+export function sentTimeOf({ createdAt }: { createdAt?: string }): string {
+  return createdAt ? format(createdAt, 'HH:mm') : '';
+}
+
+export function dayNameOf(sentMs: number, nowMs: number): string {
+  return (
+    ['Today', 'Yesterday'][differenceInCalendarDays(nowMs, sentMs)] ??
+    format(sentMs, isSameYear(sentMs, nowMs) ? 'EEEE d MMMM' : 'd MMMM yyyy')
+  );
 }
 
 export function latestWords({ lastMessage }: ChatPreview, myId?: string, namesSender?: boolean): string {

@@ -5,19 +5,14 @@ import { type History, fetchHistory, fetchOlderPage, historyKey, receiveMessage 
 import { type ShownMessage, shownMessagesOf } from '@/lib/chat/messages';
 import { useMe } from '@/lib/hooks/account/useMe';
 import { type Loadable, withData } from '@/lib/hooks/api/loadable';
-import { useOfflineWrite } from '@/lib/hooks/api/useOfflineWrite';
 import { usePendingWrites } from '@/lib/hooks/outbox/usePendingWrites';
 import { onServerEvent } from '@/lib/realtime/events';
-import { useMyId } from '@/stores/login';
-import { showToast } from '@/stores/toasts';
 import { useMarkChatRead } from './writes';
 
 export interface OpenChat {
   messages: Loadable<ShownMessage[]>;
   olderError: Error | null;
   loadOlder(): void;
-  isMyReaction(message: ShownMessage, emoji: string): boolean;
-  toggleReaction(message: ShownMessage, emoji: string): void;
 }
 
 function useHistory(chatId: string): UseQueryResult<History | null> {
@@ -34,9 +29,6 @@ export function useChat(chatId: string): OpenChat {
   const query = useHistory(chatId);
   const older = useMutation({ mutationFn: () => fetchOlderPage(chatId) });
   const { mutate: markRead } = useMarkChatRead();
-  const addReaction = useOfflineWrite('addReaction', { waitsForAnswer: false });
-  const removeReaction = useOfflineWrite('removeReaction', { waitsForAnswer: false });
-  const myId = useMyId();
   const me = useMe().data;
   const writes = usePendingWrites();
   const history = query.data;
@@ -55,9 +47,6 @@ export function useChat(chatId: string): OpenChat {
     }, [chatId, latestSeq, markRead]),
   );
 
-  const isMyReaction = (message: ShownMessage, emoji: string): boolean =>
-    message.reactions.some((each) => each.userId === myId && each.emoji === emoji);
-
   return {
     messages: withData(
       query,
@@ -66,13 +55,6 @@ export function useChat(chatId: string): OpenChat {
     olderError: older.error,
     loadOlder() {
       if (history?.hasOlder && !older.isPending) older.mutate();
-    },
-    isMyReaction,
-    toggleReaction(message, emoji) {
-      const write = isMyReaction(message, emoji) ? removeReaction : addReaction;
-      write
-        .mutateAsync({ chatId, body: { messageId: message.id, emoji } })
-        .catch(() => showToast({ tone: 'error', message: 'The reaction could not be saved. Try again.' }));
     },
   };
 }

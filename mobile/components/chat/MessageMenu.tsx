@@ -1,0 +1,86 @@
+import Copy from 'lucide-react-native/icons/copy';
+import Reply from 'lucide-react-native/icons/reply';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { SafetyRows } from '@/components/safety/SafetyRows';
+import { ListRow } from '@/components/ui/list-row';
+import { Selectable } from '@/components/ui/selectable';
+import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
+import type { ShownMessage } from '@/lib/chat/messages';
+import { EMOJIS, hasReacted } from '@/lib/chat/reactions';
+import type { ToggleReaction } from '@/lib/hooks/chat/useToggleReaction';
+import { copyText } from '@/lib/share/copy-text';
+import { cn } from '@/lib/utils';
+import { authorOf, summaryOf } from '@/lib/wording/chat';
+import { useMyId } from '@/stores/login';
+
+interface MessageMenuProps {
+  message: ShownMessage;
+  readOnly: boolean;
+  onReact: ToggleReaction;
+  onReply: (message: ShownMessage) => void;
+  onClose: () => void;
+}
+
+/** Everything that can be done with one message. */
+export function MessageMenu({
+  message,
+  readOnly,
+  onReact,
+  onReply,
+  onClose,
+}: MessageMenuProps): ReactElement {
+  const { id, senderId, body } = message;
+  const myId = useMyId();
+  const closeAnd = (action: () => unknown) => (): void => {
+    onClose();
+    action();
+  };
+
+  return (
+    <Sheet open title={senderId === myId ? 'You' : authorOf(message)} onClose={onClose}>
+      <Text variant="muted" numberOfLines={2} className="-mt-2">
+        {summaryOf(message)}
+      </Text>
+      {!readOnly && (
+        <View className="flex-row justify-between">
+          {EMOJIS.map((emoji) => {
+            const selected = hasReacted(message, myId, emoji);
+            return (
+              <Selectable
+                key={emoji}
+                role="checkbox"
+                aria-label={emoji}
+                selected={selected}
+                onPress={closeAnd(() => onReact(message, emoji))}
+                className={cn(
+                  'h-12 w-12 items-center justify-center rounded-full active:opacity-60',
+                  selected ? 'border-2 border-primary-text bg-primary-soft' : 'bg-muted',
+                )}
+              >
+                <Text allowFontScaling={false} className="text-2xl">
+                  {emoji}
+                </Text>
+              </Selectable>
+            );
+          })}
+        </View>
+      )}
+      <View>
+        {!readOnly && (
+          <ListRow title="Reply" icon={Reply} chevron={false} onPress={closeAnd(() => onReply(message))} />
+        )}
+        {body ? (
+          <ListRow title="Copy text" icon={Copy} chevron={false} onPress={closeAnd(() => copyText(body))} />
+        ) : null}
+        {senderId && senderId !== myId && (
+          <SafetyRows
+            target={{ userId: senderId, displayName: authorOf(message), messageId: id }}
+            onClose={onClose}
+          />
+        )}
+      </View>
+    </Sheet>
+  );
+}
