@@ -19,11 +19,11 @@ test('acceptance 1: a new user picks Mon/Wed/Fri and sees 0/3 and a streak of 0'
   await expect(phone.getByLabel('Display name')).toHaveValue('');
   await enterName(phone, 'Ada');
   await pickDays(phone, 'Monday', 'Wednesday', 'Friday');
-  // A double tap passes one step.
-  await button(phone, 'Next').dblclick();
   await expect(phone.getByText('Time zone: Berlin')).toBeVisible();
-  await tap(phone, 'Next', 'Skip');
-  await expect(phone.getByText('Step 5 of 5')).toBeVisible();
+  await tap(phone, 'Next');
+  // A double tap passes one step.
+  await button(phone, 'Skip').dblclick();
+  await expect(phone.getByText('Step 4 of 4')).toBeVisible();
   await goOffline(phone);
   await tap(phone, 'Skip');
   // The zone applies before the server has it.
@@ -55,7 +55,6 @@ test('onboarding explains bad input and loses no answer', async ({ openPhone, se
     await tap(phone, 'Increase sessions per week');
     await expect(phone.getByText('You picked 1 day for 2 sessions.')).toBeVisible();
     await pickDays(phone, 'Tuesday', 'Thursday');
-    await tap(phone, 'Next');
   });
 
   await test.step('a time and a zone are taken as people type them', async () => {
@@ -80,9 +79,9 @@ test('onboarding explains bad input and loses no answer', async ({ openPhone, se
     await untilStored(phone, '13.405');
     await phone.reload();
     await expect(phone.getByLabel('Place name')).toHaveValue('Iron Works');
-    await tap(phone, 'Back', 'Back', 'Back');
+    await tap(phone, 'Back', 'Back');
     await expect(phone.getByLabel('Display name')).toHaveValue('Ada');
-    await tap(phone, 'Next', 'Next', 'Next', 'Next');
+    await tap(phone, 'Next', 'Next', 'Next');
   });
 
   await test.step('the last step invites, and every answer is saved', async () => {

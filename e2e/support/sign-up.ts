@@ -23,8 +23,8 @@ export async function signUpAsInvited(phone: Page, name: string): Promise<void> 
   await enterName(phone, name);
   await pickDays(phone, 'Monday');
   // Whoever was invited is not asked to invite.
-  await expect(phone.getByText('Step 2 of 4')).toBeVisible();
-  await tap(phone, 'Next', 'Next', 'Skip');
+  await expect(phone.getByText('Step 2 of 3')).toBeVisible();
+  await tap(phone, 'Next', 'Skip');
 }
 
 /** From any tab to Welcome. */

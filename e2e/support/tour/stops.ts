@@ -39,9 +39,10 @@ export const tabStops = (): Stop[] => [
 // prettier-ignore
 export const socialStops = ({ group, partnerChatId, partnerId, skipId }: FullAccount): Stop[] => [
   { name: 'Partners', steps: [appPaths.partners], shows: 'Kettlebell' },
+  { name: 'add menu', steps: ['Add people'], shows: 'Create group' },
   { name: 'invite sheet', steps: ['Invite link'], shows: '/invite/' },
-  { name: 'new group sheet', steps: ['Close', 'Create group', 'Create'], shows: 'Group name' },
-  { name: 'join sheet', steps: ['Close', 'Join group'], shows: 'Group code' },
+  { name: 'new group sheet', steps: ['Close', 'Add people', 'Create group', 'Create'], shows: 'Group name' },
+  { name: 'join sheet', steps: ['Close', 'Add people', 'Join group'], shows: 'Group code' },
   { name: 'partner chat', steps: ['Close', appPaths.chat(partnerChatId)], shows: 'Count me in' },
   { name: 'partner menu', steps: ['Partner options'], shows: 'End partnership' },
   { name: 'break-up dialog', steps: ['End partnership'], shows: 'End your partnership' },
@@ -91,10 +92,9 @@ export const signedOutStops = ({ group, inviteToken }: FullAccount): Stop[] => [
 // prettier-ignore
 export const onboardingStops = (): Stop[] => [
   { name: 'name step', steps: ['Next'], shows: 'A name cannot be empty' },
-  { name: 'days step', steps: [type('Display name', 'Ada'), 'Next', pickMonday], shows: 'Step 2' },
-  { name: 'reminder step', steps: ['Next'], shows: 'Step 3' },
+  { name: 'routine step', steps: [type('Display name', 'Ada'), 'Next', pickMonday], shows: 'Step 2' },
   { name: 'place step', steps: ['Next', 'Use my current location'], shows: 'Pinned at' },
-  { name: 'partner step', steps: ['Skip'], shows: 'Step 5' },
+  { name: 'partner step', steps: ['Skip'], shows: 'Step 4' },
   { name: 'first Home', steps: ['Skip'], shows: 'This week' },
   { name: 'crash', steps: [breakOffers, '/rewards'], shows: 'Something went wrong' },
 ];

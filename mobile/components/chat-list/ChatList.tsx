@@ -1,6 +1,4 @@
-import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
-import { EmptyState } from '@/components/ui/empty-state';
 import { Loaded } from '@/components/ui/loaded';
 import { Text } from '@/components/ui/text';
 import { useRankedGroups } from '@/lib/hooks/groups/useRankedGroups';
@@ -14,19 +12,6 @@ export function ChatList(): ReactElement {
   const partnersQuery = usePartners();
   const groupsQuery = useRankedGroups(useTraining().data);
   const closedChats = partnersQuery.data?.closedChats ?? [];
-  if (
-    partnersQuery.data?.partners.length === 0 &&
-    closedChats.length === 0 &&
-    groupsQuery.data?.length === 0
-  ) {
-    return (
-      <EmptyState
-        icon={Users}
-        title="Train with someone"
-        text="Invite a friend to share check-ins and decide skip requests, or start a group with a weekly leaderboard."
-      />
-    );
-  }
   return (
     <Loaded query={partnersQuery}>
       {({ partners }) => (

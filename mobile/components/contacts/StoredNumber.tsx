@@ -1,11 +1,12 @@
+import { router } from 'expo-router';
 import PhoneOff from 'lucide-react-native/icons/phone-off';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import { ConfirmAction } from '@/components/ui/confirm-action';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Text } from '@/components/ui/text';
+import { HAS_ADDRESS_BOOK } from '@/lib/contacts/address-book';
 import { useDeletePhoneNumber } from '@/lib/hooks/contacts/writes';
-import { FindContactsButton } from './FindContactsButton';
 import { MatchingTerms } from './MatchingTerms';
 
 export function StoredNumber({ enabled }: { enabled: boolean }): ReactElement {
@@ -17,7 +18,11 @@ export function StoredNumber({ enabled }: { enabled: boolean }): ReactElement {
         icon={PhoneOff}
         title="No number is stored"
         text="We hold nothing from your contacts, and nobody can find you by your number."
-        action={<FindContactsButton />}
+        action={
+          HAS_ADDRESS_BOOK && (
+            <Button label="Find contacts" variant="outline" onPress={() => router.push('/find-contacts')} />
+          )
+        }
       />
     );
   }

@@ -1,48 +1,15 @@
-import { type Group, INVITE_DAYS, appPaths } from '@fitness/core';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { type ComponentProps, type ReactElement, useState } from 'react';
-import { ShareLinkSheet } from '@/components/share/ShareLinkSheet';
+import type { ComponentProps, ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
-import { useCreateInvite } from '@/lib/hooks/invites/writes';
+import { InviteAction, type InviteActionProps } from './InviteAction';
 
-interface InviteButtonProps extends Partial<
-  Pick<ComponentProps<typeof Button>, 'label' | 'variant' | 'loading' | 'className'>
-> {
-  /** Invites to this group, not to a partnership. */
-  group?: Pick<Group, 'id' | 'name'>;
-  /** Must succeed before the link is made. */
-  prepare?(): Promise<unknown>;
-  /** The sheet was closed after showing a link. */
-  onInvited?(): void;
-}
+type InviteButtonProps = Omit<InviteActionProps, 'children'> &
+  Partial<Pick<ComponentProps<typeof Button>, 'label' | 'variant' | 'loading' | 'className'>>;
 
-/** Each press makes a new link, since a link serves one person. */
 export function InviteButton({ group, prepare, onInvited, ...look }: InviteButtonProps): ReactElement {
-  const [open, setOpen] = useState(false);
-  const { mutate, data, error } = useCreateInvite(group?.id, prepare);
-
-  function invite(): void {
-    setOpen(true);
-    mutate();
-  }
-
-  function close(): void {
-    setOpen(false);
-    if (data) onInvited?.();
-  }
-
   return (
-    <>
-      <Button label="Invite a partner" icon={UserPlus} onPress={invite} {...look} />
-      <ShareLinkSheet
-        open={open}
-        onClose={close}
-        title={group ? `Invite to ${group.name}` : 'Invite a partner'}
-        explanation={`This link works for one person, for ${INVITE_DAYS} days. They will see your check-ins and your streak.`}
-        message={group ? `Join ${group.name}:` : 'Be my training partner:'}
-        path={data && appPaths.invite(data.token)}
-        failure={error && { error, retry: invite }}
-      />
-    </>
+    <InviteAction group={group} prepare={prepare} onInvited={onInvited}>
+      {(invite) => <Button label="Invite a partner" icon={UserPlus} onPress={invite} {...look} />}
+    </InviteAction>
   );
 }

@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/text';
 import { ZoneList } from '@/components/zones/ZoneList';
 import { errorTextOf } from '@/lib/api/errors';
 import { useSystemBack } from '@/lib/hooks/navigation/useSystemBack';
+import type { StepId } from '@/lib/hooks/onboarding/progress';
 import { useOnboarding } from '@/lib/hooks/onboarding/useOnboarding';
 import { usePendingInvite } from '@/stores/pending-invite';
 import { OWN_STEPS, STEPS_WITH_INVITE } from './steps';
@@ -19,22 +20,25 @@ export function Wizard({ me }: { me: Me }): ReactElement {
   const steps = wasInvited ? OWN_STEPS : STEPS_WITH_INVITE;
   const [choosingZone, setChoosingZone] = useState(false);
   const { finish, moveTo } = answers;
-  const { skipped } = answers.position;
+  const { stepId, skipped } = answers.position;
+  const found = steps.findIndex(({ id }) => id === stepId);
   // An invite opened on the last step takes that step away.
-  const index = Math.min(answers.position.index, steps.length - 1);
+  const index = found < 0 ? steps.length - 1 : found;
   const step = steps[index] ?? steps[0];
   const isLast = index === steps.length - 1;
   const position = `Step ${index + 1} of ${steps.length}`;
 
-  const back = (): void => (choosingZone ? setChoosingZone(false) : moveTo({ index: index - 1, skipped }));
+  const moveBy = (distance: number, nowSkipped = skipped): void =>
+    moveTo({ stepId: (steps[index + distance] ?? step).id, skipped: nowSkipped });
+  const back = (): void => (choosingZone ? setChoosingZone(false) : moveBy(-1));
   useSystemBack(index > 0 ? back : null);
 
   function next(): void {
     if (!step.check || step.check(answers)) advance(skipped.filter((id) => id !== step.id));
   }
 
-  function advance(nowSkipped: string[]): void {
-    moveTo({ index: isLast ? index : index + 1, skipped: nowSkipped });
+  function advance(nowSkipped: StepId[]): void {
+    moveBy(1, nowSkipped);
     if (isLast) finish.mutate({ skipped: nowSkipped });
   }
 

@@ -7,6 +7,7 @@ import { ReminderField } from '@/components/routine/ReminderField';
 import { ScheduleFields } from '@/components/routine/ScheduleFields';
 import { Button } from '@/components/ui/button';
 import { ListRow } from '@/components/ui/list-row';
+import type { StepId } from '@/lib/hooks/onboarding/progress';
 import type { Onboarding } from '@/lib/hooks/onboarding/useOnboarding';
 import { signOut } from '@/lib/login/lifecycle';
 import { cityOf } from '@/lib/wording/zones';
@@ -18,7 +19,7 @@ interface StepActions {
 }
 
 interface Step {
-  id: string;
+  id: StepId;
   title: string;
   text: string;
   fields(answers: Onboarding, actions: StepActions): ReactElement;
@@ -45,40 +46,32 @@ export const OWN_STEPS: Steps = [
     check: ({ name }) => name.check(),
   },
   {
-    id: 'schedule',
+    id: 'routine',
     title: 'When do you train?',
-    text: 'Each week that reaches your target adds to your streak. A session on any day counts, planned or not.',
-    fields: ({ schedule, pickDays, pickTarget }) => (
-      <ScheduleFields
-        schedule={schedule.values}
-        error={schedule.errors.trainingDays}
-        onDaysChange={pickDays}
-        onTargetChange={pickTarget}
-      />
-    ),
-    check: ({ schedule }) => schedule.check(),
-  },
-  {
-    id: 'clock',
-    title: 'Set your clock',
-    text: 'Your week runs from Monday to Sunday in your time zone.',
-    fields: ({ reminder, timezone }, { chooseZone }) => (
+    text: 'Reach your weekly target to grow a streak. A session on any day counts.',
+    fields: ({ schedule, pickDays, pickTarget, reminder, timezone }, { chooseZone }) => (
       <>
-        <ListRow
-          icon={Globe}
-          title={`Time zone: ${cityOf(timezone)}`}
-          subtitle={timezone}
-          onPress={chooseZone}
-          className="rounded-lg border border-border bg-card px-4"
+        <ScheduleFields
+          schedule={schedule.values}
+          error={schedule.errors.trainingDays}
+          onDaysChange={pickDays}
+          onTargetChange={pickTarget}
         />
         <ReminderField
           value={reminder.values.reminderTime}
           error={reminder.errors.reminderTime}
           onChange={(reminderTime) => reminder.change({ reminderTime })}
         />
+        <ListRow
+          icon={Globe}
+          title={`Time zone: ${cityOf(timezone)}`}
+          subtitle="Weeks run from Monday to Sunday"
+          onPress={chooseZone}
+          className="rounded-lg border border-border bg-card px-4"
+        />
       </>
     ),
-    check: ({ reminder }) => reminder.check(),
+    check: ({ schedule, reminder }) => [schedule.check(), reminder.check()].every(Boolean),
   },
   {
     id: 'place',

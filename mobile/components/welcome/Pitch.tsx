@@ -1,6 +1,6 @@
 import Camera from 'lucide-react-native/icons/camera';
 import Flame from 'lucide-react-native/icons/flame';
-import MapPin from 'lucide-react-native/icons/map-pin';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
@@ -8,9 +8,9 @@ import { Text } from '@/components/ui/text';
 import { Wordmark } from '@/components/ui/wordmark';
 
 const POINTS = [
-  { icon: Camera, text: 'Check in with a photo when you train' },
-  { icon: MapPin, text: 'Your location confirms that you were there' },
-  { icon: Flame, text: 'Reach your weekly target to grow a streak' },
+  { icon: Users, text: 'Pair up with a friend, or start a crew' },
+  { icon: Camera, text: 'Check in with a photo and your location' },
+  { icon: Flame, text: 'Keep each other’s weekly streaks going' },
 ];
 
 export function Pitch(): ReactElement {
@@ -18,7 +18,7 @@ export function Pitch(): ReactElement {
     <View className="items-center gap-6">
       <Wordmark size="large" />
       <Text variant="title" className="text-center">
-        Show up, week after week
+        Show up for each other
       </Text>
       <View className="max-w-full gap-3">
         {POINTS.map(({ icon, text }) => (

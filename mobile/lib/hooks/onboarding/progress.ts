@@ -2,11 +2,15 @@ import type { PlaceDraft } from '@/lib/hooks/places/usePlaceDraft';
 import { ONBOARDING_KEY, queryClient } from '@/lib/query/client';
 import type { Schedule } from '@/lib/routine/schemas';
 
+export type StepId = 'name' | 'routine' | 'place' | 'partner';
+
 export interface Position {
-  index: number;
-  /** The ids of the steps that were skipped. */
-  skipped: string[];
+  stepId: StepId;
+  skipped: StepId[];
 }
+
+/** Version 0.1.0 stored an index, and took two steps over the routine. */
+const STEP_AT_INDEX: StepId[] = ['name', 'routine', 'routine', 'place', 'partner'];
 
 interface Progress {
   position: Position;
@@ -22,7 +26,10 @@ interface Progress {
 const queryKey = ONBOARDING_KEY;
 
 export function readProgress(): Progress | undefined {
-  return queryClient.getQueryData(queryKey);
+  const kept = queryClient.getQueryData<Progress & { position: { index?: number } }>(queryKey);
+  if (kept?.position.index === undefined) return kept;
+  const { index, skipped } = kept.position;
+  return { ...kept, position: { stepId: STEP_AT_INDEX[index] ?? 'name', skipped } };
 }
 
 export function keepProgress(progress: Progress): void {

@@ -33,7 +33,7 @@ export interface Onboarding {
 /** Holds every answer above the steps, so that going back or restarting the app loses nothing. */
 export function useOnboarding(me: Me): Onboarding {
   const [kept] = useState(readProgress);
-  const [position, moveTo] = useState(kept?.position ?? { index: 0, skipped: [] });
+  const [position, moveTo] = useState<Position>(kept?.position ?? { stepId: 'name', skipped: [] });
   const name = useNameDraft(
     kept?.name ?? {
       displayName: me.displayName === DEFAULT_DISPLAY_NAME ? '' : me.displayName,

@@ -1,42 +1,57 @@
 import { router } from 'expo-router';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ChatList } from '@/components/chat-list/ChatList';
-import { FindContactsButton } from '@/components/contacts/FindContactsButton';
 import { PartnerRequests } from '@/components/contacts/PartnerRequests';
-import { CreateGroupButton } from '@/components/groups/CreateGroupButton';
-import { JoinGroupButton } from '@/components/groups/JoinGroupButton';
-import { InviteButton } from '@/components/invites/InviteButton';
 import { PasteInviteRow } from '@/components/invites/PasteInviteRow';
+import { AddPeopleButton, AddPeopleRows } from '@/components/partners/AddPeople';
+import { WaysToAdd } from '@/components/partners/WaysToAdd';
+import { Card } from '@/components/ui/card';
+import { EmptyState } from '@/components/ui/empty-state';
 import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
+import { useHasChats } from '@/lib/hooks/chat/useHasChats';
 import { usePullToRefresh } from '@/lib/hooks/sync/usePullToRefresh';
-
-const ACTION_CLASS = 'grow basis-2/5 px-2';
 
 export default function PartnersTab(): ReactElement {
   const pullToRefresh = usePullToRefresh();
+  const isAlone = useHasChats() === false;
   return (
-    <Screen edges={[]} {...pullToRefresh} className="pb-24">
-      <PartnerRequests direction="received" />
-      <View className="flex-row flex-wrap gap-2">
-        <CreateGroupButton className={ACTION_CLASS} />
-        <JoinGroupButton className={ACTION_CLASS} />
-        <FindContactsButton className={ACTION_CLASS} />
-        <InviteButton label="Invite link" className={ACTION_CLASS} />
-      </View>
-      <ChatList />
-      <PartnerRequests direction="sent" />
-      <View>
-        <PasteInviteRow />
-        <ListRow
-          title="Skip requests"
-          subtitle="Sent and received"
-          icon={CalendarOff}
-          onPress={() => router.push('/skips')}
-        />
-      </View>
-    </Screen>
+    <WaysToAdd>
+      {(ways) => (
+        <>
+          <Screen edges={[]} {...pullToRefresh} className="pb-24">
+            <PartnerRequests direction="received" />
+            {isAlone ? (
+              <View>
+                <EmptyState
+                  icon={Users}
+                  title="Train with someone"
+                  text="It is easier to show up when a friend will notice."
+                />
+                <Card className="py-2">
+                  <AddPeopleRows ways={ways} />
+                </Card>
+              </View>
+            ) : (
+              <ChatList />
+            )}
+            <PartnerRequests direction="sent" />
+            <View>
+              <PasteInviteRow />
+              <ListRow
+                title="Skip requests"
+                subtitle="Sent and received"
+                icon={CalendarOff}
+                onPress={() => router.push('/skips')}
+              />
+            </View>
+          </Screen>
+          {!isAlone && <AddPeopleButton ways={ways} />}
+        </>
+      )}
+    </WaysToAdd>
   );
 }

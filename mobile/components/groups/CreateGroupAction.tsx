@@ -1,7 +1,6 @@
 import { groupRoutes } from '@fitness/core';
 import { router } from 'expo-router';
-import Plus from 'lucide-react-native/icons/plus';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { TextField } from '@/components/ui/text-field';
@@ -11,7 +10,11 @@ import { useCreateGroup } from '@/lib/hooks/groups/writes';
 
 const nameSchema = groupRoutes.createGroup.body.pick({ name: true });
 
-export function CreateGroupButton({ className }: { className?: string }): ReactElement {
+export function CreateGroupAction({
+  children,
+}: {
+  children: (start: () => void) => ReactNode;
+}): ReactElement {
   const [open, setOpen] = useState(false);
   const draft = useDraft(nameSchema, { name: '' });
   const creating = useCreateGroup();
@@ -35,7 +38,7 @@ export function CreateGroupButton({ className }: { className?: string }): ReactE
 
   return (
     <>
-      <Button label="Create group" icon={Plus} variant="outline" onPress={start} className={className} />
+      {children(start)}
       <Sheet
         open={open}
         onClose={() => setOpen(false)}

@@ -1,7 +1,6 @@
 import { appPaths, groupCodeField } from '@fitness/core';
 import { type Href, router } from 'expo-router';
-import LogIn from 'lucide-react-native/icons/log-in';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { z } from 'zod';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
@@ -18,7 +17,7 @@ const typedCodeSchema = z.object({
     .pipe(groupCodeField),
 });
 
-export function JoinGroupButton({ className }: { className?: string }): ReactElement {
+export function JoinGroupAction({ children }: { children: (start: () => void) => ReactNode }): ReactElement {
   const [open, setOpen] = useState(false);
   const draft = useDraft(typedCodeSchema, { code: '' });
   const joining = useJoinGroup();
@@ -49,7 +48,7 @@ export function JoinGroupButton({ className }: { className?: string }): ReactEle
 
   return (
     <>
-      <Button label="Join group" icon={LogIn} variant="outline" onPress={start} className={className} />
+      {children(start)}
       <Sheet
         open={open}
         onClose={() => setOpen(false)}

@@ -1,4 +1,0 @@
-/** A browser cannot read the address book. */
-export function FindContactsButton(): null {
-  return null;
-}
