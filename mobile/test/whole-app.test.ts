@@ -63,7 +63,10 @@ function openApp(link = 'fitness-accountability://') {
   const linking = require('expo-linking');
   jest.spyOn(linking, 'getLinkingURL').mockReturnValue(link);
   jest.spyOn(require('react-native').Linking, 'getInitialURL').mockResolvedValue(link);
-  const listening = jest.spyOn(linking, 'addEventListener') as jest.Mock;
+  const { DeviceEventEmitter } = require('react-native');
+  jest
+    .spyOn(linking, 'addEventListener')
+    .mockImplementation((type, listener) => DeviceEventEmitter.addListener(type, listener));
   const screen = library.render(createElement(ExpoRoot, { context }));
   ({ unmount } = screen);
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
@@ -72,7 +75,7 @@ function openApp(link = 'fitness-accountability://') {
     screen,
     router,
     pathname: () => store.getRouteInfo().pathname,
-    followLink: (url: string) => listening.mock.lastCall[1]({ url }),
+    followLink: (url: string) => DeviceEventEmitter.emit('url', { url }),
     press: (name: string) =>
       eventually(() => library.fireEvent.press(screen.getByRole('button', { name, disabled: false }))),
   };
@@ -157,7 +160,7 @@ test('a link from the share sheet starts the app and outlasts sign-in, and anoth
   await eventually(() => expect(pathname()).toMatch(/^\/chat\//));
   expect(JSON.stringify(await phone.app.callApi('listPartners', {}))).toContain(inviterId);
 
-  await followLink(server.url + appPaths.join(group.code));
+  followLink(server.url + appPaths.join(group.code));
   await press('Join this group');
   await eventually(() => expect(pathname()).toBe(appPaths.chat(group.chatId)));
 });
