@@ -107,6 +107,11 @@ const config: ExpoConfig = {
       },
     ],
     [
+      // The system's picker needs no permission, but Apple wants a text from any binary that links the library.
+      'expo-image-picker',
+      { photosPermission: 'You choose one photo for your profile.', microphonePermission: false },
+    ],
+    [
       // The plugin's default motion text stays: Apple rejects a binary without it.
       'expo-location',
       {

@@ -104,6 +104,7 @@ const PLAIN_IOS = {
     NSLocationAlwaysUsageDescription: LOCATION_TEXT,
     NSLocationWhenInUseUsageDescription: LOCATION_TEXT,
     NSMotionUsageDescription: expect.stringContaining('motion'),
+    NSPhotoLibraryUsageDescription: 'You choose one photo for your profile.',
   },
   sceneDelegate: 'EXExpoAppSceneDelegate',
   leavesStartToScene: true,

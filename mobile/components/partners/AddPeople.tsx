@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { RoundButton } from '@/components/ui/round-button';
+import { useSystemBack } from '@/lib/hooks/navigation/useSystemBack';
 import type { WayToAdd } from './WaysToAdd';
 
 export function AddPeopleRows({ ways, onPick }: { ways: WayToAdd[]; onPick?(): void }): ReactElement {
@@ -37,6 +38,7 @@ export function AddPeopleRows({ ways, onPick }: { ways: WayToAdd[]; onPick?(): v
 export function AddPeopleButton({ ways }: { ways: WayToAdd[] }): ReactElement {
   const [open, setOpen] = useState(false);
   const close = useCallback(() => setOpen(false), []);
+  useSystemBack(open ? close : null);
   useFocusEffect(useCallback(() => close, [close]));
   return (
     <>

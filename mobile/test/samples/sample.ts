@@ -63,7 +63,7 @@ export const UNFINISHED = {
   declinedZone: '5c2e9b1a-3d47-4f08-b6a2-91e0c4d8f7a3 UTC Europe/Lisbon',
   seenStory: '3f0c7c1e-5b0a-4d53-9a53-0f6f3f1f7a11',
   onboarding: {
-    position: { index: 2, skipped: [] },
+    position: { stepId: 'routine', skipped: [] },
     name: { displayName: 'Ada' },
     schedule: { trainingDays: [2, 4], sessionsPerWeek: 2 },
     reminder: { reminderTime: '07:30' },
