@@ -38,7 +38,8 @@ function storePhotoAsFile() {
       const reading = opening.result.transaction('keyval', 'readwrite').objectStore('keyval').openCursor();
       reading.onsuccess = () => {
         const photo = reading.result!;
-        photo.update(new File([photo.value.bytes], 'photo.jpg', { type: 'image/jpeg' })).onsuccess = () => resolve(null);
+        photo.update(new File([photo.value.bytes], 'photo.jpg', { type: 'image/jpeg' })).onsuccess = () =>
+          resolve(null);
       };
     };
   });
@@ -56,15 +57,27 @@ test('the web app can be installed, and offers only what a browser can do', asyn
   await test.step('the page links to its manifest and icons, and colours the bar like itself', async () => {
     const hrefOf = (rel: string) => phone.locator(`link[rel=${rel}]`).getAttribute('href');
     const manifest = await (await fetch(server.url + (await hrefOf('manifest')))).json();
-    expect(manifest).toMatchObject({ display: 'standalone', start_url: '/', icons: [{ sizes: '192x192' }, { sizes: '512x512' }] });
-    for (const { src, sizes } of [...manifest.icons, { src: await hrefOf('apple-touch-icon'), sizes: '180x180' }]) {
+    expect(manifest).toMatchObject({
+      display: 'standalone',
+      start_url: '/',
+      icons: [{ sizes: '192x192' }, { sizes: '512x512' }],
+    });
+    for (const { src, sizes } of [
+      ...manifest.icons,
+      { src: await hrefOf('apple-touch-icon'), sizes: '180x180' },
+    ]) {
       const { width, height } = await sharp(await (await fetch(server.url + src)).arrayBuffer()).metadata();
       expect(`${width}x${height}`).toBe(sizes);
     }
     for (const colorScheme of ['dark', 'light'] as const) {
       await phone.emulateMedia({ colorScheme });
-      const hex = await phone.locator(`meta[name=theme-color][media*=${colorScheme}]`).getAttribute('content');
-      await expect(phone.locator('body')).toHaveCSS('background-color', `rgb(${Buffer.from(hex!.slice(1), 'hex').join(', ')})`);
+      const hex = await phone
+        .locator(`meta[name=theme-color][media*=${colorScheme}]`)
+        .getAttribute('content');
+      await expect(phone.locator('body')).toHaveCSS(
+        'background-color',
+        `rgb(${Buffer.from(hex!.slice(1), 'hex').join(', ')})`,
+      );
     }
   });
 
@@ -88,15 +101,15 @@ test('the web app can be installed, and offers only what a browser can do', asyn
 
   await test.step('it asks for lasting storage, and shares through the browser’s sheet', async () => {
     await tab(phone, 'Partners').click();
-    await tap(phone, 'Invite link', 'Share link', 'Share QR code');
+    await tap(phone, /^Invite link/, 'Share link', 'Share QR code');
     const link = await takeInviteLink(phone);
     await expect.poll(() => phone.evaluate('asked')).toEqual(['persist', link, 'PNG']);
     await expect(phone.getByText(/Link copied|would not copy/)).toHaveCount(0);
   });
 
   await test.step('it offers no contact search, and promises no reminder', async () => {
-    await expect(button(phone, 'Join group')).toBeVisible();
-    await expect(button(phone, 'Find contacts')).toHaveCount(0);
+    await expect(button(phone, /^Join group/)).toBeVisible();
+    await expect(button(phone, /^Find contacts/)).toHaveCount(0);
     await goTo(phone, '/settings/routine');
     await expect(phone.getByText('A browser cannot remind you')).toBeVisible();
     await goTo(phone, '/settings/notifications');

@@ -140,17 +140,17 @@ test('a link from the share sheet starts the app and outlasts sign-in, and anoth
   await phone.launch();
   await phone.signIn();
   const inviterId = phone.login!.userId;
-  const group = await phone.app.callApi('createGroup', { body: { id: randomUUID(), name: 'Early Birds' } });
   const friend = await phone.app.callApi('signInAsDemo', { body: { email: 'friend@example.com' } });
   const body = { trainingDays: [1], sessionsPerWeek: 1, reminderTime: '18:00' };
   await phone.app.callApi('saveRoutine', { body }, { token: friend.token });
 
-  const inviters = openApp('fitness-accountability://partners');
+  const inviters = openApp();
   const shareSheet = jest.spyOn(require('react-native').Share, 'share').mockResolvedValue({}) as jest.Mock;
-  await inviters.press('Invite link');
+  await inviters.press('Invite a partner');
   await inviters.press('Share link');
   const link: string = shareSheet.mock.lastCall[0].message.replace('Be my training partner: ', '');
   expect(link).toContain(`${server.url}/invite/`);
+  const group = await phone.app.callApi('createGroup', { body: { id: randomUUID(), name: 'Early Birds' } });
   await phone.app.endLogin();
 
   const { pathname, press, followLink } = openApp(link);
