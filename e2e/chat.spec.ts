@@ -1,11 +1,14 @@
 import { appPaths } from '@fitness/core';
+import { formGroup } from '../server/src/testing/groups';
 import { say } from '../server/src/testing/messages';
-import { pair } from '../server/src/testing/partners';
+import { askToSkip, pair } from '../server/src/testing/partners';
 import { expect, test } from './support';
 import { checkInByPhone, leaveResult } from './support/check-in';
-import { goOffline, goOnline, goTo, storedOn, untilStored } from './support/device';
+import { goOffline, goOnline, goTo, setVisibility, storedOn, untilStored } from './support/device';
 import {
+  banner,
   button,
+  inboxButton,
   composer,
   dismissToasts,
   messagesOn,
@@ -138,5 +141,101 @@ test('a chat keeps its history, its draft and its unsent messages', async ({ ope
     await tap(phone, 'Back');
     await signOut(phone);
     await expect.poll(() => storedOn(phone)).not.toContain('Half a thought');
+  });
+});
+
+test('a post is read only once it has been on screen', async ({ openPhone, server }) => {
+  const maya = await signUpWithRoutine(server);
+  const sam = await signUpWithoutPlace(server, 'Sam Reyes');
+  const { chatId } = await formGroup(maya, sam);
+  const post = async (word: string, times: number) => {
+    for (let count = 1; count <= times; count++) {
+      server.clock.advance(1000);
+      await say(sam, chatId, `${word} ${count}`);
+    }
+  };
+  const unread = async () => (await maya.call('listGroups')).groups[0].unread;
+  await post('Old', 10);
+  const { seq } = await say(maya, chatId, 'Route: https://example.com/run?km=5.');
+  await maya.call('markChatRead', { params: { chatId }, body: { seq } });
+  await post('Note', 30);
+  const phone = await openPhone({ person: maya, path: appPaths.chat(chatId) });
+  const text = (words: string) => phone.getByText(words, { exact: true });
+  /** Outlasts the quarter of a second after which the list reports a row, and any request that followed. */
+  const unreadOnceSettled = async () => {
+    await phone.evaluate(() =>
+      new Promise((done) => setTimeout(done, 400)).then(() => fetch('/api/v1/health')),
+    );
+    return unread();
+  };
+
+  await test.step('the chat opens at its first unread post', async () => {
+    await expect(text('New')).toBeInViewport();
+    await expect.poll(unread).toBeLessThan(30);
+    await expect(text('Note 1')).toBeInViewport();
+    await tap(phone, `${await unreadOnceSettled()} new messages`);
+    await expect(text('Note 30')).toBeInViewport();
+    await expect.poll(unread).toBe(0);
+  });
+
+  await test.step('not in the background, nor behind the leaderboard', async () => {
+    for (const [words, leave, comeBack] of [
+      ['Asleep?', () => setVisibility(phone, 'hidden'), () => setVisibility(phone, 'visible')],
+      ['Counting?', () => tab(phone, 'Leaderboard').click(), () => tab(phone, 'Chat').click()],
+    ] as const) {
+      await leave();
+      await say(sam, chatId, words);
+      await expect(text(words)).toBeAttached();
+      expect(await unreadOnceSettled()).toBe(1);
+      await comeBack();
+      await expect.poll(unread).toBe(0);
+    }
+  });
+
+  await test.step('the list does not run past what came in the background', async () => {
+    await setVisibility(phone, 'hidden');
+    await post('Later', 20);
+    await setVisibility(phone, 'visible');
+    await expect(button(phone, /new messages$/)).toBeVisible();
+    await expect(text('Later 1')).toBeInViewport();
+    await tap(phone, /new messages$/);
+    await expect.poll(unread).toBe(0);
+  });
+
+  await test.step('not while scrolled up, where a link leaves out its full stop', async () => {
+    const link = phone.getByRole('link');
+    await phone.mouse.move(200, 400);
+    await expect(async () => {
+      await phone.mouse.wheel(0, -3000);
+      await expect(link).toHaveAttribute('href', 'https://example.com/run?km=5', { timeout: 300 });
+    }).toPass({ timeout: 15_000 });
+    await say(sam, chatId, 'Down here');
+    await expect(button(phone, '1 new message')).toBeVisible();
+    expect(await unreadOnceSettled()).toBe(1);
+  });
+
+  await test.step('what is read offline is reported on reconnecting', async () => {
+    await goOffline(phone);
+    await tap(phone, '1 new message');
+    await expect(text('Down here')).toBeInViewport();
+    await goOnline(phone);
+    await expect.poll(unread).toBe(0);
+  });
+
+  await test.step('a banner leaves the top tabs clear', async () => {
+    await pair(maya, sam);
+    const news = await banner(phone, /Sam Reyes/).boundingBox();
+    const tabs = await tab(phone, 'Leaderboard').boundingBox();
+    expect(news.y).toBeGreaterThanOrEqual(tabs.y + tabs.height);
+  });
+
+  await test.step('the inbox keeps a New mark beneath a request that was decided', async () => {
+    const { id } = await askToSkip(sam, maya, '2027-01-08');
+    await maya.call('decideSkip', { params: { id }, body: { decision: 'approved' } });
+    await goTo(phone, '/');
+    await inboxButton(phone).click();
+    await expect(button(phone, /partner.*New$/)).toBeVisible();
+    await expect.poll(async () => (await maya.call('listNotifications', { query: {} })).unread).toBe(0);
+    await expect(button(phone, /partner.*New$/)).toBeVisible();
   });
 });

@@ -33,6 +33,14 @@ export function goTo(phone: Page, path: string): Promise<void> {
   }, path);
 }
 
+/** As when the user turns to another app, or comes back. */
+export function setVisibility(phone: Page, value: DocumentVisibilityState): Promise<void> {
+  return phone.evaluate((state) => {
+    Object.defineProperty(document, 'visibilityState', { value: state, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, value);
+}
+
 /** The app then fetches what it shows and learns the server's time, for much less than a reload costs. */
 export async function bringToFront(phone: Page): Promise<void> {
   // The app sends no new request while an older one is under way.

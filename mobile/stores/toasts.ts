@@ -11,6 +11,15 @@ const MAX_VISIBLE_TOASTS = 3;
 
 export const useToasts = create<{ toasts: Toast[] }>(() => ({ toasts: [] }));
 
+/** How many rows of tabs are showing beneath the header. Toasts stay below them. */
+export const useTopTabRows = create<number>(() => 0);
+
+/** Returns what undoes it. */
+export function keepToastsBelowTabs(): () => void {
+  useTopTabRows.setState((rows) => rows + 1);
+  return () => useTopTabRows.setState((rows) => rows - 1);
+}
+
 /** A repeated message replaces its earlier copy, and news replaces older news, which its own screen still has. */
 export function showToast(toast: Toast): void {
   const isKept = ({ message, path }: Toast): boolean => message !== toast.message && !(path && toast.path);

@@ -95,7 +95,12 @@ export const chatRoutes = {
       limit: queryInteger('The limit', 1, 100).default(50),
       before: queryInteger('The cursor', 0, MAX_SEQ).default(MAX_SEQ),
     }),
-    response: z.object({ messages: z.array(messageSchema), hasOlder: z.boolean(), changeSeq: z.number() }),
+    response: z.object({
+      messages: z.array(messageSchema),
+      hasOlder: z.boolean(),
+      changeSeq: z.number(),
+      readSeq: z.number(),
+    }),
   },
   listChatChanges: {
     method: 'GET',
@@ -107,6 +112,7 @@ export const chatRoutes = {
       messages: z.array(messageSchema),
       hasMore: z.boolean(),
       changeSeq: z.number(),
+      readSeq: z.number(),
       /** An account was deleted since: drop what is stored of this chat, and read it again. */
       erased: z.boolean(),
     }),

@@ -1,7 +1,7 @@
 import type { Person } from '@fitness/core';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import { type ReactElement, use, useEffect, useRef, useState } from 'react';
+import { type ReactElement, use, useRef, useState } from 'react';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Notice } from '@/components/ui/notice';
 import { RetryButton } from '@/components/ui/retry-button';
@@ -9,17 +9,15 @@ import { ChatIdContext } from '@/lib/chat/context';
 import type { ShownMessage } from '@/lib/chat/messages';
 import { breaksBefore } from '@/lib/chat/runs';
 import type { OpenChat } from '@/lib/hooks/chat/useChat';
+import { useChatScroll } from '@/lib/hooks/chat/useChatScroll';
+import { useReadMark } from '@/lib/hooks/chat/useReadMark';
 import { useToggleReaction } from '@/lib/hooks/chat/useToggleReaction';
 import { useNow } from '@/lib/hooks/time/useNow';
+import { JumpToLatest } from './JumpToLatest';
 import { MessageMenu } from './MessageMenu';
 import { MessageRow } from './MessageRow';
 
 const END_GAP = { paddingBottom: 12 };
-const FOLLOW_LATEST = {
-  startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: 0.3,
-  animateAutoScrollToBottom: false,
-};
 
 interface MessageListProps {
   messages: ShownMessage[];
@@ -32,15 +30,12 @@ interface MessageListProps {
 export function MessageList({ messages, chat, members, readOnly, onReply }: MessageListProps): ReactElement {
   const [menuId, setMenuId] = useState<string>();
   const inMenu = messages.find(({ id }) => id === menuId);
-  const toggleReaction = useToggleReaction(use(ChatIdContext));
+  const chatId = use(ChatIdContext);
+  const toggleReaction = useToggleReaction(chatId);
   const nowMs = useNow();
   const list = useRef<FlashListRef<ShownMessage>>(null);
-  const justWrittenId = messages.findLast(({ createdAt }) => !createdAt)?.id;
-
-  // The list follows new messages only from near its end, and my own may be written from far above.
-  useEffect(() => {
-    if (justWrittenId) list.current?.scrollToEnd({ animated: false });
-  }, [justWrittenId]);
+  const mark = useReadMark(chatId, messages, chat.readSeq);
+  const { listProps, isScrolledUp, goToEnd } = useChatScroll(list, messages, chat.hasOlder, mark);
 
   if (messages.length === 0) {
     return (
@@ -64,10 +59,10 @@ export function MessageList({ messages, chat, members, readOnly, onReply }: Mess
       )}
       <FlashList
         ref={list}
+        {...listProps}
         data={messages}
         keyExtractor={({ id }) => id}
         getItemType={({ type }) => type}
-        maintainVisibleContentPosition={FOLLOW_LATEST}
         onStartReached={chat.loadOlder}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={END_GAP}
@@ -75,6 +70,7 @@ export function MessageList({ messages, chat, members, readOnly, onReply }: Mess
           <MessageRow
             message={item}
             {...breaksBefore(item, messages[index - 1], nowMs)}
+            isFirstNew={item.id === mark.firstNewId}
             avatarUrl={members?.find(({ userId }) => userId === item.senderId)?.avatarUrl}
             readOnly={readOnly}
             onReact={toggleReaction}
@@ -82,6 +78,7 @@ export function MessageList({ messages, chat, members, readOnly, onReply }: Mess
           />
         )}
       />
+      {isScrolledUp && <JumpToLatest unread={mark.unread.length} onPress={goToEnd} />}
       {inMenu && (
         <MessageMenu
           message={inMenu}

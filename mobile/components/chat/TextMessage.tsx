@@ -56,7 +56,7 @@ export function TextMessage({
       >
         {startsRun && !isMine && (
           <View className="absolute left-0 top-0.5">
-            <Avatar name={message.senderName ?? '?'} url={avatarUrl} size={36} />
+            <Avatar id={message.senderId} name={message.senderName ?? '?'} url={avatarUrl} size={36} />
           </View>
         )}
         {/* Not a button, since it may hold links. Keyboards and screen readers have the one beside it. */}

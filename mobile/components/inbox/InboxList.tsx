@@ -1,11 +1,12 @@
 import type { InboxItem } from '@fitness/core';
 import { FlashList } from '@shopify/flash-list';
-import { router, useFocusEffect } from 'expo-router';
+import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { Badge } from '@/components/ui/badge';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ListRow } from '@/components/ui/list-row';
+import { useIsInFront } from '@/lib/hooks/device/useIsInFront';
 import { useMarkInboxRead } from '@/lib/hooks/inbox/writes';
 
 const SENT_AT = {
@@ -24,14 +25,16 @@ export function InboxList({
   onEndReached: () => void;
 }): ReactElement {
   // Opening the inbox reads it, but what was new stays marked until it is left.
-  const [readUpTo] = useState(() => items.find(({ read }) => read)?.position ?? 0);
+  const [marked, setMarked] = useState<ReadonlySet<number>>(new Set());
+  const unread = items.filter(({ read }) => !read).map(({ position }) => position);
+  if (unread.some((position) => !marked.has(position))) setMarked(new Set([...marked, ...unread]));
+
   const { mutate: markRead } = useMarkInboxRead();
-  const newestUnread = items.find(({ read }) => !read)?.position;
-  useFocusEffect(
-    useCallback(() => {
-      if (newestUnread !== undefined) markRead({ position: newestUnread });
-    }, [markRead, newestUnread]),
-  );
+  const isInFront = useIsInFront();
+  const [newestUnread] = unread;
+  useEffect(() => {
+    if (isInFront && newestUnread !== undefined) markRead({ position: newestUnread });
+  }, [isInFront, markRead, newestUnread]);
 
   return (
     <FlashList
@@ -42,8 +45,8 @@ export function InboxList({
         <ListRow
           title={item.title}
           subtitle={`${item.body}\n${new Date(item.createdAt).toLocaleString(undefined, SENT_AT)}`}
-          trailing={item.position > readUpTo && <Badge label="New" tone="primary" />}
-          chevron={item.position <= readUpTo}
+          trailing={marked.has(item.position) && <Badge label="New" tone="primary" />}
+          chevron={!marked.has(item.position)}
           onPress={() => router.navigate(item.path)}
           className="border-b border-border px-4 py-3"
         />

@@ -4,7 +4,7 @@ import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TIGHT_TEXT_SCALE } from '@/lib/theme/text-size';
-import { dismissToast, useToasts, type Toast } from '@/stores/toasts';
+import { dismissToast, useToasts, useTopTabRows, type Toast } from '@/stores/toasts';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
 import { NOTICE_LOOKS } from './notice';
@@ -14,6 +14,7 @@ import { Text } from './text';
 const VISIBLE_MS = 4000;
 const ATTENTION_VISIBLE_MS = 7000;
 const BELOW_HEADER_OFFSET = 64;
+const TOP_TABS_HEIGHT = 48;
 const CROSS_SIZE = 20;
 
 function ToastCard({ toast }: { toast: Toast }): ReactElement {
@@ -64,13 +65,14 @@ function ToastCard({ toast }: { toast: Toast }): ReactElement {
 
 export function ToastHost({ screenTop = 0 }: { screenTop?: number }): ReactElement {
   const toasts = useToasts((state) => state.toasts);
+  const tabsHeight = useTopTabRows() * TOP_TABS_HEIGHT;
   const insets = useSafeAreaInsets();
   return (
     <View
       role="status"
       pointerEvents="box-none"
       className="absolute inset-x-4 gap-2"
-      style={{ top: screenTop + insets.top + BELOW_HEADER_OFFSET }}
+      style={{ top: screenTop + insets.top + BELOW_HEADER_OFFSET + tabsHeight }}
     >
       {toasts.map((toast) => (
         <ToastCard key={toast.message} toast={toast} />

@@ -1,7 +1,9 @@
+import { useIsFocused } from 'expo-router';
 import { type MaterialTopTabNavigationOptions, TopTabs } from 'expo-router/js-top-tabs';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { usePalette } from '@/lib/theme';
 import { TIGHT_TEXT_SCALE } from '@/lib/theme/text-size';
+import { keepToastsBelowTabs } from '@/stores/toasts';
 import { Text } from './text';
 
 interface UnderlinedTabsProps {
@@ -14,6 +16,9 @@ interface UnderlinedTabsProps {
 /** A layout's tabs, beneath its header. */
 export function UnderlinedTabs({ locked = false, tabs }: UnderlinedTabsProps): ReactElement {
   const palette = usePalette();
+  const isBarShown = useIsFocused() && !locked;
+  useEffect(() => (isBarShown ? keepToastsBelowTabs() : undefined), [isBarShown]);
+
   const options: MaterialTopTabNavigationOptions = {
     swipeEnabled: !locked,
     lazy: true,

@@ -8,7 +8,10 @@ const NOT_FOUND = 404;
 const OUTDATED = 0;
 
 /** An unbroken run of a chat's latest messages, oldest first, known to be complete up to `changeSeq`. */
-export type History = RouteResponse<'listMessages'>;
+export interface History extends Omit<RouteResponse<'listMessages'>, 'readSeq'> {
+  /** A history stored in format 1 has none until it catches up. */
+  readSeq?: number;
+}
 
 export function historyKey(chatId: string): readonly unknown[] {
   return cacheKeys.pages('listMessages', { chatId });
@@ -33,7 +36,11 @@ async function catchUp(chatId: string): Promise<History> {
     const changes = await callApi('listChatChanges', { params, query: { after: known.changeSeq } });
     // The cache is read again, since events and older pages may have landed meanwhile.
     if (!changes.hasMore && !changes.erased)
-      return { ...merge(cached(chatId) ?? known, changes.messages), changeSeq: changes.changeSeq };
+      return {
+        ...merge(cached(chatId) ?? known, changes.messages),
+        changeSeq: changes.changeSeq,
+        readSeq: changes.readSeq,
+      };
   }
   // After a long absence, the latest page is cheaper than every change. An erasure changes messages of any age.
   const page = await callApi('listMessages', { params, query: {} });
@@ -54,6 +61,15 @@ export async function fetchHistory(chatId: string): Promise<History | null> {
 export function outdateHistory(chatId: string): void {
   const history = cached(chatId);
   if (history) queryClient.setQueryData(historyKey(chatId), { ...history, changeSeq: OUTDATED });
+}
+
+export function noteRead(chatId: string, seq: number): void {
+  const history = cached(chatId);
+  if (history)
+    queryClient.setQueryData(historyKey(chatId), {
+      ...history,
+      readSeq: Math.max(history.readSeq ?? 0, seq),
+    });
 }
 
 export async function fetchOlderPage(chatId: string): Promise<void> {

@@ -6,6 +6,7 @@ export interface ShownMessage extends Omit<
   Message,
   'seq' | 'changeSeq' | 'createdAt' | 'chatId' | 'replyToId'
 > {
+  seq?: number;
   createdAt?: string;
   unsent?: boolean;
 }

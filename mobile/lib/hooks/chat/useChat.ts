@@ -1,16 +1,17 @@
 import { type UseQueryResult, useMutation, useQuery } from '@tanstack/react-query';
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { type History, fetchHistory, fetchOlderPage, historyKey, receiveMessage } from '@/lib/chat/history';
 import { type ShownMessage, shownMessagesOf } from '@/lib/chat/messages';
 import { useMe } from '@/lib/hooks/account/useMe';
 import { type Loadable, withData } from '@/lib/hooks/api/loadable';
 import { usePendingWrites } from '@/lib/hooks/outbox/usePendingWrites';
 import { onServerEvent } from '@/lib/realtime/events';
-import { useMarkChatRead } from './writes';
 
 export interface OpenChat {
   messages: Loadable<ShownMessage[]>;
+  /** How far the server knows that I have read. */
+  readSeq: number;
+  hasOlder: boolean;
   olderError: Error | null;
   loadOlder(): void;
 }
@@ -24,15 +25,18 @@ export function useIsChatClosed(chatId: string): boolean {
   return useHistory(chatId).data === null;
 }
 
-/** A chat's messages, kept live, and marked as read while its screen is in front. */
+/** A chat's messages, kept live. */
 export function useChat(chatId: string): OpenChat {
   const query = useHistory(chatId);
   const older = useMutation({ mutationFn: () => fetchOlderPage(chatId) });
-  const { mutate: markRead } = useMarkChatRead();
   const me = useMe().data;
   const writes = usePendingWrites();
   const history = query.data;
-  const latestSeq = history?.messages.at(-1)?.seq;
+  const stored = history?.messages;
+  const messages = useMemo(
+    () => stored && me && shownMessagesOf(chatId, stored, writes, me),
+    [chatId, stored, writes, me],
+  );
 
   useEffect(() => {
     const stops = (['message:new', 'message:updated'] as const).map((name) =>
@@ -41,17 +45,10 @@ export function useChat(chatId: string): OpenChat {
     return () => stops.forEach((stop) => stop());
   }, [chatId]);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (latestSeq !== undefined) markRead({ chatId, seq: latestSeq });
-    }, [chatId, latestSeq, markRead]),
-  );
-
   return {
-    messages: withData(
-      query,
-      history && me ? shownMessagesOf(chatId, history.messages, writes, me) : undefined,
-    ),
+    messages: withData(query, messages),
+    readSeq: history?.readSeq ?? history?.changeSeq ?? 0,
+    hasOlder: history?.hasOlder ?? false,
     olderError: older.error,
     loadOlder() {
       if (history?.hasOlder && !older.isPending) older.mutate();

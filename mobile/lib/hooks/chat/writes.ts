@@ -1,6 +1,6 @@
 import type { RouteRequest } from '@fitness/core';
 import { callApi } from '@/lib/api/client';
-import { historyKey } from '@/lib/chat/history';
+import { historyKey, noteRead } from '@/lib/chat/history';
 import { useOfflineWrite } from '@/lib/hooks/api/useOfflineWrite';
 import { type Write, useOnlineWrite } from '@/lib/hooks/api/useOnlineWrite';
 import { queryClient } from '@/lib/query/client';
@@ -13,9 +13,15 @@ export function useSendMessage(): (body: RouteRequest<'sendMessage'>['body']) =>
 }
 
 export function useMarkChatRead(): Write<{ chatId: string; seq: number }> {
-  return useOnlineWrite(({ chatId, seq }) => callApi('markChatRead', { params: { chatId }, body: { seq } }), {
-    invalidates: CHAT_LIST_ROUTES,
-  });
+  return useOnlineWrite(
+    async ({ chatId, seq }) => {
+      await callApi('markChatRead', { params: { chatId }, body: { seq } });
+      noteRead(chatId, seq);
+    },
+    {
+      invalidates: CHAT_LIST_ROUTES,
+    },
+  );
 }
 
 export function useDeleteClosedChat(chatId: string): Write {

@@ -78,6 +78,7 @@ const selectViewer = prepared((db, { chatId, userId }: Param<{ chatId: string; u
       'joinedSeq',
       'changeSeq',
       'erasedSeq',
+      'readSeq',
       blockedIdsOf(userId).as('blockedIds'),
       blockerIdsOf(userId).as('blockerIds'),
     ])
@@ -88,7 +89,7 @@ export async function readViewer(
   db: Db,
   chatId: string,
   userId: string,
-): Promise<Viewer & { changeSeq: number; erasedSeq: number }> {
+): Promise<Viewer & { changeSeq: number; erasedSeq: number; readSeq: number }> {
   return withBlockLists(firstOrThrow(await selectViewer(db, { chatId, userId }), noSuchChat));
 }
 

@@ -72,7 +72,7 @@ export async function readPage(
     limit: limit + 1,
   });
   const messages = await shownTo(context, viewer, rows.slice(0, limit).reverse());
-  return { messages, hasOlder: rows.length > limit, changeSeq: viewer.changeSeq };
+  return { messages, hasOlder: rows.length > limit, changeSeq: viewer.changeSeq, readSeq: viewer.readSeq };
 }
 
 export async function readChanges(
@@ -94,6 +94,7 @@ export async function readChanges(
     erased: after < viewer.erasedSeq,
     hasMore: lastOfFullAnswer !== undefined,
     changeSeq: lastOfFullAnswer?.changeSeq ?? viewer.changeSeq,
+    readSeq: viewer.readSeq,
   };
 }
 
