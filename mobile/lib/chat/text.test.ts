@@ -6,7 +6,7 @@ test.each([
   ['(http://example.com/run), or HTTPS://example.org!', ['http://example.com/run', 'HTTPS://example.org']],
   ['“https://example.com/a”… https://example.com/b…', ['https://example.com/a', 'https://example.com/b']],
   ['https://example.com/wiki/Squat_(exercise)?', ['https://example.com/wiki/Squat_(exercise)']],
-  ['www.example.com\nat six 💪', ['https://www.example.com']],
+  ['www.example.com/a💪🏽\nat six ❤️', ['https://www.example.com/a']],
   ['javascript:alert(1) ftp://example.com file:///a fitness-accountability://inbox', []],
   ['done.so tired, mail sam@example.com or https://', []],
 ])('the links in %j, with no text lost', (message, links) => {
