@@ -1,16 +1,12 @@
 import type { FlashListProps, FlashListRef, ViewToken } from '@shopify/flash-list';
-import { type RefObject, useEffect, useEffectEvent, useState } from 'react';
+import { type RefObject, useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { ShownMessage } from '@/lib/chat/messages';
 import { latestSeqOf } from '@/lib/chat/unread';
 import type { ReadMark } from './useReadMark';
 
-/** As a share of the list's height. */
-const NEAR_END = 0.1;
-const FOLLOW_LATEST = {
-  startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: NEAR_END,
-  animateAutoScrollToBottom: false,
-};
+const NEAR_END_POINTS = 24;
+/** FlashList can follow new rows by itself, but not stop at an unread one. */
+const FROM_THE_END = { startRenderingFromBottom: true };
 /** A post is on screen when half of it shows or, if it is very tall, when it fills half of the list. */
 const ON_SCREEN = [{ itemVisiblePercentThreshold: 50 }, { viewAreaCoveragePercentThreshold: 50 }];
 
@@ -35,24 +31,34 @@ export function useChatScroll(
   const [initialScrollIndex] = useState(stopIndex);
   const [isLaidOut, setLaidOut] = useState(false);
   const [isScrolledUp, setScrolledUp] = useState(false);
+  const lastOffset = useRef(0);
+
+  function follow(): void {
+    const view = list.current;
+    if (!view || !isLaidOut || isScrolledUp) return;
+    const end = view.getChildContainerDimensions().height - view.getWindowSize().height;
+    const stop = stopIndex === undefined ? undefined : view.getLayout(stopIndex);
+    if (stop && stop.y < end - NEAR_END_POINTS) {
+      setScrolledUp(true);
+      view.scrollToOffset({ offset: stop.y, animated: false });
+    } else {
+      view.getNativeScrollRef()?.scrollToEnd({ animated: false });
+    }
+  }
 
   function goToEnd(): void {
     show(latestSeq);
+    setScrolledUp(false);
     list.current?.scrollToEnd({ animated: false });
   }
 
-  // The list follows new messages only from near its end, and my own may be written from far above.
-  const followMine = useEffectEvent(() => isLaidOut && goToEnd());
-  useEffect(() => {
-    if (justWrittenId) followMine();
-  }, [justWrittenId]);
+  const onLaidOut = useEffectEvent(follow);
+  useEffect(() => onLaidOut(), [isLaidOut]);
 
-  // The list goes to its end in the next frame. This comes after it, in the same frame.
-  const stopAtUnread = useEffectEvent(() => {
-    if (!isLaidOut || isScrolledUp || stopIndex === undefined) return;
-    requestAnimationFrame(() => void list.current?.scrollToIndex({ index: stopIndex, animated: false }));
-  });
-  useEffect(() => stopAtUnread(), [latestSeq]);
+  const onWritten = useEffectEvent(() => isLaidOut && goToEnd());
+  useEffect(() => {
+    if (justWrittenId) onWritten();
+  }, [justWrittenId]);
 
   // The list reports only when other rows come into view.
   useEffect(() => {
@@ -69,14 +75,20 @@ export function useChatScroll(
     goToEnd,
     listProps: {
       initialScrollIndex,
-      maintainVisibleContentPosition: FOLLOW_LATEST,
+      maintainVisibleContentPosition: FROM_THE_END,
       viewabilityConfigCallbackPairs: ON_SCREEN.map((viewabilityConfig) => ({
         viewabilityConfig,
         onViewableItemsChanged,
       })),
       onLoad: () => setLaidOut(true),
+      onLayout: follow,
+      onContentSizeChange: follow,
       onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
-        setScrolledUp(contentSize.height - contentOffset.y > layoutMeasurement.height * (1 + NEAR_END));
+        const below = contentSize.height - layoutMeasurement.height - contentOffset.y;
+        // A new row also leaves something below, so only a move upwards counts as leaving the end.
+        if (below <= NEAR_END_POINTS) setScrolledUp(false);
+        else if (contentOffset.y < lastOffset.current) setScrolledUp(true);
+        lastOffset.current = contentOffset.y;
       },
     },
   };
