@@ -37,7 +37,7 @@ test('partners share a check-in, talk, settle a skip and part', async ({ openPho
   await test.step('a reaction and a reply arrive live, and count as read', async () => {
     await tab(hers, 'Partners').click();
     await dismissToasts(hers);
-    await tap(hers, /Sam Reyes/);
+    await tap(hers, /^Sam Reyes/);
     await his.getByRole('checkbox', { name: '🔥' }).click();
     await expect(hers.getByRole('checkbox', { name: '🔥 1' })).toBeVisible();
     await photoButton(his).hover();
@@ -99,7 +99,7 @@ test('a chat keeps its history, its draft and its unsent messages', async ({ ope
   const phone = await openPhone({ person: maya, path: appPaths.partners, installed: true });
 
   await test.step('scrolling up loads older pages, and sending returns to the end', async () => {
-    await tap(phone, /Ben Adler/);
+    await tap(phone, /^Ben Adler/);
     await expect(messagesOn(phone).getByText('Note 60')).toBeInViewport();
     await phone.mouse.move(200, 400);
     await expect(async () => {
@@ -112,7 +112,7 @@ test('a chat keeps its history, its draft and its unsent messages', async ({ ope
 
   await test.step('a draft stays with its chat', async () => {
     await composer(phone).fill('Half a thought');
-    await tap(phone, 'Back', /Sam Reyes/);
+    await tap(phone, 'Back', /^Sam Reyes/);
     await expect(composer(phone)).toHaveValue('');
   });
 

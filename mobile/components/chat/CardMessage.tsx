@@ -29,7 +29,7 @@ export function CardMessage({ message, isMine, avatarUrl, onMenu }: MessageProps
             <Icon as={Trophy} tone="warning" size={18} />
           </View>
         ) : (
-          <Avatar name={message.senderName ?? '?'} url={avatarUrl} size={36} />
+          <Avatar id={message.senderId} name={message.senderName ?? '?'} url={avatarUrl} size={36} />
         )}
         <View className="flex-1">
           <Text numberOfLines={1} maxFontSizeMultiplier={TIGHT_TEXT_SCALE} className="font-semibold">
