@@ -72,6 +72,8 @@ const groupSummarySchema = z.object({
   scores: z.array(
     leaderboardRowSchema.pick({ userId: true, rank: true, checkIns: true, lastCapturedAtMs: true }),
   ),
+  /** Each member's latest photo in this group's chat since my midnight, newest first. */
+  todaysCheckIns: z.array(checkInSchema),
   ...chatPreviewSchema.shape,
 });
 export type GroupSummary = z.infer<typeof groupSummarySchema>;

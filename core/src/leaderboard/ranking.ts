@@ -57,6 +57,8 @@ export function rankContenders<Each extends Unplaced>(contenders: readonly Each[
   );
 }
 
+export type RankedScore = Pick<Score & Placing, 'checkIns' | 'rank'>;
+
 export interface NextPlace {
   moreCheckIns: number;
   rank: number;
@@ -68,9 +70,9 @@ export interface NextPlace {
  * The fewest further check-ins that improve a member's rank this week if nobody else moves, or null for the leader.
  * A new check-in is the latest of all, so it loses every tie: drawing level is never enough.
  */
-export function nextPlaceFor<Row extends Pick<Score & Placing, 'checkIns' | 'rank'> & { days: DayState[] }>(
-  row: Row,
-  table: readonly Row[],
+export function nextPlaceFor(
+  row: RankedScore & { days: DayState[] },
+  table: readonly RankedScore[],
   today: DateString,
 ): NextPlace | null {
   if (row.rank === 1) return null;

@@ -5,6 +5,7 @@ import {
   HOUR_MS,
   type LeaderboardRow,
   MINUTE_MS,
+  type RankedScore,
   VERDICT_EXPLANATIONS,
   counted,
   formatDate,
@@ -14,6 +15,7 @@ import {
 import { formatDuration } from './measures';
 
 type Rows = readonly LeaderboardRow[];
+type MyRow = RankedScore & Pick<LeaderboardRow, 'days'>;
 
 export const ABSENCE_NAMES = { paused: 'Paused', away: 'Covered' };
 
@@ -33,7 +35,7 @@ export function tieReason(row: LeaderboardRow, rows: Rows, myId: string | undefi
 }
 
 /** What my next place takes, or how safe my lead is. */
-export function myOutlook(mine: LeaderboardRow, rows: Rows, today: DateString): string {
+export function myOutlook(mine: MyRow, rows: readonly RankedScore[], today: DateString): string {
   const next = nextPlaceFor(mine, rows, today);
   if (!next) {
     const lead = mine.checkIns - (rows[1]?.checkIns ?? 0);

@@ -1,6 +1,15 @@
-import { type DateString, type Group, type GroupSummary, mondayOf, standingOf } from '@fitness/core';
+import {
+  type CheckIn,
+  type DateString,
+  type Group,
+  type GroupSummary,
+  mondayOf,
+  standingOf,
+} from '@fitness/core';
 import type { ReadContext } from '../../platform/transaction';
+import { instantIn } from '../../platform/zones';
 import { byLatestMessage, readPreviews } from '../../domain/chats/queries';
+import { type PhotoCard, readPhotoCards } from '../../domain/chats/recent-photos';
 import {
   type GroupWithMembers,
   type GroupMember,
@@ -34,6 +43,13 @@ async function readScores(
   }));
 }
 
+function latestOfEachAuthor(newestFirst: PhotoCard[], chatId: string): CheckIn[] {
+  return newestFirst
+    .filter((card) => card.chatId === chatId)
+    .map(({ checkIn }) => checkIn)
+    .filter((checkIn, _, all) => checkIn === all.find(({ userId }) => userId === checkIn.userId));
+}
+
 function byName(first: GroupSummary, second: GroupSummary): number {
   return first.name.localeCompare(second.name, 'en') || first.id.localeCompare(second.id, 'en');
 }
@@ -44,11 +60,15 @@ export async function readGroups(context: ReadContext, userId: string): Promise<
   if (!viewer) return [];
 
   const previewOf = await readPreviews(context.db, userId);
+  const memberIds = groups.flatMap(({ members }) => members.map(({ id }) => id));
+  const endOfYesterdayMs = instantIn(viewer.timezone, viewer.moment.today, '00:00') - 1;
+  const photoCards = await readPhotoCards(context.db, userId, memberIds, endOfYesterdayMs);
   const summaries = groups.map(async (group) => ({
     id: group.id,
     name: group.name,
     members: group.members.map(withStreak),
     scores: await readScores(context, group, mondayOf(viewer.moment.today)),
+    todaysCheckIns: latestOfEachAuthor(photoCards, group.chatId),
     ...previewOf(group.chatId),
   }));
   return (await Promise.all(summaries)).sort(
