@@ -1,6 +1,7 @@
 export * from './alerts/plan';
 export * from './check-ins/places';
 export * from './check-ins/verdict';
+export * from './check-ins/withdrawal';
 export * from './contract/account';
 export * from './contract/chats';
 export * from './contract/check-ins';

@@ -40,7 +40,14 @@ export function placesByDistance<Place extends Circle>(
     .sort((first, second) => first.distanceM - second.distanceM);
 }
 
-/** Whether an edit lets the place cover ground that it did not cover before. */
-export function isMovedOrWidened(before: Circle, after: Circle): boolean {
-  return before.lat !== after.lat || before.lng !== after.lng || after.radiusM > before.radiusM;
+/** A place is new on this many days of checking in there. */
+export const NEW_PLACE_VISITS = 3;
+
+/** Whether an edit starts a place's record again: it covers ground that it did not, or passes for another place. */
+export function restartsVisits<Place extends Circle & { name: string }>(
+  before: Place,
+  after: Place,
+): boolean {
+  const isMoved = before.lat !== after.lat || before.lng !== after.lng;
+  return isMoved || after.radiusM > before.radiusM || before.name !== after.name;
 }

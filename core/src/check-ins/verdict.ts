@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../time/durations';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../time/durations';
 import type { Facts, Moment, Session } from '../training/facts';
 import { type Circle, type Coordinates, placesByDistance } from './places';
 
@@ -10,10 +10,11 @@ export const PHOTO_KEPT_MS = 10 * MINUTE_MS;
 export const SEND_WINDOW_MS = 6 * HOUR_MS;
 export const FUTURE_TOLERANCE_MS = 2 * MINUTE_MS;
 export const SENT_LATE_AFTER_MS = 10 * MINUTE_MS;
-export const NEW_PLACE_FOR_MS = DAY_MS;
 export const UNKNOWN_PLACE = 'Unknown place';
 
 const ZONE_CHANGE_GAP_MS = 6 * HOUR_MS;
+/** Check-ins that are closer than this, across midnight, are one trip to the gym. */
+const VISIT_GAP_MS = 4 * HOUR_MS;
 
 /** `counted`, or the reason why not. */
 export const VERDICTS = [
@@ -22,7 +23,9 @@ export const VERDICTS = [
   'mocked',
   'already-counted',
   'zone-change',
+  'same-visit',
   'week-closed',
+  'withdrawn',
 ] as const;
 export type Verdict = (typeof VERDICTS)[number];
 
@@ -32,11 +35,14 @@ export const VERDICT_EXPLANATIONS: Record<Verdict, string> = {
   mocked: 'The phone reported a simulated location, so it is shared but not counted.',
   'already-counted': 'That day already has a counted check-in.',
   'zone-change': 'Within six hours of a check-in that counted in another time zone.',
+  'same-visit':
+    'One visit counts once. This was within four hours of a check-in that counted for another day.',
   'week-closed': 'That week had already closed.',
+  withdrawn: 'Withdrawn, so it does not count.',
 };
 
 export function isVerified(verdict: Verdict): boolean {
-  return verdict !== 'outside-places' && verdict !== 'mocked';
+  return verdict !== 'outside-places' && verdict !== 'mocked' && verdict !== 'withdrawn';
 }
 
 export function isUsableAccuracy(accuracyM: number | null): accuracyM is number {
@@ -54,7 +60,11 @@ export interface Judgement<Place> {
   place: Place | null;
 }
 
-function countingVerdict(attempt: Session, sessions: Session[], { openFrom }: Moment): Verdict {
+const isSameVisit = (attempt: Session, { date, capturedAtMs }: Session): boolean =>
+  date !== attempt.date && Math.abs(capturedAtMs - attempt.capturedAtMs) < VISIT_GAP_MS;
+
+/** Whether a verified check-in counts. */
+export function countingVerdict(attempt: Session, sessions: Session[], { openFrom }: Moment): Verdict {
   if (attempt.date < openFrom) return 'week-closed';
   if (
     sessions.some(({ date, capturedAtMs }) => date === attempt.date && capturedAtMs <= attempt.capturedAtMs)
@@ -65,7 +75,14 @@ function countingVerdict(attempt: Session, sessions: Session[], { openFrom }: Mo
     ({ timezone, capturedAtMs }) =>
       timezone !== attempt.timezone && Math.abs(capturedAtMs - attempt.capturedAtMs) <= ZONE_CHANGE_GAP_MS,
   );
-  return repeatsInAnotherZone ? 'zone-change' : 'counted';
+  if (repeatsInAnotherZone) return 'zone-change';
+  return sessions.some((session) => isSameVisit(attempt, session)) ? 'same-visit' : 'counted';
+}
+
+/** The first whole minute at which a check-in is no longer part of any session's visit. */
+export function nextVisitFromMs({ sessions }: Facts): number {
+  const lastMs = Math.max(0, ...sessions.map(({ capturedAtMs }) => capturedAtMs));
+  return Math.ceil((lastMs + VISIT_GAP_MS) / MINUTE_MS) * MINUTE_MS;
 }
 
 /** A `counted` verdict displaces a later-captured session of the same date: see `withSession`. */

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { personSchema } from '../social/member';
 import { firstEmojiIn, standardEmoji } from '../text/emoji';
-import { checkInSchema } from './check-ins';
-import { idField, integerBetween, queryInteger, requiredText } from './fields';
+import { checkInSchema, marksSchema } from './check-ins';
+import { byId, idField, integerBetween, queryInteger, requiredText } from './fields';
 import { LIMITS } from './limits';
 import type { RouteTable } from './route';
 import { skipRequestSchema } from './skips';
@@ -30,6 +30,7 @@ const winnerSchema = z.object({
   userId: z.string().nullable(),
   displayName: z.string(),
   checkIns: z.number(),
+  marks: marksSchema.optional(),
 });
 export type Winner = z.infer<typeof winnerSchema>;
 
@@ -42,6 +43,8 @@ export const messageSchema = excerptSchema.extend({
   replyTo: excerptSchema.nullable(),
   reactions: z.array(z.object({ emoji: z.string(), userId: z.string() })),
   checkIn: checkInSchema.nullable(),
+  /** Those who have questioned that check-in in this chat, in the order that they asked. */
+  questionedBy: z.array(z.string()),
   skipRequest: skipRequestSchema.nullable(),
   winner: winnerSchema.nullable(),
 });
@@ -154,6 +157,20 @@ export const chatRoutes = {
     path: '/reactions/removal',
     summary: 'Take a reaction back (the same as the `reaction:remove` event)',
     body: z.object({ messageId: idField, emoji: storedEmojiField }),
+    response: oneMessage,
+  },
+  questionCheckIn: {
+    method: 'PUT',
+    path: '/messages/:id/question',
+    summary: "Question someone else's counted check-in by its card, until its week closes",
+    params: byId,
+    response: oneMessage,
+  },
+  takeBackQuestion: {
+    method: 'DELETE',
+    path: '/messages/:id/question',
+    summary: 'Take my question back',
+    params: byId,
     response: oneMessage,
   },
 } as const satisfies RouteTable;

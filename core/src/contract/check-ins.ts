@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { PLACE_RADIUS_M } from '../check-ins/places';
 import { MAX_ACCURACY_M, VERDICTS } from '../check-ins/verdict';
+import { vacancySchema } from '../check-ins/withdrawal';
 import { personSchema } from '../social/member';
 import { tidyName } from '../text/invisible';
 import {
@@ -29,6 +30,8 @@ export type Place = z.infer<typeof placeInput>;
 
 const photoKeyField = z.guid('That is not a photo key. Upload the photo first.').toLowerCase();
 
+export const captionField = optionalText('A caption', LIMITS.captionCharacters);
+
 const checkInInput = z.object({
   id: idField,
   photoKey: photoKeyField,
@@ -39,6 +42,7 @@ const checkInInput = z.object({
   placeName: optionalText('A place name', LIMITS.areaNameCharacters, tidyName).nullish(),
   mocked: z.boolean('Mocked must be true or false.').optional(),
   fromBrowser: z.boolean().optional(),
+  caption: captionField.nullish(),
 });
 export type CheckInInput = z.infer<typeof checkInInput>;
 
@@ -51,15 +55,27 @@ export const checkInSchema = z.object({
   localTime: z.string(),
   capturedAt: z.string(),
   photoKey: z.string().nullable(),
+  /** It goes when the photo does. */
+  caption: z.string().nullable(),
   placeName: z.string(),
   /** False for an "unregistered place". */
   atSavedPlace: z.boolean(),
   verdict: z.enum(VERDICTS),
+  /** On how many days its author had checked in at that saved place. Null at none, and once withdrawn. */
+  visit: z.number().nullable(),
   newPlace: z.boolean(),
   sentLate: z.boolean(),
   fromBrowser: z.boolean(),
 });
 export type CheckIn = z.infer<typeof checkInSchema>;
+
+/** How many of a week's counted check-ins stand out, in each way. */
+export const marksSchema = z.object({
+  questioned: z.number(),
+  photosRemoved: z.number(),
+  atNewPlace: z.number(),
+});
+export type Marks = z.infer<typeof marksSchema>;
 
 const storySchema = personSchema.extend({ checkIns: z.array(checkInSchema) });
 export type Story = z.infer<typeof storySchema>;
@@ -115,10 +131,24 @@ export const checkInRoutes = {
     query: dateRangeQuery,
     response: z.object({ checkIns: z.array(checkInSchema) }),
   },
+  previewWithdrawal: {
+    method: 'GET',
+    path: '/checkins/:id/withdrawal',
+    summary: 'Read what could take the place of my check-in if I withdrew it',
+    params: byId,
+    /** Null for one that does not count. */
+    response: z.object({ vacancy: vacancySchema.nullable() }),
+  },
+  withdrawCheckIn: {
+    method: 'DELETE',
+    path: '/checkins/:id',
+    summary: 'Withdraw my check-in, until its week closes',
+    params: byId,
+  },
   removeCheckInPhoto: {
     method: 'DELETE',
     path: '/checkins/:id/photo',
-    summary: "Remove a check-in's photo and keep the session",
+    summary: "Remove a check-in's photo and caption, and keep the session",
     params: byId,
   },
   listStories: {

@@ -19,7 +19,7 @@ export const serverEvents = {
   /** A reaction, a decision or anything else changed a message. */
   'message:updated': messageSchema,
   'checkin:posted': checkInSchema,
-  /** A request left the pending state, or an approved one was withdrawn. */
+  /** A request left the pending state, or an approved one was withdrawn or has returned. */
   'skip:decided': skipRequestSchema,
   /** Someone's days or streak changed by other means than a check-in. */
   'standing:changed': z.object({ userId: z.string() }),

@@ -7,6 +7,7 @@ export const LIMITS = {
   areaNameCharacters: 120,
   messageCharacters: 2000,
   reasonCharacters: 280,
+  captionCharacters: 280,
   places: 50,
   partners: 50,
   contactHashes: 10_000,

@@ -13,6 +13,7 @@ export const ALERT_TOPICS = [
   'partners',
   'messages',
   'check-ins',
+  'questions',
   'leaderboard',
   'progress',
   'reminders',
@@ -31,6 +32,7 @@ const NOTIFICATION_KINDS = [
   'week-won',
   'partner-requested',
   'day-held',
+  'questioned',
   'medal',
   'wrap',
 ] as const;

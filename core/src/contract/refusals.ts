@@ -24,12 +24,14 @@ export type RefusalCode =
   | 'wrong-code'
   // Check-ins
   | 'bad-photo'
+  | 'cannot-question'
   | 'empty-upload'
   | 'captured-in-future'
   | 'day-held'
   | 'photo-unavailable'
   | 'too-late'
   | 'too-many-places'
+  | 'week-closed'
   // Partners, groups and chats
   | 'already-nudged'
   | 'cannot-join'

@@ -14,7 +14,7 @@ const routineHistorySchema = z.object({
 export type RoutineHistory = z.infer<typeof routineHistorySchema>;
 
 /** A counted check-in. */
-const sessionSchema = z.object({ date, capturedAtMs: z.number(), timezone: z.string() });
+export const sessionSchema = z.object({ date, capturedAtMs: z.number(), timezone: z.string() });
 export type Session = z.infer<typeof sessionSchema>;
 
 /** What happened. Day states, week outcomes and the streak are all worked out from this. */

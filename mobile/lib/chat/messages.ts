@@ -32,6 +32,7 @@ export function shownMessagesOf(
         replyTo: messages.find((message) => message.id === replyToId) ?? null,
         reactions: [],
         checkIn: null,
+        questionedBy: [],
         skipRequest: null,
         winner: null,
         unsent: isUnsent(write),

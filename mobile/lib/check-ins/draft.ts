@@ -42,6 +42,8 @@ export function draftCheckIn(parts: DraftParts): QueuedCheckIn {
       placeName: place?.name ?? areaName ?? UNKNOWN_PLACE,
       atSavedPlace: place !== null,
       verdict,
+      caption: null,
+      visit: null,
       newPlace: false,
       sentLate: false,
     },

@@ -9,6 +9,7 @@ export const TOPIC_LABELS: Record<AlertTopic, { title: string; subtitle: string 
   partners: { title: 'New partners', subtitle: 'When someone asks you, or accepts.' },
   messages: { title: 'Messages', subtitle: 'From chats that you do not have open.' },
   'check-ins': { title: 'Check-ins', subtitle: 'When someone in your chats checks in.' },
+  questions: { title: 'Questions', subtitle: 'When someone asks about a check-in of yours.' },
   leaderboard: { title: 'Leaderboard', subtitle: 'When you are overtaken, and who won the week.' },
   progress: { title: 'Medals and weekly wrap', subtitle: 'When you earn a medal, and on Monday morning.' },
   reminders: {

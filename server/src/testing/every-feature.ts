@@ -7,7 +7,7 @@ import type { MovableClock } from './clock';
 import { findContacts } from './contacts';
 import { type TestGroup, formGroup, inviteTo, leave, usersIn } from './groups';
 import type { IdentityProvider } from './identity-provider';
-import { react, say } from './messages';
+import { question, react, say } from './messages';
 import { askToSkip, decide, nudge, pair } from './partners';
 import type { Person } from './person';
 import type { TestServer } from './server';
@@ -62,7 +62,7 @@ async function signInEveryWay(server: Server, provider: IdentityProvider): Promi
   }
 }
 
-async function trainForAWeek(server: Server, { ada, ben, cat, dan }: Community): Promise<void> {
+async function trainForAWeek(server: Server, { ada, ben, cat, dan, group }: Community): Promise<void> {
   const { lat, lng } = ADA;
   await ada.savePlace({ name: `${ADA.word} Gym`, lat, lng });
   await ben.savePlace();
@@ -70,7 +70,7 @@ async function trainForAWeek(server: Server, { ada, ben, cat, dan }: Community):
   const approved = await askToSkip(ben, ada, '2027-01-08', 'A wedding');
   await ada.call('decideSkip', { params: approved, body: { decision: 'approved', note: ADA.word } });
   await decide(ben, await askToSkip(ada, ben, '2027-01-09', ADA.word));
-  await cat.checkIn();
+  await question(ada, group.chatId, await cat.checkIn());
   for (const [date, people] of [
     ['2027-01-04', [ben]],
     ['2027-01-06', [ben]],
@@ -78,7 +78,7 @@ async function trainForAWeek(server: Server, { ada, ben, cat, dan }: Community):
   ] as const) {
     server.clock.set(`${date}T13:00Z`);
     for (const person of people) await person.checkIn();
-    await ada.checkIn({ lat, lng });
+    await question(ben, group.chatId, await ada.checkIn({ lat, lng, caption: ADA.word }));
     await server.runJobs();
   }
   server.clock.set('2027-01-12T12:00Z');

@@ -19,3 +19,15 @@ export async function react(person: Person, { id }: Message): Promise<void> {
 export async function messagesIn(viewer: Person, chatId: string): Promise<Message[]> {
   return (await viewer.call('listMessages', { params: { chatId }, query: {} })).messages;
 }
+
+export async function cardOf(viewer: Person, chatId: string, { id }: { id: string }): Promise<Message> {
+  const card = (await messagesIn(viewer, chatId)).find(({ checkIn }) => checkIn?.id === id);
+  if (!card) throw new Error('That check-in has no card on the latest page');
+  return card;
+}
+
+/** Returns the card as the question leaves it. */
+export async function question(asker: Person, chatId: string, checkIn: { id: string }): Promise<Message> {
+  const { id } = await cardOf(asker, chatId, checkIn);
+  return (await asker.call('questionCheckIn', { params: { id } })).message;
+}

@@ -5,12 +5,14 @@ import { type Param, prepared } from '../../platform/database/prepared';
 import type { Tables } from '../../platform/database/tables';
 import { emitAfterCommit } from '../../platform/realtime';
 import type { Tx } from '../../platform/transaction';
-import { type Member, type Viewer, nextSeq, readMembers } from './members';
+import { type Member, type Viewer, nextSeq, readMembers, readViewer } from './members';
 import {
   type Attachments,
   type MessageRow,
   maySee,
   messageOf,
+  noSuchMessage,
+  readVisibleMessage,
   seenBy,
   selectMessages,
   withAttachments,
@@ -103,6 +105,26 @@ export async function republish(tx: Tx, row: MessageRow, changeSeq: number): Pro
   const [message] = messages as [Message];
   broadcast(tx, 'message:updated', message, members);
   return message;
+}
+
+/** Lets a member change what is attached to a message that they can see, under its chat's lock. */
+export async function changeMessage(
+  tx: Tx,
+  userId: string,
+  messageId: string,
+  change: (changeSeq: number, row: MessageRow) => Promise<unknown>,
+): Promise<Message> {
+  const { chatId } = await tx.db
+    .selectFrom('messages')
+    .innerJoin('chatMembers', 'chatMembers.chatId', 'messages.chatId')
+    .select('messages.chatId')
+    .where((row) => row.and({ id: messageId, userId }))
+    .executeTakeFirstOrThrow(noSuchMessage);
+  const changeSeq = await nextSeq(tx, chatId);
+  const viewer = await readViewer(tx.db, chatId, userId);
+  const row = await readVisibleMessage(tx.db, viewer, messageId);
+  await change(changeSeq, row);
+  return seenBy(viewer, await republish(tx, row, changeSeq));
 }
 
 const selectCards = prepared((db, subject: Param<{ type: Message['type']; subjectId: string }>) =>

@@ -4,7 +4,9 @@ import { isoOf } from '../../platform/clock';
 import { idList } from '../../platform/database/lists';
 import { type Param, prepared } from '../../platform/database/prepared';
 import type { Db, Tables } from '../../platform/database/tables';
+import { notFound } from '../../platform/refusal';
 import type { ReadContext } from '../../platform/transaction';
+import { readQuestions } from '../check-ins/questions';
 import { readCheckIns } from '../check-ins/views';
 import { readWinners } from '../leaderboard/final-rows';
 import { readSkipRequests } from '../skips/views';
@@ -34,7 +36,7 @@ export function excerptOf({ id, seq, type, senderId, senderName, body, createdAt
 
 /** What a message refers to. Whoever has just written it already knows this. */
 export type Attachments = Partial<
-  Pick<Message, 'replyTo' | 'reactions' | 'checkIn' | 'skipRequest' | 'winner'>
+  Pick<Message, 'replyTo' | 'reactions' | 'checkIn' | 'questionedBy' | 'skipRequest' | 'winner'>
 >;
 
 export function messageOf(row: MessageRow, attachments: Attachments): Message {
@@ -52,6 +54,7 @@ export function messageOf(row: MessageRow, attachments: Attachments): Message {
     replyTo: attachments.replyTo ?? null,
     reactions: attachments.reactions ?? [],
     checkIn: attachments.checkIn ?? null,
+    questionedBy: attachments.questionedBy ?? [],
     skipRequest: attachments.skipRequest ?? null,
     winner: attachments.winner ?? null,
   };
@@ -100,14 +103,17 @@ export async function withAttachments(context: ReadContext, rows: MessageRow[]):
   const { db } = context;
   const subjectsOf = (type: Message['type']): (string | null)[] =>
     rows.filter((row) => row.type === type).map((row) => row.subjectId);
-  // A message that never changed has no reactions.
-  const changedIds = rows.filter((row) => row.changeSeq !== row.seq).map((row) => row.id);
+  // A message that never changed has no reactions or questions.
+  const changed = rows.filter((row) => row.changeSeq !== row.seq);
+  const changedIds = changed.map((row) => row.id);
+  const changedCardIds = changed.filter((row) => row.type === 'checkin').map((row) => row.id);
 
-  const [checkIn, skipRequest, winner, reactions, quoted] = await Promise.all([
+  const [checkIn, skipRequest, winner, reactions, questions, quoted] = await Promise.all([
     lookUp(subjectsOf('checkin'), (ids) => readCheckIns(db, ids)),
     lookUp(subjectsOf('skip'), (ids) => readSkipRequests(context, ids)),
     lookUp(subjectsOf('winner'), (ids) => readWinners(db, ids)),
     lookUp(changedIds, (ids) => readReactions(db, ids)),
+    lookUp(changedCardIds, (ids) => readQuestions(db, ids)),
     lookUp(
       rows.map((row) => row.replyToId),
       async (ids) => (await selectQuoted(db, idList(ids))).map(excerptOf),
@@ -117,6 +123,7 @@ export async function withAttachments(context: ReadContext, rows: MessageRow[]):
     messageOf(row, {
       replyTo: quoted(row.replyToId),
       reactions: reactions(row.id)?.list,
+      questionedBy: questions(row.id)?.askerIds,
       checkIn: row.type === 'checkin' ? checkIn(row.subjectId) : null,
       skipRequest: row.type === 'skip' ? skipRequest(row.subjectId) : null,
       winner: row.type === 'winner' ? winner(row.subjectId) : null,
@@ -132,10 +139,22 @@ export function maySee(
   return seq > viewer.joinedSeq && !isHidden;
 }
 
-/** Without a quote or reactions that the viewer may not see. The same object, if there are none. */
+export const noSuchMessage = (): Error => notFound('message');
+
+export async function readVisibleMessage(db: Db, viewer: Viewer, id: string): Promise<MessageRow> {
+  const row = await selectMessages(db).where('id', '=', id).executeTakeFirst();
+  if (row?.chatId !== viewer.chatId || !maySee(viewer, row)) throw noSuchMessage();
+  return row;
+}
+
+/** Without a quote, reactions or questions that the viewer may not see. The same object, if there are none. */
 export function seenBy(viewer: Viewer, message: Message): Message {
   const replyTo = message.replyTo && maySee(viewer, message.replyTo) ? message.replyTo : null;
   const reactions = message.reactions.filter(({ userId }) => !hides(viewer, userId));
-  const isWhole = replyTo === message.replyTo && reactions.length === message.reactions.length;
-  return isWhole ? message : { ...message, replyTo, reactions };
+  const questionedBy = message.questionedBy.filter((userId) => !hides(viewer, userId));
+  const isWhole =
+    replyTo === message.replyTo &&
+    reactions.length === message.reactions.length &&
+    questionedBy.length === message.questionedBy.length;
+  return isWhole ? message : { ...message, replyTo, reactions, questionedBy };
 }

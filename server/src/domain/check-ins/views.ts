@@ -1,4 +1,4 @@
-import { type CheckIn, SENT_LATE_AFTER_MS } from '@fitness/core';
+import { type CheckIn, NEW_PLACE_VISITS, SENT_LATE_AFTER_MS } from '@fitness/core';
 import { isoOf } from '../../platform/clock';
 import { idList } from '../../platform/database/lists';
 import { type Param, prepared } from '../../platform/database/prepared';
@@ -16,7 +16,8 @@ export const SHARED_CHECK_IN_COLUMNS = [
   'placeId',
   'placeName',
   'verdict',
-  'newPlace',
+  'visit',
+  'caption',
   'fromBrowser',
 ] as const;
 
@@ -30,10 +31,12 @@ export function checkInOf(row: SharedCheckInRow): CheckIn {
     localTime: row.localTime,
     capturedAt: isoOf(row.capturedAtMs),
     photoKey: row.photoKey,
+    caption: row.caption,
     placeName: row.placeName,
     atSavedPlace: row.placeId !== null,
     verdict: row.verdict,
-    newPlace: row.newPlace === 1,
+    visit: row.visit,
+    newPlace: row.visit !== null && row.visit <= NEW_PLACE_VISITS,
     sentLate: row.receivedAtMs - row.capturedAtMs > SENT_LATE_AFTER_MS,
     fromBrowser: row.fromBrowser === 1,
   };

@@ -1,5 +1,5 @@
 import { DELETED_USER, FORMER_PARTNER, type SkipRequest, skipStatusAt } from '@fitness/core';
-import type { SelectQueryBuilder } from 'kysely';
+import type { SelectQueryBuilder, Selectable } from 'kysely';
 import { isoOf } from '../../platform/clock';
 import { idList } from '../../platform/database/lists';
 import { type Param, prepared } from '../../platform/database/prepared';
@@ -7,7 +7,10 @@ import type { Db, Tables } from '../../platform/database/tables';
 import { notFound } from '../../platform/refusal';
 import type { ReadContext } from '../../platform/transaction';
 
-export type SkipRow = Tables['skipRequests'] & { userName: string | null; partnerName: string | null };
+export type SkipRow = Selectable<Tables['skipRequests']> & {
+  userName: string | null;
+  partnerName: string | null;
+};
 
 export const noSuchRequest = (): Error => notFound('skip request');
 

@@ -18,6 +18,7 @@ const OWN_TABLES = [
   'heldDays',
   'medals',
   'reactions',
+  'questions',
   'mutedTopics',
   'notifications',
   'partners',

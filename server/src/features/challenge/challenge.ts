@@ -4,6 +4,7 @@ import {
   type RouteResponse,
   addWeeks,
   challengeGoalFor,
+  mondayOf,
   reachedGoalOf,
   standingOf,
   sundayOf,
@@ -33,11 +34,20 @@ export async function tallyCheckIn(db: Db, userId: string, date: DateString): Pr
   await raiseTally(db, { date, shard: shardOf(userId) });
 }
 
-export async function untallyCheckInsOf(db: Db, userId: string): Promise<void> {
-  await db
+const lowerTallies = (db: Db, userId: string) =>
+  db
     .updateTable('checkInTallies')
     .set((row) => ({ count: row('count', '-', 1) }))
-    .where('shard', '=', shardOf(userId))
+    .where('shard', '=', shardOf(userId));
+
+/** Call while the check-in still counts: a goal that it helped to reach is fixed first, so that it is never raised. */
+export async function untallyCheckIn(db: Db, userId: string, date: DateString): Promise<void> {
+  await goalOf(db, mondayOf(date));
+  await lowerTallies(db, userId).where('date', '=', date).execute();
+}
+
+export async function untallyCheckInsOf(db: Db, userId: string): Promise<void> {
+  await lowerTallies(db, userId)
     .where(
       'date',
       'in',

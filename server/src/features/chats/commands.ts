@@ -1,27 +1,18 @@
 import { type Message, type ParsedRouteRequest, standardEmoji } from '@fitness/core';
 import { spendDailyAllowance } from '../../platform/daily-limits';
-import { conflict, idTaken, notFound } from '../../platform/refusal';
+import { conflict, idTaken } from '../../platform/refusal';
 import type { Tx } from '../../platform/transaction';
-import { type Viewer, nextSeq, noSuchChat, readViewer } from '../../domain/chats/members';
-import { destinationOf, postMessage, republish } from '../../domain/chats/posting';
+import { noSuchChat, readViewer } from '../../domain/chats/members';
+import { changeMessage, destinationOf, postMessage } from '../../domain/chats/posting';
 import {
-  type MessageRow,
   excerptOf,
-  maySee,
+  readVisibleMessage,
   seenBy,
   selectMessages,
   withAttachments,
 } from '../../domain/chats/views';
 
 const MAX_REACTIONS_EACH = 10;
-
-const noSuchMessage = (): Error => notFound('message');
-
-async function readVisible({ db }: Tx, viewer: Viewer, id: string): Promise<MessageRow> {
-  const row = await selectMessages(db).where('id', '=', id).executeTakeFirst();
-  if (row?.chatId !== viewer.chatId || !maySee(viewer, row)) throw noSuchMessage();
-  return row;
-}
 
 export async function sendMessage(
   tx: Tx,
@@ -32,7 +23,7 @@ export async function sendMessage(
   const sender = destination.members.find(({ userId }) => userId === senderId);
   if (!sender) throw noSuchChat();
 
-  const replyTo = replyToId ? excerptOf(await readVisible(tx, sender, replyToId)) : null;
+  const replyTo = replyToId ? excerptOf(await readVisibleMessage(tx.db, sender, replyToId)) : null;
   const [posted] = await postMessage(
     tx,
     destination,
@@ -54,26 +45,8 @@ export async function sendMessage(
 
 type Reaction = ParsedRouteRequest<'addReaction'>['body'] & { userId: string };
 
-async function changeReactions(
-  tx: Tx,
-  { messageId, userId }: Reaction,
-  change: (changeSeq: number) => Promise<unknown>,
-): Promise<Message> {
-  const { chatId } = await tx.db
-    .selectFrom('messages')
-    .innerJoin('chatMembers', 'chatMembers.chatId', 'messages.chatId')
-    .select('messages.chatId')
-    .where((row) => row.and({ id: messageId, userId }))
-    .executeTakeFirstOrThrow(noSuchMessage);
-  const changeSeq = await nextSeq(tx, chatId);
-  const viewer = await readViewer(tx.db, chatId, userId);
-  const row = await readVisible(tx, viewer, messageId);
-  await change(changeSeq);
-  return seenBy(viewer, await republish(tx, row, changeSeq));
-}
-
 export async function addReaction(tx: Tx, reaction: Reaction): Promise<Message> {
-  const message = await changeReactions(tx, reaction, (changeSeq) =>
+  const message = await changeMessage(tx, reaction.userId, reaction.messageId, (changeSeq) =>
     tx.db
       .insertInto('reactions')
       .values({ ...reaction, changeSeq })
@@ -91,7 +64,7 @@ export async function addReaction(tx: Tx, reaction: Reaction): Promise<Message> 
 
 export function removeReaction(tx: Tx, reaction: Reaction): Promise<Message> {
   const mine = { messageId: reaction.messageId, userId: reaction.userId };
-  return changeReactions(tx, reaction, async () => {
+  return changeMessage(tx, reaction.userId, reaction.messageId, async () => {
     const stored = await tx.db
       .selectFrom('reactions')
       .select('emoji')

@@ -6,18 +6,19 @@ import { readClosedChatIds } from '../../domain/chats/queries';
 /** Empties all that a user wrote, in chats that they have left too, and tells each chat's apps to reload it. */
 export async function eraseFromChats(tx: Tx, userId: string): Promise<void> {
   const { db } = tx;
+  const chatsWith = (table: 'reactions' | 'questions') =>
+    db
+      .selectFrom(table)
+      .innerJoin('messages', 'messages.id', 'messageId')
+      .select('chatId')
+      .where('userId', '=', userId);
   const chats = await db
     .selectFrom('chatMembers')
     .select('chatId')
     .where('userId', '=', userId)
     .union(db.selectFrom('messages').select('chatId').where('senderId', '=', userId))
-    .union(
-      db
-        .selectFrom('reactions')
-        .innerJoin('messages', 'messages.id', 'messageId')
-        .select('chatId')
-        .where('userId', '=', userId),
-    )
+    .union(chatsWith('reactions'))
+    .union(chatsWith('questions'))
     .union(
       db
         .selectFrom('finalRows')
@@ -37,6 +38,8 @@ export async function eraseFromChats(tx: Tx, userId: string): Promise<void> {
       : db.deleteFrom('chats').where('id', '=', chatId);
     await chat.execute();
   }
+  const ownMessages = db.selectFrom('messages').select('id').where('senderId', '=', userId);
+  await db.deleteFrom('questions').where('messageId', 'in', ownMessages).execute();
   await db
     .updateTable('messages')
     .set({ body: null, subjectId: null, replyToId: null })

@@ -1,7 +1,6 @@
 import {
   type CheckInInput,
   FUTURE_TOLERANCE_MS,
-  NEW_PLACE_FOR_MS,
   type RouteResponse,
   SEND_WINDOW_MS,
   UNKNOWN_PLACE,
@@ -26,6 +25,7 @@ import { claimPhoto } from '../photos/photos';
 import { type SavedPlace, readPlaces } from '../places/places';
 import { withdrawForTraining } from '../skips/withdrawals';
 import { shareCheckIn } from './sharing';
+import { countVisitsBefore, renumberVisitsAfter } from './visits';
 
 type CheckInRow = Tables['checkIns'];
 type Answer = RouteResponse<'createCheckIn'>;
@@ -49,7 +49,7 @@ function refuseUntimely(capturedAtMs: number, nowMs: number): void {
   }
 }
 
-function judgedRow(user: User, places: SavedPlace[], input: CheckInInput): CheckInRow {
+function judgedRow(user: User, places: SavedPlace[], input: CheckInInput): Omit<CheckInRow, 'visit'> {
   const { timezone, ledger, moment } = user;
   const capturedAtMs = Date.parse(input.capturedAt);
   refuseUntimely(capturedAtMs, moment.nowMs);
@@ -70,6 +70,8 @@ function judgedRow(user: User, places: SavedPlace[], input: CheckInInput): Check
     accuracyM: input.accuracyM,
     placeId: place?.id ?? null,
     placeName: place?.name ?? (input.placeName || UNKNOWN_PLACE),
+    placeVersion: place?.drawnAtMs ?? null,
+    caption: input.caption || null,
     date,
     localTime: time,
     timezone,
@@ -77,7 +79,6 @@ function judgedRow(user: User, places: SavedPlace[], input: CheckInInput): Check
     receivedAtMs: moment.nowMs,
     verdict,
     firstVerdict: verdict,
-    newPlace: flagOf(place !== null && capturedAtMs - place.drawnAtMs < NEW_PLACE_FOR_MS),
     fromBrowser: flagOf(input.fromBrowser),
   };
 }
@@ -123,7 +124,8 @@ export async function checkIn(tx: Tx, userId: string, input: CheckInInput): Prom
   );
   if (earlier) return answerOf(earlier);
 
-  const row = judgedRow(user, places, input);
+  const judged = judgedRow(user, places, input);
+  const row = { visit: judged.placeId ? (await countVisitsBefore(tx.db, judged)) + 1 : null, ...judged };
   const counts = row.verdict === 'counted';
   const displaces = counts && user.ledger.facts.sessions.some(({ date }) => date === row.date);
   await refuseOverDailyLimit(tx, row);
@@ -135,6 +137,7 @@ export async function checkIn(tx: Tx, userId: string, input: CheckInInput): Prom
     await awardMedals(tx, await refreshLedger(tx, user));
   }
   await shareCheckIn(tx, checkInOf(row));
+  if (row.visit) await renumberVisitsAfter(tx, row, row.visit);
   if (counts) await alertOvertaken(tx, user, row.date);
   if (counts && !displaces) await tallyCheckIn(tx.db, userId, row.date);
   return answerOf(row);

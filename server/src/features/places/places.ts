@@ -1,4 +1,4 @@
-import { LIMITS, type Place, isMovedOrWidened } from '@fitness/core';
+import { LIMITS, type Place, restartsVisits } from '@fitness/core';
 import { type Param, prepared } from '../../platform/database/prepared';
 import type { Db } from '../../platform/database/tables';
 import { conflict, idTaken, notFound } from '../../platform/refusal';
@@ -32,13 +32,16 @@ export async function createPlace(tx: Tx, userId: string, place: Place): Promise
     .executeTakeFirstOrThrow(idTaken);
 }
 
-export async function updatePlace({ db, nowMs }: Tx, userId: string, place: Place): Promise<void> {
+export async function updatePlace(tx: Tx, userId: string, place: Place): Promise<void> {
+  const { db, nowMs } = tx;
+  await lockUser(tx, userId);
   const before = (await readPlaces(db, userId)).find(({ id }) => id === place.id);
   if (!before) throw notFound('place');
   const { id, ...changes } = place;
+  const drawnAtMs = restartsVisits(before, place) ? Math.max(nowMs, before.drawnAtMs + 1) : before.drawnAtMs;
   await db
     .updateTable('places')
-    .set({ ...changes, drawnAtMs: isMovedOrWidened(before, place) ? nowMs : undefined })
+    .set({ ...changes, drawnAtMs })
     .where('id', '=', id)
     .execute();
 }

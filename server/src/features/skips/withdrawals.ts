@@ -1,5 +1,5 @@
-import type { DateString } from '@fitness/core';
-import type { Tx } from '../../platform/transaction';
+import type { DateString, SkipRequest } from '@fitness/core';
+import type { ReadContext, Tx } from '../../platform/transaction';
 import { selectSkips, skipRequestOf } from '../../domain/skips/views';
 import { refreshLedger } from '../../domain/training/facts';
 import type { User } from '../../domain/training/users';
@@ -18,6 +18,8 @@ export async function withdrawForTraining(
     .where((row) => row.and({ userId, date }))
     .execute();
   for (const request of rows.map((row) => skipRequestOf(row, tx.nowMs))) {
+    if (request.status === 'approved')
+      await tx.db.updateTable('skipRequests').set({ wasApproved: 1 }).where('id', '=', request.id).execute();
     if (request.status === 'pending' || request.status === 'approved') {
       await moveRequest(tx, request, { status: 'withdrawn', withdrawnBy: 'trained' });
     }
@@ -36,4 +38,17 @@ export async function withdrawPendingBetween(tx: Tx, requester: User, partnerId:
     });
   }
   if (rows.length > 0) await refreshLedger(tx, requester);
+}
+
+/** The approved request that training on that date withdrew. */
+export async function findDisplacedSkip(
+  { db, nowMs }: ReadContext,
+  userId: string,
+  date: DateString,
+): Promise<SkipRequest | undefined> {
+  const row = await selectSkips(db)
+    .where((each) => each.and({ userId, date, status: 'withdrawn', wasApproved: 1 }))
+    .orderBy('position', 'desc')
+    .executeTakeFirst();
+  return row && skipRequestOf(row, nowMs);
 }

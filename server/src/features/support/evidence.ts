@@ -9,7 +9,10 @@ const LATEST_COPIED = 20;
 type Fields = Record<string, string | null>;
 
 function fieldsOf({ createdAt: sent, type, body, checkIn, skipRequest }: Message): Fields {
-  if (checkIn) return { sent, type, taken: `${checkIn.date} ${checkIn.localTime}`, place: checkIn.placeName };
+  if (checkIn) {
+    const { date, localTime, placeName: place, caption } = checkIn;
+    return { sent, type, taken: `${date} ${localTime}`, place, ...(caption && { caption }) };
+  }
   if (!skipRequest) return { sent, type, body };
   const { userName: askedBy, date, reason, status, note } = skipRequest;
   return { sent, type, askedBy, date, reason, status, note };

@@ -6,6 +6,7 @@ import { progressAndSafetyTables } from './migrations/004-progress-and-safety';
 import { signInTables } from './migrations/005-sign-in';
 import { outageAndSafetyTables } from './migrations/006-outages-and-safety';
 import { nudgeAndMailTables } from './migrations/007-nudges-and-mail';
+import { proofTables } from './migrations/008-proof';
 import type { Db, Tables } from './tables';
 
 /** SQL that both databases accept, in order. A released migration is never edited or removed. */
@@ -17,6 +18,7 @@ const MIGRATIONS: Record<string, string> = {
   '005-sign-in': signInTables,
   '006-outages-and-safety': outageAndSafetyTables,
   '007-nudges-and-mail': nudgeAndMailTables,
+  '008-proof': proofTables,
 };
 
 const createdTables = Object.values(MIGRATIONS).flatMap((script) =>

@@ -47,7 +47,7 @@ export interface Tables {
     lat: number;
     lng: number;
     radiusM: number;
-    /** When it was saved, moved or widened. */
+    /** When it was saved, moved, widened or renamed. It also tells its versions apart. */
     drawnAtMs: number;
   };
   /** Photos that no check-in has claimed yet. */
@@ -61,15 +61,18 @@ export interface Tables {
     accuracyM: number;
     placeId: string | null;
     placeName: string;
+    /** The place's `drawnAtMs` on arrival. Visits are counted within one version. */
+    placeVersion: number | null;
+    visit: number | null;
+    caption: string | null;
     date: string;
     localTime: string;
     timezone: string;
     capturedAtMs: number;
     receivedAtMs: number;
     verdict: Verdict;
-    /** What the first answer said. An earlier capture that arrives later changes only `verdict`. */
+    /** What the first answer said. A withdrawal, or an earlier capture that arrives later, changes only `verdict`. */
     firstVerdict: Verdict;
-    newPlace: Flag;
     fromBrowser: Flag;
   };
   /** `erasedSeq` is the change at which a deleted account last left it. */
@@ -110,6 +113,8 @@ export interface Tables {
     /** May still say `pending` after `expiresAtMs`: read it through `skipStatusAt`. */
     status: SkipStatus;
     withdrawnBy: WithdrawalCause | null;
+    /** It was approved when a check-in withdrew it, so it can return. */
+    wasApproved: Generated<Flag>;
     reason: string | null;
     note: string | null;
     position: number;
@@ -130,6 +135,8 @@ export interface Tables {
     createdAtMs: number;
   };
   reactions: { messageId: string; userId: string; emoji: string; changeSeq: number };
+  /** On a check-in's card. */
+  questions: { messageId: string; userId: string; changeSeq: number };
   notifications: {
     userId: string;
     key: string;

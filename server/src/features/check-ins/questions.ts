@@ -1,0 +1,85 @@
+import { type Message, appPaths, formatDate } from '@fitness/core';
+import type { Tables } from '../../platform/database/tables';
+import { conflict, notFound } from '../../platform/refusal';
+import type { Tx } from '../../platform/transaction';
+import { changeMessage } from '../../domain/chats/posting';
+import type { MessageRow } from '../../domain/chats/views';
+import { notify, settleAlert } from '../../domain/notifications/inbox';
+import { readUser } from '../../domain/training/users';
+import { refuseClosedWeek } from './open-week';
+
+type Subject = Pick<Tables['checkIns'], 'id' | 'userId'>;
+
+const alertKey = (checkInId: string): string => `questioned:${checkInId}`;
+
+async function refuseUnlessQuestionable(tx: Tx, askerId: string, card: MessageRow): Promise<void> {
+  if (card.type !== 'checkin' || !card.subjectId)
+    throw conflict('cannot-question', 'Only a check-in can be questioned.');
+  if (card.senderId === askerId)
+    throw conflict('cannot-question', 'You cannot question your own check-in, but you can withdraw it.');
+  const noSuchCheckIn = (): Error => notFound('check-in');
+  const { userId, date, verdict } = await tx.db
+    .selectFrom('checkIns')
+    .select(['userId', 'date', 'verdict'])
+    .where('id', '=', card.subjectId)
+    .executeTakeFirstOrThrow(noSuchCheckIn);
+  if (verdict !== 'counted')
+    throw conflict('cannot-question', 'That check-in does not count, so there is nothing to question.');
+  await refuseClosedWeek(tx.db, await readUser(tx, userId, noSuchCheckIn), date, 'questioned');
+}
+
+export async function questionCheckIn(tx: Tx, userId: string, messageId: string): Promise<Message> {
+  let isNew = false;
+  const message = await changeMessage(tx, userId, messageId, async (changeSeq, card) => {
+    const added = await tx.db
+      .insertInto('questions')
+      .values({ messageId, userId, changeSeq })
+      .onConflict((row) => row.doNothing())
+      .returning('userId')
+      .execute();
+    isNew = added.length > 0;
+    if (isNew) await refuseUnlessQuestionable(tx, userId, card);
+  });
+  const { checkIn, chatId } = message;
+  if (isNew && checkIn) {
+    await notify(tx, [checkIn.userId], {
+      kind: 'questioned',
+      topic: 'questions',
+      key: alertKey(checkIn.id),
+      aboutUserId: userId,
+      title: `${(await readUser(tx, userId)).displayName} asked about your check-in`,
+      body: `The one on ${formatDate(checkIn.date, 'EEEE d MMMM')}. It still counts. You can reply, or withdraw it.`,
+      path: appPaths.chat(chatId),
+    });
+  }
+  return message;
+}
+
+export async function takeBackQuestion(tx: Tx, userId: string, messageId: string): Promise<Message> {
+  const message = await changeMessage(tx, userId, messageId, () =>
+    tx.db
+      .deleteFrom('questions')
+      .where((row) => row.and({ messageId, userId }))
+      .execute(),
+  );
+  const { checkIn } = message;
+  if (checkIn?.verdict === 'counted' && !(await isQuestioned(tx, checkIn)))
+    await settleQuestions(tx, checkIn, 'The question was taken back.');
+  return message;
+}
+
+/** In any chat. */
+async function isQuestioned({ db }: Tx, { id }: Subject): Promise<boolean> {
+  const question = await db
+    .selectFrom('questions')
+    .innerJoin('messages', 'messages.id', 'messageId')
+    .select('userId')
+    .where('subjectId', '=', id)
+    .executeTakeFirst();
+  return question !== undefined;
+}
+
+/** Stops the author's alert from asking for an answer. */
+export async function settleQuestions({ db }: Tx, { id, userId }: Subject, body: string): Promise<void> {
+  await settleAlert(db, { userId, key: alertKey(id), body });
+}
