@@ -44,5 +44,6 @@ export * from './training/ledger';
 export * from './training/risk-wording';
 export * from './training/routine';
 export * from './training/standing';
+export * from './training/streak-makeup';
 export * from './training/weeks';
 export * from './wording';

@@ -7,7 +7,8 @@ import { LIMITS } from './limits';
 import type { RouteTable } from './route';
 import { skipRequestSchema } from './skips';
 
-const MESSAGE_TYPES = ['text', 'checkin', 'skip', 'winner'] as const;
+/** The server writes a `line` about its sender. The body follows their name: "joined the group". */
+const MESSAGE_TYPES = ['text', 'checkin', 'skip', 'winner', 'line'] as const;
 export type MessageType = (typeof MESSAGE_TYPES)[number];
 
 const MAX_SEQ = 2 ** 31 - 1;

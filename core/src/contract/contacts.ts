@@ -20,6 +20,12 @@ const matchSchema = personSchema.extend({
 });
 export type ContactMatch = z.infer<typeof matchSchema>;
 
+const partnerRequestSchema = personSchema.extend({
+  /** The group in which it was asked for. Null for a contact match. */
+  groupName: z.string().nullable(),
+});
+export type PartnerRequest = z.infer<typeof partnerRequestSchema>;
+
 export const contactRoutes = {
   getContactMatching: {
     method: 'GET',
@@ -50,12 +56,12 @@ export const contactRoutes = {
     method: 'GET',
     path: '/partner-requests',
     summary: 'List pending partnerships',
-    response: z.object({ received: z.array(personSchema), sent: z.array(personSchema) }),
+    response: z.object({ received: z.array(partnerRequestSchema), sent: z.array(partnerRequestSchema) }),
   },
   requestPartnership: {
     method: 'POST',
     path: '/partner-requests/:userId',
-    summary: 'Ask a matched contact to be my partner',
+    summary: 'Ask a matched contact, or a member of one of my groups, to be my partner',
     params: byUserId,
   },
   acceptPartnership: {

@@ -50,7 +50,10 @@ export type LeaderboardRow = z.infer<typeof leaderboardRowSchema>;
 
 const leaderboardSchema = z.object({
   week: z.string(),
+  /** Empty for a week before the group's first, or one that no member has reached. */
   rows: z.array(leaderboardRowSchema),
+  /** Those in the table who had won a week by the end of this one. */
+  winners: z.array(z.object({ userId: z.string(), wins: z.number() })),
   /** When the week becomes final. Null once it is, and the table then never changes. */
   finalAt: z.string().nullable(),
   /** When the week ends in the viewer's own zone. */
@@ -120,6 +123,27 @@ export const groupRoutes = {
     params: byId,
     response: groupSchema,
   },
+  renameGroup: {
+    method: 'PATCH',
+    path: '/groups/:id',
+    summary: 'Rename a group that I own',
+    params: byId,
+    body: z.object({ name: nameField }),
+  },
+  handOverGroup: {
+    method: 'PUT',
+    path: '/groups/:id/owner',
+    summary: 'Make another member the owner of my group',
+    params: byId,
+    body: z.object({ userId: idField }),
+  },
+  changeGroupCode: {
+    method: 'POST',
+    path: '/groups/:id/code',
+    summary: 'Give a group that I own a new code, so that the old one stops working',
+    params: byId,
+    response: z.object({ code: z.string() }),
+  },
   removeGroupMember: {
     method: 'DELETE',
     path: '/groups/:id/members/:userId',
@@ -129,7 +153,7 @@ export const groupRoutes = {
   getLeaderboard: {
     method: 'GET',
     path: '/groups/:id/leaderboard',
-    summary: "Read a week's table, by default my current week's",
+    summary: "Read a week's table, by default my current week's or the first that I am in",
     params: byId,
     query: inWeek,
     response: leaderboardSchema,

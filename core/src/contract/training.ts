@@ -2,8 +2,9 @@ import { z } from 'zod';
 import { daysBetween } from '../time/dates';
 import { calendarDaySchema } from '../training/calendar';
 import { ledgerSchema, streakSchema } from '../training/ledger';
+import { streakMakeupSchema } from '../training/streak-makeup';
 import { weekSchema } from '../training/weeks';
-import { dateField, integerBetween, madeOnField, queryInteger, timeField } from './fields';
+import { dateField, idField, integerBetween, madeOnField, queryInteger, timeField } from './fields';
 import { LIMITS } from './limits';
 import { bounded } from './lists';
 import type { RouteTable } from './route';
@@ -68,6 +69,13 @@ export const trainingRoutes = {
     summary: 'Read the state of each day in a range',
     query: dateRangeQuery,
     response: z.object({ days: z.array(calendarDaySchema) }),
+  },
+  getStreakMakeup: {
+    method: 'GET',
+    path: '/streaks/:userId',
+    summary: "Read what my streak, or a partner's, is made of",
+    params: z.object({ userId: idField }),
+    response: streakMakeupSchema,
   },
   listWeeks: {
     method: 'GET',

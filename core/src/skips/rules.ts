@@ -15,7 +15,7 @@ export const SKIP_MAIL_AFTER_MS = 15 * MINUTE_MS;
 export const SKIP_STATUSES = ['pending', 'approved', 'declined', 'expired', 'withdrawn'] as const;
 export type SkipStatus = (typeof SKIP_STATUSES)[number];
 
-export const WITHDRAWAL_CAUSES = ['requester', 'trained', 'partnership-ended'] as const;
+export const WITHDRAWAL_CAUSES = ['requester', 'trained', 'holiday', 'partnership-ended'] as const;
 export type WithdrawalCause = (typeof WITHDRAWAL_CAUSES)[number];
 
 /** Why a date cannot be asked for: a label for the picker, and a sentence for a refusal. */

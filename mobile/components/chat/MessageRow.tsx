@@ -7,6 +7,7 @@ import { cn } from '@/lib/utils';
 import { isErased } from '@/lib/wording/chat';
 import { useMyId } from '@/stores/login';
 import { CardMessage } from './CardMessage';
+import { ChatLine } from './ChatLine';
 import { Reactions } from './Reactions';
 import { TextMessage } from './TextMessage';
 
@@ -47,15 +48,19 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps): Reac
     <View className="px-4">
       {day ? <Divider label={day} tone="muted" /> : null}
       {isFirstNew && <Divider label="New" tone="primary" />}
-      <View testID="message">
-        {isText ? <TextMessage {...shared} startsRun={startsRun} /> : <CardMessage {...shared} />}
-        <Reactions
-          message={message}
-          readOnly={readOnly}
-          onReact={onReact}
-          className={cn(isText && (isMine ? 'justify-end' : 'pl-11'))}
-        />
-      </View>
+      {message.type === 'line' ? (
+        <ChatLine message={message} />
+      ) : (
+        <View testID="message">
+          {isText ? <TextMessage {...shared} startsRun={startsRun} /> : <CardMessage {...shared} />}
+          <Reactions
+            message={message}
+            readOnly={readOnly}
+            onReact={onReact}
+            className={cn(isText && (isMine ? 'justify-end' : 'pl-11'))}
+          />
+        </View>
+      )}
     </View>
   );
 });

@@ -1,4 +1,4 @@
-import { type ChatPreview, DELETED_USER, type Excerpt } from '@fitness/core';
+import { type ChatPreview, DELETED_USER, type Excerpt, tidyText } from '@fitness/core';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
@@ -20,7 +20,10 @@ export function isErased({ type, senderName }: Pick<Excerpt, 'type' | 'senderNam
 }
 
 export function summaryOf(message: Pick<Excerpt, 'type' | 'body' | 'senderName'>): string {
-  return isErased(message) ? 'Message deleted' : (message.body ?? CARD_SUMMARIES[message.type]);
+  if (isErased(message)) return 'Message deleted';
+  // A stored name may hold a direction override, which would reverse the rest of the line.
+  if (message.type === 'line') return tidyText(`${message.senderName} ${message.body}`);
+  return message.body ?? CARD_SUMMARIES[message.type];
 }
 
 export function sentTimeOf({ createdAt }: { createdAt?: string }): string {
@@ -37,6 +40,7 @@ export function dayNameOf(sentMs: number, nowMs: number): string {
 export function latestWords({ lastMessage }: ChatPreview, myId?: string, namesSender?: boolean): string {
   if (!lastMessage) return 'No messages yet';
   const summary = summaryOf(lastMessage);
+  if (lastMessage.type === 'line') return summary;
   if (lastMessage.senderId === myId) return `You: ${summary}`;
   return namesSender ? `${authorOf(lastMessage)}: ${summary}` : summary;
 }

@@ -42,6 +42,7 @@ export function endingOf(request: SkipRequest, isMine: boolean): string {
   if (request.status === 'declined') return `${decider} declined it, so the day is not excused.`;
   if (request.status === 'expired') return 'The day ended without an answer, so it is not excused.';
   if (request.withdrawnBy === 'trained') return `${requester} trained after all, so no skip was used.`;
+  if (request.withdrawnBy === 'holiday') return `${requester} booked a holiday instead, so no skip was used.`;
   if (request.withdrawnBy === 'partnership-ended') return 'It was withdrawn when the partnership ended.';
   return `${requester} withdrew it.`;
 }

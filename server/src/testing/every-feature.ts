@@ -81,6 +81,9 @@ async function trainForAWeek(server: Server, { ada, ben, cat, dan, group }: Comm
     await question(ben, group.chatId, await ada.checkIn({ lat, lng, caption: ADA.word }));
     await server.runJobs();
   }
+  const leftOnMonday = await formGroup(dan, ada);
+  server.clock.set('2027-01-11T01:00Z');
+  await leave(ada, leftOnMonday);
   server.clock.set('2027-01-12T12:00Z');
   await server.runJobs();
 }

@@ -31,3 +31,9 @@ export async function question(asker: Person, chatId: string, checkIn: { id: str
   const { id } = await cardOf(asker, chatId, checkIn);
   return (await asker.call('questionCheckIn', { params: { id } })).message;
 }
+
+/** The chat's lines as they read, such as "Ben joined the group". */
+export async function linesIn(viewer: Person, chatId: string): Promise<string[]> {
+  const lines = (await messagesIn(viewer, chatId)).filter(({ type }) => type === 'line');
+  return lines.map(({ senderName, body }) => `${senderName} ${body}`);
+}

@@ -5,6 +5,7 @@ import { type Param, prepared } from '../../platform/database/prepared';
 import type { Tables } from '../../platform/database/tables';
 import { emitAfterCommit } from '../../platform/realtime';
 import type { Tx } from '../../platform/transaction';
+import type { User } from '../training/users';
 import { type Member, type Viewer, nextSeq, readMembers, readViewer } from './members';
 import {
   type Attachments,
@@ -39,7 +40,7 @@ function broadcast(
 }
 
 type Draft = Pick<Tables['messages'], 'type' | 'senderId'> &
-  Partial<Pick<Tables['messages'], 'id' | 'body' | 'replyToId' | 'subjectId'>>;
+  Partial<Pick<MessageRow, 'id' | 'body' | 'replyToId' | 'subjectId' | 'senderName'>>;
 
 interface Destination {
   /** Each with the number just taken from it. */
@@ -85,10 +86,21 @@ export async function postMessage(
   }));
   if ((await insertMessages(tx.db, rows)).length === 0) return [];
 
-  const senderName = members.find(({ userId }) => userId === draft.senderId)?.displayName ?? null;
+  const senderName =
+    draft.senderName ?? members.find(({ userId }) => userId === draft.senderId)?.displayName ?? null;
   const messages = rows.map((row) => messageOf({ senderName, ...row }, attachments));
   for (const message of messages) broadcast(tx, 'message:new', message, members);
   return messages;
+}
+
+/** Says what someone did, in words that follow their name. They see it only if they are in the chat. */
+export async function postLine(
+  tx: Tx,
+  chatId: string,
+  { id: senderId, displayName: senderName }: User,
+  body: string,
+): Promise<void> {
+  await postMessage(tx, await destinationOf(tx, chatId), { type: 'line', senderId, senderName, body }, {});
 }
 
 const renumber = prepared((db, { id, changeSeq }: Param<{ id: string; changeSeq: number }>) =>

@@ -120,6 +120,7 @@ export async function readPreviews(db: Db, userId: string): Promise<(chatId: str
       const unread = visible
         .whereRef('messages.seq', '>', 'chatMembers.readSeq')
         .where('messages.senderId', 'is distinct from', userId)
+        .where('messages.type', '!=', 'line')
         // Unordered, PostgreSQL may scan every chat's messages in the hope of filling the limit early.
         .orderBy('messages.seq')
         .limit(UNREAD_COUNTED);

@@ -60,13 +60,22 @@ export async function readWinners(db: Db, winIds: string[]): Promise<Winner[]> {
   });
 }
 
-export async function countWins(db: Db, groupId: string): Promise<Map<string | null, number>> {
-  const rows = await db
+const selectWins = prepared((db, { groupId, monday }: Param<{ groupId: string; monday: DateString }>) =>
+  db
     .selectFrom('finalRows')
     .select((row) => ['userId', row.fn.countAll<number>().as('wins')])
     .where('groupId', '=', groupId)
     .where('winId', 'is not', null)
-    .groupBy('userId')
-    .execute();
+    .where('monday', '<=', monday)
+    .groupBy('userId'),
+);
+
+/** By user, up to and including the week of `monday`. */
+export async function countWins(
+  db: Db,
+  groupId: string,
+  monday: DateString,
+): Promise<Map<string | null, number>> {
+  const rows = await selectWins(db, { groupId, monday });
   return new Map(rows.map(({ userId, wins }) => [userId, wins]));
 }

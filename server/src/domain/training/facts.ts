@@ -57,6 +57,10 @@ export async function readFacts(
   };
 }
 
+export async function readAllFacts(db: Db, userId: string): Promise<Facts> {
+  return readFacts(db, userId, await readRoutineHistory(db, userId), ALL_TIME);
+}
+
 /** The user with a ledger that has the facts of `monday`'s week, even if that week is long settled. */
 export async function withFactsOfWeek<Each extends User>(
   db: Db,
@@ -64,8 +68,7 @@ export async function withFactsOfWeek<Each extends User>(
   monday: DateString,
 ): Promise<Each> {
   if ((user.ledger.settled?.before ?? monday) <= monday) return user;
-  const facts = await readFacts(db, user.id, await readRoutineHistory(db, user.id), ALL_TIME);
-  return { ...user, ledger: { settled: null, facts } };
+  return { ...user, ledger: { settled: null, facts: await readAllFacts(db, user.id) } };
 }
 
 const storeLedger = prepared((db, { id, ledger }: Param<{ id: string; ledger: string }>) =>

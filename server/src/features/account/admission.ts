@@ -4,7 +4,7 @@ import { trySpending } from '../../platform/rate-limits';
 import { Refusal } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
 import { type Tx, readContext } from '../../platform/transaction';
-import { findGroupByCode } from '../groups/membership';
+import { findGroupByCode } from '../groups/codes';
 
 /** Throws unless the account that this transaction has just made may exist. */
 export type Admit = (tx: Tx, userId: string) => Promise<void>;

@@ -4,13 +4,14 @@ import { signedOut } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
 import { type Tx, transact } from '../../platform/transaction';
 import { emptyWriteAheadLog } from '../../platform/write-ahead-log';
-import { readGroupsOf } from '../../domain/groups/groups';
+import { findMember, readGroupsOf } from '../../domain/groups/groups';
 import { readPairings } from '../../domain/partners/pairings';
 import { lockUser } from '../../domain/training/users';
 import { untallyCheckInsOf } from '../challenge/challenge';
 import { eraseFromChats } from '../chats/erasure';
 import { dropMember } from '../groups/membership';
 import { lockFinalised } from '../leaderboard/finals';
+import { tellOfDeletion } from '../partners/commands';
 import { erasePhotos, readPhotoKeys, removePhotoFiles } from '../photos/photos';
 import { withdrawPendingBetween } from '../skips/withdrawals';
 import { revokeAppleGrants } from './apple-grants';
@@ -33,12 +34,14 @@ async function lockWithPartners({ db }: Tx, userId: string): Promise<void> {
 }
 
 async function leaveEveryone(tx: Tx, userId: string): Promise<void> {
-  for (const { partnerId } of await readPairings(tx.db, userId)) {
-    await withdrawPendingBetween(tx, await lockUser(tx, partnerId), userId);
+  for (const pairing of await readPairings(tx.db, userId)) {
+    await withdrawPendingBetween(tx, await lockUser(tx, pairing.partnerId), userId);
+    await tellOfDeletion(tx, pairing);
   }
   for (const { id } of await readGroupsOf(tx, userId)) {
     const group = await lockFinalised(tx, id);
-    if (group) await dropMember(tx, group, userId);
+    const member = group && findMember(group, userId);
+    if (member) await dropMember(tx, group, member, null);
   }
   // Skips that they approved stay, so that nobody's streak changes, but without their words.
   await tx.db.updateTable('skipRequests').set({ note: null }).where('partnerId', '=', userId).execute();

@@ -27,6 +27,7 @@ const OWN_TABLES = [
   'blocks',
   'identities',
   'finalRows',
+  'keptRows',
 ] as const;
 
 async function readOwnRows({ db, nowMs }: ReadContext, userId: string): Promise<Record<string, unknown>> {

@@ -30,7 +30,7 @@ test('a block ends a partnership, and no route makes another until it is lifted'
     [ben, ada],
   ]) {
     await expect(pair(one, other)).rejects.toMatchObject({ code: 'cannot-pair' });
-    await expect(one.call('requestPartnership', about(other))).rejects.toMatchObject({ status: 404 });
+    await expect(one.call('requestPartnership', about(other))).rejects.toMatchObject({ code: 'cannot-pair' });
     await expect(one.call('acceptPartnership', about(other))).rejects.toMatchObject({ status: 404 });
     await expect(askToSkip(one, other, '2027-01-07')).rejects.toMatchObject({ code: 'not-a-partner' });
   }
@@ -64,7 +64,11 @@ test('in a shared group, nothing of a blocked person reaches the blocker', TWO_S
   });
 
   const page = await messagesIn(ada, chatId);
-  expect(page).toMatchObject([{ senderId: ada.id }, { id: reply.id, replyTo: null, reactions: [] }]);
+  expect(page).toMatchObject([
+    { type: 'line', senderId: cat.id },
+    { senderId: ada.id },
+    { id: reply.id, replyTo: null, reactions: [] },
+  ]);
   expect((await ada.call('listChatChanges', { params: { chatId }, query: { after: 0 } })).messages).toEqual(
     page,
   );

@@ -17,7 +17,7 @@ async function block(tx: Tx, userId: string, blockedId: string): Promise<void> {
     .returning('userId')
     .executeTakeFirst();
   if (!added) return;
-  await endPartnership(tx, userId, blockedId);
+  await endPartnership(tx, userId, blockedId, { quietly: true });
   await dropRequestsBetween(tx.db, userId, blockedId);
   await forgetAlertsAbout(tx, userId, blockedId);
   await reviseGrantsOfBlock(tx, userId, blockedId);

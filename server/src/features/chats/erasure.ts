@@ -40,6 +40,8 @@ export async function eraseFromChats(tx: Tx, userId: string): Promise<void> {
   }
   const ownMessages = db.selectFrom('messages').select('id').where('senderId', '=', userId);
   await db.deleteFrom('questions').where('messageId', 'in', ownMessages).execute();
+  // A line is about them and not by them, so it leaves no empty entry.
+  await db.deleteFrom('messages').where('senderId', '=', userId).where('type', '=', 'line').execute();
   await db
     .updateTable('messages')
     .set({ body: null, subjectId: null, replyToId: null })

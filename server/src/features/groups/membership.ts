@@ -1,26 +1,24 @@
-import { randomInt } from 'node:crypto';
-import { GROUP_CODE_ALPHABET, GROUP_CODE_LENGTH, LIMITS, type RouteResponse, mondayOf } from '@fitness/core';
-import type { Db } from '../../platform/database/tables';
+import { LIMITS, type RouteResponse, appPaths, mondayOf } from '@fitness/core';
 import { Refusal, conflict, idTaken } from '../../platform/refusal';
 import type { Tx } from '../../platform/transaction';
 import { recordParting } from '../../domain/blocks/past-companions';
 import { hasBlocked } from '../../domain/blocks/queries';
 import { addMember, announceMembers, createChat } from '../../domain/chats/members';
-import { type GroupWithMembers, findGroup, findMember, noSuchGroup } from '../../domain/groups/groups';
+import { postLine } from '../../domain/chats/posting';
+import {
+  type GroupMember,
+  type GroupWithMembers,
+  findGroup,
+  findMember,
+  noSuchGroup,
+} from '../../domain/groups/groups';
 import { barFromOpenInvites } from '../../domain/invites/bars';
-import { forgetAlertsOfChat } from '../../domain/notifications/inbox';
+import { forgetAlertsOfChat, notify } from '../../domain/notifications/inbox';
 import { type User, lockUser } from '../../domain/training/users';
+import { keepRow } from '../leaderboard/contenders';
 import { checkFinalityAgain, lockFinalised } from '../leaderboard/finals';
-
-export function findGroupByCode(db: Db, code: string): Promise<{ id: string } | undefined> {
-  return db.selectFrom('groups').select('id').where('code', '=', code).executeTakeFirst();
-}
-
-async function unusedCode(db: Db): Promise<string> {
-  const pick = (): string => GROUP_CODE_ALPHABET.charAt(randomInt(GROUP_CODE_ALPHABET.length));
-  const code = Array.from({ length: GROUP_CODE_LENGTH }, pick).join('');
-  return (await findGroupByCode(db, code)) ? unusedCode(db) : code;
-}
+import { replaceCode, unusedCode } from './codes';
+import { makeOwner, notOwner } from './ownership';
 
 async function admit(
   tx: Tx,
@@ -72,6 +70,7 @@ export async function admitToGroup(tx: Tx, group: GroupWithMembers, newcomer: Us
   if (group.members.length >= LIMITS.groupMembers) {
     throw conflict('group-full', `This group is full: it has ${LIMITS.groupMembers} members.`);
   }
+  await postLine(tx, group.chatId, newcomer, 'joined the group');
   await admit(tx, group, newcomer);
 }
 
@@ -91,9 +90,15 @@ export async function joinByCode(
   return { id: group.id, chatId: group.chatId };
 }
 
-/** The group must be locked. The last member takes the group with them. */
-export async function dropMember(tx: Tx, group: GroupWithMembers, userId: string): Promise<void> {
+/** The group must be locked. The others read `line` in the chat. The last member takes the group with them. */
+export async function dropMember(
+  tx: Tx,
+  group: GroupWithMembers,
+  member: GroupMember,
+  line: string | null,
+): Promise<void> {
   const { db } = tx;
+  const userId = member.id;
   const { id: groupId, chatId } = group;
   await announceMembers(tx, chatId);
   await forgetAlertsOfChat(tx, userId, chatId);
@@ -114,9 +119,14 @@ export async function dropMember(tx: Tx, group: GroupWithMembers, userId: string
       row.or([row('usedBy', '=', userId), row('inviterId', '=', userId).and('usedBy', 'is', null)]),
     )
     .execute();
-  if (group.ownerId === userId) {
-    await db.updateTable('groups').set({ ownerId: longestStanding.id }).where('id', '=', groupId).execute();
-  }
+  await db
+    .deleteFrom('partnerRequests')
+    .where('groupId', '=', groupId)
+    .where((row) => row.or({ fromId: userId, toId: userId }))
+    .execute();
+  await keepRow(db, group, member);
+  if (line) await postLine(tx, chatId, member, line);
+  if (group.ownerId === userId) await makeOwner(tx, group, longestStanding);
   await checkFinalityAgain(tx, [groupId]);
 }
 
@@ -127,17 +137,21 @@ export async function removeMember(tx: Tx, callerId: string, groupId: string, us
     if (isLeaving) return;
     throw noSuchGroup();
   }
-  if (!isLeaving && group.ownerId !== callerId) {
-    throw new Refusal(403, 'not-owner', "Only the group's owner can remove a member.");
-  }
-  if (!findMember(group, userId)) return;
+  if (!isLeaving && group.ownerId !== callerId) throw notOwner('remove a member');
+  const member = findMember(group, userId);
+  if (!member) return;
+  if (isLeaving) return dropMember(tx, group, member, 'left the group');
 
-  await dropMember(tx, group, userId);
-  if (isLeaving) return;
+  await dropMember(tx, group, member, 'was removed from the group');
   await barFromOpenInvites(tx, userId, { groupId });
-  await tx.db
-    .updateTable('groups')
-    .set({ code: await unusedCode(tx.db) })
-    .where('id', '=', groupId)
-    .execute();
+  await replaceCode(tx.db, groupId);
+  await notify(tx, [userId], {
+    kind: 'removed-from-group',
+    topic: 'partners',
+    key: `removed-from-group:${groupId}:${member.joinedSeq}`,
+    aboutUserId: null,
+    title: `You were removed from ${group.name}`,
+    body: 'Your check-ins are no longer posted there. You keep your streak.',
+    path: appPaths.partners,
+  });
 }

@@ -19,6 +19,7 @@ import {
 } from '../../domain/groups/groups';
 import { countWins, readFinalTable } from '../../domain/leaderboard/final-rows';
 import { personOf } from '../../domain/training/users';
+import { contendersIn } from '../leaderboard/contenders';
 import { rankGroup } from '../leaderboard/table';
 
 function withStreak(member: GroupMember): GroupSummary['members'][number] {
@@ -27,14 +28,17 @@ function withStreak(member: GroupMember): GroupSummary['members'][number] {
 
 /** Someone who joins from further west, or flies there, can find their current week already final. */
 async function readScores(
-  { db }: ReadContext,
+  context: ReadContext,
   group: GroupWithMembers,
   monday: DateString,
 ): Promise<GroupSummary['scores']> {
   const rows =
     monday < group.openFrom
-      ? await readFinalTable(db, group.id, monday)
-      : rankGroup(group.members, monday).map((row) => ({ ...row, userId: row.member.id }));
+      ? await readFinalTable(context.db, group.id, monday)
+      : rankGroup(await contendersIn(context, group, monday), monday).map((row) => ({
+          ...row,
+          userId: row.member.id,
+        }));
   return rows.map(({ userId, rank, checkIns, lastCapturedAtMs }) => ({
     userId,
     rank,
@@ -77,8 +81,9 @@ export async function readGroups(context: ReadContext, userId: string): Promise<
 }
 
 export async function readGroup(context: ReadContext, groupId: string, userId: string): Promise<Group> {
-  const { id, name, code, chatId, ownerId, members } = (await readGroupAs(context, groupId, userId)).group;
-  const wins = await countWins(context.db, id);
+  const { id, name, code, chatId, ownerId, members, openFrom } = (await readGroupAs(context, groupId, userId))
+    .group;
+  const wins = await countWins(context.db, id, openFrom);
   return {
     id,
     name,

@@ -1,7 +1,9 @@
 import type { Handlers } from '../../platform/http/handlers';
 import { type Allowance, spendAttempt } from '../../platform/rate-limits';
 import { readContext, transact } from '../../platform/transaction';
-import { createGroup, findGroupByCode, joinByCode, removeMember, wrongCode } from './membership';
+import { findGroupByCode } from './codes';
+import { createGroup, joinByCode, removeMember, wrongCode } from './membership';
+import { changeCode, handOver, renameGroup } from './ownership';
 import { readGroup, readGroups } from './queries';
 
 // By account, not by address, so that one person's guessing locks nobody else at their gym out.
@@ -26,6 +28,15 @@ export const groupHandlers = {
   },
 
   getGroup: ({ userId, params }, services) => readGroup(readContext(services), params.id, userId),
+
+  renameGroup: ({ userId, params, body }, services) =>
+    transact(services, (tx) => renameGroup(tx, userId, params.id, body.name)),
+
+  handOverGroup: ({ userId, params, body }, services) =>
+    transact(services, (tx) => handOver(tx, userId, params.id, body.userId)),
+
+  changeGroupCode: ({ userId, params }, services) =>
+    transact(services, (tx) => changeCode(tx, userId, params.id)),
 
   removeGroupMember: ({ userId, params }, services) =>
     transact(services, (tx) => removeMember(tx, userId, params.id, params.userId)),

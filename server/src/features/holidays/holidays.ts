@@ -13,6 +13,7 @@ import { conflict, idTaken, invalid, notFound } from '../../platform/refusal';
 import type { ReadContext, Tx } from '../../platform/transaction';
 import { withFactsOfWeek } from '../../domain/training/facts';
 import { lockUser, momentOfChangeBy, readUser } from '../../domain/training/users';
+import { withdrawForHoliday } from '../skips/withdrawals';
 import { applyPlanChange } from '../training/commands';
 
 export function readHolidays(db: Db, userId: string): Promise<Holiday[]> {
@@ -47,10 +48,11 @@ export async function bookHoliday(
 
   await tx.db
     .insertInto('holidays')
-    .values({ ...holiday, userId })
+    .values({ ...holiday, userId, untold: 1 })
     .onConflict((row) => row.doNothing())
     .returning('id')
     .executeTakeFirstOrThrow(idTaken);
+  await withdrawForHoliday(tx, userId, holiday);
   await applyPlanChange(tx, user);
   return holiday;
 }

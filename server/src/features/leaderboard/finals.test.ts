@@ -106,7 +106,7 @@ test('the list of groups agrees with a final table that is still the viewer’s 
   clock.set(BERLIN_CLOSES);
   await join(Lea, group);
 
-  expect(await standingsOf(Lea, group)).toEqual(['1 Ben 1']);
+  expect(await standingsOf(Lea, group, '2027-W01')).toEqual(['1 Ben 1']);
   expect((await Lea.call('listGroups')).groups[0].scores).toMatchObject([{ userId: Ben.id, rank: 1 }]);
 });
 

@@ -7,6 +7,7 @@ import { type GroupWithMembers, lockGroup, readGroupsOf } from '../../domain/gro
 import { readWinners, storeFinalTable } from '../../domain/leaderboard/final-rows';
 import { notifyEach } from '../../domain/notifications/inbox';
 import { withFactsOfWeek } from '../../domain/training/facts';
+import { contendersIn, forgetRowsKeptBefore } from './contenders';
 import { tableOf } from './table';
 
 /** Monday 06:00 for the group's last member to get there. */
@@ -49,9 +50,11 @@ async function announceWinner(tx: Tx, group: GroupWithMembers, winId: string): P
 
 async function finaliseOldestWeek(tx: Tx, group: GroupWithMembers): Promise<GroupWithMembers> {
   const monday = group.openFrom;
-  const members = await Promise.all(group.members.map((member) => withFactsOfWeek(tx.db, member, monday)));
+  const contenders = await contendersIn(tx, group, monday);
+  const members = await Promise.all(contenders.map((member) => withFactsOfWeek(tx.db, member, monday)));
   const winId = await storeFinalTable(tx.db, group.id, monday, tableOf(members, monday));
   if (winId) await announceWinner(tx, group, winId);
+  await forgetRowsKeptBefore(tx.db, group.id, monday);
 
   const openFrom = addWeeks(monday, 1);
   await tx.db.updateTable('groups').set({ openFrom }).where('id', '=', group.id).execute();

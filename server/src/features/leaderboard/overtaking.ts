@@ -1,11 +1,12 @@
 import { type DateString, appPaths, mondayOf, ordinal, weekIdOf } from '@fitness/core';
 import type { Tx } from '../../platform/transaction';
-import { type GroupWithMembers, readGroupsOf } from '../../domain/groups/groups';
+import { type GroupMember, findMember, readGroupsOf } from '../../domain/groups/groups';
 import { notifyEach } from '../../domain/notifications/inbox';
 import type { User } from '../../domain/training/users';
+import { contendersIn } from './contenders';
 import { type RankedMember, rankGroup } from './table';
 
-function overtakenBy({ members }: GroupWithMembers, before: User, monday: DateString): RankedMember[] {
+function overtakenBy(members: GroupMember[], before: User, monday: DateString): RankedMember[] {
   const isMover = ({ member }: RankedMember): boolean => member.id === before.id;
   const oldTable = rankGroup(
     members.map((each) => (each.id === before.id ? { ...each, ledger: before.ledger } : each)),
@@ -23,6 +24,9 @@ export async function alertOvertaken(tx: Tx, before: User, date: DateString): Pr
   const monday = mondayOf(date);
   for (const group of await readGroupsOf(tx, before.id)) {
     if (monday < group.openFrom) continue;
+    const overtaken = overtakenBy(await contendersIn(tx, group, monday), before, monday).filter(
+      ({ member }) => findMember(group, member.id),
+    );
     await notifyEach(
       tx,
       {
@@ -31,7 +35,7 @@ export async function alertOvertaken(tx: Tx, before: User, date: DateString): Pr
         aboutUserId: before.id,
         path: appPaths.leaderboard(group.chatId, weekIdOf(monday)),
       },
-      overtakenBy(group, before, monday).map(({ member, rank }) => ({
+      overtaken.map(({ member, rank }) => ({
         userId: member.id,
         key: `overtaken:${group.id}:${member.moment.today}`,
         title: `${before.displayName} overtook you`,

@@ -2,8 +2,10 @@ import {
   type CheckIn,
   type DateString,
   type Leaderboard,
+  type LeaderboardRow,
   type WeekId,
   addWeeks,
+  laterOf,
   mondayOf,
   mondayOfWeek,
   sundayOf,
@@ -15,13 +17,40 @@ import type { Services } from '../../platform/services';
 import { type ReadContext, readContext, transact } from '../../platform/transaction';
 import { instantIn } from '../../platform/zones';
 import { readVisibleCheckIns } from '../../domain/chats/visibility';
-import { type GroupMember, readGroupAs } from '../../domain/groups/groups';
-import { readFinalTable } from '../../domain/leaderboard/final-rows';
+import { type GroupMember, type GroupWithMembers, readGroupAs } from '../../domain/groups/groups';
+import { countWins, readFinalTable } from '../../domain/leaderboard/final-rows';
+import { contendersIn } from './contenders';
 import { finalAtMs, hasWeekToFinalise, lockFinalised } from './finals';
 import { tableOf } from './table';
 
 const mondayFor = (viewer: GroupMember, week?: WeekId): DateString =>
   week ? mondayOfWeek(week) : mondayOf(viewer.moment.today);
+
+async function readRows(
+  context: ReadContext,
+  group: GroupWithMembers,
+  monday: DateString,
+): Promise<LeaderboardRow[]> {
+  if (monday < group.openFrom) return readFinalTable(context.db, group.id, monday);
+  const hasBegun =
+    monday === group.openFrom ||
+    group.members.some(({ moment, joinedOn }) => laterOf(moment.today, joinedOn) >= monday);
+  return hasBegun ? tableOf(await contendersIn(context, group, monday), monday) : [];
+}
+
+/** Someone who joins from further west can find the group already in their next week, which then opens instead. */
+async function readTable(
+  context: ReadContext,
+  group: GroupWithMembers,
+  viewer: GroupMember,
+  week?: WeekId,
+): Promise<{ monday: DateString; rows: LeaderboardRow[] }> {
+  const monday = mondayFor(viewer, week);
+  const rows = await readRows(context, group, monday);
+  if (week || rows.some(({ userId }) => userId === viewer.id)) return { monday, rows };
+  const first = laterOf(group.openFrom, mondayOf(viewer.joinedOn));
+  return { monday: first, rows: await readRows(context, group, first) };
+}
 
 async function readLeaderboard(
   services: Services,
@@ -36,16 +65,19 @@ async function readLeaderboard(
     return readLeaderboard(services, groupId, userId, week);
   }
 
-  const monday = mondayFor(viewer, week);
-  const isFinal = monday < group.openFrom;
-  const { today } = viewer.moment;
+  const { monday, rows } = await readTable(context, group, viewer, week);
+  const winsByUser = await countWins(context.db, groupId, monday);
   return {
     week: weekIdOf(monday),
-    rows: isFinal ? await readFinalTable(context.db, groupId, monday) : tableOf(group.members, monday),
-    finalAt: isFinal ? null : isoOf(finalAtMs(group, monday)),
+    rows,
+    winners: rows.flatMap(({ userId }) => {
+      const wins = winsByUser.get(userId);
+      return userId && wins ? { userId, wins } : [];
+    }),
+    finalAt: monday < group.openFrom ? null : isoOf(finalAtMs(group, monday)),
     endsAt: isoOf(instantIn(viewer.timezone, addWeeks(monday, 1), '00:00')),
-    firstWeek: weekIdOf(today < group.firstMonday ? today : group.firstMonday),
-    currentWeek: weekIdOf(today),
+    firstWeek: weekIdOf(group.firstMonday),
+    currentWeek: weekIdOf(viewer.moment.today),
     asOf: isoOf(context.nowMs),
   };
 }

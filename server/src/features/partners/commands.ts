@@ -6,10 +6,13 @@ import { isBlockedEitherWay } from '../../domain/blocks/queries';
 import { addMember, announceMembers, createChat } from '../../domain/chats/members';
 import { barFromOpenInvites } from '../../domain/invites/bars';
 import { forgetAlertsAbout, notify } from '../../domain/notifications/inbox';
-import { dropRequestsBetween, findPairing, readPairings } from '../../domain/partners/pairings';
+import { type Pairing, dropRequestsBetween, findPairing, readPairings } from '../../domain/partners/pairings';
 import { reviewAgain } from '../../domain/training/reviews';
 import { type User, lockUser } from '../../domain/training/users';
+import { tellAbsence } from '../absences/lines';
 import { withdrawPendingBetween } from '../skips/withdrawals';
+
+const STREAK_STANDS = 'Your streak stands, and so do the skips that they approved.';
 
 export const noSuchPerson = (): Error => notFound('person');
 
@@ -20,12 +23,16 @@ export async function lockBoth(tx: Tx, userId: string, otherId: string): Promise
   return [await lockUser(tx, userId), other];
 }
 
-/** Both must be locked, and not partners yet. Each partnership has a new chat, so nothing old comes back. */
-export async function pairUp(tx: Tx, accepter: User, asker: User): Promise<string> {
-  const { blocked } = await tx.db
-    .selectNoFrom(isBlockedEitherWay(accepter.id, asker.id).as('blocked'))
+export async function refuseIfBlocked({ db }: Tx, userId: string, otherId: string): Promise<void> {
+  const { blocked } = await db
+    .selectNoFrom(isBlockedEitherWay(userId, otherId).as('blocked'))
     .executeTakeFirstOrThrow();
   if (blocked) throw conflict('cannot-pair', 'You cannot become partners with this person.');
+}
+
+/** Both must be locked, and not partners yet. Each partnership has a new chat, so nothing old comes back. */
+export async function pairUp(tx: Tx, accepter: User, asker: User): Promise<string> {
+  await refuseIfBlocked(tx, accepter.id, asker.id);
   await dropRequestsBetween(tx.db, accepter.id, asker.id);
 
   const chatId = await createChat(tx);
@@ -47,6 +54,7 @@ export async function pairUp(tx: Tx, accepter: User, asker: User): Promise<strin
 
   await announceMembers(tx, chatId);
   await reviewAgain(tx, [asker.id, accepter.id]);
+  for (const user of [asker, accepter]) await tellAbsence(tx, user);
   await notify(tx, [asker.id], {
     kind: 'partner-joined',
     topic: 'partners',
@@ -59,7 +67,13 @@ export async function pairUp(tx: Tx, accepter: User, asker: User): Promise<strin
   return chatId;
 }
 
-export async function endPartnership(tx: Tx, userId: string, partnerId: string): Promise<void> {
+/** A block ends one `quietly`: someone who is being avoided should get no alert that invites a reply. */
+export async function endPartnership(
+  tx: Tx,
+  userId: string,
+  partnerId: string,
+  { quietly = false } = {},
+): Promise<void> {
   if (!(await findPairing(tx.db, userId, partnerId))) return;
   const [user, partner] = await lockBoth(tx, userId, partnerId);
   // The other side may have ended it while this waited for the locks.
@@ -76,4 +90,27 @@ export async function endPartnership(tx: Tx, userId: string, partnerId: string):
   await announceMembers(tx, pairing.chatId);
   // The partnership, its members and its messages all go with the chat.
   await tx.db.deleteFrom('chats').where('id', '=', pairing.chatId).execute();
+  if (quietly) return;
+  await notify(tx, [partnerId], {
+    kind: 'partner-left',
+    topic: 'partners',
+    key: `partner-left:${pairing.chatId}`,
+    aboutUserId: userId,
+    title: `${user.displayName} is no longer your partner`,
+    body: STREAK_STANDS,
+    path: appPaths.partners,
+  });
+}
+
+/** It names nobody, since nothing of a deleted account may stay. */
+export function tellOfDeletion(tx: Tx, { partnerId, chatId }: Pairing): Promise<void> {
+  return notify(tx, [partnerId], {
+    kind: 'partner-left',
+    topic: 'partners',
+    key: `partner-left:${chatId}`,
+    aboutUserId: null,
+    title: 'A partner deleted their account',
+    body: STREAK_STANDS,
+    path: appPaths.partners,
+  });
 }

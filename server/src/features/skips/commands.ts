@@ -33,6 +33,8 @@ function whatHappenedTo(request: SkipRequest, viewerId: string): string {
   if (request.status === 'expired') return `This request expired when ${dayOf(request)} ended.`;
   if (request.withdrawnBy === 'trained')
     return `${requester} trained that day after all, so no skip is needed.`;
+  if (request.withdrawnBy === 'holiday')
+    return `${requester} booked a holiday over that day, so no skip is needed.`;
   if (request.withdrawnBy === 'partnership-ended')
     return 'This request was withdrawn when the partnership ended.';
   if (request.withdrawnBy === 'requester') return `${requester} withdrew this request.`;

@@ -1,9 +1,14 @@
-import type { DateString, SkipRequest } from '@fitness/core';
+import type { DateString, Holiday, SkipRequest } from '@fitness/core';
 import type { ReadContext, Tx } from '../../platform/transaction';
 import { selectSkips, skipRequestOf } from '../../domain/skips/views';
 import { refreshLedger } from '../../domain/training/facts';
 import type { User } from '../../domain/training/users';
 import { moveRequest } from './transitions';
+
+const selectPending = ({ db, nowMs }: Tx, userId: string) =>
+  selectSkips(db)
+    .where((row) => row.and({ userId, status: 'pending' }))
+    .where('expiresAtMs', '>', nowMs);
 
 /** Training on a day frees its slot. The caller refreshes the ledger. */
 export async function withdrawForTraining(
@@ -26,11 +31,17 @@ export async function withdrawForTraining(
   }
 }
 
-export async function withdrawPendingBetween(tx: Tx, requester: User, partnerId: string): Promise<void> {
-  const rows = await selectSkips(tx.db)
-    .where((row) => row.and({ userId: requester.id, partnerId, status: 'pending' }))
-    .where('expiresAtMs', '>', tx.nowMs)
+/** Approving a day that a holiday covers would waste one of the week's skips. The caller refreshes the ledger. */
+export async function withdrawForHoliday(tx: Tx, userId: string, { start, end }: Holiday): Promise<void> {
+  const rows = await selectPending(tx, userId)
+    .where((row) => row.between('date', start, end))
     .execute();
+  for (const row of rows)
+    await moveRequest(tx, skipRequestOf(row, tx.nowMs), { status: 'withdrawn', withdrawnBy: 'holiday' });
+}
+
+export async function withdrawPendingBetween(tx: Tx, requester: User, partnerId: string): Promise<void> {
+  const rows = await selectPending(tx, requester.id).where('partnerId', '=', partnerId).execute();
   for (const row of rows) {
     await moveRequest(tx, skipRequestOf(row, tx.nowMs), {
       status: 'withdrawn',

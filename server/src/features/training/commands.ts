@@ -13,12 +13,15 @@ import { announceStanding } from '../../domain/chats/members';
 import { readRoutineHistory, refreshLedger } from '../../domain/training/facts';
 import { planWeeklyReview, reviewAgain } from '../../domain/training/reviews';
 import { type User, lockUser, momentIn, momentOfChangeBy } from '../../domain/training/users';
+import { tellAbsence } from '../absences/lines';
 import { finaliseGroupsOf } from '../leaderboard/finals';
 import { awardMedals } from '../medals/medals';
 
 /** All that follows from a stored change to a locked user's routine, zone or holidays. */
 export async function applyPlanChange(tx: Tx, user: User): Promise<void> {
-  await awardMedals(tx, await refreshLedger(tx, user));
+  const changed = await refreshLedger(tx, user);
+  await awardMedals(tx, changed);
+  await tellAbsence(tx, changed);
   await reviewAgain(tx, [user.id]);
   await announceStanding(tx, user.id);
 }

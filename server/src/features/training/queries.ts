@@ -4,6 +4,7 @@ import {
   type DateString,
   type Home,
   type RouteResponse,
+  type StreakMakeup,
   type Week,
   addDays,
   addWeeks,
@@ -13,12 +14,15 @@ import {
   mondayOf,
   mondaysIn,
   standingOf,
+  streakMakeupOf,
   weekOf,
   wholeWeeksOf,
 } from '@fitness/core';
+import { notFound } from '../../platform/refusal';
 import type { ReadContext } from '../../platform/transaction';
 import { offsetsAround } from '../../platform/zones';
-import { readFacts, readRoutineHistory } from '../../domain/training/facts';
+import { findPairing } from '../../domain/partners/pairings';
+import { readAllFacts, readFacts, readRoutineHistory } from '../../domain/training/facts';
 import { type User, readUser } from '../../domain/training/users';
 
 export async function readHome(context: ReadContext, userId: string): Promise<Home> {
@@ -65,4 +69,16 @@ export async function readPastWeeks(
 
   const weeks = await readWeeks(context, user, { from, to: addDays(endMonday, -1) });
   return { weeks: weeks.reverse(), nextBefore: from > firstMonday ? from : null };
+}
+
+export async function readStreakMakeup(
+  context: ReadContext,
+  viewerId: string,
+  userId: string,
+): Promise<StreakMakeup> {
+  const { db } = context;
+  const noSuchPartner = (): Error => notFound('partner');
+  if (userId !== viewerId && !(await findPairing(db, viewerId, userId))) throw noSuchPartner();
+  const { moment } = await readUser(context, userId, noSuchPartner);
+  return streakMakeupOf(await readAllFacts(db, userId), moment);
 }

@@ -3,7 +3,7 @@ import type { Handlers } from '../../platform/http/handlers';
 import { readContext, transact } from '../../platform/transaction';
 import { readRoutineHistory } from '../../domain/training/facts';
 import { saveRoutine } from './commands';
-import { readCalendar, readHome, readPastWeeks } from './queries';
+import { readCalendar, readHome, readPastWeeks, readStreakMakeup } from './queries';
 
 export const trainingHandlers = {
   async getRoutine({ userId }, { db }) {
@@ -18,6 +18,9 @@ export const trainingHandlers = {
   getCalendar: async ({ userId, query }, services) => ({
     days: await readCalendar(readContext(services), userId, query),
   }),
+
+  getStreakMakeup: ({ userId, params }, services) =>
+    readStreakMakeup(readContext(services), userId, params.userId),
 
   listWeeks: ({ userId, query }, services) => readPastWeeks(readContext(services), userId, query),
 } satisfies Partial<Handlers>;

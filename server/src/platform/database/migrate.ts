@@ -7,6 +7,7 @@ import { signInTables } from './migrations/005-sign-in';
 import { outageAndSafetyTables } from './migrations/006-outages-and-safety';
 import { nudgeAndMailTables } from './migrations/007-nudges-and-mail';
 import { proofTables } from './migrations/008-proof';
+import { absenceAndDepartureTables } from './migrations/009-absences-and-departures';
 import type { Db, Tables } from './tables';
 
 /** SQL that both databases accept, in order. A released migration is never edited or removed. */
@@ -19,6 +20,7 @@ const MIGRATIONS: Record<string, string> = {
   '006-outages-and-safety': outageAndSafetyTables,
   '007-nudges-and-mail': nudgeAndMailTables,
   '008-proof': proofTables,
+  '009-absences-and-departures': absenceAndDepartureTables,
 };
 
 const createdTables = Object.values(MIGRATIONS).flatMap((script) =>

@@ -88,7 +88,15 @@ export interface Tables {
     revision: Generated<number>;
   };
   /** An active partnership is two rows, one from each side. */
-  partners: { userId: string; partnerId: string; chatId: string; createdAtMs: number };
+  partners: {
+    userId: string;
+    partnerId: string;
+    chatId: string;
+    createdAtMs: number;
+    /** What the chat's lines last said about the user. */
+    toldAway: Generated<Flag>;
+    toldPaused: Generated<Flag>;
+  };
   /** The user's latest nudge of each partner. `date` is the partner's. */
   nudges: { userId: string; partnerId: string; date: string };
   invites: {
@@ -170,7 +178,10 @@ export interface Tables {
     winId: string | null;
     figures: Json;
   };
-  holidays: { id: string; userId: string; start: string; end: string };
+  /** Someone who left a group after their own Sunday had ended, and before that week was final. */
+  keptRows: { groupId: string; monday: string; userId: string; joinedSeq: number; joinedOn: string };
+  /** `untold` is set from its booking until partners have had a line about it. */
+  holidays: { id: string; userId: string; start: string; end: string; untold: Generated<Flag> };
   /** Dates whose check-in was lost to the server's own outage. */
   heldDays: { userId: string; date: string };
   medals: { userId: string; code: MedalCode; earnedAtMs: number };
@@ -180,8 +191,8 @@ export interface Tables {
   offers: { id: string; brand: string; text: string; code: string; expiresAtMs: number };
   secrets: { name: string; value: string };
   contactHashes: { ownerId: string; hash: string };
-  /** Pending partnerships. */
-  partnerRequests: { fromId: string; toId: string; createdAtMs: number };
+  /** Pending partnerships. `groupId` is set on one that was asked for in a group, not by phone number. */
+  partnerRequests: { fromId: string; toId: string; groupId: string | null; createdAtMs: number };
   blocks: { userId: string; blockedId: string };
   /** Someone who was in a partnership or a group with the user, by the name that they had when it ended. */
   pastCompanions: { userId: string; otherId: string; displayName: string; partedAtMs: number };

@@ -1,0 +1,86 @@
+import { HOUR_MS, addDays, formatSpan, isOnHoliday, isPaused } from '@fitness/core';
+import { flagOf } from '../../platform/database/tables';
+import { type Job, schedule } from '../../platform/jobs';
+import { trySpending } from '../../platform/rate-limits';
+import type { Tx } from '../../platform/transaction';
+import { instantIn } from '../../platform/zones';
+import { postLine } from '../../domain/chats/posting';
+import { readPairings } from '../../domain/partners/pairings';
+import { type User, findUser, lockUser } from '../../domain/training/users';
+
+/** Past this, partners hear only how things stand at the end of the hour. */
+const CHANGES_TOLD_PER_HOUR = 4;
+
+const ABSENCES = [
+  { column: 'toldAway', begun: 'is on holiday', ended: 'is back from holiday' },
+  { column: 'toldPaused', begun: 'has paused their routine', ended: 'has resumed their routine' },
+] as const;
+
+/** For a holiday that was over before it could be told: it arrived late from a phone, or the server was off. */
+async function tellMissedHolidays(tx: Tx, user: User): Promise<void> {
+  const { today } = user.moment;
+  const begun = await tx.db
+    .updateTable('holidays')
+    .set({ untold: 0 })
+    .where((row) => row.and({ userId: user.id, untold: 1 }))
+    .where('start', '<=', today)
+    .returning(['start', 'end'])
+    .execute();
+  for (const holiday of begun.filter(({ end }) => end < today)) {
+    for (const { chatId } of await readPairings(tx.db, user.id))
+      await postLine(tx, chatId, user, `was on holiday, ${formatSpan(holiday)}`);
+  }
+}
+
+/** Brings each partner's chat up to how things stand now. Returns false if that has to wait. */
+async function tellChanges(tx: Tx, user: User): Promise<boolean> {
+  const { id, ledger, moment } = user;
+  const now = {
+    toldAway: flagOf(isOnHoliday(ledger, moment)),
+    toldPaused: flagOf(isPaused(ledger.facts.routine)),
+  };
+  const behind = await tx.db
+    .selectFrom('partners')
+    .select(['chatId', 'toldAway', 'toldPaused'])
+    .where('userId', '=', id)
+    .where((row) => row.not(row.and(now)))
+    .orderBy('chatId')
+    .execute();
+  if (behind.length === 0) return true;
+  const budget = { key: `absence-lines:${id}`, limit: CHANGES_TOLD_PER_HOUR, windowMs: HOUR_MS };
+  if (!(await trySpending(tx, [budget]))) return false;
+
+  for (const told of behind) {
+    for (const { column, begun, ended } of ABSENCES)
+      if (told[column] !== now[column]) await postLine(tx, told.chatId, user, now[column] ? begun : ended);
+  }
+  await tx.db.updateTable('partners').set(now).where('userId', '=', id).execute();
+  return true;
+}
+
+/** The user's next midnight at which a holiday begins or ends. */
+function nextChangeMs({ ledger, moment, timezone }: User): number | undefined {
+  const [date] = ledger.facts.holidays
+    .flatMap(({ start, end }) => [start, addDays(end, 1)])
+    .filter((each) => each > moment.today)
+    .sort();
+  return date === undefined ? undefined : instantIn(timezone, date, '00:00');
+}
+
+/**
+ * Gives a locked user's partners a line for a holiday or a pause that has begun or ended. No line looks ahead,
+ * since it would say when a home will be empty.
+ */
+export async function tellAbsence(tx: Tx, user: User): Promise<void> {
+  if (user.ledger.facts.holidays.length > 0) await tellMissedHolidays(tx, user);
+  const nextHourMs = tx.nowMs - (tx.nowMs % HOUR_MS) + HOUR_MS;
+  const dueAtMs = (await tellChanges(tx, user)) ? nextChangeMs(user) : nextHourMs;
+  if (dueAtMs) await schedule(tx.db, tellAbsenceJob.kind, [user.id], dueAtMs);
+}
+
+export const tellAbsenceJob: Job = {
+  kind: 'tell-absence',
+  async run(tx, userId) {
+    if (await findUser(tx, userId)) await tellAbsence(tx, await lockUser(tx, userId));
+  },
+};
