@@ -43,11 +43,11 @@ test('a table follows its week live, until it is final', async ({ openPhone, ser
 
   await test.step('a row opens its photos, but not those from before I joined', async () => {
     await goTo(his, path);
-    await expect(hisRows.first()).toHaveAccessibleName(/^1st, Sam Reyes, 2 check-ins/);
+    await expect(hisRows.first()).toHaveAccessibleName(/^1st, You, 2 check-ins/);
     await hisRows.nth(1).click();
     await expect(his.getByRole('dialog')).toContainText('1 counted check-in is private');
     await tap(his, 'Close');
-    await tap(hers, '1st place: Sam Reyes');
+    await tap(hers, '1st place: Sam Reyes, 2 check-ins');
     await expect(photoButton(hers.getByRole('dialog'))).toHaveCount(2);
     await hers.close();
   });
@@ -71,7 +71,7 @@ test('a table follows its week live, until it is final', async ({ openPhone, ser
     await tab(his, 'Chat').click();
     await tap(his, /You won the week.*See the final table/);
     await expect(tab(his, 'Leaderboard')).toHaveAttribute('aria-selected', 'true');
-    await expect(hisRows.first()).toHaveAccessibleName(/^1st, Sam Reyes, 2 check-ins/);
+    await expect(hisRows.first()).toHaveAccessibleName(/^1st, You, 2 check-ins/);
     await remove(maya, group, sam);
     await expect(his.getByText('This chat is closed')).toBeVisible();
   });

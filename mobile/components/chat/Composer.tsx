@@ -62,7 +62,7 @@ export function Composer({ chatId, replyTo, onReplyEnd }: ComposerProps): ReactE
           value={text}
           onChangeText={(typed) => setChatDraft(chatId, typed)}
           invalid={Boolean(problem)}
-          className="max-h-32 min-h-12 flex-1"
+          className="max-h-32 min-h-12 flex-1 rounded-3xl px-4 py-3 web:[field-sizing:content]"
         />
         <IconButton
           icon={Send}

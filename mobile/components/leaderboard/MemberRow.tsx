@@ -82,11 +82,12 @@ interface MemberRowProps {
 
 export function MemberRow({ entry, brief, onPress }: MemberRowProps): ReactElement {
   const { row, isMine, wins, outlook } = entry;
+  const displayName = isMine ? 'You' : row.displayName;
   const notes = brief ? [] : entry.notes;
   return (
     <SingleTap
       role="button"
-      aria-label={[rowLabel(row, wins), outlook, ...notes].filter(Boolean).join('. ')}
+      aria-label={[rowLabel({ ...row, displayName }, wins), outlook, ...notes].filter(Boolean).join('. ')}
       accessibilityHint="Shows the week’s check-ins"
       onPress={onPress}
       className={cn(
@@ -115,7 +116,7 @@ export function MemberRow({ entry, brief, onPress }: MemberRowProps): ReactEleme
               maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
               className="max-w-full font-semibold"
             >
-              {isMine ? 'You' : row.displayName}
+              {displayName}
             </Text>
             <View className="flex-row gap-2">
               <Tally icon={Flame} tone={row.streak > 0 ? 'warning' : 'muted'} count={row.streak} />

@@ -32,10 +32,12 @@ function Step({ step: { rank, diameter, height }, holder, vacancy, onOpen }: Ste
   const isLeader = holder !== undefined && rank === 1;
   const surface = isLeader ? 'bg-primary' : 'bg-primary-soft';
   const tone = isLeader ? 'onPrimary' : 'primary';
+  const name = holder?.isMine ? 'You' : (holder?.row.displayName ?? vacancy);
+  const score = holder && counted(holder.row.checkIns, 'check-in');
   return (
     <SingleTap
       role={holder ? 'button' : 'img'}
-      aria-label={`${ordinal(rank)} place: ${holder?.row.displayName ?? vacancy}`}
+      aria-label={[`${ordinal(rank)} place: ${name}`, score].filter(Boolean).join(', ')}
       disabled={!holder}
       onPress={() => holder && onOpen(holder)}
       className="w-[31%] active:opacity-70"
@@ -66,7 +68,7 @@ function Step({ step: { rank, diameter, height }, holder, vacancy, onOpen }: Ste
           maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
           className={cn('max-w-full p-1', holder && 'font-semibold')}
         >
-          {holder?.isMine ? 'You' : (holder?.row.displayName ?? vacancy)}
+          {name}
         </Text>
       </Animated.View>
       <View
@@ -87,7 +89,7 @@ function Step({ step: { rank, diameter, height }, holder, vacancy, onOpen }: Ste
             maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
             className="font-medium"
           >
-            {counted(holder.row.checkIns, 'check-in')}
+            {score}
           </Text>
         )}
       </View>

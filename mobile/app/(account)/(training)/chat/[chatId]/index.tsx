@@ -33,7 +33,7 @@ export default function ChatScreen(): ReactElement {
         </Loaded>
       </View>
       <ChatOutbox chatId={chatId} />
-      <View className="gap-2 border-t border-border p-4">
+      <View className="gap-2 border-t border-border px-4 py-2">
         {isPartnerDeleted ? (
           <Notice message="Your partner deleted their account, so this chat is read-only." />
         ) : (
