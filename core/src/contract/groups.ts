@@ -3,8 +3,8 @@ import { TIE_BREAKS } from '../leaderboard/ranking';
 import { personSchema } from '../social/member';
 import { mondayOfWeek, weekIdOf } from '../time/dates';
 import { DAY_STATES } from '../training/days';
-import { chatPreviewSchema } from './chats';
-import { checkInSchema } from './check-ins';
+import { chatPreviewSchema, messageSchema } from './chats';
+import { checkInSchema, marksSchema } from './check-ins';
 import { byId, idField, nameField } from './fields';
 import type { RouteTable } from './route';
 
@@ -45,6 +45,8 @@ const leaderboardRowSchema = z.object({
   /** At the end of that week, or now if it is still going. */
   streak: z.number(),
   absence: z.enum(['paused', 'away']).nullable(),
+  /** Absent on 0, and stored tables may lack it. */
+  marks: marksSchema.optional(),
 });
 export type LeaderboardRow = z.infer<typeof leaderboardRowSchema>;
 
@@ -91,6 +93,12 @@ const groupSchema = z.object({
   members: z.array(groupMemberSchema.extend({ wins: z.number() })),
 });
 export type Group = z.infer<typeof groupSchema>;
+
+/** `card` is null if it was not posted in this group's chat, or only before the viewer joined. */
+const proofSchema = checkInSchema.extend({
+  card: messageSchema.pick({ id: true, chatId: true, questionedBy: true }).nullable(),
+});
+export type Proof = z.infer<typeof proofSchema>;
 
 const byMember = byId.extend({ userId: idField });
 const inWeek = z.object({ week: weekField.optional() });
@@ -164,6 +172,6 @@ export const groupRoutes = {
     summary: "List those of a member's check-ins in a week that I may see, counted or not",
     params: byMember,
     query: inWeek,
-    response: z.object({ checkIns: z.array(checkInSchema) }),
+    response: z.object({ checkIns: z.array(proofSchema) }),
   },
 } as const satisfies RouteTable;

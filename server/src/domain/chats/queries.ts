@@ -30,7 +30,7 @@ export async function readChat(db: Db, chatId: string, viewerId: string): Promis
   };
 }
 
-async function shownTo(context: ReadContext, viewer: Viewer, rows: MessageRow[]): Promise<Message[]> {
+export async function shownTo(context: ReadContext, viewer: Viewer, rows: MessageRow[]): Promise<Message[]> {
   const messages = await withAttachments(
     context,
     rows.filter((row) => maySee(viewer, row)),

@@ -55,8 +55,8 @@ const selectWinners = prepared((db, winIds: Param<string[]>) =>
 export async function readWinners(db: Db, winIds: string[]): Promise<Winner[]> {
   const rows = await selectWinners(db, idList(winIds));
   return rows.map((row) => {
-    const { userId, displayName, checkIns } = rowOf(row);
-    return { id: row.winId ?? '', week: weekIdOf(row.monday), userId, displayName, checkIns };
+    const { userId, displayName, checkIns, marks } = rowOf(row);
+    return { id: row.winId ?? '', week: weekIdOf(row.monday), userId, displayName, checkIns, marks };
   });
 }
 

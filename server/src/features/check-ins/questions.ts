@@ -6,6 +6,7 @@ import { changeMessage } from '../../domain/chats/posting';
 import type { MessageRow } from '../../domain/chats/views';
 import { notify, settleAlert } from '../../domain/notifications/inbox';
 import { readUser } from '../../domain/training/users';
+import { finaliseGroupsOf } from '../leaderboard/finals';
 import { refuseClosedWeek } from './open-week';
 
 type Subject = Pick<Tables['checkIns'], 'id' | 'userId'>;
@@ -56,6 +57,7 @@ export async function questionCheckIn(tx: Tx, userId: string, messageId: string)
 }
 
 export async function takeBackQuestion(tx: Tx, userId: string, messageId: string): Promise<Message> {
+  await finaliseGroupsOf(tx, userId);
   const message = await changeMessage(tx, userId, messageId, () =>
     tx.db
       .deleteFrom('questions')

@@ -5,6 +5,7 @@ import { reviseGrantsOfCheckIn } from '../../domain/chats/grants';
 import { announceStanding } from '../../domain/chats/members';
 import { republishCards } from '../../domain/chats/posting';
 import { lockUser } from '../../domain/training/users';
+import { finaliseGroupsOf } from '../leaderboard/finals';
 import { erasePhotos } from '../photos/photos';
 
 export function readOwnCheckIn(db: Db, userId: string, id: string): Promise<Tables['checkIns']> {
@@ -28,6 +29,7 @@ export async function removePhoto(tx: Tx, userId: string, id: string): Promise<v
   await lockUser(tx, userId);
   const row = await readOwnCheckIn(tx.db, userId, id);
   if (!row.photoKey) return;
+  await finaliseGroupsOf(tx, userId);
   await takeDownPhoto(tx, row);
   await announceStanding(tx, userId);
 }

@@ -3,6 +3,7 @@ import { type Job, schedule } from '../../platform/jobs';
 import type { Tx } from '../../platform/transaction';
 import { instantIn } from '../../platform/zones';
 import { destinationOf, postMessage } from '../../domain/chats/posting';
+import { withMarks } from '../../domain/check-ins/marks';
 import { type GroupWithMembers, lockGroup, readGroupsOf } from '../../domain/groups/groups';
 import { readWinners, storeFinalTable } from '../../domain/leaderboard/final-rows';
 import { notifyEach } from '../../domain/notifications/inbox';
@@ -52,7 +53,8 @@ async function finaliseOldestWeek(tx: Tx, group: GroupWithMembers): Promise<Grou
   const monday = group.openFrom;
   const contenders = await contendersIn(tx, group, monday);
   const members = await Promise.all(contenders.map((member) => withFactsOfWeek(tx.db, member, monday)));
-  const winId = await storeFinalTable(tx.db, group.id, monday, tableOf(members, monday));
+  const table = await withMarks(tx.db, group.chatId, monday, tableOf(members, monday));
+  const winId = await storeFinalTable(tx.db, group.id, monday, table);
   if (winId) await announceWinner(tx, group, winId);
   await forgetRowsKeptBefore(tx.db, group.id, monday);
 
@@ -84,7 +86,7 @@ export function checkFinalityAgain({ db, nowMs }: Tx, groupIds: string[]): Promi
   return schedule(db, finaliseWeeksJob.kind, groupIds, nowMs);
 }
 
-/** Call before a user's zone changes, so that the change cannot reopen a table. */
+/** Call before a user changes their zone or a row's marks, so that the change cannot reach a table that is due. */
 export async function finaliseGroupsOf(tx: Tx, userId: string): Promise<void> {
   const groups = await readGroupsOf(tx, userId);
   for (const group of groups.filter(hasWeekToFinalise)) await lockFinalised(tx, group.id);

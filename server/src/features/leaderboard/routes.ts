@@ -1,8 +1,8 @@
 import {
-  type CheckIn,
   type DateString,
   type Leaderboard,
   type LeaderboardRow,
+  type Proof,
   type WeekId,
   addWeeks,
   laterOf,
@@ -17,10 +17,12 @@ import type { Services } from '../../platform/services';
 import { type ReadContext, readContext, transact } from '../../platform/transaction';
 import { instantIn } from '../../platform/zones';
 import { readVisibleCheckIns } from '../../domain/chats/visibility';
+import { withMarks } from '../../domain/check-ins/marks';
 import { type GroupMember, type GroupWithMembers, readGroupAs } from '../../domain/groups/groups';
 import { countWins, readFinalTable } from '../../domain/leaderboard/final-rows';
 import { contendersIn } from './contenders';
 import { finalAtMs, hasWeekToFinalise, lockFinalised } from './finals';
+import { withCards } from './proof';
 import { tableOf } from './table';
 
 const mondayFor = (viewer: GroupMember, week?: WeekId): DateString =>
@@ -35,7 +37,9 @@ async function readRows(
   const hasBegun =
     monday === group.openFrom ||
     group.members.some(({ moment, joinedOn }) => laterOf(moment.today, joinedOn) >= monday);
-  return hasBegun ? tableOf(await contendersIn(context, group, monday), monday) : [];
+  if (!hasBegun) return [];
+  const table = tableOf(await contendersIn(context, group, monday), monday);
+  return withMarks(context.db, group.chatId, monday, table);
 }
 
 /** Someone who joins from further west can find the group already in their next week, which then opens instead. */
@@ -88,10 +92,11 @@ async function readProof(
   viewerId: string,
   memberId: string,
   week?: WeekId,
-): Promise<CheckIn[]> {
-  const { viewer } = await readGroupAs(context, groupId, viewerId);
+): Promise<Proof[]> {
+  const { group, viewer } = await readGroupAs(context, groupId, viewerId);
   const from = mondayFor(viewer, week);
-  return readVisibleCheckIns(context.db, viewerId, memberId, { from, to: sundayOf(from) });
+  const checkIns = await readVisibleCheckIns(context.db, viewerId, memberId, { from, to: sundayOf(from) });
+  return withCards(context, group.chatId, viewerId, checkIns);
 }
 
 export const leaderboardHandlers = {
