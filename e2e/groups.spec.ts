@@ -48,7 +48,7 @@ test('a group is created, joined by its links and handed over', async ({ openPho
   });
 
   await test.step('removing a member changes the code', async () => {
-    await tap(maya, 'Remove Ada');
+    await tap(maya, 'Options for Ada', 'Remove from group');
     await expect(maya.getByText('The group code changes')).toBeVisible();
     await tap(maya, 'Remove');
     await expect(maya.getByTestId('group-code')).not.toHaveText(code);
@@ -72,11 +72,36 @@ test('a group is created, joined by its links and handed over', async ({ openPho
     await expect(ada).toHaveURL(CHAT_URL);
   });
 
+  await test.step('the owner renames it, changes its code and hands it over', async () => {
+    await tap(maya, 'Rename group');
+    await maya.getByLabel('Group name').fill('Early Birds');
+    await tap(maya, 'Save');
+    await expect(ada.getByRole('heading', { name: 'Early Birds' })).toBeVisible();
+    await expect(ada.getByText('Maya Okafor renamed the group to “Early Birds” ·')).toBeVisible();
+    const oldCode = await maya.getByTestId('group-code').innerText();
+    await tap(maya, 'Change the code', 'Change code');
+    await expect(maya.getByTestId('group-code')).not.toHaveText(oldCode);
+    await tap(maya, 'Options for Ada', 'Make owner', 'Hand over');
+    await expect(ada.getByText('You now own Early Birds')).toBeVisible();
+    await expect(maya.getByText('Rename group')).toHaveCount(0);
+    await dismissToasts(ada);
+    await tap(ada, 'Group details', 'Options for Maya Okafor', 'Make owner', 'Hand over');
+  });
+
+  await test.step('wanting a skip with no partner leads to asking a member', async () => {
+    await goTo(maya, '/calendar');
+    await tap(maya, 'Ask to skip this day', 'Ask to be partners: Ada');
+    await tap(ada, 'Options for Maya Okafor', /^Accept partner request/);
+    await expect(button(maya, 'Send request')).toBeVisible();
+    await goTo(maya, new URL(ada.url()).pathname);
+  });
+
   await test.step('an owner who leaves is told who takes over', async () => {
     await tap(maya, 'Leave group');
     await expect(maya.getByText('Ada becomes the owner.')).toBeVisible();
     await tap(maya, 'Leave');
-    await expect(maya.getByText('Train with someone')).toBeVisible();
+    await expect(maya).toHaveURL('/partners');
+    await expect(ada.getByText('Members (1 of 20)')).toBeVisible();
   });
 });
 

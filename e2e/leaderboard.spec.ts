@@ -1,5 +1,6 @@
 import { appPaths } from '@fitness/core';
 import { formGroup, join, remove } from '../server/src/testing/groups';
+import { say } from '../server/src/testing/messages';
 import { pair } from '../server/src/testing/partners';
 import { expect, northOfGym, test } from './support';
 import { checkInByPhone, leaveResult } from './support/check-in';
@@ -80,8 +81,9 @@ test('a table follows its week live, until it is final', async ({ openPhone, ser
 test('a long table keeps my row in view, and opens offline', async ({ openPhone, server }) => {
   const maya = await signUpWithRoutine(server);
   const group = await formGroup(maya);
+  let rival;
   for (let count = 1; count <= 6; count++) {
-    const rival = await signUpWithoutPlace(server, `Rival ${count}`);
+    rival = await signUpWithoutPlace(server, `Rival ${count}`);
     await join(rival, group);
     await rival.checkIn();
   }
@@ -94,6 +96,24 @@ test('a long table keeps my row in view, and opens offline', async ({ openPhone,
     await expect(leaderboardRows(phone).last()).toContainText('did not score. Outside every saved place');
     await phone.getByTestId('table').evaluate((table) => table.scrollIntoView({ block: 'end' }));
     await expect(phone.getByTestId('pinned-row')).toHaveCount(0);
+  });
+
+  await test.step('a message badges Chat, and a new name shows at once', async () => {
+    await tab(phone, 'Chat').click();
+    await expect(phone.getByTestId('tab-badge')).toHaveCount(0);
+    await tab(phone, 'Leaderboard').click();
+    await say(rival, group.chatId, 'Catch me');
+    await expect(phone.getByTestId('tab-badge')).toHaveText('1');
+    await rival.call('updateMe', { body: { displayName: 'Kit' } });
+    await expect(leaderboardRows(phone).nth(5)).toContainText('Kit');
+  });
+
+  await test.step('a week to come has no table, and a small phone opens on me and my rival', async () => {
+    await phone.setViewportSize({ width: 375, height: 667 });
+    await goTo(phone, appPaths.leaderboard(group.chatId, '2030-W01'));
+    await tap(phone, 'Go to this week');
+    for (const position of [5, 6])
+      await expect(leaderboardRows(phone).nth(position)).toBeInViewport({ ratio: 0.95 });
   });
 
   await test.step('offline, the last table shows with its time and its rules', async () => {

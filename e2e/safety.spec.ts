@@ -32,7 +32,7 @@ test('someone reports, blocks, unblocks and writes to support', async ({ openPho
   });
 
   await test.step('a block hides stored messages, and ends a partnership', async () => {
-    await tap(phone, 'Group details', 'Report or block Sam Reyes', 'Block', 'Block them');
+    await tap(phone, 'Group details', 'Options for Sam Reyes', 'Block', 'Block them');
     await expect(phone.getByText('Sam Reyes is blocked')).toBeVisible();
     await tap(phone, 'Back');
     await expect(messages).toHaveText([/Not okay/]);

@@ -13,7 +13,7 @@ import {
   schemaIn,
   unpackSample,
 } from './testing/samples';
-import { serverForTest } from './testing/vitest';
+import { runJobsAt, serverForTest } from './testing/vitest';
 
 /** `newPlace` is worked out from `visit`, and format 1 went by the place's age. */
 const withoutNewPlace = (answer) =>
@@ -49,7 +49,24 @@ test.each(readdirSync(SAMPLES_DIR))('the data of %s opens whole', async (format)
   expect((await dan.call('listPastCompanions')).people).toMatchObject([{ userId }]);
   expect(await findContacts(dan, '+447400654321', ADA.number)).toMatchObject([{ userId }]);
 
+  for (const [name, makeup] of Object.entries({ ada: { trained: 1 }, ben: { trained: 0, withSkips: 1 } })) {
+    const { token, ...params } = logins[name];
+    expect(await new Client(server, token).call('getStreakMakeup', { params })).toMatchObject(makeup);
+  }
+
   const later = await inboxesAWeekLater(server, logins);
   for (const [name, inbox] of Object.entries(inboxes))
     expect(later[name]).toEqual(expect.arrayContaining(inbox));
+
+  // Ada's holiday is from 1 to 5 February, and Ben is her partner.
+  const ben = new Client(server, logins.ben.token);
+  for (const [instant, body] of [
+    ['2027-02-01T00:00Z', 'is on holiday'],
+    ['2027-02-06T00:00Z', 'is back from holiday'],
+  ]) {
+    await runJobsAt(server, instant);
+    expect((await ben.call('listPartners')).partners).toMatchObject([
+      { lastMessage: { type: 'line', body } },
+    ]);
+  }
 });

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { datesBetween } from '../time/dates';
-import { nextPlaceFor, rankContenders } from './ranking';
+import { groupTargetOf, nextPlaceFor, rankContenders } from './ranking';
 
 const DATES = datesBetween('2027-01-04', '2027-01-10');
 const LATEST_MS = 100;
@@ -57,3 +57,17 @@ test('the next place is what checking in again and again would first reach', () 
   });
   fc.assert(property, { seed: 2027, numRuns: 300 });
 });
+
+const rowOf = (checkIns, pausedDays) => ({ checkIns, target: 3, days: Array(pausedDays).fill('paused') });
+
+test.each([
+  { checkIns: 0, pausedDays: 7, asked: 0 },
+  { checkIns: 1, pausedDays: 6, asked: 1 },
+  { checkIns: 0, pausedDays: 1, asked: 2 },
+  { checkIns: 4, pausedDays: 3, asked: 3 },
+])(
+  'a member on $checkIns of 3 with $pausedDays paused days adds $asked',
+  ({ checkIns, pausedDays, asked }) => {
+    expect(groupTargetOf([rowOf(0, 0), rowOf(checkIns, pausedDays)])).toBe(3 + asked);
+  },
+);

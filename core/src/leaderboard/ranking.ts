@@ -88,3 +88,20 @@ export function nextPlaceFor(
     reachable: needed - row.checkIns <= daysLeft,
   };
 }
+
+interface Share {
+  checkIns: number;
+  target: number;
+  days: readonly DayState[];
+}
+
+/** Each paused day stands in for a session, so a paused member adds only what they have done or must still do. */
+function askedOf({ checkIns, target, days }: Share): number {
+  const pausedDays = days.filter((state) => state === 'paused').length;
+  return Math.max(Math.min(checkIns, target), target - pausedDays);
+}
+
+/** The check-ins that a week asks of a whole group. */
+export function groupTargetOf(rows: readonly Share[]): number {
+  return rows.reduce((sum, row) => sum + askedOf(row), 0);
+}

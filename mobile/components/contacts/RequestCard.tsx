@@ -19,7 +19,7 @@ const CHOICES: Record<Relation, { label: string; step: RequestStep }[]> = {
 };
 const BADGES: Partial<Record<Relation, string>> = { sent: 'Asked', partner: 'Partner' };
 
-/** Someone found by their number, with whatever can be done next. */
+/** Someone found by their number or in a group, with whatever can be done next. */
 export function RequestCard({ person, detail }: { person: Person; detail: string }): ReactElement {
   const { displayName, avatarUrl } = person;
   const { relation, running, take } = usePartnerRequest(person);

@@ -1,20 +1,17 @@
-import { type Group, LIMITS } from '@fitness/core';
+import { type Group, LIMITS, type Person } from '@fitness/core';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import { SafetySheet } from '@/components/safety/SafetySheet';
 import { Avatar } from '@/components/ui/avatar';
 import { IconButton } from '@/components/ui/icon-button';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { memberRecord } from '@/lib/wording/groups';
-import { RemoveMemberButton } from './RemoveMemberButton';
-
-type Member = Group['members'][number];
+import { MemberMenu } from './MemberMenu';
 
 export function MemberList({ group, myId }: { group: Group; myId: string }): ReactElement {
   const { id, members, ownerId } = group;
-  const [safetyTarget, setSafetyTarget] = useState<Member>();
+  const [opened, setOpened] = useState<Person>();
 
   return (
     <View>
@@ -31,21 +28,25 @@ export function MemberList({ group, myId }: { group: Group; myId: string }): Rea
             subtitle={memberRecord(member, userId === ownerId)}
             trailing={
               userId !== myId && (
-                <View className="flex-row">
-                  {ownerId === myId && <RemoveMemberButton groupId={id} member={member} />}
-                  <IconButton
-                    icon={EllipsisVertical}
-                    label={`Report or block ${displayName}`}
-                    tone="muted"
-                    onPress={() => setSafetyTarget(member)}
-                  />
-                </View>
+                <IconButton
+                  icon={EllipsisVertical}
+                  label={`Options for ${displayName}`}
+                  tone="muted"
+                  onPress={() => setOpened(member)}
+                />
               )
             }
           />
         );
       })}
-      {safetyTarget && <SafetySheet target={safetyTarget} onClose={() => setSafetyTarget(undefined)} />}
+      {opened && (
+        <MemberMenu
+          groupId={id}
+          member={opened}
+          iAmOwner={ownerId === myId}
+          onClose={() => setOpened(undefined)}
+        />
+      )}
     </View>
   );
 }

@@ -5,11 +5,11 @@ import { Editor } from '@/components/ui/editor';
 import { Notice } from '@/components/ui/notice';
 import { useBookHoliday } from '@/lib/hooks/holidays/writes';
 import type { Training } from '@/lib/training';
-import { lengthOf, targetChanges } from '@/lib/wording/holidays';
+import { lengthOf, targetChanges, withdrawnRequests } from '@/lib/wording/holidays';
 import type { HolidaySpan } from '@/stores/write-requests';
 import { SpanPicker } from './SpanPicker';
 
-const HOW_IT_WORKS = `Each day away takes one session off that week’s target, and partners see that you are covered. Book up to ${MAX_HOLIDAY_DAYS} days.`;
+const HOW_IT_WORKS = `Each day away takes one session off that week’s target. Partners are told when it begins and ends. Book up to ${MAX_HOLIDAY_DAYS} days.`;
 
 export function HolidayForm({ training: { ledger, moment } }: { training: Training }): ReactElement {
   const [id] = useState(() => randomUUID());
@@ -46,7 +46,10 @@ export function HolidayForm({ training: { ledger, moment } }: { training: Traini
       {bookable ? (
         <Notice
           title={`${formatSpan(bookable)} · ${lengthOf(bookable)}`}
-          message={targetChanges({ ...ledger.facts, holidays: others }, bookable, moment)}
+          message={[
+            targetChanges({ ...ledger.facts, holidays: others }, bookable, moment),
+            ...withdrawnRequests(ledger.facts, bookable, moment),
+          ].join('\n')}
         />
       ) : (
         <Notice message={HOW_IT_WORKS} />

@@ -1,4 +1,4 @@
-import type { Leaderboard } from '@fitness/core';
+import { type Leaderboard, groupTargetOf } from '@fitness/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/card';
@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/text';
 
 export function GroupTotal({ table: { rows, finalAt } }: { table: Leaderboard }): ReactElement {
   const total = rows.reduce((sum, { checkIns }) => sum + checkIns, 0);
-  const target = rows.reduce((sum, row) => sum + row.target, 0);
+  const target = groupTargetOf(rows);
   const isMet = total > 0 && total >= target;
   return (
     <Card className="gap-2 py-3">
@@ -18,7 +18,7 @@ export function GroupTotal({ table: { rows, finalAt } }: { table: Leaderboard })
         </Text>
       </View>
       <ProgressBar
-        label="The crew’s check-ins against the sum of its targets"
+        label="The crew’s check-ins against what the week asks of it"
         value={total}
         max={target}
         tone={isMet ? 'success' : 'primary'}

@@ -6,11 +6,13 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { CheckInCard } from '@/components/check-ins/CheckInCard';
+import { AskMemberRow } from '@/components/groups/AskMemberRow';
 import { Loaded } from '@/components/ui/loaded';
 import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import { StatTile } from '@/components/ui/stat-tile';
 import { Text } from '@/components/ui/text';
+import { useFellowMembers } from '@/lib/hooks/groups/useFellowMembers';
 import { useMemberCheckIns } from '@/lib/hooks/leaderboard/queries';
 import type { Entry } from '@/lib/hooks/leaderboard/useEntries';
 import { longDate } from '@/lib/wording/days';
@@ -57,6 +59,7 @@ interface ProofSheetProps {
 
 /** The check-ins behind a member's score. */
 export function ProofSheet({ groupId, week, entry: { row, wins }, onClose }: ProofSheetProps): ReactElement {
+  const member = useFellowMembers().find(({ userId }) => userId === row.userId);
   return (
     <Sheet open title={row.displayName} onClose={onClose}>
       <View className="flex-row gap-2">
@@ -69,6 +72,7 @@ export function ProofSheet({ groupId, week, entry: { row, wins }, onClose }: Pro
       ) : (
         <Text variant="muted">This account was deleted, and its check-ins with it.</Text>
       )}
+      {member && <AskMemberRow member={member} />}
     </Sheet>
   );
 }

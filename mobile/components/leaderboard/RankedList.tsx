@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { type LayoutChangeEvent, RefreshControl, ScrollView, View } from 'react-native';
 import Animated, { LinearTransition, ReduceMotion } from 'react-native-reanimated';
 import type { Entry } from '@/lib/hooks/leaderboard/useEntries';
@@ -8,17 +8,27 @@ import { cn } from '@/lib/utils';
 
 const REORDER = LinearTransition.duration(450).reduceMotion(ReduceMotion.System);
 const SCROLL_REPORT_MS = 32;
+/** My row's notes load after the table, and push the next row down. */
+const ROOM_FOR_NOTES = 48;
 
 interface PinningScrollViewProps {
   /** Where the row to keep in view lies in the content. */
   top: number;
   height: number;
+  /** A point in the content that is scrolled into view once, as soon as it is known. */
+  openingPoint: number | undefined;
   pinned: ReactNode;
   children: ReactNode;
 }
 
 /** Holds the scroll position itself, so that scrolling does not render the rows again. */
-function PinningScrollView({ top, height, pinned, children }: PinningScrollViewProps): ReactElement {
+function PinningScrollView({
+  top,
+  height,
+  openingPoint,
+  pinned,
+  children,
+}: PinningScrollViewProps): ReactElement {
   const [scrolled, setScrolled] = useState(0);
   const [viewportHeight, setViewportHeight] = useState(Infinity);
   const pull = usePullToRefresh();
@@ -26,10 +36,19 @@ function PinningScrollView({ top, height, pinned, children }: PinningScrollViewP
   const isAbove = top < scrolled;
   // Rounded, or the last row would stay pinned at the very end of the list.
   const isBelow = Math.floor(top + height) > Math.ceil(scrolled + viewportHeight);
+  const list = useRef<ScrollView>(null);
+  const hasOpened = useRef(false);
+
+  useEffect(() => {
+    if (hasOpened.current || openingPoint === undefined || viewportHeight === Infinity) return;
+    hasOpened.current = true;
+    list.current?.scrollTo({ y: Math.max(0, openingPoint - viewportHeight), animated: false });
+  }, [openingPoint, viewportHeight]);
 
   return (
     <View className="flex-1" onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}>
       <ScrollView
+        ref={list}
         scrollEventThrottle={SCROLL_REPORT_MS}
         onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y)}
         refreshControl={
@@ -56,13 +75,21 @@ function PinningScrollView({ top, height, pinned, children }: PinningScrollViewP
 
 interface RankedListProps {
   entries: Entry[];
+  /** Starts far enough down to show my row and the one on either side. */
+  opensOnRivals: boolean;
   header: ReactNode;
   footer: ReactNode;
   renderRow: (entry: Entry, isPinned: boolean) => ReactNode;
 }
 
 /** Rows slide to their new places, and mine sticks to whichever edge it would leave by. */
-export function RankedList({ entries, header, footer, renderRow }: RankedListProps): ReactElement {
+export function RankedList({
+  entries,
+  opensOnRivals,
+  header,
+  footer,
+  renderRow,
+}: RankedListProps): ReactElement {
   // Positions are added up from heights, since browsers report a layout only when its size changes.
   const [heights, setHeights] = useState<Record<string, number>>({});
   const measure = (key: string, { nativeEvent }: LayoutChangeEvent): void =>
@@ -71,9 +98,16 @@ export function RankedList({ entries, header, footer, renderRow }: RankedListPro
   const myPosition = entries.findIndex(({ isMine }) => isMine);
   const mine = entries[myPosition];
   const top = entries.slice(0, myPosition).reduce((sum, { key }) => sum + heightOf(key), heightOf('header'));
+  const isMeasured = ['header', ...entries.map(({ key }) => key)].every((key) => heightOf(key) > 0);
+  const belowRival = top + heightOf(mine?.key) + heightOf(entries[myPosition + 1]?.key) + ROOM_FOR_NOTES;
 
   return (
-    <PinningScrollView top={top} height={heightOf(mine?.key)} pinned={mine && renderRow(mine, true)}>
+    <PinningScrollView
+      top={top}
+      height={heightOf(mine?.key)}
+      openingPoint={opensOnRivals && mine && isMeasured ? belowRival : undefined}
+      pinned={mine && renderRow(mine, true)}
+    >
       <View onLayout={(event) => measure('header', event)}>{header}</View>
       <View testID="table">
         {entries.map((entry) => (

@@ -1,7 +1,10 @@
 import { type WeekId, mondayOfWeek, weekIdOf } from '@fitness/core';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { PeriodHeader } from '@/components/days/PeriodHeader';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
 import { Loaded } from '@/components/ui/loaded';
 import { useLeaderboard } from '@/lib/hooks/leaderboard/useLeaderboard';
 import { useTraining } from '@/lib/hooks/training/useTraining';
@@ -19,6 +22,16 @@ export function WeekPager({ groupId, week: linkedWeek, onTurn }: WeekPagerProps)
   const training = useTraining();
   const range = current.data;
 
+  if (range && week && week > range.week && shown.data?.rows.length === 0) {
+    return (
+      <EmptyState
+        icon={CalendarX}
+        title="No table for that week"
+        text="It has not begun yet."
+        action={<Button label="Go to this week" variant="outline" onPress={() => onTurn(undefined)} />}
+      />
+    );
+  }
   return (
     <Loaded query={training}>
       {({ today }) => (

@@ -1,18 +1,22 @@
-import type { DateString, Leaderboard } from '@fitness/core';
+import { type DateString, type Leaderboard, formatDate, mondayOfWeek } from '@fitness/core';
 import { router } from 'expo-router';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Notice } from '@/components/ui/notice';
 import { type Entry, useEntries } from '@/lib/hooks/leaderboard/useEntries';
+import { cn } from '@/lib/utils';
 import { GroupTotal } from './GroupTotal';
 import { ColumnHeads, MemberRow } from './MemberRow';
 import { Podium } from './Podium';
 import { ProofSheet } from './ProofSheet';
 import { RankedList } from './RankedList';
 import { WeekStatus } from './WeekStatus';
+
+/** In a lower window the podium would leave no room for my row and my rivals'. */
+const PODIUM_WINDOW_HEIGHT = 800;
 
 interface WeekTableProps {
   groupId: string;
@@ -28,6 +32,8 @@ export function WeekTable({ groupId, table, today, failed }: WeekTableProps): Re
   const opened = entries.find(({ key }) => key === openKey);
   const open = ({ key }: Entry): void => setOpenKey(key);
   const isFinal = table.finalAt === null;
+  const hasPodium = useWindowDimensions().height >= PODIUM_WINDOW_HEIGHT;
+  const monday = mondayOfWeek(table.week);
 
   if (entries.length === 0) {
     return <EmptyState icon={CalendarX} title="No table for this week" text="Nobody was in the group yet." />;
@@ -36,31 +42,46 @@ export function WeekTable({ groupId, table, today, failed }: WeekTableProps): Re
     <>
       <RankedList
         entries={entries}
+        opensOnRivals={!hasPodium}
         renderRow={(entry, isPinned) => (
           <MemberRow entry={entry} brief={isPinned} onPress={() => open(entry)} />
         )}
         header={
           <>
-            <View className="gap-3 px-4 pb-4">
+            <View className={cn('gap-3 px-4', hasPodium ? 'pb-4' : 'pb-2')}>
               <WeekStatus table={table} failed={failed} />
-              <View>
-                <Podium entries={entries} isFinal={isFinal} onOpen={open} />
-                <GroupTotal table={table} />
-              </View>
+              {today < monday && (
+                <Notice
+                  title={`Your scoring starts on ${formatDate(monday, 'EEEE d MMMM')}`}
+                  message="The group’s week has begun. Yours begins at midnight, your time."
+                />
+              )}
+              {hasPodium && (
+                <View>
+                  <Podium entries={entries} isFinal={isFinal} onOpen={open} />
+                  <GroupTotal table={table} />
+                </View>
+              )}
             </View>
             <ColumnHeads week={table.week} today={today} />
           </>
         }
         footer={
-          entries.length === 1 &&
-          !isFinal && (
-            <Notice
-              title="A table needs rivals"
-              message="Invite your crew, and see who trains most this week."
-              className="m-4"
-              action={<Button label="Invite people" onPress={() => router.push(`/groups/${groupId}`)} />}
-            />
-          )
+          <>
+            {!hasPodium && (
+              <View className="px-4 pt-4">
+                <GroupTotal table={table} />
+              </View>
+            )}
+            {entries.length === 1 && !isFinal && (
+              <Notice
+                title="A table needs rivals"
+                message="Invite your crew, and see who trains most this week."
+                className="m-4"
+                action={<Button label="Invite people" onPress={() => router.push(`/groups/${groupId}`)} />}
+              />
+            )}
+          </>
         }
       />
       {opened && (

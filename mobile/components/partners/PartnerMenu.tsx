@@ -5,10 +5,12 @@ import UserMinus from 'lucide-react-native/icons/user-minus';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { SafetyRows } from '@/components/safety/SafetyRows';
+import { StreakMakeup } from '@/components/streak/StreakMakeup';
 import { ConfirmAction } from '@/components/ui/confirm-action';
 import { IconButton } from '@/components/ui/icon-button';
 import { ListRow } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
+import { usePartner } from '@/lib/hooks/partners/queries';
 import { useEndPartnership } from '@/lib/hooks/partners/writes';
 import { openSkipForm } from '@/lib/navigation/skip-form';
 import { showToast } from '@/stores/toasts';
@@ -20,6 +22,7 @@ interface PartnerMenuProps {
 
 export function PartnerMenu({ partner: { userId, displayName }, onEnded }: PartnerMenuProps): ReactElement {
   const [open, setOpen] = useState(false);
+  const streak = usePartner(userId)?.streak ?? 0;
   const ending = useEndPartnership(userId);
   const close = (): void => setOpen(false);
 
@@ -38,6 +41,7 @@ export function PartnerMenu({ partner: { userId, displayName }, onEnded }: Partn
         onPress={() => setOpen(true)}
       />
       <Sheet open={open} title={displayName} onClose={close}>
+        <StreakMakeup userId={userId} streak={streak} />
         <View>
           <ListRow
             title="Ask to skip a day"

@@ -14,17 +14,21 @@ import { errorTextOf } from '@/lib/api/errors';
 import { useWeekHistory } from '@/lib/hooks/training/useWeekHistory';
 import type { Training } from '@/lib/training';
 import { endInStreak } from '@/lib/wording/weeks';
+import { useMyId } from '@/stores/login';
+import { StreakMakeup } from './StreakMakeup';
 import { WeekCard } from './WeekCard';
 
 const GUTTER = 16;
 
 function StreakSummary({ streak }: { streak: Streak }): ReactElement {
+  const myId = useMyId();
   return (
     <View className="gap-3 pb-4">
       <View className="flex-row gap-3">
         <StatTile label="Current streak" value={counted(streak.current, 'week')} icon={Flame} />
         <StatTile label="Best streak" value={counted(streak.best, 'week')} icon={Trophy} />
       </View>
+      {myId ? <StreakMakeup userId={myId} streak={streak.current} /> : null}
       <Text variant="muted">
         A week runs from Monday to Sunday, and counts once you reach its target. Any days will do.
       </Text>

@@ -1,7 +1,12 @@
 import type { RouteName, ServerEventName } from '@fitness/core';
 
 /** The routes that show the user's own days and streak. */
-export const STANDING_ROUTES: readonly RouteName[] = ['getHome', 'getCalendar', 'listWeeks'];
+export const STANDING_ROUTES: readonly RouteName[] = [
+  'getHome',
+  'getCalendar',
+  'listWeeks',
+  'getStreakMakeup',
+];
 
 export const SKIP_ROUTES: readonly RouteName[] = ['listSkipRequests', 'getSkipRequest', ...STANDING_ROUTES];
 
@@ -19,6 +24,7 @@ const COMPANION_ROUTES: readonly RouteName[] = [
   ...CHAT_LIST_ROUTES,
   ...LEADERBOARD_ROUTES,
   'getSkipRequest',
+  'getStreakMakeup',
   'listStories',
 ];
 

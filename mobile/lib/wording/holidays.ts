@@ -1,4 +1,4 @@
-import { type Facts, type Moment, counted, daysBetween, mondaysIn, weekOf } from '@fitness/core';
+import { type Facts, type Moment, counted, daysBetween, formatDate, mondaysIn, weekOf } from '@fitness/core';
 import type { HolidaySpan } from '@/stores/write-requests';
 import { weekDates } from './days';
 
@@ -17,4 +17,15 @@ export function targetChanges(facts: Facts, span: HolidaySpan, moment: Moment): 
       return `${weekDates(monday, moment.today)}: your target ${change}.`;
     })
     .join('\n');
+}
+
+/** A line for each pending skip request that a new holiday withdraws. */
+export function withdrawnRequests(
+  { unansweredSkips }: Facts,
+  { start, end }: HolidaySpan,
+  { nowMs }: Moment,
+): string[] {
+  return unansweredSkips
+    .filter(({ date, expiresAtMs }) => start <= date && date <= end && expiresAtMs > nowMs)
+    .map(({ date }) => `This withdraws your skip request for ${formatDate(date)}.`);
 }

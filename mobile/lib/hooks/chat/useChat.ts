@@ -2,10 +2,12 @@ import { type UseQueryResult, useMutation, useQuery } from '@tanstack/react-quer
 import { useEffect, useMemo } from 'react';
 import { type History, fetchHistory, fetchOlderPage, historyKey, receiveMessage } from '@/lib/chat/history';
 import { type ShownMessage, shownMessagesOf } from '@/lib/chat/messages';
+import { withCurrentNames } from '@/lib/chat/names';
 import { useMe } from '@/lib/hooks/account/useMe';
 import { type Loadable, withData } from '@/lib/hooks/api/loadable';
 import { usePendingWrites } from '@/lib/hooks/outbox/usePendingWrites';
 import { onServerEvent } from '@/lib/realtime/events';
+import { useChatDetails } from './queries';
 
 export interface OpenChat {
   messages: Loadable<ShownMessage[]>;
@@ -32,7 +34,9 @@ export function useChat(chatId: string): OpenChat {
   const me = useMe().data;
   const writes = usePendingWrites();
   const history = query.data;
-  const stored = history?.messages;
+  const members = useChatDetails(chatId).data?.members;
+  const fetched = history?.messages;
+  const stored = useMemo(() => fetched && withCurrentNames(fetched, members), [fetched, members]);
   const messages = useMemo(
     () => stored && me && shownMessagesOf(chatId, stored, writes, me),
     [chatId, stored, writes, me],

@@ -40,3 +40,19 @@ export function useRemoveMember(id: string, userId: string): Write {
     invalidates: ['getGroup', 'listGroups'],
   });
 }
+
+export function useRenameGroup(id: string): Write<RouteRequest<'renameGroup'>['body']> {
+  return useOnlineWrite((body) => callApi('renameGroup', { params: { id }, body }), {
+    invalidates: ['getGroup', 'getChat', 'listGroups'],
+  });
+}
+
+export function useHandOverGroup(id: string, userId: string): Write {
+  return useOnlineWrite(() => callApi('handOverGroup', { params: { id }, body: { userId } }), {
+    invalidates: ['getGroup'],
+  });
+}
+
+export function useChangeGroupCode(id: string): Write<void, RouteResponse<'changeGroupCode'>> {
+  return useOnlineWrite(() => callApi('changeGroupCode', { params: { id } }), { invalidates: ['getGroup'] });
+}

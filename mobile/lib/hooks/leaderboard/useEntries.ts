@@ -1,5 +1,4 @@
 import { type DateString, type Leaderboard, type LeaderboardRow, counted, weekIdOf } from '@fitness/core';
-import { useGroup } from '@/lib/hooks/groups/queries';
 import { usePendingWrites } from '@/lib/hooks/outbox/usePendingWrites';
 import { myOutlook, tieReason, unscoredNote } from '@/lib/wording/leaderboard';
 import { useMyId } from '@/stores/login';
@@ -29,19 +28,24 @@ function useMyNotes(groupId: string, myId: string, week: string): (string | unde
   ];
 }
 
-export function useEntries(groupId: string, { week, rows }: Leaderboard, today: DateString): Entry[] {
+export function useEntries(
+  groupId: string,
+  { week, rows, winners, finalAt }: Leaderboard,
+  today: DateString,
+): Entry[] {
   const myId = useMyId() ?? '';
-  const members = useGroup(groupId).data?.members;
   const myNotes = useMyNotes(groupId, myId, week);
   const isContested = week === weekIdOf(today) && rows.length > 1;
 
   return rows.map((row, position) => {
     const isMine = row.userId === myId;
+    // `winners` has no deleted account, and a table that the phone has stored may lack the list.
+    const wonThisWeek = finalAt === null && row.rank === 1;
     return {
       key: row.userId ?? `deleted-${position}`,
       row,
       isMine,
-      wins: members?.find(({ userId }) => userId === row.userId)?.wins ?? 0,
+      wins: winners?.find(({ userId }) => userId === row.userId)?.wins ?? Number(wonThisWeek),
       outlook: isMine && isContested ? myOutlook(row, rows, today) : undefined,
       notes: [tieReason(row, rows, myId), ...(isMine ? myNotes : [])].filter((note) => note !== undefined),
     };

@@ -3,9 +3,11 @@ import { router, useLocalSearchParams } from 'expo-router';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { GroupCodeCard } from '@/components/groups/GroupCodeCard';
 import { LeaveGroupRow } from '@/components/groups/LeaveGroupRow';
 import { MemberList } from '@/components/groups/MemberList';
+import { OwnerRows } from '@/components/groups/OwnerRows';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ListRow } from '@/components/ui/list-row';
@@ -39,11 +41,14 @@ export default function GroupScreen(): ReactElement {
       {(group) => (
         <Screen title={group.name}>
           <GroupCodeCard group={group} />
-          <ListRow
-            title="Chat and leaderboard"
-            icon={MessageCircle}
-            onPress={() => router.dismissTo(appPaths.chat(group.chatId))}
-          />
+          <View>
+            <ListRow
+              title="Chat and leaderboard"
+              icon={MessageCircle}
+              onPress={() => router.dismissTo(appPaths.chat(group.chatId))}
+            />
+            {group.ownerId === myId && <OwnerRows group={group} />}
+          </View>
           <MemberList group={group} myId={myId} />
           <LeaveGroupRow group={group} myId={myId} />
         </Screen>

@@ -9,11 +9,13 @@ import { UnderlinedTabs } from '@/components/ui/underlined-tabs';
 import { ChatIdContext } from '@/lib/chat/context';
 import { useChatDetails } from '@/lib/hooks/chat/queries';
 import { useIsChatClosed } from '@/lib/hooks/chat/useChat';
+import { useGroups } from '@/lib/hooks/groups/queries';
 import { goBack } from '@/lib/navigation/go-back';
 
 export default function ChatLayout(): ReactElement {
   const { chatId } = useLocalSearchParams<{ chatId: string }>();
   const chat = useChatDetails(chatId).data;
+  const unread = useGroups().data?.groups.find((group) => group.chatId === chatId)?.unread;
   const isClosed = useIsChatClosed(chatId);
 
   if (isClosed) {
@@ -31,7 +33,11 @@ export default function ChatLayout(): ReactElement {
   return (
     <Screen scroll={false} title={chat?.title ?? 'Chat'} right={chat && <ChatActions chat={chat} />}>
       <ChatIdContext value={chatId}>
-        <UnderlinedTabs locked={!chat?.groupId} tabs={{ index: 'Chat', leaderboard: 'Leaderboard' }} />
+        <UnderlinedTabs
+          locked={!chat?.groupId}
+          tabs={{ index: 'Chat', leaderboard: 'Leaderboard' }}
+          unread={{ index: unread }}
+        />
       </ChatIdContext>
     </Screen>
   );
