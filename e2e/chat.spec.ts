@@ -214,19 +214,19 @@ test('a post is read only once it has been on screen', async ({ openPhone, serve
     expect(await unreadOnceSettled()).toBe(1);
   });
 
+  await test.step('a banner leaves the top tabs clear', async () => {
+    await pair(maya, sam);
+    const news = await banner(phone, /Sam Reyes/).boundingBox();
+    const tabs = await tab(phone, 'Leaderboard').boundingBox();
+    expect(news.y).toBeGreaterThanOrEqual(tabs.y + tabs.height);
+  });
+
   await test.step('what is read offline is reported on reconnecting', async () => {
     await goOffline(phone);
     await tap(phone, '1 new message');
     await expect(text('Down here')).toBeInViewport();
     await goOnline(phone);
     await expect.poll(unread).toBe(0);
-  });
-
-  await test.step('a banner leaves the top tabs clear', async () => {
-    await pair(maya, sam);
-    const news = await banner(phone, /Sam Reyes/).boundingBox();
-    const tabs = await tab(phone, 'Leaderboard').boundingBox();
-    expect(news.y).toBeGreaterThanOrEqual(tabs.y + tabs.height);
   });
 
   await test.step('the inbox keeps a New mark beneath a request that was decided', async () => {
