@@ -70,7 +70,8 @@ export const skipRoutes = {
     path: '/skip-requests',
     summary: 'List the requests that I sent and received, newest first',
     query: z.object({
-      status: z.literal('pending').optional(),
+      /** `current` is the pending ones, and all of mine whose day is not over. */
+      status: z.enum(['pending', 'current']).optional(),
       before: queryInteger('The cursor', 0, Number.MAX_SAFE_INTEGER).optional(),
     }),
     response: z.object({ skipRequests: z.array(skipRequestSchema), nextBefore: z.number().nullable() }),

@@ -1,6 +1,6 @@
-import { SUNDAY, mondayOf, weekdayOf } from '../time/dates';
+import { SUNDAY, addWeeks, mondayOf, weekdayOf } from '../time/dates';
 import type { Moment } from './facts';
-import { type Ledger, type Streak, streakIncluding } from './ledger';
+import { type Ledger, type Streak, streakBefore, streakIncluding } from './ledger';
 import { isPaused } from './routine';
 import { type Week, freeDaysOf, isPausedThroughout, sessionsToHold, weekOf } from './weeks';
 
@@ -47,4 +47,16 @@ export function standingOf(ledger: Ledger, moment: Moment): Standing {
 export function isWeekLost({ week, today }: Standing): boolean {
   if (week.outcome !== 'open') return week.outcome === 'missed';
   return freeDaysOf(week, today).length < sessionsToHold(week);
+}
+
+/** At risk, with enough days left for sessions, skips, a holiday or a pause to help. */
+export function isSavable(risk: Risk | null): boolean {
+  return risk === 'add-a-day' || risk === 'last-chance';
+}
+
+/** The length of the streak that last week ended, or 0. */
+export function streakLostLastWeek(ledger: Ledger, moment: Moment): number {
+  const monday = mondayOf(moment.today);
+  if (streakBefore(ledger, monday, moment).current > 0) return 0;
+  return streakBefore(ledger, addWeeks(monday, -1), moment).current;
 }

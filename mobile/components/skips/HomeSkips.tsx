@@ -11,13 +11,12 @@ import { useHasPartner } from '@/lib/hooks/partners/queries';
 import { useDeclinedSkips, usePendingSkips } from '@/lib/hooks/skips/useSkipRequests';
 import { useIsSteady } from '@/lib/hooks/time/useIsSteady';
 import type { Training } from '@/lib/training';
-import { AskToSkipButton } from './AskToSkipButton';
 import { SkipCard } from './SkipCard';
 import { QueuedSkipRow, SkipRow } from './SkipRow';
 
 const SETTLE_MS = 700;
 
-/** Heads Home in one row, since the cards themselves would push Check in off the screen. */
+/** One row for Home's first screen, which has no room for the cards themselves. */
 export function SkipsToDecideRow(): ReactElement | null {
   const { received } = usePendingSkips();
   const [first] = received;
@@ -29,7 +28,7 @@ export function SkipsToDecideRow(): ReactElement | null {
       tone="warning"
       title={isOnlyOne ? `Decide ${first.userName}’s skip` : `Decide ${received.length} skips`}
       onPress={() => router.push(isOnlyOne ? appPaths.skipRequest(first.id) : '/skips')}
-      className="min-h-11 rounded-lg border border-border px-4"
+      className="min-h-11 rounded-lg bg-warning-soft px-3"
     />
   );
 }
@@ -48,7 +47,6 @@ export function SkipsToDecide(): ReactElement | null {
   );
 }
 
-/** A week at risk has its own way to ask, in the banner. */
 export function MySkips({ training }: { training: Training }): ReactElement | null {
   const hasPartner = useHasPartner();
   const sent = [...usePendingSkips().sent, ...useDeclinedSkips(training)];
@@ -65,7 +63,6 @@ export function MySkips({ training }: { training: Training }): ReactElement | nu
       {queued.map(({ id, date, partnerId }) => (
         <QueuedSkipRow key={id} date={date} partnerId={partnerId} />
       ))}
-      {!training.risk && <AskToSkipButton label="Ask to skip a day" />}
       <Button label="Skip history" variant="ghost" onPress={() => router.push('/skips')} />
     </View>
   );

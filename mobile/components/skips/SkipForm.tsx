@@ -31,7 +31,7 @@ export function SkipForm({ training, partners, initial }: SkipFormProps): ReactE
   const [pickedDate, setPickedDate] = useState(initial.date ?? trainingToday?.date);
   const [pickedPartnerId, setPickedPartnerId] = useState(initial.partnerId);
   const [hasTried, setHasTried] = useState(false);
-  const draft = useDraft(reasonSchema, { reason: '' });
+  const draft = useDraft(reasonSchema, { reason: initial.reason ?? '' });
   const saving = useRequestSkip(partners);
 
   const date = days.find((day) => day.date === pickedDate && !day.obstacle)?.date;

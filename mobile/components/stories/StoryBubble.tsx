@@ -1,55 +1,67 @@
 import type { Story } from '@fitness/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Avatar } from '@/components/ui/avatar';
+import { NamedPhoto } from '@/components/check-ins/NamedPhoto';
 import { SingleTap } from '@/components/ui/single-tap';
 import { Text } from '@/components/ui/text';
 import { TIGHT_TEXT_SCALE } from '@/lib/theme/text-size';
 import { cn } from '@/lib/utils';
+import { checkInDateAndTime } from '@/lib/wording/check-ins';
 import { useSeenStories } from '@/stores/seen-stories';
 
-const AVATAR_DIAMETER = 52;
+const WIDTH_TO_HEIGHT = 0.84;
 
 interface StoryBubbleProps {
   story: Story;
+  height: number;
+  /** The only story has the whole row, so its words go beside the photo. */
+  isAlone: boolean;
   onOpen: (checkInId: string) => void;
 }
 
-/** Opens at the first check-in that is still unseen. */
-export function StoryBubble({
-  story: { displayName, avatarUrl, checkIns },
-  onOpen,
-}: StoryBubbleProps): ReactElement {
+/** Shows and opens the first check-in that is still unseen. */
+export function StoryBubble({ story, height, isAlone, onOpen }: StoryBubbleProps): ReactElement | null {
+  const { displayName, checkIns } = story;
   const seenIds = useSeenStories((state) => state.checkInIds);
   const unseen = checkIns.find(({ id }) => !seenIds.includes(id));
-  const first = unseen ?? checkIns[0];
+  const shown = unseen ?? checkIns.at(-1);
+  if (!shown) return null;
   return (
     <SingleTap
       role="button"
       aria-label={`${displayName}’s story, ${unseen ? 'new' : 'seen'}`}
-      onPress={() => first && onOpen(first.id)}
-      className="w-[72px] items-center active:opacity-60"
+      onPress={() => onOpen(shown.id)}
+      className="flex-row items-center gap-3 active:opacity-70"
     >
       <View
+        style={{ height, width: height * WIDTH_TO_HEIGHT }}
         className={cn(
-          'rounded-full',
-          unseen ? 'border-[3px] border-primary-text p-[2px]' : 'border border-border p-[4px]',
+          'rounded-2xl',
+          unseen ? 'border-2 border-primary-text p-0.5' : 'border border-border p-[3px]',
         )}
       >
-        <Avatar name={displayName} url={avatarUrl} size={AVATAR_DIAMETER} />
+        <NamedPhoto checkIn={shown} name={isAlone ? undefined : displayName} />
+        {unseen && (
+          <View className="absolute left-2 top-2 rounded-full bg-primary px-1.5">
+            <Text variant="caption" tone="onPrimary" allowFontScaling={false} className="font-semibold">
+              New
+            </Text>
+          </View>
+        )}
       </View>
-      <Text
-        variant="caption"
-        tone="default"
-        numberOfLines={1}
-        maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
-        className="mt-1 max-w-full font-medium"
-      >
-        {displayName}
-      </Text>
-      <Text variant="caption" tone={unseen ? 'primary' : 'muted'} className={cn(unseen && 'font-bold')}>
-        {unseen ? 'New' : 'Seen'}
-      </Text>
+      {isAlone && (
+        <View className="flex-1 gap-0.5">
+          <Text numberOfLines={1} maxFontSizeMultiplier={TIGHT_TEXT_SCALE} className="text-lg font-semibold">
+            {displayName}
+          </Text>
+          <Text numberOfLines={2} maxFontSizeMultiplier={TIGHT_TEXT_SCALE} className="text-sm">
+            {shown.caption || `Checked in at ${shown.placeName}`}
+          </Text>
+          <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
+            {checkInDateAndTime(shown)}
+          </Text>
+        </View>
+      )}
     </SingleTap>
   );
 }

@@ -1,57 +1,63 @@
+import Images from 'lucide-react-native/icons/images';
 import { type ReactElement, useState } from 'react';
-import { ScrollView, View } from 'react-native';
-import { Notice } from '@/components/ui/notice';
+import { ScrollView, View, useWindowDimensions } from 'react-native';
+import { Icon } from '@/components/ui/icon';
 import { RetryButton } from '@/components/ui/retry-button';
 import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
-import { errorTextOf } from '@/lib/api/errors';
-import { usePartners } from '@/lib/hooks/partners/queries';
+import { useHasPartner } from '@/lib/hooks/partners/queries';
 import { useStories } from '@/lib/hooks/stories/useStories';
 import { StoryBubble } from './StoryBubble';
 import { StoryViewer } from './StoryViewer';
 
-function Stories(): ReactElement {
-  const { data: stories, error, isFetching, refetch } = useStories();
-  const [openedId, setOpenedId] = useState<string | null>(null);
-
-  if (!stories) {
-    if (!error) return <Skeleton className="h-24" />;
-    return (
-      <Notice
-        tone="warning"
-        message={errorTextOf(error)}
-        action={<RetryButton loading={isFetching} onRetry={refetch} />}
-      />
-    );
-  }
-  if (stories.length === 0) {
-    return <Text variant="muted">When a partner checks in, it shows here for 24 hours.</Text>;
-  }
-  return (
-    <>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        className="-mx-4"
-        contentContainerClassName="gap-2 px-3"
-      >
-        {stories.map((story) => (
-          <StoryBubble key={story.userId} story={story} onOpen={setOpenedId} />
-        ))}
-      </ScrollView>
-      {openedId && <StoryViewer stories={stories} checkInId={openedId} onShow={setOpenedId} />}
-    </>
-  );
-}
+const SHORT_SCREEN_HEIGHT = 700;
+const BUBBLE_HEIGHT = { short: 92, tall: 124 };
 
 /** Someone with no partners gets Home's invitation in its place. */
 export function StoryStrip(): ReactElement | null {
-  const partners = usePartners().data?.partners;
-  if (!partners?.length) return null;
+  const { data: stories, error, isFetching, refetch } = useStories();
+  const [openedId, setOpenedId] = useState<string | null>(null);
+  const height = BUBBLE_HEIGHT[useWindowDimensions().height < SHORT_SCREEN_HEIGHT ? 'short' : 'tall'];
+  if (!useHasPartner()) return null;
+
+  if (!stories && !error) {
+    return (
+      <View style={{ height }}>
+        <Skeleton className="h-full" />
+      </View>
+    );
+  }
+  if (!stories?.length) {
+    return (
+      <View className="flex-row items-center gap-3 rounded-lg border border-dashed border-border px-3 py-2">
+        <Icon as={Images} tone="muted" />
+        <Text variant="muted" className="flex-1">
+          {stories ? 'When a partner checks in, it shows here for 24 hours.' : 'Stories could not be loaded.'}
+        </Text>
+        {!stories && <RetryButton loading={isFetching} onRetry={refetch} />}
+      </View>
+    );
+  }
+
+  const isAlone = stories.length === 1;
+  const bubbles = stories.map((story) => (
+    <StoryBubble key={story.userId} story={story} height={height} isAlone={isAlone} onOpen={setOpenedId} />
+  ));
   return (
-    <View className="gap-2">
-      <Text variant="heading">Stories</Text>
-      <Stories />
+    <View>
+      {isAlone ? (
+        bubbles
+      ) : (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          className="-mx-4"
+          contentContainerClassName="gap-2 px-4"
+        >
+          {bubbles}
+        </ScrollView>
+      )}
+      {openedId && <StoryViewer stories={stories} checkInId={openedId} onShow={setOpenedId} />}
     </View>
   );
 }

@@ -12,6 +12,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { usePartners } from '@/lib/hooks/partners/queries';
 import { markSeen } from '@/stores/seen-stories';
+import { StoryReactions } from './StoryReactions';
 
 interface StoryViewerProps {
   stories: Story[];
@@ -43,6 +44,8 @@ export function StoryViewer({ stories, checkInId, onShow }: StoryViewerProps): R
     <PhotoViewer checkIn={checkIn} author={displayName} onClose={() => onShow(null)}>
       <View className="gap-3 p-4">
         <CheckInBadges checkIn={checkIn} />
+        {/* An answer stored by an earlier release has no card. */}
+        {checkIn.card && <StoryReactions card={checkIn.card} />}
         <View className="flex-row items-center gap-1">
           {chatId && (
             <Button

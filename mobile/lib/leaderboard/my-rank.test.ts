@@ -1,4 +1,4 @@
-import { rankWith } from './my-rank';
+import { placeWith } from './my-rank';
 
 const member = (userId: string) => ({ userId, displayName: userId, avatarUrl: null, streak: 0 });
 const group = {
@@ -10,12 +10,15 @@ const group = {
   ],
 };
 
+const wednesday = { today: '2027-01-06', week: { days: Array(7).fill({ state: 'rest' }) } };
+
 test.each([
-  ['no rank on 0', 0, null, null],
-  ['drawing level later stays behind', 2, 900, 2],
-  ['an earlier capture that is still unsent wins the tie', 2, 400, 1],
-  ['the same instant goes to who joined first, whatever the order of the scores', 2, 500, 1],
-  ['one more takes the lead', 3, 900, 1],
-])('%s', (_name, checkIns, lastCapturedAtMs, rank) => {
-  expect(rankWith(group, 'me', { checkIns, lastCapturedAtMs })).toBe(rank);
+  ['no rank on 0', 0, null, null, '1 check-in takes 3rd'],
+  ['passing someone takes more than drawing level', 1, 50, 2, '2nd · 2 more takes 1st'],
+  ['drawing level later stays behind', 2, 900, 2, '2nd · 1 more takes 1st'],
+  ['an earlier capture that is still unsent wins the tie', 2, 400, 1, '1st · You lead on the tie-break'],
+  ['the same instant goes to who joined first', 2, 500, 1, '1st · You lead on the tie-break'],
+  ['one more takes the lead', 3, 900, 1, '1st · You lead by 1'],
+])('%s', (_name, checkIns, lastCapturedAtMs, myRank, myStanding) => {
+  expect(placeWith(group, 'me', { checkIns, lastCapturedAtMs }, wednesday)).toEqual({ myRank, myStanding });
 });

@@ -1,11 +1,20 @@
-import { type GroupSummary, type Score, rankContenders } from '@fitness/core';
+import { type GroupSummary, type Score, type Standing, ordinal, rankContenders } from '@fitness/core';
+import { myOutlook } from '@/lib/wording/leaderboard';
+
+export interface MyPlace {
+  /** Null on 0. */
+  myRank: number | null;
+  /** "2nd · 1 more takes 1st". */
+  myStanding: string;
+}
 
 /** My score comes from the phone, which knows of check-ins that the server has not yet been sent. */
-export function rankWith(
+export function placeWith(
   { members, scores }: Pick<GroupSummary, 'members' | 'scores'>,
   myId: string,
   myScore: Score,
-): number | null {
+  { week, today }: Pick<Standing, 'week' | 'today'>,
+): MyPlace {
   const table = rankContenders(
     scores.map(({ userId, checkIns, lastCapturedAtMs }) => ({
       userId,
@@ -13,5 +22,10 @@ export function rankWith(
       joinOrder: members.findIndex((member) => member.userId === userId),
     })),
   );
-  return table.find(({ userId }) => userId === myId)?.rank ?? null;
+  const myRank = table.find(({ userId }) => userId === myId)?.rank ?? null;
+  if (members.length === 1) return { myRank, myStanding: 'Only you so far' };
+
+  const days = week.days.map(({ state }) => state);
+  const outlook = myOutlook({ rank: myRank, checkIns: myScore.checkIns, days }, table, today);
+  return { myRank, myStanding: myRank ? `${ordinal(myRank)} · ${outlook}` : outlook };
 }

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 export interface SkipFormStart {
   date?: DateString;
   partnerId?: string;
+  reason?: string;
 }
 
 export function openSkipForm(start: SkipFormStart, how: 'push' | 'replace' = 'push'): void {

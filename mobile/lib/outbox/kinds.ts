@@ -45,6 +45,8 @@ const IN_CHAT = {
   invalidates: ['listMessages'],
 } as const;
 
+const ON_MESSAGE = { ...IN_CHAT, invalidates: ['listMessages', 'listStories'] } as const;
+
 export const WRITE_POLICIES: { [Kind in WriteKind]: WritePolicy<WriteRequests[Kind]> } = {
   updateMe: {
     ...plain('updateMe', 'account', ['getMe', ...STANDING_ROUTES]),
@@ -84,11 +86,11 @@ export const WRITE_POLICIES: { [Kind in WriteKind]: WritePolicy<WriteRequests[Ki
     deliver: ({ body }, { token }) => emitEvent('message:send', { body }, token),
   },
   addReaction: {
-    ...IN_CHAT,
+    ...ON_MESSAGE,
     deliver: ({ body }, { token }) => emitEvent('reaction:add', { body }, token),
   },
   removeReaction: {
-    ...IN_CHAT,
+    ...ON_MESSAGE,
     deliver: ({ body }, { token }) => emitEvent('reaction:remove', { body }, token),
   },
   createCheckIn: {

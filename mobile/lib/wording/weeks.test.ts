@@ -1,4 +1,5 @@
 import { NO_FACTS, describeOwnRisk, mondayOf, standingOf } from '@fitness/core';
+import { weekStatus } from './home';
 import { endInStreak, scoreNote, weekNeeds, weekReason, weekScore } from './weeks';
 
 const january = (day) => `2027-01-${String(day).padStart(2, '0')}`;
@@ -24,28 +25,18 @@ function standing({ today, started = 4, done = [], excused = [], holiday = null,
 
 it.each([
   [{ today: 4 }, 'Warm-up week: 3 sessions will start your streak.'],
-  [{ today: 6, started: 6 }, 'and rest days count too'],
-  [{ today: 9, started: 9 }, 'start your streak on Monday'],
-  [{ today: 11 }, 'Today is a training day, with 3 sessions to go this week.'],
-  [{ today: 11, done: [11] }, 'Today is done: 2 more sessions to go, next on Wednesday.'],
-  [{ today: 14, done: [11, 13] }, 'You are on track: 1 more session to go, next on Friday.'],
-  [{ today: 12 }, 'This week needs 3 sessions, so plan to train on a rest day too.'],
-  [{ today: 13, done: [13] }, 'Today is done: 2 more sessions to go, so use a rest day too.'],
-  [{ today: 15 }, 'Check in today, Saturday and Sunday to make this week count.'],
-  [{ today: 16, done: [11, 16] }, 'Check in Sunday to make this week count.'],
-  [{ today: 17, done: [11, 13] }, 'Check in today to make this week count.'],
-  [{ today: 16 }, 'This week will not count'],
-  [{ today: 15, done: [11, 13], excused: [15] }, 'This week counts toward your streak'],
+  [{ today: 11 }, 'Training day: 3 sessions to go.'],
+  [{ today: 11, done: [11] }, '2 more sessions to go, next on Wednesday.'],
+  [{ today: 14, done: [11, 13] }, 'On track: 1 more session to go, next on Friday.'],
+  [{ today: 15, done: [11, 13], excused: [15] }, 'This week counts.'],
   [{ today: 11, holiday: [11, 11] }, 'Enjoy your holiday: 2 sessions to go, next on Wednesday.'],
   [{ today: 11, holiday: [11, 17] }, 'Your holiday covers this week'],
   [{ today: 12, pause: [12] }, 'your streak stays as it is'],
   [{ today: 17, pause: [17] }, 'too late to cover this week'],
-  [{ today: 17, done: [4, 6, 8], pause: [15, 17] }, 'Check in today to hold your streak.'],
-  [{ today: 13, done: [4, 6, 8], pause: [11, 13] }, 'it takes 1 session to hold your streak.'],
   [{ today: 15, done: [11, 13, 15], pause: [9] }, 'add nothing to your streak until you resume'],
   [{ today: 16, done: [11, 13, 15], pause: [16] }, 'This week counts, and your routine is paused'],
   [{ today: 15, pause: [11, 15] }, 'cannot break your streak. 3 sessions would still add to it.'],
-  [{ today: 18, done: [4, 6, 8] }, 'A fresh start: 3 sessions will begin a new streak.'],
+  [{ today: 18, done: [4, 6, 8] }, '3 sessions this week will begin a new streak.'],
 ])('says what the week needs for %j', (situation, sentence) => {
   expect(weekNeeds(standing(situation))).toContain(sentence);
 });
@@ -83,4 +74,47 @@ it.each([
 ])('words the risk for %j', (situation, body) => {
   const atRisk = standing(situation);
   expect(describeOwnRisk(atRisk.risk, atRisk).body).toBe(body);
+});
+
+const STREAK = [4, 6, 8];
+
+it.each([
+  [
+    { today: 16, done: [...STREAK, 11, 13] },
+    'none',
+    0,
+    'Add a day this week',
+    'One more by Sunday keeps your streak.',
+  ],
+  [
+    { today: 15, done: [11, 13, 15] },
+    'waiting',
+    0,
+    'Almost there',
+    'Today counts once your check-in is sent.',
+  ],
+  [
+    { today: 16, done: [...STREAK, 11, 16] },
+    'confirmed',
+    0,
+    'Today is done',
+    'Last chance this week. One more by Sunday keeps your streak.',
+  ],
+  [
+    { today: 18, done: STREAK },
+    'none',
+    1,
+    'Your 1-week streak ended. It happens.',
+    '3 sessions this week will begin a new streak.',
+  ],
+  [
+    { today: 19, done: [...STREAK, 18] },
+    'none',
+    1,
+    undefined,
+    '2 more sessions this week will begin a new streak.',
+  ],
+])('gives Home one thing to say for %j', (situation, session, lostStreak, title, body) => {
+  const status = weekStatus(standing(situation), session, lostStreak);
+  expect([status.title, status.body]).toEqual([title, body]);
 });

@@ -7,8 +7,6 @@ import {
   counted,
   formatDate,
   freeDaysOf,
-  sessionsToHold,
-  stakeOf,
 } from '@fitness/core';
 
 /** "2/3". An excused day counts as done, and a week that a holiday covers has no target to score against. */
@@ -57,55 +55,25 @@ function whenOnTrack(standing: Standing): string {
   const next = week.days.find(({ state }) => state === 'upcoming');
   const nextUp = next ? `, next on ${formatDate(next.date, 'EEEE')}` : '';
 
-  if (todayState === 'done') return `Today is done: ${missing} to go${nextUp}.`;
+  if (todayState === 'done') return `${missing} to go${nextUp}.`;
   if (todayState === 'holiday') return `Enjoy your holiday: ${missing} to go${nextUp}.`;
   if (week.warmUp) return `Warm-up week: ${missing} will start your streak.`;
   if (standing.streak.current === 0 && standing.streak.best > 0)
-    return `A fresh start: ${missing} will begin a new streak.`;
-  if (todayState === 'upcoming') return `Today is a training day, with ${missing} to go this week.`;
-  return `You are on track: ${missing} to go${nextUp}.`;
+    return `${missing} this week will begin a new streak.`;
+  if (todayState === 'upcoming') return `Training day: ${missing} to go.`;
+  return `On track: ${missing} to go${nextUp}.`;
 }
 
-/** One sentence on what this week still needs. */
+/** One sentence on what a week that is not at risk still needs. */
 export function weekNeeds(standing: Standing): string {
-  const { week, risk, today } = standing;
+  const { week } = standing;
   if (standing.paused || week.outcome === 'paused') return whenPaused(standing);
   if (week.outcome === 'qualified') {
     return week.target === 0
       ? 'Your holiday covers this week, so it counts toward your streak.'
-      : 'This week counts toward your streak, and anything more is a bonus.';
+      : 'This week counts. Anything more is a bonus.';
   }
-
-  const missing = sessionsMissing(week);
-  const aim = week.pausedDays > 0 ? stakeOf(standing).join(' ') : 'make this week count';
-  switch (risk) {
-    case 'out-of-reach':
-      return week.warmUp
-        ? 'This is your warm-up week, so train when you can and start your streak on Monday.'
-        : 'This week will not count, but any session is still worth doing.';
-    case 'last-chance': {
-      const days = freeDaysOf(week, today).map(({ date }) =>
-        date === today ? 'today' : formatDate(date, 'EEEE'),
-      );
-      const listed = [days.slice(0, -1).join(', '), days.at(-1)].filter(Boolean).join(' and ');
-      return `Check in ${listed} to ${aim}.`;
-    }
-    case 'add-a-day':
-      if (week.pausedDays > 0)
-        return `With your paused days, it takes ${counted(sessionsToHold(week), 'session')} to ${aim}.`;
-      if (todayStateOf(standing) === 'done') return `Today is done: ${missing} to go, so use a rest day too.`;
-      return week.warmUp
-        ? `Warm-up week: ${missing} will start your streak, and rest days count too.`
-        : `This week needs ${missing}, so plan to train on a rest day too.`;
-    case null:
-      return whenOnTrack(standing);
-  }
-}
-
-/** How the banner's buttons help a week that can still be saved. */
-export function otherWaysOut(week: Week, canSkip: boolean): string {
-  const cover = canSkip ? 'A skip or a holiday day' : 'A holiday day';
-  return `${cover} stands in for ${sessionsToHold(week) === 1 ? 'it' : 'one'}, and a pause covers the week.`;
+  return whenOnTrack(standing);
 }
 
 /** Whether a streak was running after these weeks, which are newest first. */

@@ -1,31 +1,29 @@
 import { type GroupSummary, mondayOf, scoreIn, wallClockAt } from '@fitness/core';
 import { type Loadable, withData } from '@/lib/hooks/api/loadable';
-import { rankWith } from '@/lib/leaderboard/my-rank';
+import { type MyPlace, placeWith } from '@/lib/leaderboard/my-rank';
 import type { Training } from '@/lib/training';
 import { useClock } from '@/stores/clock';
 import { useMyId } from '@/stores/login';
 import { useGroups } from './queries';
 
-export interface RankedGroup extends GroupSummary {
-  /** Null on 0, and undefined while the phone has only an earlier week's scores. */
-  myRank: number | null | undefined;
-}
+/** My place is missing while the phone has only an earlier week's scores. */
+export type RankedGroup = GroupSummary & Partial<MyPlace>;
 
 export function useRankedGroups(training: Training | undefined): Loadable<RankedGroup[]> {
   const query = useGroups();
   const myId = useMyId();
   const skewMs = useClock((state) => state.skewMs);
 
-  function myRankIn(group: GroupSummary): RankedGroup['myRank'] {
+  function myPlaceIn(group: GroupSummary): MyPlace | undefined {
     if (!training || !myId) return undefined;
     const { offsets, week, ledger } = training;
     const fetchedOn = wallClockAt(offsets, query.dataUpdatedAt + skewMs).date;
     if (mondayOf(fetchedOn) < week.monday) return undefined;
-    return rankWith(group, myId, scoreIn(ledger.facts, week.monday));
+    return placeWith(group, myId, scoreIn(ledger.facts, week.monday), training);
   }
 
   return withData(
     query,
-    query.data?.groups.map((group) => ({ ...group, myRank: myRankIn(group) })),
+    query.data?.groups.map((group) => ({ ...group, ...myPlaceIn(group) })),
   );
 }

@@ -17,12 +17,15 @@ export function useIsMine({ userId }: SkipRequest): boolean {
   return useMyId() === userId;
 }
 
+function useCurrentSkips(): SkipRequest[] {
+  return useApiQuery('listSkipRequests', { query: { status: 'current' } }).data?.skipRequests ?? [];
+}
+
 /** The pending requests, soonest deadline first. */
 export function usePendingSkips(): { received: SkipRequest[]; sent: SkipRequest[] } {
-  const { data } = useApiQuery('listSkipRequests', { query: { status: 'pending' } });
   const myId = useMyId();
   const nowMs = useNow();
-  const pending = (data?.skipRequests ?? [])
+  const pending = useCurrentSkips()
     .filter((request) => requestAt(request, nowMs).status === 'pending')
     .sort((first, second) => first.expiresAt.localeCompare(second.expiresAt));
   return {
@@ -33,9 +36,8 @@ export function usePendingSkips(): { received: SkipRequest[]; sent: SkipRequest[
 
 /** My latest request for each day, where it was declined and that day can still be asked for. */
 export function useDeclinedSkips({ ledger, moment }: Training): SkipRequest[] {
-  const { data } = useApiQuery('listSkipRequests', { query: {} });
   const myId = useMyId();
-  const mine = (data?.skipRequests ?? []).filter(({ userId }) => userId === myId);
+  const mine = useCurrentSkips().filter(({ userId }) => userId === myId);
   return mine.filter(
     (request) =>
       request.status === 'declined' &&

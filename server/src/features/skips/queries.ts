@@ -43,8 +43,9 @@ export async function readHistory(
       .where(side, '=', viewerId)
       .where('position', '<', before)
       .$if(side === 'partnerId', (query) => query.where('chatId', 'is not', null))
-      .$if(status === 'pending', (query) =>
-        query.where('status', '=', 'pending').where('expiresAtMs', '>', nowMs),
+      .$if(status !== undefined, (query) => query.where('expiresAtMs', '>', nowMs))
+      .$if(status === 'pending' || (status === 'current' && side === 'partnerId'), (query) =>
+        query.where('status', '=', 'pending'),
       )
       .orderBy('position', 'desc')
       .limit(PAGE_SIZE + 1)

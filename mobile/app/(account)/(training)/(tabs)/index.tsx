@@ -1,16 +1,17 @@
-import { router } from 'expo-router';
-import Camera from 'lucide-react-native/icons/camera';
 import type { ReactElement } from 'react';
-import { LostCheckInNotice } from '@/components/home/LostCheckInNotice';
+import { View } from 'react-native';
+import { CheckInButton } from '@/components/home/CheckInButton';
+import { DayOffButtons } from '@/components/home/DayOffButtons';
+import { GroupStandings } from '@/components/home/GroupStandings';
 import { InstallHint } from '@/components/home/InstallHint';
-import { RiskBanners } from '@/components/home/RiskBanners';
-import { StreakCard } from '@/components/home/StreakCard';
-import { ThisWeekCard } from '@/components/home/ThisWeekCard';
+import { LostCheckInNotice } from '@/components/home/LostCheckInNotice';
+import { MyWeekCard } from '@/components/home/MyWeekCard';
+import { PartnerWeeks } from '@/components/home/PartnerWeeks';
 import { TodaysCheckIns } from '@/components/home/TodaysCheckIns';
+import { WrapRow } from '@/components/home/WrapRow';
 import { NoPartnersCard } from '@/components/partners/NoPartnersCard';
 import { MySkips, SkipsToDecide, SkipsToDecideRow } from '@/components/skips/HomeSkips';
 import { StoryStrip } from '@/components/stories/StoryStrip';
-import { Button } from '@/components/ui/button';
 import { LoadedTab } from '@/components/ui/loaded-tab';
 import { ZoneOffer } from '@/components/zones/ZoneOffer';
 import { useTraining } from '@/lib/hooks/training/useTraining';
@@ -20,24 +21,26 @@ export default function HomeTab(): ReactElement {
     <LoadedTab query={useTraining()}>
       {(training) => (
         <>
-          <SkipsToDecideRow />
-          <StreakCard streak={training.streak} />
-          <Button
-            label="Check in"
-            icon={Camera}
-            onPress={() => router.push('/check-in')}
-            className="min-h-14"
-          />
-          <LostCheckInNotice training={training} />
-          <ThisWeekCard training={training} />
+          {/* The first screen. LOOK.md says what has to fit on it. */}
+          <View className="gap-3">
+            <StoryStrip />
+            <MyWeekCard training={training} />
+            <View>
+              <CheckInButton training={training} />
+              <DayOffButtons training={training} />
+            </View>
+            <LostCheckInNotice training={training} />
+            <SkipsToDecideRow />
+            <WrapRow training={training} />
+            <PartnerWeeks />
+            <NoPartnersCard />
+          </View>
           <ZoneOffer training={training} />
+          <GroupStandings training={training} />
           <SkipsToDecide />
-          <RiskBanners training={training} />
-          <StoryStrip />
           <TodaysCheckIns today={training.today} />
           <MySkips training={training} />
           <InstallHint />
-          <NoPartnersCard />
         </>
       )}
     </LoadedTab>

@@ -8,7 +8,7 @@ import { usePartners } from '@/lib/hooks/partners/queries';
 import { useTraining } from '@/lib/hooks/training/useTraining';
 
 export default function NewSkipScreen(): ReactElement {
-  const initial = useLocalSearchParams<{ date?: string; partnerId?: string }>();
+  const initial = useLocalSearchParams<{ date?: string; partnerId?: string; reason?: string }>();
   const training = useTraining();
   const partners = usePartners();
 

@@ -1,0 +1,20 @@
+import { router } from 'expo-router';
+import Camera from 'lucide-react-native/icons/camera';
+import type { ReactElement } from 'react';
+import { Button } from '@/components/ui/button';
+import { useTodaysSession } from '@/lib/hooks/check-ins/useTodaysSession';
+import type { Training } from '@/lib/training';
+
+/** Steps back once today is done, since another check-in would not count. */
+export function CheckInButton({ training }: { training: Training }): ReactElement {
+  const isDone = useTodaysSession(training).delivery === 'confirmed';
+  return (
+    <Button
+      label="Check in"
+      icon={Camera}
+      variant={isDone ? 'secondary' : 'primary'}
+      onPress={() => router.push('/check-in')}
+      className="min-h-14"
+    />
+  );
+}
