@@ -11,9 +11,10 @@ import { TickingClock } from '../e2e/support/clock';
 import { launchPhone, moveTo } from '../e2e/support/phone';
 import { button } from '../e2e/support/screen';
 import { TestServer, northOfGym } from '../server/src/testing';
+import { CAST } from './demo/cast';
 import { Chance, inTurn } from './demo/chance';
 import { makeDemo } from './demo/folder';
-import { drawPhotos } from './demo/photos';
+import { drawPhoto } from './demo/photos';
 import { ensureChromium } from './lib/chromium';
 import { ROOT_DIR } from './lib/paths';
 import { runScript, say } from './lib/run';
@@ -121,7 +122,7 @@ async function photograph(browser: Browser, server: TestServer): Promise<void> {
 /** Chromium, whose camera sees one of the demo's drawn photos. */
 async function launchWithCamera(folder: string): Promise<Browser> {
   const footage = join(folder, 'camera.mjpeg');
-  await writeFile(footage, inTurn(await drawPhotos('weights', new Chance(1)), 2));
+  await writeFile(footage, await drawPhoto(inTurn(CAST, 0), new Chance(1), 0));
   const args = [...LAUNCH_OPTIONS.args, `--use-file-for-fake-video-capture=${footage}`];
   return chromium.launch({ ...LAUNCH_OPTIONS, args });
 }

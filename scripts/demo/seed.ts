@@ -7,7 +7,7 @@ import { CAST, zonesAround } from './cast';
 import { Chance, inTurn } from './chance';
 import { type GroupPlan, type Member, startGroup } from './group';
 import { happeningsOf } from './life';
-import { drawPhotos } from './photos';
+import { drawAlbum } from './photos';
 import { type Happening, play } from './timeline';
 
 /** A demo is used for this long, and the request that waits for the visitor outlasts it. */
@@ -64,7 +64,7 @@ export async function seedDemo(server: TestServer<MovableClock>, homeZone: strin
   const chance = new Chance(SEED);
   const group = await startGroup(server, groupPlan(homeZone));
   const [visitor, partner] = [inTurn(group.members, 0), inTurn(group.members, 1)];
-  const albums = await Promise.all(group.members.map(({ scene }) => drawPhotos(scene, chance)));
+  const albums = await Promise.all(group.members.map((member) => drawAlbum(member, chance)));
   const happenings = happeningsOf({
     group,
     chance,
