@@ -1,9 +1,26 @@
-import { addDays, addWeeks } from '@fitness/core';
+import { addDays, addWeeks, appPaths } from '@fitness/core';
+import type { Page } from '@playwright/test';
 import palettes from '../mobile/lib/theme/palettes.json' with { type: 'json' };
+import { formGroup } from '../server/src/testing/groups';
+import { messagesIn } from '../server/src/testing/messages';
+import { askToSkip, pair } from '../server/src/testing/partners';
 import { expect, northOfGym, test } from './support';
-import { bringToFront } from './support/device';
-import { inboxButton, streakButton, tap, weekScore } from './support/screen';
+import { checkInByPhone, leaveResult } from './support/check-in';
+import { bringToFront, goOffline, goOnline } from './support/device';
+import { moveTo } from './support/phone';
+import {
+  button,
+  dismissToasts,
+  inboxButton,
+  loadedWidth,
+  streakButton,
+  tab,
+  tap,
+  weekScore,
+} from './support/screen';
 import { FIRST_MONDAY, goToDay, signUpWithRoutine, trainOn } from './support/training';
+
+const status = (phone: Page) => phone.getByTestId('week-status');
 
 test('Home follows a routine from its first day to a lost streak', async ({ server, openPhone }) => {
   const person = await signUpWithRoutine(server);
@@ -40,7 +57,7 @@ test('Home follows a routine from its first day to a lost streak', async ({ serv
     await person.checkIn({ ...northOfGym(900), placeName: 'Mauerpark' });
     await bringToFront(phone);
     await expect(weekScore(phone)).toHaveText('1/3');
-    await expect(phone.getByText('Today is done: 2 more sessions to go, next on Wednesday.')).toBeVisible();
+    await expect(status(phone)).toHaveText(/^Today is done\s*2 more sessions to go, next on Wednesday.$/);
     await expect(phone.getByRole('article').filter({ hasText: 'Iron Works' })).toContainText('Counted');
     await expect(phone.getByRole('article').filter({ hasText: 'Mauerpark' })).toContainText(
       /Not verified.*Unregistered place.*Outside every saved place/,
@@ -62,12 +79,13 @@ test('Home follows a routine from its first day to a lost streak', async ({ serv
     goToDay(server, '2027-01-31');
     await bringToFront(phone);
     await expect(phone.getByText('This week is out of reach')).toBeVisible();
-    await expect(phone.getByRole('button', { name: /^(Pause|Book a holiday)$/ })).toHaveCount(0);
+    await expect(phone.getByRole('button', { name: /^(Pause|I’m away)$/ })).toHaveCount(0);
     await expect(streakButton(phone)).toHaveAccessibleName('Streak: 3 weeks. Best: 3 weeks.');
 
     goToDay(server, '2027-02-01');
     await phone.reload();
-    await expect(streakButton(phone)).toHaveAccessibleName('Streak: 0 weeks. Best: 3 weeks.');
+    await expect(streakButton(phone)).toHaveAccessibleName('Streak: 0 weeks. Best: 3 weeks. A fresh start.');
+    await expect(status(phone)).toContainText('Your 3-week streak ended. It happens.');
   });
 
   await test.step('the history explains each week', async () => {
@@ -92,5 +110,101 @@ test('Home follows a routine from its first day to a lost streak', async ({ serv
       await phone.mouse.wheel(0, 4000);
       await expect(weekCard('4 – 10 Jan')).toContainText('3/3', { timeout: 300 });
     }).toPass({ intervals: [0] });
+  });
+});
+
+test('Home shows friends, even on a busy Monday', async ({ server, openPhone }) => {
+  const maya = await signUpWithRoutine(server);
+  const ben = await signUpWithRoutine(server, 'Ben Adler');
+  // A target above the days picked is at risk from Monday.
+  await maya.saveRoutine({ sessionsPerWeek: 4 });
+  const chatId = await pair(maya, ben);
+  await formGroup(maya, ben);
+  await trainOn(
+    server,
+    maya,
+    [0, 1, 2, 3].map((days) => addDays(FIRST_MONDAY, days)),
+  );
+  await trainOn(server, ben, ['2027-01-11']);
+  await askToSkip(ben, maya, '2027-01-13');
+  await server.runJobs();
+  const asked = new Set<string>();
+  const phone = await openPhone({
+    person: maya,
+    timezone: 'Europe/Berlin',
+    prepare: (page) => void page.on('request', (request) => asked.add(request.url())),
+  });
+  const story = button(phone, /^Ben Adler’s story/);
+  const standing = phone.getByTestId('group-standing');
+
+  await test.step('the first screen holds at both sizes, with every notice showing', async () => {
+    await expect(status(phone)).toHaveText(
+      /^Add a day this week\s*Four sessions by Sunday keep your streak.$/,
+    );
+    for (const text of ['Your phone is on', 'on your Home Screen', 'Decide Ben', 'last week’s wrap'])
+      await expect(phone.getByText(text)).toBeVisible();
+    await expect.poll(() => loadedWidth(story.locator('img'))).toBeGreaterThan(0);
+    const mine = [story, phone.getByTestId('my-week'), button(phone, 'Check in')];
+    for (const part of [...mine, phone.getByTestId('partner-week')])
+      await expect(part).toBeInViewport({ ratio: 1 });
+    await phone.setViewportSize({ width: 360, height: 640 });
+    for (const part of mine) await expect(part).toBeInViewport({ ratio: 1 });
+  });
+
+  await test.step('it asks for one list of skip requests, and for no table', async () => {
+    await expect(standing).toContainText('1 check-in takes 2nd');
+    expect([...asked].filter((url) => /skip-requests(\?|$)|leaderboard/.test(url))).toHaveLength(1);
+  });
+
+  await test.step('offline, a story takes a reaction, and a check-in is not called done', async () => {
+    await goOffline(phone);
+    await story.click();
+    await phone.getByRole('checkbox', { name: '🔥' }).click();
+    await expect(phone.getByRole('checkbox', { name: '🔥' })).toBeChecked();
+    await expect(phone.getByText('Your reaction is waiting to send.')).toBeVisible();
+    await tap(phone, 'Close');
+    await moveTo(phone, northOfGym(20));
+    await checkInByPhone(phone);
+    await leaveResult(phone);
+    await expect(status(phone)).toContainText('Today counts once your check-in is sent.');
+    await expect(standing).toContainText('Once sent: 2nd');
+  });
+
+  await test.step('once sent, today is done and the reaction is on the card in our chat', async () => {
+    await goOnline(phone);
+    await expect(status(phone)).toContainText('Today is done');
+    await expect
+      .poll(() => loadedWidth(button(phone, 'Today’s photo').locator('img').last()))
+      .toBeGreaterThan(0);
+    await expect
+      .poll(async () => (await messagesIn(ben, chatId)).filter(({ reactions }) => reactions.length > 0))
+      .toMatchObject([{ type: 'checkin', senderId: ben.id, reactions: [{ emoji: '🔥', userId: maya.id }] }]);
+    await dismissToasts(phone);
+    await story.click();
+    await expect(phone.getByRole('checkbox', { name: '🔥' })).toBeChecked();
+    await tap(phone, 'Close');
+    for (const part of [story, button(phone, 'Check in')]) await expect(part).toBeInViewport({ ratio: 1 });
+  });
+
+  await test.step('the table and the wrap are one tap away', async () => {
+    await expect(button(standing, /^Today’s photo by/)).toHaveText(['Maya', 'Ben']);
+    await tap(standing, /2nd · 1 more takes 1st$/);
+    await expect(phone.getByTestId('table')).toContainText('1 more takes 1st');
+    await tap(phone, 'Back', 'See last week’s wrap');
+    await expect(phone).toHaveURL(appPaths.wrap);
+    await tab(phone, 'Home').click();
+  });
+
+  await test.step('illness leads to a skip request, or to a pause', async () => {
+    const sheet = phone.getByRole('dialog', { name: 'Get well soon' });
+    await tap(phone, 'I’m ill');
+    await tap(sheet, 'Ask for a skip');
+    await expect(phone.getByRole('radio', { name: /^Wednesday 13/ })).toBeChecked();
+    await expect(phone.getByLabel('Reason (optional)')).toHaveValue('I’m ill.');
+    await phone.goBack();
+    await tap(phone, 'I’m ill');
+    await expect(sheet).toContainText('A pause covers this whole week.');
+    await tap(sheet, 'Pause routine');
+    await expect.poll(async () => (await maya.call('getHome')).week.outcome).toBe('paused');
   });
 });

@@ -34,7 +34,7 @@ test('no single tap costs a streak', async ({ server, openPhone }) => {
     await tap(phone, 'Resume routine');
     await expect(question).toContainText(/One session today holds your streak.\s+Wait until Monday/);
     await tap(phone, 'Not now', 'Resume routine', 'Resume anyway');
-    await expect(phone.getByText('Check in today to hold your streak.')).toBeVisible();
+    await expect(phone.getByTestId('week-status')).toContainText('One session today holds your streak.');
     await expect.poll(isPaused).toBe(false);
   });
 

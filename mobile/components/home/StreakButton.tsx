@@ -17,7 +17,7 @@ export function StreakButton({ streak: { current, best } }: { streak: Streak }):
   return (
     <SingleTap
       role="button"
-      aria-label={`Streak: ${counted(current, 'week')}. Best: ${counted(best, 'week')}.`}
+      aria-label={`Streak: ${counted(current, 'week')}. Best: ${counted(best, 'week')}.${isStartingOver ? ' A fresh start.' : ''}`}
       accessibilityHint="Opens your streak history"
       onPress={() => router.push('/streak')}
       className="min-h-11 flex-1 flex-row items-center gap-3 active:opacity-60"

@@ -26,10 +26,13 @@ export function StoryBubble({ story, height, isAlone, onOpen }: StoryBubbleProps
   const unseen = checkIns.find(({ id }) => !seenIds.includes(id));
   const shown = unseen ?? checkIns.at(-1);
   if (!shown) return null;
+  const label = `${displayName}’s story, ${unseen ? 'new' : 'seen'}`;
+  const words = shown.caption || `Checked in at ${shown.placeName}`;
+  const when = checkInDateAndTime(shown);
   return (
     <SingleTap
       role="button"
-      aria-label={`${displayName}’s story, ${unseen ? 'new' : 'seen'}`}
+      aria-label={isAlone ? `${label}. ${words}, ${when}` : label}
       onPress={() => onOpen(shown.id)}
       className="flex-row items-center gap-3 active:opacity-70"
     >
@@ -55,10 +58,10 @@ export function StoryBubble({ story, height, isAlone, onOpen }: StoryBubbleProps
             {displayName}
           </Text>
           <Text numberOfLines={2} maxFontSizeMultiplier={TIGHT_TEXT_SCALE} className="text-sm">
-            {shown.caption || `Checked in at ${shown.placeName}`}
+            {words}
           </Text>
           <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
-            {checkInDateAndTime(shown)}
+            {when}
           </Text>
         </View>
       )}

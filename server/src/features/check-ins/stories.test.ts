@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { groupIn } from '../../testing/group-scene';
-import { trainAt } from '../../testing/groups';
+import { formGroup, trainAt } from '../../testing/groups';
+import { messagesIn, react } from '../../testing/messages';
 import { pair } from '../../testing/partners';
 import { serverForTest } from '../../testing/vitest';
 
@@ -51,4 +52,39 @@ test('a story goes with its photo or the partnership, and pairing again does not
   await ben.checkIn();
   await ada.call('blockUser', { params: { userId: ben.id } });
   expect(await storiesOf(ada)).toEqual([]);
+});
+
+test("a story carries its card in the pair's chat, not the one in a shared group", async () => {
+  const { ada, ben, group } = await groupIn({ ada: 'UTC', ben: 'UTC' });
+  const chatId = await pair(ada, ben);
+  await ben.checkIn();
+  const [card] = await messagesIn(ada, chatId);
+  await react(ada, card);
+  await react(ben, (await messagesIn(ben, group.chatId))[0]);
+
+  expect((await ada.call('listStories')).stories).toMatchObject([
+    { checkIns: [{ card: { id: card.id, chatId, reactions: [{ emoji: '💪', userId: ada.id }] } }] },
+  ]);
+});
+
+test("a group lists each member's latest photo of my day, if I can see it in that group's chat", async () => {
+  const { clock, group, ada, ben, cy } = await groupIn({ ada: 'America/New_York', ben: 'UTC', cy: 'UTC' });
+  const photosIn = async ({ id }) =>
+    (await ada.call('listGroups')).groups
+      .find((each) => each.id === id)
+      .todaysCheckIns.map(({ localTime }) => localTime);
+  await trainAt(clock, cy, '2027-01-05T04:59Z');
+  expect(await photosIn(group)).toEqual(['04:59']);
+  await trainAt(clock, ben, '2027-01-05T05:00Z');
+  expect(await photosIn(group)).toEqual(['05:00']);
+
+  await trainAt(clock, cy, '2027-01-05T06:00Z');
+  clock.set('2027-01-05T07:00Z');
+  const { id } = await ben.checkIn();
+  expect(await photosIn(group)).toEqual(['07:00', '06:00']);
+  expect(await photosIn(await formGroup(ben, ada))).toEqual([]);
+
+  await ben.call('removeCheckInPhoto', { params: { id } });
+  await cy.call('blockUser', { params: { userId: ada.id } });
+  expect(await photosIn(group)).toEqual(['05:00']);
 });
