@@ -3,14 +3,28 @@ import { join } from 'node:path';
 import { DAY_MS, DEMO_EMAIL, addWeeks, weekIdOf } from '@fitness/core';
 import { expect, onTestFinished, test } from 'vitest';
 import { createStorage, northOfGym } from '../../server/src/testing';
+import { messagesIn } from '../../server/src/testing/messages';
+import { alerts } from '../../server/src/testing/partners';
 import { serverForTest } from '../../server/src/testing/vitest';
 import { findFreshDemo, makeDemo } from './folder';
-import { FRESH_FOR_DAYS } from './seed';
+import { FRESH_FOR_DAYS, playToday } from './seed';
 
 async function emptyFolder() {
   const storage = await createStorage('');
   onTestFinished(storage.remove);
   return storage.environment.DATA_DIR;
+}
+
+async function expectFriendsToday(me) {
+  const { stories } = await me.call('listStories');
+  expect(stories.length).toBeGreaterThanOrEqual(3);
+  expect(stories.some(({ checkIns }) => checkIns.at(-1).caption)).toBe(true);
+  const [{ todaysCheckIns, chatId }] = (await me.call('listGroups')).groups;
+  expect(todaysCheckIns.length).toBeGreaterThanOrEqual(4);
+  const questioned = (await messagesIn(me, chatId)).findLast(({ questionedBy }) => questionedBy.length > 0);
+  expect(todaysCheckIns).toContainEqual(questioned.checkIn);
+  expect(questioned.reactions).toHaveLength(3);
+  expect((await me.call('listPartners')).partners.map(({ nudge }) => nudge)).toContain('ready');
 }
 
 // Seeding takes seconds, so only the week's two edges run by default.
@@ -41,7 +55,7 @@ test.each(STARTS)('a demo made at %s in %s has a lived-in group', async (instant
   expect(home.timezone).toBe(zone);
   expect(home.streak.current).toBeGreaterThanOrEqual(11);
   const { partners } = await me.call('listPartners');
-  expect(partners).toHaveLength(3);
+  expect(partners).toHaveLength(5);
   expect(partners.filter(({ covered }) => covered)).toMatchObject([{ displayName: 'Priya (demo)' }]);
   expect((await me.call('listHolidays')).holidays).toHaveLength(1);
   expect((await me.call('listOffers')).offers.map(({ brand }) => brand)).toEqual([
@@ -68,9 +82,19 @@ test.each(STARTS)('a demo made at %s in %s has a lived-in group', async (instant
   expect(nowMs - Date.parse(capturedAt)).toBeLessThan(2 * DAY_MS);
   expect((await me.call('getPhoto', { params: { photoKey }, query: {} })).length).toBeGreaterThan(5000);
 
+  await expectFriendsToday(me);
+  expect(await alerts(me, 'nudge')).toMatchObject([{ read: false }]);
+  const before = await messagesIn(me, chatId);
+  await playToday(server, zone);
+  expect(await messagesIn(me, chatId)).toEqual(before);
   expect(await me.checkIn(northOfGym(50_000))).toMatchObject({ counted: true });
 
-  server.clock.advance(FRESH_FOR_DAYS * DAY_MS);
+  server.clock.advance(DAY_MS);
+  await playToday(server, zone);
+  await expectFriendsToday(me);
+  expect(await alerts(me, 'nudge')).toHaveLength(2);
+
+  server.clock.set(nowMs + FRESH_FOR_DAYS * DAY_MS);
   const { skipRequests } = await me.call('listSkipRequests', { query: {} });
   expect(skipRequests).toContainEqual(expect.objectContaining({ userId: me.id, status: 'approved' }));
   expect(skipRequests[0]).toMatchObject({ partnerId: me.id, status: 'pending' });

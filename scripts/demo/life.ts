@@ -16,7 +16,7 @@ import { bookHoliday } from '../../server/src/testing/holidays';
 import { askToSkip } from '../../server/src/testing/partners';
 import { type Chance, inTurn } from './chance';
 import { type Chat, type DemoGroup, type Member, othersIn, partnersOf } from './group';
-import { CHEERS, GROUP_TALK, type Exchange, PARTNER_TALK, SKIP_NOTES, SKIP_REASONS } from './lines';
+import { CAPTIONS, CHEERS, GROUP_TALK, type Exchange, PARTNER_TALK, SKIP_NOTES, SKIP_REASONS } from './lines';
 import type { Happening } from './timeline';
 
 const GROUP_TALKS_EVERY_MS = 1.5 * DAY_MS;
@@ -28,6 +28,7 @@ const UPLOAD_AHEAD_MS = 20 * HOUR_MS;
 const HOLIDAY_DAYS = 6;
 const HOLIDAY_EVERY_DAYS = 182;
 const MOST_CHEERS = 2;
+const CAPTION_CHANCE = 0.4;
 const ANSWERS = ['approved', 'approved', 'declined', 'approved', 'unanswered'] as const;
 
 export interface Life {
@@ -36,15 +37,16 @@ export interface Life {
   fromMs: number;
   untilMs: number;
   photoOf(member: Member): Buffer;
-  /** Has not trained yet on the last day. */
-  leavesTodayOpen?: Member;
+  /** Have not trained yet on the last day. */
+  leaveTodayOpen?: Member[];
 }
 
 const soonAfter = ({ chance }: Life, atMs: number): number => atMs + chance.between(3, 40) * MINUTE_MS;
 
 async function checkIn({ group, chance }: Life, member: Member, photoKey: string): Promise<void> {
   const { person } = member;
-  await person.checkIn({ photoKey });
+  const caption = chance.happens(CAPTION_CHANCE) ? chance.pick(CAPTIONS[member.scene]) : null;
+  await person.checkIn({ photoKey, caption });
   const { messages } = await person.call('listMessages', { params: group, query: { limit: 1 } });
   for (let cheers = chance.between(0, MOST_CHEERS); cheers > 0; cheers -= 1) {
     const body = { messageId: inTurn(messages, 0).id, emoji: chance.pick(CHEERS) };
@@ -94,7 +96,10 @@ function trainingOf(life: Life, member: Member): Happening[] {
   const { chance, fromMs, untilMs } = life;
   const { timezone, trainingDays } = member;
   const firstDate = addDays(wallClockIn(timezone, fromMs).date, 1);
-  const lastDate = addDays(wallClockIn(timezone, untilMs).date, member === life.leavesTodayOpen ? -1 : 0);
+  const lastDate = addDays(
+    wallClockIn(timezone, untilMs).date,
+    life.leaveTodayOpen?.includes(member) ? -1 : 0,
+  );
   const dates = datesBetween(firstDate, lastDate);
   const departures = dates.filter(
     (date) => daysBetween(date, lastDate) % HOLIDAY_EVERY_DAYS === member.awayDaysAgo,

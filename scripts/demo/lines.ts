@@ -1,3 +1,5 @@
+import type { Scene } from './cast';
+
 /** A message, and someone else's reply to it. */
 export type Exchange = readonly [opener: string, reply: string];
 
@@ -21,6 +23,18 @@ export const PARTNER_TALK: Exchange[] = [
   ['Nudge me if I go quiet, busy week ahead.', 'With pleasure.'],
   ['That streak is looking good.', 'Too long to lose now!'],
   ['Thinking of adding a day. Bad idea?', 'Try it for two weeks and see.'],
+];
+
+export const CAPTIONS: Record<Scene, string[]> = {
+  weights: ['Leg day. Send help.', 'Five kilos more than last month.', 'Had the rack all to myself.'],
+  trail: ['Worth the alarm.', 'The hill won, but only just.', 'Slow miles, good views.'],
+  pool: ['Forty lengths, and I lost count twice.', 'Cold for the first minute only.', 'A lane of my own.'],
+  wall: ['Finally topped the yellow one!', 'Fell off a lot. Loved it.', 'My forearms have resigned.'],
+};
+
+export const RELUCTANCE = [
+  'The sofa is winning today. Nudge me?',
+  'Shoes are on. That is as far as I have got.',
 ];
 
 export const CHEERS = ['💪', '🔥', '👏'];

@@ -1,7 +1,16 @@
-import { DAYS_IN_WEEK, DAY_MS, DEMO_EMAIL, MINUTE_MS, addDays, datesBetween, weekdayOf } from '@fitness/core';
+import {
+  DAYS_IN_WEEK,
+  DAY_MS,
+  DEMO_EMAIL,
+  HOUR_MS,
+  MINUTE_MS,
+  addDays,
+  datesBetween,
+  weekdayOf,
+} from '@fitness/core';
 import { addOffer } from '../../server/src/features/offers/offers';
-import { wallClockIn } from '../../server/src/platform/zones';
-import type { MovableClock, TestServer } from '../../server/src/testing';
+import { instantIn, wallClockIn } from '../../server/src/platform/zones';
+import { type Host, type MovableClock, Person, type TestServer } from '../../server/src/testing';
 import { askToSkip } from '../../server/src/testing/partners';
 import { CAST, zonesAround } from './cast';
 import { Chance, inTurn } from './chance';
@@ -9,6 +18,7 @@ import { type GroupPlan, type Member, startGroup } from './group';
 import { happeningsOf } from './life';
 import { drawAlbum } from './photos';
 import { type Happening, play } from './timeline';
+import { PLAYING_TODAY, todaysSteps } from './today';
 
 /** A demo is used for this long, and the request that waits for the visitor outlasts it. */
 export const FRESH_FOR_DAYS = 3;
@@ -16,6 +26,7 @@ export const FRESH_FOR_DAYS = 3;
 const SEED = 7;
 const HISTORY_WEEKS = 13;
 const ASKED_AGO_MS = 25 * MINUTE_MS;
+const TODAY_BEGAN_AGO_MS = 4 * HOUR_MS;
 const OFFERS_LAST_MS = 60 * DAY_MS;
 /** One of the visitor's partners, who left yesterday and so shows as covered. */
 const ON_HOLIDAY = 'Priya';
@@ -37,7 +48,7 @@ function groupPlan(homeZone: string): GroupPlan {
       timezone: inTurn(zones, habits.zone),
     })),
     // prettier-ignore
-    partners: [[0, 1], [0, 3], [0, 5], [2, 7], [4, 6], [1, 2]],
+    partners: [[0, 1], [0, 3], [0, 4], [0, 5], [0, 7], [2, 7], [4, 6], [1, 2]],
   };
 }
 
@@ -53,6 +64,22 @@ function waitingRequest(asker: Member, visitor: Member, untilMs: number): Happen
     atMs: untilMs - ASKED_AGO_MS,
     act: async () => void (await askToSkip(asker.person, visitor.person, date, reason)),
   };
+}
+
+/** Spreads the steps over the last hours, or over what there has been of the day. */
+function earlierToday(steps: Happening['act'][], zone: string, untilMs: number): Happening[] {
+  const midnightMs = instantIn(zone, wallClockIn(zone, untilMs).date, '00:00');
+  const fromMs = Math.max(midnightMs, untilMs - TODAY_BEGAN_AGO_MS);
+  const stepMs = Math.floor((untilMs - fromMs) / steps.length);
+  return steps.map((act, index) => ({ atMs: fromMs + index * stepMs, act }));
+}
+
+/** Gives a crew that was made on an earlier day its photos, stories and nudge for today. */
+export async function playToday(server: Host, homeZone: string): Promise<void> {
+  const members: Member[] = [];
+  for (const role of groupPlan(homeZone).roles)
+    members.push({ ...role, person: await Person.signIn(server, { email: role.email }) });
+  for (const step of todaysSteps(members, new Chance(server.clock.nowMs()))) await step();
 }
 
 /** Lives the group's last months on an empty server, up to the time on its clock. */
@@ -71,9 +98,10 @@ export async function seedDemo(server: TestServer<MovableClock>, homeZone: strin
     fromMs,
     untilMs,
     photoOf: (member) => chance.pick(inTurn(albums, group.members.indexOf(member))),
-    leavesTodayOpen: visitor,
+    leaveTodayOpen: [visitor, ...group.members.filter(({ firstName }) => PLAYING_TODAY.includes(firstName))],
   });
-  await play(server, [...happenings, waitingRequest(partner, visitor, untilMs)], untilMs);
+  const today = earlierToday(todaysSteps(group.members, chance), homeZone, untilMs);
+  await play(server, [...happenings, ...today, waitingRequest(partner, visitor, untilMs)], untilMs);
 
   for (const offer of OFFERS)
     await addOffer(server.services.db, { ...offer, expiresAtMs: untilMs + OFFERS_LAST_MS });

@@ -1,0 +1,57 @@
+import type { GroupSummary } from '@fitness/core';
+import { cardOf, question, say } from '../../server/src/testing/messages';
+import { nudge } from '../../server/src/testing/partners';
+import type { Chance } from './chance';
+import type { Member } from './group';
+import { CAPTIONS, CHEERS, RELUCTANCE } from './lines';
+import { drawPhoto } from './photos';
+
+const TRAINING = ['Tom', 'Diego', 'Zara', 'Maya'];
+/** A partner who has not trained yet, so that the visitor has someone to nudge. */
+const RELUCTANT = 'Hana';
+const QUESTIONED = 'Zara';
+
+/** Their history stops at yesterday, since today is played here. */
+export const PLAYING_TODAY = [...TRAINING, RELUCTANT];
+
+/** What the crew does on every day of the visitor's, in order. A step that is already done does nothing. */
+export function todaysSteps(members: Member[], chance: Chance): (() => Promise<void>)[] {
+  const named = (name: string): Member => {
+    const member = members.find(({ firstName }) => firstName === name);
+    if (!member) throw new Error(`${name} is not in the demo's crew`);
+    return member;
+  };
+  // Maya shares the visitor's zone, so she sees the same day.
+  const maya = named('Maya').person;
+  const firstTake = chance.between(0, 11);
+
+  async function train(member: Member, take: number, { chatId }: GroupSummary): Promise<void> {
+    const { person, scene, firstName } = member;
+    const photoKey = await person.uploadPhoto(await drawPhoto(member, chance, take));
+    const checkIn = await person.checkIn({ photoKey, caption: chance.pick(CAPTIONS[scene]) });
+    const { id: messageId } = await cardOf(person, chatId, checkIn);
+    for (const fan of ['Jonas', 'Priya', 'Hana'])
+      await named(fan).person.call('addReaction', { body: { messageId, emoji: chance.pick(CHEERS) } });
+    if (firstName !== QUESTIONED || !checkIn.counted) return;
+    await question(named('Jonas').person, chatId, checkIn);
+    await say(named('Jonas').person, chatId, 'Not a speck of chalk on those hands 🤔', messageId);
+  }
+
+  const checkIns = TRAINING.map(named).map((member, index) => async () => {
+    const [group] = (await maya.call('listGroups')).groups;
+    if (group && !group.todaysCheckIns.some(({ userId }) => userId === member.person.id))
+      await train(member, firstTake + index, group);
+  });
+
+  async function callOnVisitor(): Promise<void> {
+    const visitor = named('Alex').person;
+    const seenBy = async ({ person }: Member) =>
+      (await person.call('listPartners')).partners.find(({ userId }) => userId === visitor.id);
+    if ((await seenBy(named('Maya')))?.nudge !== 'ready') return;
+    await nudge(maya, visitor);
+    const chat = await seenBy(named(RELUCTANT));
+    if (chat) await say(named(RELUCTANT).person, chat.chatId, chance.pick(RELUCTANCE));
+  }
+
+  return [...checkIns, callOnVisitor];
+}
