@@ -1,22 +1,44 @@
 import { join } from 'node:path';
-import { pathToFileURL } from 'node:url';
-import { DEMO_EMAIL } from '@fitness/core';
-import { findZoneName } from '../server/src/platform/zones';
+import { DEMO_EMAIL, MINUTE_MS } from '@fitness/core';
+import { serve } from '../server/src/cli/serve';
+import { systemClock } from '../server/src/platform/clock';
+import { reasonOf } from '../server/src/platform/log';
+import { readSettings } from '../server/src/platform/settings';
+import { findZoneName, wallClockIn } from '../server/src/platform/zones';
 import { findFreshDemo, makeDemo } from './demo/folder';
-import { BUILT_SERVER } from './lib/paths';
-import { say } from './lib/run';
+import { playToday } from './demo/seed';
+import { WEB_DIR } from './lib/paths';
+import { runScript, say } from './lib/run';
 
 // The demo lets anyone sign in as anyone, so it never opens the real data that a shell's settings name.
 const root = process.env.DATA_DIR ? join(process.env.DATA_DIR, 'demo') : 'data-demo';
 delete process.env.TEST_DATABASE_URL;
 
-let folder = await findFreshDemo(root, Date.now());
-if (!folder) {
-  say('Making a demo crew with three months of history. This takes a few seconds.');
-  const homeZone = findZoneName(Intl.DateTimeFormat().resolvedOptions().timeZone ?? '') ?? 'UTC';
-  folder = await makeDemo(root, Date.now(), homeZone);
-}
-say(`The demo's data is in ${folder}. Sign in as ${DEMO_EMAIL} to meet the crew.`);
+const homeZone = findZoneName(Intl.DateTimeFormat().resolvedOptions().timeZone ?? '') ?? 'UTC';
+const today = (): string => wallClockIn(homeZone, Date.now()).date;
+let playedOn: string | undefined;
 
-Object.assign(process.env, { DATA_DIR: folder, DATABASE_URL: '', DEMO_SIGN_IN: '1' });
-await import(pathToFileURL(BUILT_SERVER).href);
+async function playIfNewDay(url: string): Promise<void> {
+  if (playedOn === today()) return;
+  playedOn = today();
+  // The visitor may have removed or deleted one of the crew, which is no reason to stop serving.
+  await playToday({ url, clock: systemClock }, homeZone).catch((error: unknown) =>
+    say(`The demo's crew could not finish its day: ${reasonOf(error)}`),
+  );
+}
+
+await runScript(async () => {
+  let folder = await findFreshDemo(root, Date.now());
+  if (!folder) {
+    say('Making a demo crew with three months of history. This takes a few seconds.');
+    playedOn = today();
+    folder = await makeDemo(root, Date.now(), homeZone);
+  }
+  say(`The demo's data is in ${folder}. Sign in as ${DEMO_EMAIL} to meet the crew.`);
+
+  const url = await serve(
+    readSettings({ WEB_DIR, ...process.env, DATA_DIR: folder, DATABASE_URL: '', DEMO_SIGN_IN: '1' }),
+  );
+  await playIfNewDay(url);
+  setInterval(() => void playIfNewDay(url), MINUTE_MS).unref();
+});

@@ -32,7 +32,10 @@ program
   .command('serve')
   .description('serve the API and the web app (the default)')
   // Loaded late, so that the other commands start without the whole server.
-  .action(async () => (await import('./cli/serve')).serve(settings()));
+  .action(async () => {
+    const { serve } = await import('./cli/serve');
+    await serve(settings());
+  });
 
 // Commander's own default command would swallow a mistyped one, and suggest nothing.
 const typed = process.argv.slice(2);

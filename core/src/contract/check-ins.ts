@@ -77,7 +77,17 @@ export const marksSchema = z.object({
 });
 export type Marks = z.infer<typeof marksSchema>;
 
-const storySchema = personSchema.extend({ checkIns: z.array(checkInSchema) });
+/** The check-in's card in my chat with its author, which takes my reactions to the story. */
+const storyCardSchema = z.object({
+  id: z.string(),
+  chatId: z.string(),
+  reactions: z.array(z.object({ emoji: z.string(), userId: z.string() })),
+});
+export type StoryCard = z.infer<typeof storyCardSchema>;
+
+const storySchema = personSchema.extend({
+  checkIns: z.array(checkInSchema.extend({ card: storyCardSchema })),
+});
 export type Story = z.infer<typeof storySchema>;
 
 export const checkInRoutes = {

@@ -1,5 +1,6 @@
 import type { Me, Message } from '@fitness/core';
 import { type QueuedWrite, isUnsent } from '@/stores/outbox';
+import { withReaction } from './reactions';
 
 /** A message as it is shown. One known only from the outbox has no time or position yet. */
 export interface ShownMessage extends Omit<
@@ -38,12 +39,8 @@ export function shownMessagesOf(
         unsent: isUnsent(write),
       });
     } else if (write.kind === 'addReaction' || write.kind === 'removeReaction') {
-      const { messageId, emoji } = write.request.body;
-      const message = shown.get(messageId);
-      if (!message) continue;
-      const reactions = message.reactions.filter((each) => each.userId !== me.id || each.emoji !== emoji);
-      if (write.kind === 'addReaction') reactions.push({ emoji, userId: me.id });
-      shown.set(messageId, { ...message, reactions });
+      const message = shown.get(write.request.body.messageId);
+      if (message) shown.set(message.id, withReaction(message, write));
     }
   }
   return [...shown.values()];

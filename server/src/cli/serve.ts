@@ -6,7 +6,8 @@ import { startServer } from '../server';
 
 const STOP_TIMEOUT_MS = 20_000;
 
-export async function serve(settings: Settings): Promise<void> {
+/** Returns the address that it listens at. */
+export async function serve(settings: Settings): Promise<string> {
   const log = createLog(settings);
   await checkStore(photoStoreOf(settings), settings.S3_URL ? 'at S3_URL' : `in ${settings.DATA_DIR}`, log);
   const server = await startServer(settings);
@@ -27,4 +28,5 @@ export async function serve(settings: Settings): Promise<void> {
     lines.push('SMTP_URL is not set, so issue each sign-in code with: accounts code <address>');
   else if (!settings.SMTP_URL) lines.push('SMTP_URL is not set, so sign-in codes are printed here.');
   process.stdout.write(`${lines.join('\n')}\n`);
+  return server.url;
 }

@@ -88,7 +88,7 @@ function distinctReactions(rows: Message['reactions']): Message['reactions'] {
   return [...new Map(reactions.map((each) => [each.userId + each.emoji, each])).values()];
 }
 
-async function readReactions(
+export async function readReactions(
   db: Db,
   messageIds: string[],
 ): Promise<{ id: string; list: Message['reactions'] }[]> {

@@ -1,38 +1,40 @@
-import { DAY_MS, type Story, addDays, utcDateOf } from '@fitness/core';
+import { DAY_MS, type Story } from '@fitness/core';
 import type { ReadContext } from '../../platform/transaction';
-import { isVisibleTo } from '../../domain/chats/visibility';
-import { SHARED_CHECK_IN_COLUMNS, checkInOf } from '../../domain/check-ins/views';
+import { readPhotoCards } from '../../domain/chats/recent-photos';
+import { readReactions } from '../../domain/chats/views';
 
 const STORY_LASTS_MS = DAY_MS;
 
 /** The partner who checked in last comes first, and each one's check-ins are oldest first. */
-export async function readStories({ db, nowMs }: ReadContext, userId: string): Promise<Story[]> {
-  const sinceMs = nowMs - STORY_LASTS_MS;
-  const rows = await db
+export async function readStories({ db, nowMs }: ReadContext, viewerId: string): Promise<Story[]> {
+  const partners = await db
     .selectFrom('partners')
     .innerJoin('users', 'users.id', 'partnerId')
-    .innerJoin('checkIns', 'checkIns.userId', 'partnerId')
-    .select([
-      'displayName',
-      'avatarUrl',
-      ...SHARED_CHECK_IN_COLUMNS.map((column) => `checkIns.${column}` as const),
-    ])
-    .where('partners.userId', '=', userId)
-    // Lets the index on dates do the work. No zone is more than a day behind UTC.
-    .where('date', '>=', addDays(utcDateOf(sinceMs), -1))
-    .where('capturedAtMs', '>', sinceMs)
-    .where('photoKey', 'is not', null)
-    .where(isVisibleTo(userId))
-    .orderBy('capturedAtMs', 'desc')
-    .orderBy('checkIns.id')
+    .select(['partnerId as userId', 'displayName', 'avatarUrl', 'chatId'])
+    .where('partners.userId', '=', viewerId)
     .execute();
+  const partnerIds = partners.map(({ userId }) => userId);
+  const cards = (await readPhotoCards(db, viewerId, partnerIds, nowMs - STORY_LASTS_MS)).flatMap((card) => {
+    const author = partners.find(({ chatId }) => chatId === card.chatId);
+    return author ? [{ ...card, author }] : [];
+  });
+  if (cards.length === 0) return [];
+  const reactions = await readReactions(
+    db,
+    cards.map(({ messageId }) => messageId),
+  );
 
   const stories = new Map<string, Story>();
-  for (const row of rows) {
-    const { userId: authorId, displayName, avatarUrl } = row;
-    const story = stories.get(authorId) ?? { userId: authorId, displayName, avatarUrl, checkIns: [] };
-    story.checkIns.unshift(checkInOf(row));
-    stories.set(authorId, story);
+  for (const { author, checkIn, messageId } of cards) {
+    const { chatId, ...person } = author;
+    const story = stories.get(chatId) ?? { ...person, checkIns: [] };
+    const card = {
+      id: messageId,
+      chatId,
+      reactions: reactions.find(({ id }) => id === messageId)?.list ?? [],
+    };
+    story.checkIns.unshift({ ...checkIn, card });
+    stories.set(chatId, story);
   }
   return [...stories.values()];
 }
