@@ -7,8 +7,8 @@ import { readSettings } from '../server/src/platform/settings';
 import { findZoneName, wallClockIn } from '../server/src/platform/zones';
 import { findFreshDemo, makeDemo } from './demo/folder';
 import { playToday } from './demo/seed';
-import { WEB_DIR } from './lib/paths';
-import { runScript, say } from './lib/run';
+import { BUILT_WEB_DIR } from './lib/paths';
+import { say } from './lib/run';
 
 // The demo lets anyone sign in as anyone, so it never opens the real data that a shell's settings name.
 const root = process.env.DATA_DIR ? join(process.env.DATA_DIR, 'demo') : 'data-demo';
@@ -27,7 +27,7 @@ async function playIfNewDay(url: string): Promise<void> {
   );
 }
 
-await runScript(async () => {
+try {
   let folder = await findFreshDemo(root, Date.now());
   if (!folder) {
     say('Making a demo crew with three months of history. This takes a few seconds.');
@@ -37,8 +37,19 @@ await runScript(async () => {
   say(`The demo's data is in ${folder}. Sign in as ${DEMO_EMAIL} to meet the crew.`);
 
   const url = await serve(
-    readSettings({ WEB_DIR, ...process.env, DATA_DIR: folder, DATABASE_URL: '', DEMO_SIGN_IN: '1' }),
+    readSettings({
+      WEB_DIR: BUILT_WEB_DIR,
+      ...process.env,
+      DATA_DIR: folder,
+      DATABASE_URL: '',
+      S3_URL: '',
+      SMTP_URL: '',
+      DEMO_SIGN_IN: '1',
+    }),
   );
   await playIfNewDay(url);
   setInterval(() => void playIfNewDay(url), MINUTE_MS).unref();
-});
+} catch (error) {
+  process.stderr.write(`${reasonOf(error)}\n`);
+  process.exitCode = 1;
+}

@@ -1,15 +1,13 @@
-import { Image } from 'expo-image';
-import ImageIcon from 'lucide-react-native/icons/image';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { SingleTap } from '@/components/ui/single-tap';
 import { Text } from '@/components/ui/text';
 import type { ShownCheckIn } from '@/lib/hooks/check-ins/useCheckInsOn';
-import { type PhotoSize, usePhotoSource } from '@/lib/hooks/check-ins/usePhotoSource';
+import type { PhotoSize } from '@/lib/hooks/check-ins/usePhotoSource';
 import { cn } from '@/lib/utils';
-import { isOnline, useConnection } from '@/stores/connection';
+import { PhotoFill } from './PhotoFill';
 import { PhotoViewer } from './PhotoViewer';
 
 const FRAME_CLASS = 'items-center justify-center gap-1 overflow-hidden rounded-md bg-muted';
@@ -22,12 +20,9 @@ interface CheckInPhotoProps {
   onLongPress?: () => void;
 }
 
-/** Opens full screen when tapped. The icon stays underneath, so it shows until the photo has loaded. */
+/** Opens full screen when tapped. */
 export function CheckInPhoto({ checkIn, size, className, onLongPress }: CheckInPhotoProps): ReactElement {
-  const source = usePhotoSource(checkIn, size);
   const [enlarged, setEnlarged] = useState(false);
-  const [failed, setFailed] = useState(false);
-  const online = useConnection(isOnline);
 
   if (!checkIn.photoKey && !checkIn.outbox) {
     return (
@@ -48,16 +43,7 @@ export function CheckInPhoto({ checkIn, size, className, onLongPress }: CheckInP
         onLongPress={onLongPress}
         className={cn(FRAME_CLASS, 'active:opacity-80', className)}
       >
-        <Icon as={ImageIcon} tone="muted" size={24} />
-        {/* The key makes a photo that failed load again once the connection is back. */}
-        <Image
-          key={String(failed && online)}
-          onError={() => setFailed(true)}
-          source={source}
-          accessibilityLabel=""
-          recyclingKey={checkIn.id}
-          style={StyleSheet.absoluteFill}
-        />
+        <PhotoFill checkIn={checkIn} size={size} />
       </SingleTap>
       {enlarged && <PhotoViewer checkIn={checkIn} onClose={() => setEnlarged(false)} />}
     </>
