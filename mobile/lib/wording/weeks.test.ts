@@ -27,7 +27,7 @@ it.each([
   [{ today: 4 }, 'Warm-up week: 3 sessions will start your streak.'],
   [{ today: 11 }, 'Training day: 3 sessions to go.'],
   [{ today: 11, done: [11] }, '2 more sessions to go, next on Wednesday.'],
-  [{ today: 14, done: [11, 13] }, 'On track: 1 more session to go, next on Friday.'],
+  [{ today: 14, done: [11, 13] }, '1 more session to go, next on Friday.'],
   [{ today: 15, done: [11, 13], excused: [15] }, 'This week counts.'],
   [{ today: 11, holiday: [11, 11] }, 'Enjoy your holiday: 2 sessions to go, next on Wednesday.'],
   [{ today: 11, holiday: [11, 17] }, 'Your holiday covers this week'],

@@ -61,7 +61,7 @@ function whenOnTrack(standing: Standing): string {
   if (standing.streak.current === 0 && standing.streak.best > 0)
     return `${missing} this week will begin a new streak.`;
   if (todayState === 'upcoming') return `Training day: ${missing} to go.`;
-  return `On track: ${missing} to go${nextUp}.`;
+  return `${missing} to go${nextUp}.`;
 }
 
 /** One sentence on what a week that is not at risk still needs. */
