@@ -21,6 +21,7 @@ export const UNKNOWN_PATH = '/nowhere';
 export const tabStops = (): Stop[] => [
   { name: 'Home', steps: ['/'], shows: 'Your phone is on' },
   { name: 'story', steps: [/^Bartholomew.*story/], shows: 'Open chat' },
+  { name: 'illness', steps: ['Close', 'I’m ill'], shows: 'Get well soon' },
   { name: 'settings drawer', steps: ['Close', 'Settings'], shows: 'Delete account' },
   { name: 'sign-out dialog', steps: ['Sign out'], shows: 'Sign out?' },
   { name: 'camera', steps: ['Cancel', 'Close', 'Check in'], shows: 'GPS ready' },

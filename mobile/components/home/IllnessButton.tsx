@@ -1,4 +1,3 @@
-import { illnessAdviceOf } from '@fitness/core';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
@@ -8,13 +7,14 @@ import { useHasPartner } from '@/lib/hooks/partners/queries';
 import { openSkipForm } from '@/lib/navigation/skip-form';
 import { pauseRoutine } from '@/lib/routine/pause';
 import type { Training } from '@/lib/training';
+import { illnessAdviceOf } from '@/lib/training/illness';
 import { illnessNote } from '@/lib/wording/home';
 import { arrivalNote } from '@/lib/wording/outbox';
 import { isOnline, useConnection } from '@/stores/connection';
 
 function Remedies({ training, onChosen }: { training: Training; onChosen: () => void }): ReactElement {
   const online = useConnection(isOnline);
-  const advice = illnessAdviceOf(training.ledger, training.moment, useHasPartner() ?? false);
+  const advice = illnessAdviceOf(training, useHasPartner() ?? false);
   const { remedy, skipDate } = advice;
   const skip = skipDate && (
     <Button

@@ -1,5 +1,5 @@
 import {
-  type IllnessAdvice,
+  type DateString,
   type Partner,
   type Standing,
   counted,
@@ -47,6 +47,17 @@ export function partnerStatus(partner: Partner): string {
       return partnerWeek(partner);
   }
 }
+
+/**
+ * What holds this week for someone who cannot train again in it.
+ * - `safe`, `lost`: nothing is needed, or nothing would help.
+ * - `skip`: one excused day completes the week, which a pause would only hold.
+ * - `pause`: one day is not enough, or nobody can excuse it. A `skipDate` still helps with a short illness.
+ */
+export type IllnessAdvice =
+  | { remedy: 'safe' | 'lost'; skipDate?: never }
+  | { remedy: 'skip'; skipDate: DateString }
+  | { remedy: 'pause'; skipDate: DateString | undefined };
 
 export function illnessNote({ remedy, skipDate }: IllnessAdvice, { week, today }: Standing): string {
   switch (remedy) {

@@ -1,4 +1,5 @@
 import { NO_FACTS, describeOwnRisk, mondayOf, standingOf } from '@fitness/core';
+import { illnessAdviceOf } from '@/lib/training/illness';
 import { weekStatus } from './home';
 import { endInStreak, scoreNote, weekNeeds, weekReason, weekScore } from './weeks';
 
@@ -20,7 +21,8 @@ function standing({ today, started = 4, done = [], excused = [], holiday = null,
     holidays: holiday ? [{ start: january(holiday[0]), end: january(holiday[1]) }] : [],
   };
   const moment = { today: january(today), nowMs: 0, openFrom: mondayOf(january(today)) };
-  return standingOf({ settled: null, facts }, moment);
+  const ledger = { settled: null, facts };
+  return { ledger, moment, ...standingOf(ledger, moment) };
 }
 
 it.each([
@@ -117,4 +119,17 @@ it.each([
 ])('gives Home one thing to say for %j', (situation, session, lostStreak, title, body) => {
   const status = weekStatus(standing(situation), session, lostStreak);
   expect([status.title, status.body]).toEqual([title, body]);
+});
+
+it.each([
+  [{ today: 14, done: [11, 13] }, true, { remedy: 'skip', skipDate: january(15) }],
+  [{ today: 16, done: [11, 13] }, true, { remedy: 'skip', skipDate: january(16) }],
+  [{ today: 14, done: [11, 13] }, false, { remedy: 'pause' }],
+  [{ today: 12, done: [11] }, true, { remedy: 'pause', skipDate: january(13) }],
+  [{ today: 14, excused: [11, 13] }, true, { remedy: 'pause' }],
+  [{ today: 15, done: [11, 13, 15] }, true, { remedy: 'safe' }],
+  [{ today: 14, pause: [11, 14] }, true, { remedy: 'safe' }],
+  [{ today: 17, done: [11] }, true, { remedy: 'lost' }],
+])('offers someone who is ill only what helps at %j, with a partner: %s', (situation, hasPartner, advice) => {
+  expect(illnessAdviceOf(standing(situation), hasPartner)).toEqual(advice);
 });
