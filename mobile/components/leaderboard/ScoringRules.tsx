@@ -33,7 +33,8 @@ const RULES = [
   {
     icon: Flag,
     title: `Final on Monday at ${WEEK_CLOSES_AT}`,
-    subtitle: 'Once it is that late for every member. Until then, a check-in made offline can still land.',
+    subtitle:
+      'Once it is that late for every member. Until then, a check-in made offline can still land. Whoever leaves after Sunday keeps their row.',
   },
   {
     icon: Flame,

@@ -52,7 +52,7 @@ export function WeekTable({ groupId, table, today, failed }: WeekTableProps): Re
               <WeekStatus table={table} failed={failed} />
               {today < monday && (
                 <Notice
-                  title={`Your scoring starts on ${formatDate(monday, 'EEEE d MMMM')}`}
+                  title={`Your scoring starts on ${formatDate(monday)}`}
                   message="The group’s week has begun. Yours begins at midnight, your time."
                 />
               )}

@@ -38,7 +38,7 @@ function TabTitle({
       </Text>
       {unread > 0 && !focused && (
         // Out of the flow, so that the title does not move when it appears.
-        <View testID="tab-badge" className="absolute left-full ml-1.5 w-10 items-start">
+        <View className="absolute left-full ml-1.5 w-10 items-start">
           <View className="min-w-5 items-center rounded-full bg-primary px-1.5 py-0.5">
             <Text variant="caption" tone="onPrimary" maxFontSizeMultiplier={1} className="font-semibold">
               {badgeCount(unread)}

@@ -38,7 +38,7 @@ export const ANSWERS: Topic[] = [
   {
     title: 'What if I am away?',
     paragraphs: [
-      `Book a holiday of up to ${MAX_HOLIDAY_DAYS} days, starting today or later. It needs no approval, and each of its days takes one session off that week’s target.`,
+      `Book a holiday of up to ${MAX_HOLIDAY_DAYS} days, starting today or later. It needs no approval, and each of its days takes one session off that week’s target. Partners are told when it begins and ends.`,
     ],
   },
   {
