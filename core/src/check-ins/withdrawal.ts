@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import { skipsLeft } from '../skips/rules';
+import { MINUTE_MS } from '../time/durations';
+import { firstOpenMonday, wallClockWithOffset } from '../time/wall-clock';
 import { type Facts, type Moment, sessionSchema } from '../training/facts';
 import { countingVerdict, withSession } from './verdict';
 
@@ -24,4 +26,13 @@ export function withoutSession(
   if (successor) return withSession(emptied, successor);
   const skipReturns = displacedSkip && skipsLeft(facts, date) > 0;
   return skipReturns ? { ...emptied, excusedDates: [...facts.excusedDates, date] } : emptied;
+}
+
+/** Whether to offer to withdraw or question it. Others know only the clock that it was taken by, not its author's zone. */
+export function isInOpenWeek(
+  { date, localTime, capturedAt }: { date: string; localTime: string; capturedAt: string },
+  nowMs: number,
+): boolean {
+  const offsetMinutes = Math.ceil((Date.parse(`${date}T${localTime}Z`) - Date.parse(capturedAt)) / MINUTE_MS);
+  return date >= firstOpenMonday(wallClockWithOffset(nowMs, offsetMinutes));
 }

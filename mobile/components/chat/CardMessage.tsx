@@ -51,7 +51,7 @@ export function CardMessage({ message, isMine, avatarUrl, onMenu }: MessageProps
           />
         )}
       </View>
-      {checkIn && <CheckInCard fullWidth checkIn={checkIn} onLongPress={onMenu} />}
+      {checkIn && <CheckInCard fullWidth checkIn={checkIn} card={message} onLongPress={onMenu} />}
       {skipRequest && <SkipCard key={id} request={skipRequest} />}
       {winner && <WinnerCard winner={winner} />}
     </Pressable>

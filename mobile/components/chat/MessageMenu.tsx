@@ -2,6 +2,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import Reply from 'lucide-react-native/icons/reply';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { CheckInActionRow } from '@/components/check-ins/CheckInMenu';
 import { SafetyRows } from '@/components/safety/SafetyRows';
 import { ListRow } from '@/components/ui/list-row';
 import { Selectable } from '@/components/ui/selectable';
@@ -74,6 +75,7 @@ export function MessageMenu({
         {body ? (
           <ListRow title="Copy text" icon={Copy} chevron={false} onPress={closeAnd(() => copyText(body))} />
         ) : null}
+        {message.checkIn && <CheckInActionRow checkIn={message.checkIn} card={message} onDone={onClose} />}
         {senderId && senderId !== myId && (
           <SafetyRows
             target={{ userId: senderId, displayName: authorOf(message), messageId: id }}

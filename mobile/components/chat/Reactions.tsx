@@ -19,7 +19,8 @@ interface ReactionsProps {
 export function Reactions({ message, readOnly, onReact, className }: ReactionsProps): ReactElement | null {
   const myId = useMyId();
   const given = message.reactions.map(({ emoji }) => emoji);
-  const offered = message.checkIn && message.senderId !== myId && !readOnly ? CHEERS : [];
+  const stands = message.checkIn && message.checkIn.verdict !== 'withdrawn';
+  const offered = stands && message.senderId !== myId && !readOnly ? CHEERS : [];
   const emojis = [...new Set([...offered, ...given])];
   if (emojis.length === 0) return null;
 

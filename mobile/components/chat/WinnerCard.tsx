@@ -1,13 +1,14 @@
 import { type Winner, appPaths, counted, formatDate, mondayOfWeek } from '@fitness/core';
 import { router } from 'expo-router';
 import { type ReactElement, use } from 'react';
+import { MarkBadges } from '@/components/check-ins/MarkBadges';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { ChatIdContext } from '@/lib/chat/context';
 import { useMyId } from '@/stores/login';
 
 export function WinnerCard({
-  winner: { week, userId, displayName, checkIns },
+  winner: { week, userId, displayName, checkIns, marks },
 }: {
   winner: Winner;
 }): ReactElement {
@@ -22,6 +23,7 @@ export function WinnerCard({
       <Text variant="muted">
         {counted(checkIns, 'check-in')} in the week of {formatDate(mondayOfWeek(week), 'd MMM')}
       </Text>
+      <MarkBadges marks={{ ...marks, atNewPlace: 0 }} />
       <Text variant="label" tone="warning" className="pt-1 font-semibold">
         See the final table
       </Text>

@@ -1,35 +1,36 @@
 import { isVerified } from '@fitness/core';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
-import Clock from 'lucide-react-native/icons/clock';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import Globe from 'lucide-react-native/icons/globe';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
 import { Badge } from '@/components/ui/badge';
 import type { ShownCheckIn } from '@/lib/hooks/check-ins/useCheckInsOn';
 
-function VerdictBadge({ verdict }: Pick<ShownCheckIn, 'verdict'>): ReactElement {
-  if (verdict === 'counted') return <Badge label="Counted" tone="success" icon={CircleCheck} />;
-  if (isVerified(verdict)) return <Badge label="Not counted" icon={CircleMinus} />;
-  return <Badge label="Not verified" tone="warning" icon={TriangleAlert} />;
+type Exception = ComponentProps<typeof Badge>;
+
+function exceptionsOf({ outbox, verdict, atSavedPlace, newPlace }: ShownCheckIn): Exception[] {
+  const exceptions: Exception[] = [];
+  if (outbox === 'unsent') exceptions.push({ label: 'Waiting to send', tone: 'primary', icon: CloudUpload });
+  else if (!isVerified(verdict))
+    exceptions.push({ label: 'Not verified', tone: 'warning', icon: TriangleAlert });
+  else if (verdict !== 'counted') exceptions.push({ label: 'Not counted', icon: CircleMinus });
+  if (!atSavedPlace) exceptions.push({ label: 'Unregistered place', icon: MapPinOff });
+  if (newPlace) exceptions.push({ label: 'New place', icon: MapPinPlus });
+  return exceptions;
 }
 
-export function CheckInBadges({ checkIn }: { checkIn: ShownCheckIn }): ReactElement {
+/** An ordinary check-in has none, so that these are noticed. The photo viewer has the other details. */
+export function CheckInBadges({ checkIn }: { checkIn: ShownCheckIn }): ReactElement | null {
+  const exceptions = exceptionsOf(checkIn);
+  if (exceptions.length === 0) return null;
   return (
     <View className="flex-row flex-wrap gap-1.5">
-      {checkIn.outbox === 'unsent' ? (
-        <Badge label="Waiting to send" tone="primary" icon={CloudUpload} />
-      ) : (
-        <VerdictBadge verdict={checkIn.verdict} />
-      )}
-      {!checkIn.atSavedPlace && <Badge label="Unregistered place" icon={MapPinOff} />}
-      {checkIn.newPlace && <Badge label="New place" icon={MapPinPlus} />}
-      {checkIn.sentLate && <Badge label="Sent late" icon={Clock} />}
-      {checkIn.fromBrowser && <Badge label="From a browser" icon={Globe} />}
+      {exceptions.map((badge) => (
+        <Badge key={badge.label} {...badge} />
+      ))}
     </View>
   );
 }

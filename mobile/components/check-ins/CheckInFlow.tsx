@@ -17,9 +17,13 @@ interface CheckInFlowProps {
 export function CheckInFlow({ places, training, focused }: CheckInFlowProps): ReactElement | null {
   const [facing, setFacing] = useState<CameraType>('back');
   const [shot, setShot] = useState<Shot | null>(null);
+  // Kept here, so that it outlasts a retake.
+  const [caption, setCaption] = useState('');
   const [queued, setQueued] = useState<CheckIn | null>(null);
+  const [before] = useState(training);
 
-  if (queued) return <ResultStep checkIn={queued} training={training} />;
+  if (queued && shot)
+    return <ResultStep checkIn={queued} photoUri={shot.picture.uri} before={before} training={training} />;
   if (shot) {
     return (
       <ConfirmStep
@@ -27,6 +31,8 @@ export function CheckInFlow({ places, training, focused }: CheckInFlowProps): Re
         shot={shot}
         places={places}
         training={training}
+        caption={caption}
+        onCaption={setCaption}
         onRetake={() => setShot(null)}
         onQueued={setQueued}
       />

@@ -5,6 +5,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { PausedWeekNotice } from '@/components/routine/PausedWeekNotice';
 import { Button } from '@/components/ui/button';
+import { Input } from '@/components/ui/input';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { Skeleton } from '@/components/ui/skeleton';
@@ -24,12 +25,27 @@ interface ConfirmStepProps {
   shot: Shot;
   places: Place[];
   training: Training;
+  caption: string;
+  onCaption: (caption: string) => void;
   onRetake: () => void;
   onQueued: (checkIn: CheckIn) => void;
 }
 
-export function ConfirmStep({ shot, places, training, onRetake, onQueued }: ConfirmStepProps): ReactElement {
-  const { fix, search, draft, timeLeftMs, submission, pickPlace } = useReview(shot, places, training);
+export function ConfirmStep({
+  shot,
+  places,
+  training,
+  caption,
+  onCaption,
+  onRetake,
+  onQueued,
+}: ConfirmStepProps): ReactElement {
+  const { fix, search, draft, timeLeftMs, submission, captionError, pickPlace } = useReview(
+    shot,
+    places,
+    training,
+    caption,
+  );
   const [namingPlace, setNamingPlace] = useState(false);
   const expired = timeLeftMs <= 0;
 
@@ -54,12 +70,22 @@ export function ConfirmStep({ shot, places, training, onRetake, onQueued }: Conf
           message="Your photo is still here. Free some space on this device, then submit again."
         />
       )}
+      <Input
+        aria-label="Caption"
+        placeholder="Add a caption (optional)"
+        returnKeyType="done"
+        value={caption}
+        onChangeText={onCaption}
+        readOnly={busy}
+        invalid={Boolean(captionError)}
+      />
+      {captionError ? <Notice tone="error" message={captionError} /> : null}
       <View className="flex-row gap-3">
         <Button label="Retake" icon={RotateCcw} variant="outline" disabled={busy} onPress={onRetake} />
         <Button
           label="Submit"
           className="flex-1"
-          disabled={!draft}
+          disabled={!draft || Boolean(captionError)}
           loading={busy}
           onPress={() => void submit()}
         />
@@ -86,6 +112,7 @@ export function ConfirmStep({ shot, places, training, onRetake, onQueued }: Conf
         <>
           <VerdictNotice
             checkIn={draft.expected}
+            training={training}
             onSavePlace={namingPlace || busy ? undefined : () => setNamingPlace(true)}
           />
           <PausedWeekNotice training={training} />

@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui/icon-button';
 import { Overlay } from '@/components/ui/overlay';
@@ -9,8 +9,10 @@ import { Text } from '@/components/ui/text';
 import type { ShownCheckIn } from '@/lib/hooks/check-ins/useCheckInsOn';
 import { usePhotoSource } from '@/lib/hooks/check-ins/usePhotoSource';
 import { TIGHT_TEXT_SCALE } from '@/lib/theme/text-size';
-import { checkInDateAndTime } from '@/lib/wording/check-ins';
+import { checkInDateAndTime, usualDetails, visitLabel } from '@/lib/wording/check-ins';
 import { useMyId } from '@/stores/login';
+import { CheckInBadges } from './CheckInBadges';
+import { CheckInMenu } from './CheckInMenu';
 import { RemovePhotoButton } from './RemovePhotoButton';
 
 interface PhotoViewerProps {
@@ -26,6 +28,10 @@ export function PhotoViewer({ checkIn, author, onClose, children }: PhotoViewerP
   const thumbnail = usePhotoSource(checkIn, 'thumbnail');
   const full = usePhotoSource(checkIn, 'full');
   const isMine = useMyId() === checkIn.userId;
+  const details =
+    checkIn.outbox === 'unsent'
+      ? ''
+      : [visitLabel(checkIn), ...usualDetails(checkIn)].filter(Boolean).join(' · ');
   return (
     <Overlay open onClose={onClose} label="Check-in photo" className="bg-scrim">
       <View className="flex-row items-center gap-2 py-2 pl-4 pr-2">
@@ -53,6 +59,7 @@ export function PhotoViewer({ checkIn, author, onClose, children }: PhotoViewerP
           </Text>
         </View>
         {isMine && !checkIn.outbox && <RemovePhotoButton checkInId={checkIn.id} />}
+        <CheckInMenu checkIn={checkIn} tone="onPrimary" />
         <IconButton icon={X} label="Close" tone="onPrimary" size={24} onPress={onClose} />
       </View>
       <View key={checkIn.id} className="flex-1 items-center justify-center">
@@ -80,7 +87,22 @@ export function PhotoViewer({ checkIn, author, onClose, children }: PhotoViewerP
           style={StyleSheet.absoluteFill}
         />
       </View>
-      <View style={{ marginBottom: insets.bottom }}>{children}</View>
+      <View style={{ marginBottom: insets.bottom }}>
+        <View className={children ? 'gap-2 px-4 pt-3' : 'gap-2 p-4'}>
+          {checkIn.caption ? (
+            <ScrollView tabIndex={0} className="max-h-28">
+              <Text tone="onPrimary">{checkIn.caption}</Text>
+            </ScrollView>
+          ) : null}
+          {details ? (
+            <Text variant="muted" tone="onPrimary" maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
+              {details}
+            </Text>
+          ) : null}
+          <CheckInBadges checkIn={checkIn} />
+        </View>
+        {children}
+      </View>
     </Overlay>
   );
 }

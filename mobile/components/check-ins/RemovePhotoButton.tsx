@@ -17,7 +17,7 @@ export function RemovePhotoButton({ checkInId }: { checkInId: string }): ReactEl
     <ConfirmAction
       destructive
       title="Remove this photo?"
-      message="It is deleted for you and for everyone who could see it. The check-in stays, so your streak and scores do not change."
+      message="It is deleted, with any caption, for you and for everyone who could see it. The check-in stays, so your streak and scores do not change. Your crews see that a photo was removed."
       confirmLabel="Remove"
       onConfirm={remove}
     >

@@ -5,7 +5,7 @@ import type { Fix } from '@/lib/location/fix';
 import { GpsBadge } from './GpsBadge';
 
 /** Leaves the verdict and the place in view on a small phone. */
-const SHARE_OF_HEIGHT = 0.36;
+const SHARE_OF_HEIGHT = 0.3;
 
 export function ShotPreview({ uri, fix }: { uri: string; fix?: Fix }): ReactElement {
   const { height } = useWindowDimensions();

@@ -1,20 +1,22 @@
-import { type CheckIn, VERDICT_EXPLANATIONS, formatDate, isVerified } from '@fitness/core';
+import { type Basis, type CheckIn, VERDICT_EXPLANATIONS, formatDate, isVerified } from '@fitness/core';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
-import { placeAdvice } from '@/lib/wording/check-ins';
+import { nextVisitAdvice, placeAdvice } from '@/lib/wording/check-ins';
 
 interface VerdictNoticeProps {
   checkIn: CheckIn;
+  training: Basis;
   onSavePlace?: () => void;
 }
 
 /** Whether a check-in will count, and for which day. */
-export function VerdictNotice({ checkIn, onSavePlace }: VerdictNoticeProps): ReactElement {
+export function VerdictNotice({ checkIn, training, onSavePlace }: VerdictNoticeProps): ReactElement {
   const { verdict, date } = checkIn;
   const day = formatDate(date, 'EEEE d MMMM');
   const advice = placeAdvice(checkIn);
-  const message = VERDICT_EXPLANATIONS[verdict] + advice;
+  const message =
+    VERDICT_EXPLANATIONS[verdict] + (verdict === 'same-visit' ? nextVisitAdvice(training) : '') + advice;
   const action = advice !== '' && onSavePlace && (
     <Button label="Save this place" variant="outline" onPress={onSavePlace} />
   );

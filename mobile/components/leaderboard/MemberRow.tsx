@@ -11,6 +11,7 @@ import Flame from 'lucide-react-native/icons/flame';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { MarkBadges } from '@/components/check-ins/MarkBadges';
 import { DayGlyph } from '@/components/days/DayGlyph';
 import { Avatar } from '@/components/ui/avatar';
 import { Badge } from '@/components/ui/badge';
@@ -150,6 +151,7 @@ export function MemberRow({ entry, brief, onPress }: MemberRowProps): ReactEleme
           </Text>
         </View>
       </View>
+      {!brief && <MarkBadges marks={row.marks} style={{ marginLeft: INDENT }} />}
       {outlook ? (
         <Text variant="label" tone="primary" className="font-semibold" style={{ marginLeft: INDENT }}>
           {outlook}

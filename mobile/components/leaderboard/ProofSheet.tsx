@@ -38,7 +38,7 @@ function CheckInList({ groupId, week, userId, score }: CheckInListProps): ReactE
                 {checkIn.date !== checkIns[index - 1]?.date && (
                   <Text variant="label">{longDate(checkIn.date)}</Text>
                 )}
-                <CheckInCard checkIn={checkIn} />
+                <CheckInCard checkIn={checkIn} card={checkIn.card} />
               </View>
             ))}
             {hidden && !query.isFetching ? <Notice icon={Lock} message={hidden} /> : null}

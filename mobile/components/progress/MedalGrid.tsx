@@ -1,41 +1,19 @@
-import { MEDALS, type Medal, type MedalCode } from '@fitness/core';
-import type { LucideIcon } from 'lucide-react-native';
+import { MEDALS, type Medal } from '@fitness/core';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Crown from 'lucide-react-native/icons/crown';
-import Dumbbell from 'lucide-react-native/icons/dumbbell';
-import Flame from 'lucide-react-native/icons/flame';
-import Footprints from 'lucide-react-native/icons/footprints';
 import Lock from 'lucide-react-native/icons/lock';
-import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
-import { Icon } from '@/components/ui/icon';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
-import { cn } from '@/lib/utils';
-
-const GLYPHS: Record<MedalCode, LucideIcon> = {
-  'first-check-in': Footprints,
-  'streak-4': Flame,
-  'streak-12': Trophy,
-  'streak-26': Crown,
-  'check-ins-50': Dumbbell,
-};
+import { MedalBadge } from './MedalBadge';
 
 function MedalCard({ code, progress, earnedAt }: Medal): ReactElement {
   const { name, criterion, goal } = MEDALS[code];
   return (
     <Card role="article" aria-label={name} className="grow items-center gap-2 p-3">
-      <View
-        className={cn(
-          'h-14 w-14 items-center justify-center rounded-full',
-          earnedAt ? 'bg-primary' : 'bg-muted',
-        )}
-      >
-        <Icon as={GLYPHS[code]} tone={earnedAt ? 'onPrimary' : 'muted'} size={28} />
-      </View>
+      <MedalBadge code={code} earned={earnedAt !== null} />
       <View className="grow">
         <Text className="text-center font-semibold">{name}</Text>
         <Text variant="muted" className="text-center">

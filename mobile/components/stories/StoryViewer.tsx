@@ -5,7 +5,6 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { type ReactElement, useEffect } from 'react';
 import { View } from 'react-native';
-import { CheckInBadges } from '@/components/check-ins/CheckInBadges';
 import { PhotoViewer } from '@/components/check-ins/PhotoViewer';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
@@ -43,7 +42,6 @@ export function StoryViewer({ stories, checkInId, onShow }: StoryViewerProps): R
   return (
     <PhotoViewer checkIn={checkIn} author={displayName} onClose={() => onShow(null)}>
       <View className="gap-3 p-4">
-        <CheckInBadges checkIn={checkIn} />
         {/* An answer stored by an earlier release has no card. */}
         {checkIn.card && <StoryReactions card={checkIn.card} />}
         <View className="flex-row items-center gap-1">

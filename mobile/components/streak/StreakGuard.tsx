@@ -2,15 +2,17 @@ import { costOfChange } from '@fitness/core';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { type Training, trainingAfter } from '@/lib/training';
+import type { PlanChange } from '@/lib/training/arrival';
 import { describeCost } from '@/lib/wording/change-cost';
-import type { Change } from '@/stores/write-requests';
 
 interface Attempt {
-  change: Change;
+  change: PlanChange;
   /** "Resume" gives "Resume now?" and "Resume anyway". */
   verb: string;
   /** A sentence on when the same change would cost nothing. */
-  whenHarmless: string;
+  whenHarmless?: string;
+  /** What cannot be undone. With this, even a harmless change asks. */
+  permanent?: string;
   /** For a cost that the phone cannot work out, since only the server has the settled weeks. */
   warning?: string;
   apply(): void;
@@ -31,7 +33,7 @@ export function StreakGuard({ training, children }: StreakGuardProps): ReactElem
   function attempt(wanted: Attempt): void {
     const cost = costOfChange(training, trainingAfter(training, wanted.change));
     const warning = wanted.warning ?? (cost && describeCost(cost));
-    if (warning) setHeld({ ...wanted, warning });
+    if (warning || wanted.permanent) setHeld({ ...wanted, warning: warning ?? undefined });
     else wanted.apply();
   }
 
@@ -41,10 +43,11 @@ export function StreakGuard({ training, children }: StreakGuardProps): ReactElem
       {held && (
         <ConfirmDialog
           open
-          discouraged
+          destructive
+          discouraged={Boolean(held.warning)}
           title={`${held.verb} now?`}
-          message={`${held.warning}\n\n${held.whenHarmless}`}
-          confirmLabel={`${held.verb} anyway`}
+          message={[held.warning, held.permanent, held.whenHarmless].filter(Boolean).join('\n\n')}
+          confirmLabel={held.warning ? `${held.verb} anyway` : held.verb}
           cancelLabel="Not now"
           onConfirm={() => {
             setHeld(null);

@@ -18,10 +18,11 @@ import {
   startedBy,
   wallClockAt,
   withSession,
+  withoutSession,
 } from '@fitness/core';
 import { type QueuedWrite, pendingAt } from '@/stores/outbox';
-import type { Change, QueuedCheckIn, WriteRequests } from '@/stores/write-requests';
-import { type AppliedChange, momentOnArrival } from './arrival';
+import type { QueuedCheckIn, WriteRequests } from '@/stores/write-requests';
+import { type AppliedChange, type PlanChange, momentOnArrival } from './arrival';
 import { holidaysAfter } from './holidays';
 
 interface ZonedBasis extends Basis {
@@ -83,6 +84,8 @@ function factsAfter(basis: ZonedBasis, change: AppliedChange): Facts {
     }
     case 'createCheckIn':
       return withCheckIn(basis, change.request, change.status === 'sent');
+    case 'withdrawCheckIn':
+      return change.vacancy ? withoutSession(facts, change.vacancy, moment) : facts;
     case 'requestSkip': {
       const { date } = change.request.body;
       if (skipObstacleOf(facts, date, moment)) return facts;
@@ -118,6 +121,6 @@ export function trainingAt(home: Home, writes: QueuedWrite[], nowMs: number): Tr
 }
 
 /** Where the user would stand after one more change. */
-export function trainingAfter(training: Training, change: Change): Training {
+export function trainingAfter(training: Training, change: PlanChange): Training {
   return trainingOf(withChange(training, change));
 }

@@ -1,4 +1,16 @@
-import { type CheckIn, counted, formatDate } from '@fitness/core';
+import {
+  type Basis,
+  type CheckIn,
+  type Marks,
+  type Person,
+  type Vacancy,
+  counted,
+  dayStateOf,
+  formatDate,
+  nextVisitFromMs,
+  ordinal,
+  wallClockAt,
+} from '@fitness/core';
 import { format } from 'date-fns/format';
 
 type Timed = Pick<CheckIn, 'date' | 'localTime' | 'capturedAt'>;
@@ -25,6 +37,66 @@ export function placeAdvice({ verdict, atSavedPlace }: CheckIn): string {
   return ' Save this place, and your check-ins are verified against it.';
 }
 
+/** "23rd check-in here". */
+export function visitLabel({ visit }: CheckIn): string | undefined {
+  return visit ? `${ordinal(visit)} check-in here` : undefined;
+}
+
+/** What a card leaves out, since it is true of most. */
+export function usualDetails({ verdict, sentLate, fromBrowser }: CheckIn): string[] {
+  const details = [
+    verdict === 'counted' && 'Counted',
+    sentLate && 'Sent late',
+    fromBrowser && 'From a browser',
+  ];
+  return details.filter((detail) => detail !== false);
+}
+
+export function nextVisitAdvice({ ledger, offsets }: Basis): string {
+  return ` A new photo from ${wallClockAt(offsets, nextVisitFromMs(ledger.facts)).time} on will count.`;
+}
+
+function effectOnDay(vacancy: Vacancy | null, { ledger, moment }: Basis): string {
+  if (!vacancy) return 'It did not count, so no score changes.';
+  const day = formatDate(vacancy.date, 'EEEE');
+  const state = dayStateOf(ledger.facts, vacancy.date, moment);
+  if (state === 'done') return `Another check-in of yours from ${day} will count in its place.`;
+  if (state === 'excused')
+    return `${day} will no longer count as trained, and its approved skip will return.`;
+  const skip = vacancy.displacedSkip ? ' Its skip cannot return, since that week has no skips left.' : '';
+  return `${day} will no longer count as trained.${skip}`;
+}
+
+/** `after` is the user's standing once it is withdrawn. */
+export function describeWithdrawal(vacancy: Vacancy | null, after: Basis): string {
+  return `${effectOnDay(vacancy, after)}\n\nThe photo is deleted, and the card says “Withdrawn”. This cannot be undone.`;
+}
+
+const MARK_LABELS: Record<keyof Marks, (count: number) => string> = {
+  questioned: (count) => `${count} questioned`,
+  photosRemoved: (count) => `${counted(count, 'photo')} removed`,
+  atNewPlace: (count) => `${count} at a new place`,
+};
+
+/** Those that apply, the weightiest first. */
+export function labelledMarks(marks: Partial<Marks> = {}): { kind: keyof Marks; label: string }[] {
+  return (Object.keys(MARK_LABELS) as (keyof Marks)[]).flatMap((kind) =>
+    marks[kind] ? { kind, label: MARK_LABELS[kind](marks[kind]) } : [],
+  );
+}
+
+const listed = (parts: string[]): string =>
+  [parts.slice(0, -1).join(', '), parts.at(-1)].filter(Boolean).join(' and ');
+
+export function questionedBy(askerIds: string[], members: Person[] | undefined, myId?: string): string {
+  if (!members) return 'Questioned';
+  const names = askerIds.flatMap((id) =>
+    id === myId ? 'you' : (members.find(({ userId }) => userId === id)?.displayName ?? []),
+  );
+  const gone = askerIds.length - names.length;
+  return `Questioned by ${listed(gone > 0 ? [...names, counted(gone, 'former member')] : names)}`;
+}
+
 const MAX_NAMED = 3;
 
 function abridged(names: string[], noun: string): string[] {
@@ -35,6 +107,5 @@ function abridged(names: string[], noun: string): string[] {
 export function audienceOf(partners: string[] | undefined, groups: string[] | undefined): string {
   if (!partners || !groups) return 'Any partners and groups you have';
   const parts = [...abridged(partners, 'other'), ...abridged(groups, 'other group')];
-  if (parts.length === 0) return 'Only you';
-  return [parts.slice(0, -1).join(', '), parts.at(-1)].filter(Boolean).join(' and ');
+  return parts.length === 0 ? 'Only you' : listed(parts);
 }

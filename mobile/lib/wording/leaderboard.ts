@@ -12,6 +12,7 @@ import {
   nextPlaceFor,
   ordinal,
 } from '@fitness/core';
+import { labelledMarks } from './check-ins';
 import { formatDuration } from './measures';
 
 type Rows = readonly LeaderboardRow[];
@@ -49,7 +50,9 @@ export function myOutlook(mine: MyRow, rows: readonly RankedScore[], today: Date
 
 /** Gives the reason for a single check-in, and points to the list for several. */
 export function unscoredNote(checkIns: readonly Pick<CheckIn, 'date' | 'verdict'>[]): string | undefined {
-  const [first, ...others] = checkIns.filter(({ verdict }) => verdict !== 'counted');
+  const [first, ...others] = checkIns.filter(
+    ({ verdict }) => verdict !== 'counted' && verdict !== 'withdrawn',
+  );
   if (!first) return undefined;
   if (others.length > 0) return `${others.length + 1} check-ins did not score. Tap to see why.`;
   return `A check-in on ${formatDate(first.date, 'EEEE')} did not score. ${VERDICT_EXPLANATIONS[first.verdict]}`;
@@ -75,6 +78,7 @@ export function rowLabel(row: LeaderboardRow, wins: number): string {
     `${row.streak}-week streak`,
     wins > 0 && counted(wins, 'win'),
     row.absence && ABSENCE_NAMES[row.absence].toLowerCase(),
+    ...labelledMarks(row.marks).map(({ label }) => label),
   ]
     .filter(Boolean)
     .join(', ');

@@ -1,7 +1,9 @@
 import { type Message, appPaths, formatDate } from '@fitness/core';
 import type { Tables } from '../../platform/database/tables';
+import { emitAfterCommit } from '../../platform/realtime';
 import { conflict, notFound } from '../../platform/refusal';
 import type { Tx } from '../../platform/transaction';
+import { readMembers } from '../../domain/chats/members';
 import { changeMessage } from '../../domain/chats/posting';
 import type { MessageRow } from '../../domain/chats/views';
 import { notify, settleAlert } from '../../domain/notifications/inbox';
@@ -29,6 +31,13 @@ async function refuseUnlessQuestionable(tx: Tx, askerId: string, card: MessageRo
   await refuseClosedWeek(tx.db, await readUser(tx, userId, noSuchCheckIn), date, 'questioned');
 }
 
+/** Has open tables fetch the author's row again. Only this chat hears of it. */
+async function announceMarks(tx: Tx, { chatId, checkIn }: Message): Promise<void> {
+  if (!checkIn) return;
+  const memberIds = (await readMembers(tx.db, [chatId])).map(({ userId }) => userId);
+  emitAfterCommit(tx, memberIds, 'standing:changed', { userId: checkIn.userId });
+}
+
 export async function questionCheckIn(tx: Tx, userId: string, messageId: string): Promise<Message> {
   let isNew = false;
   const message = await changeMessage(tx, userId, messageId, async (changeSeq, card) => {
@@ -43,12 +52,13 @@ export async function questionCheckIn(tx: Tx, userId: string, messageId: string)
   });
   const { checkIn, chatId } = message;
   if (isNew && checkIn) {
+    await announceMarks(tx, message);
     await notify(tx, [checkIn.userId], {
       kind: 'questioned',
       topic: 'questions',
       key: alertKey(checkIn.id),
       aboutUserId: userId,
-      title: `${(await readUser(tx, userId)).displayName} asked about your check-in`,
+      title: `${(await readUser(tx, userId)).displayName} has a question about your check-in`,
       body: `The one on ${formatDate(checkIn.date, 'EEEE d MMMM')}. It still counts. You can reply, or withdraw it.`,
       path: appPaths.chat(chatId),
     });
@@ -65,6 +75,7 @@ export async function takeBackQuestion(tx: Tx, userId: string, messageId: string
       .execute(),
   );
   const { checkIn } = message;
+  await announceMarks(tx, message);
   if (checkIn?.verdict === 'counted' && !(await isQuestioned(tx, checkIn)))
     await settleQuestions(tx, checkIn, 'The question was taken back.');
   return message;

@@ -1,0 +1,72 @@
+import { type DateString, MEDALS, type MedalCode, type Week } from '@fitness/core';
+import Flame from 'lucide-react-native/icons/flame';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withSpring,
+} from 'react-native-reanimated';
+import { WeekStrip } from '@/components/days/WeekStrip';
+import { MedalBadge } from '@/components/progress/MedalBadge';
+import { Card } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { weekScore } from '@/lib/wording/weeks';
+
+const BOUNCE = { duration: 900, dampingRatio: 0.45 };
+
+function SpringsIn({ children }: { children: ReactNode }): ReactElement {
+  const scale = useSharedValue(useReducedMotion() ? 1 : 0.2);
+  useEffect(() => scale.set(withSpring(1, BOUNCE)), [scale]);
+  const motion = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  return <Animated.View style={motion}>{children}</Animated.View>;
+}
+
+export function CompletedWeek({
+  week,
+  streak,
+  today,
+}: {
+  week: Week;
+  streak: number;
+  today: DateString;
+}): ReactElement {
+  return (
+    <Card className="gap-3 border-warning bg-warning-soft">
+      <View className="flex-row items-center gap-3">
+        <SpringsIn>
+          <Icon as={Flame} tone="warning" size={56} strokeWidth={1.5} />
+        </SpringsIn>
+        <View className="flex-1">
+          <Text testID="result-streak" className="text-2xl font-bold">{`${streak}-week streak`}</Text>
+          <Text testID="result-progress" variant="label" tone="warning">
+            {`${weekScore(week)} · ${streak > 1 ? 'One more in a row' : 'Your streak has begun'}`}
+          </Text>
+        </View>
+      </View>
+      <WeekStrip week={week} today={today} size="compact" />
+    </Card>
+  );
+}
+
+export function NewMedal({ code }: { code: MedalCode }): ReactElement {
+  const { name, criterion } = MEDALS[code];
+  return (
+    <Card role="alert" className="flex-row items-center gap-3 border-primary-text bg-primary-soft">
+      <SpringsIn>
+        <MedalBadge code={code} earned />
+      </SpringsIn>
+      <View className="flex-1">
+        <Text variant="label" tone="primary" className="font-semibold">
+          New medal
+        </Text>
+        <Text className="text-2xl font-bold">{name}</Text>
+        <Text variant="muted" tone="default">
+          {criterion}
+        </Text>
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,20 @@
+import { type Message, isInOpenWeek } from '@fitness/core';
+import { useNow } from '@/lib/hooks/time/useNow';
+import { useMyId } from '@/stores/login';
+import type { ShownCheckIn } from './useCheckInsOn';
+
+/** A check-in's card in one chat. One that was stored in format 1 has no `questionedBy`. */
+export type QuestionableCard = Pick<Message, 'id'> & Partial<Pick<Message, 'questionedBy'>>;
+
+/** The one thing, if any, that I can do about whether a check-in stands. */
+export function useCheckInAction(
+  checkIn: ShownCheckIn,
+  card?: QuestionableCard | null,
+): 'withdraw' | 'question' | 'take-back' | null {
+  const myId = useMyId();
+  const isOpen = isInOpenWeek(checkIn, useNow());
+  if (checkIn.outbox || checkIn.verdict === 'withdrawn') return null;
+  if (checkIn.userId === myId) return isOpen ? 'withdraw' : null;
+  if (card?.questionedBy?.some((userId) => userId === myId)) return 'take-back';
+  return card && isOpen && checkIn.verdict === 'counted' ? 'question' : null;
+}

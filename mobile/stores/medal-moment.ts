@@ -1,0 +1,4 @@
+import { create } from 'zustand';
+
+/** While a check-in's result is open it presents new medals itself, so they need no banner. */
+export const useMedalMoment = create(() => ({ isOpen: false }));
