@@ -151,4 +151,14 @@ test('a code signs in, whether it is printed or mailed', async ({ openPhone, ser
       await expect(phone.getByText('What should we call you?')).toBeVisible();
     })
     .finally(() => smtp.close());
+
+  await test.step('with mail, a browser offers reminders by e-mail', async () => {
+    await enterName(phone, 'Ada');
+    await expect(phone.getByText('in the phone app only')).toBeVisible();
+    await phone.getByRole('switch', { name: 'Remind me by e-mail' }).click();
+    await expect(phone.getByText('18:00 on training days, by e-mail')).toBeVisible();
+    await expect
+      .poll(() => server.services.db.selectFrom('mailboxes').select('wantsReminders').execute())
+      .toEqual([{ wantsReminders: 1 }]);
+  });
 });

@@ -111,8 +111,9 @@ test('the web app can be installed, and offers only what a browser can do', asyn
     await expect(button(phone, /^Join group/)).toBeVisible();
     await expect(button(phone, /^Find contacts/)).toHaveCount(0);
     await goTo(phone, '/settings/routine');
-    await expect(phone.getByText('A browser cannot remind you')).toBeVisible();
+    await expect(phone.getByText('in the phone app only')).toBeVisible();
     await goTo(phone, '/settings/notifications');
-    await expect(phone.getByText('Reminders need the phone app')).toBeVisible();
+    await expect(phone.getByText('This server sends no e-mail')).toBeVisible();
+    await expect(phone.getByText('Not on this device')).toBeVisible();
   });
 });

@@ -1,3 +1,4 @@
+export * from './alerts/mail';
 export * from './alerts/plan';
 export * from './check-ins/places';
 export * from './check-ins/verdict';

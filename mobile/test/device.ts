@@ -15,14 +15,15 @@ export class Device {
   keychain = new Map<string, string>();
   keychainFails = false;
   alerts = new Map<string, ScheduledAlert>();
-  /** The alerts that were shown at once. */
-  raised: ScheduledAlert['content'][] = [];
+  /** The alerts that were shown at once. One replaces an earlier one with its identifier. */
+  raised: (ScheduledAlert['content'] & { identifier?: string })[] = [];
   tapped?: ScheduledAlert['content'];
   sharedFiles: { bytes?: Uint8Array; mimeType: string }[] = [];
   alertsAllowed = true;
   /** What the user answers when asked to allow alerts. */
   agreesToAlerts = true;
   timesAsked = 0;
+  allowsBackgroundTasks = true;
   /** What `app.config.ts` put in the build. */
   appConfig: object = {};
   tasks = new Map<string, () => Promise<unknown>>();
@@ -58,6 +59,8 @@ export class Device {
     jest.doMock('expo-task-manager', () => ({ defineTask: this.tasks.set.bind(this.tasks) }));
     jest.doMock('expo-background-task', () => ({
       BackgroundTaskResult: { Success: 'success', Failed: 'failed' },
+      BackgroundTaskStatus: { Restricted: 1, Available: 2 },
+      getStatusAsync: async () => (this.allowsBackgroundTasks ? 2 : 1),
       registerTaskAsync: async (name: string) => this.registeredTasks.add(name),
     }));
   }
@@ -156,10 +159,12 @@ export class Device {
         this.alertsAllowed = this.agreesToAlerts;
       },
       getAllScheduledNotificationsAsync: async () => [...this.alerts.values()],
-      scheduleNotificationAsync: async (alert: ScheduledAlert) =>
-        void (alert.trigger?.date
-          ? this.alerts.set(alert.identifier, alert)
-          : this.raised.push(alert.content)),
+      scheduleNotificationAsync: async (alert: ScheduledAlert) => {
+        const { identifier, content, trigger } = alert;
+        if (trigger?.date) return void this.alerts.set(identifier, alert);
+        const kept = this.raised.filter((shown) => !identifier || shown.identifier !== identifier);
+        this.raised = [...kept, { ...content, identifier }];
+      },
       useLastNotificationResponse: () =>
         this.tapped && { notification: { request: { content: this.tapped } } },
       clearLastNotificationResponse: () => (this.tapped = undefined),

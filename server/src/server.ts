@@ -1,5 +1,7 @@
 import { handlers, jobs } from './features';
 import { authenticate } from './features/account/logins';
+import { MailSender } from './features/mail/sender';
+import { serveUnsubscribing } from './features/mail/unsubscribing';
 import { type Clock, systemClock } from './platform/clock';
 import { joinCluster } from './platform/cluster';
 import { createHttpApp } from './platform/http/app';
@@ -15,6 +17,8 @@ export interface RunningServer {
   services: Services;
   /** Not started, so that tests and the demo can decide when jobs run. */
   jobs: JobRunner;
+  /** Woken after each pass of the jobs. */
+  mail: MailSender;
   stop(): Promise<void>;
 }
 
@@ -28,11 +32,13 @@ export async function startServer(settings: Settings, clock: Clock = systemClock
     handlers,
     authenticate,
     countRequest,
+    servePages: serveUnsubscribing,
     disabled: settings.DEMO_SIGN_IN ? [] : ['signInAsDemo'],
   });
-  const runner = new JobRunner(services, jobs);
+  const mail = new MailSender(services);
+  const runner = new JobRunner(services, jobs, () => mail.wake());
   const close = async (lastWrite?: Promise<void>): Promise<void> => {
-    await Promise.all([runner.stop(), app.close(), lastWrite]);
+    await Promise.all([runner.stop(), mail.stop(), app.close(), lastWrite]);
     await Promise.all([leaveCluster?.(), services.db.destroy()]);
   };
 
@@ -44,7 +50,7 @@ export async function startServer(settings: Settings, clock: Clock = systemClock
     );
     // If the database does not take it, the last minute's sign of life stands.
     const stop = (): Promise<void> => close(recordSignOfLife(readContext(services)).catch(() => undefined));
-    return { url, services, jobs: runner, stop };
+    return { url, services, jobs: runner, mail, stop };
   } catch (error) {
     await close();
     throw error;

@@ -1,4 +1,4 @@
-import type { AlertTopic } from '../contract/notifications';
+import type { AlertSwitch } from '../contract/notifications';
 import { appPaths } from '../social/links';
 import { type DateString, addDays, datesBetween, laterOf, mondayOf } from '../time/dates';
 import { instantAt } from '../time/wall-clock';
@@ -6,7 +6,7 @@ import { counted } from '../wording';
 import { dayStateOf } from '../training/days';
 import type { Moment } from '../training/facts';
 import type { Basis } from '../training/change-cost';
-import { AT_RISK_ALERT_TIME, describeOwnRisk } from '../training/risk-wording';
+import { AT_RISK_ALERT_TIME, type Wording, describeOwnRisk } from '../training/risk-wording';
 import { type Standing, standingOf } from '../training/standing';
 
 /** At two a day at most, this leaves room among the 64 alerts that iOS keeps. */
@@ -34,10 +34,14 @@ function momentOn({ moment, offsets }: Basis, today: DateString, time: string): 
   };
 }
 
-function reminderBody({ week }: Standing): string {
-  return week.shortfall > 0
-    ? `${counted(week.shortfall, 'session')} to go this week. Check in when you get there.`
-    : 'This week is already safe. Check in if you train.';
+export function describeReminder({ week }: Standing): Wording {
+  return {
+    title: 'Today is a training day',
+    body:
+      week.shortfall > 0
+        ? `${counted(week.shortfall, 'session')} to go this week. Check in when you get there.`
+        : 'This week is already safe. Check in if you train.',
+  };
 }
 
 function reminderOn(basis: Basis, date: DateString): LocalAlert[] {
@@ -49,8 +53,7 @@ function reminderOn(basis: Basis, date: DateString): LocalAlert[] {
     {
       id: `reminder-${date}`,
       atMs: moment.nowMs,
-      title: 'Today is a training day',
-      body: reminderBody(standingOf(basis.ledger, moment)),
+      ...describeReminder(standingOf(basis.ledger, moment)),
       path: appPaths.home,
     },
   ];
@@ -65,7 +68,7 @@ function riskAlertOn(basis: Basis, date: DateString): LocalAlert[] {
 }
 
 /** The alerts from today on, as they fall if nothing more happens. Any change calls for a new plan. */
-export function planAlerts(basis: Basis, muted: ReadonlySet<AlertTopic>): LocalAlert[] {
+export function planAlerts(basis: Basis, muted: ReadonlySet<AlertSwitch>): LocalAlert[] {
   const { today } = basis.moment;
   return datesBetween(today, addDays(today, WINDOW_DAYS - 1)).flatMap((date) => [
     ...(muted.has('own-risk') ? [] : riskAlertOn(basis, date)),

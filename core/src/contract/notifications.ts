@@ -9,7 +9,6 @@ export const ALERT_TOPICS = [
   'partner-risk',
   'nudges',
   'skips',
-  'skip-mail',
   'partners',
   'messages',
   'check-ins',
@@ -17,8 +16,17 @@ export const ALERT_TOPICS = [
   'leaderboard',
   'progress',
   'reminders',
+  'mail',
 ] as const;
 export type AlertTopic = (typeof ALERT_TOPICS)[number];
+
+/** Training reminders by e-mail are the one switch that starts off. */
+export type AlertSwitch = AlertTopic | 'reminder-mail';
+
+/** `skip-mail` is an earlier name of `mail`, and may be waiting in a phone's outbox. */
+export const alertSwitchField = z
+  .enum([...ALERT_TOPICS, 'reminder-mail', 'skip-mail'])
+  .transform((name): AlertSwitch => (name === 'skip-mail' ? 'mail' : name));
 
 const NOTIFICATION_KINDS = [
   'at-risk',
@@ -55,6 +63,8 @@ export const notificationSchema = z.object({
 });
 export type InboxItem = z.infer<typeof notificationSchema>;
 
+const byPosition = z.object({ position: integerBetween('The position', 0, Number.MAX_SAFE_INTEGER) });
+
 export const notificationRoutes = {
   listNotifications: {
     method: 'GET',
@@ -72,19 +82,29 @@ export const notificationRoutes = {
     method: 'PUT',
     path: '/notifications/read',
     summary: 'Mark my inbox read up to a position',
-    body: z.object({ position: integerBetween('The position', 0, Number.MAX_SAFE_INTEGER) }),
+    body: byPosition,
+  },
+  markNotificationSeen: {
+    method: 'PUT',
+    path: '/notifications/seen',
+    summary: 'Record that the app showed me one notification, so that it is not mailed. It stays unread',
+    body: byPosition,
   },
   listMutedTopics: {
     method: 'GET',
     path: '/notifications/topics',
-    summary: 'List the kinds of alert that I have switched off',
-    response: z.object({ muted: z.array(z.enum(ALERT_TOPICS)) }),
+    summary: 'List the kinds of alert that I have switched off, and say what can be mailed to me',
+    response: z.object({
+      muted: z.array(z.enum(ALERT_TOPICS)),
+      mail: z.enum(['available', 'no-mail-server', 'no-address']),
+      reminderMail: z.boolean(),
+    }),
   },
   switchTopic: {
     method: 'PUT',
     path: '/notifications/topics/:topic',
     summary: 'Switch a kind of alert on or off',
-    params: z.object({ topic: z.enum(ALERT_TOPICS) }),
+    params: z.object({ topic: alertSwitchField }),
     body: z.object({ enabled: z.boolean('Enabled must be true or false.') }),
   },
 } as const satisfies RouteTable;

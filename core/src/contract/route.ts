@@ -3,6 +3,8 @@ import type { z } from 'zod';
 export const API_PREFIX = '/api/v1';
 /** On every answer, in milliseconds since 1970, so that the app can correct its own clock. */
 export const SERVER_TIME_HEADER = 'x-server-time';
+/** On a request that the app makes while it is not in front, which does not count as opening it. */
+export const BACKGROUND_HEADER = 'x-background';
 
 export interface RouteSpec {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { type DateString, addDays, mondayOf } from '../time/dates';
-import { HOUR_MS, MINUTE_MS } from '../time/durations';
+import { HOUR_MS } from '../time/durations';
 import { dayStateOf } from '../training/days';
 import type { Facts, Moment } from '../training/facts';
 import type { Ledger } from '../training/ledger';
@@ -10,7 +10,6 @@ import { freeDaysOf, weekOf, weekSchema } from '../training/weeks';
 export const SKIPS_PER_WEEK = 2;
 export const SKIP_DAYS_AHEAD = 7;
 export const SKIP_REMINDER_BEFORE_MS = 3 * HOUR_MS;
-export const SKIP_MAIL_AFTER_MS = 15 * MINUTE_MS;
 
 export const SKIP_STATUSES = ['pending', 'approved', 'declined', 'expired', 'withdrawn'] as const;
 export type SkipStatus = (typeof SKIP_STATUSES)[number];

@@ -2,6 +2,7 @@
 export const appPaths = {
   home: '/',
   partners: '/partners',
+  notificationSettings: '/settings/notifications',
   medals: '/progress/medals',
   wrap: '/progress/wrap',
   chat: (chatId: string) => `/chat/${chatId}` as const,

@@ -11,6 +11,7 @@ import type { StepId } from '@/lib/hooks/onboarding/progress';
 import type { Onboarding } from '@/lib/hooks/onboarding/useOnboarding';
 import { signOut } from '@/lib/login/lifecycle';
 import { cityOf } from '@/lib/wording/zones';
+import { MailedReminderOffer } from './MailedReminderOffer';
 import { PartnerBenefits } from './PartnerBenefits';
 
 interface StepActions {
@@ -62,6 +63,7 @@ export const OWN_STEPS: Steps = [
           error={reminder.errors.reminderTime}
           onChange={(reminderTime) => reminder.change({ reminderTime })}
         />
+        <MailedReminderOffer />
         <ListRow
           icon={Globe}
           title={`Time zone: ${cityOf(timezone)}`}

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { TextField } from '@/components/ui/text-field';
+import { useReach } from '@/lib/hooks/inbox/useReach';
 import { readTypedTime } from '@/lib/routine/typed-time';
-import { WHEN_REMINDED } from '@/lib/wording/reminders';
+import { whenReminded } from '@/lib/wording/delivery';
 
 interface ReminderFieldProps {
   value: string;
@@ -11,10 +12,11 @@ interface ReminderFieldProps {
 
 export function ReminderField({ value, error, onChange }: ReminderFieldProps): ReactElement {
   const time = readTypedTime(value);
+  const reach = useReach().data;
   return (
     <TextField
       label="Reminder time"
-      hint={time ? `${time} ${WHEN_REMINDED}` : 'Such as 18:30 or 7pm'}
+      hint={time ? `${time} ${whenReminded(reach)}` : 'Such as 18:30 or 7pm'}
       value={value}
       error={error}
       onChangeText={onChange}

@@ -7,6 +7,7 @@ import { Text } from './text';
 interface SwitchRowProps {
   title: string;
   subtitle?: string;
+  footnote?: string;
   value: boolean;
   onChange: (value: boolean) => void;
   disabled?: boolean;
@@ -16,11 +17,18 @@ function keepSpaceFromScrolling(event: { key: string; preventDefault: () => void
   if (event.key === ' ') event.preventDefault();
 }
 
-export function SwitchRow({ title, subtitle, value, onChange, disabled }: SwitchRowProps): ReactElement {
+export function SwitchRow({
+  title,
+  subtitle,
+  footnote,
+  value,
+  onChange,
+  disabled,
+}: SwitchRowProps): ReactElement {
   return (
     <Switch.Root
       aria-label={title}
-      accessibilityHint={subtitle}
+      accessibilityHint={[subtitle, footnote].join(' ').trim()}
       checked={value}
       onCheckedChange={onChange}
       onKeyDown={keepSpaceFromScrolling}
@@ -30,6 +38,11 @@ export function SwitchRow({ title, subtitle, value, onChange, disabled }: Switch
       <View className="flex-1">
         <Text className="font-medium">{title}</Text>
         {subtitle ? <Text variant="muted">{subtitle}</Text> : null}
+        {footnote ? (
+          <Text variant="caption" tone={value ? 'primary' : 'muted'} className="font-medium">
+            {footnote}
+          </Text>
+        ) : null}
       </View>
       <View
         className={cn('w-12 rounded-full p-0.5', value ? 'items-end bg-primary' : 'items-start bg-input')}

@@ -22,7 +22,7 @@ export async function updateReminders(): Promise<void> {
   const home = cached('getHome');
   if (!home) return;
   const pending = pendingAt(useOutbox.getState().writes, serverNowMs());
-  const muted = mutedTopicsWith(cached('listMutedTopics')?.muted, pending);
+  const muted = mutedTopicsWith(cached('listMutedTopics'), pending);
   await setAlerts(GROUP, planAlerts(trainingAt(home, pending, serverNowMs()), muted));
 }
 

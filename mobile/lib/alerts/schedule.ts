@@ -105,12 +105,19 @@ export async function setAlerts(group: string, wanted: readonly LocalAlert[]): P
 }
 
 /** Shows an alert now, if alerts are allowed. */
-export function raiseAlert({ title, body, path }: Omit<LocalAlert, 'id' | 'atMs'>): Promise<void> {
+export function raiseAlert(
+  { title, body, path }: Omit<LocalAlert, 'id' | 'atMs'>,
+  identifier?: string,
+): Promise<void> {
   return inTurn(async () => {
     if (!(await Notifications.getPermissionsAsync()).granted) return;
     await createChannel();
     const trigger = Platform.OS === 'android' ? { channelId: CHANNEL_ID } : null;
-    await Notifications.scheduleNotificationAsync({ content: { title, body, data: { path } }, trigger });
+    await Notifications.scheduleNotificationAsync({
+      identifier,
+      content: { title, body, data: { path } },
+      trigger,
+    });
   });
 }
 

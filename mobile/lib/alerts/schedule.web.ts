@@ -8,7 +8,10 @@ export async function dueTimesOf(_group: string, _idPrefix: string): Promise<num
   return [];
 }
 
-export async function raiseAlert(_alert: Omit<LocalAlert, 'id' | 'atMs'>): Promise<void> {}
+export async function raiseAlert(
+  _alert: Omit<LocalAlert, 'id' | 'atMs'>,
+  _identifier?: string,
+): Promise<void> {}
 
 export async function reapplyAlerts(): Promise<void> {}
 

@@ -1,4 +1,5 @@
 import {
+  BACKGROUND_HEADER,
   type RefusalBody,
   type RouteName,
   type RouteRequest,
@@ -9,6 +10,7 @@ import {
   routes,
   urlOf,
 } from '@fitness/core';
+import { AppState } from 'react-native';
 import { noteServerTime } from '@/stores/clock';
 import { useConnection } from '@/stores/connection';
 import { forgetToken, useLogin } from '@/stores/login';
@@ -27,6 +29,7 @@ interface CallOptions {
 
 function requestInit(spec: RouteSpec, body: unknown, { token, file }: CallOptions): RequestInit {
   const headers: Record<string, string> = token ? { authorization: `Bearer ${token}` } : {};
+  if (AppState.currentState === 'background') headers[BACKGROUND_HEADER] = '1';
   if (spec.upload && file) {
     const form = new FormData();
     form.append(spec.upload, file);

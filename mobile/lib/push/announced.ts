@@ -6,13 +6,17 @@ const MAX_REMEMBERED = 300;
 
 let lastClaim: Promise<unknown> = Promise.resolve();
 
-/**
- * Returns the items that this device has not announced, and records them.
- * Claims take turns, so of the socket and the poll only one gets an item.
- */
+/** Claims take turns, so of the socket and the poll only one gets an item. */
+function inTurn<Result>(claim: () => Promise<Result>): Promise<Result> {
+  const result = lastClaim.then(claim);
+  lastClaim = result.catch(() => undefined);
+  return result;
+}
+
+/** Returns the items that this device has not announced, and records them. */
 export function claimUnannounced(userId: string, items: InboxItem[]): Promise<InboxItem[]> {
   const key = `announced:${userId}`;
-  const claim = lastClaim.then(async () => {
+  return inTurn(async () => {
     // Each position, not only the highest: notifications may commit out of order.
     const known = JSON.parse((await AsyncStorage.getItem(key)) ?? '[]') as number[];
     const fresh = items.filter(({ position }) => !known.includes(position));
@@ -20,6 +24,22 @@ export function claimUnannounced(userId: string, items: InboxItem[]): Promise<In
     await AsyncStorage.setItem(key, JSON.stringify(newestFirst.slice(0, MAX_REMEMBERED)));
     return fresh;
   });
-  lastClaim = claim.catch(() => undefined);
-  return claim;
+}
+
+const chatsKeyOf = (userId: string): string => `announced-chats:${userId}`;
+
+/** For each chat, the `seq` up to which this device has announced it. */
+export async function readAnnouncedChats(userId: string): Promise<Record<string, number>> {
+  return JSON.parse((await AsyncStorage.getItem(chatsKeyOf(userId))) ?? '{}') as Record<string, number>;
+}
+
+/** Records a chat as announced up to `seq`, and returns how far it had been. */
+export function claimChat(userId: string, chatId: string, seq: number): Promise<number> {
+  return inTurn(async () => {
+    const known = await readAnnouncedChats(userId);
+    const before = known[chatId] ?? 0;
+    if (seq > before)
+      await AsyncStorage.setItem(chatsKeyOf(userId), JSON.stringify({ ...known, [chatId]: seq }));
+    return before;
+  });
 }

@@ -9,8 +9,8 @@ import { claimUnannounced } from './announced';
 export interface PushGateway {
   /** Makes this device announce what reaches the token's account from now on. It never throws. */
   registerDevice(token: string): Promise<void>;
-  /** `path` is the screen that a tap opens. */
-  send(userId: string, title: string, body: string, path?: string): Promise<void>;
+  /** `path` is the screen that a tap opens. An alert replaces an earlier one with its `id`. */
+  send(userId: string, title: string, body: string, path?: string, id?: string): Promise<void>;
 }
 
 /** The version with no vendor. Its token is the login's, and it reaches only whoever is signed in here. */
@@ -25,9 +25,9 @@ export const pushGateway: PushGateway = {
       .catch(() => undefined);
   },
 
-  async send(userId, title, body, path = '/') {
+  async send(userId, title, body, path = '/', id) {
     if (useLogin.getState().login?.userId !== userId) return;
-    if (AppState.currentState !== 'active') return raiseAlert({ title, body, path });
+    if (AppState.currentState !== 'active') return raiseAlert({ title, body, path }, id);
     showToast({ message: title, tone: 'info', path });
   },
 };

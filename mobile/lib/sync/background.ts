@@ -3,6 +3,7 @@ import * as TaskManager from 'expo-task-manager';
 import { updateExpiryAlerts } from '@/lib/alerts/expiry';
 import { fetchAndUpdateReminders } from '@/lib/alerts/reminders';
 import { restoreLogin } from '@/lib/login/lifecycle';
+import { pollChats } from '@/lib/push/chats';
 import { pollInbox } from '@/lib/push/inbox';
 import { sendNow } from '@/lib/sync';
 import { useLogin } from '@/stores/login';
@@ -16,7 +17,13 @@ TaskManager.defineTask(TASK_NAME, async () => {
   const { login } = useLogin.getState();
   // Together, since a slow upload may use all the time that the system gives.
   const results = await Promise.allSettled(
-    login ? [pollInbox(login), sendNow().then(updateExpiryAlerts).finally(fetchAndUpdateReminders)] : [],
+    login
+      ? [
+          pollInbox(login),
+          pollChats(login),
+          sendNow().then(updateExpiryAlerts).finally(fetchAndUpdateReminders),
+        ]
+      : [],
   );
   const { Success, Failed } = BackgroundTask.BackgroundTaskResult;
   return results.every(({ status }) => status === 'fulfilled') ? Success : Failed;

@@ -19,6 +19,7 @@ import { sweepInvitesJob } from './invites/invites';
 import { inviteHandlers } from './invites/routes';
 import { finaliseWeeksJob } from './leaderboard/finals';
 import { leaderboardHandlers } from './leaderboard/routes';
+import { reminderMailJob } from './mail/reminders';
 import { medalHandlers } from './medals/routes';
 import { notificationHandlers } from './notifications/routes';
 import { offerHandlers } from './offers/routes';
@@ -67,6 +68,7 @@ export const jobs: Job[] = [
   appleGrantJob,
   dailyReviewJob,
   weeklyReviewJob,
+  reminderMailJob,
   finaliseWeeksJob,
   tellAbsenceJob,
   ...skipJobs,

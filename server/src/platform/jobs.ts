@@ -56,6 +56,7 @@ export class JobRunner {
   constructor(
     private readonly services: Services,
     jobs: Job[],
+    private readonly afterPass?: () => void,
   ) {
     this.jobs = new Map(jobs.map((job) => [job.kind, job]));
   }
@@ -99,7 +100,7 @@ export class JobRunner {
         .orderBy('dueAtMs')
         .limit(BATCH_SIZE)
         .execute();
-      if (batch.length === 0) return;
+      if (batch.length === 0) return this.afterPass?.();
       await this.runBatch(batch).catch(() => this.runSingly(batch));
       await yieldToRequests();
     }

@@ -1,5 +1,5 @@
 import { type AppPath, SECOND_MS, tidyText } from '@fitness/core';
-import { createTransport } from 'nodemailer';
+import { type SendMailOptions, createTransport } from 'nodemailer';
 import type SMTPConnection from 'nodemailer/lib/smtp-connection';
 import { invalid, unavailable } from './refusal';
 import type { Settings } from './settings';
@@ -8,6 +8,8 @@ export interface Mail {
   to: string;
   subject: string;
   paragraphs: string[];
+  /** Takes a POST that stops such mail. */
+  unsubscribeUrl?: string;
 }
 
 export interface Mailer {
@@ -27,8 +29,27 @@ function isAddressRejected(error: unknown): boolean {
   return command === 'RCPT TO' && BAD_MAILBOX_REPLIES.includes(responseCode) && !POLICY_STATUS.test(response);
 }
 
-/** The whole address of a screen, unless the server knows none that a mail's reader could open. */
-export function linkTo({ PUBLIC_URL, DEMO_SIGN_IN, PORT }: Settings, path: AppPath): string | undefined {
+class Unconfirmed extends Error {}
+
+/** The mail server was handed the whole mail, and then said neither yes nor no. */
+export const mayHaveArrived = (failure: Error): boolean => failure.cause instanceof Unconfirmed;
+
+function headersOf({ unsubscribeUrl }: Mail): SendMailOptions['headers'] {
+  return {
+    'Auto-Submitted': 'auto-generated',
+    ...(unsubscribeUrl && {
+      // Some mail programs miss it if it is folded or encoded.
+      'List-Unsubscribe': { prepared: true, value: `<${unsubscribeUrl}>` },
+      'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click',
+    }),
+  };
+}
+
+/** The whole address of a page, unless the server knows none that a mail's reader could open. */
+export function linkTo(
+  { PUBLIC_URL, DEMO_SIGN_IN, PORT }: Settings,
+  path: AppPath | `/api/${string}`,
+): string | undefined {
   if (PUBLIC_URL) return PUBLIC_URL + path;
   return DEMO_SIGN_IN ? `http://localhost:${PORT}${path}` : undefined;
 }
@@ -37,23 +58,34 @@ export function linkTo({ PUBLIC_URL, DEMO_SIGN_IN, PORT }: Settings, path: AppPa
 export function createMailer({ SMTP_URL, MAIL_FROM, PUBLIC_URL }: Settings): Mailer | null {
   if (!SMTP_URL) return null;
   const from = MAIL_FROM ?? `Fitness Accountability <no-reply@${new URL(PUBLIC_URL ?? SMTP_URL).hostname}>`;
-  const transport = createTransport({
-    url: SMTP_URL,
-    connectionTimeout: CONNECT_TIMEOUT_MS,
-    greetingTimeout: REPLY_TIMEOUT_MS,
-    socketTimeout: REPLY_TIMEOUT_MS,
-  });
   return {
-    async send({ to, subject, paragraphs }) {
-      const text = paragraphs.join('\n\n');
+    async send(mail) {
+      const transport = createTransport({
+        url: SMTP_URL,
+        connectionTimeout: CONNECT_TIMEOUT_MS,
+        greetingTimeout: REPLY_TIMEOUT_MS,
+        socketTimeout: REPLY_TIMEOUT_MS,
+      });
+      let isHandedOver = false;
+      transport.use('stream', ({ message }, done) => {
+        message.processFunc((content) => content.once('end', () => (isHandedOver = true)));
+        done();
+      });
       try {
         // A stored name may hold a direction override, which would reverse the rest of its line.
-        const words = { subject: tidyText(subject), text: tidyText(text) };
-        await transport.sendMail({ from, to: { name: '', address: to }, ...words });
+        const words = { subject: tidyText(mail.subject), text: tidyText(mail.paragraphs.join('\n\n')) };
+        await transport.sendMail({
+          from,
+          to: { name: '', address: mail.to },
+          headers: headersOf(mail),
+          ...words,
+        });
       } catch (error) {
         if (isAddressRejected(error))
           throw invalid('address-rejected', 'That address does not accept e-mail. Check it and try again.');
-        throw unavailable('The e-mail could not be sent just now. Try again in a moment.', error);
+        const { message, responseCode } = error as SMTPConnection.SMTPError;
+        const cause = isHandedOver && !responseCode ? new Unconfirmed(message) : error;
+        throw unavailable('The e-mail could not be sent just now. Try again in a moment.', cause);
       }
     },
   };

@@ -80,6 +80,11 @@ export class TestServer<ServerClock extends Clock = Clock> {
     await Promise.all(this.running.map(({ jobs }) => jobs.runDue()));
   }
 
+  /** Mail leaves after the jobs, which do not wait for it. */
+  async mailSent(): Promise<void> {
+    await Promise.all(this.running.map(({ mail }) => mail.idle()));
+  }
+
   /** Goes down and keeps its data, for `restart`. */
   async halt(): Promise<void> {
     await Promise.all(this.running.map((server) => server.stop()));

@@ -1,4 +1,4 @@
-import type { AlertTopic } from '@fitness/core';
+import type { AlertSwitch } from '@fitness/core';
 import { callApi } from '@/lib/api/client';
 import { showErrorToast } from '@/lib/api/errors';
 import { useOfflineWrite } from '@/lib/hooks/api/useOfflineWrite';
@@ -10,7 +10,7 @@ export function useMarkInboxRead(): Write<{ position: number }> {
   });
 }
 
-export function useSwitchTopic(): (topic: AlertTopic, enabled: boolean) => void {
+export function useSwitchTopic(): (topic: AlertSwitch, enabled: boolean) => void {
   const { mutateAsync } = useOfflineWrite('switchTopic', { waitsForAnswer: false });
   return (topic, enabled) => void mutateAsync({ params: { topic }, body: { enabled } }).catch(showErrorToast);
 }

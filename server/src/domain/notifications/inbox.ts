@@ -1,17 +1,27 @@
-import { type AlertTopic, type InboxItem, type RouteResponse, appPaths, tidyText } from '@fitness/core';
+import {
+  type AlertTopic,
+  type InboxItem,
+  type RouteResponse,
+  appPaths,
+  isMailed,
+  tidyText,
+} from '@fitness/core';
 import { isoOf } from '../../platform/clock';
 import { PAGE_SIZE, idList, nextPosition, pageOf } from '../../platform/database/lists';
 import { type Param, prepared } from '../../platform/database/prepared';
 import type { Db, Tables } from '../../platform/database/tables';
 import { emitAfterCommit } from '../../platform/realtime';
 import type { Tx } from '../../platform/transaction';
+import { queueMail } from './mailboxes';
 
 type Row = Tables['notifications'];
 
 export type Alert = Pick<Row, 'kind' | 'aboutUserId' | 'title' | 'body' | 'path'> & {
   topic: AlertTopic;
-  /** An inbox takes each key once, however often it is sent. */
+  /** An inbox takes each key once, however often it is sent. A mailed kind's starts `<kind>:<id of its subject>`. */
   key: string;
+  /** Keeps one of a mailed kind out of the mail. */
+  inboxOnly?: boolean;
 };
 
 function itemOf({ position, kind, aboutUserId, title, body, path, createdAtMs, read }: Row): InboxItem {
@@ -50,7 +60,7 @@ const insertAlerts = prepared((db, rows: Param<Row[]>) =>
 /** The same news, worded for each person. It takes two statements, however many they are. */
 export async function notifyEach(
   tx: Tx,
-  { topic, kind, aboutUserId, path }: Omit<Alert, 'key' | 'title' | 'body'>,
+  { topic, kind, aboutUserId, path, inboxOnly }: Omit<Alert, 'key' | 'title' | 'body'>,
   recipients: Pick<Row, 'userId' | 'key' | 'title' | 'body'>[],
 ): Promise<void> {
   if (recipients.length === 0) return;
@@ -71,9 +81,14 @@ export async function notifyEach(
       return { userId, key, position, kind, aboutUserId, ...words, path, read: 0, createdAtMs: tx.nowMs };
     });
   if (rows.length === 0) return;
-  const stored = new Set((await insertAlerts(tx.db, rows)).map(({ userId }) => userId));
-  for (const row of rows)
-    if (stored.has(row.userId)) emitAfterCommit(tx, [row.userId], 'notification:new', itemOf(row));
+  const storedFor = new Set((await insertAlerts(tx.db, rows)).map(({ userId }) => userId));
+  const stored = rows.filter(({ userId }) => storedFor.has(userId));
+  for (const row of stored) emitAfterCommit(tx, [row.userId], 'notification:new', itemOf(row));
+  if (inboxOnly || !isMailed(kind)) return;
+  await queueMail(
+    tx,
+    stored.map(({ userId, key }) => ({ userId, key, topic, aboutUserId })),
+  );
 }
 
 export function notify(tx: Tx, userIds: string[], alert: Alert): Promise<void> {

@@ -21,6 +21,7 @@ const OWN_TABLES = [
   'questions',
   'mutedTopics',
   'notifications',
+  'mailQueue',
   'partners',
   'nudges',
   'pastCompanions',
@@ -36,6 +37,12 @@ async function readOwnRows({ db, nowMs }: ReadContext, userId: string): Promise<
       .selectFrom('users')
       .select([...ME_COLUMNS, 'createdAtMs'])
       .where('id', '=', userId)
+      .executeTakeFirst(),
+    mail: await db
+      .selectFrom('mailboxes')
+      .select(['openedAtMs', 'wantsReminders', 'remindedOn', 'atRiskOn', 'lastChanceOn'])
+      .select(['countedOn', 'skipMails', 'otherMails'])
+      .where('userId', '=', userId)
       .executeTakeFirst(),
     routine: await readRoutineHistory(db, userId),
     // A former partner's note went with their chat. The user's own reason is still theirs.

@@ -18,6 +18,7 @@ import type { Job } from '../../platform/jobs';
 import { loginRoom } from '../../platform/realtime';
 import { signedOut } from '../../platform/refusal';
 import type { Tx } from '../../platform/transaction';
+import { changeMailbox } from '../../domain/notifications/mailboxes';
 import type { Admit } from './admission';
 
 export const ME_COLUMNS = ['id', 'email', 'displayName', 'avatarUrl', 'timezone'] as const;
@@ -67,25 +68,32 @@ export async function createLogin(
 }
 
 const findLogin = prepared((db, tokenHash: Param<string>) =>
-  db.selectFrom('sessions').select(['userId', 'tokenHash', 'usedAtMs']).where('tokenHash', '=', tokenHash),
+  db
+    .selectFrom('sessions')
+    .leftJoin('mailboxes', 'mailboxes.userId', 'sessions.userId')
+    .select(['sessions.userId', 'tokenHash', 'usedAtMs', 'openedAtMs'])
+    .where('tokenHash', '=', tokenHash),
 );
 
-export const authenticate: Authenticate = async ({ db, settings, clock, log }, token) => {
+export const authenticate: Authenticate = async ({ db, settings, clock, log }, token, isInFront) => {
   // Anyone can work out a demo token, so none outlives the setting that issued it.
   if (token.startsWith(DEMO_TOKEN_PREFIX) && !settings.DEMO_SIGN_IN) throw signedOut();
-  const { usedAtMs, ...caller } = firstOrThrow(await findLogin(db, sha256(token)), signedOut);
+  const { usedAtMs, openedAtMs, ...caller } = firstOrThrow(await findLogin(db, sha256(token)), signedOut);
   const nowMs = clock.nowMs();
   const unusedMs = nowMs - (usedAtMs ?? nowMs);
   if (unusedMs >= UNUSED_LIFE_MS) throw signedOut();
+  // Reading must go on working when the disk is full.
+  const warn = (err: unknown): void => log.warn({ err }, 'Could not note the use of a token');
   if (unusedMs >= NOTE_USE_EVERY_MS) {
     await db
       .updateTable('sessions')
       .set({ usedAtMs: nowMs })
       .where('tokenHash', '=', caller.tokenHash)
       .execute()
-      // Reading must go on working when the disk is full.
-      .catch((err: unknown) => log.warn({ err }, 'Could not note the use of a token'));
+      .catch(warn);
   }
+  if (isInFront && nowMs - (openedAtMs ?? 0) >= NOTE_USE_EVERY_MS)
+    await changeMailbox(db, caller.userId, { openedAtMs: nowMs }).catch(warn);
   return caller;
 };
 

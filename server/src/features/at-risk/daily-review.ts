@@ -4,12 +4,14 @@ import {
   appPaths,
   describeOwnRisk,
   describePartnerRisk,
+  riskDaysAfter,
   standingOf,
 } from '@fitness/core';
 import type { Job } from '../../platform/jobs';
 import type { Tx } from '../../platform/transaction';
 import { instantIn } from '../../platform/zones';
 import { notify } from '../../domain/notifications/inbox';
+import { changeMailbox } from '../../domain/notifications/mailboxes';
 import { readPairings } from '../../domain/partners/pairings';
 import { DAILY_REVIEW } from '../../domain/training/reviews';
 import { type User, findUser, lockUser } from '../../domain/training/users';
@@ -19,15 +21,24 @@ async function alertIfAtRisk(tx: Tx, { id, displayName, ledger, moment }: User):
   const { risk, week } = standing;
   if (!risk) return;
 
-  const alert = { kind: 'at-risk', key: `at-risk:${id}:${moment.today}`, aboutUserId: id } as const;
+  // Ending a partnership takes this lock too, so that no alert reaches someone who has just left.
+  await lockUser(tx, id);
+  const mailedDays = riskDaysAfter(await changeMailbox(tx.db, id), risk, moment.today);
+  const inboxOnly = !Object.values(mailedDays).includes(moment.today);
+  if (!inboxOnly) await changeMailbox(tx.db, id, mailedDays);
+
+  const alert = {
+    kind: 'at-risk',
+    key: `at-risk:${id}:${moment.today}`,
+    aboutUserId: id,
+    inboxOnly,
+  } as const;
   await notify(tx, [id], {
     ...alert,
     topic: 'own-risk',
     path: appPaths.home,
     ...describeOwnRisk(risk, standing),
   });
-  // Ending a partnership takes this lock too, so that no alert reaches someone who has just left.
-  await lockUser(tx, id);
   const wording = describePartnerRisk(risk, week, displayName);
   for (const { partnerId, chatId } of await readPairings(tx.db, id)) {
     await notify(tx, [partnerId], {

@@ -1,5 +1,9 @@
 import type { Handlers } from '../../platform/http/handlers';
+import { transact } from '../../platform/transaction';
 import { readInbox } from '../../domain/notifications/inbox';
+import { findMailbox } from '../../domain/notifications/mailboxes';
+import { switchTopic } from '../../domain/notifications/topics';
+import { switchReminderMail } from '../mail/reminders';
 
 export const notificationHandlers = {
   listNotifications: ({ userId, query }, { db }) => readInbox(db, userId, query.before),
@@ -13,18 +17,27 @@ export const notificationHandlers = {
       .execute();
   },
 
-  async listMutedTopics({ userId }, { db }) {
-    const rows = await db.selectFrom('mutedTopics').select('topic').where('userId', '=', userId).execute();
-    return { muted: rows.map(({ topic }) => topic) };
+  async markNotificationSeen({ userId, body: { position } }, { db }) {
+    const shown = db
+      .selectFrom('notifications')
+      .select('key')
+      .where((row) => row.and({ userId, position }));
+    await db.deleteFrom('mailQueue').where('userId', '=', userId).where('key', 'in', shown).execute();
   },
 
-  async switchTopic({ userId, params: { topic }, body }, { db }) {
-    const query = body.enabled
-      ? db.deleteFrom('mutedTopics').where((row) => row.and({ userId, topic }))
-      : db
-          .insertInto('mutedTopics')
-          .values({ userId, topic })
-          .onConflict((row) => row.doNothing());
-    await query.execute();
+  async listMutedTopics({ userId }, { db, mailer }) {
+    const rows = await db.selectFrom('mutedTopics').select('topic').where('userId', '=', userId).execute();
+    const user = await db.selectFrom('users').select('email').where('id', '=', userId).executeTakeFirst();
+    const withMailServer = user?.email ? 'available' : 'no-address';
+    return {
+      muted: rows.map(({ topic }) => topic),
+      mail: mailer ? withMailServer : 'no-mail-server',
+      reminderMail: (await findMailbox(db, userId))?.wantsReminders === 1,
+    };
   },
+
+  switchTopic: ({ userId, params: { topic }, body: { enabled } }, services) =>
+    topic === 'reminder-mail'
+      ? transact(services, (tx) => switchReminderMail(tx, userId, enabled))
+      : switchTopic(services.db, userId, topic, enabled),
 } satisfies Partial<Handlers>;

@@ -15,6 +15,7 @@ import { planWeeklyReview, reviewAgain } from '../../domain/training/reviews';
 import { type User, lockUser, momentIn, momentOfChangeBy } from '../../domain/training/users';
 import { tellAbsence } from '../absences/lines';
 import { finaliseGroupsOf } from '../leaderboard/finals';
+import { planReminderMail } from '../mail/reminders';
 import { awardMedals } from '../medals/medals';
 
 /** All that follows from a stored change to a locked user's routine, zone or holidays. */
@@ -33,7 +34,9 @@ async function storeRoutine(tx: Tx, user: User, routine: RoutineHistory): Promis
     .where('id', '=', user.id)
     .execute();
   const { ledger } = user;
-  await applyPlanChange(tx, { ...user, ledger: { ...ledger, facts: { ...ledger.facts, routine } } });
+  const changed = { ...user, ledger: { ...ledger, facts: { ...ledger.facts, routine } } };
+  await applyPlanChange(tx, changed);
+  await planReminderMail(tx, changed);
   await planWeeklyReview(tx, user.id);
 }
 

@@ -158,6 +158,24 @@ export interface Tables {
     createdAtMs: number;
   };
   mutedTopics: { userId: string; topic: AlertTopic };
+  /** What decides whether a user is mailed. Its dates are the user's own. */
+  mailboxes: {
+    userId: string;
+    /** When they last had the app in front, to within an hour. */
+    openedAtMs: Generated<number>;
+    /** It can only switch mail off. */
+    unsubscribeToken: string | null;
+    wantsReminders: Generated<Flag>;
+    remindedOn: string | null;
+    atRiskOn: string | null;
+    lastChanceOn: string | null;
+    /** The date of the two counts below. */
+    countedOn: string | null;
+    skipMails: Generated<number>;
+    otherMails: Generated<number>;
+  };
+  /** What may be mailed. `key` is a notification's, or a training reminder's. */
+  mailQueue: { userId: string; key: string; topic: AlertTopic; aboutUserId: string | null; dueAtMs: number };
   /** Its members are its chat's. */
   groups: {
     id: string;

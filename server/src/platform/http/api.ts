@@ -1,5 +1,5 @@
 import multipart from '@fastify/multipart';
-import { API_PREFIX, LIMITS, type RouteName, type RouteSpec, routes } from '@fitness/core';
+import { API_PREFIX, BACKGROUND_HEADER, LIMITS, type RouteName, type RouteSpec, routes } from '@fitness/core';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Services } from '../services';
 import { NOT_JSON } from './errors';
@@ -47,7 +47,7 @@ function addRoute(app: FastifyInstance, services: Services, api: Api, name: Rout
     async onRequest(request) {
       if (spec.public) return;
       const token = /^Bearer +(\S+)/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
-      request.caller = await api.authenticate(services, token);
+      request.caller = await api.authenticate(services, token, !request.headers[BACKGROUND_HEADER]);
       api.countRequest(request.caller.userId);
     },
     async handler(request, reply) {

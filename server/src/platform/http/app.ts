@@ -46,6 +46,7 @@ export async function createHttpApp(services: Services, api: Api): Promise<Fasti
   }
   await serveDocumentation(app);
   await serveApi(app, services, api);
+  await app.register((scope) => api.servePages(scope, services));
   serveSockets(app, services, api);
   drainOnClose(app, services.io);
   serveAppLinks(app, settings);

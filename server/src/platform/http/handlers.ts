@@ -1,5 +1,6 @@
 import type { Readable } from 'node:stream';
 import type { ParsedRouteRequest, RouteName, RouteResponse, Routes } from '@fitness/core';
+import type { FastifyInstance } from 'fastify';
 import type { Services } from '../services';
 
 export interface Caller {
@@ -7,8 +8,8 @@ export interface Caller {
   tokenHash: string;
 }
 
-/** Resolves a bearer token, or refuses it. */
-export type Authenticate = (services: Services, token: string) => Promise<Caller>;
+/** Resolves a bearer token, or refuses it. `isInFront` says that its user has the app open. */
+export type Authenticate = (services: Services, token: string, isInFront?: boolean) => Promise<Caller>;
 
 /** A file. One with an `etag` never changes, and is read only if the client does not already hold it. */
 export interface Download {
@@ -40,6 +41,8 @@ export interface Api {
   /** Routes that this server's settings turn off. They answer 404. */
   disabled: RouteName[];
   authenticate: Authenticate;
+  /** Adds what is opened from outside the app, and so is not in the contract. */
+  servePages(app: FastifyInstance, services: Services): Promise<void>;
   /** Refuses a user who is over their rate limit. */
   countRequest(userId: string): void;
 }
