@@ -164,3 +164,35 @@ test('a link from the share sheet starts the app and outlasts sign-in, and anoth
   await press('Join this group');
   await eventually(() => expect(pathname()).toBe(appPaths.chat(group.chatId)));
 });
+
+test('a chat is read only in front, a link opens outside the app, and a long press opens the menu', async () => {
+  phone.device.appConfig = configWith({});
+  await phone.launch();
+  await phone.signIn();
+  const { code, chatId } = await phone.app.callApi('createGroup', {
+    body: { id: randomUUID(), name: 'Owls' },
+  });
+  const { token } = await phone.app.callApi('signInAsDemo', { body: { email: 'owl@example.com' } });
+  await phone.app.callApi('joinGroup', { body: { code } }, { token });
+  const body = { id: randomUUID(), chatId, body: 'Try https://example.com/run.' };
+  await phone.app.callApi('sendMessage', { body }, { token });
+  const unread = async () => (await phone.app.callApi('listGroups', {})).groups[0]!.unread;
+
+  const { screen, press } = openApp(`fitness-accountability://chat/${chatId}`);
+  const { fireEvent } = require('expo-router/testing-library');
+  const { AppState } = require('react-native');
+  AppState.currentState = 'background';
+  const openURL = jest.spyOn(require('react-native').Linking, 'openURL').mockResolvedValue(true);
+  await eventually(() => fireEvent.press(screen.getByRole('link')));
+  await eventually(() => expect(openURL).toHaveBeenCalledWith('https://example.com/run'));
+  fireEvent(screen.getByText(body.body), 'longPress');
+  await press('Reply');
+  await eventually(() => screen.getByText(/^Replying to/));
+  // The list reports a row after a quarter of a second.
+  await new Promise((done) => setTimeout(done, 500));
+  expect(await unread()).toBe(1);
+
+  AppState.currentState = 'active';
+  for (const [, listener] of [...AppState.addEventListener.mock.calls]) listener('active');
+  await eventually(async () => expect(await unread()).toBe(0));
+});

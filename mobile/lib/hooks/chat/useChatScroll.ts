@@ -38,7 +38,10 @@ export function useChatScroll(
     if (!view || !isLaidOut || isScrolledUp) return;
     const end = view.getChildContainerDimensions().height - view.getWindowSize().height;
     const stop = stopIndex === undefined ? undefined : view.getLayout(stopIndex);
-    if (stop && stop.y < end - NEAR_END_POINTS) {
+    if (end <= 0) {
+      // A chat too short to scroll sends no event to correct the offset that FlashList guessed on opening.
+      void view.scrollToIndex({ index: 0, animated: false });
+    } else if (stop && stop.y < end - NEAR_END_POINTS) {
       setScrolledUp(true);
       view.scrollToOffset({ offset: stop.y, animated: false });
     } else {
