@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { PauseRoutineButton } from '@/components/routine/PauseRoutineButton';
 import { Button } from '@/components/ui/button';
-import { useHasPartner } from '@/lib/hooks/partners/queries';
+import { useHasSomeoneToAsk } from '@/lib/hooks/skips/useHasSomeoneToAsk';
 import { openSkipForm } from '@/lib/navigation/skip-form';
 import type { Training } from '@/lib/training';
 import { IllnessButton } from './IllnessButton';
@@ -13,7 +13,7 @@ const MAIN_CLASS = 'min-h-11 grow px-2';
 
 /** What can still save a week at risk, a skip request first. */
 export function RiskButtons({ training }: { training: Training }): ReactElement {
-  const date = useHasPartner() ? firstSkippableDate(training.ledger.facts, training.moment) : undefined;
+  const date = useHasSomeoneToAsk() ? firstSkippableDate(training.ledger.facts, training.moment) : undefined;
   return (
     <View className="flex-row flex-wrap gap-1">
       {date ? (

@@ -2,8 +2,7 @@ import { skipObstacleOf } from '@fitness/core';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
-import { useGroups } from '@/lib/hooks/groups/queries';
-import { useHasPartner } from '@/lib/hooks/partners/queries';
+import { useHasSomeoneToAsk } from '@/lib/hooks/skips/useHasSomeoneToAsk';
 import { useTraining } from '@/lib/hooks/training/useTraining';
 import { type SkipFormStart, openSkipForm } from '@/lib/navigation/skip-form';
 
@@ -14,10 +13,7 @@ interface AskToSkipButtonProps extends SkipFormStart {
   replacesScreen?: boolean;
 }
 
-/**
- * Shows only with a routine that is not paused, and a partner to ask or a group in which to find one. With a date,
- * only while that day can be asked for.
- */
+/** Shows only with someone to ask and a routine that is not paused. With a date, only while that day can be asked for. */
 export function AskToSkipButton({
   label,
   className,
@@ -25,9 +21,8 @@ export function AskToSkipButton({
   ...start
 }: AskToSkipButtonProps): ReactElement | null {
   const training = useTraining().data;
-  const hasPartner = useHasPartner();
-  const hasCrew = useGroups().data?.groups.some(({ members }) => members.length > 1);
-  if (!training || training.paused || !(hasPartner || hasCrew)) return null;
+  const hasSomeoneToAsk = useHasSomeoneToAsk();
+  if (!training || training.paused || !hasSomeoneToAsk) return null;
   if (start.date && skipObstacleOf(training.ledger.facts, start.date, training.moment)) return null;
   return (
     <Button
