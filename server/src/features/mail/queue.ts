@@ -9,7 +9,7 @@ import {
 } from '@fitness/core';
 import type { Db } from '../../platform/database/tables';
 import { randomToken } from '../../platform/hashing';
-import type { Tx } from '../../platform/transaction';
+import type { ReadContext, Tx } from '../../platform/transaction';
 import { instantIn } from '../../platform/zones';
 import { listeningTo } from '../../domain/notifications/inbox';
 import { type Mailbox, changeMailbox } from '../../domain/notifications/mailboxes';
@@ -118,4 +118,13 @@ export async function retryLater({ db, nowMs }: Tx, claim: Claim, mayHaveArrived
       .execute();
   }
   await putOff(db, userId, news, nowMs + RETRY_MS);
+}
+
+export async function putOffDue({ db, nowMs }: ReadContext, userId: string): Promise<void> {
+  await db
+    .updateTable('mailQueue')
+    .set({ dueAtMs: nowMs + RETRY_MS })
+    .where('userId', '=', userId)
+    .where('dueAtMs', '<=', nowMs)
+    .execute();
 }

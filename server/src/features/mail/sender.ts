@@ -4,9 +4,9 @@ import PQueue from 'p-queue';
 import { mayHaveArrived } from '../../platform/mail';
 import { Refusal } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
-import { transact } from '../../platform/transaction';
+import { readContext, transact } from '../../platform/transaction';
 import { letterOf } from './letter';
-import { type Claim, claimMail, dequeue, retryLater } from './queue';
+import { type Claim, claimMail, dequeue, putOffDue, retryLater } from './queue';
 
 const CONNECTIONS = 4;
 const STOP_AFTER_MS = 5 * SECOND_MS;
@@ -56,13 +56,23 @@ export class MailSender {
         .limit(1)
         .executeTakeFirst();
       if (!due) return;
-      const claim = await transact(this.services, (tx) => claimMail(tx, due.userId));
+      const claim = await this.claim(due.userId);
       if (claim) {
         this.sending
           .add(() => this.send(claim))
           .catch((err: unknown) => log.error({ err }, 'A mail failed and will be tried again'));
       }
       await yieldToRequests();
+    }
+  }
+
+  /** One user's failure must not keep the head of the queue from everyone else. */
+  private async claim(userId: string): Promise<Claim | undefined> {
+    try {
+      return await transact(this.services, (tx) => claimMail(tx, userId));
+    } catch (err) {
+      this.services.log.error({ err }, 'A mail could not be put together and will be tried again');
+      return void (await putOffDue(readContext(this.services), userId));
     }
   }
 

@@ -1,4 +1,4 @@
-import { SKIP_REMINDER_BEFORE_MS, type SkipRequest, appPaths } from '@fitness/core';
+import { SKIP_REMINDER_BEFORE_MS, type SkipRequest } from '@fitness/core';
 import { type Job, schedule } from '../../platform/jobs';
 import type { Tx } from '../../platform/transaction';
 import { readSkipRequests, selectSkips, skipRequestOf } from '../../domain/skips/views';
