@@ -256,7 +256,7 @@ test('a pause is the other way out of a week at risk', async ({ server, openPhon
     await goTo(phone, '/');
     await expect(phone.getByText('Your routine is paused, so your streak stays as it is.')).toBeVisible();
     await tap(phone, 'Resume routine');
-    await expect(phone.getByText(/3 sessions will start your streak/)).toBeVisible();
+    await expect(phone.getByText(/Three sessions by Sunday start your streak/)).toBeVisible();
     await expect.poll(async () => (await maya.call('getRoutine', {})).routine?.paused).toBe(false);
   });
 
@@ -269,8 +269,8 @@ test('a pause is the other way out of a week at risk', async ({ server, openPhon
     await expect(button(phone, /^Ask/)).toHaveCount(1);
 
     await dismissToasts(phone);
-    await tap(phone, 'Pause');
-    await expect(phone.getByText('The pause covers this week, so your streak is held.')).toBeVisible();
+    await tap(phone, 'I’m ill');
+    await expect(phone.getByText('A pause covers this whole week.')).toBeVisible();
     await tap(phone, 'Pause routine');
     await expect(button(phone, 'Resume routine')).toBeVisible();
     await expect(button(phone, /^Ask/)).toHaveCount(0);
