@@ -47,7 +47,7 @@ test('a photo and then an account are deleted, on other people’s phones too', 
     await tap(hers, 'Back');
     await photoButton(hers).click();
     await tap(hers, 'Remove photo', 'Remove');
-    await expect(hers.getByRole('article')).toContainText(/Photo removed.*Counted/);
+    await expect(hers.getByRole('article')).toContainText(/Photo removed.*Iron Works/);
     await expect(his.getByText('Photo removed')).toBeVisible();
     await goOffline(his);
     await tap(his, 'Back');

@@ -35,7 +35,7 @@ test('the calendar shows each day by week and by month', async ({ server, openPh
   await test.step('a tapped day shows its check-in and photo', async () => {
     await choice('Thursday 7 January, done').click();
     const card = phone.getByRole('article');
-    await expect(card).toContainText(/Iron Works.*18:30.*Counted/);
+    await expect(card).toContainText(/Iron Works.*18:30\s\w+ check-in here/);
     await expect.poll(() => loadedWidth(card.locator('img'))).toBeGreaterThan(0);
     await tap(phone, 'Open the photo taken at 18:30');
     const fullPhoto = phone.getByRole('img', { name: 'Photo at Iron Works' });

@@ -58,7 +58,9 @@ test('Home follows a routine from its first day to a lost streak', async ({ serv
     await bringToFront(phone);
     await expect(weekScore(phone)).toHaveText('1/3');
     await expect(status(phone)).toHaveText(/^Today is done\s*2 more sessions to go, next on Wednesday.$/);
-    await expect(phone.getByRole('article').filter({ hasText: 'Iron Works' })).toContainText('Counted');
+    await expect(phone.getByRole('article').filter({ hasText: 'Iron Works' })).toContainText(
+      '1st check-in here',
+    );
     await expect(phone.getByRole('article').filter({ hasText: 'Mauerpark' })).toContainText(
       /Not verified.*Unregistered place.*Outside every saved place/,
     );

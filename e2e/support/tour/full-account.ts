@@ -5,7 +5,7 @@ import { type Person, type TestServer, northOfGym } from '../../../server/src/te
 import { findContacts } from '../../../server/src/testing/contacts';
 import { type TestGroup, inviteTo, join } from '../../../server/src/testing/groups';
 import { bookHoliday } from '../../../server/src/testing/holidays';
-import { react, say } from '../../../server/src/testing/messages';
+import { question, react, say } from '../../../server/src/testing/messages';
 import { askToSkip, decide, pair } from '../../../server/src/testing/partners';
 import type { TickingClock } from '../clock';
 import { goToDay, signUpWithoutPlace, trainOn } from '../training';
@@ -57,7 +57,11 @@ export async function fillAccount(server: Server): Promise<FullAccount> {
   await trainOn(server, me, ['2027-01-12']);
   goToDay(server, '2027-01-13');
   await me.checkIn(northOfGym(1000));
-  await partner.checkIn();
+  await question(
+    away,
+    group.chatId,
+    await partner.checkIn({ caption: longest('Forty lengths, then a sauna') }),
+  );
   await askToSkip(me, partner, '2027-01-15');
   const skip = await askToSkip(partner, me, '2027-01-15', 'Helping my sister move house, up five floors');
   for (const chatId of [partnerChatId, group.chatId]) {

@@ -1,5 +1,5 @@
 import { VERDICT_EXPLANATIONS, isVerified } from '@fitness/core';
-import Undo from 'lucide-react-native/icons/undo-2';
+import CircleX from 'lucide-react-native/icons/circle-x';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/card';
@@ -27,7 +27,7 @@ interface CheckInCardProps {
 function Withdrawn({ checkIn }: { checkIn: ShownCheckIn }): ReactElement {
   return (
     <View role="article" className="flex-row items-center gap-3 rounded-lg bg-muted p-3">
-      <Icon as={Undo} tone="muted" size={20} />
+      <Icon as={CircleX} tone="muted" size={20} />
       <View className="flex-1">
         <Text className="font-semibold">Withdrawn</Text>
         <Text variant="muted">{`${checkIn.placeName} · ${checkInTime(checkIn)}`}</Text>

@@ -64,7 +64,7 @@ export function NewMedal({ code }: { code: MedalCode }): ReactElement {
         </Text>
         <Text className="text-2xl font-bold">{name}</Text>
         <Text variant="muted" tone="default">
-          {criterion}
+          {`${criterion}: done.`}
         </Text>
       </View>
     </Card>

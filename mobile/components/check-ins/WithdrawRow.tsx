@@ -1,5 +1,5 @@
 import type { CheckIn } from '@fitness/core';
-import Undo from 'lucide-react-native/icons/undo-2';
+import CircleX from 'lucide-react-native/icons/circle-x';
 import type { ReactElement } from 'react';
 import { type MakeAttempt, StreakGuard } from '@/components/streak/StreakGuard';
 import { ListRow } from '@/components/ui/list-row';
@@ -44,7 +44,7 @@ export function WithdrawRow({
           <ListRow
             title="Withdraw check-in"
             subtitle={isBusy ? 'One moment…' : 'You see what changes first.'}
-            icon={Undo}
+            icon={CircleX}
             tone="destructive"
             chevron={false}
             onPress={() => isBusy || ask(attempt)}

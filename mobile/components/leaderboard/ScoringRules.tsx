@@ -3,6 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Flag from 'lucide-react-native/icons/flag';
 import Flame from 'lucide-react-native/icons/flame';
 import Globe from 'lucide-react-native/icons/globe';
+import MessageCircleQuestion from 'lucide-react-native/icons/message-circle-question-mark';
 import Scale from 'lucide-react-native/icons/scale';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { type ReactElement, useState } from 'react';
@@ -18,7 +19,7 @@ const RULES = [
     icon: CircleCheck,
     title: 'One point a day',
     subtitle:
-      'A verified check-in scores 1. A second that day, an unverified one, a skip or a holiday scores nothing.',
+      'A verified check-in scores 1. A second that day or within four hours, an unverified one, a skip or a holiday scores nothing.',
   },
   {
     icon: Scale,
@@ -35,6 +36,11 @@ const RULES = [
     title: `Final on Monday at ${WEEK_CLOSES_AT}`,
     subtitle:
       'Once it is that late for every member. Until then, a check-in made offline can still land. Whoever leaves after Sunday keeps their row.',
+  },
+  {
+    icon: MessageCircleQuestion,
+    title: 'What stands out',
+    subtitle: 'A row shows questioned check-ins, removed photos and new places. They still score.',
   },
   {
     icon: Flame,

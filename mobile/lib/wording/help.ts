@@ -17,7 +17,7 @@ export const ANSWERS: Topic[] = [
     title: 'How does my streak work?',
     paragraphs: [
       'It counts the weeks in a row in which you met your target. A week runs from Monday to Sunday in your time zone, and counts the moment you reach the target.',
-      'One check-in counts each day, on any day, planned or not. A missed week resets the streak. A pause holds it, if the paused days cover the sessions that the week still needs.',
+      'One check-in counts each day, on any day, planned or not. One visit across midnight counts once. A missed week resets the streak. A pause holds it, if the paused days cover the sessions that the week still needs.',
     ],
   },
   {
@@ -26,6 +26,13 @@ export const ANSWERS: Topic[] = [
       `When your phone puts you inside one of your saved places, with GPS good to ${MAX_ACCURACY_M} metres. Outside them it is shared but not counted. With no saved places, it counts as an “unregistered place”.`,
       'A location that the phone reports as simulated is not verified. No check catches every fake, which is why your partners see the photo and the place.',
       `Offline, a check-in waits on your phone. It must be sent within ${SEND_WINDOW_MS / HOUR_MS} hours of its photo.`,
+    ],
+  },
+  {
+    title: 'What if a check-in looks wrong?',
+    paragraphs: [
+      'If it is yours, withdraw it from its menu before its week closes. You see what that does to your streak first.',
+      'If it is someone else’s, you can question it from the same menu. They are told, and that chat sees who asked. It still counts unless they withdraw it.',
     ],
   },
   {
