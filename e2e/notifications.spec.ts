@@ -42,7 +42,7 @@ test('news reaches the inbox, and banners follow their switches', async ({ serve
     }).toPass();
     await dismissToasts(hers);
 
-    for (const name of ['Messages', 'New partners']) await hers.getByRole('switch', { name }).click();
+    for (const name of ['Messages', 'Partners and groups']) await hers.getByRole('switch', { name }).click();
     await expect
       .poll(async () => (await maya.call('listMutedTopics')).muted.sort())
       .toEqual(['messages', 'partners']);

@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { diary, noonOn, saving, standingAfter, standingOn } from '../testing/scenarios';
 import { NO_FACTS } from './facts';
 import { standingOf } from './standing';
+import { streakMakeupOf } from './streak-makeup';
 
 describe('weeks', () => {
   test.each([
@@ -96,5 +97,15 @@ describe('at risk', () => {
   test('a closed week from before the routine is never at risk', () => {
     const moment = { ...noonOn('2027-01-10'), openFrom: '2027-01-11' };
     expect(standingOf({ settled: null, facts: saving(NO_FACTS, '2027-01-11') }, moment).risk).toBeNull();
+  });
+});
+
+test('a streak of twelve weeks, two of them away, is ten trained and two on holiday', () => {
+  const facts = diary('D.D.D..'.repeat(4) + 'HHHHHHH'.repeat(2) + 'D.D.D..'.repeat(6));
+  expect(streakMakeupOf(facts, noonOn('2027-03-29'))).toEqual({
+    trained: 10,
+    withSkips: 0,
+    partlyOnHoliday: 0,
+    onHoliday: 2,
   });
 });

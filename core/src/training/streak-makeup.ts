@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { addWeeks, mondayOf } from '../time/dates';
+import { addWeeks, datesOfWeek, mondayOf } from '../time/dates';
 import type { Facts, Moment } from './facts';
 import { type Week, weekOf } from './weeks';
 
@@ -25,8 +25,11 @@ function kindOf({ sessions, excused, sessionsPerWeek }: Week): keyof StreakMakeu
 export function streakMakeupOf(facts: Facts, moment: Moment): StreakMakeup {
   const makeup = { trained: 0, withSkips: 0, partlyOnHoliday: 0, onHoliday: 0 };
   const firstMonday = mondayOf(facts.routine?.startedOn ?? moment.today);
+  // Each day searches the sessions that it is given, so all of them for every week would be quadratic.
+  const sessionsByDate = new Map(facts.sessions.map((session) => [session.date, session]));
   for (let monday = mondayOf(moment.today); monday >= firstMonday; monday = addWeeks(monday, -1)) {
-    const week = weekOf(facts, monday, moment);
+    const sessions = datesOfWeek(monday).flatMap((date) => sessionsByDate.get(date) ?? []);
+    const week = weekOf({ ...facts, sessions }, monday, moment);
     if (week.outcome === 'missed') break;
     if (week.outcome === 'qualified') makeup[kindOf(week)] += 1;
   }

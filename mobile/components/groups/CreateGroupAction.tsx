@@ -3,10 +3,9 @@ import { router } from 'expo-router';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
-import { TextField } from '@/components/ui/text-field';
-import { errorTextOf } from '@/lib/api/errors';
 import { useDraft } from '@/lib/hooks/forms/useDraft';
 import { useCreateGroup } from '@/lib/hooks/groups/writes';
+import { GroupNameField } from './GroupNameField';
 
 const nameSchema = groupRoutes.createGroup.body.pick({ name: true });
 
@@ -45,14 +44,11 @@ export function CreateGroupAction({
         title="Create a group"
         footer={<Button label="Create" loading={creating.isPending} onPress={create} />}
       >
-        <TextField
-          label="Group name"
+        <GroupNameField
+          draft={draft}
           hint="You will get a code to invite people with."
-          value={draft.values.name}
-          onChangeText={(name) => draft.change({ name })}
-          onSubmitEditing={create}
-          autoCapitalize="words"
-          error={draft.errors.name ?? (creating.error && errorTextOf(creating.error))}
+          failure={creating.error}
+          onSubmit={create}
         />
       </Sheet>
     </>

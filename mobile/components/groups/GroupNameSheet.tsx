@@ -2,10 +2,9 @@ import { type Group, groupRoutes } from '@fitness/core';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
-import { TextField } from '@/components/ui/text-field';
-import { errorTextOf } from '@/lib/api/errors';
 import { useDraft } from '@/lib/hooks/forms/useDraft';
 import { useRenameGroup } from '@/lib/hooks/groups/writes';
+import { GroupNameField } from './GroupNameField';
 
 interface GroupNameSheetProps {
   group: Group;
@@ -29,14 +28,11 @@ export function GroupNameSheet({ group, open, onClose }: GroupNameSheetProps): R
       title="Rename group"
       footer={<Button label="Save" loading={renaming.isPending} onPress={save} />}
     >
-      <TextField
-        label="Group name"
+      <GroupNameField
+        draft={draft}
         hint="Members see the change in the chat."
-        value={draft.values.name}
-        onChangeText={(name) => draft.change({ name })}
-        onSubmitEditing={save}
-        autoCapitalize="words"
-        error={draft.errors.name ?? (renaming.error && errorTextOf(renaming.error))}
+        failure={renaming.error}
+        onSubmit={save}
       />
     </Sheet>
   );

@@ -7,7 +7,10 @@ export const TOPIC_LABELS: Record<AlertSwitch, { title: string; subtitle: string
   nudges: { title: 'Nudges', subtitle: 'At most one a day from each partner.' },
   skips: { title: 'Skip requests', subtitle: 'Requests, reminders and decisions.' },
   mail: { title: 'E-mail', subtitle: 'For what you have not seen in the app after two minutes.' },
-  partners: { title: 'New partners', subtitle: 'When someone asks you, or accepts.' },
+  partners: {
+    title: 'Partners and groups',
+    subtitle: 'Requests, partners who come or go, and being removed or made an owner.',
+  },
   messages: { title: 'Messages', subtitle: 'From chats that you do not have open.' },
   'check-ins': { title: 'Check-ins', subtitle: 'When someone in your chats checks in.' },
   questions: { title: 'Questions', subtitle: 'When someone asks about a check-in of yours.' },
