@@ -1,9 +1,12 @@
-import { firstEmojiIn, tidyName } from '@fitness/core';
+import { API_PREFIX, firstEmojiIn, tidyName } from '@fitness/core';
 import { Image } from 'expo-image';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useServedPhoto } from '@/lib/hooks/account/useServedPhoto';
 import { usePalette } from '@/lib/theme';
 import { personColorOf } from '@/lib/theme/person-colors';
+import { isOnline, useConnection } from '@/stores/connection';
+import { usePhotoCaches } from '@/stores/photo-caches';
 import { Text } from './text';
 
 const FONT_TO_DIAMETER = 0.38;
@@ -16,6 +19,27 @@ function initialsOf(storedName: string): string {
     .flatMap((word) => word.match(/[\p{L}\p{N}]/u) ?? []);
   const initials = letters.filter((_, index) => index === 0 || index === letters.length - 1).join('');
   return initials.toUpperCase() || (firstEmojiIn(name) ?? Array.from(name)[0] ?? '?');
+}
+
+function Picture({ url }: { url: string }): ReactElement | null {
+  // The token must never go to a sign-in provider's address.
+  const isOurs = url.startsWith(API_PREFIX);
+  const served = useServedPhoto(isOurs ? url : null);
+  const clearings = usePhotoCaches((state) => state.clearings);
+  const [failed, setFailed] = useState(false);
+  const online = useConnection(isOnline);
+  if (isOurs && !served) return null;
+  // The key loads it again: once the connection is back, or when it may no longer be seen.
+  return (
+    <Image
+      key={`${clearings} ${failed && online}`}
+      source={served ?? url}
+      onError={() => setFailed(true)}
+      accessibilityLabel=""
+      recyclingKey={url}
+      style={StyleSheet.absoluteFill}
+    />
+  );
 }
 
 interface AvatarProps {
@@ -42,9 +66,7 @@ export function Avatar({ id, name, url, size = 40 }: AvatarProps): ReactElement 
       >
         {initialsOf(name)}
       </Text>
-      {url ? (
-        <Image source={url} accessibilityLabel="" recyclingKey={url} style={StyleSheet.absoluteFill} />
-      ) : null}
+      {url ? <Picture url={url} /> : null}
     </View>
   );
 }

@@ -5,8 +5,9 @@ import type { Tx } from './transaction';
 
 type Kind = keyof typeof DAILY_LIMITS;
 
-const DOING: Record<Exclude<Kind, 'photos'>, [verb: string, things: string]> = {
+const DOING: Record<Kind, [verb: string, things: string]> = {
   checkIns: ['make', 'check-ins'],
+  photos: ['upload', 'photos'],
   messages: ['send', 'messages'],
   invites: ['make', 'invite links'],
   tickets: ['send', 'reports and help requests'],
@@ -25,7 +26,7 @@ export function countTowardLimit(tx: Tx, userId: string, kind: Kind): Promise<bo
 }
 
 /** Not a 429, which the app would keep sending while it held up the writes behind it. */
-export function overDailyLimit({ nowMs }: Tx, kind: keyof typeof DOING): Refusal {
+export function overDailyLimit({ nowMs }: Tx, kind: Kind): Refusal {
   const [verb, things] = DOING[kind];
   const hoursLeft = Math.ceil((DAY_MS - (nowMs % DAY_MS)) / HOUR_MS);
   return conflict(
@@ -35,6 +36,6 @@ export function overDailyLimit({ nowMs }: Tx, kind: keyof typeof DOING): Refusal
   );
 }
 
-export async function spendDailyAllowance(tx: Tx, userId: string, kind: keyof typeof DOING): Promise<void> {
+export async function spendDailyAllowance(tx: Tx, userId: string, kind: Kind): Promise<void> {
   if (!(await countTowardLimit(tx, userId, kind))) throw overDailyLimit(tx, kind);
 }

@@ -1,8 +1,12 @@
 import type { Db } from '../../platform/database/tables';
 import { emitAfterCommit } from '../../platform/realtime';
 import type { Tx } from '../../platform/transaction';
+import { selectVisibleProfilePhotos } from '../profile-photos/queries';
 
-/** By the id of each of the user's chats and groups, a version that changes whenever they lose sight of part of it. */
+/**
+ * By the id of each of the user's chats and groups, a version that changes whenever they lose sight of part of it.
+ * The key of each profile photo is there for as long as they may see it.
+ */
 export async function readGrants(db: Db, userId: string): Promise<Record<string, string>> {
   const rows = await db
     .selectFrom('chatMembers')
@@ -16,6 +20,7 @@ export async function readGrants(db: Db, userId: string): Promise<Record<string,
     grants[chatId] = `${joinedSeq}.${erasedSeq}.${revision}`;
     if (groupId) grants[groupId] = grants[chatId];
   }
+  for (const { photoKey } of await selectVisibleProfilePhotos(db, userId).execute()) grants[photoKey] = '1';
   return grants;
 }
 
@@ -37,10 +42,17 @@ export async function reviseGrantsOfCheckIn({ db }: Tx, checkInId: string): Prom
 
 /** Call after making or lifting a block. The other person hears only where they would notice anyway. */
 export async function reviseGrantsOfBlock(tx: Tx, userId: string, blockedId: string): Promise<void> {
-  const withCards = selectChatsOfCards(tx.db, { senderId: userId });
+  const withPhotos = selectChatsOfCards(tx.db, { senderId: userId }).union(
+    tx.db
+      .selectFrom('chatMembers as blocker')
+      .innerJoin('profilePhotos', 'profilePhotos.userId', 'blocker.userId')
+      .select('chatId')
+      .where('blocker.userId', '=', userId)
+      .where('photoKey', 'is not', null),
+  );
   const revised = await reviseMembers(tx.db)
     .where((row) =>
-      row.or([row('userId', '=', userId), row('userId', '=', blockedId).and('chatId', 'in', withCards)]),
+      row.or([row('userId', '=', userId), row('userId', '=', blockedId).and('chatId', 'in', withPhotos)]),
     )
     .returning(['userId', 'chatId'])
     .execute();

@@ -13,6 +13,7 @@ import { invalid, unavailable } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
 import type { Settings } from '../../platform/settings';
 import { type Tx, transact } from '../../platform/transaction';
+import { findProfilePhoto } from '../../domain/profile-photos/queries';
 import { type Admit, admissionFor } from './admission';
 import { APPLE_ISSUER, keepAppleCode } from './apple-grants';
 import { ME_COLUMNS, accountFor, createLogin } from './logins';
@@ -91,11 +92,12 @@ async function withProfile(
   const fullName = z.string().safeParse(givenName?.trim() || claims.name).data ?? '';
   const name = nameField.safeParse([...fullName].slice(0, LIMITS.nameCharacters).join('')).data;
   const picture = z.url({ protocol: /^https$/ }).safeParse(claims.picture).data;
+  const hasChosenPhoto = await findProfilePhoto(db, user.id);
   return db
     .updateTable('users')
     .set({
       displayName: (user.displayName === DEFAULT_DISPLAY_NAME && name) || user.displayName,
-      avatarUrl: picture ?? user.avatarUrl,
+      avatarUrl: (!hasChosenPhoto && picture) || user.avatarUrl,
     })
     .where('id', '=', user.id)
     .returning(ME_COLUMNS)

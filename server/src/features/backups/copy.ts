@@ -6,6 +6,7 @@ import { type Snapshot, withSnapshot } from '../../platform/database/snapshot';
 import type { Db, Tables } from '../../platform/database/tables';
 import type { Log } from '../../platform/log';
 import { PHOTO_SIZES, type PhotoStore, fileNameOf, findPhoto } from '../../platform/photos/store';
+import type { PhotoTable } from '../photos/photos';
 
 /** Where a server keeps everything. A backup is one too: a SQLite file and a folder of photos. */
 export interface Installation {
@@ -69,7 +70,7 @@ async function copyPhoto(from: PhotoStore, to: PhotoStore, photoKey: string): Pr
 /** Returns how many were copied, and the keys of those that were not there. */
 async function copyPhotosOf(
   db: Db,
-  table: 'checkIns' | 'uploads',
+  table: PhotoTable,
   copy: (photoKey: string) => Promise<boolean>,
 ): Promise<{ copied: number; missing: string[] }> {
   const rows = await db.selectFrom(table).select('photoKey').execute();
@@ -100,7 +101,17 @@ async function copyPhotos(
   for (const key of (await copyPhotosOf(db, 'uploads', copy)).missing) {
     await db.deleteFrom('uploads').where('photoKey', '=', key).execute();
   }
-  return { photos: copied, missingPhotos: missing.length };
+  const ofProfiles = await copyPhotosOf(db, 'profilePhotos', copy);
+  for (const key of ofProfiles.missing) {
+    const { userId } = await db
+      .updateTable('profilePhotos')
+      .set({ photoKey: null })
+      .where('photoKey', '=', key)
+      .returning('userId')
+      .executeTakeFirstOrThrow();
+    await db.updateTable('users').set({ avatarUrl: null }).where('id', '=', userId).execute();
+  }
+  return { photos: copied + ofProfiles.copied, missingPhotos: missing.length };
 }
 
 /** All or nothing: a copy that fails leaves the destination's database empty, and can be run again. */

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, MINUTE_MS } from '@fitness/core';
-import { countTowardLimit } from '../../platform/daily-limits';
+import { countTowardLimit, overDailyLimit } from '../../platform/daily-limits';
 import { type Param, firstOrThrow, prepared } from '../../platform/database/prepared';
 import type { Db } from '../../platform/database/tables';
 import type { ReadUpload } from '../../platform/http/handlers';
@@ -12,15 +12,25 @@ import type { Services } from '../../platform/services';
 import { type Tx, transact } from '../../platform/transaction';
 import { turns } from '../../platform/turns';
 
+export type PhotoTable = 'checkIns' | 'profilePhotos' | 'uploads';
+
 const UNCLAIMED_KEPT_MS = DAY_MS;
 
 /** Each user has one photo at a time in the shared queue, so that sending many puts nobody else further back. */
 const inUsersTurn = turns({ atOnce: 1, maxWaiting: 100 });
 
-/** Past the day's limit it takes the place of the oldest unclaimed upload, whose key is returned. */
-async function recordUpload(tx: Tx, userId: string, photoKey: string): Promise<string | undefined> {
+type Purpose = 'check-in' | 'profile';
+
+/** Past the day's limit, a check-in's photo takes the place of the oldest unclaimed upload, whose key is returned. */
+async function recordUpload(
+  tx: Tx,
+  userId: string,
+  photoKey: string,
+  purpose: Purpose,
+): Promise<string | undefined> {
   const { db, nowMs } = tx;
   const isWithinLimit = await countTowardLimit(tx, userId, 'photos');
+  if (!isWithinLimit && purpose === 'profile') throw overDailyLimit(tx, 'photos');
   const replaced = isWithinLimit ? undefined : await dropOldestUpload(tx, userId);
   await db.insertInto('uploads').values({ photoKey, userId, uploadedAtMs: nowMs }).execute();
   return replaced;
@@ -37,12 +47,17 @@ async function dropOldestUpload(tx: Tx, userId: string): Promise<string | undefi
   return dropped?.photoKey;
 }
 
-export function storePhoto(services: Services, userId: string, readUpload: ReadUpload): Promise<string> {
+export function storePhoto(
+  services: Services,
+  userId: string,
+  readUpload: ReadUpload,
+  purpose: Purpose,
+): Promise<string> {
   return inUsersTurn(userId, async () => {
-    const developed = await developPhoto(readUpload);
+    const developed = await developPhoto(readUpload, purpose === 'profile' ? 'square' : 'whole');
     const photoKey = randomUUID();
     // The row goes first, so that files left by a crash are swept with it.
-    const replaced = await transact(services, (tx) => recordUpload(tx, userId, photoKey));
+    const replaced = await transact(services, (tx) => recordUpload(tx, userId, photoKey, purpose));
     try {
       // Without waiting for its job: a minute's worth of uploads would be far past the limit.
       if (replaced) await removePhotoFiles(services, replaced);
@@ -80,11 +95,13 @@ export async function claimPhoto({ db }: Tx, userId: string, photoKey: string): 
   );
 }
 
-/** Of a user's check-ins and unclaimed uploads. */
+/** Of a user's check-ins, profile and unclaimed uploads. */
 export async function readPhotoKeys(db: Db, userId: string): Promise<string[]> {
-  const keysIn = (table: 'checkIns' | 'uploads') =>
-    db.selectFrom(table).select('photoKey').where('userId', '=', userId);
-  const rows = await keysIn('checkIns').unionAll(keysIn('uploads')).execute();
+  const keysIn = (table: PhotoTable) => db.selectFrom(table).select('photoKey').where('userId', '=', userId);
+  const rows = await keysIn('checkIns')
+    .unionAll(keysIn('profilePhotos'))
+    .unionAll(keysIn('uploads'))
+    .execute();
   return rows.flatMap(({ photoKey }) => photoKey ?? []);
 }
 

@@ -2,8 +2,11 @@ import type { Db } from '../../platform/database/tables';
 import type { Handlers } from '../../platform/http/handlers';
 import { fileNameOf } from '../../platform/photos/store';
 import { notFound } from '../../platform/refusal';
+import { transact } from '../../platform/transaction';
 import { isVisibleTo } from '../../domain/chats/visibility';
+import { selectVisibleProfilePhotos } from '../../domain/profile-photos/queries';
 import { readPhoto, storePhoto } from './photos';
+import { replaceProfilePhoto, setProfilePhoto } from './profile-photos';
 
 async function maySeePhoto(db: Db, userId: string, photoKey: string): Promise<boolean> {
   const visible = await db
@@ -18,13 +21,21 @@ async function maySeePhoto(db: Db, userId: string, photoKey: string): Promise<bo
         .where((row) => row.and({ photoKey, userId })),
     )
     .executeTakeFirst();
-  return visible !== undefined;
+  return Boolean(
+    visible ??
+    (await selectVisibleProfilePhotos(db, userId).where('photoKey', '=', photoKey).executeTakeFirst()),
+  );
 }
 
 export const photoHandlers = {
   uploadPhoto: async ({ userId, readUpload }, services) => ({
-    photoKey: await storePhoto(services, userId, readUpload),
+    photoKey: await storePhoto(services, userId, readUpload, 'check-in'),
   }),
+
+  setProfilePhoto: ({ userId, readUpload }, services) => setProfilePhoto(services, userId, readUpload),
+
+  removeProfilePhoto: ({ userId }, services) =>
+    transact(services, (tx) => replaceProfilePhoto(tx, userId, null)),
 
   async getPhoto({ userId, params: { photoKey }, query: { size } }, services) {
     if (!(await maySeePhoto(services.db, userId, photoKey))) throw notFound('photo');

@@ -16,6 +16,15 @@ const MAX_SIDE_PX = 16_384;
 
 type Developed = Record<PhotoSize, Buffer>;
 
+/** A square is cut from the middle, so that the sides which a round frame hides are not kept. */
+type Shape = 'whole' | 'square';
+
+interface Inspected {
+  image: Sharp;
+  width: number;
+  height: number;
+}
+
 // Each upload is read once, so a cache would only hold memory.
 sharp.cache(false);
 
@@ -47,7 +56,7 @@ function refuseOversized({ width, height, isProgressive, depth, space }: Metadat
     throw tooLarge(`An interlaced photo in 16-bit or CMYK colour can be at most ${limit / 4} megapixels.`);
 }
 
-async function inspect(upload: Buffer): Promise<{ image: Sharp; pixels: number }> {
+async function inspect(upload: Buffer): Promise<Inspected> {
   // Checked first, since sharp would parse the whole of an SVG just to name its format.
   if (!ACCEPTED_SIGNATURES.test(upload.toString('latin1', 0, 12)))
     throw invalid('bad-photo', 'A photo must be a JPEG, PNG or WebP image.');
@@ -55,13 +64,14 @@ async function inspect(upload: Buffer): Promise<{ image: Sharp; pixels: number }
   const image = sharp(upload, { failOn: 'error', limitInputPixels: false });
   const metadata = await image.metadata().catch(refuseDamaged);
   refuseOversized(metadata);
-  return { image, pixels: metadata.width * metadata.height };
+  return { image, width: metadata.width, height: metadata.height };
 }
 
-async function redraw({ image }: { image: Sharp }): Promise<Developed> {
+async function redraw({ image, width, height }: Inspected, shape: Shape): Promise<Developed> {
+  const sidePx = Math.min(width, height, LONGEST_SIDE_PX.full);
   const { data, info } = await image
     .autoOrient()
-    .resize(fitting('full'))
+    .resize(shape === 'square' ? { width: sidePx, height: sidePx, fit: 'cover' } : fitting('full'))
     .flatten({ background: 'white' })
     .toColourspace('srgb')
     .raw()
@@ -76,10 +86,10 @@ async function redraw({ image }: { image: Sharp }): Promise<Developed> {
 }
 
 /** Upright JPEGs made from the pixels alone, so that no metadata survives. The file is read only in its turn. */
-export async function developPhoto(read: () => Promise<Buffer>): Promise<Developed> {
+export async function developPhoto(read: () => Promise<Buffer>, shape: Shape = 'whole'): Promise<Developed> {
   const developed = await amongOrdinary('everyone', async () => {
     const photo = await inspect(await read());
-    return photo.pixels <= ORDINARY_PIXELS ? redraw(photo) : null;
+    return photo.width * photo.height <= ORDINARY_PIXELS ? redraw(photo, shape) : null;
   });
-  return developed ?? amongLarge('everyone', () => read().then(inspect).then(redraw));
+  return developed ?? amongLarge('everyone', async () => redraw(await inspect(await read()), shape));
 }

@@ -1,0 +1,3 @@
+export async function pickedFile(uri: string): Promise<Blob> {
+  return (await fetch(uri)).blob();
+}

@@ -1,0 +1,31 @@
+import { type SelectQueryBuilder, sql } from 'kysely';
+import type { Db, Tables } from '../../platform/database/tables';
+import { isBlockedEitherWay } from '../blocks/queries';
+
+/** A profile photo is seen by its owner, and by whoever shares a chat with them now, unless either has blocked the other. */
+export function selectVisibleProfilePhotos(
+  db: Db,
+  viewerId: string,
+): SelectQueryBuilder<Tables, 'profilePhotos', { photoKey: string }> {
+  const ownerIds = db
+    .selectFrom('chatMembers as mine')
+    .innerJoin('chatMembers as theirs', 'theirs.chatId', 'mine.chatId')
+    .select('theirs.userId')
+    .where('mine.userId', '=', viewerId)
+    .union(db.selectFrom('users').select('id as userId').where('id', '=', viewerId));
+  return db
+    .selectFrom('profilePhotos')
+    .select('photoKey')
+    .where('photoKey', 'is not', null)
+    .where('userId', 'in', ownerIds)
+    .where((row) => row.not(isBlockedEitherWay(viewerId, row.ref('profilePhotos.userId'))))
+    .$narrowType<{ photoKey: string }>();
+}
+
+/** Undefined for someone who has never set or removed one. */
+export function findProfilePhoto(db: Db, userId: string): Promise<{ photoKey: string | null } | undefined> {
+  return db.selectFrom('profilePhotos').select('photoKey').where('userId', '=', userId).executeTakeFirst();
+}
+
+/** For a list of people who share no chat with its reader. */
+export const NO_AVATAR = sql<null>`null`.as('avatarUrl');

@@ -1,0 +1,38 @@
+import { routes, urlOf } from '@fitness/core';
+import type { ReadUpload } from '../../platform/http/handlers';
+import type { Services } from '../../platform/services';
+import { type Tx, transact } from '../../platform/transaction';
+import { announceProfile } from '../../domain/chats/members';
+import { findProfilePhoto } from '../../domain/profile-photos/queries';
+import { lockUser } from '../../domain/training/users';
+import { claimPhoto, erasePhotos, storePhoto } from './photos';
+
+/** Null removes it, and a picture from a sign-in provider too. */
+export async function replaceProfilePhoto(tx: Tx, userId: string, photoKey: string | null): Promise<void> {
+  const { db } = tx;
+  const user = await lockUser(tx, userId);
+  if (photoKey) await claimPhoto(tx, userId, photoKey);
+  else if (!user.avatarUrl) return;
+
+  const earlierKey = (await findProfilePhoto(db, userId))?.photoKey;
+  if (earlierKey) await erasePhotos(tx, [earlierKey]);
+  await db
+    .insertInto('profilePhotos')
+    .values({ userId, photoKey })
+    .onConflict((row) => row.column('userId').doUpdateSet({ photoKey }))
+    .execute();
+  const avatarUrl =
+    photoKey && urlOf(routes.getPhoto, { params: { photoKey }, query: { size: 'thumbnail' } });
+  await db.updateTable('users').set({ avatarUrl }).where('id', '=', userId).execute();
+  await announceProfile(tx, userId);
+}
+
+/** Nobody learns the key until it has been claimed, so a photo from the library can never serve a check-in. */
+export async function setProfilePhoto(
+  services: Services,
+  userId: string,
+  readUpload: ReadUpload,
+): Promise<void> {
+  const photoKey = await storePhoto(services, userId, readUpload, 'profile');
+  await transact(services, (tx) => replaceProfilePhoto(tx, userId, photoKey));
+}
