@@ -4,6 +4,10 @@ import { JoinOffer } from '@/components/invites/JoinOffer';
 import { LinkReader } from '@/components/invites/LinkReader';
 
 export default function JoinScreen(): ReactElement {
-  const { code } = useLocalSearchParams<{ code: string }>();
-  return <LinkReader key={code}>{(reader) => <JoinOffer linkedCode={code} reader={reader} />}</LinkReader>;
+  const { code, seal } = useLocalSearchParams<{ code: string; seal?: string }>();
+  return (
+    <LinkReader key={code}>
+      {(reader) => <JoinOffer linkedCode={code} seal={seal} reader={reader} />}
+    </LinkReader>
+  );
 }

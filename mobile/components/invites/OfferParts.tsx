@@ -1,5 +1,6 @@
 import LinkOff from 'lucide-react-native/icons/link-2-off';
-import type { ReactElement, ReactNode } from 'react';
+import Users from 'lucide-react-native/icons/users';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -9,16 +10,26 @@ import { Text } from '@/components/ui/text';
 import { errorTextOf } from '@/lib/api/errors';
 import type { Offer, Reader } from '@/lib/hooks/invites/useOffer';
 
-export function DeadLink({ text, offer }: { text: string; offer: Offer }): ReactElement {
+function NoWayIn({ offer, ...reason }: ComponentProps<typeof EmptyState> & { offer: Offer }): ReactElement {
   return (
     <Screen className="justify-center">
-      <EmptyState
-        icon={LinkOff}
-        title="Link no longer valid"
-        text={text}
-        action={<Button label="Open the app" onPress={offer.leave} />}
-      />
+      <EmptyState {...reason} action={<Button label="Open the app" onPress={offer.leave} />} />
     </Screen>
+  );
+}
+
+export function DeadLink({ text, offer }: { text: string; offer: Offer }): ReactElement {
+  return <NoWayIn icon={LinkOff} title="Link no longer valid" text={text} offer={offer} />;
+}
+
+export function FullGroup({ offer }: { offer: Offer }): ReactElement {
+  return (
+    <NoWayIn
+      icon={Users}
+      title="This group is full"
+      text="Open this link again once someone leaves, or start a group of your own."
+      offer={offer}
+    />
   );
 }
 

@@ -9,6 +9,8 @@ import { type Offer, type Reader, useOffer } from './useOffer';
 interface Invite {
   preview: Loadable<RouteResponse<'getInvite'>>;
   invalid: boolean;
+  /** Only before sign-up. Anyone else may be a member already, and hears on accepting. */
+  isFull: boolean;
   offer: Offer;
 }
 
@@ -21,7 +23,9 @@ export function useInvite(token: string, reader: Reader): Invite {
     gcTime: 0,
   });
   const spent = isFinalRefusal(preview.error);
-  const unspent = preview.isSuccess ? 'open' : 'checking';
+  const isFull = reader !== 'ready' && preview.data?.isFull === true;
+  const checked = isFull ? 'full' : 'open';
+  const unspent = preview.isSuccess ? checked : 'checking';
   const offer = useOffer({
     path: appPaths.invite(token),
     reader,
@@ -34,6 +38,7 @@ export function useInvite(token: string, reader: Reader): Invite {
       ? { data: undefined, error: offer.error, isFetching: offer.accepting, refetch: offer.accept }
       : preview,
     invalid: spent && (reader !== 'ready' || isFinalRefusal(offer.error)),
+    isFull,
     offer,
   };
 }

@@ -14,7 +14,7 @@ const FIRST_SCREEN = { 'signed-out': '/welcome', onboarding: '/onboarding', read
 interface OfferOptions {
   path: string;
   reader: Reader;
-  link: 'checking' | 'open' | 'spent';
+  link: 'checking' | 'open' | 'full' | 'spent';
   send(): Promise<{ chatId: string }>;
 }
 
@@ -40,7 +40,7 @@ export function useOffer({ path, reader, link, send }: OfferOptions): Offer {
   }, [acceptUnasked, mutate]);
 
   useEffect(() => {
-    if (refused || (!ready && link === 'spent')) forgetInvite(path);
+    if (refused || (!ready && (link === 'spent' || link === 'full'))) forgetInvite(path);
     else if (!ready && link === 'open') keepInvite(path);
   }, [refused, ready, link, path]);
 

@@ -1,10 +1,10 @@
 import type { Db, Tables } from '../../platform/database/tables';
-import { randomToken, sha256 } from '../../platform/hashing';
+import { sha256 } from '../../platform/hashing';
+import { secretNamed } from '../../platform/secrets';
 
 type Secret = Tables['secrets'];
 
-const SECRET_BYTES = 32;
-/** The secret that the server makes when none is set. It is in the database so that every process has it. */
+/** The secret that the server makes when none is set. */
 const GENERATED = 'contacts';
 /** What a backup holds in its place. */
 const FINGERPRINT = 'contacts-fingerprint';
@@ -14,14 +14,7 @@ const valueOf = (secrets: Secret[], wanted: string): string | undefined =>
 
 /** The app's salt is public, so stored hashes are keyed with this: without it they cannot be tried against numbers. */
 export async function contactSecretOf(db: Db, setting: string | undefined): Promise<string> {
-  if (setting) return setting;
-  const { value } = await db
-    .insertInto('secrets')
-    .values({ name: GENERATED, value: randomToken(SECRET_BYTES) })
-    .onConflict((row) => row.column('name').doUpdateSet({ name: GENERATED }))
-    .returning('value')
-    .executeTakeFirstOrThrow();
-  return value;
+  return setting || secretNamed(db, GENERATED);
 }
 
 export function secretsForBackup(secrets: Secret[], setting: string | undefined): Secret[] {
