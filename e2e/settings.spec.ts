@@ -1,6 +1,7 @@
+import { makePhoto } from '../server/src/testing';
 import { expect, test } from './support';
 import { allowOnly, bringToFront, goOffline, goOnline } from './support/device';
-import { button, openSetting, tap, weekScore } from './support/screen';
+import { button, dismissToasts, openSetting, tap, weekScore } from './support/screen';
 import { enterAddress } from './support/sign-up';
 import { goToDay, signUpWithRoutine, trainOn } from './support/training';
 
@@ -70,6 +71,29 @@ test('the zone, the places and the name are edited', async ({ openPhone, server 
     await tap(phone, 'Discard');
     await expect(phone).toHaveURL('/');
     await expect(button(phone, 'Save')).toBeHidden();
+  });
+
+  await test.step('a profile photo outlasts a failed save, shows in the header, and is removed', async () => {
+    const inHeader = button(phone, 'Settings').locator('img');
+    async function choose(buffer) {
+      const [chooser] = await Promise.all([phone.waitForEvent('filechooser'), tap(phone, 'Choose a photo')]);
+      await chooser.setFiles({ name: 'me.jpg', mimeType: 'image/jpeg', buffer });
+    }
+    await openSetting(phone, 'Profile photo');
+    await choose(Buffer.from('not a photo'));
+    await expect(phone.getByText('could not be opened as a photo')).toBeVisible();
+    await choose(await makePhoto());
+    await expect(button(phone, 'Remove photo')).toBeVisible();
+    await phone.route('**/me/photo', (route) => route.abort());
+    await tap(phone, 'Save');
+    await expect(phone.getByText('Check your connection')).toBeVisible();
+    await phone.unroute('**/me/photo');
+    await tap(phone, 'Save');
+    await expect(inHeader).toHaveJSProperty('naturalHeight', 48);
+    await tap(phone, 'Settings', 'Change your photo', 'Remove photo', 'Save');
+    await expect(button(phone, 'Settings')).toBeVisible();
+    await expect(inHeader).toHaveCount(0);
+    await dismissToasts(phone);
   });
 
   await test.step("Home offers the phone's zone, but not another name for the same one", async () => {

@@ -14,7 +14,11 @@ export function closeScreen() {
 /** Draws one route file on a launched `Phone`. Everything is loaded late, since each launch has its own React. */
 export function openScreen(route: string) {
   closeScreen();
-  jest.doMock('expo-router', () => ({ router: { push: jest.fn() }, useFocusEffect() {} }));
+  jest.doMock('expo-router', () => ({
+    router: { push: jest.fn() },
+    useFocusEffect() {},
+    useNavigation() {},
+  }));
   const { createElement } = require('react') as typeof import('react');
   const { QueryClientProvider } = require('@tanstack/react-query');
   const { queryClient } = require('@/lib/query/client');

@@ -122,6 +122,13 @@ export const accountRoutes = {
     }),
     response: meSchema,
   },
+  setProfilePhoto: {
+    method: 'PUT',
+    path: '/me/photo',
+    summary: 'Set my profile photo, cut to a square',
+    upload: 'photo',
+  },
+  removeProfilePhoto: { method: 'DELETE', path: '/me/photo', summary: 'Remove my profile photo' },
   exportMe: {
     method: 'GET',
     path: '/me/export',

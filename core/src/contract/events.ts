@@ -25,6 +25,8 @@ export const serverEvents = {
   'standing:changed': z.object({ userId: z.string() }),
   /** Someone came into, or went from, one of my chats. */
   'members:changed': z.object({ chatId: z.string() }),
+  /** I, or someone in one of my chats, changed name or profile photo. */
+  'profile:changed': z.object({ userId: z.string() }),
   'notification:new': notificationSchema,
 };
 export type ServerEventName = keyof typeof serverEvents;

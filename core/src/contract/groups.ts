@@ -22,6 +22,11 @@ export const groupCodeField = z
   )
   .regex(new RegExp(`^[A-Z0-9]{${GROUP_CODE_LENGTH}}$`), 'A group code has six letters and digits.');
 
+// It ends a link, so it often comes with a sentence's punctuation.
+const sealField = z
+  .string("Send the link's seal.")
+  .overwrite((seal) => seal.replace(/\W/g, '').toLowerCase());
+
 const WEEK_MESSAGE = 'Use a real week, written like 2027-W01.';
 const weekField = z
   .string(WEEK_MESSAGE)
@@ -87,6 +92,8 @@ const groupSchema = z.object({
   id: z.string(),
   name: z.string(),
   code: z.string(),
+  /** Goes with the code in the group's link. */
+  seal: z.string(),
   chatId: z.string(),
   ownerId: z.string(),
   /** In joining order. */
@@ -123,6 +130,15 @@ export const groupRoutes = {
     summary: 'Join a group by its code',
     body: z.object({ code: groupCodeField }),
     response: z.object({ id: z.string(), chatId: z.string() }),
+  },
+  checkGroupLink: {
+    method: 'POST',
+    path: '/groups/check-link',
+    summary: "See whether a group's link still lets someone in",
+    public: true,
+    body: z.object({ code: groupCodeField, seal: sealField }),
+    /** With a wrong seal it is "unknown", whatever the code. */
+    response: z.object({ state: z.enum(['open', 'full', 'dead', 'unknown']) }),
   },
   getGroup: {
     method: 'GET',

@@ -56,7 +56,7 @@ export const partnerRoutes = {
     summary: 'See who an unused invite is from, without using it',
     public: true,
     params: byToken,
-    response: z.object({ inviter: personSchema, groupName: z.string().nullable() }),
+    response: z.object({ inviter: personSchema, groupName: z.string().nullable(), isFull: z.boolean() }),
   },
   acceptInvite: {
     method: 'POST',

@@ -10,6 +10,7 @@ export const FORMER_PARTNER = 'A former partner';
 export const personSchema = z.object({
   userId: z.string(),
   displayName: z.string(),
+  /** A path on this server, which needs the token, or the full address of a sign-in provider's picture. */
   avatarUrl: z.string().nullable(),
 });
 export type Person = z.infer<typeof personSchema>;

@@ -46,7 +46,7 @@ export function GroupCodeCard({ group }: { group: Group }): ReactElement {
         title={`Invite to ${name}`}
         explanation={`One link for everyone, up to ${LIMITS.groupMembers} members. It works until the code changes.`}
         message={`Join ${name} with the code ${code}:`}
-        path={appPaths.join(code)}
+        path={`${appPaths.join(code)}?seal=${group.seal}`}
       />
     </Card>
   );

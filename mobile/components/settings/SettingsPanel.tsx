@@ -1,4 +1,5 @@
 import { type Href, router } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useEffect } from 'react';
@@ -6,9 +7,11 @@ import { ScrollView, View } from 'react-native';
 import Animated, { SlideInLeft } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Avatar } from '@/components/ui/avatar';
+import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { ListRow } from '@/components/ui/list-row';
 import { Overlay } from '@/components/ui/overlay';
+import { SingleTap } from '@/components/ui/single-tap';
 import { Text } from '@/components/ui/text';
 import { useMe } from '@/lib/hooks/account/useMe';
 import { useSettingsRows } from '@/lib/hooks/settings/useSettingsRows';
@@ -47,7 +50,17 @@ export function SettingsPanel(): ReactElement {
           <ScrollView contentContainerClassName="grow px-4">
             {me && (
               <View className="mb-2 flex-row items-center gap-3 border-b border-border py-4">
-                <Avatar id={me.id} name={me.displayName} url={me.avatarUrl} size={56} />
+                <SingleTap
+                  role="button"
+                  aria-label={me.avatarUrl ? 'Change your photo' : 'Add a photo'}
+                  onPress={() => leaveFor('/settings/photo')}
+                  className="active:opacity-60"
+                >
+                  <Avatar id={me.id} name={me.displayName} url={me.avatarUrl} size={56} />
+                  <View className="absolute -bottom-1 -right-1 rounded-full border-2 border-card bg-primary p-1">
+                    <Icon as={Pencil} tone="onPrimary" size={12} />
+                  </View>
+                </SingleTap>
                 <View className="flex-1">
                   <Text numberOfLines={2} maxFontSizeMultiplier={TIGHT_TEXT_SCALE} className="font-semibold">
                     {me.displayName}

@@ -44,7 +44,7 @@ function Picture({ url }: { url: string }): ReactElement | null {
 
 interface AvatarProps {
   /** A user's or a group's, which picks the colour. Someone who is no longer named has none, and is grey. */
-  id?: string | null;
+  id: string | null | undefined;
   name: string;
   url?: string | null;
   size?: number;

@@ -1,5 +1,5 @@
 import type { RouteName } from '@fitness/core';
-import { Image } from 'expo-image';
+import { clearPhotoCaches } from '@/lib/photos/caches';
 import { cacheKeys, queryClient, refresh } from '@/lib/query/client';
 import { onServerEvent } from '@/lib/realtime/events';
 import { checkGrants } from './grants';
@@ -28,8 +28,8 @@ export function forgetPhoto(checkInId: string): void {
     }
   }
   if (!wasStored) return;
-  // Writing an answer marks it fresh, which it may not be. expo-image cannot drop a single picture.
-  void Promise.allSettled([refresh(PHOTO_ROUTES), Image.clearMemoryCache(), Image.clearDiskCache()]);
+  // Writing an answer marks it fresh, which it may not be.
+  void Promise.allSettled([refresh(PHOTO_ROUTES), clearPhotoCaches()]);
 }
 
 /** Erases what others take back, also from screens that are not open. Returns a function that stops it. */
@@ -40,6 +40,7 @@ export function watchErasures(): () => void {
       ({ checkIn }) => checkIn && !checkIn.photoKey && forgetPhoto(checkIn.id),
     ),
     onServerEvent('members:changed', () => void checkGrants()),
+    onServerEvent('profile:changed', () => void checkGrants()),
   ];
   return () => stops.forEach((stop) => stop());
 }

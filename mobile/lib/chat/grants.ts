@@ -1,7 +1,7 @@
 import type { RouteName, RouteResponse } from '@fitness/core';
 import type { Query } from '@tanstack/react-query';
-import { Image } from 'expo-image';
 import { callApi } from '@/lib/api/client';
+import { clearPhotoCaches } from '@/lib/photos/caches';
 import { cacheKeys, queryClient } from '@/lib/query/client';
 import { GRANTED_ROUTES } from '@/lib/query/invalidated';
 import { useLogin } from '@/stores/login';
@@ -23,8 +23,7 @@ async function dropAllBut(intactIds: string[]): Promise<void> {
   const predicate = (query: Query): boolean =>
     needsGrant(query) && !intactIds.some((id) => query.queryHash.includes(id));
   await queryClient.cancelQueries({ predicate });
-  // expo-image cannot drop a single picture.
-  void Promise.allSettled([Image.clearMemoryCache(), Image.clearDiskCache()]);
+  void clearPhotoCaches();
   await Promise.all([
     queryClient.resetQueries({ predicate, type: 'inactive' }),
     queryClient.invalidateQueries({ predicate }),

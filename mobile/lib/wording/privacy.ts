@@ -4,7 +4,7 @@ export const PRIVACY_TOPICS: Topic[] = [
   {
     title: 'What the server stores',
     paragraphs: [
-      'Your account: name, e-mail address, time zone and sign-ins. With Apple or Google, also their id for you and any profile picture.',
+      'Your account: name, profile photo, e-mail address, time zone and sign-ins. With Apple or Google, also their id for you and any profile picture.',
       'Your training: routine, saved places with their coordinates, skip requests, holidays, days held after an outage, medals and weekly wraps. Each check-in keeps its photo, time and coordinates. Photos are stored without their metadata.',
       'Your people: partners, the names of former partners and group members, groups and their weekly tables, invites, messages, reactions, notifications and blocks, and any help messages and reports that you send.',
       'Only if you turn on contact matching: hashes of your phone number and your contacts’ numbers. Their names never leave your phone.',
@@ -14,15 +14,15 @@ export const PRIVACY_TOPICS: Topic[] = [
     title: 'Who sees it',
     paragraphs: [
       'Partners and members of your groups see your name, picture, streak and weekly progress, and what you post to their chat from the day they join. A group’s past tables, with the days you trained, are open to those who join later. A check-in shows its photo, time and place name. A skip’s reason goes only to the partner you ask.',
-      'Anyone with your invite link, or with your number if you turn on contact matching, can see your name and picture.',
+      'Anyone with your invite link, or with your number if you turn on contact matching, can see your name, but not your picture.',
       'No other user receives your coordinates, e-mail address or phone number.',
-      'Whoever runs this server can read what it stores, including chats, and receives help messages and reports. A report keeps a copy of what was reported, and of that person’s latest messages to the reporter. If they have turned on crash reports, those go to Bugsnag, without coordinates or sign-in tokens. Maps and area names come from Google or Apple.',
+      'Whoever runs this server can read what it stores, including chats, and receives help messages and reports. A report keeps a copy of the reported post or profile photo, and of that person’s latest messages to the reporter. If they have turned on crash reports, those go to Bugsnag, without coordinates or sign-in tokens. Maps and area names come from Google or Apple.',
     ],
   },
   {
     title: 'What you can remove',
     paragraphs: [
-      'Open one of your check-in photos to remove it and keep the session. Delete your number in Settings to remove every hash.',
+      'Open one of your check-in photos to remove it and keep the session. In Settings, remove your profile photo, or delete your number to remove every hash.',
       'Deleting your account removes your data and photos from the server. You can download a copy first.',
     ],
   },

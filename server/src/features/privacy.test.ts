@@ -19,6 +19,7 @@ const SAMPLES = {
   ...MON_WED_FRI,
   email: 'visitor@example.com',
   code: '123456',
+  seal: 'abc',
   name: 'Visitor',
   body: 'Hello',
   emoji: '💪',

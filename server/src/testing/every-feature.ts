@@ -144,6 +144,7 @@ export async function useEveryFeature(server: Server, provider: IdentityProvider
   const ada = await server.signIn({ email: ADA.email, displayName: ADA.displayName });
   await ada.saveRoutine();
   await signInEveryWay(server, provider);
+  await ada.setProfilePhoto();
   const { Ben: ben, Cat: cat, Dan: dan } = await usersIn(server, { Ben: 'UTC', Cat: 'UTC', Dan: 'UTC' });
   const community = {
     ada,

@@ -66,6 +66,12 @@ export class Person extends Client {
     return (await this.call('uploadPhoto', { file: file ?? (await (usualPhoto ??= makePhoto())) })).photoKey;
   }
 
+  /** Returns its key. */
+  async setProfilePhoto(file?: Uint8Array): Promise<string> {
+    await this.call('setProfilePhoto', { file: file ?? (await (usualPhoto ??= makePhoto())) });
+    return /photos\/([\w-]+)/.exec((await this.call('getMe')).avatarUrl!)![1]!;
+  }
+
   /** A check-in at `GYM`, captured now, with its photo uploaded. */
   async draftCheckIn(changes: Partial<CheckInInput> = {}): Promise<CheckInInput> {
     return {

@@ -5,6 +5,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import Bell from 'lucide-react-native/icons/bell';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Globe from 'lucide-react-native/icons/globe';
+import ImageIcon from 'lucide-react-native/icons/image';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Phone from 'lucide-react-native/icons/phone';
@@ -46,6 +47,7 @@ export function useSettingsRows(): SettingsRow[] {
     { title: 'Holidays', icon: TreePalm, href: '/holidays' },
     { title: 'Notifications', icon: Bell, href: '/settings/notifications' },
     { title: 'Name', subtitle: me?.displayName, icon: UserRound, href: '/settings/name' },
+    { title: 'Profile photo', icon: ImageIcon, href: '/settings/photo' },
     { title: 'Time zone', subtitle: me && cityOf(me.timezone), icon: Globe, href: '/settings/time-zone' },
     { title: 'Phone number', subtitle: 'For contact matching', icon: Phone, href: '/settings/phone-number' },
     { title: 'Block or report', icon: Ban, href: '/settings/blocked' },

@@ -154,10 +154,18 @@ const selectCompanions = prepared((db, userId: Param<string>) =>
     .where('mine.userId', '=', userId),
 );
 
-/** Tells a user's other devices, and everyone who shares a chat with them, that their standing changed. */
-export async function announceStanding(tx: Tx, userId: string): Promise<void> {
+/** Tells a user's other devices, and everyone who shares a chat with them. */
+async function announce(
+  tx: Tx,
+  userId: string,
+  event: 'standing:changed' | 'profile:changed',
+): Promise<void> {
   const companions = await selectCompanions(tx.db, userId);
-  emitAfterCommit(tx, [userId, ...companions.map((companion) => companion.userId)], 'standing:changed', {
-    userId,
-  });
+  emitAfterCommit(tx, [userId, ...companions.map((companion) => companion.userId)], event, { userId });
 }
+
+export const announceStanding = (tx: Tx, userId: string): Promise<void> =>
+  announce(tx, userId, 'standing:changed');
+
+export const announceProfile = (tx: Tx, userId: string): Promise<void> =>
+  announce(tx, userId, 'profile:changed');

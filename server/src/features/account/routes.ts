@@ -6,6 +6,7 @@ import { networkOf } from '../../platform/rate-limits';
 import { signedOut } from '../../platform/refusal';
 import { transact } from '../../platform/transaction';
 import { listZones } from '../../platform/zones';
+import { announceProfile } from '../../domain/chats/members';
 import { changeZone } from '../training/commands';
 import { admissionFor } from './admission';
 import { sendSignInCode } from './code-delivery';
@@ -66,8 +67,10 @@ export const accountHandlers = {
   updateMe: ({ userId, body: { displayName, timezone } }, services) =>
     transact(services, async (tx) => {
       if (timezone !== undefined) await changeZone(tx, userId, timezone);
-      if (displayName)
+      if (displayName) {
         await tx.db.updateTable('users').set({ displayName }).where('id', '=', userId).execute();
+        await announceProfile(tx, userId);
+      }
       return readMe(tx.db, userId);
     }),
 

@@ -2,7 +2,7 @@ import { DEFAULT_DISPLAY_NAME, MINUTE_MS } from '@fitness/core';
 import { UnsecuredJWT, decodeJwt } from 'jose';
 import { expect, test, vi } from 'vitest';
 import { readSettings } from '../../platform/settings';
-import { Client } from '../../testing';
+import { Client, makePhoto } from '../../testing';
 import { readEveryTable } from '../../testing/contents';
 import { TWO_SERVERS, runJobsAt, serverWithProviders } from '../../testing/vitest';
 
@@ -100,6 +100,16 @@ test("the provider's name and picture fill what the user has not set", async () 
     avatarUrl: null,
   });
   expect((await profileAfter({}, { displayName: '💪'.repeat(50) })).displayName).toBe('💪'.repeat(40));
+});
+
+test("the provider's picture undoes neither a removal nor a photo of one's own", async () => {
+  const { server, signIn } = await scene();
+  const again = () => signIn('google', { sub: 'a', picture: 'https://example.com/ada.png' });
+  const ada = new Client(server, (await again()).token);
+  await ada.call('removeProfilePhoto');
+  expect((await again()).user.avatarUrl).toBeNull();
+  await ada.call('setProfilePhoto', { file: await makePhoto() });
+  expect((await again()).user.avatarUrl).toMatch(/^\/api\//);
 });
 
 test("deleting an account revokes Apple's token, and waits out an outage", TWO_SERVERS, async () => {

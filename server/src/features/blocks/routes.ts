@@ -5,6 +5,7 @@ import { hasMet } from '../../domain/blocks/queries';
 import { readGrants, reviseGrantsOfBlock } from '../../domain/chats/grants';
 import { forgetAlertsAbout } from '../../domain/notifications/inbox';
 import { dropRequestsBetween } from '../../domain/partners/pairings';
+import { NO_AVATAR } from '../../domain/profile-photos/queries';
 import { endPartnership, lockBoth, noSuchPerson } from '../partners/commands';
 
 async function block(tx: Tx, userId: string, blockedId: string): Promise<void> {
@@ -37,7 +38,7 @@ export const blockHandlers = {
     blocked: await db
       .selectFrom('blocks')
       .innerJoin('users', 'users.id', 'blockedId')
-      .select(['users.id as userId', 'displayName', 'avatarUrl'])
+      .select(['users.id as userId', 'displayName', NO_AVATAR])
       .where('blocks.userId', '=', userId)
       .orderBy('displayName')
       .orderBy('users.id')

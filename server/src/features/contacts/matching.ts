@@ -3,6 +3,7 @@ import type { ContactMatch, ParsedRouteRequest } from '@fitness/core';
 import type { Db } from '../../platform/database/tables';
 import type { Tx } from '../../platform/transaction';
 import { isBlockedEitherWay } from '../../domain/blocks/queries';
+import { NO_AVATAR } from '../../domain/profile-photos/queries';
 import { lockUser } from '../../domain/training/users';
 
 // Keeps a statement under both databases' limits on parameters.
@@ -24,7 +25,7 @@ export function readMatches(
   return db
     .selectFrom('contactHashes')
     .innerJoin('users', 'users.phoneHash', 'hash')
-    .select(['users.id as userId', 'displayName', 'avatarUrl', 'hash'])
+    .select(['users.id as userId', 'displayName', NO_AVATAR, 'hash'])
     .where('ownerId', '=', userId)
     .where('users.id', '!=', userId)
     .where((row) => row.not(isBlockedEitherWay(userId, row.ref('users.id'))))

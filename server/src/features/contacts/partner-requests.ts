@@ -5,6 +5,7 @@ import type { Tx } from '../../platform/transaction';
 import { type GroupWithMembers, findMember, lockGroup, readGroupsOf } from '../../domain/groups/groups';
 import { notify } from '../../domain/notifications/inbox';
 import { findPairing } from '../../domain/partners/pairings';
+import { NO_AVATAR } from '../../domain/profile-photos/queries';
 import { lockBoth, noSuchPerson, pairUp, refuseIfBlocked } from '../partners/commands';
 import { readMatches } from './matching';
 
@@ -18,7 +19,7 @@ export function readPartnerRequests(
     .selectFrom('partnerRequests')
     .innerJoin('users', 'users.id', theirs)
     .leftJoin('groups', 'groups.id', 'groupId')
-    .select(['users.id as userId', 'displayName', 'avatarUrl', 'groups.name as groupName'])
+    .select(['users.id as userId', 'displayName', NO_AVATAR, 'groups.name as groupName'])
     .where(mine, '=', userId)
     .orderBy('partnerRequests.createdAtMs', 'desc')
     .orderBy('users.id')

@@ -21,6 +21,7 @@ import { countWins, readFinalTable } from '../../domain/leaderboard/final-rows';
 import { personOf } from '../../domain/training/users';
 import { contendersIn } from '../leaderboard/contenders';
 import { rankGroup } from '../leaderboard/table';
+import { sealOf } from './links';
 
 function withStreak(member: GroupMember): GroupSummary['members'][number] {
   return { ...personOf(member), streak: standingOf(member.ledger, member.moment).streak.current };
@@ -88,6 +89,7 @@ export async function readGroup(context: ReadContext, groupId: string, userId: s
     id,
     name,
     code,
+    seal: await sealOf(context.db, code),
     chatId,
     ownerId,
     members: members.map((member) => ({ ...withStreak(member), wins: wins.get(member.id) ?? 0 })),

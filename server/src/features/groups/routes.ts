@@ -4,6 +4,7 @@ import { readContext, transact } from '../../platform/transaction';
 import { findGroupByCode } from './codes';
 import { createGroup, joinByCode, removeMember, wrongCode } from './membership';
 import { changeCode, handOver, renameGroup } from './ownership';
+import { readLinkState } from './links';
 import { readGroup, readGroups } from './queries';
 
 // By account, not by address, so that one person's guessing locks nobody else at their gym out.
@@ -26,6 +27,8 @@ export const groupHandlers = {
     await refund();
     return transact(services, (tx) => joinByCode(tx, userId, group.id, code));
   },
+
+  checkGroupLink: async ({ body }, { db }) => ({ state: await readLinkState(db, body.code, body.seal) }),
 
   getGroup: ({ userId, params }, services) => readGroup(readContext(services), params.id, userId),
 

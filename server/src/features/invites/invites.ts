@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, INVITE_DAYS, type RouteResponse } from '@fitness/core';
+import { DAY_MS, HOUR_MS, INVITE_DAYS, LIMITS, type RouteResponse } from '@fitness/core';
 import { isoOf } from '../../platform/clock';
 import { spendDailyAllowance } from '../../platform/daily-limits';
 import type { Tables } from '../../platform/database/tables';
@@ -71,8 +71,10 @@ export async function previewInvite(
   refuseIfSpent(invite, context.nowMs);
   const group = invite.groupId ? await findGroup(context, invite.groupId) : undefined;
   return {
-    inviter: personOf(await readUser(context, invite.inviterId, noLongerValid)),
+    // A link may be passed on to anyone.
+    inviter: { ...personOf(await readUser(context, invite.inviterId, noLongerValid)), avatarUrl: null },
     groupName: group?.name ?? null,
+    isFull: group !== undefined && group.members.length >= LIMITS.groupMembers,
   };
 }
 

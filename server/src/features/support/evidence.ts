@@ -3,6 +3,7 @@ import { fileNameOf, findPhoto } from '../../platform/photos/store';
 import type { Services } from '../../platform/services';
 import { readContext } from '../../platform/transaction';
 import { selectMessages, withAttachments } from '../../domain/chats/views';
+import { selectVisibleProfilePhotos } from '../../domain/profile-photos/queries';
 
 const LATEST_COPIED = 20;
 
@@ -55,7 +56,11 @@ export async function copyEvidence(
 
   const [reported] = await withAttachments(context, reportedRows);
   const latest = await withAttachments(context, latestRows);
-  const photoKey = reported?.checkIn?.photoKey;
+  // With no message named, the report may be about their profile photo.
+  const pictured = messageId
+    ? reported?.checkIn
+    : await selectVisibleProfilePhotos(db, reporterId).where('userId', '=', aboutUserId).executeTakeFirst();
+  const photoKey = pictured?.photoKey;
   const thumbnail = photoKey ? await findPhoto(photos, fileNameOf(photoKey, 'thumbnail')) : null;
   return {
     copy: {

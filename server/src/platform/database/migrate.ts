@@ -8,6 +8,7 @@ import { outageAndSafetyTables } from './migrations/006-outages-and-safety';
 import { nudgeAndMailTables } from './migrations/007-nudges-and-mail';
 import { proofTables } from './migrations/008-proof';
 import { absenceAndDepartureTables } from './migrations/009-absences-and-departures';
+import { profilePhotoTables } from './migrations/010-profile-photos';
 import type { Db, Tables } from './tables';
 
 /** SQL that both databases accept, in order. A released migration is never edited or removed. */
@@ -21,6 +22,7 @@ const MIGRATIONS: Record<string, string> = {
   '007-nudges-and-mail': nudgeAndMailTables,
   '008-proof': proofTables,
   '009-absences-and-departures': absenceAndDepartureTables,
+  '010-profile-photos': profilePhotoTables,
 };
 
 const createdTables = Object.values(MIGRATIONS).flatMap((script) =>

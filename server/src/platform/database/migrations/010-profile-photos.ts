@@ -1,0 +1,6 @@
+export const profilePhotoTables = `
+create table "profilePhotos" (
+  "userId" text primary key references "users" on delete cascade,
+  "photoKey" text unique
+);
+`;
