@@ -55,6 +55,9 @@ test('a group is created, joined by its links and handed over', async ({ openPho
     await goTo(ada, link);
     await tap(ada, 'Join this group');
     await expect(ada.getByText('Link no longer valid')).toBeVisible();
+    const signedOut = await openPhone({ path: link });
+    await expect(signedOut.getByText('Link no longer valid')).toBeVisible();
+    await signedOut.close();
   });
 
   await test.step('a personal invite lets them back in, opened with a full stop or pasted as a code', async () => {
@@ -135,6 +138,20 @@ test('someone joins by code, takes the lead and is overtaken', async ({ openPhon
     await phone.getByLabel('Invite or group link').fill(`${server.url}/join/${full.code}`);
     await tap(phone, 'Open invite', 'Join this group');
     await expect(phone.getByRole('alert')).toContainText('This group is full');
+  });
+
+  await test.step('someone signed out hears that it is full from either link', async () => {
+    const { code, seal } = await rival.call('getGroup', { params: full });
+    const { token } = await rival.call('createInvite', { body: { groupId: full.id } });
+    const signedOut = await openPhone();
+    await expect(signedOut.getByLabel('E-mail address')).toBeVisible();
+    for (const path of [`/join/${code}?seal=${seal}`, `/invite/${token}`]) {
+      await goTo(signedOut, path);
+      await expect(signedOut.getByText('This group is full')).toBeVisible();
+      await tap(signedOut, 'Open the app');
+      await expect(signedOut).toHaveURL('/welcome');
+    }
+    await signedOut.close();
   });
 
   await test.step('my rank shows offline after a check-in, then on Partners', async () => {

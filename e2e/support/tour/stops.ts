@@ -72,6 +72,7 @@ export const settingsStops = ({ placeId }: FullAccount): Stop[] => [
   { name: 'place', steps: [`/settings/places/${placeId}`], shows: 'Delete place' },
   { name: 'new place', steps: ['/settings/places/new'], shows: 'Place name' },
   { name: 'name', steps: ['/settings/name'], shows: 'Display name' },
+  { name: 'profile photo', steps: ['/settings/photo'], shows: 'Choose a photo' },
   { name: 'time zone', steps: ['/settings/time-zone'], shows: 'Search time zones' },
   { name: 'notifications', steps: ['/settings/notifications'], shows: 'Training reminders' },
   { name: 'phone number', steps: ['/settings/phone-number'], shows: 'Delete my number' },

@@ -58,5 +58,6 @@ export const INVALIDATED_BY_EVENT: Record<ServerEventName, readonly RouteName[]>
   'standing:changed': [...ANYONES_STANDING, 'listHolidays', 'listWraps'],
   'skip:decided': [...SKIP_ROUTES, 'listMedals', 'getLeaderboard', 'listNotifications'],
   'members:changed': [...GRANTED_ROUTES, 'listBlocked'],
+  'profile:changed': ['getMe', 'getChat', ...COMPANION_ROUTES],
   'notification:new': ['listWraps', ...PROGRESS_ROUTES, 'listNotifications', 'listPartnerRequests'],
 };

@@ -64,7 +64,7 @@ test(
         .map(({ streak }) => streak);
     const finalBefore = await leaderboardOf(ben, group, '2027-W01');
     const { changeSeq } = await ben.call('listMessages', { params: { chatId }, query: {} });
-    expect([photoKeys.length, othersFiles.length, provider.refreshTokens.size]).toEqual([4, 6, 1]);
+    expect([photoKeys.length, othersFiles.length, provider.refreshTokens.size]).toEqual([5, 6, 1]);
     expect(await streaks()).toEqual([1, 0]);
     const { socket } = await listen(server, ada);
     const errors = vi.spyOn(log, 'error');
@@ -135,7 +135,7 @@ test(
       skipDecisions: expect.arrayContaining([expect.objectContaining({ note: ADA.word })]),
     });
     expect(Object.keys(data).filter((part) => data[part].length === 0)).toEqual([]);
-    expect(Object.keys(photos)).toHaveLength(3);
+    expect(Object.keys(photos)).toHaveLength(4);
     for (const { date, photoKey } of data.checkIns)
       expect(photos[`photos/${date}-${photoKey}.jpg`]).toEqual(
         await ada.call('getPhoto', { params: { photoKey }, query: {} }),
