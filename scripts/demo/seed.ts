@@ -17,7 +17,6 @@ import { Chance, inTurn } from './chance';
 import { type GroupPlan, type Member, startGroup } from './group';
 import { happeningsOf } from './life';
 import { drawAlbum } from './photos';
-import { drawPortrait } from './portraits';
 import { type Happening, play } from './timeline';
 import { PLAYING_TODAY, todaysSteps } from './today';
 
@@ -104,10 +103,6 @@ export async function seedDemo(server: TestServer<MovableClock>, homeZone: strin
   const today = earlierToday(todaysSteps(group.members, chance), homeZone, untilMs);
   await play(server, [...happenings, ...today, waitingRequest(partner, visitor, untilMs)], untilMs);
 
-  for (const { firstName, person } of group.members) {
-    const portrait = await drawPortrait(firstName);
-    if (portrait) await person.setProfilePhoto(portrait);
-  }
   for (const offer of OFFERS)
     await addOffer(server.services.db, { ...offer, expiresAtMs: untilMs + OFFERS_LAST_MS });
 

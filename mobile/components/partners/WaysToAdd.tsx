@@ -27,7 +27,7 @@ const BY_CONTACTS: WayToAdd = {
 const waysOf = ({ invite, create, join }: Record<'invite' | 'create' | 'join', () => void>): WayToAdd[] => [
   { icon: UserPlus, title: 'Invite link', subtitle: 'Ask a friend to be your partner', start: invite },
   ...(HAS_ADDRESS_BOOK ? [BY_CONTACTS] : []),
-  { icon: Users, title: 'Create group', subtitle: 'A chat and a weekly leaderboard', start: create },
+  { icon: Users, title: 'Create group', subtitle: 'A chat and a leaderboard', start: create },
   { icon: LogIn, title: 'Join group', subtitle: 'With a member’s code or link', start: join },
 ];
 

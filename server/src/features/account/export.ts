@@ -5,6 +5,7 @@ import type { Db } from '../../platform/database/tables';
 import { fileNameOf } from '../../platform/photos/store';
 import type { Services } from '../../platform/services';
 import type { ReadContext } from '../../platform/transaction';
+import { findProfilePhoto } from '../../domain/profile-photos/queries';
 import { selectSkips, skipRequestOf } from '../../domain/skips/views';
 import { readRoutineHistory } from '../../domain/training/facts';
 import { readPhoto } from '../photos/photos';
@@ -137,13 +138,20 @@ export async function exportAccount(services: Services, userId: string): Promise
     zip.addReadStream(content, name, { compress: name.endsWith('.json'), mtime: new Date(madeAtMs) });
     return finished(addAbortSignal(dropped.signal, content));
   };
+  const addPhoto = async (
+    name: string,
+    photoKey: string | null | undefined,
+    madeAtMs: number,
+  ): Promise<void> => {
+    const bytes = photoKey && (await readPhoto(services, fileNameOf(photoKey, 'full')));
+    // The zip keeps every stream to the end, and one made by `Readable.from` would keep its bytes too.
+    if (bytes) await add(name, new PassThrough().end(bytes), madeAtMs);
+  };
   const fill = async (): Promise<void> => {
     await add('data.json', Readable.from(jsonOf(data, readOwnMessages(db, userId))), clock.nowMs());
-    for (const { photoKey, date, capturedAtMs } of checkIns) {
-      const bytes = photoKey && (await readPhoto(services, fileNameOf(photoKey, 'full')));
-      // The zip keeps every stream to the end, and one made by `Readable.from` would keep its bytes too.
-      if (bytes) await add(`photos/${date}-${photoKey}.jpg`, new PassThrough().end(bytes), capturedAtMs);
-    }
+    for (const { photoKey, date, capturedAtMs } of checkIns)
+      await addPhoto(`photos/${date}-${photoKey}.jpg`, photoKey, capturedAtMs);
+    await addPhoto('profile.jpg', (await findProfilePhoto(db, userId))?.photoKey, clock.nowMs());
     zip.end();
   };
   fill().catch((error: Error) => output.destroy(error));

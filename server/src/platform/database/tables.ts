@@ -40,6 +40,8 @@ export interface Tables {
     ledger: Json;
     createdAtMs: number;
   };
+  /** A null key is a photo that was removed, which a sign-in provider's picture must not replace. */
+  profilePhotos: { userId: string; photoKey: string | null };
   places: {
     id: string;
     userId: string;
