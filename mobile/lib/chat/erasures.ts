@@ -11,13 +11,13 @@ const PHOTO_ROUTES: readonly RouteName[] = [
   'listMessages',
 ];
 
-/** Takes a removed photo out of every stored answer, on screen or not, and out of the image caches. */
+/** Takes a removed photo and its caption out of every stored answer, on screen or not, and out of the image caches. */
 export function forgetPhoto(checkInId: string): void {
   let wasStored = false;
   function withoutPhoto(_key: string, value: { id?: unknown; photoKey?: unknown } | null): unknown {
     if (value?.id !== checkInId || !value.photoKey) return value;
     wasStored = true;
-    return { ...value, photoKey: null };
+    return { ...value, photoKey: null, caption: null };
   }
 
   for (const name of PHOTO_ROUTES) {

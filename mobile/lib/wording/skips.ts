@@ -41,7 +41,8 @@ export function endingOf(request: SkipRequest, isMine: boolean): string {
   if (request.status === 'approved') return `${decider} approved it, so the day is excused.`;
   if (request.status === 'declined') return `${decider} declined it, so the day is not excused.`;
   if (request.status === 'expired') return 'The day ended without an answer, so it is not excused.';
-  if (request.withdrawnBy === 'trained') return `${requester} trained after all, so no skip was used.`;
+  if (request.withdrawnBy === 'trained')
+    return `${requester} checked in after all, which withdrew this request.`;
   if (request.withdrawnBy === 'holiday') return `${requester} booked a holiday instead, so no skip was used.`;
   if (request.withdrawnBy === 'partnership-ended') return 'It was withdrawn when the partnership ended.';
   return `${requester} withdrew it.`;
