@@ -3,14 +3,14 @@ import { formGroup } from '../server/src/testing/groups';
 import { bookHoliday } from '../server/src/testing/holidays';
 import { pair } from '../server/src/testing/partners';
 import { expect, test } from './support';
-import { bringToFront, goOffline, goOnline } from './support/device';
+import { bringToFront, goOffline, goOnline, goTo } from './support/device';
 import { button, dismissToasts, openSetting, tab, tap, weekScore } from './support/screen';
 import { goToDay, signUpWithRoutine, signUpWithoutPlace } from './support/training';
 
 test('holidays are booked, seen by others, cut short and deleted', async ({ server, openPhone }) => {
   const maya = await signUpWithRoutine(server);
   const ben = await signUpWithoutPlace(server, 'Ben');
-  await pair(maya, ben);
+  const chatId = await pair(maya, ben);
   await formGroup(maya, ben);
   goToDay(server, '2027-01-05');
   const phone = await openPhone({ person: maya, width: 360 });
@@ -25,13 +25,13 @@ test('holidays are booked, seen by others, cut short and deleted', async ({ serv
     await tab(his, 'Leaderboard').click();
     await expect(his.getByTestId('table')).toContainText('Maya Okafor');
 
-    await tap(phone, 'Book a holiday');
+    await tap(phone, 'I’m away');
     await day(5).click();
     await day(6).click();
     await goOffline(phone);
     await tap(phone, 'Book');
     await expect(weekScore(phone)).toHaveText('0/1');
-    await expect(button(phone, 'Book a holiday')).toBeHidden();
+    await expect(button(phone, 'I’m away')).toBeHidden();
     expect(await booked()).toEqual([]);
 
     await goOnline(phone);
@@ -67,11 +67,19 @@ test('holidays are booked, seen by others, cut short and deleted', async ({ serv
     await tap(phone, 'Back');
   });
 
-  await test.step('one that has begun shows what deleting costs, and can end today instead', async () => {
+  await test.step('the pair’s chat has a line for one that begins, and the streak says what it rests on', async () => {
     await bookHoliday(maya, '2027-01-18', '2027-02-03');
     goToDay(server, '2027-01-27');
+    await server.runJobs();
     await bringToFront(phone);
-    await tab(phone, 'Calendar').click();
+    await goTo(phone, appPaths.chat(chatId));
+    await expect(phone.getByText(/^Maya Okafor is on holiday ·/)).toBeVisible();
+    await goTo(phone, '/streak');
+    await expect(phone.getByText('4 weeks: 4 on holiday')).toBeVisible();
+  });
+
+  await test.step('one that has begun shows what deleting costs, and can end today instead', async () => {
+    await goTo(phone, '/calendar');
     await dismissToasts(phone);
     await tap(phone, /^Holidays/, /^Mon 18 Jan to Wed 3 Feb/, 'Delete holiday');
     await expect(phone.getByText('Your streak would go from 4 to 0 weeks')).toBeVisible();

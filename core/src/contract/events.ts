@@ -23,7 +23,7 @@ export const serverEvents = {
   'skip:decided': skipRequestSchema,
   /** Someone's days or streak changed by other means than a check-in. */
   'standing:changed': z.object({ userId: z.string() }),
-  /** Someone came into, or went from, one of my chats. */
+  /** Someone came into, or went from, one of my chats, or its group has a new name, code or owner. */
   'members:changed': z.object({ chatId: z.string() }),
   /** I, or someone in one of my chats, changed name or profile photo. */
   'profile:changed': z.object({ userId: z.string() }),
