@@ -119,7 +119,7 @@ ticketsCommand
 
 ticketsCommand
   .command('photo')
-  .description("save the copy of a reported check-in's photo")
+  .description('save the copy of a reported photo')
   .argument('<id>', "the report's id, or the start of it")
   .argument('<file>', 'a new JPEG file')
   .action((typed: string, path: string) => operate((db) => savePhoto(db, typed, path)));
