@@ -96,6 +96,10 @@ async function photograph(browser: Browser, server: TestServer): Promise<void> {
   const { skipRequests } = await person.call('listSkipRequests', { query: { status: 'pending' } });
   const waiting = skipRequests.find(({ partnerId }) => partnerId === person.id);
   if (!waiting?.chatId) throw new Error('No skip request is waiting for the demo’s visitor.');
+  // A chat opens at its first unread post, and the request is its last.
+  const params = { chatId: waiting.chatId };
+  const { changeSeq } = await person.call('listMessages', { params, query: { limit: 1 } });
+  await person.call('markChatRead', { params, body: { seq: changeSeq } });
   const { groups } = await person.call('listGroups');
 
   await mkdir(IMAGES_DIR, { recursive: true });

@@ -66,6 +66,7 @@ test.each(STARTS)('a demo made at %s in %s has a lived-in group', async (instant
   const [{ id, chatId }] = (await me.call('listGroups')).groups;
   const { name, members } = await me.call('getGroup', { params: { id } });
   expect(members).toHaveLength(8);
+  expect(members.filter(({ avatarUrl }) => avatarUrl)).toHaveLength(6);
   for (const label of [name, ...members.map((member) => member.displayName)]) expect(label).toMatch(/demo/i);
   expect(members.filter(({ wins }) => wins > 0).length).toBeGreaterThan(2);
   const zones = await server.services.db.selectFrom('users').select('timezone').distinct().execute();

@@ -16,7 +16,7 @@ import { CAST, zonesAround } from './cast';
 import { Chance, inTurn } from './chance';
 import { type GroupPlan, type Member, startGroup } from './group';
 import { happeningsOf } from './life';
-import { drawAlbum } from './photos';
+import { drawAlbum, drawProfilePhoto } from './photos';
 import { type Happening, play } from './timeline';
 import { PLAYING_TODAY, todaysSteps } from './today';
 
@@ -30,6 +30,8 @@ const TODAY_BEGAN_AGO_MS = 4 * HOUR_MS;
 const OFFERS_LAST_MS = 60 * DAY_MS;
 /** One of the visitor's partners, who left yesterday and so shows as covered. */
 const ON_HOLIDAY = 'Priya';
+/** They set no profile photo. */
+const WITH_INITIALS = ['Jonas', 'Tom'];
 
 const OFFERS = [
   { brand: 'Made-Up Socks (demo)', text: '15% off socks that do not exist', code: 'DEMO-SOCKS' },
@@ -91,6 +93,10 @@ export async function seedDemo(server: TestServer<MovableClock>, homeZone: strin
   const chance = new Chance(SEED);
   const group = await startGroup(server, groupPlan(homeZone));
   const [visitor, partner] = [inTurn(group.members, 0), inTurn(group.members, 1)];
+  for (const [take, member] of group.members.entries()) {
+    if (!WITH_INITIALS.includes(member.firstName))
+      await member.person.setProfilePhoto(await drawProfilePhoto(member, take));
+  }
   const albums = await Promise.all(group.members.map((member) => drawAlbum(member, chance)));
   const happenings = happeningsOf({
     group,
