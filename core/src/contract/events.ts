@@ -21,7 +21,7 @@ export const serverEvents = {
   'checkin:posted': checkInSchema,
   /** A request left the pending state, or an approved one was withdrawn or has returned. */
   'skip:decided': skipRequestSchema,
-  /** Someone's days or streak changed by other means than a check-in. */
+  /** Someone's days, streak or row in a table changed by other means than a check-in. */
   'standing:changed': z.object({ userId: z.string() }),
   /** Someone came into, or went from, one of my chats, or its group has a new name, code or owner. */
   'members:changed': z.object({ chatId: z.string() }),
