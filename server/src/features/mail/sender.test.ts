@@ -33,6 +33,15 @@ test.each(
   expect(await mailedBy('04T12:22', '04T18:00')).toEqual([ASKS]);
 });
 
+test("one user's damaged row holds up nobody else's mail", async () => {
+  const { server, ada, ben, mailedBy } = await mailScene();
+  await nudge(ben, ada);
+  await mailedBy('04T12:01');
+  await nudge(ada, ben);
+  await server.services.db.updateTable('users').set({ ledger: '{' }).where('id', '=', ada.id).execute();
+  expect(await mailedBy('04T12:03')).toEqual(['Ben: Ada nudged you']);
+});
+
 test('an address that the mail server rejects is not tried again', async () => {
   const { mail, ada, ben, mailedBy } = await mailScene();
   await askToSkip(ada, ben, FRIDAY);
