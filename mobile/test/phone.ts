@@ -63,6 +63,8 @@ export class Phone {
   /** Loads the code and opens no screen, as the system does for a background task. */
   launchInBackground() {
     this.quit();
+    // The closed app's saves never finish, and one more would poll for its turn and keep Jest running.
+    this.app?.queryClient.getQueryCache()['listeners'].clear();
     jest.resetModules();
     jest.doMock('@/lib/api/address', () => ({ SERVER_URL: this.server.url }));
     jest.doMock('@react-native-community/netinfo', () => ({

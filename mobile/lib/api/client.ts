@@ -35,7 +35,8 @@ function requestInit(spec: RouteSpec, body: unknown, { token, file }: CallOption
     form.append(spec.upload, file);
     return { method: spec.method, headers, body: form };
   }
-  if (body === undefined) return { method: spec.method, headers };
+  if (spec.method === 'GET') return { method: spec.method, headers };
+  // Also with no body, which iOS may otherwise label as a form.
   return {
     method: spec.method,
     headers: { ...headers, 'content-type': 'application/json' },

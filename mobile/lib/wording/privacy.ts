@@ -7,6 +7,7 @@ export const PRIVACY_TOPICS: Topic[] = [
       'Your account: name, profile photo, e-mail address, time zone and sign-ins. With Apple or Google, also their id for you and any profile picture.',
       'Your training: routine, saved places with their coordinates, skip requests, holidays, days held after an outage, medals and weekly wraps. Each check-in keeps its photo, time and coordinates. Photos are stored without their metadata.',
       'Your people: partners, the names of former partners and group members, groups and their weekly tables, invites, messages, reactions, notifications and blocks, and any help messages and reports that you send.',
+      'To keep e-mails and nudges few: when you last opened the app, which e-mails you were due lately, and the day you last nudged each partner.',
       'Only if you turn on contact matching: hashes of your phone number and your contacts’ numbers. Their names never leave your phone.',
     ],
   },
