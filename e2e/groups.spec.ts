@@ -11,7 +11,7 @@ test('a group is created, joined by its links and handed over', async ({ openPho
   const maya = await openPhone({ person: owner, path: '/partners', permissions: CLIPBOARD });
 
   await test.step('it needs a name, and says when no answer came', async () => {
-    await tap(maya, 'Create group', 'Create');
+    await tap(maya, /^Create group/, 'Create');
     await expect(maya.getByRole('alert')).toContainText('name');
     await maya.getByLabel('Group name').fill('Dusk Crew');
     await maya.route('**/api/v1/groups', async (route) => {
@@ -67,7 +67,7 @@ test('a group is created, joined by its links and handed over', async ({ openPho
     await expect(button(ada, 'Accept invite')).toBeVisible();
     await tap(ada, 'Not now');
     await tab(ada, 'Partners').click();
-    await tap(ada, 'Join group');
+    await tap(ada, /^Join group/);
     await ada.getByLabel('Group code').fill(`Come back: ${invite}`);
     await tap(ada, 'Join');
     await expect(ada.getByText('Maya Okafor invited you to join Dawn Crew')).toBeVisible();
@@ -119,7 +119,7 @@ test('someone joins by code, takes the lead and is overtaken', async ({ openPhon
   };
 
   await test.step('a wrong code and a full group are explained, and a loosely typed code joins', async () => {
-    await tap(phone, 'Join group');
+    await tap(phone, /^Join group/);
     for (const [text, error] of [
       ['abc', 'six letters and digits'],
       ['000000', 'No group has that code'],

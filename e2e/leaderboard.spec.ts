@@ -21,7 +21,7 @@ test('a table follows its week live, until it is final', async ({ openPhone, ser
 
   await test.step('acceptance 9: a newcomer joins with the code, checks in twice and ranks first with 2', async () => {
     await expect(herRows).toHaveCount(1);
-    await tap(his, 'Add people', 'Join group');
+    await tap(his, 'Add people', /^Join group/);
     await his.getByRole('textbox', { name: 'Group code' }).fill(group.code.toLowerCase());
     await tap(his, 'Join');
     await expect(herRows.nth(1)).toHaveAccessibleName(/^No rank, Sam Reyes, 0 check-ins/);

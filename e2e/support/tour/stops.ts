@@ -42,9 +42,9 @@ export const tabStops = (): Stop[] => [
 export const socialStops = ({ group, partnerChatId, partnerId, skipId }: FullAccount): Stop[] => [
   { name: 'Partners', steps: [appPaths.partners], shows: 'Kettlebell' },
   { name: 'add menu', steps: ['Add people'], shows: 'Create group' },
-  { name: 'invite sheet', steps: ['Invite link'], shows: '/invite/' },
-  { name: 'new group sheet', steps: ['Close', 'Add people', 'Create group', 'Create'], shows: 'Group name' },
-  { name: 'join sheet', steps: ['Close', 'Add people', 'Join group'], shows: 'Group code' },
+  { name: 'invite sheet', steps: [/^Invite link/], shows: '/invite/' },
+  { name: 'new group sheet', steps: ['Close', 'Add people', /^Create group/, 'Create'], shows: 'Group name' },
+  { name: 'join sheet', steps: ['Close', 'Add people', /^Join group/], shows: 'Group code' },
   { name: 'partner chat', steps: ['Close', appPaths.chat(partnerChatId), /new messages$/], shows: 'Count me in' },
   { name: 'partner menu', steps: ['Partner options'], shows: 'End partnership' },
   { name: 'break-up dialog', steps: ['End partnership'], shows: 'End your partnership' },

@@ -17,7 +17,6 @@ export function AddPeopleRows({ ways, onPick }: { ways: WayToAdd[]; onPick?(): v
         <ListRow
           key={title}
           title={title}
-          aria-label={title}
           subtitle={subtitle}
           leading={
             <View className="rounded-full bg-primary-soft p-2.5">
