@@ -6,6 +6,7 @@ import { Avatar } from '@/components/ui/avatar';
 import { Button } from '@/components/ui/button';
 import { Editor } from '@/components/ui/editor';
 import { Text } from '@/components/ui/text';
+import { shrinkPhoto } from '@/lib/check-ins/shrink-photo';
 import { useSaveProfilePhoto } from '@/lib/hooks/account/writes';
 import { goBack } from '@/lib/navigation/go-back';
 import { pickFromLibrary } from '@/lib/profile/library';
@@ -14,7 +15,10 @@ export function ProfilePhotoEditor({ me }: { me: Me }): ReactElement {
   // Null is no photo, and undefined is no change.
   const [draft, setDraft] = useState<string | null>();
   const [problem, setProblem] = useState<string>();
+  const [shrinking, setShrinking] = useState(false);
   const saving = useSaveProfilePhoto();
+  // Saving before a choice is ready would send the one before it.
+  const isPending = shrinking || saving.isPending;
   const shown = draft === undefined ? me.avatarUrl : draft;
   const changed = shown !== me.avatarUrl;
 
@@ -24,11 +28,16 @@ export function ProfilePhotoEditor({ me }: { me: Me }): ReactElement {
     setDraft(uri);
   }
 
-  function choose(): void {
-    pickFromLibrary().then(
-      (uri) => uri && change(uri),
-      () => setProblem('That file could not be opened as a photo. Choose a JPEG, PNG or WebP image.'),
-    );
+  async function choose(): Promise<void> {
+    try {
+      const picture = await pickFromLibrary();
+      if (!picture) return;
+      setShrinking(true);
+      change(await shrinkPhoto(picture));
+    } catch {
+      setProblem('That file could not be opened as a photo. Choose a JPEG, PNG or WebP image.');
+    }
+    setShrinking(false);
   }
 
   function save(): void {
@@ -38,7 +47,13 @@ export function ProfilePhotoEditor({ me }: { me: Me }): ReactElement {
   }
 
   return (
-    <Editor title="Profile photo" changed={changed} saving={saving} problem={problem} onSave={save}>
+    <Editor
+      title="Profile photo"
+      changed={changed}
+      saving={{ ...saving, isPending }}
+      problem={problem}
+      onSave={save}
+    >
       <View className="items-center gap-4 py-4">
         <Avatar id={me.id} name={me.displayName} url={shown} size={160} />
         <Text variant="muted" className="text-center">
@@ -50,16 +65,11 @@ export function ProfilePhotoEditor({ me }: { me: Me }): ReactElement {
           label="Choose a photo"
           icon={ImageIcon}
           variant="outline"
-          disabled={saving.isPending}
-          onPress={choose}
+          disabled={isPending}
+          onPress={() => void choose()}
         />
         {shown ? (
-          <Button
-            label="Remove photo"
-            variant="ghost"
-            disabled={saving.isPending}
-            onPress={() => change(null)}
-          />
+          <Button label="Remove photo" variant="ghost" disabled={isPending} onPress={() => change(null)} />
         ) : null}
       </View>
     </Editor>

@@ -6,6 +6,7 @@ import { serverForFile } from '@/test/server';
 const server = serverForFile();
 const PICKED = 'file:///cache/picked.jpg';
 const launchImageLibraryAsync = jest.fn();
+const shrinkPhoto = jest.fn();
 let phone: Phone;
 
 beforeEach(async () => {
@@ -14,7 +15,7 @@ beforeEach(async () => {
   await phone.signIn();
   phone.device.files.set(PICKED, PHOTO);
   jest.doMock('expo-image-picker', () => ({ launchImageLibraryAsync }));
-  jest.doMock('@/lib/check-ins/shrink-photo', () => ({ shrinkPhoto: async ({ uri }) => uri }));
+  jest.doMock('@/lib/check-ins/shrink-photo', () => ({ shrinkPhoto }));
   jest.doMock('expo-router/react-navigation', () => ({ usePreventRemove() {} }));
   jest.doMock('@/lib/navigation/go-back', () => ({ goBack() {} }));
 }, 90_000);
@@ -38,12 +39,16 @@ test('a photo from the library is shown first, then saved, fetched with the toke
     .mockResolvedValueOnce({ canceled: true, assets: null })
     .mockRejectedValueOnce(new Error('Failed to read picked image'))
     .mockResolvedValueOnce({ assets: [{ uri: PICKED }] });
+  let finishShrinking;
+  shrinkPhoto.mockReturnValueOnce(new Promise((resolve) => (finishShrinking = resolve)));
   const first = openEditor();
   await first.press('Choose a photo');
   expect(first.source()).toBeUndefined();
   await first.press('Choose a photo');
   await first.sees(/could not be opened/);
   await first.press('Choose a photo');
+  await eventually(() => first.screen.getByRole('button', { name: 'Save', disabled: true }));
+  finishShrinking(PICKED);
   await eventually(() => expect(first.source()).toBe(PICKED));
   expect(await savedUrl()).toBeNull();
   await first.press('Save');

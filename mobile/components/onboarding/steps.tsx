@@ -67,7 +67,7 @@ export const OWN_STEPS: Steps = [
         <ListRow
           icon={Globe}
           title={`Time zone: ${cityOf(timezone)}`}
-          subtitle="Weeks run from Monday to Sunday"
+          subtitle="Weeks start on Monday"
           onPress={chooseZone}
           className="rounded-lg border border-border bg-card px-4"
         />

@@ -1,12 +1,12 @@
 import { launchImageLibraryAsync } from 'expo-image-picker';
-import { shrinkPhoto } from '@/lib/check-ins/shrink-photo';
+import type { Picture } from '@/lib/check-ins/picture';
 
-/** The address of a small JPEG, or undefined if none was chosen. The system's picker needs no permission. */
-export async function pickFromLibrary(): Promise<string | undefined> {
+/** Undefined if none was chosen. The system's picker needs no permission. */
+export async function pickFromLibrary(): Promise<Picture | undefined> {
   const { assets } = await launchImageLibraryAsync({
     mediaTypes: 'images',
     allowsEditing: true,
     aspect: [1, 1],
   });
-  return assets?.[0] && shrinkPhoto(assets[0]);
+  return assets?.[0];
 }
