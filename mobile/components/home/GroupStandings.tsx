@@ -11,10 +11,10 @@ import type { Training } from '@/lib/training';
 import { PhotoTile } from './PhotoTile';
 
 function GroupStanding({ group, training }: { group: RankedGroup; training: Training }): ReactElement {
-  // A stored answer may be from an earlier day, or from a release that sent no photos.
-  const { id, name, chatId, members, myStanding, todaysCheckIns = [] } = group;
+  const { id, name, chatId, members, myStanding, todaysCheckIns } = group;
   const isWaiting = useTodaysSession(training).delivery === 'waiting';
   const standing = myStanding && isWaiting ? `Once sent: ${myStanding}` : myStanding;
+  // A stored answer may be from an earlier day.
   const midnightMs = instantAt(training.offsets, training.today, '00:00');
   const photos = todaysCheckIns.filter(({ capturedAt }) => Date.parse(capturedAt) >= midnightMs);
   return (

@@ -42,8 +42,7 @@ export function StoryViewer({ stories, checkInId, onShow }: StoryViewerProps): R
   return (
     <PhotoViewer checkIn={checkIn} author={displayName} onClose={() => onShow(null)}>
       <View className="gap-3 p-4">
-        {/* An answer stored by an earlier release has no card. */}
-        {checkIn.card && <StoryReactions card={checkIn.card} />}
+        <StoryReactions card={checkIn.card} />
         <View className="flex-row items-center gap-1">
           {chatId && (
             <Button

@@ -1,3 +1,4 @@
+import { type RouteName, type RouteSpec, routes } from '@fitness/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import {
@@ -7,8 +8,8 @@ import {
 } from '@tanstack/react-query-persist-client';
 import { ONBOARDING_KEY, queryClient } from './client';
 
-/** Raise it when an answer's shape changes: the answers are then dropped and fetched again. */
-const CACHE_FORMAT = '1';
+/** Raise it when an answer's shape changes: the answers that no longer fit are then dropped. */
+const CACHE_FORMAT = '2';
 // Android reads at most about 2 MB from one entry, and a character may take three bytes.
 const MAX_CHARACTERS = 600_000;
 const SAVE_EVERY_MS = 250;
@@ -38,11 +39,19 @@ function serialize(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }
 
-/** What the user typed outlives another format's answers, since it cannot be fetched again. */
+function fitsContract({ queryKey, state }: PersistedClient['clientState']['queries'][number]): boolean {
+  const { response }: Partial<RouteSpec> = routes[queryKey[0] as RouteName] ?? {};
+  const pages = (state.data as { pages?: unknown[] } | null)?.pages ?? [state.data];
+  return pages.every((page) => response?.safeParse(page).success);
+}
+
+/** Of another format, it keeps what the user typed and the answers that still fit, so that an update opens offline. */
 function deserialize(json: string): PersistedClient {
   const client = JSON.parse(json) as PersistedClient;
   if (client.buster === CACHE_FORMAT) return client;
-  const queries = client.clientState.queries.filter(({ queryKey }) => queryKey[0] === ONBOARDING_KEY[0]);
+  const queries = client.clientState.queries.filter(
+    (query) => query.queryKey[0] === ONBOARDING_KEY[0] || fitsContract(query),
+  );
   return { ...client, buster: CACHE_FORMAT, clientState: { mutations: [], queries } };
 }
 

@@ -96,7 +96,10 @@ test('data of another format costs neither the login, the rest of the outbox nor
   const alter = (key: string, changes: object) =>
     storage.set(key, JSON.stringify({ ...JSON.parse(storage.get(key)!), ...changes }));
   const writeKeys = keysOf('outbox:');
-  alter(keysOf('cache:')[0]!, { buster: 'another' });
+  const { clientState } = JSON.parse(storage.get(keysOf('cache:')[0]!)!);
+  for (const { queryKey, state } of clientState.queries)
+    if (queryKey[0] in routes && queryKey[0] !== 'getHome') state.data = { inventedLater: true };
+  alter(keysOf('cache:')[0]!, { buster: 'another', clientState });
   alter(writeKeys[0]!, { format: 1000 });
   alter(writeKeys[1]!, { kind: 'inventedLater' });
   storage.set(writeKeys[2]!, '{"cut sho');
@@ -108,6 +111,6 @@ test('data of another format costs neither the login, the rest of the outbox nor
   expect(require('@/stores/toasts').useToasts.getState().toasts).toMatchObject([
     { message: expect.stringMatching(/cannot send some saved changes/) },
   ]);
-  expect(cachedQueries().filter(({ state }) => state.data !== undefined)).toHaveLength(1);
+  expect(cachedQueries().filter(({ state }) => state.data !== undefined)).toHaveLength(2);
   expect(keptOnboarding()).toEqual(UNFINISHED.onboarding);
 });
