@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { PauseRoutineButton } from '@/components/routine/PauseRoutineButton';
 import { Button } from '@/components/ui/button';
-import { useHasSomeoneToAsk } from '@/lib/hooks/skips/useHasSomeoneToAsk';
+import { useHasSomeoneToAsk } from '@/lib/hooks/partners/useHasSomeoneToAsk';
 import { openSkipForm } from '@/lib/navigation/skip-form';
 import type { Training } from '@/lib/training';
 import { IllnessButton } from './IllnessButton';

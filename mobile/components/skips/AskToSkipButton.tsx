@@ -2,7 +2,7 @@ import { skipObstacleOf } from '@fitness/core';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
-import { useHasSomeoneToAsk } from '@/lib/hooks/skips/useHasSomeoneToAsk';
+import { useHasSomeoneToAsk } from '@/lib/hooks/partners/useHasSomeoneToAsk';
 import { useTraining } from '@/lib/hooks/training/useTraining';
 import { type SkipFormStart, openSkipForm } from '@/lib/navigation/skip-form';
 

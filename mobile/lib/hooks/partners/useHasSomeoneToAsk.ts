@@ -1,5 +1,5 @@
 import { useGroups } from '@/lib/hooks/groups/queries';
-import { useHasPartner } from '@/lib/hooks/partners/queries';
+import { useHasPartner } from './queries';
 
 /** A partner, or a member of a group, whom the skip screen offers to ask to become one. */
 export function useHasSomeoneToAsk(): boolean {
