@@ -56,7 +56,7 @@ export function CheckInCard({ checkIn, card, fullWidth, onLongPress }: CheckInCa
     </>
   );
   const words = caption ? <Text>{caption}</Text> : null;
-  const questions = card?.questionedBy?.length ? (
+  const questions = card?.questionedBy.length ? (
     <QuestionNote checkIn={checkIn} askerIds={card.questionedBy} />
   ) : null;
 

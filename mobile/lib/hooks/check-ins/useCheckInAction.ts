@@ -3,8 +3,8 @@ import { useNow } from '@/lib/hooks/time/useNow';
 import { useMyId } from '@/stores/login';
 import type { ShownCheckIn } from './useCheckInsOn';
 
-/** A check-in's card in one chat. One that was stored in format 1 has no `questionedBy`. */
-export type QuestionableCard = Pick<Message, 'id'> & Partial<Pick<Message, 'questionedBy'>>;
+/** A check-in's card in one chat. */
+export type QuestionableCard = Pick<Message, 'id' | 'questionedBy'>;
 
 /** The one thing, if any, that I can do about whether a check-in stands. */
 export function useCheckInAction(
@@ -15,6 +15,6 @@ export function useCheckInAction(
   const isOpen = isInOpenWeek(checkIn, useNow());
   if (checkIn.outbox || checkIn.verdict === 'withdrawn') return null;
   if (checkIn.userId === myId) return isOpen ? 'withdraw' : null;
-  if (card?.questionedBy?.some((userId) => userId === myId)) return 'take-back';
+  if (card?.questionedBy.some((userId) => userId === myId)) return 'take-back';
   return card && isOpen && checkIn.verdict === 'counted' ? 'question' : null;
 }
