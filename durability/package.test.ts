@@ -14,7 +14,7 @@ const MAX_GZIPPED_SCRIPT_BYTES = 1_000_000;
 /** Packs the build as it is, and unpacks it where only the declared dependencies can be found. */
 async function install(folder) {
   const source = join(folder, 'source');
-  for (const name of ['dist', 'docs', '.gitignore'])
+  for (const name of ['dist', 'deploy', 'docs', '.gitignore'])
     await cp(join(ROOT_DIR, name), join(source, name), { recursive: true });
   // npm 10 would build again, even when told to ignore scripts.
   await writeFile(join(source, 'package.json'), JSON.stringify({ ...manifest, scripts: {} }));
@@ -31,6 +31,7 @@ async function install(folder) {
 
 test('the package serves the API and the web app with only its declared dependencies', async () => {
   const installed = await install((await storageForTest('')).DATA_DIR);
+  expect(await readdir(join(installed, 'deploy'))).toEqual(['Caddyfile', 'fitness.service']);
   const executable = join(installed, manifest.bin['fitness-accountability']);
   expect(await readFile(executable, 'utf8')).toMatch(/^#!\/usr\/bin\/env node\n/);
   const server = await startBuiltServer(await storageForTest(''), [], executable);

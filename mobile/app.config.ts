@@ -47,7 +47,7 @@ const config: ExpoConfig = {
   name: 'Fitness Accountability',
   slug: 'fitness-accountability',
   scheme: 'fitness-accountability',
-  version: '0.1.0',
+  version: '0.2.0',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',

@@ -1,6 +1,7 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import which from 'which';
 import { ensureChromium } from './lib/chromium';
 import { MOBILE_DIR } from './lib/paths';
 import { expoExport, run, runScript, say, writeRouteTypes } from './lib/run';
@@ -71,6 +72,7 @@ await runScript(async () => {
   }
   say(`\nPassed: ${timings.join(', ')}.`);
   if (!hasWebKit()) say(WEBKIT_LEFT_OUT);
+  if (!which.sync('caddy', { nothrow: true })) say('The proxy was left out. Install Caddy to test it too.');
   const { TEST_DATABASE_URL, TEST_S3_URL } = process.env;
   if (!TEST_DATABASE_URL) say('PostgreSQL was left out. Set TEST_DATABASE_URL to test on it too.');
   if (!TEST_DATABASE_URL || !TEST_S3_URL)

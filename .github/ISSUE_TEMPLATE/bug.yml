@@ -31,7 +31,7 @@ body:
     attributes:
       label: Release and device
       description: For the server, give the Node version and the database.
-      placeholder: 0.1.0, Pixel 8, Android 15
+      placeholder: 0.2.0, Pixel 8, Android 15
   - type: textarea
     id: time
     attributes:

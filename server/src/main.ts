@@ -4,6 +4,7 @@ import { program } from 'commander';
 import { accountsCommand } from './cli/accounts';
 import { backupCommand, contactSecretCommand, moveCommand, restoreCommand } from './cli/backups';
 import { challengeCommand } from './cli/challenge';
+import { checkCommand } from './cli/check/command';
 import { offersCommand } from './cli/offers';
 import { ticketsCommand } from './cli/tickets';
 import { reasonOf } from './platform/log';
@@ -19,8 +20,9 @@ function settings(): Settings {
 program
   .name('fitness-accountability')
   .description(
-    'Settings come from the environment. Accounts, offers, tickets, the challenge and backups work while the server runs.',
+    'Settings come from the environment. All commands but restore and move-to-postgres work while the server runs.',
   )
+  .addCommand(checkCommand)
   .addCommand(accountsCommand)
   .addCommand(offersCommand)
   .addCommand(ticketsCommand)

@@ -1,5 +1,5 @@
 import { type AppPath, SECOND_MS, tidyText } from '@fitness/core';
-import { type SendMailOptions, createTransport } from 'nodemailer';
+import { type SendMailOptions, type Transporter, createTransport } from 'nodemailer';
 import type SMTPConnection from 'nodemailer/lib/smtp-connection';
 import { invalid, unavailable } from './refusal';
 import type { Settings } from './settings';
@@ -54,18 +54,22 @@ export function linkTo(
   return DEMO_SIGN_IN ? `http://localhost:${PORT}${path}` : undefined;
 }
 
+export function transportTo(url: string): Transporter {
+  return createTransport({
+    url,
+    connectionTimeout: CONNECT_TIMEOUT_MS,
+    greetingTimeout: REPLY_TIMEOUT_MS,
+    socketTimeout: REPLY_TIMEOUT_MS,
+  });
+}
+
 /** Null when no mail server is set. */
 export function createMailer({ SMTP_URL, MAIL_FROM, PUBLIC_URL }: Settings): Mailer | null {
   if (!SMTP_URL) return null;
   const from = MAIL_FROM ?? `Fitness Accountability <no-reply@${new URL(PUBLIC_URL ?? SMTP_URL).hostname}>`;
   return {
     async send(mail) {
-      const transport = createTransport({
-        url: SMTP_URL,
-        connectionTimeout: CONNECT_TIMEOUT_MS,
-        greetingTimeout: REPLY_TIMEOUT_MS,
-        socketTimeout: REPLY_TIMEOUT_MS,
-      });
+      const transport = transportTo(SMTP_URL);
       let isHandedOver = false;
       transport.use('stream', ({ message }, done) => {
         message.processFunc((content) => content.once('end', () => (isHandedOver = true)));

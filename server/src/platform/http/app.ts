@@ -10,6 +10,7 @@ import { explain } from './errors';
 import type { Api } from './handlers';
 import { serveLinkPreviews } from './link-previews';
 import { serveDocumentation } from './openapi';
+import { serveProbes } from './probes';
 import { sendSecurityHeaders } from './security-headers';
 import { serveSockets } from './sockets';
 import { serveWebApp } from './web-app';
@@ -50,6 +51,7 @@ export async function createHttpApp(services: Services, api: Api): Promise<Fasti
   serveSockets(app, services, api);
   drainOnClose(app, services.io);
   serveAppLinks(app, settings);
+  serveProbes(app, services);
   serveLinkPreviews(app, services, api);
   await serveWebApp(app, settings.WEB_DIR);
   return app;

@@ -9,7 +9,7 @@ import type { ReadUpload } from './handlers';
 const EMPTY_UPLOAD = invalid('empty-upload', 'The photo did not arrive. Try again.');
 
 /** It has no name, so the system frees it once it is closed, even by a crash. */
-async function openScratchFile(): Promise<FileHandle> {
+export async function openScratchFile(): Promise<FileHandle> {
   const path = join(tmpdir(), `fitness-upload-${randomUUID()}`);
   const file = await open(path, 'wx+', 0o600);
   await unlink(path);

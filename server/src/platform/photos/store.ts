@@ -41,16 +41,21 @@ export function findPhoto(store: PhotoStore, name: string): Promise<Buffer | nul
   });
 }
 
+/** Writes, reads and removes a test file. */
+export async function tryStore(store: PhotoStore): Promise<void> {
+  const name = `${randomUUID()}-check`;
+  // Reading comes first, because some stores would create a mistyped bucket at the first write.
+  await findPhoto(store, name);
+  await store.put(name, Buffer.from(name));
+  const readBack = await store.get(name);
+  await store.remove(name);
+  if (String(readBack) !== name) throw new Error('A test file did not come back as it was written.');
+}
+
 /** Throws if the store's settings are wrong. An outage or a full disk is only logged: the rest still works. */
 export async function checkStore(store: PhotoStore, place: string, log: Log): Promise<void> {
-  const name = `${randomUUID()}-check`;
   try {
-    // Reading comes first, because some stores would create a mistyped bucket at the first write.
-    await findPhoto(store, name);
-    await store.put(name, Buffer.from(name));
-    const readBack = await store.get(name);
-    await store.remove(name);
-    if (String(readBack) !== name) throw new Error('A test file did not come back as it was written.');
+    await tryStore(store);
   } catch (err) {
     if (!(err instanceof StoreOutage) && (err as NodeJS.ErrnoException).code !== 'ENOSPC')
       throw new Error(`Could not keep photos ${place}: ${reasonOf(err)}`, { cause: err });
