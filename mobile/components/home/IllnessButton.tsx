@@ -4,8 +4,8 @@ import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useHasPartner } from '@/lib/hooks/partners/queries';
+import { useSetPaused } from '@/lib/hooks/routine/writes';
 import { openSkipForm } from '@/lib/navigation/skip-form';
-import { pauseRoutine } from '@/lib/routine/pause';
 import type { Training } from '@/lib/training';
 import { illnessAdviceOf } from '@/lib/training/illness';
 import { illnessNote } from '@/lib/wording/home';
@@ -14,6 +14,7 @@ import { isOnline, useConnection } from '@/stores/connection';
 
 function Remedies({ training, onChosen }: { training: Training; onChosen: () => void }): ReactElement {
   const online = useConnection(isOnline);
+  const setPaused = useSetPaused(training);
   const advice = illnessAdviceOf(training, useHasPartner() ?? false);
   const { remedy, skipDate } = advice;
   const skip = skipDate && (
@@ -36,7 +37,7 @@ function Remedies({ training, onChosen }: { training: Training; onChosen: () => 
           variant={remedy === 'pause' ? 'primary' : 'outline'}
           onPress={() => {
             onChosen();
-            pauseRoutine(training);
+            setPaused(true);
           }}
         />
         {remedy === 'pause' && skip}

@@ -4,10 +4,11 @@ import { View } from 'react-native';
 import { StreakGuard } from '@/components/streak/StreakGuard';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
+import { showErrorToast } from '@/lib/api/errors';
 import { usePhoneZone } from '@/lib/hooks/zones/usePhoneZone';
-import { saveChange } from '@/lib/outbox/save-change';
+import { useSaveZone } from '@/lib/hooks/zones/writes';
 import type { Training } from '@/lib/training';
-import { SWITCHING_ZONE, cityOf, zoneSaved } from '@/lib/wording/zones';
+import { SWITCHING_ZONE, cityOf } from '@/lib/wording/zones';
 import { phoneZoneNamed, zoneChange, zonesDiffer } from '@/lib/zones';
 import { useMyId } from '@/stores/login';
 import { useZoneOffer } from '@/stores/zone-offer';
@@ -16,6 +17,7 @@ export function ZoneOffer({ training }: { training: Training }): ReactElement | 
   const myId = useMyId();
   const phoneZone = usePhoneZone();
   const declined = useZoneOffer((state) => state.declined);
+  const saving = useSaveZone({ once: false });
   if (!phoneZone) return null;
 
   const zone = phoneZoneNamed(phoneZone);
@@ -24,7 +26,7 @@ export function ZoneOffer({ training }: { training: Training }): ReactElement | 
 
   const current = cityOf(training.timezone);
   const change = zoneChange(zone);
-  const apply = (): void => saveChange(change, zoneSaved(phoneZone));
+  const apply = (): void => void saving.mutateAsync(change.request).catch(showErrorToast);
   return (
     <Notice
       icon={Globe}
