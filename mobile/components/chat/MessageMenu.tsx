@@ -3,16 +3,14 @@ import Reply from 'lucide-react-native/icons/reply';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { CheckInActionRow } from '@/components/check-ins/CheckInMenu';
+import { EmojiRow } from '@/components/reactions/EmojiRow';
 import { SafetyRows } from '@/components/safety/SafetyRows';
 import { ListRow } from '@/components/ui/list-row';
-import { Selectable } from '@/components/ui/selectable';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import type { ShownMessage } from '@/lib/chat/messages';
-import { EMOJIS, hasReacted } from '@/lib/chat/reactions';
 import type { ToggleReaction } from '@/lib/hooks/chat/useToggleReaction';
-import { copyText } from '@/lib/share/copy-text';
-import { cn } from '@/lib/utils';
+import { copyText } from '@/lib/share/clipboard';
 import { authorOf, summaryOf } from '@/lib/wording/chat';
 import { useMyId } from '@/stores/login';
 
@@ -45,28 +43,14 @@ export function MessageMenu({
         {summaryOf(message)}
       </Text>
       {!readOnly && (
-        <View className="flex-row justify-between">
-          {EMOJIS.map((emoji) => {
-            const selected = hasReacted(message, myId, emoji);
-            return (
-              <Selectable
-                key={emoji}
-                role="checkbox"
-                aria-label={emoji}
-                selected={selected}
-                onPress={closeAnd(() => onReact(message, emoji))}
-                className={cn(
-                  'h-12 w-12 items-center justify-center rounded-full active:opacity-60',
-                  selected ? 'border-2 border-primary-text bg-primary-soft' : 'bg-muted',
-                )}
-              >
-                <Text allowFontScaling={false} className="text-2xl">
-                  {emoji}
-                </Text>
-              </Selectable>
-            );
-          })}
-        </View>
+        <EmojiRow
+          message={message}
+          background="sheet"
+          onToggle={(emoji) => {
+            onClose();
+            onReact(message, emoji);
+          }}
+        />
       )}
       <View>
         {!readOnly && (

@@ -10,7 +10,7 @@ import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
-import { copyCode } from '@/lib/share/copy-code';
+import { copyCode } from '@/lib/share/clipboard';
 import { TIGHT_TEXT_SCALE } from '@/lib/theme/text-size';
 
 export function GroupCodeCard({ group }: { group: Group }): ReactElement {

@@ -8,7 +8,7 @@ import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Text } from '@/components/ui/text';
 import { useNow } from '@/lib/hooks/time/useNow';
-import { copyCode } from '@/lib/share/copy-code';
+import { copyCode } from '@/lib/share/clipboard';
 
 const EXPIRY_FORMAT = { dateStyle: 'medium', timeStyle: 'short' } as const;
 

@@ -1,12 +1,11 @@
 import { API_PREFIX, firstEmojiIn, tidyName } from '@fitness/core';
-import { Image } from 'expo-image';
-import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { useServedPhoto } from '@/lib/hooks/account/useServedPhoto';
 import { usePalette } from '@/lib/theme';
 import { personColorOf } from '@/lib/theme/person-colors';
-import { isOnline, useConnection } from '@/stores/connection';
 import { usePhotoCaches } from '@/stores/photo-caches';
+import { RetriedImage } from './retried-image';
 import { Text } from './text';
 
 const FONT_TO_DIAMETER = 0.38;
@@ -26,20 +25,9 @@ function Picture({ url }: { url: string }): ReactElement | null {
   const isOurs = url.startsWith(API_PREFIX);
   const served = useServedPhoto(isOurs ? url : null);
   const clearings = usePhotoCaches((state) => state.clearings);
-  const [failed, setFailed] = useState(false);
-  const online = useConnection(isOnline);
   if (isOurs && !served) return null;
-  // The key loads it again: once the connection is back, or when it may no longer be seen.
-  return (
-    <Image
-      key={`${clearings} ${failed && online}`}
-      source={served ?? url}
-      onError={() => setFailed(true)}
-      accessibilityLabel=""
-      recyclingKey={url}
-      style={StyleSheet.absoluteFill}
-    />
-  );
+  // The key asks the server again whenever I may have lost the right to see it.
+  return <RetriedImage key={clearings} source={served ?? url} recyclingKey={url} />;
 }
 
 interface AvatarProps {
