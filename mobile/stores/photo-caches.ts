@@ -1,4 +1,4 @@
 import { create } from 'zustand';
 
-/** Counts the times that they were cleared, so that a profile photo on screen is asked for again. */
+/** Counts the times that the image caches were cleared, so that a profile photo on screen is asked for again. */
 export const usePhotoCaches = create(() => ({ clearings: 0 }));

@@ -21,9 +21,9 @@ export function Wizard({ me }: { me: Me }): ReactElement {
   const [choosingZone, setChoosingZone] = useState(false);
   const { finish, moveTo } = answers;
   const { stepId, skipped } = answers.position;
-  const found = steps.findIndex(({ id }) => id === stepId);
+  const keptIndex = steps.findIndex(({ id }) => id === stepId);
   // An invite opened on the last step takes that step away.
-  const index = found < 0 ? steps.length - 1 : found;
+  const index = keptIndex < 0 ? steps.length - 1 : keptIndex;
   const step = steps[index] ?? steps[0];
   const isLast = index === steps.length - 1;
   const position = `Step ${index + 1} of ${steps.length}`;

@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/text';
 import { useCurrentRequest, useIsMine, useSkipRequest } from '@/lib/hooks/skips/useSkipRequests';
 import { useTraining } from '@/lib/hooks/training/useTraining';
 import { longDate } from '@/lib/wording/days';
-import { deadlineOf, endingOf, whoAsked } from '@/lib/wording/skips';
+import { expiryNote, endingOf, whoAsked } from '@/lib/wording/skips';
 import { AskAgainButton } from './AskAgainButton';
 import { SkipActions } from './SkipActions';
 import { SkipOutlookPanel } from './SkipOutlookPanel';
@@ -49,7 +49,7 @@ export function SkipCard({ request: given, onlyWhilePending }: SkipCardProps): R
             <View className="flex-row items-center gap-2">
               <Icon as={Hourglass} tone="muted" size={14} />
               <Text variant="caption" className="flex-1">
-                {deadlineOf(request, offsets)}
+                {expiryNote(request, offsets)}
               </Text>
             </View>
           )}

@@ -5,7 +5,7 @@ const WEB_ADDRESS = /^(https?:\/\/|www\.)/i;
 /** Emoji and a phone keyboard's punctuation, which linkify would take for part of an address. */
 const ADDRESS_END = /([“”„‘’«»…–—。，！？]|\p{Extended_Pictographic})/u;
 
-export interface TextPart {
+interface TextPart {
   text: string;
   href?: string;
 }

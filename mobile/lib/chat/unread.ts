@@ -1,6 +1,6 @@
 import type { ShownMessage } from './messages';
 
-/** Other people's posts after a position, oldest first. As on the server, lines are never unread. */
+/** Other people's messages after a position, oldest first. As on the server, lines are never unread. */
 export function unreadAmong(messages: ShownMessage[], readSeq: number, myId?: string): ShownMessage[] {
   return messages.filter(
     ({ seq = 0, senderId, type }) => seq > readSeq && senderId !== myId && type !== 'line',

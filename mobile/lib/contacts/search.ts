@@ -4,7 +4,7 @@ import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import { callApi } from '@/lib/api/client';
 import { type OwnNumber, e164Of } from './numbers';
 
-export interface FoundContact extends Person {
+interface FoundContact extends Person {
   /** Their name in the address book. It never leaves the phone. */
   savedAs: string;
 }

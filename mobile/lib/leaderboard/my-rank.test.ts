@@ -1,4 +1,4 @@
-import { placeWith } from './my-rank';
+import { rankWith } from './my-rank';
 
 const member = (userId: string) => ({ userId, displayName: userId, avatarUrl: null, streak: 0 });
 const group = {
@@ -20,5 +20,5 @@ test.each([
   ['the same instant goes to who joined first', 2, 500, 1, '1st · You lead on the tie-break'],
   ['one more takes the lead', 3, 900, 1, '1st · You lead by 1'],
 ])('%s', (_name, checkIns, lastCapturedAtMs, myRank, myStanding) => {
-  expect(placeWith(group, 'me', { checkIns, lastCapturedAtMs }, wednesday)).toEqual({ myRank, myStanding });
+  expect(rankWith(group, 'me', { checkIns, lastCapturedAtMs }, wednesday)).toEqual({ myRank, myStanding });
 });

@@ -1,7 +1,7 @@
 import { type GroupSummary, type Score, type Standing, ordinal, rankContenders } from '@fitness/core';
 import { myOutlook } from '@/lib/wording/leaderboard';
 
-export interface MyPlace {
+export interface MyRank {
   /** Null on 0. */
   myRank: number | null;
   /** "2nd · 1 more takes 1st". */
@@ -9,12 +9,12 @@ export interface MyPlace {
 }
 
 /** My score comes from the phone, which knows of check-ins that the server has not yet been sent. */
-export function placeWith(
+export function rankWith(
   { members, scores }: Pick<GroupSummary, 'members' | 'scores'>,
   myId: string,
   myScore: Score,
   { week, today }: Pick<Standing, 'week' | 'today'>,
-): MyPlace {
+): MyRank {
   const table = rankContenders(
     scores.map(({ userId, checkIns, lastCapturedAtMs }) => ({
       userId,

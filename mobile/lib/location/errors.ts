@@ -7,7 +7,7 @@ const MESSAGES = {
   'no-fix': `No position within ${MAX_ACCURACY_M} m arrived in ${FIX_TIMEOUT_MS / SECOND_MS} seconds.`,
 };
 
-export type LocationErrorReason = keyof typeof MESSAGES;
+type LocationErrorReason = keyof typeof MESSAGES;
 
 /** Its message is fit to show. */
 export class LocationError extends Error {

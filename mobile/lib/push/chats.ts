@@ -4,7 +4,7 @@ import { mutedTopicsWith } from '@/lib/alerts/topics';
 import { callApi } from '@/lib/api/client';
 import { queryClient } from '@/lib/query/client';
 import { CHAT_LIST_ROUTES } from '@/lib/query/invalidated';
-import { headlineOf, unreadWords } from '@/lib/wording/inbox';
+import { alertTitleOf, unreadWords } from '@/lib/wording/inbox';
 import { serverNowMs } from '@/stores/clock';
 import type { Login } from '@/stores/login';
 import { pendingAt, useOutbox } from '@/stores/outbox';
@@ -27,7 +27,7 @@ export function isAnnounced(
 /** A chat's new alert replaces its last one. */
 function alertFor(userId: string, message: Message, body: string): Promise<void> {
   const { chatId } = message;
-  return pushGateway.send(userId, headlineOf(message), body, appPaths.chat(chatId), `chat:${chatId}`);
+  return pushGateway.send(userId, alertTitleOf(message), body, appPaths.chat(chatId), `chat:${chatId}`);
 }
 
 /** For a message that the socket brings. */

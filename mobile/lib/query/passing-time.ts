@@ -7,7 +7,7 @@ import { INVALIDATED_BY_TIME } from './invalidated';
 
 /** Every zone's midnight, and its Monday 06:00, falls on a quarter of an hour. */
 const QUARTER_HOUR_MS = 15 * MINUTE_MS;
-/** Looking, rather than setting an alarm, keeps all phones from asking in the same second. */
+/** A timer for the exact moment would make every phone ask in the same second. */
 const LOOK_EVERY_MS = 30 * SECOND_MS;
 
 /** Keeps a screen that is left open true for everyone on it. Returns a function that stops it. */

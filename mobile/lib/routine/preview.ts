@@ -4,7 +4,7 @@ import { arrivalNote } from '@/lib/wording/outbox';
 import { previewedWeekNote } from '@/lib/wording/routine';
 import { routineChange } from './change';
 
-export interface RoutinePreview {
+interface RoutinePreview {
   standing: Standing;
   /** What this week would need, then when each change starts. */
   notes: string[];

@@ -13,7 +13,7 @@ import { partnerWeek, weekNeeds } from './weeks';
 /** Whether today has a session, and whether the server has it yet. */
 export type SessionDelivery = 'none' | 'waiting' | 'confirmed';
 
-export interface WeekStatus {
+interface WeekStatus {
   title?: string;
   body: string;
   /** Left out on an ordinary day. */

@@ -20,7 +20,7 @@ export const TOPIC_LABELS: Record<AlertSwitch, { title: string; subtitle: string
   'reminder-mail': { title: 'Remind me by e-mail', subtitle: 'At your reminder time, on training days.' },
 };
 
-export function headlineOf(message: Message): string {
+export function alertTitleOf(message: Message): string {
   const name = authorOf(message);
   return message.type === 'text' ? `${name}: ${shortQuoteOf(message.body ?? '')}` : `${name} checked in`;
 }

@@ -35,7 +35,7 @@ export function tieReason(row: LeaderboardRow, rows: Rows, myId: string | undefi
   return `Tied on ${row.checkIns}: ${who} ${why}`;
 }
 
-/** What my next place takes, or how safe my lead is. */
+/** What my next rank takes, or how safe my lead is. */
 export function myOutlook(mine: MyRow, rows: readonly RankedScore[], today: DateString): string {
   const next = nextPlaceFor(mine, rows, today);
   if (!next) {

@@ -23,7 +23,7 @@ export function approvalEffect(outlook: SkipOutlook, whose: 'your' | 'their'): s
 }
 
 /** On the reader's clock. "Saturday at 00:00" is easily read as a day later, so midnight is spelled out. */
-export function deadlineOf({ expiresAt }: SkipRequest, offsets: ZoneOffsets): string {
+export function expiryNote({ expiresAt }: SkipRequest, offsets: ZoneOffsets): string {
   const { date, time } = wallClockAt(offsets, Date.parse(expiresAt));
   return time === '00:00'
     ? `Expires at the end of ${formatDate(addDays(date, -1))}, your time`

@@ -7,7 +7,7 @@ import type { ReadMark } from './useReadMark';
 const NEAR_END_POINTS = 24;
 /** FlashList can follow new rows by itself, but not stop at an unread one. */
 const FROM_THE_END = { startRenderingFromBottom: true };
-/** A post is on screen when half of it shows or, if it is very tall, when it fills half of the list. */
+/** A message is on screen when half of it shows or, if it is very tall, when it fills half of the list. */
 const ON_SCREEN = [{ itemVisiblePercentThreshold: 50 }, { viewAreaCoveragePercentThreshold: 50 }];
 
 interface ChatScroll {
@@ -16,7 +16,7 @@ interface ChatScroll {
   goToEnd(): void;
 }
 
-/** Opens a chat at its first unread post and follows new ones, but never so far that an unread one is passed. */
+/** Opens a chat at its first unread message and follows new ones, but never so far that an unread one is passed. */
 export function useChatScroll(
   list: RefObject<FlashListRef<ShownMessage> | null>,
   messages: ShownMessage[],
@@ -26,7 +26,7 @@ export function useChatScroll(
   const latestSeq = latestSeqOf(messages);
   const justWrittenId = messages.findLast(({ createdAt }) => !createdAt)?.id;
   const unreadIndex = messages.findIndex((message) => message === unread[0]);
-  // With a whole page unread, where it began is not loaded, and the latest posts are the better place.
+  // With a whole page unread, where it began is not loaded, and the latest messages are the better place.
   const stopIndex = unreadIndex >= (hasOlder ? 1 : 0) ? unreadIndex : undefined;
   const [initialScrollIndex] = useState(stopIndex);
   const [isLaidOut, setLaidOut] = useState(false);

@@ -10,9 +10,9 @@ import { useMarkChatRead } from './writes';
 export interface ReadMark {
   isInFront: boolean;
   unread: ShownMessage[];
-  /** The first post that was waiting when I came to the chat. It stays the same while I read. */
+  /** The first message that was waiting when I came to the chat. It stays the same while I read. */
   firstNewId?: string;
-  /** Reports a post as on screen, which reads the chat up to it if anyone can be looking. */
+  /** Reports a message as on screen, which reads the chat up to it if anyone can be looking. */
   show(seq: number): void;
 }
 
