@@ -16,7 +16,9 @@ function GroupStanding({ group, training }: { group: RankedGroup; training: Trai
   const standing = myStanding && isWaiting ? `Once sent: ${myStanding}` : myStanding;
   // A stored answer may be from an earlier day.
   const midnightMs = instantAt(training.offsets, training.today, '00:00');
-  const photos = todaysCheckIns.filter(({ capturedAt }) => Date.parse(capturedAt) >= midnightMs);
+  const photos = todaysCheckIns.filter(
+    ({ capturedAt, photoKey }) => photoKey && Date.parse(capturedAt) >= midnightMs,
+  );
   return (
     <Card testID="group-standing" className="overflow-hidden p-0">
       <ListRow

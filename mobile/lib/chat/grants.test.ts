@@ -63,3 +63,18 @@ test('what was taken back while the app was closed leaves the phone unopened, an
   expect(require('expo-image').Image.clearDiskCache).toHaveBeenCalled();
   expect((await readChat(rejoined.chatId)).messages).toEqual([]);
 });
+
+test('a removed photo and its caption leave every stored answer, also Home’s group photos', () => {
+  const { queryClient, cacheKeys } = phone.app;
+  const key = cacheKeys.one('listGroups', {});
+  const kept = { id: 'kept', photoKey: 'a', caption: 'Leg day' };
+  const groupsWith = (removed: object) => ({
+    groups: [{ todaysCheckIns: [kept, { id: 'removed', ...removed }] }],
+  });
+  queryClient.setQueryData(key, groupsWith({ photoKey: 'b', caption: 'My front door' }));
+
+  require('./erasures').forgetPhoto('removed');
+
+  expect(queryClient.getQueryData(key)).toEqual(groupsWith({ photoKey: null, caption: null }));
+  expect(require('expo-image').Image.clearDiskCache).toHaveBeenCalled();
+});
