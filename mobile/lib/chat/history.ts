@@ -8,10 +8,7 @@ const NOT_FOUND = 404;
 const OUTDATED = 0;
 
 /** An unbroken run of a chat's latest messages, oldest first, known to be complete up to `changeSeq`. */
-export interface History extends Omit<RouteResponse<'listMessages'>, 'readSeq'> {
-  /** A history stored in format 1 has none until it catches up. */
-  readSeq?: number;
-}
+export type History = RouteResponse<'listMessages'>;
 
 export function historyKey(chatId: string): readonly unknown[] {
   return cacheKeys.pages('listMessages', { chatId });
@@ -68,7 +65,7 @@ export function noteRead(chatId: string, seq: number): void {
   if (history)
     queryClient.setQueryData(historyKey(chatId), {
       ...history,
-      readSeq: Math.max(history.readSeq ?? 0, seq),
+      readSeq: Math.max(history.readSeq, seq),
     });
 }
 

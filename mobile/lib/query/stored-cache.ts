@@ -7,8 +7,9 @@ import {
   persistQueryClientSubscribe,
 } from '@tanstack/react-query-persist-client';
 import { ONBOARDING_KEY, queryClient } from './client';
+import { fromFormat1 } from './format-1';
 
-/** Raise it when an answer's shape changes: the answers that no longer fit are then dropped. */
+/** Raise it when an answer's shape changes: an answer that `deserialize` does not convert is then dropped. */
 const CACHE_FORMAT = '2';
 // Android reads at most about 2 MB from one entry, and a character may take three bytes.
 const MAX_CHARACTERS = 600_000;
@@ -49,6 +50,10 @@ function fitsContract({ queryKey, state }: PersistedClient['clientState']['queri
 function deserialize(json: string): PersistedClient {
   const client = JSON.parse(json) as PersistedClient;
   if (client.buster === CACHE_FORMAT) return client;
+  if (client.buster === '1') {
+    for (const { queryKey, state } of client.clientState.queries)
+      state.data = fromFormat1(queryKey[0] as RouteName, state.data);
+  }
   const queries = client.clientState.queries.filter(
     (query) => query.queryKey[0] === ONBOARDING_KEY[0] || fitsContract(query),
   );

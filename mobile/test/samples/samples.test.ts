@@ -38,6 +38,7 @@ test.each(FORMATS)(
     await server.openSample(format);
     const storage = installOver(format);
     const storedKeys = [...storage.keys()];
+    const storedCache = JSON.parse(storage.get(`cache:${sessions.ada.userId}`)!);
     const reads = jest.spyOn(storage, 'get');
     await phone.launch();
     expect(phone.login).toEqual(sessions.ada);
@@ -45,6 +46,10 @@ test.each(FORMATS)(
     expect(Math.abs(phone.app.useClock.getState().skewMs - PHONE_BEHIND_MS)).toBeLessThan(30 * SECOND_MS);
     expect(keptOnboarding()).toEqual(UNFINISHED.onboarding);
 
+    // Without its switches a phone would raise muted alerts, and without its partners it could not ask for a skip.
+    expect(cachedQueries().map(({ queryKey }) => queryKey)).toEqual(
+      storedCache.clientState.queries.map(({ queryKey }) => queryKey),
+    );
     for (const { queryKey, state } of cachedQueries()) {
       const { response }: Partial<RouteSpec> = routes[queryKey[0] as RouteName] ?? {};
       const { pages = [state.data] } = state.data as { pages?: unknown[] };

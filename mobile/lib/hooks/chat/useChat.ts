@@ -51,7 +51,7 @@ export function useChat(chatId: string): OpenChat {
 
   return {
     messages: withData(query, messages),
-    readSeq: history?.readSeq ?? history?.changeSeq ?? 0,
+    readSeq: history?.readSeq ?? 0,
     hasOlder: history?.hasOlder ?? false,
     olderError: older.error,
     loadOlder() {

@@ -39,13 +39,13 @@ export function useEntries(
 
   return rows.map((row, position) => {
     const isMine = row.userId === myId;
-    // `winners` has no deleted account, and a table that the phone has stored may lack the list.
+    // `winners` has no deleted account.
     const wonThisWeek = finalAt === null && row.rank === 1;
     return {
       key: row.userId ?? `deleted-${position}`,
       row,
       isMine,
-      wins: winners?.find(({ userId }) => userId === row.userId)?.wins ?? Number(wonThisWeek),
+      wins: winners.find(({ userId }) => userId === row.userId)?.wins ?? Number(wonThisWeek),
       outlook: isMine && isContested ? myOutlook(row, rows, today) : undefined,
       notes: [tieReason(row, rows, myId), ...(isMine ? myNotes : [])].filter((note) => note !== undefined),
     };
