@@ -16,7 +16,7 @@ export function MatchingTerms(): ReactElement {
       <ListRow
         icon={Eye}
         title="People with your number can find you"
-        subtitle="They see your name and picture. Delete your number in Settings at any time."
+        subtitle="They see your name, but not your picture. Delete your number in Settings at any time."
       />
       <ListRow
         icon={Handshake}
