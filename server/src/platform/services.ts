@@ -6,6 +6,7 @@ import { type Log, createLog } from './log';
 import { type Mailer, createMailer } from './mail';
 import { photoStoreOf } from './photos/open';
 import type { PhotoStore } from './photos/store';
+import { type Cached, readCache } from './read-cache';
 import type { Settings } from './settings';
 
 /** Everything outside the process that a feature may use. */
@@ -14,6 +15,7 @@ export interface Services {
   clock: Clock;
   log: Log;
   db: Db;
+  cacheAt(nowMs: number): Cached;
   photos: PhotoStore;
   mailer: Mailer | null;
   io: Server;
@@ -26,6 +28,7 @@ export async function openServices(settings: Settings, clock: Clock): Promise<Se
     clock,
     log,
     db: await openDatabaseToServe(settings, log),
+    cacheAt: readCache(settings.CACHED_READS),
     photos: photoStoreOf(settings),
     mailer: createMailer(settings),
     io: new Server({ serveClient: false, cors: settings.CORS_ORIGIN && { origin: settings.CORS_ORIGIN } }),

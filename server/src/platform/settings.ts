@@ -65,6 +65,7 @@ const settingsSchema = z
       .pipe(z.enum(['open', 'invited'], 'must be open or invited'))
       .default('open'),
     RATE_LIMIT_PER_MINUTE: wholeNumber(1, Number.MAX_SAFE_INTEGER).default(1200),
+    CACHED_READS: wholeNumber(0, 100_000).default(200),
     TRUST_PROXY: z
       .string()
       .refine(

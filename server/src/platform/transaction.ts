@@ -1,10 +1,16 @@
 import type { Db } from './database/tables';
+import type { Cached } from './read-cache';
 import type { Services } from './services';
 
 /** What a query needs: somewhere to read, and the one instant that it is answered for. */
 export interface ReadContext {
   db: Db;
   nowMs: number;
+}
+
+/** A transaction has no cache, since what it reads may yet be rolled back. */
+export interface CachedContext extends ReadContext {
+  cached: Cached;
 }
 
 /** One command's transaction. It has no other services: on SQLite, using the pool in here would deadlock. */
@@ -22,8 +28,9 @@ const codeOf = (error: unknown): string => (error as NodeJS.ErrnoException).code
 /** A write referred to a row, such as a user's, that was deleted after the command had read it. */
 export const lostToDeletion = (error: unknown): boolean => FOREIGN_KEY_FAILURES.includes(codeOf(error));
 
-export function readContext({ db, clock }: Services): ReadContext {
-  return { db, nowMs: clock.nowMs() };
+export function readContext({ db, clock, cacheAt }: Services): CachedContext {
+  const nowMs = clock.nowMs();
+  return { db, nowMs, cached: cacheAt(nowMs) };
 }
 
 export async function transact<Result>(

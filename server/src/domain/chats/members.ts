@@ -93,7 +93,7 @@ export async function readViewer(
   return withBlockLists(firstOrThrow(await selectViewer(db, { chatId, userId }), noSuchChat));
 }
 
-const advanceChat = prepared((db, chatId: Param<string>) =>
+export const advanceChat = prepared((db, chatId: Param<string>) =>
   db
     .updateTable('chats')
     .set((row) => ({ changeSeq: row('changeSeq', '+', 1) }))

@@ -3,10 +3,18 @@ import { type Expression, type ExpressionBuilder, type ExpressionWrapper, type S
 import { idList } from '../../platform/database/lists';
 import { type Param, prepared } from '../../platform/database/prepared';
 import type { Db, Tables } from '../../platform/database/tables';
-import type { ReadContext } from '../../platform/transaction';
+import type { CachedContext, ReadContext } from '../../platform/transaction';
 import { hasBlocked } from '../blocks/queries';
 import { type Viewer, isOpenChat, noSuchChat, readMembers, readViewer } from './members';
-import { type MessageRow, excerptOf, maySee, seenBy, selectMessages, withAttachments } from './views';
+import {
+  type MessageRow,
+  excerptOf,
+  maySee,
+  seenBy,
+  selectMessages,
+  selectMessagesById,
+  withAttachments,
+} from './views';
 
 const CHANGES_PER_ANSWER = 200;
 const UNREAD_COUNTED = 100;
@@ -44,13 +52,24 @@ function isUnblockedFor(viewerId: string | Expression<string>): Expression<SqlBo
     and not ("messages"."type" = 'checkin' and ${hasBlocked(senderId, viewerId)}))`;
 }
 
+interface PageBounds {
+  before: number;
+  limit: number;
+}
+
+// It takes the blocks that are in the page's version. Reading them again could find one made since.
 const selectPage = prepared(
-  (db, page: Param<Pick<Viewer, 'chatId' | 'userId' | 'joinedSeq'> & { before: number; limit: number }>) =>
+  (db, page: Param<Pick<Viewer, 'chatId' | 'blockedIds' | 'blockerIds'> & PageBounds>) =>
     selectMessages(db)
       .where('chatId', '=', page.chatId)
-      .where('seq', '>', page.joinedSeq)
       .where('seq', '<', page.before)
-      .where(isUnblockedFor(page.userId))
+      .where((row) =>
+        row('senderId', 'is', null).or(
+          row('senderId', 'not in', page.blockedIds).and(
+            row('type', '!=', 'checkin').or('senderId', 'not in', page.blockerIds),
+          ),
+        ),
+      )
       .orderBy('seq', 'desc')
       .limit(page.limit),
 );
@@ -58,22 +77,41 @@ const selectPage = prepared(
 // Both readers take the chat's number first, so that catching up from it can repeat a change but never miss one.
 
 export async function readPage(
-  context: ReadContext,
+  context: CachedContext,
   chatId: string,
   userId: string,
-  { limit, before }: { limit: number; before: number },
+  { limit, before }: PageBounds,
 ): Promise<RouteResponse<'listMessages'>> {
   const viewer = await readViewer(context.db, chatId, userId);
-  const rows = await selectPage(context.db, {
-    chatId,
-    userId,
-    joinedSeq: viewer.joinedSeq,
-    before,
-    limit: limit + 1,
+  const { changeSeq, readSeq, joinedSeq, blockedIds, blockerIds } = viewer;
+  // Members with the same blocks share a page, whenever they joined. Each then gets their part of it.
+  const version = JSON.stringify([changeSeq, before, limit, blockedIds, blockerIds]);
+  const page = await context.cached(`page:${chatId}`, version, async () => {
+    const rows = await selectPage(context.db, {
+      chatId,
+      blockedIds: idList(blockedIds),
+      blockerIds: idList(blockerIds),
+      before,
+      limit: limit + 1,
+    });
+    const messages = await withAttachments(context, rows.slice(0, limit).reverse());
+    return { messages, olderSeq: rows[limit]?.seq ?? 0 };
   });
-  const messages = await shownTo(context, viewer, rows.slice(0, limit).reverse());
-  return { messages, hasOlder: rows.length > limit, changeSeq: viewer.changeSeq, readSeq: viewer.readSeq };
+  return {
+    messages: page.messages.filter((each) => maySee(viewer, each)).map((each) => seenBy(viewer, each)),
+    hasOlder: page.olderSeq > joinedSeq,
+    changeSeq,
+    readSeq,
+  };
 }
+
+const selectChanges = prepared((db, { chatId, after }: Param<{ chatId: string; after: number }>) =>
+  selectMessages(db)
+    .where('chatId', '=', chatId)
+    .where('changeSeq', '>', after)
+    .orderBy('changeSeq')
+    .limit(CHANGES_PER_ANSWER),
+);
 
 export async function readChanges(
   context: ReadContext,
@@ -82,12 +120,10 @@ export async function readChanges(
   after: number,
 ): Promise<RouteResponse<'listChatChanges'>> {
   const viewer = await readViewer(context.db, chatId, userId);
-  const rows = await selectMessages(context.db)
-    .where('chatId', '=', chatId)
-    .where('changeSeq', '>', Math.max(after, viewer.joinedSeq))
-    .orderBy('changeSeq')
-    .limit(CHANGES_PER_ANSWER)
-    .execute();
+  const isUnchanged = after >= viewer.changeSeq;
+  const rows = isUnchanged
+    ? []
+    : await selectChanges(context.db, { chatId, after: Math.max(after, viewer.joinedSeq) });
   const lastOfFullAnswer = rows[CHANGES_PER_ANSWER - 1];
   return {
     messages: await shownTo(context, viewer, rows),
@@ -111,9 +147,8 @@ export function isVisibleToMember(
   ]);
 }
 
-/** Returns a lookup of the user's chats by id. */
-export async function readPreviews(db: Db, userId: string): Promise<(chatId: string) => ChatPreview> {
-  const chats = await db
+const selectPreviews = prepared((db, userId: Param<string>) =>
+  db
     .selectFrom('chatMembers')
     .select((chat) => {
       const visible = chat.selectFrom('messages').select('messages.id').where(isVisibleToMember);
@@ -133,10 +168,14 @@ export async function readPreviews(db: Db, userId: string): Promise<(chatId: str
           .as('unread'),
       ];
     })
-    .where('userId', '=', userId)
-    .execute();
+    .where('userId', '=', userId),
+);
+
+/** Returns a lookup of the user's chats by id. */
+export async function readPreviews(db: Db, userId: string): Promise<(chatId: string) => ChatPreview> {
+  const chats = await selectPreviews(db, userId);
   const lastIds = chats.flatMap(({ lastId }) => lastId ?? []);
-  const lastMessages = await selectMessages(db).where('id', 'in', idList(lastIds)).execute();
+  const lastMessages = await selectMessagesById(db, idList(lastIds));
 
   return (chatId) => {
     const last = lastMessages.find((message) => message.chatId === chatId);

@@ -80,7 +80,9 @@ const selectReactions = prepared((db, messageIds: Param<string[]>) =>
     .orderBy('changeSeq'),
 );
 
-const selectQuoted = prepared((db, ids: Param<string[]>) => selectMessages(db).where('id', 'in', ids));
+export const selectMessagesById = prepared((db, ids: Param<string[]>) =>
+  selectMessages(db).where('id', 'in', ids),
+);
 
 /** Stored rows may spell one person's emoji in several ways. */
 function distinctReactions(rows: Message['reactions']): Message['reactions'] {
@@ -116,7 +118,7 @@ export async function withAttachments(context: ReadContext, rows: MessageRow[]):
     lookUp(changedCardIds, (ids) => readQuestions(db, ids)),
     lookUp(
       rows.map((row) => row.replyToId),
-      async (ids) => (await selectQuoted(db, idList(ids))).map(excerptOf),
+      async (ids) => (await selectMessagesById(db, idList(ids))).map(excerptOf),
     ),
   ]);
   return rows.map((row) =>

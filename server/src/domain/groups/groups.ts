@@ -63,18 +63,6 @@ export function findMember(group: GroupWithMembers, userId: string): GroupMember
   return group.members.find(({ id }) => id === userId);
 }
 
-/** Refuses anyone who is not a member. */
-export async function readGroupAs(
-  context: ReadContext,
-  groupId: string,
-  userId: string,
-): Promise<{ group: GroupWithMembers; viewer: GroupMember }> {
-  const group = await findGroup(context, groupId);
-  const viewer = group && findMember(group, userId);
-  if (!viewer) throw noSuchGroup();
-  return { group, viewer };
-}
-
 /** A group is locked through its chat, which each member's check-in locks too. */
 export async function lockGroup(tx: Tx, groupId: string): Promise<GroupWithMembers | undefined> {
   const chatId = tx.db.selectFrom('groups').select('chatId').where('id', '=', groupId);

@@ -67,10 +67,17 @@ export function personOf({ id, displayName, avatarUrl }: User): Person {
   return { userId: id, displayName, avatarUrl };
 }
 
-const selectUser = (db: Db, userId: Param<string>) =>
-  db.selectFrom('users').select(USER_COLUMNS).where('id', '=', userId);
-const readRow = prepared(selectUser);
-const lockRow = prepared((db, userId: Param<string>) => selectUser(db, userId).forNoKeyUpdate());
+const readRow = prepared((db, userId: Param<string>) =>
+  db.selectFrom('users').select(USER_COLUMNS).where('id', '=', userId),
+);
+
+const lockRow = prepared((db, userId: Param<string>) =>
+  db
+    .updateTable('users')
+    .set((row) => ({ changeCount: row('changeCount', '+', 1) }))
+    .where('id', '=', userId)
+    .returning(USER_COLUMNS),
+);
 
 export async function findUser({ db, nowMs }: ReadContext, userId: string): Promise<User | undefined> {
   const [row] = await readRow(db, userId);
@@ -88,7 +95,10 @@ export async function readUser(
   return user;
 }
 
-/** Every command that changes a user's facts starts here, so such commands run one at a time for each user. */
+/**
+ * Every command that changes a user's facts starts here, so such commands run one at a time for each user, and
+ * none leaves a cached table of theirs standing.
+ */
 export async function lockUser(
   { db, nowMs }: Tx,
   userId: string,

@@ -6,7 +6,7 @@ import { networkOf } from '../../platform/rate-limits';
 import { signedOut } from '../../platform/refusal';
 import { transact } from '../../platform/transaction';
 import { listZones } from '../../platform/zones';
-import { announceProfile } from '../../domain/chats/members';
+import { changeProfile } from '../../domain/chats/profiles';
 import { changeZone } from '../training/commands';
 import { admissionFor } from './admission';
 import { sendSignInCode } from './code-delivery';
@@ -67,10 +67,7 @@ export const accountHandlers = {
   updateMe: ({ userId, body: { displayName, timezone } }, services) =>
     transact(services, async (tx) => {
       if (timezone !== undefined) await changeZone(tx, userId, timezone);
-      if (displayName) {
-        await tx.db.updateTable('users').set({ displayName }).where('id', '=', userId).execute();
-        await announceProfile(tx, userId);
-      }
+      if (displayName) await changeProfile(tx, userId, { displayName });
       return readMe(tx.db, userId);
     }),
 

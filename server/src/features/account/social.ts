@@ -13,6 +13,7 @@ import { invalid, unavailable } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
 import type { Settings } from '../../platform/settings';
 import { type Tx, transact } from '../../platform/transaction';
+import { changeProfile } from '../../domain/chats/profiles';
 import { findProfilePhoto } from '../../domain/profile-photos/queries';
 import { type Admit, admissionFor } from './admission';
 import { APPLE_ISSUER, keepAppleCode } from './apple-grants';
@@ -83,25 +84,17 @@ async function verifiedClaims(
 }
 
 /** What the provider says of the person fills only what they have not set themselves. */
-async function withProfile(
-  { db }: Tx,
-  user: Me,
-  claims: JWTPayload,
-  givenName: string | undefined,
-): Promise<Me> {
+async function withProfile(tx: Tx, user: Me, claims: JWTPayload, givenName: string | undefined): Promise<Me> {
   const fullName = z.string().safeParse(givenName?.trim() || claims.name).data ?? '';
   const name = nameField.safeParse([...fullName].slice(0, LIMITS.nameCharacters).join('')).data;
   const picture = z.url({ protocol: /^https$/ }).safeParse(claims.picture).data;
-  const hasChosenPhoto = await findProfilePhoto(db, user.id);
-  return db
-    .updateTable('users')
-    .set({
-      displayName: (user.displayName === DEFAULT_DISPLAY_NAME && name) || user.displayName,
-      avatarUrl: (!hasChosenPhoto && picture) || user.avatarUrl,
-    })
-    .where('id', '=', user.id)
-    .returning(ME_COLUMNS)
-    .executeTakeFirstOrThrow();
+  const hasChosenPhoto = await findProfilePhoto(tx.db, user.id);
+  const profile = {
+    displayName: (user.displayName === DEFAULT_DISPLAY_NAME && name) || user.displayName,
+    avatarUrl: (!hasChosenPhoto && picture) || user.avatarUrl,
+  };
+  await changeProfile(tx, user.id, profile);
+  return { ...user, ...profile };
 }
 
 async function accountOf(tx: Tx, provider: string, claims: JWTPayload, admit: Admit): Promise<Me> {

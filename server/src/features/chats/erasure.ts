@@ -1,35 +1,13 @@
 import { notFound } from '../../platform/refusal';
 import type { Tx } from '../../platform/transaction';
 import { announceMembers, nextSeq, readMembers } from '../../domain/chats/members';
+import { readChatsShowing } from '../../domain/chats/profiles';
 import { readClosedChatIds } from '../../domain/chats/queries';
 
 /** Empties all that a user wrote, in chats that they have left too, and tells each chat's apps to reload it. */
 export async function eraseFromChats(tx: Tx, userId: string): Promise<void> {
   const { db } = tx;
-  const chatsWith = (table: 'reactions' | 'questions') =>
-    db
-      .selectFrom(table)
-      .innerJoin('messages', 'messages.id', 'messageId')
-      .select('chatId')
-      .where('userId', '=', userId);
-  const chats = await db
-    .selectFrom('chatMembers')
-    .select('chatId')
-    .where('userId', '=', userId)
-    .union(db.selectFrom('messages').select('chatId').where('senderId', '=', userId))
-    .union(chatsWith('reactions'))
-    .union(chatsWith('questions'))
-    .union(
-      db
-        .selectFrom('finalRows')
-        .innerJoin('groups', 'groups.id', 'groupId')
-        .select('chatId')
-        .where('userId', '=', userId),
-    )
-    .orderBy('chatId')
-    .execute();
-
-  for (const { chatId } of chats) {
+  for (const chatId of await readChatsShowing(db, userId)) {
     const erasedSeq = await nextSeq(tx, chatId);
     const hasOthers = (await readMembers(db, [chatId])).some((member) => member.userId !== userId);
     await announceMembers(tx, chatId);

@@ -6,17 +6,12 @@ import {
   mondayOf,
   standingOf,
 } from '@fitness/core';
-import type { ReadContext } from '../../platform/transaction';
+import type { CachedContext, ReadContext } from '../../platform/transaction';
 import { instantIn } from '../../platform/zones';
 import { byLatestMessage, readPreviews } from '../../domain/chats/queries';
 import { type PhotoCard, readPhotoCards } from '../../domain/chats/recent-photos';
-import {
-  type GroupWithMembers,
-  type GroupMember,
-  findMember,
-  readGroupAs,
-  readGroupsOf,
-} from '../../domain/groups/groups';
+import { readGroupAs, readGroupsAs } from '../../domain/groups/cached';
+import type { GroupMember, GroupWithMembers } from '../../domain/groups/groups';
 import { countWins, readFinalTable } from '../../domain/leaderboard/final-rows';
 import { personOf } from '../../domain/training/users';
 import { contendersIn } from '../leaderboard/contenders';
@@ -59,16 +54,16 @@ function byName(first: GroupSummary, second: GroupSummary): number {
   return first.name.localeCompare(second.name, 'en') || first.id.localeCompare(second.id, 'en');
 }
 
-export async function readGroups(context: ReadContext, userId: string): Promise<GroupSummary[]> {
-  const groups = await readGroupsOf(context, userId);
-  const viewer = groups[0] && findMember(groups[0], userId);
+export async function readGroups(context: CachedContext, userId: string): Promise<GroupSummary[]> {
+  const groups = await readGroupsAs(context, userId);
+  const viewer = groups[0]?.viewer;
   if (!viewer) return [];
 
   const previewOf = await readPreviews(context.db, userId);
-  const memberIds = groups.flatMap(({ members }) => members.map(({ id }) => id));
+  const memberIds = groups.flatMap(({ group }) => group.members.map(({ id }) => id));
   const endOfYesterdayMs = instantIn(viewer.timezone, viewer.moment.today, '00:00') - 1;
   const photoCards = await readPhotoCards(context.db, userId, memberIds, endOfYesterdayMs);
-  const summaries = groups.map(async (group) => ({
+  const summaries = groups.map(async ({ group }) => ({
     id: group.id,
     name: group.name,
     members: group.members.map(withStreak),
@@ -81,7 +76,7 @@ export async function readGroups(context: ReadContext, userId: string): Promise<
   );
 }
 
-export async function readGroup(context: ReadContext, groupId: string, userId: string): Promise<Group> {
+export async function readGroup(context: CachedContext, groupId: string, userId: string): Promise<Group> {
   const { id, name, code, chatId, ownerId, members, openFrom } = (await readGroupAs(context, groupId, userId))
     .group;
   const wins = await countWins(context.db, id, openFrom);

@@ -14,11 +14,12 @@ import {
 import { isoOf } from '../../platform/clock';
 import type { Handlers } from '../../platform/http/handlers';
 import type { Services } from '../../platform/services';
-import { type ReadContext, readContext, transact } from '../../platform/transaction';
+import { type CachedContext, type ReadContext, readContext, transact } from '../../platform/transaction';
 import { instantIn } from '../../platform/zones';
 import { readVisibleCheckIns } from '../../domain/chats/visibility';
 import { withMarks } from '../../domain/check-ins/marks';
-import { type GroupMember, type GroupWithMembers, readGroupAs } from '../../domain/groups/groups';
+import { type ViewedGroup, readGroupAs } from '../../domain/groups/cached';
+import type { GroupMember, GroupWithMembers } from '../../domain/groups/groups';
 import { countWins, readFinalTable } from '../../domain/leaderboard/final-rows';
 import { contendersIn } from './contenders';
 import { finalAtMs, hasWeekToFinalise, lockFinalised } from './finals';
@@ -42,18 +43,38 @@ async function readRows(
   return withMarks(context.db, group.chatId, monday, table);
 }
 
+/** What is the same for every member. */
+type Table = Pick<Leaderboard, 'rows' | 'winners' | 'finalAt'> & { monday: DateString };
+
+function readWeek(
+  context: CachedContext,
+  { group, version }: ViewedGroup,
+  monday: DateString,
+): Promise<Table> {
+  return context.cached(`table:${group.id}:${monday}`, version, async () => {
+    const [rows, winsByUser] = await Promise.all([
+      readRows(context, group, monday),
+      countWins(context.db, group.id, monday),
+    ]);
+    const winners = rows.flatMap(({ userId }) => {
+      const wins = winsByUser.get(userId);
+      return userId && wins ? { userId, wins } : [];
+    });
+    return {
+      monday,
+      rows,
+      winners,
+      finalAt: monday < group.openFrom ? null : isoOf(finalAtMs(group, monday)),
+    };
+  });
+}
+
 /** Someone who joins from further west can find the group already in their next week, which then opens instead. */
-async function readTable(
-  context: ReadContext,
-  group: GroupWithMembers,
-  viewer: GroupMember,
-  week?: WeekId,
-): Promise<{ monday: DateString; rows: LeaderboardRow[] }> {
-  const monday = mondayFor(viewer, week);
-  const rows = await readRows(context, group, monday);
-  if (week || rows.some(({ userId }) => userId === viewer.id)) return { monday, rows };
-  const first = laterOf(group.openFrom, mondayOf(viewer.joinedOn));
-  return { monday: first, rows: await readRows(context, group, first) };
+async function readTable(context: CachedContext, viewed: ViewedGroup, week?: WeekId): Promise<Table> {
+  const { group, viewer } = viewed;
+  const table = await readWeek(context, viewed, mondayFor(viewer, week));
+  if (week || table.rows.some(({ userId }) => userId === viewer.id)) return table;
+  return readWeek(context, viewed, laterOf(group.openFrom, mondayOf(viewer.joinedOn)));
 }
 
 async function readLeaderboard(
@@ -63,22 +84,19 @@ async function readLeaderboard(
   week?: WeekId,
 ): Promise<Leaderboard> {
   const context = readContext(services);
-  const { group, viewer } = await readGroupAs(context, groupId, userId);
+  const viewed = await readGroupAs(context, groupId, userId);
+  const { group, viewer } = viewed;
   if (hasWeekToFinalise(group)) {
     await transact(services, (tx) => lockFinalised(tx, groupId));
     return readLeaderboard(services, groupId, userId, week);
   }
 
-  const { monday, rows } = await readTable(context, group, viewer, week);
-  const winsByUser = await countWins(context.db, groupId, monday);
+  const { monday, rows, winners, finalAt } = await readTable(context, viewed, week);
   return {
     week: weekIdOf(monday),
     rows,
-    winners: rows.flatMap(({ userId }) => {
-      const wins = winsByUser.get(userId);
-      return userId && wins ? { userId, wins } : [];
-    }),
-    finalAt: monday < group.openFrom ? null : isoOf(finalAtMs(group, monday)),
+    winners,
+    finalAt,
     endsAt: isoOf(instantIn(viewer.timezone, addWeeks(monday, 1), '00:00')),
     firstWeek: weekIdOf(group.firstMonday),
     currentWeek: weekIdOf(viewer.moment.today),
@@ -87,7 +105,7 @@ async function readLeaderboard(
 }
 
 async function readProof(
-  context: ReadContext,
+  context: CachedContext,
   groupId: string,
   viewerId: string,
   memberId: string,

@@ -2,7 +2,7 @@ import { routes, urlOf } from '@fitness/core';
 import type { ReadUpload } from '../../platform/http/handlers';
 import type { Services } from '../../platform/services';
 import { type Tx, transact } from '../../platform/transaction';
-import { announceProfile } from '../../domain/chats/members';
+import { changeProfile } from '../../domain/chats/profiles';
 import { findProfilePhoto } from '../../domain/profile-photos/queries';
 import { lockUser } from '../../domain/training/users';
 import { claimPhoto, erasePhotos, storePhoto } from './photos';
@@ -23,8 +23,7 @@ export async function replaceProfilePhoto(tx: Tx, userId: string, photoKey: stri
     .execute();
   const avatarUrl =
     photoKey && urlOf(routes.getPhoto, { params: { photoKey }, query: { size: 'thumbnail' } });
-  await db.updateTable('users').set({ avatarUrl }).where('id', '=', userId).execute();
-  await announceProfile(tx, userId);
+  await changeProfile(tx, userId, { avatarUrl });
 }
 
 /** Nobody learns the key until it has been claimed, so a photo from the library can never serve a check-in. */

@@ -9,6 +9,7 @@ import { nudgeAndMailTables } from './migrations/007-nudges-and-mail';
 import { proofTables } from './migrations/008-proof';
 import { absenceAndDepartureTables } from './migrations/009-absences-and-departures';
 import { profilePhotoTables } from './migrations/010-profile-photos';
+import { userChangeColumn } from './migrations/011-user-changes';
 import type { Db, Tables } from './tables';
 
 /** SQL that both databases accept, in order. A released migration is never edited or removed. */
@@ -23,6 +24,7 @@ const MIGRATIONS: Record<string, string> = {
   '008-proof': proofTables,
   '009-absences-and-departures': absenceAndDepartureTables,
   '010-profile-photos': profilePhotoTables,
+  '011-user-changes': userChangeColumn,
 };
 
 const createdTables = Object.values(MIGRATIONS).flatMap((script) =>

@@ -38,6 +38,8 @@ export interface Tables {
     routine: Json | null;
     /** A `Ledger`, worked out from the other tables by every command that changes them. */
     ledger: Json;
+    /** Rises with every command that locks the user. */
+    changeCount: Generated<number>;
     createdAtMs: number;
   };
   /** A null key is a photo that was removed, which a sign-in provider's picture must not replace. */

@@ -1,0 +1,3 @@
+export const userChangeColumn = `
+alter table "users" add column "changeCount" integer not null default 0;
+`;
