@@ -1,5 +1,5 @@
 import { DAILY_LIMITS, DAY_MS, HOUR_MS } from '@fitness/core';
-import { trySpending } from './rate-limits';
+import { type Refund, trySpending } from './rate-limits';
 import { type Refusal, conflict } from './refusal';
 import type { Tx } from './transaction';
 
@@ -14,14 +14,14 @@ const DOING: Record<Kind, [verb: string, things: string]> = {
 };
 
 /**
- * Counts one more in this UTC day, and says whether it is within the limit. The count is part of the command, so a
+ * Counts one more in this UTC day, or returns undefined at the limit. The count is part of the command, so a
  * refused one costs nothing, and deleting what was stored gives nothing back.
  */
-export async function countToday(tx: Tx, key: string, limit: number): Promise<boolean> {
-  return (await trySpending(tx, [{ key, limit, windowMs: DAY_MS }])) !== undefined;
+export function countToday(tx: Tx, key: string, limit: number): Promise<Refund | undefined> {
+  return trySpending(tx, [{ key, limit, windowMs: DAY_MS }]);
 }
 
-export function countTowardLimit(tx: Tx, userId: string, kind: Kind): Promise<boolean> {
+export function countTowardLimit(tx: Tx, userId: string, kind: Kind): Promise<Refund | undefined> {
   return countToday(tx, `${kind}:${userId}`, DAILY_LIMITS[kind]);
 }
 

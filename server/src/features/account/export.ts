@@ -5,6 +5,7 @@ import type { Db } from '../../platform/database/tables';
 import { fileNameOf } from '../../platform/photos/store';
 import type { Services } from '../../platform/services';
 import type { ReadContext } from '../../platform/transaction';
+import { turns } from '../../platform/turns';
 import { findProfilePhoto } from '../../domain/profile-photos/queries';
 import { selectSkips, skipRequestOf } from '../../domain/skips/views';
 import { readRoutineHistory } from '../../domain/training/facts';
@@ -12,6 +13,9 @@ import { readPhoto } from '../photos/photos';
 import { ME_COLUMNS } from './logins';
 
 const MESSAGES_AT_ONCE = 100;
+
+// A photo's checksum holds up everyone else, so a user's downloads take turns to read one.
+const inTurn = turns({ atOnce: 1, maxWaiting: Infinity });
 
 const OWN_TABLES = [
   'places',
@@ -143,7 +147,7 @@ export async function exportAccount(services: Services, userId: string): Promise
     photoKey: string | null | undefined,
     madeAtMs: number,
   ): Promise<void> => {
-    const bytes = photoKey && (await readPhoto(services, fileNameOf(photoKey, 'full')));
+    const bytes = photoKey && (await inTurn(userId, () => readPhoto(services, fileNameOf(photoKey, 'full'))));
     // The zip keeps every stream to the end, and one made by `Readable.from` would keep its bytes too.
     if (bytes) await add(name, new PassThrough().end(bytes), madeAtMs);
   };

@@ -51,6 +51,14 @@ function statementOf(text: string, values: unknown[]): pg.QueryConfig {
   return { text, values, name: values.length > 0 ? nameOf(text) : undefined };
 }
 
+/** Statements that are started together leave in one packet, since sending one is the dearest part of a short query. */
+function send(client: pg.PoolClient, statement: pg.QueryConfig): Answer {
+  const { stream } = client.connection;
+  stream.cork();
+  process.nextTick(() => stream.uncork());
+  return client.query(statement);
+}
+
 /** The reads of one turn of the event loop, whoever they are for, share a connection. */
 function readingTogether(pool: pg.Pool): (read: pg.QueryConfig) => Answer {
   let batch: { reads: pg.QueryConfig[]; answers: Promise<Answer[]> } | undefined;
@@ -59,7 +67,7 @@ function readingTogether(pool: pg.Pool): (read: pg.QueryConfig) => Answer {
     await nextTurn();
     batch = undefined;
     const client = await pool.connect();
-    const answers = reads.map((read) => client.query(read));
+    const answers = reads.map((read) => send(client, read));
     void Promise.allSettled(answers).then(() => client.release());
     return answers;
   };
@@ -78,11 +86,16 @@ export function postgresDialect(pool: pg.Pool): Dialect {
   // A transaction or a write takes a connection of its own at its first statement.
   const connect = async (): Promise<PostgresPoolClient> => {
     let own: pg.PoolClient | undefined;
-    const query = async (text: string, values: unknown[]): Answer => {
+    let begun: Answer | undefined;
+    const query = async (text: string, values: unknown[]): Promise<Partial<pg.QueryResult>> => {
       const statement = statementOf(text, values);
       if (!own && text.startsWith('select')) return readTogether(statement);
       own ??= await pool.connect();
-      return own.query(statement);
+      const answer = send(own, statement);
+      if (text !== 'begin') return (await Promise.all([answer, begun]))[0];
+      // BEGIN leaves with the next statement, which fails if it did.
+      (begun = answer).catch(() => undefined);
+      return {};
     };
     return { query: query as never, release: () => own?.release() };
   };
