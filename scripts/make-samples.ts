@@ -5,12 +5,14 @@ import type { RouteName } from '@fitness/core';
 import { MovableClock, type Person, TestServer } from '../server/src/testing';
 import { type Community, useEveryFeature } from '../server/src/testing/every-feature';
 import { startIdentityProvider } from '../server/src/testing/identity-provider';
+import { type Neighbours, reachRareStates } from '../server/src/testing/rare-states';
 import {
   type Manifest,
   SAMPLES_DIR,
   answerTo,
   inboxesAWeekLater,
   packSample,
+  unusedColumnsIn,
   writeManifest,
 } from '../server/src/testing/samples';
 import { MOBILE_DIR } from './lib/paths';
@@ -30,36 +32,61 @@ const PLAIN_READS: RouteName[] = [
   'listBlocked',
   'listMutedTopics',
   'listPartnerRequests',
+  'listPastCompanions',
+  'listGrants',
 ];
 const LISTS: RouteName[] = ['listWeeks', 'listWraps', 'listSkipRequests', 'listNotifications'];
 
-async function readsOf(person: Person, { group, chatId }: Community): Promise<[RouteName, object][]> {
-  const query = { from: '2027-01-04', to: '2027-01-12' };
+async function readsOf(
+  person: Person,
+  { group, chatId }: Community | Neighbours,
+): Promise<[RouteName, object][]> {
+  const query = { from: '2026-12-28', to: '2027-01-12' };
   const { checkIns } = await person.call('listCheckIns', { query });
+  const { avatarUrl } = await person.call('getMe');
+  const photoKeys = [...checkIns.map(({ photoKey }) => photoKey), avatarUrl?.match(/photos\/([\w-]+)/)?.[1]];
   return [
     ...PLAIN_READS.map((route): [RouteName, object] => [route, {}]),
     ...LISTS.map((route): [RouteName, object] => [route, { query: {} }]),
     ['listCheckIns', { query }],
+    ['getCalendar', { query }],
+    ['getStreakMakeup', { params: { userId: person.id } }],
+    ['getGroup', { params: { id: group.id } }],
     ['getLeaderboard', { params: { id: group.id }, query: {} }],
     ['getLeaderboard', { params: { id: group.id }, query: { week: '2027-W01' } }],
     ['listMessages', { params: { chatId }, query: {} }],
     ['listMessages', { params: { chatId: group.chatId }, query: {} }],
-    ...checkIns.map(({ photoKey }): [RouteName, object] => ['getPhoto', { params: { photoKey }, query: {} }]),
+    ...photoKeys
+      .filter(Boolean)
+      .map((photoKey): [RouteName, object] => ['getPhoto', { params: { photoKey }, query: {} }]),
   ];
 }
 
-async function recordServer(server: TestServer<MovableClock>, community: Community, format: string) {
+async function recordServer(
+  server: TestServer<MovableClock>,
+  community: Community,
+  neighbours: Neighbours,
+  format: string,
+) {
   const { ada, ben, cat, dan } = community;
+  const { eve, finn } = neighbours;
   const answers: Manifest['answers'] = [];
-  for (const [by, person] of Object.entries({ ada, ben })) {
-    for (const [route, request] of await readsOf(person, community))
+  for (const [by, person] of Object.entries({ ada, ben, eve, finn })) {
+    for (const [route, request] of await readsOf(person, by in community ? community : neighbours))
       answers.push({ by, route, request, answer: await answerTo(person, route, request) });
   }
-  await packSample(server.services.settings.DATA_DIR, format);
+  const { DATA_DIR } = server.services.settings;
+  const unused = unusedColumnsIn(DATA_DIR);
+  if (unused.length > 0)
+    throw new Error(`Make every-feature.ts or rare-states.ts fill ${unused.join(', ')}.`);
+  await packSample(DATA_DIR, format);
 
   const nowMs = server.clock.nowMs();
   const sessions = Object.fromEntries(
-    Object.entries({ ada, ben, cat, dan }).map(([name, { token, id }]) => [name, { token, userId: id }]),
+    Object.entries({ ada, ben, cat, dan, eve, finn }).map(([name, { token, id }]) => [
+      name,
+      { token, userId: id },
+    ]),
   );
   const inboxes = await inboxesAWeekLater(server, sessions);
   await writeManifest(format, { nowMs, sessions, answers, inboxesAWeekLater: inboxes });
@@ -75,7 +102,8 @@ await runScript(async () => {
   const provider = await startIdentityProvider(clock);
   const server = await TestServer.start(clock, provider.settings);
   try {
-    await recordServer(server, await useEveryFeature(server, provider), format);
+    const neighbours = await reachRareStates(server, provider);
+    await recordServer(server, await useEveryFeature(server, provider), neighbours, format);
   } finally {
     await Promise.all([server.dispose(), provider.stop()]);
   }

@@ -5,6 +5,7 @@ import type { RealServer } from './server';
 
 type Step = () => Promise<unknown>;
 
+export const CAPTION = 'Leg day';
 const TEXTS = ['One', 'Two', 'Three', 'Four'];
 const ROUTINE = { trainingDays: [1, 3, 5], sessionsPerWeek: 3 };
 
@@ -35,7 +36,10 @@ export async function planEveryWrite(phone: Phone): Promise<Step[]> {
     const fix = { ...GYM, accuracyM: 10, mocked: false };
     const training = trainingAt(home, phone.writes, shot.capturedAtMs);
     const parts = { shot, fix, areaName: 'Mitte', userId, pickedPlaceId: null, places: [gym], training };
-    await phone.app.enqueue('createCheckIn', draftCheckIn(parts as Parameters<typeof draftCheckIn>[0]));
+    await phone.app.enqueue(
+      'createCheckIn',
+      draftCheckIn({ ...parts, caption: CAPTION } as Parameters<typeof draftCheckIn>[0]),
+    );
   };
 
   const talkIn = (chatId: string): Step[] => {
@@ -55,8 +59,8 @@ export async function planEveryWrite(phone: Phone): Promise<Step[]> {
 
   const partnerId = bens.userId;
   return [
-    write('updateMe', { body: { displayName: 'Ada First' } }),
-    write('saveRoutine', { body: { ...ROUTINE, reminderTime: '06:00' } }),
+    write('updateMe', { body: { displayName: 'Ada First', timezone: 'Europe/London' }, offsetMinutes: 0 }),
+    write('saveRoutine', { body: { ...ROUTINE, reminderTime: '06:00' }, changesTarget: true }),
     write('createPlace', { body: gym }),
     checkIn,
     ...talkIn(mine.chatId!),

@@ -3,7 +3,7 @@ import { planEveryWrite } from '../every-write';
 import { Phone, eventually } from '../phone';
 import { closeScreen, openScreen } from '../screens';
 import { serverForFile } from '../server';
-import { HOME_SCREEN, UNFINISHED, launchAsAda, packDevice } from './sample';
+import { HOME_SCREEN, UNFINISHED, launchAsAda, manifestOf, packDevice } from './sample';
 
 const format = process.env.SAMPLE_FORMAT!;
 const server = serverForFile();
@@ -41,6 +41,14 @@ test('records a phone', async () => {
   require('@/stores/pending-invite').keepInvite(UNFINISHED.invitePath);
   require('@/stores/seen-stories').markSeen(UNFINISHED.seenStory);
   require('@/stores/zone-offer').useZoneOffer.setState({ declined: UNFINISHED.declinedZone });
+  require('@/stores/landing').useLanding.setState({ path: UNFINISHED.landingPath });
+  require('@/stores/sign-in-steps').awaitCode(UNFINISHED.sentCode);
+  require('@/stores/install-hint').useInstallHint.setState({ dismissed: true });
+  await require('@/lib/push/announced').claimChat(userId, chatId, 1);
+  // Cat signed out of this phone while it was offline.
+  await require('@/lib/login/vault').writeUnrevoked([manifestOf(format).sessions.cat.token]);
+  // As a deletion leaves it that never reached the server.
+  device.storage.set(require('@/lib/login/erasure').deletionKeyOf(userId), String(app.serverNowMs()));
   require('@/lib/hooks/onboarding/progress').keepProgress(UNFINISHED.onboarding);
   await eventually(() => expect(device.storage.get(`cache:${userId}`)).toContain('targetFollowsDays'));
 

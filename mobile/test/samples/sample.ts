@@ -18,7 +18,10 @@ const read = (format: string, name: string) =>
 const mapValues = <From, To>(entries: Iterable<[string, From]>, change: (value: From) => To) =>
   [...entries].map(([key, value]) => [key, change(value)] as const);
 
-export function manifestOf(format: string): { nowMs: number; sessions: Record<'ada' | 'ben', Login> } {
+export function manifestOf(format: string): {
+  nowMs: number;
+  sessions: Record<'ada' | 'ben' | 'cat', Login>;
+} {
   return read(format, 'server/manifest.json');
 }
 
@@ -59,6 +62,8 @@ export function unpackDevice(device: Device, format: string) {
 /** What the sample's user left unfinished. */
 export const UNFINISHED = {
   draft: 'Half a thought',
+  landingPath: '/inbox',
+  sentCode: { email: 'ada@example.com', sentBy: 'email' },
   invitePath: '/join/K7M2QX',
   declinedZone: '5c2e9b1a-3d47-4f08-b6a2-91e0c4d8f7a3 UTC Europe/Lisbon',
   seenStory: '3f0c7c1e-5b0a-4d53-9a53-0f6f3f1f7a11',

@@ -62,6 +62,19 @@ function insertsIn(file: Sqlite.Database): string[] {
   );
 }
 
+/** Columns that hold only null or their default, so that a migration could spoil them unnoticed. */
+export function unusedColumnsIn(dataDir: string): string[] {
+  const everyColumn = `select tables.name, columns.name, coalesce(dflt_value, 'null')
+    from sqlite_schema as tables, pragma_table_info(tables.name) as columns where tables.type = 'table'`;
+  return withFile(dataDir, (file) =>
+    (file.prepare(everyColumn).raw().all() as string[][]).flatMap(([table, column, unset]) =>
+      file.prepare(`select 1 from "${table}" where "${column}" is not ${unset}`).get()
+        ? []
+        : `${table}.${column}`,
+    ),
+  );
+}
+
 /** Keeps a SQLite installation as text, so that it can be read and compared. */
 export async function packSample(dataDir: string, format: string): Promise<void> {
   const statements = [...schemaIn(dataDir), ...withFile(dataDir, insertsIn)];
