@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '@fitness/core';
+import { Client } from './client';
 import type { MovableClock } from './clock';
 import { type TestGroup, formGroup, inviteTo, remove, trainAt, usersIn } from './groups';
 import { bookHoliday } from './holidays';
@@ -82,13 +83,16 @@ export async function reachRareStates(server: Server, provider: IdentityProvider
   await server.restart({ SIGN_UP: 'invited' });
   const { token: inviteToken } = await inviteTo(eve, neighbours.group);
   const idToken = await provider.idToken('google', { sub: 'invited-friend' });
-  await server.stranger.call('signInWithProvider', { body: { provider: 'google', idToken, inviteToken } });
+  const body = { provider: 'google', idToken, inviteToken } as const;
+  const { token } = await server.stranger.call('signInWithProvider', { body });
+  await new Client(server, token).call('acceptInvite', { params: { token: inviteToken } });
   await server.restart({ SIGN_UP: 'open' });
 
   await useMail(server, neighbours);
   await takeThingsBack(server, neighbours);
   await runTheGroup(neighbours, Gus, Hal);
   await bookHoliday(eve, '2027-01-11', '2027-01-14');
+  await finn.call('updateMe', { body: { timezone: 'Europe/Berlin' } });
   await finn.saveRoutine({ paused: true });
   return neighbours;
 }

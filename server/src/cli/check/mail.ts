@@ -5,7 +5,10 @@ import { Fault, failWith } from './fault';
 const explainFailure = failWith(
   'Check the host and port in SMTP_URL. Some hosting firms block the mail ports until you ask.',
   [
-    [/EAUTH|\b530\b/, 'Check the user and password in SMTP_URL. Write @ : / # in them as %40 %3A %2F %23.'],
+    [
+      /EAUTH|\b530\b/,
+      'Check the user and password in SMTP_URL. Percent-encode their symbols, as in %40 for @.',
+    ],
     [/certificate/, "Use the host name on the mail server's certificate, which must be a trusted one."],
     [/SSL|TLS|Greeting/, 'Use smtps:// for port 465, and smtp:// with ?requireTLS=true for port 587.'],
     [/address-rejected/, 'Give an address that exists.'],
