@@ -8,7 +8,7 @@ import {
   momentOfChange,
 } from '@fitness/core';
 import { type Param, firstOrThrow, prepared } from '../../platform/database/prepared';
-import type { Db, Tables } from '../../platform/database/tables';
+import type { Tables } from '../../platform/database/tables';
 import { signedOut } from '../../platform/refusal';
 import type { ReadContext, Tx } from '../../platform/transaction';
 import { wallClockIn } from '../../platform/zones';
