@@ -59,14 +59,15 @@ function watchMotion(phone: Page): Promise<void> {
     const note = (kind: string): void => sessionStorage.setItem(`motion:${kind}`, '');
     addEventListener('animationstart', ({ target }) => {
       const element = target as Element;
-      if (element.closest('[data-testid=table]')) note('rows');
       if (element.querySelector('[aria-modal]')) note('sheet');
     });
-    new MutationObserver(() => {
-      if (document.querySelector('[data-testid=confetti]')) note('confetti');
-      for (const { style } of document.querySelectorAll<HTMLElement>('[aria-label=Loading] div'))
-        if (Number(style.opacity || 1) < 1) note('skeleton');
-    }).observe(document.body, { subtree: true, childList: true, attributeFilter: ['style'] });
+    const { animate } = Element.prototype;
+    Element.prototype.animate = function (...how) {
+      if (this.closest('[data-testid=table]')) note('rows');
+      if (this.closest('[data-testid=confetti]')) note('confetti');
+      if (this.closest('[aria-label=Loading]')) note('skeleton');
+      return animate.apply(this, how);
+    };
   });
 }
 

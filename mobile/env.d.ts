@@ -4,3 +4,8 @@ declare module '*.png' {
   const asset: number;
   export default asset;
 }
+
+declare module '*.woff2' {
+  const url: string;
+  export default url;
+}

@@ -14,12 +14,16 @@ const colors = Object.fromEntries(
     .map((name) => [name, `rgb(var(--${name}) / <alpha-value>)`]),
 );
 
+const isWeb = (process.env.NATIVEWIND_OS ?? 'web') === 'web';
+/** Phones load each weight as its own family, and browsers one variable font. See lib/theme/fonts. */
+const font = (phoneFamily, fontWeight, fontStyle = 'normal') =>
+  isWeb ? { fontFamily: 'Inter, system-ui, sans-serif', fontWeight, fontStyle } : { fontFamily: phoneFamily };
+
 /** @type {import('tailwindcss').Config} */
 module.exports = {
   content: ['./{app,components,lib}/**/*.{ts,tsx}'],
   presets: [require('nativewind/preset')],
   darkMode: 'media',
-  // Phones load each weight as its own family, so the weight classes below pick a font file instead.
   corePlugins: { fontWeight: false },
   theme: { extend: { colors, maxWidth: { phone: '480px' } } },
   plugins: [
@@ -29,11 +33,11 @@ module.exports = {
         '@media (prefers-color-scheme: dark)': { ':root': cssVariables(palettes.dark) },
       });
       addUtilities({
-        '.font-normal': { fontFamily: 'Inter_400Regular' },
-        '.font-medium': { fontFamily: 'Inter_500Medium' },
-        '.font-semibold': { fontFamily: 'Inter_600SemiBold' },
-        '.font-bold': { fontFamily: 'Inter_700Bold' },
-        '.font-wordmark': { fontFamily: 'Inter_800ExtraBold_Italic' },
+        '.font-normal': font('Inter_400Regular', '400'),
+        '.font-medium': font('Inter_500Medium', '500'),
+        '.font-semibold': font('Inter_600SemiBold', '600'),
+        '.font-bold': font('Inter_700Bold', '700'),
+        '.font-wordmark': font('Inter_800ExtraBold_Italic', '800', 'italic'),
       });
     },
   ],

@@ -34,10 +34,62 @@
         display: flex;
         flex: 1;
       }
+      /* What shows until the script has drawn the app over it. It follows TabHeader and Loaded. */
+      #frame {
+        position: fixed;
+        inset: 0;
+        z-index: -1;
+        display: grid;
+        grid-template-rows: 61px 96px 48px 160px 1fr;
+        gap: 16px;
+        max-width: 480px;
+        margin: 0 auto;
+        padding: env(safe-area-inset-top) 0 env(safe-area-inset-bottom);
+        box-shadow: 0 0 0 100vmax rgb(var(--muted));
+      }
+      #frame .top {
+        display: flex;
+        align-items: center;
+        gap: 8px;
+        padding-left: calc(50% - 76px);
+        border-bottom: 1px solid rgb(var(--border));
+      }
+      #frame .top::after {
+        content: 'Fitness\a Accountability';
+        white-space: pre;
+        font:
+          italic 800 15px/16px system-ui,
+          sans-serif;
+        color: rgb(var(--primary-text));
+      }
+      #frame .top::before {
+        content: '';
+        width: 32px;
+        height: 32px;
+        background: url(/icons/192.png) 0 / cover;
+        border-radius: 24%;
+      }
+      #frame .bar {
+        margin: 0 16px;
+        border-radius: 6px;
+        background: rgb(var(--muted));
+      }
+      #frame .tabs {
+        align-self: end;
+        height: 56px;
+        border-top: 1px solid rgb(var(--border));
+      }
     </style>
   </head>
   <body>
     <noscript>Fitness Accountability needs JavaScript.</noscript>
+    <div id="frame" aria-hidden="true">
+      <div class="top"></div>
+      <div class="bar"></div>
+      <div class="bar"></div>
+      <div class="bar"></div>
+      <div class="tabs"></div>
+    </div>
     <div id="root"></div>
     <script>
       // Metro's bundle defines __DEV__. In development a service worker would serve stale code.

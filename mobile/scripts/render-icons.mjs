@@ -30,6 +30,7 @@ const IMAGES = [
 for (const { name, sizePx, shapes } of IMAGES) {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${sizePx}" height="${sizePx}" viewBox="0 0 100 100">${shapes}</svg>`;
   await sharp(Buffer.from(svg))
-    .png()
+    // The mark is part of the web app's first load.
+    .png({ palette: name === 'assets/mark' })
     .toFile(fileURLToPath(new URL(`../${name}.png`, import.meta.url)));
 }

@@ -8,18 +8,21 @@ import { generateSW } from 'workbox-build';
 import { expoExport } from './run';
 
 const SERVICE_WORKER = 'service-worker.js';
-const COMPRESSIBLE = /\.(css|html|ico|js|json|svg|ttf)$/;
-// The top quality takes twenty times as long, for a tenth less.
-const BROTLI_OPTIONS = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
+const COMPRESSIBLE = /\.(css|html|ico|js|json|svg)$/;
 const MAX_PRECACHED_BYTES = 20 * 1024 * 1024;
 
 async function writeServiceWorker(folder: string): Promise<void> {
   const { warnings } = await generateSW({
     swDest: join(folder, SERVICE_WORKER),
     globDirectory: folder,
-    globPatterns: ['**/*'],
+    // What a first visit has fetched anyway. Offline, a font subset that is not at hand gives way to the system's font.
+    globPatterns: [
+      '{index.html,manifest.json,icons/192.png}',
+      '{_expo,assets/assets}/**',
+      'assets/**/inter-latin-{wght,800}-*',
+    ],
     // The default leaves out node_modules, and Expo files the fonts under that name.
-    globIgnores: ['metadata.json'],
+    globIgnores: [],
     maximumFileSizeToCacheInBytes: MAX_PRECACHED_BYTES,
     // These names hold a hash of the content, so the browser's own cache may supply them.
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
@@ -38,7 +41,7 @@ async function writeServiceWorker(folder: string): Promise<void> {
 
 async function precompress(path: string): Promise<void> {
   const content = await readFile(path);
-  await writeFile(`${path}.br`, await promisify(brotliCompress)(content, BROTLI_OPTIONS));
+  await writeFile(`${path}.br`, await promisify(brotliCompress)(content));
   await writeFile(`${path}.gz`, await promisify(gzip)(content, { level: constants.Z_BEST_COMPRESSION }));
 }
 

@@ -1,15 +1,10 @@
-import { type ReactElement, memo, useEffect } from 'react';
+import { type ReactElement, memo } from 'react';
 import { View, useWindowDimensions } from 'react-native';
-import Animated, {
-  Easing,
-  type SharedValue,
-  useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import { Moving } from '@/components/ui/motion';
 import { useHasElapsed } from '@/lib/hooks/time/useHasElapsed';
 import { usePalette } from '@/lib/theme';
+import { useReducedMotion } from '@/lib/theme/motion';
+import type { Movement } from '@/lib/theme/movements';
 
 const START_DELAY_MS = 120;
 const DURATION_MS = 2200;
@@ -20,47 +15,36 @@ const FADES_FROM = 0.7;
 /** Turning each piece by the golden angle spreads any number of them evenly. */
 const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
 
-interface PieceProps {
-  index: number;
-  color: string | undefined;
-  fall: number;
-  progress: SharedValue<number>;
-}
-
-function Piece({ index, color, fall, progress }: PieceProps): ReactElement {
+function flightOf(index: number, fall: number): Movement {
   const angle = index * GOLDEN_ANGLE;
   const reach = BURST_RADIUS * Math.sqrt((index + 1) / PIECE_COUNT);
-  const motion = useAnimatedStyle(() => {
-    const elapsed = progress.get();
-    const thrown = reach * (1 - (1 - elapsed) ** 4);
-    return {
-      opacity: Math.min(1, (1 - elapsed) / (1 - FADES_FROM)),
-      transform: [
-        { translateX: Math.cos(angle) * thrown },
-        { translateY: Math.sin(angle) * thrown + fall * elapsed ** 2 },
-        { rotate: `${angle + elapsed * (index - PIECE_COUNT / 2)}rad` },
-      ],
-    };
-  });
-  return <Animated.View style={[{ position: 'absolute', backgroundColor: color, ...PIECE_SIZE }, motion]} />;
+  return {
+    durationMs: DURATION_MS,
+    poseAt: (elapsed) => {
+      'worklet';
+      const thrown = reach * (1 - (1 - elapsed) ** 4);
+      return {
+        opacity: Math.min(1, (1 - elapsed) / (1 - FADES_FROM)),
+        x: Math.cos(angle) * thrown,
+        y: Math.sin(angle) * thrown + fall * elapsed ** 2,
+        radians: angle + elapsed * (index - PIECE_COUNT / 2),
+      };
+    },
+  };
 }
 
 function Burst(): ReactElement {
   const { primary, success, warning, info } = usePalette();
   const colors = [primary, warning, success, info];
   const { height } = useWindowDimensions();
-  const progress = useSharedValue(0);
-  useEffect(() => progress.set(withTiming(1, { duration: DURATION_MS, easing: Easing.linear })), [progress]);
 
   return (
     <View aria-hidden testID="confetti" pointerEvents="none" className="absolute left-1/2 top-1/3">
       {Array.from({ length: PIECE_COUNT }, (_, index) => (
-        <Piece
+        <Moving
           key={index}
-          index={index}
-          color={colors[index % colors.length]}
-          fall={height / 2}
-          progress={progress}
+          movement={flightOf(index, height / 2)}
+          style={{ position: 'absolute', backgroundColor: colors[index % colors.length], ...PIECE_SIZE }}
         />
       ))}
     </View>

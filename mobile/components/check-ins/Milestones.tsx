@@ -1,28 +1,15 @@
 import { type DateString, MEDALS, type MedalCode, type Week } from '@fitness/core';
 import Flame from 'lucide-react-native/icons/flame';
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-  withSpring,
-} from 'react-native-reanimated';
 import { WeekStrip } from '@/components/days/WeekStrip';
 import { MedalBadge } from '@/components/progress/MedalBadge';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
+import { Moving } from '@/components/ui/motion';
 import { Text } from '@/components/ui/text';
+import { SPRING_IN } from '@/lib/theme/movements';
 import { weekScore } from '@/lib/wording/weeks';
-
-const BOUNCE = { duration: 900, dampingRatio: 0.45 };
-
-function SpringsIn({ children }: { children: ReactNode }): ReactElement {
-  const scale = useSharedValue(useReducedMotion() ? 1 : 0.2);
-  useEffect(() => scale.set(withSpring(1, BOUNCE)), [scale]);
-  const motion = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
-  return <Animated.View style={motion}>{children}</Animated.View>;
-}
 
 export function CompletedWeek({
   week,
@@ -36,9 +23,9 @@ export function CompletedWeek({
   return (
     <Card className="gap-3 border-warning bg-warning-soft">
       <View className="flex-row items-center gap-3">
-        <SpringsIn>
+        <Moving movement={SPRING_IN}>
           <Icon as={Flame} tone="warning" size={56} strokeWidth={1.5} />
-        </SpringsIn>
+        </Moving>
         <View className="flex-1">
           <Text testID="result-streak" className="text-2xl font-bold">{`${streak}-week streak`}</Text>
           <Text testID="result-progress" variant="label" tone="warning">
@@ -55,9 +42,9 @@ export function NewMedal({ code }: { code: MedalCode }): ReactElement {
   const { name, criterion } = MEDALS[code];
   return (
     <Card role="alert" className="flex-row items-center gap-3 border-primary-text bg-primary-soft">
-      <SpringsIn>
+      <Moving movement={SPRING_IN}>
         <MedalBadge code={code} earned />
-      </SpringsIn>
+      </Moving>
       <View className="flex-1">
         <Text variant="label" tone="primary" className="font-semibold">
           New medal

@@ -71,7 +71,7 @@ export function PhotoViewer({ checkIn, author, onClose, children }: PhotoViewerP
           maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
           className="w-32 text-center"
         >
-          {thumbnail ? 'The photo has not loaded yet.' : 'No photo'}
+          {full ? 'The photo has not loaded yet.' : 'No photo'}
         </Text>
         {/* The thumbnail is cached, so it shows at once, and offline. */}
         <Image

@@ -2,12 +2,14 @@ import { router } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
+import { useCameraHeadStart } from '@/lib/hooks/check-ins/useCameraAccess';
 import { useTodaysSession } from '@/lib/hooks/check-ins/useTodaysSession';
 import type { Training } from '@/lib/training';
 
 /** Steps back once today is done, since another check-in would not count. */
 export function CheckInButton({ training }: { training: Training }): ReactElement {
   const isDone = useTodaysSession(training).delivery === 'confirmed';
+  useCameraHeadStart();
   return (
     <Button
       label="Check in"

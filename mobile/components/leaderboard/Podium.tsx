@@ -3,13 +3,14 @@ import Crown from 'lucide-react-native/icons/crown';
 import User from 'lucide-react-native/icons/user';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
 import { Avatar } from '@/components/ui/avatar';
 import { Icon } from '@/components/ui/icon';
+import { Moving } from '@/components/ui/motion';
 import { SingleTap } from '@/components/ui/single-tap';
 import { Text } from '@/components/ui/text';
 import type { Entry } from '@/lib/hooks/leaderboard/useEntries';
 import { usePalette } from '@/lib/theme';
+import { FADE_IN } from '@/lib/theme/movements';
 import { TIGHT_TEXT_SCALE } from '@/lib/theme/text-size';
 import { cn } from '@/lib/utils';
 
@@ -42,7 +43,7 @@ function Step({ step: { rank, diameter, height }, holder, vacancy, onOpen }: Ste
       onPress={() => holder && onOpen(holder)}
       className="w-[31%] active:opacity-70"
     >
-      <Animated.View key={holder?.key} entering={FadeIn} style={{ alignItems: 'center' }}>
+      <Moving key={holder?.key} movement={FADE_IN} style={{ alignItems: 'center' }}>
         {isLeader && <Icon as={Crown} color={palette.warning} size={22} filled />}
         {holder ? (
           <View className={cn('rounded-full border-2 p-0.5', isLeader ? 'border-warning' : 'border-border')}>
@@ -70,7 +71,7 @@ function Step({ step: { rank, diameter, height }, holder, vacancy, onOpen }: Ste
         >
           {name}
         </Text>
-      </Animated.View>
+      </Moving>
       <View
         className={cn('items-center justify-center rounded-t-lg py-1', height, holder ? surface : 'bg-muted')}
       >

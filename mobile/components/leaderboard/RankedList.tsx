@@ -1,12 +1,21 @@
-import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { type LayoutChangeEvent, RefreshControl, ScrollView, View } from 'react-native';
-import Animated, { LinearTransition, ReduceMotion } from 'react-native-reanimated';
+import { Reordered } from '@/components/ui/motion';
 import type { Entry } from '@/lib/hooks/leaderboard/useEntries';
 import { usePullToRefresh } from '@/lib/hooks/sync/usePullToRefresh';
 import { usePalette } from '@/lib/theme';
 import { cn } from '@/lib/utils';
 
-const REORDER = LinearTransition.duration(450).reduceMotion(ReduceMotion.System);
+/** As many as a tall phone shows. They are drawn first, and the rest in the background. */
+const FIRST_ROWS = 7;
 const SCROLL_REPORT_MS = 32;
 /** My row's notes load after the table, and push the next row down. */
 const ROOM_FOR_NOTES = 48;
@@ -97,9 +106,14 @@ export function RankedList({
   const heightOf = (key = ''): number => heights[key] ?? 0;
   const myPosition = entries.findIndex(({ isMine }) => isMine);
   const mine = entries[myPosition];
-  const top = entries.slice(0, myPosition).reduce((sum, { key }) => sum + heightOf(key), heightOf('header'));
+  const topOf = (position: number): number =>
+    entries.slice(0, position).reduce((sum, { key }) => sum + heightOf(key), heightOf('header'));
+  const top = topOf(myPosition);
   const isMeasured = ['header', ...entries.map(({ key }) => key)].every((key) => heightOf(key) > 0);
   const belowRival = top + heightOf(mine?.key) + heightOf(entries[myPosition + 1]?.key) + ROOM_FOR_NOTES;
+  const rowCount = useDeferredValue(Infinity, FIRST_ROWS);
+  // Kept, so that measuring the rows does not render them again.
+  const rows = useMemo(() => entries.map((entry) => renderRow(entry, false)), [entries, renderRow]);
 
   return (
     <PinningScrollView
@@ -110,10 +124,15 @@ export function RankedList({
     >
       <View onLayout={(event) => measure('header', event)}>{header}</View>
       <View testID="table">
-        {entries.map((entry) => (
-          <Animated.View key={entry.key} layout={REORDER} onLayout={(event) => measure(entry.key, event)}>
-            {renderRow(entry, false)}
-          </Animated.View>
+        {entries.slice(0, rowCount).map(({ key }, position) => (
+          <Reordered
+            key={key}
+            position={position}
+            top={topOf(position)}
+            onLayout={(event) => measure(key, event)}
+          >
+            {rows[position]}
+          </Reordered>
         ))}
       </View>
       {footer}

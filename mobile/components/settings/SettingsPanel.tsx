@@ -4,23 +4,22 @@ import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useEffect } from 'react';
 import { ScrollView, View } from 'react-native';
-import Animated, { SlideInLeft } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Avatar } from '@/components/ui/avatar';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { ListRow } from '@/components/ui/list-row';
+import { Moving } from '@/components/ui/motion';
 import { Overlay } from '@/components/ui/overlay';
 import { SingleTap } from '@/components/ui/single-tap';
 import { Text } from '@/components/ui/text';
 import { useMe } from '@/lib/hooks/account/useMe';
 import { useSettingsRows } from '@/lib/hooks/settings/useSettingsRows';
+import { SLIDE_IN } from '@/lib/theme/movements';
 import { TIGHT_TEXT_SCALE } from '@/lib/theme/text-size';
 import { useSettingsPanel } from '@/stores/settings-panel';
 import { SignOutOthersRow } from './SignOutOthersRow';
 import { SignOutRow } from './SignOutRow';
-
-const SLIDE_MS = 200;
 
 const close = (): void => useSettingsPanel.setState({ open: false });
 
@@ -39,7 +38,7 @@ export function SettingsPanel(): ReactElement {
 
   return (
     <Overlay open={open} onClose={close} label="Settings" className="overflow-hidden">
-      <Animated.View entering={SlideInLeft.duration(SLIDE_MS)} style={{ flex: 1, width: '85%' }}>
+      <Moving movement={SLIDE_IN} style={{ flex: 1, width: '85%' }}>
         <View className="flex-1 border-r border-border bg-card" style={{ paddingBottom: insets.bottom }}>
           <View className="min-h-[60px] flex-row items-center border-b border-border pl-4 pr-2">
             <Text variant="heading" className="flex-1">
@@ -86,7 +85,7 @@ export function SettingsPanel(): ReactElement {
             </View>
           </ScrollView>
         </View>
-      </Animated.View>
+      </Moving>
     </Overlay>
   );
 }

@@ -1,13 +1,11 @@
 import { PortalHost } from '@rn-primitives/portal';
-import { useFonts } from 'expo-font';
 import { ThemeProvider } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { FONT_FILES } from '@/lib/theme/fonts';
+import { useCanDrawText } from '@/lib/theme/fonts';
 import { useRouterTheme } from '@/lib/theme/navigation';
 import { TapShield } from './single-tap';
 import { ToastHost } from './toast-host';
@@ -24,9 +22,8 @@ interface AppFrameProps {
 
 export function AppFrame({ ready = true, strip, children }: AppFrameProps): ReactElement | null {
   const theme = useRouterTheme();
-  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
   const [screenTop, setScreenTop] = useState(0);
-  const canShow = ready && (fontsLoaded || fontError !== null);
+  const canShow = useCanDrawText() && ready;
 
   useEffect(() => {
     if (canShow) SplashScreen.hide();
@@ -34,23 +31,21 @@ export function AppFrame({ ready = true, strip, children }: AppFrameProps): Reac
 
   if (!canShow) return null;
   return (
-    <GestureHandlerRootView style={{ flex: 1 }}>
-      <SafeAreaProvider>
-        <ThemeProvider value={theme}>
-          <StatusBar style="auto" />
-          <View className="flex-1 bg-muted">
-            <View className="w-full max-w-phone flex-1 self-center overflow-hidden bg-background">
-              {strip}
-              <View className="flex-1" onLayout={({ nativeEvent }) => setScreenTop(nativeEvent.layout.y)}>
-                {children}
-              </View>
-              <PortalHost />
-              <ToastHost screenTop={screenTop} />
+    <SafeAreaProvider>
+      <ThemeProvider value={theme}>
+        <StatusBar style="auto" />
+        <View className="flex-1 bg-muted">
+          <View className="w-full max-w-phone flex-1 self-center overflow-hidden bg-background">
+            {strip}
+            <View className="flex-1" onLayout={({ nativeEvent }) => setScreenTop(nativeEvent.layout.y)}>
+              {children}
             </View>
-            <TapShield />
+            <PortalHost />
+            <ToastHost screenTop={screenTop} />
           </View>
-        </ThemeProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+          <TapShield />
+        </View>
+      </ThemeProvider>
+    </SafeAreaProvider>
   );
 }

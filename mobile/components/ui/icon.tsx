@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { type ReactElement, memo } from 'react';
 import { View } from 'react-native';
 import { TONE_COLOR, usePalette, type Tone } from '@/lib/theme';
 
@@ -14,7 +14,7 @@ interface IconProps {
 }
 
 /** Decorative: the control or text beside it carries the name. */
-export function Icon({
+export const Icon = memo(function Icon({
   as: Glyph,
   tone = 'default',
   size = 20,
@@ -29,4 +29,4 @@ export function Icon({
       <Glyph size={size} color={stroke} fill={filled ? stroke : 'none'} strokeWidth={strokeWidth} />
     </View>
   );
-}
+});

@@ -2,7 +2,7 @@ import type { RouteName, RouteResponse } from '@fitness/core';
 import type { Query } from '@tanstack/react-query';
 import { callApi } from '@/lib/api/client';
 import { clearPhotoCaches } from '@/lib/photos/caches';
-import { cacheKeys, queryClient } from '@/lib/query/client';
+import { cacheKeys, queryClient, untilReadsMayGo } from '@/lib/query/client';
 import { GRANTED_ROUTES } from '@/lib/query/invalidated';
 import { useLogin } from '@/stores/login';
 import { outdateHistory } from './history';
@@ -56,9 +56,16 @@ async function compareGrants(): Promise<void> {
 }
 
 let lastCheck = Promise.resolve();
+let isWaiting = false;
 
 /** Takes off this device whatever the server no longer grants. After a failure, the next check does it all again. */
 export function checkGrants(): Promise<void> {
-  lastCheck = lastCheck.then(compareGrants).catch(() => undefined);
+  // A check that has not started yet will see this change too.
+  if (isWaiting) return lastCheck;
+  isWaiting = true;
+  lastCheck = lastCheck.then(untilReadsMayGo).then(() => {
+    isWaiting = false;
+    return compareGrants().catch(() => undefined);
+  });
   return lastCheck;
 }

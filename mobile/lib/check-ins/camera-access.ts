@@ -9,3 +9,8 @@ export async function cameraAccess(ask: boolean): Promise<CameraAccess> {
     : Camera.getCameraPermissionsAsync());
   return granted ? 'granted' : 'denied';
 }
+
+/** Neither prompts nor opens the camera. */
+export async function isCameraAllowed(): Promise<boolean> {
+  return (await cameraAccess(false)) === 'granted';
+}

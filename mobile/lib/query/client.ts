@@ -7,6 +7,13 @@ const retryOnce = (failures: number, error: Error): boolean => failures < 1 && !
 // "always": with no network a request should fail and say so, not wait unseen. `lib/sync` refetches.
 const SHARED = { retry: retryOnce, retryDelay: SECOND_MS, networkMode: 'always' } as const;
 
+let hold: Promise<unknown> | undefined;
+
+/** Resolves when reads may be sent. */
+export async function untilReadsMayGo(): Promise<void> {
+  await hold;
+}
+
 export const queryClient = new QueryClient({
   queryCache: new QueryCache({
     // A stored answer outlives a failure, but not the server's word that it is no longer mine to see.
@@ -15,7 +22,14 @@ export const queryClient = new QueryClient({
     },
   }),
   defaultOptions: {
-    queries: { ...SHARED, staleTime: 30 * SECOND_MS, gcTime: Infinity, refetchOnWindowFocus: false },
+    queries: {
+      ...SHARED,
+      staleTime: 30 * SECOND_MS,
+      gcTime: Infinity,
+      refetchOnWindowFocus: false,
+      // The library's one hook around every query's function.
+      persister: (read, context) => (hold ? hold.then(() => read(context)) : read(context)),
+    },
     mutations: { ...SHARED, gcTime: 0 },
   },
 });
@@ -26,6 +40,15 @@ export const cacheKeys = {
   one: (name: RouteName, request: object) => [name, request] as const,
   pages: (name: RouteName, request: object) => [name, request, 'pages'] as const,
 };
+
+/** Keeps new reads back until then, unless the app has nothing stored to show meanwhile. */
+export function holdReadsUntil(moment: Promise<unknown>): void {
+  if (!queryClient.getQueryData(cacheKeys.one('getHome', {}))) return;
+  hold = moment;
+  void moment.then(() => {
+    if (hold === moment) hold = undefined;
+  });
+}
 
 /** The one entry that no route fills: the answers of an unfinished onboarding. */
 export const ONBOARDING_KEY = ['onboarding'] as const;

@@ -11,18 +11,41 @@ import { type Socket, io } from 'socket.io-client';
 import { SERVER_URL } from '@/lib/api/address';
 import { callApi } from '@/lib/api/client';
 import { ApiError, unreachable } from '@/lib/api/errors';
+import { holdReadsUntil } from '@/lib/query/client';
 import { isOnline, useConnection } from '@/stores/connection';
 import { forgetToken, useLogin } from '@/stores/login';
 import { receiveEvent } from './events';
 
 const ACK_TIMEOUT_MS = 10 * SECOND_MS;
 const RETRY_HANDSHAKE_MS = 5 * SECOND_MS;
+const HOLD_READS_MS = 3 * SECOND_MS;
 
 let current: { token: string; socket: Socket } | undefined;
 
+/** Reads wait for the outcome. One that went first could miss an event, and would have to be sent again. */
+function connect(socket: Socket): Socket {
+  holdReadsUntil(
+    new Promise<void>((resolve) => {
+      const release = (): void => {
+        clearTimeout(timer);
+        socket.off('connect', release).off('connect_error', release);
+        resolve();
+      };
+      const timer = setTimeout(release, HOLD_READS_MS);
+      socket.on('connect', release).on('connect_error', release);
+    }),
+  );
+  return socket.connect();
+}
+
 function open(token: string, onConnect: () => unknown): Socket {
   // WebSocket only: long polling would need every request to reach the same server process.
-  const socket = io(SERVER_URL || undefined, { auth: { token }, transports: ['websocket'], forceNew: true });
+  const socket = io(SERVER_URL || undefined, {
+    auth: { token },
+    transports: ['websocket'],
+    forceNew: true,
+    autoConnect: false,
+  });
   socket.onAny(receiveEvent);
   socket.on('connect', onConnect);
   // Socket.IO retries a lost connection by itself, with backoff, but not one that the server ended or refused.
@@ -33,11 +56,11 @@ function open(token: string, onConnect: () => unknown): Socket {
     if (data?.code === 'signed-out') forgetToken(token);
     else if (!socket.active) setTimeout(reconnectNow, RETRY_HANDSHAKE_MS);
   });
-  return socket;
+  return connect(socket);
 }
 
 function reconnectNow(): void {
-  if (current && !current.socket.connected) current.socket.disconnect().connect();
+  if (current && !current.socket.connected) connect(current.socket.disconnect());
 }
 
 /** Holds one socket for whoever is signed in. Events may have been missed before each `onConnect`. */

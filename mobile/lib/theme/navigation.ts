@@ -1,4 +1,5 @@
 import { DarkTheme, DefaultTheme } from 'expo-router';
+import { NAVIGATOR_FONTS } from './fonts';
 import { usePalette } from './palette';
 import { useIsDark } from './scheme';
 
@@ -16,11 +17,6 @@ export function useRouterTheme(): typeof DefaultTheme {
       border: palette.border,
       notification: palette.destructive,
     },
-    fonts: {
-      regular: { fontFamily: 'Inter_400Regular', fontWeight: 'normal' },
-      medium: { fontFamily: 'Inter_500Medium', fontWeight: 'normal' },
-      bold: { fontFamily: 'Inter_600SemiBold', fontWeight: 'normal' },
-      heavy: { fontFamily: 'Inter_700Bold', fontWeight: 'normal' },
-    },
+    fonts: NAVIGATOR_FONTS,
   };
 }

@@ -1,7 +1,7 @@
 import type { RouteName, RouteRequest, RouteResponse } from '@fitness/core';
 import { type UseQueryResult, useQuery } from '@tanstack/react-query';
 import { callApi } from '@/lib/api/client';
-import { cacheKeys } from '@/lib/query/client';
+import { cacheKeys, queryClient } from '@/lib/query/client';
 
 export type ApiQuery<Name extends RouteName> = UseQueryResult<RouteResponse<Name>>;
 
@@ -15,5 +15,13 @@ export function useApiQuery<Name extends RouteName>(
     queryKey: cacheKeys.one(name, request),
     queryFn: () => callApi(name, request),
     ...options,
+  });
+}
+
+/** Fills the cache for a screen that is likely to open next. */
+export function readAhead<Name extends RouteName>(name: Name, request: RouteRequest<Name>): void {
+  void queryClient.prefetchQuery({
+    queryKey: cacheKeys.one(name, request),
+    queryFn: () => callApi(name, request),
   });
 }

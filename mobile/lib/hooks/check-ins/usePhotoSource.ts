@@ -2,6 +2,7 @@ import { routes, urlOf } from '@fitness/core';
 import type { ImageSource } from 'expo-image';
 import { useEffect, useMemo, useState } from 'react';
 import { SERVER_URL } from '@/lib/api/address';
+import { useServedPhoto } from '@/lib/hooks/account/useServedPhoto';
 import { keptPhotoUri } from '@/lib/outbox/photo-files';
 import { useLogin } from '@/stores/login';
 import type { ShownCheckIn } from './useCheckInsOn';
@@ -20,16 +21,15 @@ function useKeptPhoto(checkInId: string | null): ImageSource | null {
 export function usePhotoSource({ id, photoKey, outbox }: ShownCheckIn, size: PhotoSize): ImageSource | null {
   const token = useLogin((state) => state.login?.token);
   const kept = useKeptPhoto(outbox ? id : null);
-  const served = useMemo(
+  const path = photoKey && !outbox ? urlOf(routes.getPhoto, { params: { photoKey }, query: { size } }) : null;
+  // A thumbnail shows in several places at once. A long chat's full photos are too many to keep as that does.
+  const thumbnail = useServedPhoto(size === 'thumbnail' ? path : null);
+  const full = useMemo(
     () =>
-      photoKey && token
-        ? {
-            uri: SERVER_URL + urlOf(routes.getPhoto, { params: { photoKey }, query: { size } }),
-            headers: { authorization: `Bearer ${token}` },
-            cacheKey: `${photoKey}:${size}`,
-          }
+      path && token
+        ? { uri: SERVER_URL + path, headers: { authorization: `Bearer ${token}` }, cacheKey: path }
         : null,
-    [photoKey, size, token],
+    [path, token],
   );
-  return outbox ? kept : served;
+  return outbox ? kept : { thumbnail, full }[size];
 }

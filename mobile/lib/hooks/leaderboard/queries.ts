@@ -1,5 +1,6 @@
 import type { WeekId } from '@fitness/core';
-import { type ApiQuery, useApiQuery } from '@/lib/hooks/api/useApiQuery';
+import { useEffect } from 'react';
+import { type ApiQuery, readAhead, useApiQuery } from '@/lib/hooks/api/useApiQuery';
 
 export function useMemberCheckIns(
   groupId: string,
@@ -7,4 +8,11 @@ export function useMemberCheckIns(
   week: WeekId,
 ): ApiQuery<'listMemberCheckIns'> {
   return useApiQuery('listMemberCheckIns', { params: { id: groupId, userId }, query: { week } });
+}
+
+/** Fetches this week's table while its chat is being read, so that its tab opens without a wait. */
+export function useTableAhead(groupId: string | null | undefined): void {
+  useEffect(() => {
+    if (groupId) readAhead('getLeaderboard', { params: { id: groupId }, query: {} });
+  }, [groupId]);
 }

@@ -10,6 +10,7 @@ import { ChatIdContext } from '@/lib/chat/context';
 import { useChatDetails } from '@/lib/hooks/chat/queries';
 import { useIsChatClosed } from '@/lib/hooks/chat/useChat';
 import { useGroups } from '@/lib/hooks/groups/queries';
+import { useTableAhead } from '@/lib/hooks/leaderboard/queries';
 import { goBack } from '@/lib/navigation/go-back';
 
 export default function ChatLayout(): ReactElement {
@@ -17,6 +18,7 @@ export default function ChatLayout(): ReactElement {
   const chat = useChatDetails(chatId).data;
   const unread = useGroups().data?.groups.find((group) => group.chatId === chatId)?.unread;
   const isClosed = useIsChatClosed(chatId);
+  useTableAhead(chat?.groupId);
 
   if (isClosed) {
     return (

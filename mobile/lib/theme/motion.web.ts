@@ -1,0 +1,5 @@
+const prefersLess = window.matchMedia('(prefers-reduced-motion: reduce)');
+
+export function useReducedMotion(): boolean {
+  return prefersLess.matches;
+}
