@@ -42,10 +42,10 @@ test('a first visit keeps to its budget, and reopening asks for nothing twice', 
   await test.step('reopening shows what changed meanwhile, and fetches the fonts for a new name', async () => {
     await untilStored(phone, 'listGrants');
     await phone.goto('about:blank');
-    await sam.call('updateMe', { body: { displayName: 'Саша 李' } });
+    await sam.call('updateMe', { body: { displayName: 'Саша نور' } });
     const requests = recordRequests(phone);
     await phone.goto('/');
-    await expect(button(phone, 'Today’s photo by Саша 李')).toBeVisible();
+    await expect(button(phone, 'Today’s photo by Саша نور')).toBeVisible();
     await expect.poll(() => phone.evaluate(fetchedFonts)).toContain('cyrillic-wght-normal');
     await expect.poll(() => requests.join()).toContain('/grants');
     await phone.waitForLoadState('networkidle');

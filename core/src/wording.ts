@@ -1,10 +1,10 @@
-import { UTCDate } from '@date-fns/utc';
+import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { format } from 'date-fns/format';
 import type { DateString } from './time/dates';
 
 /** Spells a date string with a date-fns pattern, the same in every zone. */
 export function formatDate(date: DateString, pattern = 'EEE d MMM'): string {
-  return format(new UTCDate(date), pattern);
+  return format(new UTCDateMini(date), pattern);
 }
 
 /** "1 session", "2 sessions". */

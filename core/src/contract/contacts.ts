@@ -42,7 +42,7 @@ export const contactRoutes = {
       contactHashes: bounded(
         z.array(hashField),
         LIMITS.contactHashes,
-        `At most ${LIMITS.contactHashes.toLocaleString('en')} numbers can be matched.`,
+        () => `At most ${LIMITS.contactHashes.toLocaleString('en')} numbers can be matched.`,
       ),
     }),
     response: z.object({ matches: z.array(matchSchema) }),

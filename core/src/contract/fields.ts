@@ -42,12 +42,17 @@ const UNSTORABLE = /[\0\p{Surrogate}]/u;
 export function optionalText(label: string, maxCharacters: number, tidy = tidyText): z.ZodString {
   const fits = (text: string): boolean =>
     text.length <= maxCharacters || (text.length <= 2 * maxCharacters && [...text].length <= maxCharacters);
-  return z
-    .string(`${label} must be text.`)
-    .refine((text) => !UNSTORABLE.test(text), `${label} contains a character that cannot be stored.`)
-    .overwrite(tidy)
-    .refine(fits, `${label} can be at most ${maxCharacters.toLocaleString('en')} characters.`)
-    .meta({ maxLength: maxCharacters });
+  return (
+    z
+      .string(`${label} must be text.`)
+      .refine((text) => !UNSTORABLE.test(text), `${label} contains a character that cannot be stored.`)
+      .overwrite(tidy)
+      // Worded only when needed, since loading Intl would slow the app's start.
+      .refine(fits, {
+        error: () => `${label} can be at most ${maxCharacters.toLocaleString('en')} characters.`,
+      })
+      .meta({ maxLength: maxCharacters })
+  );
 }
 
 export function requiredText(label: string, maxCharacters: number, tidy = tidyText): z.ZodString {

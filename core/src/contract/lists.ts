@@ -9,11 +9,11 @@ function sizeOf(value: unknown): number {
 export function bounded<Items extends z.ZodArray | z.ZodRecord>(
   items: Items,
   max: number,
-  message: string,
+  message: string | (() => string),
 ): z.ZodType<z.output<Items>, z.input<Items>> {
   return z.preprocess(
     (value: z.input<Items>, context) => {
-      if (sizeOf(value) > max) context.addIssue(message);
+      if (sizeOf(value) > max) context.addIssue(typeof message === 'string' ? message : message());
       return value;
     },
     items.meta({ [items instanceof z.ZodArray ? 'maxItems' : 'maxProperties']: max }) as Items,

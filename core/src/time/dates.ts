@@ -1,4 +1,4 @@
-import { UTCDate } from '@date-fns/utc';
+import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { getISOWeek } from 'date-fns/getISOWeek';
 import { getISOWeekYear } from 'date-fns/getISOWeekYear';
 import { memoized } from '../memoized';
@@ -57,7 +57,7 @@ export function sundayOf(date: DateString): DateString {
 }
 
 export const weekIdOf = memoized((date: DateString): WeekId => {
-  const day = new UTCDate(date);
+  const day = new UTCDateMini(date);
   return `${getISOWeekYear(day)}-W${String(getISOWeek(day)).padStart(2, '0')}`;
 });
 

@@ -2,6 +2,7 @@ import type { ImageSource } from 'expo-image';
 import { useEffect } from 'react';
 import { create } from 'zustand';
 import { SERVER_URL } from '@/lib/api/address';
+import { untilReadsMayGo } from '@/lib/query/client';
 import { isOnline, useConnection } from '@/stores/connection';
 import { useLogin } from '@/stores/login';
 import { usePhotoCaches } from '@/stores/photo-caches';
@@ -24,6 +25,8 @@ useLogin.subscribe(({ login }, before) => login !== before.login && forgetAll())
 async function fetchOnce(path: string, token: string, askedFor: Set<string>): Promise<void> {
   if (askedFor.has(path)) return;
   askedFor.add(path);
+  // Photos that went first would take every connection that the browser allows.
+  await untilReadsMayGo();
   const photo = await fetch(SERVER_URL + path, { headers: { authorization: `Bearer ${token}` } })
     .then((response) => (response.ok ? response.blob() : null))
     .catch(() => null);
