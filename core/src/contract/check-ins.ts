@@ -74,6 +74,8 @@ export const marksSchema = z.object({
   questioned: z.number(),
   photosRemoved: z.number(),
   atNewPlace: z.number(),
+  /** Made with no place saved, when a check-in counts anywhere. */
+  unregistered: z.number(),
 });
 export type Marks = z.infer<typeof marksSchema>;
 

@@ -23,7 +23,7 @@ export function WinnerCard({
       <Text variant="muted">
         {counted(checkIns, 'check-in')} in the week of {formatDate(mondayOfWeek(week), 'd MMM')}
       </Text>
-      <MarkBadges marks={{ ...marks, atNewPlace: 0 }} />
+      <MarkBadges marks={{ questioned: marks?.questioned, photosRemoved: marks?.photosRemoved }} />
       <Text variant="label" tone="warning" className="pt-1 font-semibold">
         See the final table
       </Text>

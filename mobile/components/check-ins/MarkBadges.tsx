@@ -1,5 +1,6 @@
 import type { Marks } from '@fitness/core';
 import ImageOff from 'lucide-react-native/icons/image-off';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import MessageCircleQuestion from 'lucide-react-native/icons/message-circle-question-mark';
 import type { ReactElement } from 'react';
@@ -7,7 +8,12 @@ import { View, type ViewStyle } from 'react-native';
 import { Badge } from '@/components/ui/badge';
 import { labelledMarks } from '@/lib/wording/check-ins';
 
-const ICONS = { questioned: MessageCircleQuestion, photosRemoved: ImageOff, atNewPlace: MapPinPlus };
+const ICONS = {
+  questioned: MessageCircleQuestion,
+  photosRemoved: ImageOff,
+  unregistered: MapPinOff,
+  atNewPlace: MapPinPlus,
+};
 
 /** What stands out about the check-ins behind a score. */
 export function MarkBadges({

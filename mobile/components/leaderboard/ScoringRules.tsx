@@ -40,7 +40,8 @@ const RULES = [
   {
     icon: MessageCircleQuestion,
     title: 'What stands out',
-    subtitle: 'A row shows questioned check-ins, removed photos and new places. They still score.',
+    subtitle:
+      'A row shows questioned check-ins, removed photos, and new or unsaved places. They still score.',
   },
   {
     icon: Flame,

@@ -75,6 +75,7 @@ export function describeWithdrawal(vacancy: Vacancy | null, after: Basis): strin
 const MARK_LABELS: Record<keyof Marks, (count: number) => string> = {
   questioned: (count) => `${count} questioned`,
   photosRemoved: (count) => `${counted(count, 'photo')} removed`,
+  unregistered: (count) => `${count} with no saved place`,
   atNewPlace: (count) => `${count} at a new place`,
 };
 

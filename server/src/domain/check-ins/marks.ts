@@ -26,6 +26,7 @@ const selectMarks = prepared(
           sessions.filterWhere(row.exists(questions)).as('questioned'),
           sessions.filterWhere('photoKey', 'is', null).as('photosRemoved'),
           sessions.filterWhere('visit', '<=', NEW_PLACE_VISITS).as('atNewPlace'),
+          sessions.filterWhere('placeId', 'is', null).as('unregistered'),
         ];
       })
       .where('userId', 'in', userIds)
