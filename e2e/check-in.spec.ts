@@ -1,7 +1,14 @@
 import { DAY_MS, MINUTE_MS, PHOTO_KEPT_MS, SECOND_MS } from '@fitness/core';
 import { pair } from '../server/src/testing/partners';
 import { GYM, expect, moveTo, northOfGym, test } from './support';
-import { checkInsOf, leaveResult, storedPhotoCount, takePhoto } from './support/check-in';
+import {
+  checkInsOf,
+  latestPhotoBrightness,
+  leaveResult,
+  shootAtOnce,
+  storedPhotoCount,
+  takePhoto,
+} from './support/check-in';
 import { allowOnly, bringToFront, goOffline, goOnline, queuedWriteCount } from './support/device';
 import { button, tap, weekScore } from './support/screen';
 import { goToDay, signUpWithRoutine, signUpWithoutPlace } from './support/training';
@@ -70,7 +77,8 @@ test('a check-in needs the camera and a location, and counts by where it was tak
 
   await test.step('acceptance 2: a check-in inside a saved place is verified and shows 1/3', async () => {
     await moveTo(phone, northOfGym(40));
-    await takePhoto(phone);
+    await phone.evaluate(shootAtOnce);
+    await tap(phone, 'Check in');
     await expect(phone.getByRole('radio', { name: /Iron Works.*40 m away/ })).toBeChecked();
     await expect(phone.getByText('Will count for Monday 4 January')).toBeVisible();
     await tap(phone, 'Submit');
@@ -84,6 +92,10 @@ test('a check-in needs the camera and a location, and counts by where it was tak
     await leaveResult(phone);
     await expect(weekScore(phone)).toHaveText('1/3');
     await expect.poll(() => storedPhotoCount(phone)).toBe(0);
+  });
+
+  await test.step('that photo, taken the instant the shutter allowed, is not black', async () => {
+    expect(await latestPhotoBrightness(person)).toBeGreaterThan(10);
   });
 
   await test.step('a second check-in of a day is not counted, at whichever place is picked', async () => {

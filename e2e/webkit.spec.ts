@@ -1,7 +1,7 @@
 import { WEBKIT_LEFT_OUT, hasWebKit } from '../scripts/lib/webkit';
 import { pair } from '../server/src/testing/partners';
 import { GYM, expect } from './support';
-import { checkInsOf } from './support/check-in';
+import { checkInsOf, latestPhotoBrightness } from './support/check-in';
 import { signUpWithRoutine } from './support/training';
 import { test } from './support/webkit';
 
@@ -34,6 +34,7 @@ test('in WebKit, a check-in goes from the shutter to the streak and the partner'
     await webKit.driver.executeScript(STAND_AT_GYM);
     for (const name of ['Check in', 'Take photo', 'Submit', 'Done']) await webKit.tap(name);
     await expect.poll(() => checkInsOf(maya)).toMatchObject([{ verdict: 'counted', placeName: place.name }]);
+    expect(await latestPhotoBrightness(maya)).toBeGreaterThan(2);
     await webKit.expectText('week-score', '1/1');
     await webKit.expectText('streak', '1');
   });

@@ -1,5 +1,6 @@
 import type { CheckIn } from '@fitness/core';
 import type { Page } from '@playwright/test';
+import sharp from 'sharp';
 import type { Person } from '../../server/src/testing';
 import { button, tap } from './screen';
 
@@ -23,6 +24,36 @@ export function leaveResult(phone: Page): Promise<void> {
 /** What the server holds, oldest first. */
 export async function checkInsOf(person: Person): Promise<CheckIn[]> {
   return (await person.call('listCheckIns', { query: { from: '2027-01-01', to: '2027-01-31' } })).checkIns;
+}
+
+/** From 0 for black to 255, for the photo of the latest check-in. */
+export async function latestPhotoBrightness(person: Person): Promise<number> {
+  const photoKey = (await checkInsOf(person)).at(-1)?.photoKey ?? '';
+  const photo = await person.call('getPhoto', { params: { photoKey }, query: {} });
+  return Math.max(...(await sharp(photo).stats()).channels.map(({ mean }) => mean));
+}
+
+/** Runs in the page. The next camera starts with black frames, and its shutter is pressed the instant that it can be. */
+export function shootAtOnce(): void {
+  const { mediaDevices } = navigator;
+  const openCamera = mediaDevices.getUserMedia.bind(mediaDevices);
+  mediaDevices.getUserMedia = async (constraints) => {
+    const stream = await openCamera(constraints);
+    for (const track of stream.getTracks()) {
+      track.enabled = false;
+      setTimeout(() => (track.enabled = true), 500);
+    }
+    return stream;
+  };
+  new MutationObserver((_changes, observer) => {
+    const shutter = document.querySelector<HTMLElement>(
+      '[aria-label="Take photo"]:not([aria-disabled=true])',
+    );
+    if (!shutter) return;
+    observer.disconnect();
+    mediaDevices.getUserMedia = openCamera;
+    shutter.click();
+  }).observe(document.body, { subtree: true, attributes: true });
 }
 
 export function storedPhotoCount(phone: Page): Promise<number> {

@@ -2,12 +2,13 @@ import { type CameraType, CameraView } from 'expo-camera';
 import { StatusBar } from 'expo-status-bar';
 import SwitchCamera from 'lucide-react-native/icons/switch-camera';
 import X from 'lucide-react-native/icons/x';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui/icon-button';
 import { SingleTap } from '@/components/ui/single-tap';
 import { type Shot, takeShot } from '@/lib/check-ins/shot';
+import { awaitFirstFrame } from '@/lib/check-ins/take-picture';
 import type { GpsReading } from '@/lib/location/fix';
 import { goBack } from '@/lib/navigation/go-back';
 import palettes from '@/lib/theme/palettes.json';
@@ -30,8 +31,12 @@ export function Viewfinder({ facing, reading, onFlip, onShot, onFailure }: Viewf
   const insets = useSafeAreaInsets();
   const camera = useRef<CameraView>(null);
   const [ready, setReady] = useState(false);
+  const [hasFrame, setHasFrame] = useState(false);
   const [shooting, setShooting] = useState(false);
-  const canShoot = ready && !shooting;
+  const canShoot = hasFrame && !shooting;
+
+  const fail = useEffectEvent(onFailure);
+  useEffect(() => (ready ? awaitFirstFrame(() => setHasFrame(true), fail) : undefined), [ready]);
 
   async function shoot(): Promise<void> {
     if (!camera.current) return;
