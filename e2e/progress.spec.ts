@@ -2,8 +2,8 @@ import { HOUR_MS, appPaths } from '@fitness/core';
 import { addOffer } from '../server/src/features/offers/offers';
 import { pair } from '../server/src/testing/partners';
 import { expect, test } from './support';
-import { CLIPBOARD, clipboardOf, untilStored } from './support/device';
-import { banner, button, dismissToasts, tab, tap } from './support/screen';
+import { CLIPBOARD, clipboardOf, setVisibility, untilStored } from './support/device';
+import { banner, button, tab, tap } from './support/screen';
 import { goToDay, signUpWithRoutine, trainOn } from './support/training';
 
 test('a week of training brings medals, a wrap, stories and rewards', async ({ server, openPhone }) => {
@@ -11,7 +11,7 @@ test('a week of training brings medals, a wrap, stories and rewards', async ({ s
   const phone = await openPhone({ person: maya, width: 360, permissions: CLIPBOARD });
   const card = (name: string) => phone.getByRole('article', { name });
 
-  await test.step('medals and the challenge follow the check-ins, live', async () => {
+  await test.step('the challenge follows the check-ins, live', async () => {
     await tab(phone, 'Progress').click();
     await expect(phone.getByRole('article').filter({ hasText: 'Locked' })).toHaveCount(5);
     await tab(phone, 'Wrap').click();
@@ -19,11 +19,15 @@ test('a week of training brings medals, a wrap, stories and rewards', async ({ s
     await tab(phone, 'Challenge').click();
     await expect(phone.getByTestId('contribution')).toContainText('0');
 
+    await setVisibility(phone, 'hidden');
     await trainOn(server, maya, ['2027-01-04', '2027-01-06', '2027-01-08']);
     await expect(phone.getByTestId('contribution')).toContainText('3');
     await expect(phone.getByText('Goal reached')).toBeVisible();
-    await dismissToasts(phone);
-    await tab(phone, 'Medals').click();
+  });
+
+  await test.step('a medal earned out of sight gets its moment once the app is in front', async () => {
+    await setVisibility(phone, 'visible');
+    await banner(phone, /New medal.*First step.*Make your first counted check-in/).click();
     await expect(card('First step')).toContainText('Earned');
     await expect(card('Regular')).toContainText('Locked · 3/50');
   });

@@ -1,4 +1,4 @@
 import { create } from 'zustand';
 
-/** While a check-in's result is open it presents new medals itself, so they need no banner. */
+/** While a check-in's result is open it presents new medals itself, so they need no second moment. */
 export const useMedalMoment = create(() => ({ isOpen: false }));

@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { create } from 'zustand';
 
 export interface Toast {
@@ -5,6 +6,8 @@ export interface Toast {
   tone?: 'info' | 'success' | 'warning' | 'error';
   /** The screen that a tap opens. */
   path?: string;
+  /** Drawn in place of the message, for news that deserves a moment. Other news does not replace it. */
+  card?: ReactElement;
 }
 
 const MAX_VISIBLE_TOASTS = 3;
@@ -20,9 +23,12 @@ export function keepToastsBelowTabs(): () => void {
   return () => useTopTabRows.setState((rows) => rows - 1);
 }
 
+const isNews = ({ path, card }: Toast): boolean => path !== undefined && !card;
+
 /** A repeated message replaces its earlier copy, and news replaces older news, which its own screen still has. */
 export function showToast(toast: Toast): void {
-  const isKept = ({ message, path }: Toast): boolean => message !== toast.message && !(path && toast.path);
+  const isKept = (shown: Toast): boolean =>
+    shown.message !== toast.message && !(isNews(shown) && isNews(toast));
   useToasts.setState(({ toasts }) => ({
     toasts: [...toasts.filter(isKept), toast].slice(-MAX_VISIBLE_TOASTS),
   }));

@@ -30,3 +30,8 @@ export const MEDALS: Record<MedalCode, MedalRule> = {
 export function medalsFor(achievements: Achievements): MedalCode[] {
   return MEDAL_CODES.filter((code) => achievements[MEDALS[code].measure] >= MEDALS[code].goal);
 }
+
+/** The title of its notification, by which the app also knows which medal to present. */
+export function medalTitle(code: MedalCode): string {
+  return `New medal: ${MEDALS[code].name}`;
+}

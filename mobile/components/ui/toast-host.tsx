@@ -32,6 +32,26 @@ function ToastCard({ toast }: { toast: Toast }): ReactElement {
     if (toast.path) router.navigate(toast.path as Href);
   }
 
+  const cross = (
+    <IconButton
+      icon={X}
+      label="Hide banner"
+      tone="muted"
+      size={CROSS_SIZE}
+      className={toast.card && 'absolute right-0 top-0'}
+      onPress={() => dismissToast(toast)}
+    />
+  );
+  if (toast.card) {
+    return (
+      <View className="rounded-lg bg-card shadow-lg">
+        <SingleTap role="button" onPress={handlePress} className="active:opacity-60">
+          {toast.card}
+        </SingleTap>
+        {cross}
+      </View>
+    );
+  }
   return (
     <View className="flex-row items-center rounded-lg border border-border bg-muted shadow-lg">
       <SingleTap
@@ -50,15 +70,7 @@ function ToastCard({ toast }: { toast: Toast }): ReactElement {
         </Text>
         {!toast.path && <Icon as={X} tone="muted" size={CROSS_SIZE} />}
       </SingleTap>
-      {toast.path && (
-        <IconButton
-          icon={X}
-          label="Hide banner"
-          tone="muted"
-          size={CROSS_SIZE}
-          onPress={() => dismissToast(toast)}
-        />
-      )}
+      {toast.path && cross}
     </View>
   );
 }

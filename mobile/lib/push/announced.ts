@@ -26,6 +26,19 @@ export function claimUnannounced(userId: string, items: InboxItem[]): Promise<In
   });
 }
 
+/**
+ * Records the inbox's medals as presented up to `position`, and returns how far they had been.
+ * What a device finds on its first look is old news.
+ */
+export function claimMedals(userId: string, position: number): Promise<number> {
+  const key = `announced-medals:${userId}`;
+  return inTurn(async () => {
+    const before = Number((await AsyncStorage.getItem(key)) ?? position);
+    await AsyncStorage.setItem(key, String(Math.max(before, position)));
+    return before;
+  });
+}
+
 const chatsKeyOf = (userId: string): string => `announced-chats:${userId}`;
 
 /** For each chat, the `seq` up to which this device has announced it. */

@@ -4,7 +4,6 @@ import { repeatsLocalAlert } from '@/lib/alerts/reminders';
 import { callApi } from '@/lib/api/client';
 import { onServerEvent } from '@/lib/realtime/events';
 import type { Login } from '@/stores/login';
-import { useMedalMoment } from '@/stores/medal-moment';
 import { claimUnannounced } from './announced';
 import { pushGateway } from './gateway';
 
@@ -21,7 +20,8 @@ const isBannerEnough = ({ kind }: InboxItem): boolean =>
 async function announce(userId: string, items: InboxItem[]): Promise<void> {
   for (const item of await claimUnannounced(userId, items)) {
     if (isMailed(item.kind) && isBannerEnough(item)) reportSeen(item.position);
-    if (item.kind === 'medal' && useMedalMoment.getState().isOpen) continue;
+    // In front, a medal is presented rather than announced.
+    if (item.kind === 'medal' && AppState.currentState === 'active') continue;
     if (await repeatsLocalAlert(userId, item)) continue;
     await pushGateway.send(userId, item.title, item.body, item.path);
   }

@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
+import { MedalMoment } from '@/components/check-ins/MedalMoment';
 import { useAlertTaps } from '@/lib/hooks/inbox/useAlertTaps';
 import { useBanners } from '@/lib/hooks/inbox/useBanners';
 
@@ -9,5 +10,10 @@ export const unstable_settings = { anchor: '(tabs)' };
 export default function TrainingLayout(): ReactElement {
   useAlertTaps();
   useBanners();
-  return <Stack screenOptions={{ headerShown: false }} />;
+  return (
+    <>
+      <Stack screenOptions={{ headerShown: false }} />
+      <MedalMoment />
+    </>
+  );
 }

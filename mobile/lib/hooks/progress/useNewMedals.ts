@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useMedalMoment } from '@/stores/medal-moment';
 import { useMedals } from './queries';
 
-/** The medals earned since a photo was taken, for a screen that presents them in place of the usual banner. */
+/** The medals earned since a photo was taken, for a screen that presents them itself. */
 export function useNewMedals(capturedAt: string): MedalCode[] {
   useEffect(() => {
     useMedalMoment.setState({ isOpen: true });

@@ -4,6 +4,7 @@ import {
   MEDAL_CODES,
   type Medal,
   appPaths,
+  medalTitle,
   medalsFor,
   standingOf,
 } from '@fitness/core';
@@ -66,7 +67,7 @@ export async function awardMedals(tx: Tx, user: User): Promise<void> {
       topic: 'progress',
       key: `medal:${code}`,
       aboutUserId: user.id,
-      title: `New medal: ${MEDALS[code].name}`,
+      title: medalTitle(code),
       body: `${MEDALS[code].criterion}: done.`,
       path: appPaths.medals,
     });
