@@ -33,10 +33,10 @@ export default function HomeTab(): ReactElement {
             <SkipsToDecideRow />
             <WrapRow training={training} />
             <PartnerWeeks />
-            <NoPartnersCard />
           </View>
           <ZoneOffer training={training} />
           <GroupStandings training={training} />
+          <NoPartnersCard />
           <SkipsToDecide />
           <TodaysCheckIns today={training.today} />
           <MySkips training={training} />
