@@ -41,8 +41,9 @@ function project({ watchPlugins, ...preset }, testNames) {
   };
 }
 
-// With a cold cache, a file's first test also compiles much of React Native.
 module.exports = {
+  globalSetup: '<rootDir>/test/build-server.mjs',
   projects: [project(getIOSPreset(), ['*']), project(getAndroidPreset(), ALSO_ON_ANDROID)],
+  // With a cold cache, a file's first test also compiles much of React Native.
   testTimeout: 120_000,
 };

@@ -10,6 +10,12 @@ export const GYM = { lat: 52.52, lng: 13.405 };
 export const PHOTO = readFileSync(join(__dirname, '../assets/favicon.png'));
 const WAIT_MS = 20_000;
 
+// These hold none of the app's state and are slow to load, so every launch gets the same copy.
+for (const name of ['@fitness/core', 'zod']) {
+  const loaded = jest.requireActual(name);
+  jest.doMock(name, () => loaded);
+}
+
 /** Repeats an assertion until it holds. */
 export async function eventually(assertion: () => unknown, waitMs = WAIT_MS) {
   const deadlineMs = Date.now() + waitMs;

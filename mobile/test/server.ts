@@ -2,7 +2,7 @@ import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
 
-const ENTRY = join(__dirname, '../../server/src/testing/child-process.ts');
+const SCRIPT = String(process.env.TEST_SERVER_SCRIPT);
 const START_TIMEOUT_MS = 90_000;
 
 export interface RealServer {
@@ -41,8 +41,8 @@ export function serverForFile({ social = false } = {}): RealServer {
   };
 
   beforeAll(async () => {
-    child = fork(ENTRY, social ? ['--social'] : [], {
-      execArgv: ['--import', 'tsx'],
+    child = fork(SCRIPT, social ? ['--social'] : [], {
+      execArgv: [],
       cwd: join(__dirname, '../..'),
     });
     server.url = await new Promise((resolve, reject) => {

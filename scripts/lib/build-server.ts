@@ -7,10 +7,10 @@ const BANNER = `#!/usr/bin/env node
 import { createRequire as createBundleRequire } from 'node:module';
 const require = createBundleRequire(import.meta.url);`;
 
-export async function buildServer(outfile = BUILT_SERVER): Promise<void> {
+export async function buildServer(outfile = BUILT_SERVER, entry = 'server/src/main.ts'): Promise<void> {
   await build({
     absWorkingDir: ROOT_DIR,
-    entryPoints: ['server/src/main.ts'],
+    entryPoints: [entry],
     outfile,
     bundle: true,
     platform: 'node',
