@@ -135,16 +135,6 @@ export default defineConfig(
     rules: { 'no-restricted-properties': ['error', ...NOT_IN_HERMES] },
   },
   {
-    files: ['{server,mobile}/**/*.{ts,tsx}'],
-    ignores: TESTS,
-    languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname } },
-    rules: {
-      '@typescript-eslint/await-thenable': 'error',
-      '@typescript-eslint/no-floating-promises': 'error',
-      '@typescript-eslint/no-misused-promises': 'error',
-    },
-  },
-  {
     files: ['{core,server}/**/*.ts'],
     ignores: [...TESTS, 'server/src/platform/clock.ts'],
     rules: {

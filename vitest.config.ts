@@ -28,7 +28,8 @@ const SHARED_BUCKET = { SHARED_BUCKET_URL: TEST_S3_URL };
 
 const SERVER_TESTS = 'server/src/**/*.test.ts';
 // What these test is the same on both databases, so they run once.
-const RUN_ONCE = 'server/src/{cli/usage,platform/{clock,settings,zones,http/app-links,photos/*}}.test.ts';
+const RUN_ONCE =
+  'server/src/{cli/usage,platform/{clock,settings,zones,write-ahead-log,http/{app-links,defaults,draining},photos/*}}.test.ts';
 
 export default defineConfig({
   test: {

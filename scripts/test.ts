@@ -5,6 +5,7 @@ import which from 'which';
 import { ensureChromium } from './lib/chromium';
 import { MOBILE_DIR } from './lib/paths';
 import { expoExport, run, runScript, say, writeRouteTypes } from './lib/run';
+import { runSteps } from './lib/run-steps';
 import { chosenSteps } from './lib/steps';
 import { WEBKIT_LEFT_OUT, ensureWebKit, hasWebKit } from './lib/webkit';
 
@@ -14,13 +15,11 @@ const ON_SQLITE = { TEST_DATABASE_URL: '' };
 // TypeScript 7 is several times faster. It has an alias because ESLint and Expo need the API of version 6.
 const NATIVE_TSC = 'node_modules/typescript-native/bin/tsc';
 
-/** Quickest first. They run one at a time, because each already uses every core. */
-const STEPS: Record<string, () => Promise<unknown>> = {
-  async lint() {
-    await writeRouteTypes();
-    await run`eslint . --max-warnings 0`;
-  },
+// These have no timeouts, so they can do with the processor time that the tests leave. They start after `build`,
+// because two Metro runs at once would overwrite each other's NativeWind styles.
+const IN_BACKGROUND = ['lint', 'bundles'];
 
+const STEPS: Record<string, () => Promise<unknown>> = {
   async types() {
     await writeRouteTypes();
     await Promise.all(
@@ -28,9 +27,13 @@ const STEPS: Record<string, () => Promise<unknown>> = {
     );
   },
 
-  server: () => run`vitest run --project !durability`,
+  build: () => run`tsx scripts/build.ts`,
 
-  app: () => run({ cwd: MOBILE_DIR, env: ON_SQLITE })`jest --maxWorkers 100%`,
+  async lint() {
+    // The rules on promises need types, which take ESLint several times as long to work out.
+    await run`oxlint --type-aware server mobile`;
+    await run`eslint . --max-warnings 0`;
+  },
 
   async bundles() {
     const folder = await mkdtemp(join(tmpdir(), 'fitness-bundles-'));
@@ -48,7 +51,9 @@ const STEPS: Record<string, () => Promise<unknown>> = {
     await expoExport(args).finally(() => rm(folder, { recursive: true, force: true }));
   },
 
-  build: () => run`tsx scripts/build.ts`,
+  server: () => run`vitest run --project !durability`,
+
+  app: () => run({ cwd: MOBILE_DIR, env: ON_SQLITE })`jest --maxWorkers 100%`,
 
   durability: () => run`vitest run --project durability`,
 
@@ -63,13 +68,7 @@ const STEPS: Record<string, () => Promise<unknown>> = {
 delete process.env.NODE_ENV;
 
 await runScript(async () => {
-  const timings: string[] = [];
-  for (const [name, step] of chosenSteps(STEPS)) {
-    say(`\n== ${name} ==`);
-    const startMs = performance.now();
-    await step();
-    timings.push(`${name} (${Math.round((performance.now() - startMs) / 1000)} s)`);
-  }
+  const timings = await runSteps(chosenSteps(STEPS), IN_BACKGROUND);
   say(`\nPassed: ${timings.join(', ')}.`);
   if (!hasWebKit()) say(WEBKIT_LEFT_OUT);
   if (!which.sync('caddy', { nothrow: true })) say('The proxy was left out. Install Caddy to test it too.');

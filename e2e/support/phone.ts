@@ -38,11 +38,6 @@ export function moveTo(phone: Page, fix: Fix | null): Promise<void> {
     );
 }
 
-function storageOf(origin: string, { token, id }: Person): BrowserContextOptions['storageState'] {
-  const session = { name: 'session', value: JSON.stringify({ token, userId: id }) };
-  return { cookies: [], origins: [{ origin, localStorage: [session] }] };
-}
-
 /** Runs in the page. Chromium's fake camera opens whatever the permission says. */
 function obeyCameraPermission(): void {
   const { mediaDevices, permissions } = navigator;
@@ -69,7 +64,6 @@ export async function launchPhone(browser: Browser, serverUrl: string, options: 
     colorScheme: options.colorScheme ?? 'light',
     permissions: options.permissions ?? ['camera', 'geolocation'],
     serviceWorkers: installed ? 'allow' : 'block',
-    storageState: person && storageOf(serverUrl, person),
     ...options.context,
   });
   await context.addInitScript(obeyCameraPermission);
@@ -77,8 +71,16 @@ export async function launchPhone(browser: Browser, serverUrl: string, options: 
   await context.addInitScript('delete Navigator.prototype.connection');
   const phone = await context.newPage();
   await moveTo(phone, location);
+  // For the first load only. Playwright's `storageState` would open a second page to do this.
+  const signingIn =
+    person &&
+    (await phone.addInitScript(
+      (login) => localStorage.setItem('session', login),
+      JSON.stringify({ token: person.token, userId: person.id }),
+    ));
   await options.prepare?.(phone);
   await phone.goto(path);
+  await signingIn?.dispose();
   if (installed) await phone.waitForFunction(() => navigator.serviceWorker.controller !== null);
   return phone;
 }

@@ -1,8 +1,9 @@
+import { readFileSync } from 'node:fs';
 import which from 'which';
 import { ensureDebianPackages, isDebian } from './debian';
 
-// The mock camera's video plays through these GStreamer plugins.
-const PACKAGES = ['webkit2gtk-driver', 'xvfb', 'gstreamer1.0-plugins-good', 'gstreamer1.0-plugins-bad'];
+// `.ci/run` reads the list too, to install them while npm is still at work.
+const PACKAGE_LIST = new URL('webkit-packages.txt', import.meta.url);
 
 export const WEBKIT_LEFT_OUT =
   'WebKit was left out. It needs WebKitWebDriver and Xvfb, which `npm test` installs only on Debian.';
@@ -12,5 +13,5 @@ export function hasWebKit(): boolean {
 }
 
 export async function ensureWebKit(): Promise<void> {
-  if (isDebian()) await ensureDebianPackages(PACKAGES);
+  if (isDebian()) await ensureDebianPackages(readFileSync(PACKAGE_LIST, 'utf8').match(/^\w\S*/gm) ?? []);
 }
