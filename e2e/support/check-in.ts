@@ -45,15 +45,16 @@ export function shootAtOnce(): void {
     }
     return stream;
   };
-  new MutationObserver((_changes, observer) => {
-    const shutter = document.querySelector<HTMLElement>(
-      '[aria-label="Take photo"]:not([aria-disabled=true])',
-    );
-    if (!shutter) return;
-    observer.disconnect();
-    mediaDevices.getUserMedia = openCamera;
-    shutter.click();
-  }).observe(document.body, { subtree: true, attributes: true });
+  let wasOpen = false;
+  const pressing = setInterval(() => {
+    const shutter = document.querySelector<HTMLElement>('[aria-label="Take photo"]');
+    shutter?.click();
+    if (wasOpen && !shutter) {
+      clearInterval(pressing);
+      mediaDevices.getUserMedia = openCamera;
+    }
+    wasOpen = shutter !== null;
+  }, 5);
 }
 
 export function storedPhotoCount(phone: Page): Promise<number> {

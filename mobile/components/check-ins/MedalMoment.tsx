@@ -10,7 +10,7 @@ import { NewMedal } from './Milestones';
 export function MedalMoment(): ReactElement | null {
   const [latest, setLatest] = useState<MedalCode>();
   useOnMedal((code) => {
-    showToast({ message: medalTitle(code), path: appPaths.medals, card: <NewMedal code={code} /> });
+    showToast({ message: medalTitle(code), path: appPaths.medals, card: <NewMedal code={code} inButton /> });
     setLatest(code);
   });
   if (!latest) return null;

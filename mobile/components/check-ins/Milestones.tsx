@@ -38,10 +38,14 @@ export function CompletedWeek({
   );
 }
 
-export function NewMedal({ code }: { code: MedalCode }): ReactElement {
+/** Inside a button it is no alert, or the button would have no name. */
+export function NewMedal({ code, inButton }: { code: MedalCode; inButton?: boolean }): ReactElement {
   const { name, criterion } = MEDALS[code];
   return (
-    <Card role="alert" className="flex-row items-center gap-3 border-primary-text bg-primary-soft">
+    <Card
+      role={inButton ? undefined : 'alert'}
+      className="flex-row items-center gap-3 border-primary-text bg-primary-soft"
+    >
       <Moving movement={SPRING_IN}>
         <MedalBadge code={code} earned />
       </Moving>
