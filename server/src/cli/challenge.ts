@@ -9,7 +9,7 @@ import {
   weekIdOf,
 } from '@fitness/core';
 import { Command } from 'commander';
-import { setGoal } from '../features/challenge/challenge';
+import { setGoal } from '../features/challenge/goal';
 import { systemClock } from '../platform/clock';
 import { typedCount, typedDate } from './fields';
 import { operate, parsedBy } from './terminal';

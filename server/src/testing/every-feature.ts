@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { DAY_MS, mondayOf } from '@fitness/core';
-import { setGoal } from '../features/challenge/challenge';
+import { setGoal } from '../features/challenge/goal';
 import { addOffer } from '../features/offers/offers';
 import type { MovableClock } from './clock';
 import { findContacts } from './contacts';
@@ -19,7 +19,6 @@ export const ADA = {
   /** In everything that she writes. */
   word: 'Marzipan',
   number: '+447400123456',
-  avatarUrl: 'https://example.com/quill.png',
   subject: 'provider-subject-of-ada',
   lat: 48.135791,
   lng: 11.246813,
@@ -47,7 +46,7 @@ const APPLE_TIMEOUT_MS = 20_000;
 type Server = TestServer<MovableClock>;
 
 async function signInEveryWay(server: Server, provider: IdentityProvider): Promise<void> {
-  const claims = { sub: ADA.subject, email: ADA.email, email_verified: true, picture: ADA.avatarUrl };
+  const claims = { sub: ADA.subject, email: ADA.email, email_verified: true };
   for (const name of ['apple', 'google'] as const) {
     const idToken = await provider.idToken(name, claims);
     const body = { provider: name, idToken, authorizationCode: provider.authorizationCode() };

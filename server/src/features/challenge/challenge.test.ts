@@ -68,3 +68,23 @@ test('a reached goal is not raised by a newcomer or by someone who returns, thou
   await newcomer.checkIn();
   expect(await challengeOf(ada)).toMatchObject({ progress: 5, goal: 3 });
 });
+
+test.each(
+  Object.entries({
+    'an earlier capture arrives': (ada) => ada.checkIn({ capturedAt: '2027-01-07T11:00Z' }),
+    'another check-in takes over from a withdrawn one': async (ada, last) => {
+      await ada.checkIn();
+      await ada.call('withdrawCheckIn', { params: last });
+    },
+    'an account is deleted': (ada) => ada.call('deleteMe'),
+  }),
+)('a goal that nobody saw reached stays reached when %s', async (_, act) => {
+  const { server, clock, ada, ben } = await groupIn({ ada: 'UTC', ben: 'UTC' });
+  await trainAt(clock, ada, ...['04', '05', '06'].map((day) => `2027-01-${day}T12:00Z`));
+  clock.set('2027-01-07T12:00Z');
+  const last = await ada.checkIn();
+  clock.set('2027-01-07T13:00Z');
+  await Promise.all([server.signIn(), server.signIn()]);
+  await act(ada, last);
+  expect(await challengeOf(ben)).toMatchObject({ progress: 4, goal: 4 });
+});

@@ -5,6 +5,7 @@ import type { ReadContext, Tx } from '../../platform/transaction';
 import { republishCards } from '../../domain/chats/posting';
 import { type User, lockUser, readUser } from '../../domain/training/users';
 import { untallyCheckIn } from '../challenge/challenge';
+import { keepReachedGoal } from '../challenge/goal';
 import { moveRequest } from '../skips/transitions';
 import { findDisplacedSkip } from '../skips/withdrawals';
 import { applyPlanChange } from '../training/commands';
@@ -64,6 +65,7 @@ async function vacate(tx: Tx, { ledger, moment }: User, row: CheckInRow): Promis
     ({ capturedAtMs, timezone }) => capturedAtMs === session?.capturedAtMs && timezone === session.timezone,
   );
 
+  await keepReachedGoal(tx.db, row.date);
   if (!successor) await untallyCheckIn(tx.db, row.userId, row.date);
   await markWithdrawn(tx, row);
   if (successor) {
