@@ -15,9 +15,15 @@ import {
 } from './testing/samples';
 import { runJobsAt, serverForTest } from './testing/vitest';
 
-/** `newPlace` is worked out from `visit`, and format 1 went by the place's age. */
-const withoutNewPlace = (answer) =>
-  JSON.parse(JSON.stringify(answer), (key, value) => (key === 'newPlace' ? undefined : value));
+const VISIT_ON = { '2027-01-04': 1, '2027-01-06': 2, '2027-01-08': 3 };
+
+/** Format 1 had no `visit`, and called a place new for 24 hours. Its cards at saved places are all among the first three. */
+const withVisits = (answer) =>
+  JSON.parse(JSON.stringify(answer), (_, value) =>
+    value?.atSavedPlace && !('visit' in value)
+      ? { ...value, visit: VISIT_ON[value.date], newPlace: true }
+      : value,
+  );
 
 test.each(readdirSync(SAMPLES_DIR))('the data of %s opens whole', async (format) => {
   const { nowMs, sessions: logins, answers, inboxesAWeekLater: inboxes } = await readManifest(format);
@@ -42,7 +48,7 @@ test.each(readdirSync(SAMPLES_DIR))('the data of %s opens whole', async (format)
   for (const { by, route, request, answer } of answers) {
     const now = await answerTo(new Client(server, logins[by]!.token), route, request);
     // A later release may add fields.
-    expect({ now }, `${route} for ${by}`).toMatchObject(withoutNewPlace({ now: answer }));
+    expect({ now }, `${route} for ${by}`).toMatchObject(withVisits({ now: answer }));
   }
   // Dan and Ada were partners once, and he has her number.
   const [dan, userId] = [new Client(server, logins.dan.token), logins.ada.userId];

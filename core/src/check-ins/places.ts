@@ -1,3 +1,5 @@
+import { tidyName } from '../text/invisible';
+
 export interface Coordinates {
   lat: number;
   lng: number;
@@ -49,5 +51,6 @@ export function restartsVisits<Place extends Circle & { name: string }>(
   after: Place,
 ): boolean {
   const isMoved = before.lat !== after.lat || before.lng !== after.lng;
-  return isMoved || after.radiusM > before.radiusM || before.name !== after.name;
+  // Saving tidies a name that was stored untidy, which is no renaming.
+  return isMoved || after.radiusM > before.radiusM || tidyName(before.name) !== tidyName(after.name);
 }

@@ -61,7 +61,7 @@ export const checkInSchema = z.object({
   /** False for an "unregistered place". */
   atSavedPlace: z.boolean(),
   verdict: z.enum(VERDICTS),
-  /** On how many days its author had checked in at that saved place. Null at none, and once withdrawn. */
+  /** On how many days its author had checked in at that saved place. Null at none, or if mocked or withdrawn. */
   visit: z.number().nullable(),
   newPlace: z.boolean(),
   sentLate: z.boolean(),

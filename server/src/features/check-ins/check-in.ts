@@ -19,6 +19,7 @@ import { checkInOf } from '../../domain/check-ins/views';
 import { refreshLedger } from '../../domain/training/facts';
 import { type User, lockUser } from '../../domain/training/users';
 import { tallyCheckIn } from '../challenge/challenge';
+import { keepReachedGoal } from '../challenge/goal';
 import { alertOvertaken } from '../leaderboard/overtaking';
 import { awardMedals } from '../medals/medals';
 import { claimPhoto } from '../photos/photos';
@@ -85,6 +86,7 @@ function judgedRow(user: User, places: SavedPlace[], input: CheckInInput): Omit<
 
 /** The earliest capture of a date is the one that counts, even when it arrives last. */
 async function displaceLaterCapture(tx: Tx, userId: string, date: string): Promise<void> {
+  await keepReachedGoal(tx.db, date);
   const displaced = await tx.db
     .updateTable('checkIns')
     .set({ verdict: 'already-counted' })
@@ -125,7 +127,8 @@ export async function checkIn(tx: Tx, userId: string, input: CheckInInput): Prom
   if (earlier) return answerOf(earlier);
 
   const judged = judgedRow(user, places, input);
-  const row = { visit: judged.placeId ? (await countVisitsBefore(tx.db, judged)) + 1 : null, ...judged };
+  const isVisit = judged.placeId !== null && isVerified(judged.verdict);
+  const row = { visit: isVisit ? (await countVisitsBefore(tx.db, judged)) + 1 : null, ...judged };
   const counts = row.verdict === 'counted';
   const displaces = counts && user.ledger.facts.sessions.some(({ date }) => date === row.date);
   await refuseOverDailyLimit(tx, row);

@@ -2,7 +2,7 @@ import { DAY_MS } from '@fitness/core';
 import { expect, test } from 'vitest';
 import { northOfGym } from '../../testing';
 import { groupIn } from '../../testing/group-scene';
-import { formGroup, join, leaderboardOf, standingsOf } from '../../testing/groups';
+import { formGroup, join, leaderboardOf, leave, standingsOf } from '../../testing/groups';
 import { cardOf, messagesIn, question, say } from '../../testing/messages';
 import { alerts, pair } from '../../testing/partners';
 import { TWO_SERVERS, runJobsAt } from '../../testing/vitest';
@@ -125,4 +125,12 @@ test("a row's marks are frozen with the final table, and are on the winner's car
   await ada.call('removeCheckInPhoto', { params: made[3] });
   expect(await marksIn(group, '2027-W01')).toEqual(marks);
   expect((await messagesIn(ben, chatId)).at(-1).winner).toMatchObject({ userId: ada.id, checkIns: 4, marks });
+});
+
+test('an author who has left the group is not told of a question in it', async () => {
+  const { ada, ben, group, chatId } = await setUp();
+  const checkIn = await ada.checkIn();
+  await leave(ada, group);
+  expect((await question(ben, chatId, checkIn)).questionedBy).toEqual([ben.id]);
+  expect(await alerts(ada, 'questioned')).toEqual([]);
 });

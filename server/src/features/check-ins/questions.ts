@@ -3,9 +3,9 @@ import type { Tables } from '../../platform/database/tables';
 import { emitAfterCommit } from '../../platform/realtime';
 import { conflict, notFound } from '../../platform/refusal';
 import type { Tx } from '../../platform/transaction';
-import { readMembers } from '../../domain/chats/members';
+import { type Member, readMembers } from '../../domain/chats/members';
 import { changeMessage } from '../../domain/chats/posting';
-import type { MessageRow } from '../../domain/chats/views';
+import { type MessageRow, maySee } from '../../domain/chats/views';
 import { notify, settleAlert } from '../../domain/notifications/inbox';
 import { readUser } from '../../domain/training/users';
 import { finaliseGroupsOf } from '../leaderboard/finals';
@@ -32,10 +32,9 @@ async function refuseUnlessQuestionable(tx: Tx, askerId: string, card: MessageRo
 }
 
 /** Has open tables fetch the author's row again. Only this chat hears of it. */
-async function announceMarks(tx: Tx, { chatId, checkIn }: Message): Promise<void> {
-  if (!checkIn) return;
-  const memberIds = (await readMembers(tx.db, [chatId])).map(({ userId }) => userId);
-  emitAfterCommit(tx, memberIds, 'standing:changed', { userId: checkIn.userId });
+function announceMarks(tx: Tx, members: Member[], { userId }: Subject): void {
+  const memberIds = members.map((member) => member.userId);
+  emitAfterCommit(tx, memberIds, 'standing:changed', { userId });
 }
 
 export async function questionCheckIn(tx: Tx, userId: string, messageId: string): Promise<Message> {
@@ -51,8 +50,11 @@ export async function questionCheckIn(tx: Tx, userId: string, messageId: string)
     if (isNew) await refuseUnlessQuestionable(tx, userId, card);
   });
   const { checkIn, chatId } = message;
-  if (isNew && checkIn) {
-    await announceMarks(tx, message);
+  if (!isNew || !checkIn) return message;
+  const members = await readMembers(tx.db, [chatId]);
+  announceMarks(tx, members, checkIn);
+  // An author who has left the chat hears nothing from it, and could not answer.
+  if (members.some((member) => member.userId === checkIn.userId && maySee(member, message))) {
     await notify(tx, [checkIn.userId], {
       kind: 'questioned',
       topic: 'questions',
@@ -74,9 +76,10 @@ export async function takeBackQuestion(tx: Tx, userId: string, messageId: string
       .where((row) => row.and({ messageId, userId }))
       .execute(),
   );
-  const { checkIn } = message;
-  await announceMarks(tx, message);
-  if (checkIn?.verdict === 'counted' && !(await isQuestioned(tx, checkIn)))
+  const { checkIn, chatId } = message;
+  if (!checkIn) return message;
+  announceMarks(tx, await readMembers(tx.db, [chatId]), checkIn);
+  if (checkIn.verdict === 'counted' && !(await isQuestioned(tx, checkIn)))
     await settleQuestions(tx, checkIn, 'The question was taken back.');
   return message;
 }

@@ -64,6 +64,22 @@ test('renaming, widening, moving or saving a place again restarts its record', a
   expect(await visits()).toEqual([1, 2, 1, 2, 1, 2, 1, 2, 1, 1]);
 });
 
+test('a simulated location is no visit', async () => {
+  const { ada, visits, trainAfter } = await setUp();
+  await ada.checkIn({ mocked: true });
+  await trainAfter({});
+  expect(await visits()).toEqual([null, 1]);
+});
+
+test('a stored name that saving only tidies is not renamed', async () => {
+  const { server, ada, visits, trainAfter } = await setUp();
+  const name = 'Iron  Works';
+  await server.services.db.updateTable('places').set({ name }).execute();
+  await ada.checkIn();
+  await trainAfter({ name, radiusM: 100 });
+  expect(await visits()).toEqual([1, 2]);
+});
+
 test('a day that arrives late or is withdrawn renumbers the days after it', async () => {
   const { clock, ada, visits } = await setUp();
   const first = await ada.checkIn();
@@ -103,7 +119,7 @@ const BEFORE_VISITS = `
   drop table "questions";
   drop index "checkInsByPlace";
   alter table "checkIns" add column "newPlace" integer not null default 0;
-  update "checkIns" set "newPlace" = 1 where "visit" = 1;
+  update "checkIns" set "newPlace" = 1 where coalesce("visit", 1) = 1;
   alter table "checkIns" drop column "visit";
   alter table "checkIns" drop column "placeVersion";
   alter table "checkIns" drop column "caption";
@@ -114,6 +130,7 @@ test('history from before the upgrade counts, and a skip that it displaced can r
   const { server, ada, listed, visits, trainAfter } = await setUp();
   const ben = await server.signIn();
   await pair(ada, ben);
+  await ada.checkIn({ mocked: true });
   await trainAfter({}, {}, northOfGym(10), {}, { name: 'Renamed' }, {});
   const pending = await askToSkip(ada, ben, '2027-01-11');
   const approved = await decide(ben, await askToSkip(ada, ben, '2027-01-12'));
@@ -125,8 +142,8 @@ test('history from before the upgrade counts, and a skip that it displaced can r
   await server.restart();
   expect(await listed()).toEqual(before);
   await trainAfter({});
-  expect(await visits()).toEqual([1, 2, 1, 2, 1, 2, 1, 2, 3, 4]);
+  expect(await visits()).toEqual([null, 1, 2, 1, 2, 1, 2, 1, 2, 3, 4]);
 
-  for (const params of before.slice(6, 8)) await ada.call('withdrawCheckIn', { params });
+  for (const params of before.slice(7, 9)) await ada.call('withdrawCheckIn', { params });
   expect([await stateOf(ada, pending), await stateOf(ada, approved)]).toEqual(['withdrawn', 'approved']);
 });

@@ -26,7 +26,7 @@ from "numbered" where "numbered"."id" = "checkIns"."id";
 
 update "checkIns" set "visit" = "day" from (
   select "id", dense_rank() over (partition by "userId", "placeId", "placeVersion" order by "date") as "day"
-  from "checkIns" where "placeId" is not null
+  from "checkIns" where "placeId" is not null and "verdict" != 'mocked'
 ) as "days" where "days"."id" = "checkIns"."id";
 
 alter table "checkIns" drop column "newPlace";
