@@ -10,6 +10,7 @@ import { findProfilePhoto } from '../../domain/profile-photos/queries';
 import { selectSkips, skipRequestOf } from '../../domain/skips/views';
 import { readRoutineHistory } from '../../domain/training/facts';
 import { readPhoto } from '../photos/photos';
+import { readAllWraps } from '../wraps/wraps';
 import { ME_COLUMNS } from './logins';
 
 const MESSAGES_AT_ONCE = 100;
@@ -85,9 +86,7 @@ async function readOwnRows({ db, nowMs }: ReadContext, userId: string): Promise<
       .select(['text', 'createdAtMs'])
       .where('userId', '=', userId)
       .execute(),
-    wraps: (await db.selectFrom('wraps').select('wrap').where('userId', '=', userId).execute()).map(
-      ({ wrap }): unknown => JSON.parse(wrap),
-    ),
+    wraps: await readAllWraps({ db, nowMs }, userId),
   };
   for (const table of OWN_TABLES)
     rows[table] = await db.selectFrom(table).selectAll().where('userId', '=', userId).execute();

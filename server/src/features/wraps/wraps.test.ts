@@ -5,6 +5,7 @@ import { trainAt } from '../../testing/groups';
 import { bookHoliday } from '../../testing/holidays';
 import { alerts, askToSkip, decide, pair } from '../../testing/partners';
 import { TWO_SERVERS, runJobsAt } from '../../testing/vitest';
+import { unzip } from '../../testing/zip';
 
 const wrapsOf = async (person) => (await person.call('listWraps', { query: {} })).wraps;
 const weeksOf = async (person) => (await wrapsOf(person)).map(({ week }) => week.id);
@@ -131,6 +132,8 @@ test('deleting an old holiday corrects its wrap and every later one', async () =
     },
     published[3],
   ]);
+  const download = JSON.parse((await unzip(await ada.call('exportMe')))['data.json']);
+  expect(download.wraps).toEqual((await wrapsOf(ada)).reverse());
 });
 
 test('an excused day is announced as part of the score', async () => {

@@ -1,5 +1,6 @@
 import {
   type DateString,
+  type RouteResponse,
   type Wrap,
   isPaused,
   streakBefore,
@@ -14,6 +15,8 @@ import { readVisibleCheckIns } from '../../domain/chats/visibility';
 import { readPairings } from '../../domain/partners/pairings';
 import { withFactsOfWeek } from '../../domain/training/facts';
 import { type User, readUser } from '../../domain/training/users';
+
+const WRAPS_PER_PAGE = 8;
 
 type Result = Pick<Wrap, 'week' | 'streakBefore' | 'streakAfter'>;
 
@@ -51,11 +54,7 @@ export async function composeWrap(db: Db, user: User, monday: DateString): Promi
  * Published wraps, newest first, as they stand now. One that the facts have since contradicted, as a deleted
  * holiday does, is composed again. Checking here means that no command has to remember the wraps.
  */
-export async function withCorrections(
-  context: ReadContext,
-  userId: string,
-  published: Wrap[],
-): Promise<Wrap[]> {
+async function withCorrections(context: ReadContext, userId: string, published: Wrap[]): Promise<Wrap[]> {
   const oldest = published.at(-1)?.week.monday;
   if (!oldest) return [];
   const { ledger, ...profile } = await withFactsOfWeek(context.db, await readUser(context, userId), oldest);
@@ -70,4 +69,28 @@ export async function withCorrections(
         : composeWrap(context.db, user, monday);
     }),
   );
+}
+
+const selectWraps = (db: Db, userId: string) =>
+  db.selectFrom('wraps').select('wrap').where('userId', '=', userId).orderBy('monday', 'desc');
+
+const parseWrap = ({ wrap }: { wrap: string }): Wrap => JSON.parse(wrap) as Wrap;
+
+export async function readWraps(
+  context: ReadContext,
+  userId: string,
+  before: DateString = '9999-12-31',
+): Promise<RouteResponse<'listWraps'>> {
+  const rows = await selectWraps(context.db, userId)
+    .where('monday', '<', before)
+    .limit(WRAPS_PER_PAGE + 1)
+    .execute();
+  const wraps = await withCorrections(context, userId, rows.slice(0, WRAPS_PER_PAGE).map(parseWrap));
+  return { wraps, nextBefore: rows.length > WRAPS_PER_PAGE ? (wraps.at(-1)?.week.monday ?? null) : null };
+}
+
+/** Oldest first. */
+export async function readAllWraps(context: ReadContext, userId: string): Promise<Wrap[]> {
+  const rows = await selectWraps(context.db, userId).execute();
+  return (await withCorrections(context, userId, rows.map(parseWrap))).reverse();
 }
