@@ -1,5 +1,7 @@
 import { expect, test } from 'vitest';
+import { LIMITS } from '../contract/limits';
 import { FIRST_MONDAY, noonOn } from '../testing/scenarios';
+import { addDays } from '../time/dates';
 import { holidayProblemOf } from './rules';
 
 const BOOKED = [{ start: '2027-01-10', end: '2027-01-12' }];
@@ -17,4 +19,11 @@ test.each([
   ['2027-01-05', '2027-01-20', 'holiday-overlap'],
 ])('on 4 January, with the 10th to the 12th booked, the problem with %s to %s is %s', (start, end, code) => {
   expect(holidayProblemOf({ start, end }, BOOKED, noonOn(FIRST_MONDAY))?.code).toBe(code);
+});
+
+test('only holidays that are not over count toward the limit', () => {
+  const dayOff = (days) => ({ start: addDays(FIRST_MONDAY, days), end: addDays(FIRST_MONDAY, days) });
+  const booked = Array.from({ length: LIMITS.holidays }, (_, days) => dayOff(days));
+  const problemOn = (date) => holidayProblemOf(dayOff(LIMITS.holidays), booked, noonOn(date))?.code;
+  expect([problemOn('2027-01-04'), problemOn('2027-01-05')]).toEqual(['too-many-holidays', undefined]);
 });

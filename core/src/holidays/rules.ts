@@ -1,3 +1,4 @@
+import { LIMITS } from '../contract/limits';
 import { type DateString, daysBetween, laterOf } from '../time/dates';
 import type { Facts, Moment } from '../training/facts';
 import { firstChangeableDate } from '../training/routine';
@@ -8,7 +9,8 @@ export const MAX_HOLIDAY_DAYS = 30;
 type Span = Facts['holidays'][number];
 
 export interface HolidayProblem {
-  code: 'holiday-backwards' | 'holiday-in-past' | 'holiday-too-long' | 'holiday-overlap';
+  code:
+    'holiday-backwards' | 'holiday-in-past' | 'holiday-too-long' | 'holiday-overlap' | 'too-many-holidays';
   message: string;
 }
 
@@ -23,6 +25,10 @@ export function holidayProblemOf(
     return { code: 'holiday-in-past', message: 'A holiday cannot start in the past.' };
   if (daysBetween(start, end) >= MAX_HOLIDAY_DAYS) {
     return { code: 'holiday-too-long', message: `A holiday can last at most ${MAX_HOLIDAY_DAYS} days.` };
+  }
+  if (booked.filter((other) => other.end >= moment.today).length >= LIMITS.holidays) {
+    const message = `You can have at most ${LIMITS.holidays.toLocaleString('en')} holidays ahead. Delete one first.`;
+    return { code: 'too-many-holidays', message };
   }
   const clash = booked.find((other) => other.start <= end && start <= other.end);
   return clash

@@ -1,6 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { runCommand } from '../testing/command';
+import { say } from '../testing/messages';
 import { pair } from '../testing/partners';
+import { hearEverything, listen } from '../testing/sockets';
 import { serverForTest } from '../testing/vitest';
 
 async function setUp(settings) {
@@ -28,8 +31,9 @@ test('accounts are listed, given a new address and removed while the server runs
   const { server, accounts } = await setUp();
   const [ada, ben] = [await server.signIn({ displayName: 'Ada' }), await server.signIn()];
   await ada.saveRoutine();
-  await pair(ada, ben);
+  const chatId = await pair(ada, ben);
   await ada.checkIn();
+  const { socket, heard } = await listen(server, ada);
 
   expect((await accounts('set-email', ada.email, ben.email)).err).toContain('already has that address');
   await accounts('set-email', ada.id.slice(0, 8), 'New@example.com');
@@ -44,4 +48,10 @@ test('accounts are listed, given a new address and removed while the server runs
   expect(await accounts('remove', 'new@example.com', '--yes')).toMatchObject({ code: 0, err: '' });
   await expect(ada.call('getMe')).rejects.toMatchObject({ status: 401 });
   expect((await ben.call('listPartners')).partners).toEqual([]);
+
+  // The command cannot close the server's sockets, so hers must be of no use.
+  const answer = await socket.emitWithAck('message:send', { id: randomUUID(), chatId, body: 'Still here' });
+  await say(ben, chatId, 'Anyone there?');
+  await hearEverything(server, socket);
+  expect([answer.status, heard]).toEqual([404, []]);
 });

@@ -139,6 +139,14 @@ test('malformed requests are refused in the same format', async () => {
   }
 });
 
+test('an empty body is no body, whatever type it is labelled', async () => {
+  const ada = await (await serverForTest()).signIn();
+  for (const type of ['application/json', 'application/x-www-form-urlencoded', 'text/plain']) {
+    const { status } = await ada.send('createInvite', { headers: { 'content-type': type } });
+    expect(status, type).toBe(200);
+  }
+});
+
 test('every route that is not public needs a known token', async () => {
   const server = await serverForTest();
   for (const name of Object.keys(routes).filter((route) => !routes[route].public)) {

@@ -67,11 +67,15 @@ function addRoute(app: FastifyInstance, services: Services, api: Api, name: Rout
   });
 }
 
-function acceptEmptyJson(app: FastifyInstance): void {
-  // Many clients label every request as JSON, those with no body too.
+/** Clients label a request with no body too: many as JSON, and `curl -d ''` as a form. */
+function acceptEmptyBodies(app: FastifyInstance): void {
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, text, done) =>
     text === '' ? done(null, undefined) : parseJson(request, text, done),
+  );
+  app.removeContentTypeParser('text/plain');
+  app.addContentTypeParser('*', ({ headers }, _body, done) =>
+    done('transfer-encoding' in headers || Number(headers['content-length']) > 0 ? NOT_JSON : null),
   );
 }
 
@@ -80,7 +84,7 @@ export async function serveApi(app: FastifyInstance, services: Services, api: Ap
   await app.register(multipart, {
     limits: { fileSize: LIMITS.photoBytes, files: 1, fields: 10, fieldSize: 1024 },
   });
-  acceptEmptyJson(app);
+  acceptEmptyBodies(app);
   app.decorateRequest('caller', null);
   limitTransfers(app);
   // A route's schema is its documentation. The contract's zod schemas do the checking, in the handler.

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { LIMITS } from '@fitness/core';
 import { expect, onTestFinished, test } from 'vitest';
 import { makePhoto, stallUpload } from '../../testing';
 import { pair } from '../../testing/partners';
-import { listen } from '../../testing/sockets';
+import { hearEverything, listen } from '../../testing/sockets';
 import { serverForTest } from '../../testing/vitest';
 
 test('a burst down one socket keeps its order, and others are heard before it ends', async () => {
@@ -37,4 +38,14 @@ test("one account's stalled uploads are bounded, hold up nobody else, and free t
   drop();
   const status = async () => (await ada.send('uploadPhoto', { file: photo })).status;
   await expect.poll(status, { timeout: 30_000 }).toBe(200);
+});
+
+test("a socket past an account's limit closes its oldest, and nobody else's", async () => {
+  const server = await serverForTest();
+  const [ada, ben] = [await server.signIn(), await server.signIn()];
+  const sockets = [(await listen(server, ben)).socket];
+  for (let open = 0; open <= LIMITS.sockets; open += 1) sockets.push((await listen(server, ada)).socket);
+  await hearEverything(server, sockets.at(-1));
+  const closed = sockets.filter(({ id }) => !server.services.io.sockets.sockets.has(id));
+  expect(closed.map((socket) => sockets.indexOf(socket))).toEqual([1]);
 });

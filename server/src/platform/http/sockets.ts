@@ -1,5 +1,5 @@
 import { setImmediate as yieldToOthers } from 'node:timers/promises';
-import { type RouteName, type RouteSpec, clientEvents, routes } from '@fitness/core';
+import { LIMITS, type RouteName, type RouteSpec, clientEvents, routes } from '@fitness/core';
 import type { FastifyInstance } from 'fastify';
 import type { Socket } from 'socket.io';
 import { loginRoom, userRoom } from '../realtime';
@@ -39,6 +39,12 @@ function answerEvents(socket: Socket, { log }: Services, handle: EventHandler): 
   });
 }
 
+/** Refusing the newest instead would let a phone's dead connections lock it out. */
+function closeOldestPastLimit({ io }: Services, userId: string): void {
+  const ids = [...(io.sockets.adapter.rooms.get(userRoom(userId)) ?? [])];
+  for (const id of ids.slice(0, -LIMITS.sockets)) io.sockets.sockets.get(id)?.disconnect(true);
+}
+
 /** Serves Socket.IO on the API's port. */
 export function serveSockets(app: FastifyInstance, services: Services, api: Api): void {
   const { io, log } = services;
@@ -60,6 +66,7 @@ export function serveSockets(app: FastifyInstance, services: Services, api: Api)
   io.on('connection', (socket) => {
     const { userId, tokenHash } = socket.data as Caller;
     void socket.join([userRoom(userId), loginRoom(tokenHash)]);
+    closeOldestPastLimit(services, userId);
     answerEvents(socket, services, handle);
   });
 }
