@@ -1,4 +1,4 @@
-import { type AppPath, SECOND_MS, tidyText } from '@fitness/core';
+import { type AppPath, SECOND_MS } from '@fitness/core';
 import { type SendMailOptions, type Transporter, createTransport } from 'nodemailer';
 import type SMTPConnection from 'nodemailer/lib/smtp-connection';
 import { invalid, unavailable } from './refusal';
@@ -76,13 +76,12 @@ export function createMailer({ SMTP_URL, MAIL_FROM, PUBLIC_URL }: Settings): Mai
         done();
       });
       try {
-        // A stored name may hold a direction override, which would reverse the rest of its line.
-        const words = { subject: tidyText(mail.subject), text: tidyText(mail.paragraphs.join('\n\n')) };
         await transport.sendMail({
           from,
           to: { name: '', address: mail.to },
           headers: headersOf(mail),
-          ...words,
+          subject: mail.subject,
+          text: mail.paragraphs.join('\n\n'),
         });
       } catch (error) {
         if (isAddressRejected(error))

@@ -1,11 +1,4 @@
-import {
-  type AlertTopic,
-  type InboxItem,
-  type RouteResponse,
-  appPaths,
-  isMailed,
-  tidyText,
-} from '@fitness/core';
+import { type AlertTopic, type InboxItem, type RouteResponse, appPaths, isMailed } from '@fitness/core';
 import { isoOf } from '../../platform/clock';
 import { PAGE_SIZE, idList, nextPosition, pageOf } from '../../platform/database/lists';
 import { type Param, prepared } from '../../platform/database/prepared';
@@ -76,9 +69,7 @@ export async function notifyEach(
     .sort((first, second) => (first.userId < second.userId ? -1 : 1))
     .map(({ userId, key, title, body }): Row => {
       const position = nextPosition(tx.nowMs);
-      // A stored name may hold a direction override, which would reverse the rest of the alert.
-      const words = { title: tidyText(title), body: tidyText(body) };
-      return { userId, key, position, kind, aboutUserId, ...words, path, read: 0, createdAtMs: tx.nowMs };
+      return { userId, key, position, kind, aboutUserId, title, body, path, read: 0, createdAtMs: tx.nowMs };
     });
   if (rows.length === 0) return;
   const storedFor = new Set((await insertAlerts(tx.db, rows)).map(({ userId }) => userId));

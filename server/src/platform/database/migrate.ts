@@ -10,6 +10,7 @@ import { proofTables } from './migrations/008-proof';
 import { absenceAndDepartureTables } from './migrations/009-absences-and-departures';
 import { profilePhotoTables } from './migrations/010-profile-photos';
 import { userChangeColumn } from './migrations/011-user-changes';
+import { plainNames } from './migrations/012-plain-names';
 import type { Db, Tables } from './tables';
 
 /** SQL that both databases accept, in order. A released migration is never edited or removed. */
@@ -25,6 +26,7 @@ const MIGRATIONS: Record<string, string> = {
   '009-absences-and-departures': absenceAndDepartureTables,
   '010-profile-photos': profilePhotoTables,
   '011-user-changes': userChangeColumn,
+  '012-plain-names': plainNames,
 };
 
 const createdTables = Object.values(MIGRATIONS).flatMap((script) =>
