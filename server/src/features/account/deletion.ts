@@ -6,11 +6,11 @@ import { type Tx, transact } from '../../platform/transaction';
 import { emptyWriteAheadLog } from '../../platform/write-ahead-log';
 import { findMember, readGroupsOf } from '../../domain/groups/groups';
 import { readPairings } from '../../domain/partners/pairings';
-import { lockUser } from '../../domain/training/users';
+import { lockUser, readUser } from '../../domain/training/users';
 import { untallyCheckInsOf } from '../challenge/challenge';
 import { eraseFromChats } from '../chats/erasure';
 import { dropMember } from '../groups/membership';
-import { lockFinalised } from '../leaderboard/finals';
+import { anonymiseKeptRows, lockFinalised } from '../leaderboard/finals';
 import { tellOfDeletion } from '../partners/commands';
 import { erasePhotos, readPhotoKeys, removePhotoFiles } from '../photos/photos';
 import { withdrawPendingBetween } from '../skips/withdrawals';
@@ -43,6 +43,7 @@ async function leaveEveryone(tx: Tx, userId: string): Promise<void> {
     const member = group && findMember(group, userId);
     if (member) await dropMember(tx, group, member, null);
   }
+  await anonymiseKeptRows(tx, userId);
   // Skips that they approved stay, so that nobody's streak changes, but without their words.
   await tx.db.updateTable('skipRequests').set({ note: null }).where('partnerId', '=', userId).execute();
   await eraseFromChats(tx, userId);
@@ -53,7 +54,7 @@ async function deleteRows(tx: Tx, userId: string): Promise<string[]> {
   const { db } = tx;
   await lockWithPartners(tx, userId);
   await leaveEveryone(tx, userId);
-  await untallyCheckInsOf(db, userId);
+  await untallyCheckInsOf(db, await readUser(tx, userId));
 
   // Unlike a user's lock, this one also holds back any new row that refers to the user, such as an upload.
   const { email, phoneHash } = await db

@@ -14,8 +14,7 @@ import { readGroupAs, readGroupsAs } from '../../domain/groups/cached';
 import type { GroupMember, GroupWithMembers } from '../../domain/groups/groups';
 import { countWins, readFinalTable } from '../../domain/leaderboard/final-rows';
 import { personOf } from '../../domain/training/users';
-import { contendersIn } from '../leaderboard/contenders';
-import { rankGroup } from '../leaderboard/table';
+import { readOpenScores } from '../leaderboard/open-table';
 import { sealOf } from './links';
 
 function withStreak(member: GroupMember): GroupSummary['members'][number] {
@@ -31,10 +30,7 @@ async function readScores(
   const rows =
     monday < group.openFrom
       ? await readFinalTable(context.db, group.id, monday)
-      : rankGroup(await contendersIn(context, group, monday), monday).map((row) => ({
-          ...row,
-          userId: row.member.id,
-        }));
+      : await readOpenScores(context, group, monday);
   return rows.map(({ userId, rank, checkIns, lastCapturedAtMs }) => ({
     userId,
     rank,

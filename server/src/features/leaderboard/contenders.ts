@@ -8,6 +8,9 @@ import { USER_COLUMNS, userOf } from '../../domain/training/users';
 /** No Sunday ends sooner than here. */
 const EARLIEST_ZONE = 'Pacific/Kiritimati';
 
+export const mayHaveKeptRows = (monday: DateString, nowMs: number): boolean =>
+  wallClockIn(EARLIEST_ZONE, nowMs).date >= addWeeks(monday, 1);
+
 /** Call as a member goes, with the group's due weeks finalised. A week that they saw out keeps their row. */
 export async function keepRow(
   db: Db,
@@ -32,7 +35,7 @@ export async function contendersIn(
   { id: groupId, members }: GroupWithMembers,
   monday: DateString,
 ): Promise<GroupMember[]> {
-  if (wallClockIn(EARLIEST_ZONE, nowMs).date < addWeeks(monday, 1)) return members;
+  if (!mayHaveKeptRows(monday, nowMs)) return members;
   const rows = await db
     .selectFrom('keptRows')
     .innerJoin('users', 'users.id', 'userId')

@@ -49,6 +49,25 @@ test.each(Object.keys(DEPARTURES))(
   },
 );
 
+test.each(['a member', 'someone who has left'])(
+  'a finished week keeps the row of %s whose account is deleted before the final, with no name',
+  async (who) => {
+    const { server, clock, group, Ada, Ben, Cat } = await benLeads();
+    await Cat.call('updateMe', { body: { timezone: LOS_ANGELES } });
+    clock.set(SUNDAY_ENDS);
+    const [his, ...others] = (await leaderboardOf(Ada, group, W01)).rows;
+    if (who !== 'a member') await leave(Ben, group);
+    await Ben.call('deleteMe');
+
+    const rows = [{ ...his, userId: null, displayName: 'Deleted user' }, ...others];
+    expect((await leaderboardOf(Ada, group, W01)).rows).toEqual(rows);
+    expect(rows).toMatchObject((await Cat.call('listGroups')).groups[0].scores);
+    await runJobsAt(server, '2027-01-12T12:00Z');
+    expect((await leaderboardOf(Ada, group, W01)).rows).toEqual(rows);
+    expect(await winnersIn(Ada, group)).toEqual(['Deleted user']);
+  },
+);
+
 test('a row is kept by its member’s own Sunday, and in that week only', async () => {
   const { clock, group, Ada, Ben, Lea } = await groupIn({
     Ada: 'UTC',

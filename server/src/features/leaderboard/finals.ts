@@ -3,13 +3,11 @@ import { type Job, schedule } from '../../platform/jobs';
 import type { Tx } from '../../platform/transaction';
 import { instantIn } from '../../platform/zones';
 import { destinationOf, postMessage } from '../../domain/chats/posting';
-import { withMarks } from '../../domain/check-ins/marks';
 import { type GroupWithMembers, lockGroup, readGroupsOf } from '../../domain/groups/groups';
 import { readWinners, storeFinalTable } from '../../domain/leaderboard/final-rows';
 import { notifyEach } from '../../domain/notifications/inbox';
-import { withFactsOfWeek } from '../../domain/training/facts';
-import { contendersIn, forgetRowsKeptBefore } from './contenders';
-import { tableOf } from './table';
+import { forgetRowsKeptBefore } from './contenders';
+import { anonymiseKeptRow, readOpenTable } from './open-table';
 
 /** Monday 06:00 for the group's last member to get there. */
 export function finalAtMs({ members }: GroupWithMembers, monday: DateString): number {
@@ -51,9 +49,7 @@ async function announceWinner(tx: Tx, group: GroupWithMembers, winId: string): P
 
 async function finaliseOldestWeek(tx: Tx, group: GroupWithMembers): Promise<GroupWithMembers> {
   const monday = group.openFrom;
-  const contenders = await contendersIn(tx, group, monday);
-  const members = await Promise.all(contenders.map((member) => withFactsOfWeek(tx.db, member, monday)));
-  const table = await withMarks(tx.db, group.chatId, monday, tableOf(members, monday));
+  const table = await readOpenTable(tx, group, monday);
   const winId = await storeFinalTable(tx.db, group.id, monday, table);
   if (winId) await announceWinner(tx, group, winId);
   await forgetRowsKeptBefore(tx.db, group.id, monday);
@@ -94,4 +90,13 @@ export async function finaliseGroupsOf(tx: Tx, userId: string): Promise<void> {
     tx,
     groups.map(({ id }) => id),
   );
+}
+
+/** For an account that is being deleted, once it has left its groups. A week that it saw out keeps its result. */
+export async function anonymiseKeptRows(tx: Tx, userId: string): Promise<void> {
+  const kept = await tx.db.selectFrom('keptRows').select('groupId').where('userId', '=', userId).execute();
+  for (const { groupId } of kept) {
+    const group = await lockFinalised(tx, groupId);
+    if (group) await anonymiseKeptRow(tx, group, userId);
+  }
 }

@@ -17,14 +17,12 @@ import type { Services } from '../../platform/services';
 import { type CachedContext, type ReadContext, readContext, transact } from '../../platform/transaction';
 import { instantIn } from '../../platform/zones';
 import { readVisibleCheckIns } from '../../domain/chats/visibility';
-import { withMarks } from '../../domain/check-ins/marks';
 import { type ViewedGroup, readGroupAs } from '../../domain/groups/cached';
 import type { GroupMember, GroupWithMembers } from '../../domain/groups/groups';
 import { countWins, readFinalTable } from '../../domain/leaderboard/final-rows';
-import { contendersIn } from './contenders';
 import { finalAtMs, hasWeekToFinalise, lockFinalised } from './finals';
+import { readOpenTable } from './open-table';
 import { withCards } from './proof';
-import { tableOf } from './table';
 
 const mondayFor = (viewer: GroupMember, week?: WeekId): DateString =>
   week ? mondayOfWeek(week) : mondayOf(viewer.moment.today);
@@ -38,9 +36,7 @@ async function readRows(
   const hasBegun =
     monday === group.openFrom ||
     group.members.some(({ moment, joinedOn }) => laterOf(moment.today, joinedOn) >= monday);
-  if (!hasBegun) return [];
-  const table = tableOf(await contendersIn(context, group, monday), monday);
-  return withMarks(context.db, group.chatId, monday, table);
+  return hasBegun ? readOpenTable(context, group, monday) : [];
 }
 
 /** What is the same for every member. */

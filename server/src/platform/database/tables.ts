@@ -42,8 +42,7 @@ export interface Tables {
     changeCount: Generated<number>;
     createdAtMs: number;
   };
-  /** A null key is a photo that was removed, which a sign-in provider's picture must not replace. */
-  profilePhotos: { userId: string; photoKey: string | null };
+  profilePhotos: { userId: string; photoKey: string };
   places: {
     id: string;
     userId: string;
@@ -201,7 +200,15 @@ export interface Tables {
     figures: Json;
   };
   /** Someone who left a group after their own Sunday had ended, and before that week was final. */
-  keptRows: { groupId: string; monday: string; userId: string; joinedSeq: number; joinedOn: string };
+  keptRows: {
+    groupId: string;
+    monday: string;
+    userId: string | null;
+    joinedSeq: number;
+    joinedOn: string;
+    /** In place of `userId`, once that account is deleted. */
+    figures: Json | null;
+  };
   /** `untold` is set from its booking until partners have had a line about it. */
   holidays: { id: string; userId: string; start: string; end: string; untold: Generated<Flag> };
   /** Dates whose check-in was lost to the server's own outage. */

@@ -9,10 +9,11 @@ select 'tell-absence', "userId", 0 from "partners" union select 'tell-absence', 
 create table "keptRows" (
   "groupId" text not null references "groups" on delete cascade,
   "monday" text not null,
-  "userId" text not null references "users" on delete cascade,
+  "userId" text references "users" on delete cascade,
   "joinedSeq" integer not null,
   "joinedOn" text not null,
-  primary key ("groupId", "monday", "userId")
+  "figures" text,
+  unique ("groupId", "monday", "userId")
 );
 create index "keptRowsByUser" on "keptRows" ("userId");
 
