@@ -64,7 +64,7 @@ test.each([
   90_000,
 );
 
-test('Google: cancelling is silent, failures are shown, and success brings the name and picture', async () => {
+test('Google: cancelling is silent, failures are shown, and success brings the name', async () => {
   const welcome = await openWelcome();
   googleSheet.mockResolvedValueOnce({ type: 'cancelled', data: null });
   await welcome.press(GOOGLE);
@@ -84,12 +84,9 @@ test('Google: cancelling is silent, failures are shown, and success brings the n
   await welcome.press(GOOGLE);
   await welcome.sees(/could not be confirmed/);
 
-  await answerWith({ name: 'Sam Reyes', picture: 'https://example.com/sam.jpg' });
+  await answerWith({ name: 'Sam Reyes' });
   await welcome.press(GOOGLE);
-  expect(await signedInAs()).toMatchObject({
-    displayName: 'Sam Reyes',
-    avatarUrl: 'https://example.com/sam.jpg',
-  });
+  expect(await signedInAs()).toMatchObject({ displayName: 'Sam Reyes' });
 }, 90_000);
 
 if (onIos) {

@@ -4,7 +4,7 @@ export const PRIVACY_TOPICS: Topic[] = [
   {
     title: 'What the server stores',
     paragraphs: [
-      'Your account: name, profile photo, e-mail address, time zone and sign-ins. With Apple or Google, also their id for you and any profile picture.',
+      'Your account: name, profile photo, e-mail address, time zone and sign-ins. With Apple or Google, also their id for you.',
       'Your training: routine, saved places with their coordinates, skip requests, holidays, days held after an outage, medals and weekly wraps. Each check-in keeps its photo, caption, time and coordinates. Photos are stored without their metadata.',
       'Your people: partners, the names of former partners and group members, groups and their weekly tables, invites, messages, reactions, questions about check-ins, notifications and blocks, and any help messages and reports that you send.',
       'To keep e-mails and nudges few: when you last opened the app, which e-mails you were due lately, and the day you last nudged each partner.',

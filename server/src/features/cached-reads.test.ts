@@ -196,13 +196,14 @@ test('a row and a winner card follow someone who has left', TWO_SERVERS, async (
   });
 });
 
-test("a sign-in provider's picture shows at once", async () => {
+test("a sign-in provider's name shows at once", async () => {
   const { server, provider, people, group, compare } = await scene();
+  await people[0].call('updateMe', { body: { displayName: 'New member' } });
   await compare();
-  const picture = 'https://example.com/face.png';
-  const idToken = await provider.idToken('google', { email: people[0].email, email_verified: true, picture });
+  const name = 'Sam Reyes';
+  const idToken = await provider.idToken('google', { email: people[0].email, email_verified: true, name });
   await server.stranger.call('signInWithProvider', { body: { provider: 'google', idToken } });
-  expect((await leaderboardOf(people[1], group)).rows[0].avatarUrl).toBe(picture);
+  expect((await leaderboardOf(people[1], group)).rows[0].displayName).toBe(name);
 });
 
 test("a skip request and a day end with the last millisecond of a member's own day", async () => {

@@ -47,8 +47,7 @@ export async function reviseGrantsOfBlock(tx: Tx, userId: string, blockedId: str
       .selectFrom('chatMembers as blocker')
       .innerJoin('profilePhotos', 'profilePhotos.userId', 'blocker.userId')
       .select('chatId')
-      .where('blocker.userId', '=', userId)
-      .where('photoKey', 'is not', null),
+      .where('blocker.userId', '=', userId),
   );
   const revised = await reviseMembers(tx.db)
     .where((row) =>

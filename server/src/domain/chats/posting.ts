@@ -108,7 +108,7 @@ const renumber = prepared((db, { id, changeSeq }: Param<{ id: string; changeSeq:
 );
 
 /** Renumbers a changed message, so that catching up finds it, and sends it out again. */
-export async function republish(tx: Tx, row: MessageRow, changeSeq: number): Promise<Message> {
+async function republish(tx: Tx, row: MessageRow, changeSeq: number): Promise<Message> {
   const [members, messages] = await Promise.all([
     readMembers(tx.db, [row.chatId]),
     withAttachments(tx, [{ ...row, changeSeq }]),

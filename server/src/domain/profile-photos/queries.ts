@@ -16,14 +16,11 @@ export function selectVisibleProfilePhotos(
   return db
     .selectFrom('profilePhotos')
     .select('photoKey')
-    .where('photoKey', 'is not', null)
     .where('userId', 'in', ownerIds)
-    .where((row) => row.not(isBlockedEitherWay(viewerId, row.ref('profilePhotos.userId'))))
-    .$narrowType<{ photoKey: string }>();
+    .where((row) => row.not(isBlockedEitherWay(viewerId, row.ref('profilePhotos.userId'))));
 }
 
-/** Undefined for someone who has never set or removed one. */
-export function findProfilePhoto(db: Db, userId: string): Promise<{ photoKey: string | null } | undefined> {
+export function findProfilePhoto(db: Db, userId: string): Promise<{ photoKey: string } | undefined> {
   return db.selectFrom('profilePhotos').select('photoKey').where('userId', '=', userId).executeTakeFirst();
 }
 

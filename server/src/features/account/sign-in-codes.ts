@@ -1,6 +1,5 @@
-import { randomInt } from 'node:crypto';
 import { LONG_CODE, MINUTE_MS, type ParsedRouteRequest, SHORT_CODE, type SignedIn } from '@fitness/core';
-import { sha256 } from '../../platform/hashing';
+import { randomCode, sha256 } from '../../platform/hashing';
 import { type Refund, trySpending } from '../../platform/rate-limits';
 import { type Refusal, invalid } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
@@ -17,9 +16,6 @@ export interface Codes {
 }
 
 const hashOf = (email: string, code: string): string => sha256(`${email}:${code}`);
-
-const randomCode = ({ alphabet, length }: typeof LONG_CODE): string =>
-  Array.from({ length }, () => alphabet.charAt(randomInt(alphabet.length))).join('');
 
 const expired = (): Refusal =>
   invalid('code-expired', 'That code has expired or was used. Ask for a new one.');

@@ -14,7 +14,6 @@ import type { Services } from '../../platform/services';
 import type { Settings } from '../../platform/settings';
 import { type Tx, transact } from '../../platform/transaction';
 import { changeProfile } from '../../domain/chats/profiles';
-import { findProfilePhoto } from '../../domain/profile-photos/queries';
 import { type Admit, admissionFor } from './admission';
 import { APPLE_ISSUER, keepAppleCode } from './apple-grants';
 import { ME_COLUMNS, accountFor, createLogin } from './logins';
@@ -83,18 +82,18 @@ async function verifiedClaims(
   return payload;
 }
 
-/** What the provider says of the person fills only what they have not set themselves. */
-async function withProfile(tx: Tx, user: Me, claims: JWTPayload, givenName: string | undefined): Promise<Me> {
+/** Only the name. A provider's picture is public, so no block could hide it, and showing it tells them who looks. */
+async function withProvidersName(
+  tx: Tx,
+  user: Me,
+  claims: JWTPayload,
+  givenName: string | undefined,
+): Promise<Me> {
   const fullName = z.string().safeParse(givenName?.trim() || claims.name).data ?? '';
   const name = nameField.safeParse([...fullName].slice(0, LIMITS.nameCharacters).join('')).data;
-  const picture = z.url({ protocol: /^https$/ }).safeParse(claims.picture).data;
-  const hasChosenPhoto = await findProfilePhoto(tx.db, user.id);
-  const profile = {
-    displayName: (user.displayName === DEFAULT_DISPLAY_NAME && name) || user.displayName,
-    avatarUrl: (!hasChosenPhoto && picture) || user.avatarUrl,
-  };
-  await changeProfile(tx, user.id, profile);
-  return { ...user, ...profile };
+  if (!name || user.displayName !== DEFAULT_DISPLAY_NAME) return user;
+  await changeProfile(tx, user.id, { displayName: name });
+  return { ...user, displayName: name };
 }
 
 async function accountOf(tx: Tx, provider: string, claims: JWTPayload, admit: Admit): Promise<Me> {
@@ -135,6 +134,6 @@ export async function signInWithProvider(services: Services, input: SocialInput)
     const user = await accountOf(tx, input.provider, claims, admit);
     if (input.provider === 'apple' && input.authorizationCode && services.settings.APPLE_PRIVATE_KEY)
       await keepAppleCode(tx, user.id, String(claims.aud), input.authorizationCode);
-    return createLogin(tx, await withProfile(tx, user, claims, input.displayName));
+    return createLogin(tx, await withProvidersName(tx, user, claims, input.displayName));
   });
 }

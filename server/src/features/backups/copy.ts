@@ -104,8 +104,7 @@ async function copyPhotos(
   const ofProfiles = await copyPhotosOf(db, 'profilePhotos', copy);
   for (const key of ofProfiles.missing) {
     const { userId } = await db
-      .updateTable('profilePhotos')
-      .set({ photoKey: null })
+      .deleteFrom('profilePhotos')
       .where('photoKey', '=', key)
       .returning('userId')
       .executeTakeFirstOrThrow();

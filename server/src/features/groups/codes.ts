@@ -1,14 +1,13 @@
-import { randomInt } from 'node:crypto';
 import { GROUP_CODE_ALPHABET, GROUP_CODE_LENGTH } from '@fitness/core';
 import type { Db } from '../../platform/database/tables';
+import { randomCode } from '../../platform/hashing';
 
 export function findGroupByCode(db: Db, code: string): Promise<{ id: string } | undefined> {
   return db.selectFrom('groups').select('id').where('code', '=', code).executeTakeFirst();
 }
 
 export async function unusedCode(db: Db): Promise<string> {
-  const pick = (): string => GROUP_CODE_ALPHABET.charAt(randomInt(GROUP_CODE_ALPHABET.length));
-  const code = Array.from({ length: GROUP_CODE_LENGTH }, pick).join('');
+  const code = randomCode({ alphabet: GROUP_CODE_ALPHABET, length: GROUP_CODE_LENGTH });
   return (await findGroupByCode(db, code)) ? unusedCode(db) : code;
 }
 

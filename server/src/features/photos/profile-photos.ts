@@ -3,7 +3,6 @@ import type { ReadUpload } from '../../platform/http/handlers';
 import type { Services } from '../../platform/services';
 import { type Tx, transact } from '../../platform/transaction';
 import { changeProfile } from '../../domain/chats/profiles';
-import { findProfilePhoto } from '../../domain/profile-photos/queries';
 import { lockUser } from '../../domain/training/users';
 import { claimPhoto, erasePhotos, storePhoto } from './photos';
 
@@ -14,13 +13,13 @@ export async function replaceProfilePhoto(tx: Tx, userId: string, photoKey: stri
   if (photoKey) await claimPhoto(tx, userId, photoKey);
   else if (!user.avatarUrl) return;
 
-  const earlierKey = (await findProfilePhoto(db, userId))?.photoKey;
-  if (earlierKey) await erasePhotos(tx, [earlierKey]);
-  await db
-    .insertInto('profilePhotos')
-    .values({ userId, photoKey })
-    .onConflict((row) => row.column('userId').doUpdateSet({ photoKey }))
-    .execute();
+  const earlier = await db
+    .deleteFrom('profilePhotos')
+    .where('userId', '=', userId)
+    .returning('photoKey')
+    .executeTakeFirst();
+  if (earlier) await erasePhotos(tx, [earlier.photoKey]);
+  if (photoKey) await db.insertInto('profilePhotos').values({ userId, photoKey }).execute();
   const avatarUrl =
     photoKey && urlOf(routes.getPhoto, { params: { photoKey }, query: { size: 'thumbnail' } });
   await changeProfile(tx, userId, { avatarUrl });

@@ -22,7 +22,7 @@ export async function sendSecurityHeaders(app: FastifyInstance, webDir: string |
         scriptSrc: ["'self'", ...(webDir ? await inlineScriptHashes(webDir) : [])],
         // React Native for Web writes its styles into the page.
         styleSrc: ["'self'", "'unsafe-inline'"],
-        // Photos are shown and read back as blobs and data. A profile picture stays with its sign-in provider.
+        // Photos are shown and read back as blobs and data. An account from format 1 may have a picture at Google.
         imgSrc: ["'self'", 'blob:', 'data:', 'https:'],
         connectSrc: ["'self'", 'blob:', 'data:'],
         baseUri: ["'none'"],

@@ -1,6 +1,6 @@
 export const profilePhotoTables = `
 create table "profilePhotos" (
   "userId" text primary key references "users" on delete cascade,
-  "photoKey" text unique
+  "photoKey" text not null unique
 );
 `;
