@@ -13,8 +13,6 @@ export const LIMITS = {
   contactHashes: 10_000,
   groups: 50,
   groupMembers: 20,
-  /** Those not yet over. They are all in the ledger, which every leaderboard reads. */
-  holidays: 1000,
   /** For one user, on each server process. */
   sockets: 100,
   calendarDays: 366,

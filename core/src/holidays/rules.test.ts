@@ -1,8 +1,7 @@
 import { expect, test } from 'vitest';
-import { LIMITS } from '../contract/limits';
 import { FIRST_MONDAY, noonOn } from '../testing/scenarios';
 import { addDays } from '../time/dates';
-import { holidayProblemOf } from './rules';
+import { MAX_HOLIDAYS_AHEAD, holidayProblemOf } from './rules';
 
 const BOOKED = [{ start: '2027-01-10', end: '2027-01-12' }];
 
@@ -23,7 +22,7 @@ test.each([
 
 test('only holidays that are not over count toward the limit', () => {
   const dayOff = (days) => ({ start: addDays(FIRST_MONDAY, days), end: addDays(FIRST_MONDAY, days) });
-  const booked = Array.from({ length: LIMITS.holidays }, (_, days) => dayOff(days));
-  const problemOn = (date) => holidayProblemOf(dayOff(LIMITS.holidays), booked, noonOn(date))?.code;
+  const booked = Array.from({ length: MAX_HOLIDAYS_AHEAD }, (_, days) => dayOff(days));
+  const problemOn = (date) => holidayProblemOf(dayOff(MAX_HOLIDAYS_AHEAD), booked, noonOn(date))?.code;
   expect([problemOn('2027-01-04'), problemOn('2027-01-05')]).toEqual(['too-many-holidays', undefined]);
 });

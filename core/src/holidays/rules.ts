@@ -1,10 +1,11 @@
-import { LIMITS } from '../contract/limits';
 import { type DateString, daysBetween, laterOf } from '../time/dates';
 import type { Facts, Moment } from '../training/facts';
 import { firstChangeableDate } from '../training/routine';
 import { formatDate } from '../wording';
 
 export const MAX_HOLIDAY_DAYS = 30;
+/** They are all in the ledger, which every leaderboard reads. */
+export const MAX_HOLIDAYS_AHEAD = 1000;
 
 type Span = Facts['holidays'][number];
 
@@ -26,8 +27,8 @@ export function holidayProblemOf(
   if (daysBetween(start, end) >= MAX_HOLIDAY_DAYS) {
     return { code: 'holiday-too-long', message: `A holiday can last at most ${MAX_HOLIDAY_DAYS} days.` };
   }
-  if (booked.filter((other) => other.end >= moment.today).length >= LIMITS.holidays) {
-    const message = `You can have at most ${LIMITS.holidays.toLocaleString('en')} holidays ahead. Delete one first.`;
+  if (booked.filter((other) => other.end >= moment.today).length >= MAX_HOLIDAYS_AHEAD) {
+    const message = `You can have at most ${MAX_HOLIDAYS_AHEAD.toLocaleString('en')} holidays ahead. Delete one first.`;
     return { code: 'too-many-holidays', message };
   }
   const clash = booked.find((other) => other.start <= end && start <= other.end);
