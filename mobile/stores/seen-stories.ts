@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
-import { useLogin } from './login';
 
 /** Far more than a day's stories. */
 const REMEMBERED_CHECK_INS = 500;
@@ -18,7 +17,3 @@ export function markSeen(checkInId: string): void {
     checkInIds: [...new Set([checkInId, ...checkInIds])].slice(0, REMEMBERED_CHECK_INS),
   }));
 }
-
-useLogin.subscribe((now, before) => {
-  if (before.login && !now.login) useSeenStories.setState({ checkInIds: [] });
-});

@@ -17,7 +17,7 @@ export function ContactFinder(): ReactElement {
 
   function start(): void {
     const parsed = draft.check();
-    if (parsed && !search.isPending) search.mutate(parsed.own);
+    if (parsed) search.mutate(parsed.own);
   }
 
   if (search.data === 'denied') {

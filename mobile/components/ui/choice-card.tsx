@@ -15,26 +15,16 @@ interface ChoiceCardProps {
   leading?: ReactNode;
   selected: boolean;
   onPress: () => void;
-  role?: 'checkbox' | 'radio';
-  disabled?: boolean;
 }
 
-export function ChoiceCard({
-  title,
-  subtitle,
-  icon,
-  leading,
-  role = 'radio',
-  ...props
-}: ChoiceCardProps): ReactElement {
+export function ChoiceCard({ title, subtitle, icon, leading, ...props }: ChoiceCardProps): ReactElement {
   const tone = props.selected ? 'primary' : 'muted';
   return (
     <Selectable
-      role={role}
+      role="radio"
       className={cn(
         'flex-row items-center gap-3 rounded-lg border p-4 active:opacity-70',
         props.selected ? 'border-primary-text bg-primary-soft' : 'border-border bg-card',
-        props.disabled && 'opacity-50',
       )}
       {...props}
     >

@@ -1,7 +1,7 @@
 import type { SignedIn } from '@fitness/core';
-import { Image } from 'expo-image';
 import { cancelAllAlerts } from '@/lib/alerts/schedule';
 import { loadOutbox } from '@/lib/outbox/storage';
+import { clearPhotoCaches } from '@/lib/photos/caches';
 import { cacheKeys, queryClient } from '@/lib/query/client';
 import { openStoredCache } from '@/lib/query/stored-cache';
 import { eraseChatDrafts } from '@/stores/chat-drafts';
@@ -10,6 +10,7 @@ import { useLanding } from '@/stores/landing';
 import { type Login, useLogin } from '@/stores/login';
 import { useOutbox } from '@/stores/outbox';
 import { usePendingInvite } from '@/stores/pending-invite';
+import { useSeenStories } from '@/stores/seen-stories';
 import { resetSignInSteps } from '@/stores/sign-in-steps';
 import { useToasts } from '@/stores/toasts';
 import { useZoneOffer } from '@/stores/zone-offer';
@@ -29,6 +30,7 @@ async function closeAccount(userId: string, eraseCache: () => Promise<void>): Pr
   usePendingInvite.setState({ path: null, accepted: false });
   useLanding.setState({ path: null });
   useZoneOffer.setState({ declined: '' });
+  useSeenStories.setState({ checkInIds: [] });
   eraseChatDrafts();
   await Promise.allSettled([
     eraseCache(),
@@ -36,8 +38,7 @@ async function closeAccount(userId: string, eraseCache: () => Promise<void>): Pr
     eraseLogin(),
     cancelAllAlerts(),
     discardArchive(),
-    Image.clearMemoryCache(),
-    Image.clearDiskCache(),
+    clearPhotoCaches(),
   ]);
 }
 
