@@ -20,6 +20,7 @@ import { useNewMedals } from '@/lib/hooks/progress/useNewMedals';
 import { goBack } from '@/lib/navigation/go-back';
 import { usePalette } from '@/lib/theme';
 import type { Training } from '@/lib/training';
+import { resultTitle } from '@/lib/wording/check-in-result';
 import { weekScore } from '@/lib/wording/weeks';
 import { isOnline, useConnection } from '@/stores/connection';
 import { isUnsent } from '@/stores/outbox';
@@ -64,10 +65,6 @@ export function ResultStep({
   const completesWeek = didCount && week.outcome === 'qualified' && !wasComplete;
   const medals = didCount ? earned : [];
   const photoShare = PHOTO_SHARE - MILESTONE_SHARE * (Number(completesWeek) + Number(medals.length > 0));
-  const countedTitle = completesWeek ? 'Week complete!' : 'Session counted!';
-  const confirmedTitle = didCount ? countedTitle : 'Saved, not counted';
-  const queuedTitle = isOnItsWay ? 'Sending…' : 'Waiting to send';
-  const unconfirmedTitle = isQueued ? queuedTitle : 'Not counted';
   const plainIcon = isQueued ? CloudUpload : Camera;
 
   const announce = useEffectEvent(() => announceCheckIn(checkIn));
@@ -95,7 +92,7 @@ export function ResultStep({
             />
           </View>
           <Text variant="title" aria-live="polite" className="text-center">
-            {isConfirmed ? confirmedTitle : unconfirmedTitle}
+            {resultTitle({ completesWeek, didCount, isConfirmed, isOnItsWay, isQueued })}
           </Text>
           <Text tone="muted" className="max-w-full text-center">
             {`${checkIn.placeName} · ${formatDate(date)}, ${checkIn.localTime}`}
