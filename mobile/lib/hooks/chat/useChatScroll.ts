@@ -56,10 +56,12 @@ export function useChatScroll(
   }
 
   const onLaidOut = useEffectEvent(follow);
+  // eslint-disable-next-line react-hooks/set-state-in-effect -- where it stops is measured from the drawn list
   useEffect(() => onLaidOut(), [isLaidOut]);
 
   const onWritten = useEffectEvent(() => isLaidOut && goToEnd());
   useEffect(() => {
+    // eslint-disable-next-line react-hooks/set-state-in-effect -- the new row must be drawn before it is scrolled to
     if (justWrittenId) onWritten();
   }, [justWrittenId]);
 
