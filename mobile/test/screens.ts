@@ -12,11 +12,12 @@ export function closeScreen() {
 }
 
 /** Draws one route file on a launched `Phone`. Everything is loaded late, since each launch has its own React. */
-export function openScreen(route: string) {
+export function openScreen(route: string, params = {}) {
   closeScreen();
   jest.doMock('expo-router', () => ({
     router: { push: jest.fn() },
     useFocusEffect() {},
+    useLocalSearchParams: () => params,
     useNavigation() {},
   }));
   const { createElement } = require('react') as typeof import('react');

@@ -127,3 +127,14 @@ test('requests arrive live on Partners, and only an accepted one makes a partner
   expect((await callApi('listPartners', {})).partners).toMatchObject([{ displayName: 'Cleo' }]);
   await eventually(async () => expect((await callApi('listPartnerRequests', {})).received).toEqual([]));
 }, 90_000);
+
+test('a failed request to a member is told inside the sheet, which covers the toasts', async () => {
+  const { callApi } = phone.app;
+  const { id, code } = await callApi('createGroup', { body: { id: randomUUID(), name: 'Dawn Patrol' } });
+  await callApi('joinGroup', { body: { code } }, await someoneElse('Dee', '+447400555666', '+447400777888'));
+  const group = openScreen(`${TRAINING}/groups/[id]`, { id });
+  await group.press('Options for Dee');
+  phone.setOnline(false);
+  await group.press('Ask to be partners');
+  await group.sees(/The server cannot be reached/);
+});
