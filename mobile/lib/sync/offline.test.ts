@@ -219,6 +219,9 @@ describe('the outbox', () => {
     );
     await eventually(() => phone.app.flushOutbox().then(() => expect(phone.writes).toHaveLength(2)));
     await eventually(() => expect(home.screen.queryByText('Resume routine')).toBeNull());
+    expect(require('@/stores/toasts').useToasts.getState().toasts).toContainEqual(
+      expect.objectContaining({ message: expect.stringMatching(/^Routine resumed/) }),
+    );
   });
 
   test('a wrong phone clock does not expire a check-in', async () => {
