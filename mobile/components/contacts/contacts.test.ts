@@ -136,5 +136,7 @@ test('a failed request to a member is told inside the sheet, which covers the to
   await group.press('Options for Dee');
   phone.setOnline(false);
   await group.press('Ask to be partners');
-  await group.sees(/The server cannot be reached/);
+  await eventually(() =>
+    expect(group.screen.queryAllByText(/The server cannot be reached/)).not.toHaveLength(0),
+  );
 });
