@@ -17,7 +17,7 @@ export const ANSWERS: Topic[] = [
     title: 'How does my streak work?',
     paragraphs: [
       'It counts the weeks in a row in which you met your target. A week runs from Monday to Sunday in your time zone, and counts the moment you reach the target.',
-      'One check-in counts each day, on any day, planned or not. One visit across midnight counts once. A missed week resets the streak. A pause holds it, if the paused days cover the sessions that the week still needs.',
+      'One check-in counts each day, on any day, planned or not. One visit across midnight counts once. A missed week resets the streak. A pause holds it if there is a paused day for each missing session: on Sunday, it can cover only one.',
     ],
   },
   {
@@ -46,6 +46,18 @@ export const ANSWERS: Topic[] = [
     title: 'What if I am away?',
     paragraphs: [
       `Book a holiday of up to ${MAX_HOLIDAY_DAYS} days, starting today or later. It needs no approval, and each of its days takes one session off that week’s target. Partners are told when it begins and ends.`,
+    ],
+  },
+  {
+    title: 'What if I am ill?',
+    paragraphs: [
+      'Tap “I’m ill” on Home, as early in the week as you can. It offers a skip or a pause, whichever protects your streak. Neither can cover a day that is already over.',
+    ],
+  },
+  {
+    title: 'Why do I miss alerts?',
+    paragraphs: [
+      'The app cannot be sure to alert you while it is closed. If your server sends e-mail, urgent news such as a skip request comes that way. Settings, Notifications shows how each kind reaches you.',
     ],
   },
   {

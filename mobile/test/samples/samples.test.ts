@@ -1,5 +1,5 @@
 import { type RouteName, type RouteSpec, SECOND_MS, routes } from '@fitness/core';
-import { expectEveryWriteArrived } from '../every-write';
+import { CAPTION, expectEveryWriteArrived } from '../every-write';
 import { Phone, eventually } from '../phone';
 import { closeScreen, openScreen } from '../screens';
 import { serverForFile } from '../server';
@@ -30,6 +30,22 @@ function installOver(format: string) {
 
 const cachedQueries = () => phone.app.queryClient.getQueryCache().getAll();
 const keptOnboarding = () => require('@/lib/hooks/onboarding/progress').readProgress();
+
+async function expectAdditionsOfFormat2(userId: string, chatId: string, signedOutId: string) {
+  const [{ useLanding }, { useSignInSteps }, { useInstallHint }] = [
+    require('@/stores/landing'),
+    require('@/stores/sign-in-steps'),
+    require('@/stores/install-hint'),
+  ];
+  await eventually(async () => {
+    expect(useLanding.getState()).toEqual({ path: UNFINISHED.landingPath });
+    expect(useSignInSteps.getState().sent).toEqual(UNFINISHED.sentCode);
+    expect(useInstallHint.getState()).toEqual({ dismissed: true });
+    expect((await server.rowsOf('sessions')).map((row) => row.userId)).not.toContain(signedOutId);
+  });
+  expect(await require('@/lib/push/announced').readAnnouncedChats(userId)).toHaveProperty(chatId);
+  expect((await server.rowsOf('checkIns')).filter(({ caption }) => caption === CAPTION)).toHaveLength(2);
+}
 
 test.each(FORMATS)(
   'a phone left by %s opens offline, and then sends everything',
@@ -88,6 +104,7 @@ test.each(FORMATS)(
     await eventually(() => expect(phone.writes.filter(phone.app.isUnsent)).toEqual([]));
     expect(phone.writes.filter(phone.app.needsAttention)).toEqual([]);
     await expectEveryWriteArrived(server, userId, nowMs);
+    if (format !== 'format-1') await expectAdditionsOfFormat2(userId, chatId, sessions.cat.userId);
     // A key that the app no longer reads is data that it has dropped.
     expect(reads.mock.calls.flat()).toEqual(expect.arrayContaining(storedKeys));
   },
