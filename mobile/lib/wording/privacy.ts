@@ -14,10 +14,13 @@ export const PRIVACY_TOPICS: Topic[] = [
   {
     title: 'Who sees it',
     paragraphs: [
-      'Partners and members of your groups see your name, picture, streak and weekly progress, and what you post to their chat from the day they join. A group’s past tables, with the days you trained, are open to those who join later. A check-in shows its photo, caption, time and place name, and on how many days you have checked in there. A question shows your name in its chat. Partners are told when a holiday or pause of yours begins and ends, and see how many weeks of your streak rest on skips or holidays. A skip’s reason goes only to the partner you ask.',
+      'Partners and members of your groups see your name, picture, streak and weekly progress, and what you post to their chat from the day they join. A group’s past tables, with the days you trained, are open to those who join later.',
+      'A check-in shows its photo, caption, time and place name, and on how many days you have checked in there. A question shows your name in its chat.',
+      'Partners are told when a holiday or pause of yours begins and ends, and see how many weeks of your streak rest on skips or holidays. A skip’s reason goes only to the partner you ask.',
       'Anyone with your invite link, or with your number if you turn on contact matching, can see your name, but not your picture.',
       'No other user receives your coordinates, e-mail address or phone number.',
-      'Whoever runs this server can read what it stores, including chats, and receives help messages and reports. A report keeps a copy of the reported post or profile photo, and of that person’s latest messages to the reporter. If they have turned on crash reports, those go to Bugsnag, without coordinates or sign-in tokens. Maps and area names come from Google or Apple.',
+      'Whoever runs this server can read what it stores, including chats, and receives help messages and reports. A report keeps a copy of the reported post or profile photo, and of that person’s latest messages to the reporter.',
+      'If the app was built with crash reports, those go to Bugsnag, without coordinates or sign-in tokens. Maps and area names come from Google or Apple.',
     ],
   },
   {
