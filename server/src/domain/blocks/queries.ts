@@ -1,5 +1,4 @@
 import { type Expression, type RawBuilder, sql } from 'kysely';
-import type { Db } from '../../platform/database/tables';
 
 type UserId = string | Expression<string | null>;
 
@@ -32,20 +31,4 @@ export function withBlockLists<Row extends Record<BlockList, string | null>>(
     blockedIds: row.blockedIds?.split(',') ?? [],
     blockerIds: row.blockerIds?.split(',') ?? [],
   };
-}
-
-/** Whether one user has had dealings with another: only such a person can be reported or blocked. */
-export async function hasMet(db: Db, userId: string, otherId: string): Promise<boolean> {
-  const { rows } = await sql`
-    select 1 from "users" where "id" = ${otherId} and "id" != ${userId} and (
-      exists (select 1 from "chatMembers" as "mine" where "mine"."userId" = ${userId} and (
-        exists (select 1 from "chatMembers" where "chatId" = "mine"."chatId" and "userId" = ${otherId}) or
-        exists (select 1 from "messages" where "chatId" = "mine"."chatId" and "senderId" = ${otherId})
-      ))
-      or exists (select 1 from "partnerRequests" where "fromId" = ${otherId} and "toId" = ${userId})
-      or exists (select 1 from "pastCompanions" where "userId" = ${userId} and "otherId" = ${otherId})
-      or ${hasBlocked(userId, otherId)}
-    )
-  `.execute(db);
-  return rows.length > 0;
 }

@@ -7,6 +7,7 @@ import { emitAfterCommit } from '../../platform/realtime';
 import { notFound } from '../../platform/refusal';
 import type { Tx } from '../../platform/transaction';
 import { blockedIdsOf, blockerIdsOf, withBlockLists } from '../blocks/queries';
+import { selectChatIdsOf, selectCompanionIds } from '../companions/current';
 import type { User } from '../training/users';
 
 /** A member sees only the messages numbered after `joinedSeq`. */
@@ -48,9 +49,6 @@ const selectMembers = (db: Db) =>
       blockedIdsOf(row.ref('chatMembers.userId')).as('blockedIds'),
       blockerIdsOf(row.ref('chatMembers.userId')).as('blockerIds'),
     ]);
-
-const selectChatIdsOf = (db: Db, userId: Param<string>) =>
-  db.selectFrom('chatMembers').select('chatId').where('userId', '=', userId);
 
 const selectMembersIn = prepared((db, chatIds: Param<string[]>) =>
   selectMembers(db).where('chatId', 'in', chatIds),
@@ -146,13 +144,7 @@ export async function addMember(tx: Tx, chatId: string, { id: userId, moment }: 
     .execute();
 }
 
-const selectCompanions = prepared((db, userId: Param<string>) =>
-  db
-    .selectFrom('chatMembers as mine')
-    .innerJoin('chatMembers as theirs', 'theirs.chatId', 'mine.chatId')
-    .select('theirs.userId')
-    .where('mine.userId', '=', userId),
-);
+const selectCompanions = prepared((db, userId: Param<string>) => selectCompanionIds(db, userId));
 
 /** Tells a user's other devices, and everyone who shares a chat with them. */
 async function announce(

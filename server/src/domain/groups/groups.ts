@@ -2,6 +2,7 @@ import { type Param, prepared } from '../../platform/database/prepared';
 import type { Db, Tables } from '../../platform/database/tables';
 import { notFound } from '../../platform/refusal';
 import type { ReadContext, Tx } from '../../platform/transaction';
+import { selectChatIdsOf } from '../companions/current';
 import { USER_COLUMNS, type User, userOf } from '../training/users';
 
 export type GroupMember = User & { joinedSeq: number; joinedOn: string };
@@ -28,11 +29,7 @@ const selectGroup = prepared((db, groupId: Param<string>) =>
 );
 
 const selectGroupsOf = prepared((db, userId: Param<string>) =>
-  selectGroups(db).where(
-    'groups.chatId',
-    'in',
-    db.selectFrom('chatMembers').select('chatId').where('userId', '=', userId),
-  ),
+  selectGroups(db).where('groups.chatId', 'in', selectChatIdsOf(db, userId)),
 );
 
 function groupsIn(rows: Awaited<ReturnType<typeof selectGroup>>, nowMs: number): GroupWithMembers[] {

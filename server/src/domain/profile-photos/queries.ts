@@ -1,18 +1,16 @@
 import { type SelectQueryBuilder, sql } from 'kysely';
 import type { Db, Tables } from '../../platform/database/tables';
 import { isBlockedEitherWay } from '../blocks/queries';
+import { selectCompanionIds } from '../companions/current';
 
 /** A profile photo is seen by its owner, and by whoever shares a chat with them now, unless either has blocked the other. */
 export function selectVisibleProfilePhotos(
   db: Db,
   viewerId: string,
 ): SelectQueryBuilder<Tables, 'profilePhotos', { photoKey: string }> {
-  const ownerIds = db
-    .selectFrom('chatMembers as mine')
-    .innerJoin('chatMembers as theirs', 'theirs.chatId', 'mine.chatId')
-    .select('theirs.userId')
-    .where('mine.userId', '=', viewerId)
-    .union(db.selectFrom('users').select('id as userId').where('id', '=', viewerId));
+  const ownerIds = selectCompanionIds(db, viewerId).union(
+    db.selectFrom('users').select('id as userId').where('id', '=', viewerId),
+  );
   return db
     .selectFrom('profilePhotos')
     .select('photoKey')

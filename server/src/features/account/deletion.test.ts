@@ -12,7 +12,7 @@ import { askToSkip, decide, pair } from '../../testing/partners';
 import { listen } from '../../testing/sockets';
 import { TWO_SERVERS, serverForTest, serverWithProviders } from '../../testing/vitest';
 import { unzip } from '../../testing/zip';
-import { readPhotoKeys } from '../photos/photos';
+import { readPhotoKeys } from '../photos/files';
 
 async function community() {
   const { server, provider } = await serverWithProviders();

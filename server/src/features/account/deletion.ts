@@ -12,7 +12,7 @@ import { eraseFromChats } from '../chats/erasure';
 import { dropMember } from '../groups/membership';
 import { anonymiseKeptRows, lockFinalised } from '../leaderboard/finals';
 import { tellOfDeletion } from '../partners/commands';
-import { erasePhotos, readPhotoKeys, removePhotoFiles } from '../photos/photos';
+import { erasePhotos, readPhotoKeys, removePhotoFiles } from '../photos/files';
 import { withdrawPendingBetween } from '../skips/withdrawals';
 import { revokeAppleGrants } from './apple-grants';
 

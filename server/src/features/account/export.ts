@@ -9,7 +9,7 @@ import { turns } from '../../platform/turns';
 import { findProfilePhoto } from '../../domain/profile-photos/queries';
 import { selectSkips, skipRequestOf } from '../../domain/skips/views';
 import { readRoutineHistory } from '../../domain/training/facts';
-import { readPhoto } from '../photos/photos';
+import { readPhoto } from '../photos/files';
 import { readAllWraps } from '../wraps/wraps';
 import { ME_COLUMNS } from './logins';
 

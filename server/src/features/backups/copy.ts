@@ -6,7 +6,7 @@ import { type Snapshot, withSnapshot } from '../../platform/database/snapshot';
 import type { Db, Tables } from '../../platform/database/tables';
 import type { Log } from '../../platform/log';
 import { PHOTO_SIZES, type PhotoStore, fileNameOf, findPhoto } from '../../platform/photos/store';
-import type { PhotoTable } from '../photos/photos';
+import type { PhotoTable } from '../photos/files';
 
 /** Where a server keeps everything. A backup is one too: a SQLite file and a folder of photos. */
 export interface Installation {

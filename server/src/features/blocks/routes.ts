@@ -1,7 +1,6 @@
 import type { Handlers } from '../../platform/http/handlers';
 import { type Tx, transact } from '../../platform/transaction';
-import { readPastCompanions } from '../../domain/blocks/past-companions';
-import { hasMet } from '../../domain/blocks/queries';
+import { hasMet, readPastCompanions } from '../../domain/companions/past';
 import { readGrants, reviseGrantsOfBlock } from '../../domain/chats/grants';
 import { forgetAlertsAbout } from '../../domain/notifications/inbox';
 import { dropRequestsBetween } from '../../domain/partners/pairings';

@@ -22,7 +22,7 @@ import { tallyCheckIn } from '../challenge/challenge';
 import { keepReachedGoal } from '../challenge/goal';
 import { alertOvertaken } from '../leaderboard/overtaking';
 import { awardMedals } from '../medals/medals';
-import { claimPhoto } from '../photos/photos';
+import { claimPhoto } from '../photos/uploads';
 import { type SavedPlace, readPlaces } from '../places/places';
 import { withdrawForTraining } from '../skips/withdrawals';
 import { shareCheckIn } from './sharing';

@@ -20,7 +20,8 @@ import { notify } from '../../domain/notifications/inbox';
 import { refreshLedger, withFactsOfWeek } from '../../domain/training/facts';
 import { type User, lockUser } from '../../domain/training/users';
 import { awardMedals } from '../medals/medals';
-import { claimPhoto, erasePhotos } from '../photos/photos';
+import { erasePhotos } from '../photos/files';
+import { claimPhoto } from '../photos/uploads';
 import { readPlaces } from '../places/places';
 
 const DOWNTIME_THAT_HOLDS_MS = HOUR_MS;

@@ -6,7 +6,7 @@ import { announceStanding } from '../../domain/chats/members';
 import { republishCards } from '../../domain/chats/posting';
 import { lockUser } from '../../domain/training/users';
 import { finaliseGroupsOf } from '../leaderboard/finals';
-import { erasePhotos } from '../photos/photos';
+import { erasePhotos } from '../photos/files';
 
 export function readOwnCheckIn(db: Db, userId: string, id: string): Promise<Tables['checkIns']> {
   return db

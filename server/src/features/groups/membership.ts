@@ -1,7 +1,7 @@
 import { LIMITS, type RouteResponse, appPaths, mondayOf } from '@fitness/core';
 import { Refusal, conflict, idTaken } from '../../platform/refusal';
 import type { Tx } from '../../platform/transaction';
-import { recordParting } from '../../domain/blocks/past-companions';
+import { recordParting } from '../../domain/companions/past';
 import { hasBlocked } from '../../domain/blocks/queries';
 import { addMember, announceMembers, createChat } from '../../domain/chats/members';
 import { postLine } from '../../domain/chats/posting';

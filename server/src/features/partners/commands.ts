@@ -1,7 +1,7 @@
 import { LIMITS, appPaths } from '@fitness/core';
 import { conflict, notFound } from '../../platform/refusal';
 import type { Tx } from '../../platform/transaction';
-import { recordParting } from '../../domain/blocks/past-companions';
+import { recordParting } from '../../domain/companions/past';
 import { isBlockedEitherWay } from '../../domain/blocks/queries';
 import { addMember, announceMembers, createChat } from '../../domain/chats/members';
 import { barFromOpenInvites } from '../../domain/invites/bars';

@@ -4,7 +4,8 @@ import type { Services } from '../../platform/services';
 import { type Tx, transact } from '../../platform/transaction';
 import { changeProfile } from '../../domain/chats/profiles';
 import { lockUser } from '../../domain/training/users';
-import { claimPhoto, erasePhotos, storePhoto } from './photos';
+import { erasePhotos } from './files';
+import { claimPhoto, storePhoto } from './uploads';
 
 /** Null removes it, and a picture from a sign-in provider too. */
 export async function replaceProfilePhoto(tx: Tx, userId: string, photoKey: string | null): Promise<void> {

@@ -5,7 +5,8 @@ import { notFound } from '../../platform/refusal';
 import { transact } from '../../platform/transaction';
 import { isVisibleTo } from '../../domain/chats/visibility';
 import { selectVisibleProfilePhotos } from '../../domain/profile-photos/queries';
-import { readPhoto, storePhoto } from './photos';
+import { readPhoto } from './files';
+import { storePhoto } from './uploads';
 import { replaceProfilePhoto, setProfilePhoto } from './profile-photos';
 
 async function maySeePhoto(db: Db, userId: string, photoKey: string): Promise<boolean> {

@@ -4,7 +4,7 @@ import type { Handlers } from '../../platform/http/handlers';
 import { idTaken } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
 import { transact } from '../../platform/transaction';
-import { hasMet } from '../../domain/blocks/queries';
+import { hasMet } from '../../domain/companions/past';
 import { noSuchPerson } from '../partners/commands';
 import { copyEvidence } from './evidence';
 

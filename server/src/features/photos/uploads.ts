@@ -2,17 +2,15 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS, MINUTE_MS } from '@fitness/core';
 import { countTowardLimit, overDailyLimit } from '../../platform/daily-limits';
 import { type Param, firstOrThrow, prepared } from '../../platform/database/prepared';
-import type { Db } from '../../platform/database/tables';
 import type { ReadUpload } from '../../platform/http/handlers';
-import { type Job, schedule } from '../../platform/jobs';
+import type { Job } from '../../platform/jobs';
 import { developPhoto } from '../../platform/photos/develop';
-import { PHOTO_SIZES, fileNameOf, findPhoto } from '../../platform/photos/store';
+import { PHOTO_SIZES, fileNameOf } from '../../platform/photos/store';
 import { invalid, unavailable } from '../../platform/refusal';
 import type { Services } from '../../platform/services';
 import { type Tx, transact } from '../../platform/transaction';
 import { turns } from '../../platform/turns';
-
-export type PhotoTable = 'checkIns' | 'profilePhotos' | 'uploads';
+import { erasePhotos, removePhotoFiles } from './files';
 
 const UNCLAIMED_KEPT_MS = DAY_MS;
 
@@ -71,13 +69,6 @@ export function storePhoto(
   });
 }
 
-/** Null if the file is lost, which trying again would not mend. */
-export async function readPhoto({ photos, log }: Services, name: string): Promise<Buffer | null> {
-  const bytes = await findPhoto(photos, name);
-  if (!bytes) log.warn({ file: name }, 'A photo is missing from the store');
-  return bytes;
-}
-
 const deleteUpload = prepared((db, upload: Param<{ photoKey: string; userId: string }>) =>
   db
     .deleteFrom('uploads')
@@ -93,27 +84,6 @@ export async function claimPhoto({ db }: Tx, userId: string, photoKey: string): 
       'That photo is not yours, or already belongs to a check-in. Take a new one.',
     ),
   );
-}
-
-/** Of a user's check-ins, profile and unclaimed uploads. */
-export async function readPhotoKeys(db: Db, userId: string): Promise<string[]> {
-  const keysIn = (table: PhotoTable) => db.selectFrom(table).select('photoKey').where('userId', '=', userId);
-  const rows = await keysIn('checkIns')
-    .unionAll(keysIn('profilePhotos'))
-    .unionAll(keysIn('uploads'))
-    .execute();
-  return rows.flatMap(({ photoKey }) => photoKey ?? []);
-}
-
-export async function removePhotoFiles({ photos }: Services, photoKey: string): Promise<void> {
-  await Promise.all(PHOTO_SIZES.map((size) => photos.remove(fileNameOf(photoKey, size))));
-}
-
-export const erasePhotoJob: Job = { kind: 'erase-photo', prepare: removePhotoFiles };
-
-/** Files cannot be rolled back, so they go by a job that commits with the rows' removal. */
-export async function erasePhotos({ db, nowMs }: Tx, photoKeys: string[], afterMs = 0): Promise<void> {
-  for (const photoKey of photoKeys) await schedule(db, erasePhotoJob.kind, [photoKey], nowMs + afterMs);
 }
 
 export const sweepUploadsJob: Job = {
