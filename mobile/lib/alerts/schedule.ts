@@ -2,6 +2,7 @@ import type { LocalAlert } from '@fitness/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
+import { takingTurns } from '@/lib/turns';
 import { serverNowMs, useClock } from '@/stores/clock';
 import { useLogin } from '@/stores/login';
 import { eraseDueTimes, readDueTimes, storeDueTimes } from './due-times';
@@ -11,7 +12,7 @@ const ASKED_KEY = 'asked-for-alerts';
 const wantedByGroup = new Map<string, readonly LocalAlert[]>();
 /** After a force-stop Android still lists alerts whose alarms are gone, so only these are trusted. */
 const scheduledSinceLaunch = new Set<string>();
-let lastChange = Promise.resolve();
+const inTurn = takingTurns();
 
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
@@ -23,13 +24,9 @@ Notifications.setNotificationHandler({
   }),
 });
 
-/** One change at a time, since each reads the system's list first. One that fails blocks nothing. */
-function inTurn(change: () => Promise<unknown>): Promise<void> {
-  lastChange = lastChange.then(change).then(
-    () => undefined,
-    () => undefined,
-  );
-  return lastChange;
+/** One change at a time, since each reads the system's list first. It never throws. */
+function changeAlerts(change: () => Promise<void>): Promise<void> {
+  return inTurn(change).catch(() => undefined);
 }
 
 async function createChannel(): Promise<void> {
@@ -101,7 +98,7 @@ export async function dueTimesOf(group: string, idPrefix: string): Promise<numbe
 export async function setAlerts(group: string, wanted: readonly LocalAlert[]): Promise<void> {
   if (!useLogin.getState().login) return;
   wantedByGroup.set(group, wanted);
-  await inTurn(() => applyGroup(group));
+  await changeAlerts(() => applyGroup(group));
 }
 
 /** Shows an alert now, if alerts are allowed. */
@@ -109,7 +106,7 @@ export function raiseAlert(
   { title, body, path }: Omit<LocalAlert, 'id' | 'atMs'>,
   identifier?: string,
 ): Promise<void> {
-  return inTurn(async () => {
+  return changeAlerts(async () => {
     if (!(await Notifications.getPermissionsAsync()).granted) return;
     await createChannel();
     const trigger = Platform.OS === 'android' ? { channelId: CHANNEL_ID } : null;
@@ -123,12 +120,12 @@ export function raiseAlert(
 
 /** For when the permission or the phone's clock may have changed. */
 export async function reapplyAlerts(): Promise<void> {
-  await Promise.all([...wantedByGroup.keys()].map((group) => inTurn(() => applyGroup(group))));
+  await Promise.all([...wantedByGroup.keys()].map((group) => changeAlerts(() => applyGroup(group))));
 }
 
 export function cancelAllAlerts(): Promise<void> {
   wantedByGroup.clear();
-  return inTurn(async () => {
+  return changeAlerts(async () => {
     await Notifications.cancelAllScheduledNotificationsAsync();
     await Notifications.dismissAllNotificationsAsync();
     await eraseDueTimes();

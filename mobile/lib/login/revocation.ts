@@ -1,14 +1,12 @@
 import { callApi } from '@/lib/api/client';
 import { isSignedOut } from '@/lib/api/errors';
+import { takingTurns } from '@/lib/turns';
 import { readUnrevoked, writeUnrevoked } from './vault';
 
-let lastChange: Promise<unknown> = Promise.resolve();
+const inTurn = takingTurns();
 
 function changeUnrevoked(change: (tokens: string[]) => string[]): Promise<unknown> {
-  lastChange = lastChange
-    .then(async () => writeUnrevoked(change(await readUnrevoked())))
-    .catch(() => undefined);
-  return lastChange;
+  return inTurn(async () => writeUnrevoked(change(await readUnrevoked()))).catch(() => undefined);
 }
 
 async function tryRevoking(token: string): Promise<void> {
@@ -23,7 +21,6 @@ export async function revoke(token: string): Promise<void> {
 
 /** Tells the server of the sign-outs that it missed. It never throws. */
 export async function finishSignOuts(): Promise<void> {
-  await lastChange;
-  const tokens = await readUnrevoked().catch(() => []);
+  const tokens = await inTurn(readUnrevoked).catch(() => []);
   await Promise.all(tokens.map(tryRevoking));
 }

@@ -1,17 +1,12 @@
 import type { InboxItem } from '@fitness/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { takingTurns } from '@/lib/turns';
 
 /** Several pages of the inbox, of which only the first is ever announced. */
 const MAX_REMEMBERED = 300;
 
-let lastClaim: Promise<unknown> = Promise.resolve();
-
 /** Claims take turns, so of the socket and the poll only one gets an item. */
-function inTurn<Result>(claim: () => Promise<Result>): Promise<Result> {
-  const result = lastClaim.then(claim);
-  lastClaim = result.catch(() => undefined);
-  return result;
-}
+const inTurn = takingTurns();
 
 /** Returns the items that this device has not announced, and records them. */
 export function claimUnannounced(userId: string, items: InboxItem[]): Promise<InboxItem[]> {
