@@ -1,10 +1,11 @@
+import type { AppPath } from '@fitness/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 interface PendingInvite {
   /** Of an invite link or a group's join link. */
-  path: string | null;
+  path: AppPath | null;
   /** They pressed Accept, so they need not be asked again. */
   accepted: boolean;
 }
@@ -17,10 +18,10 @@ export const usePendingInvite = create(
   }),
 );
 
-export function keepInvite(path: string): void {
+export function keepInvite(path: AppPath): void {
   if (usePendingInvite.getState().path !== path) usePendingInvite.setState({ path, accepted: false });
 }
 
-export function forgetInvite(path: string): void {
+export function forgetInvite(path: AppPath): void {
   if (usePendingInvite.getState().path === path) usePendingInvite.setState({ path: null, accepted: false });
 }

@@ -14,7 +14,7 @@ export function InvitationField(): ReactElement | null {
     setText(typed);
     const code = groupCodeField.safeParse(typed).data;
     const path = code ? appPaths.join(code) : linkedPathIn(typed);
-    if (typeof path === 'string') keepInvite(path);
+    if (path) keepInvite(path);
   }
 
   if (!isNeeded) return null;

@@ -1,5 +1,4 @@
-import { type Invitation, appPaths, tidyName } from '@fitness/core';
-import type { Href } from 'expo-router';
+import { type AppPath, type Invitation, appPaths, tidyName } from '@fitness/core';
 
 // People paste the whole message, not only its link, and mail apps hide break points in a long link.
 const TOKEN_IN_TEXT = /\/invite\/([\w-]+)/i;
@@ -14,13 +13,13 @@ export function invitationIn(text: string): Invitation {
 }
 
 /** The screen that a pasted one-person link opens. */
-export function invitePathIn(text: string): Href | undefined {
+export function invitePathIn(text: string): AppPath | undefined {
   const token = invitationIn(text).inviteToken;
   return token ? appPaths.invite(token) : undefined;
 }
 
 /** The screen that a pasted invite link or join link opens. */
-export function linkedPathIn(text: string): Href | undefined {
+export function linkedPathIn(text: string): AppPath | undefined {
   const code = linkedCodeIn(text);
   return invitePathIn(text) ?? (code ? appPaths.join(code) : undefined);
 }

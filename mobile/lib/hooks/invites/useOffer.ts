@@ -1,4 +1,4 @@
-import { appPaths } from '@fitness/core';
+import { type AppPath, appPaths } from '@fitness/core';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { isFinalRefusal } from '@/lib/api/errors';
@@ -12,7 +12,7 @@ export type Reader = 'signed-out' | 'onboarding' | 'ready';
 const FIRST_SCREEN = { 'signed-out': '/welcome', onboarding: '/onboarding', ready: '/' } as const;
 
 interface OfferOptions {
-  path: string;
+  path: AppPath;
   reader: Reader;
   link: 'checking' | 'open' | 'full' | 'spent';
   send(): Promise<{ chatId: string }>;

@@ -13,7 +13,7 @@ export function landOverTabs(path: Href): void {
 export function useResumeInvite(): void {
   const invitePath = usePendingInvite((state) => state.path);
   useEffect(() => {
-    if (invitePath) router.push(invitePath as Href);
+    if (invitePath) router.push(invitePath);
   }, [invitePath]);
 
   useFocusEffect(
