@@ -1,4 +1,3 @@
-import { PortalHost } from '@rn-primitives/portal';
 import { ThemeProvider } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -40,7 +39,6 @@ export function AppFrame({ ready = true, strip, children }: AppFrameProps): Reac
             <View className="flex-1" onLayout={({ nativeEvent }) => setScreenTop(nativeEvent.layout.y)}>
               {children}
             </View>
-            <PortalHost />
             <ToastHost screenTop={screenTop} />
           </View>
           <TapShield />
