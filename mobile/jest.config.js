@@ -6,6 +6,8 @@ const UNTRANSPILED_PACKAGES = ['nativewind', '@rn-primitives', '@shopify/flash-l
 const COMPILED_BY_ESBUILD = [
   '@shopify/flash-list',
   'expo-router',
+  'react-native/Libraries/Renderer/implementations',
+  'react-native-css-interop',
   'react-native-gesture-handler/(lib|src)',
   'react-native-reanimated',
   'react-native-screens',
@@ -13,20 +15,29 @@ const COMPILED_BY_ESBUILD = [
   'react-native-worklets',
 ];
 
+// Tests stay with Babel, which hoists their `jest.mock` calls.
+const OWN_SOURCE = '/(core/src|mobile/(app|components|lib|stores))/.*(?<!\\.test)\\.tsx?$';
+const ESBUILD = '<rootDir>/test/esbuild-transformer.js';
+const SCRIPT = '\\.[jt]sx?$';
+
 // The tests that reach code with a branch for Android, the app's or a navigator's. The rest run as iOS alone.
 const ALSO_ON_ANDROID = ['CheckInFlow', 'PlaceMap', 'push', 'social', 'whole-app'];
 
 function project({ watchPlugins, ...preset }, testNames) {
+  const [babelJest, { caller }] = preset.transform[SCRIPT];
+  // As Metro compiles for a phone, which also leaves Babel less to do.
+  const babel = [babelJest, { caller: { ...caller, engine: 'hermes' } }];
   return {
     ...preset,
     testMatch: testNames.map((name) => `<rootDir>/**/${name}.test.ts?(x)`),
     setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
     transform: {
-      [`/node_modules/(${COMPILED_BY_ESBUILD.join('|')})/.*\\.[jt]sx?$`]:
-        '<rootDir>/test/library-transformer.js',
+      [`/node_modules/(${COMPILED_BY_ESBUILD.join('|')})/.*\\.[jt]sx?$`]: ESBUILD,
+      [OWN_SOURCE]: ESBUILD,
       ...preset.transform,
-      '\\.mjs$': preset.transform['\\.[jt]sx?$'],
+      [SCRIPT]: babel,
+      '\\.mjs$': babel,
     },
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', `(?!(${UNTRANSPILED_PACKAGES.join('|')}|`),

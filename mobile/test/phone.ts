@@ -72,6 +72,8 @@ export class Phone {
     // The closed app's saves never finish, and one more would poll for its turn and keep Jest running.
     this.app?.queryClient.getQueryCache()['listeners'].clear();
     jest.resetModules();
+    // Expo's globals are in place already, and loading them again would replace the network's `fetch`.
+    jest.doMock('expo/src/winter', () => ({}));
     jest.doMock('@/lib/api/address', () => ({ SERVER_URL: this.server.url }));
     jest.doMock('@react-native-community/netinfo', () => ({
       configure() {},

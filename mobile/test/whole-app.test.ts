@@ -55,8 +55,6 @@ function openApp(link = 'fitness-accountability://') {
   jest.doMock('react-native-reanimated', () => reanimated);
   const { ExpoRoot, router } = require('expo-router') as typeof import('expo-router');
   const { createElement } = require('react') as typeof import('react');
-  // Loading Expo put its own `fetch` back.
-  phone.network.install();
   // `renderRouter` would turn on fake timers, which a real server does not follow.
   const context = library.getMockContext(join(__dirname, '../app'));
   // iOS hands over the first link through Expo, and Android through React Native.
