@@ -80,9 +80,11 @@ async function trainForAWeek(server: Server, { ada, ben, cat, dan, group }: Comm
     await question(ben, group.chatId, await ada.checkIn({ lat, lng, caption: ADA.word }));
     await server.runJobs();
   }
-  const leftOnMonday = await formGroup(dan, ada);
+  const { Ivy: passerBy } = await usersIn(server, { Ivy: 'UTC' });
+  const leftOnMonday = await formGroup(dan, ada, passerBy);
   server.clock.set('2027-01-11T01:00Z');
   await leave(ada, leftOnMonday);
+  await passerBy.call('deleteMe');
   server.clock.set('2027-01-12T12:00Z');
   await server.runJobs();
 }
