@@ -59,7 +59,7 @@ test("it has Sunday's late check-in, the top place and the streak's change, and 
       streakBefore: 0,
       streakAfter: 1,
       topPlace: { name: 'Pool', sessions: 2 },
-      tips: [expect.stringMatching(/^1 check-in fell outside/), expect.stringMatching(/^You missed Friday/)],
+      tips: [expect.stringMatching(/^1 check-in fell outside/), expect.stringMatching(/^Invite a partner/)],
     },
   ]);
   expect(await announced(ada)).toEqual(['3 sessions last week, against a target of 3.']);
