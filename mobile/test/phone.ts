@@ -29,6 +29,16 @@ export async function eventually(assertion: () => unknown, waitMs = WAIT_MS) {
   }
 }
 
+/** A closed app's save never finishes, and the next one polls for its turn, which must not keep Jest running. */
+function releaseQueryTimers() {
+  require('@tanstack/react-query').timeoutManager.setTimeoutProvider({
+    setTimeout: (run: () => void, ms: number) => setTimeout(run, ms).unref(),
+    setInterval,
+    clearTimeout,
+    clearInterval,
+  });
+}
+
 function loadApp() {
   return {
     ...(require('@/lib/alerts/schedule') as typeof import('@/lib/alerts/schedule')),
@@ -69,11 +79,7 @@ export class Phone {
   /** Loads the code and opens no screen, as the system does for a background task. */
   launchInBackground() {
     this.quit();
-    // The closed app's saves never finish, and one more would poll for its turn and keep Jest running.
-    this.app?.queryClient.getQueryCache()['listeners'].clear();
     jest.resetModules();
-    // Expo's globals are in place already, and loading them again would replace the network's `fetch`.
-    jest.doMock('expo/src/winter', () => ({}));
     jest.doMock('@/lib/api/address', () => ({ SERVER_URL: this.server.url }));
     jest.doMock('@react-native-community/netinfo', () => ({
       configure() {},
@@ -85,6 +91,7 @@ export class Phone {
     }));
     this.device.mockNativeModules();
     this.network.install();
+    releaseQueryTimers();
     this.app = loadApp();
     require('@/lib/sync/background');
   }
