@@ -10,8 +10,8 @@ export default defineConfig({
   testMatch: '*.spec.ts',
   outputDir: process.env.E2E_OUTPUT_DIR ?? 'test-results',
   fullyParallel: true,
-  // A worker's browser and server keep one to two cores busy.
-  workers: Math.max(2, Math.floor(availableParallelism() / 2)),
+  // A journey often waits, for a retry or a toast, so two of them would not keep two cores busy.
+  workers: Math.max(3, availableParallelism() - 1),
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 180_000,

@@ -3,12 +3,16 @@ import { appPaths } from '@fitness/core';
 import type { Page } from '@playwright/test';
 import { formGroup } from '../server/src/testing/groups';
 import { expect, test } from './support';
+import { LAUNCH_OPTIONS } from './support/browser';
 import { checkInByPhone, leaveResult } from './support/check-in';
 import { button, leaderboardRows, tab, tap } from './support/screen';
 import { faultsOn } from './support/tour/faults';
 import { fillAccount } from './support/tour/full-account';
 import * as tour from './support/tour/stops';
 import { signUpWithRoutine } from './support/training';
+
+// Unlike other pages, the tour's lives long enough to gain from the optimising compilers.
+test.use({ launchOptions: LAUNCH_OPTIONS });
 
 const ROUTE_FILES = readdirSync(new URL('../mobile/app', import.meta.url), {
   recursive: true,
