@@ -1,9 +1,9 @@
 import { AppState } from 'react-native';
 import { askForAlerts, raiseAlert } from '@/lib/alerts/schedule';
-import { callApi } from '@/lib/api/client';
 import { useLogin } from '@/stores/login';
 import { showToast } from '@/stores/toasts';
 import { claimUnannounced } from './announced';
+import { fetchLatestItems } from './inbox-query';
 
 /** Everything that announces news goes through this, so that a push service can take its place. */
 export interface PushGateway {
@@ -20,9 +20,7 @@ export const pushGateway: PushGateway = {
     if (login?.token !== token) return;
     void askForAlerts();
     // The bell shows what is there already. Offline it cannot, so the poll announces that later.
-    await callApi('listNotifications', { query: {} }, { token })
-      .then(({ notifications }) => claimUnannounced(login.userId, notifications))
-      .catch(() => undefined);
+    await claimUnannounced(login.userId, await fetchLatestItems()).catch(() => undefined);
   },
 
   async send(userId, title, body, path = '/', id) {

@@ -1,17 +1,11 @@
 import type { InboxItem } from '@fitness/core';
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { callApi } from '@/lib/api/client';
 import { type Loadable, withData } from '@/lib/hooks/api/loadable';
-import { cacheKeys } from '@/lib/query/client';
+import { INBOX_QUERY } from '@/lib/push/inbox-query';
 
 /** Newest first, a page at a time. */
 export function useInbox(): Loadable<InboxItem[]> & { unread: number | undefined; loadOlder(): void } {
-  const query = useInfiniteQuery({
-    queryKey: cacheKeys.pages('listNotifications', {}),
-    queryFn: ({ pageParam }) => callApi('listNotifications', { query: { before: pageParam } }),
-    initialPageParam: Number.MAX_SAFE_INTEGER,
-    getNextPageParam: (page) => page.nextBefore,
-  });
+  const query = useInfiniteQuery(INBOX_QUERY);
   return {
     ...withData(
       query,
