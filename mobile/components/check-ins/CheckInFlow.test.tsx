@@ -1,6 +1,6 @@
 import { EMPTY_LEDGER, changeRoutine, standingOf } from '@fitness/core';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
 import { randomUUID } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
@@ -11,6 +11,7 @@ import { keptPhotoUri } from '@/lib/outbox/photo-files';
 import { enqueue, submit } from '@/lib/outbox/queue';
 import { cacheKeys, queryClient } from '@/lib/query/client';
 import { useLogin } from '@/stores/login';
+import { useCameraHeadStart } from '@/lib/hooks/check-ins/useCameraAccess';
 import { CheckInFlow } from './CheckInFlow';
 
 jest.mock('@/lib/outbox/queue', () => ({ enqueue: jest.fn(async () => undefined), submit: jest.fn() }));
@@ -198,4 +199,19 @@ test('naming the place sends the fix in hand once, keeps the name if it fails, a
 
   await act(async () => listenForBack.mock.lastCall[1]());
   expect(screen.getByRole('button', { name: 'Submit' })).toBeEnabled();
+});
+
+test('with the permission read ahead, the camera and GPS start at once, and stop if it has gone', async () => {
+  renderHook(useCameraHeadStart);
+  await act(async () => undefined);
+  expect(Camera.requestCameraPermissionsAsync).not.toHaveBeenCalled();
+
+  let answer;
+  mocked(Camera.requestCameraPermissionsAsync).mockReturnValue(new Promise((resolve) => (answer = resolve)));
+  await openFlow();
+  expect(camera()).toBeTruthy();
+  expect(Location.watchPositionAsync).toHaveBeenCalledTimes(1);
+
+  await act(async () => answer({ granted: false }));
+  expect(screen.getByText('Camera access is needed')).toBeTruthy();
 });

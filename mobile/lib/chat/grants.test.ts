@@ -78,3 +78,26 @@ test('a removed photo and its caption leave every stored answer, also Home’s g
   expect(queryClient.getQueryData(key)).toEqual(groupsWith({ photoKey: null, caption: null }));
   expect(require('expo-image').Image.clearDiskCache).toHaveBeenCalled();
 });
+
+test('a launch asks once for the grants and for what is on screen, when its socket has connected', async () => {
+  const home = {
+    queryKey: phone.app.cacheKeys.one('getHome', {}),
+    queryFn: () => phone.app.callApi('getHome', {}),
+  };
+  await eventually(() => phone.app.queryClient.fetchQuery(home));
+  await eventually(() => expect(stored()).toContain('getHome'));
+  await eventually(() => expect(stored()).toContain('listGrants'));
+
+  await phone.launch();
+  phone.network.log = [];
+  const { QueryObserver } = require('@tanstack/react-query');
+  const screen = new QueryObserver(phone.app.queryClient, home);
+  const close = screen.subscribe(() => undefined);
+  const checked = require('./grants').checkGrants();
+  expect(phone.network.log).toEqual([]);
+
+  await checked;
+  await eventually(() => expect(screen.getCurrentResult().isFetchedAfterMount).toBe(true));
+  expect(phone.network.log.map(({ request }) => request).sort()).toEqual(['GET /grants', 'GET /home']);
+  close();
+});
