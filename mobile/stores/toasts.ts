@@ -8,6 +8,8 @@ export interface Toast {
   path?: string;
   /** Drawn in place of the message, for news that deserves a moment. Other news does not replace it. */
   card?: ReactElement;
+  /** The sheet or dialog in which it was caused. It shows there while that is open, since the rest is covered. */
+  layerId?: string;
 }
 
 const MAX_VISIBLE_TOASTS = 3;
@@ -23,14 +25,24 @@ export function keepToastsBelowTabs(): () => void {
   return () => useTopTabRows.setState((rows) => rows - 1);
 }
 
+/** The open sheets and dialogs, the top one last. */
+export const useLayerIds = create<{ ids: string[] }>(() => ({ ids: [] }));
+
+/** Returns what undoes it. */
+export function raiseToastsTo(layerId: string): () => void {
+  useLayerIds.setState(({ ids }) => ({ ids: [...ids, layerId] }));
+  return () => useLayerIds.setState(({ ids }) => ({ ids: ids.filter((id) => id !== layerId) }));
+}
+
 const isNews = ({ path, card }: Toast): boolean => path !== undefined && !card;
 
 /** A repeated message replaces its earlier copy, and news replaces older news, which its own screen still has. */
 export function showToast(toast: Toast): void {
   const isKept = (shown: Toast): boolean =>
     shown.message !== toast.message && !(isNews(shown) && isNews(toast));
+  const layerId = toast.path ? undefined : useLayerIds.getState().ids.at(-1);
   useToasts.setState(({ toasts }) => ({
-    toasts: [...toasts.filter(isKept), toast].slice(-MAX_VISIBLE_TOASTS),
+    toasts: [...toasts.filter(isKept), { ...toast, layerId }].slice(-MAX_VISIBLE_TOASTS),
   }));
 }
 

@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, userEvent, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Modal } from 'react-native';
 import { useLogin } from '@/stores/login';
@@ -12,6 +12,7 @@ import { Sheet } from './sheet';
 import { Skeleton } from './skeleton';
 import { Stepper } from './stepper';
 import { SwitchRow } from './switch-row';
+import { Text } from './text';
 import { TextField } from './text-field';
 import { ToastHost } from './toast-host';
 
@@ -154,6 +155,39 @@ it('shows only the latest news, beside a confirmation', () => {
   });
   expect(screen.getAllByText(/Routine|Cy/)).toHaveLength(2);
   expect(screen.queryByText('Cy checked in')).toBeNull();
+  act(() => useToasts.setState({ toasts: [] }));
+});
+
+it('shows a failure over the sheet that caused it, and beneath once that closes', () => {
+  const app = (open) => (
+    <>
+      <Sheet open={open} title="Ben" onClose={jest.fn()}>
+        {null}
+      </Sheet>
+      <ToastHost />
+    </>
+  );
+  render(app(true));
+  act(() => {
+    showToast({ message: 'No connection', tone: 'error' });
+    showToast({ message: 'Cy checked in', path: '/chat/1' });
+  });
+  expect(within(screen.getByLabelText('Ben')).getByText(/No connection|Cy/)).toHaveTextContent(
+    'No connection',
+  );
+  expect(screen.getAllByText(/No connection|Cy/)).toHaveLength(2);
+  screen.rerender(app(false));
+  expect(screen.getAllByText(/No connection|Cy/)).toHaveLength(2);
+  act(() => useToasts.setState({ toasts: [] }));
+});
+
+it('keeps a card, such as a medal, beside the news that came with it', () => {
+  render(<ToastHost />);
+  act(() => {
+    showToast({ message: 'New medal', path: '/progress/medals', card: <Text>One month</Text> });
+    showToast({ message: 'Cy approved your skip', path: '/chat/1' });
+  });
+  expect(screen.getAllByText(/One month|Cy/)).toHaveLength(2);
   act(() => useToasts.setState({ toasts: [] }));
 });
 

@@ -1,10 +1,12 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useId } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReducedMotion } from '@/lib/theme/motion';
 import { cn } from '@/lib/utils';
+import { raiseToastsTo } from '@/stores/toasts';
 import { Modal } from './modal';
 import { TapShield } from './single-tap';
+import { ToastHost } from './toast-host';
 
 interface OverlayProps {
   open: boolean;
@@ -18,6 +20,8 @@ interface OverlayProps {
 export function Overlay({ open, onClose, label, className, children }: OverlayProps): ReactElement {
   const insets = useSafeAreaInsets();
   const reducedMotion = useReducedMotion();
+  const layerId = useId();
+  useEffect(() => (open ? raiseToastsTo(layerId) : undefined), [open, layerId]);
   return (
     <Modal
       visible={open}
@@ -42,6 +46,7 @@ export function Overlay({ open, onClose, label, className, children }: OverlayPr
           style={{ marginTop: insets.top }}
         >
           {children}
+          <ToastHost layerId={layerId} screenTop={-insets.top} />
         </View>
       </KeyboardAvoidingView>
       <TapShield />

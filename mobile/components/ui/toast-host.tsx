@@ -4,7 +4,7 @@ import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TIGHT_TEXT_SCALE } from '@/lib/theme/text-size';
-import { dismissToast, useToasts, useTopTabRows, type Toast } from '@/stores/toasts';
+import { dismissToast, useLayerIds, useToasts, useTopTabRows, type Toast } from '@/stores/toasts';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
 import { NOTICE_LOOKS } from './notice';
@@ -75,8 +75,16 @@ function ToastCard({ toast }: { toast: Toast }): ReactElement {
   );
 }
 
-export function ToastHost({ screenTop = 0 }: { screenTop?: number }): ReactElement {
-  const toasts = useToasts((state) => state.toasts);
+/** The one without a `layerId` shows all that no open layer does. */
+export function ToastHost({
+  screenTop = 0,
+  layerId,
+}: {
+  screenTop?: number;
+  layerId?: string;
+}): ReactElement {
+  const { ids } = useLayerIds();
+  const toasts = useToasts().toasts.filter((toast) => ids.find((id) => id === toast.layerId) === layerId);
   const tabsHeight = useTopTabRows() * TOP_TABS_HEIGHT;
   const insets = useSafeAreaInsets();
   return (
