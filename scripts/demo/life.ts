@@ -16,7 +16,15 @@ import { bookHoliday } from '../../server/src/testing/holidays';
 import { askToSkip } from '../../server/src/testing/partners';
 import { type Chance, inTurn } from './chance';
 import { type Chat, type DemoGroup, type Member, othersIn, partnersOf } from './group';
-import { CAPTIONS, CHEERS, GROUP_TALK, type Exchange, PARTNER_TALK, SKIP_NOTES, SKIP_REASONS } from './lines';
+import {
+  CHEERS,
+  GROUP_TALK,
+  type Exchange,
+  PARTNER_TALK,
+  SKIP_NOTES,
+  SKIP_REASONS,
+  captionFor,
+} from './lines';
 import type { Happening } from './timeline';
 
 const GROUP_TALKS_EVERY_MS = 1.5 * DAY_MS;
@@ -45,8 +53,9 @@ const soonAfter = ({ chance }: Life, atMs: number): number => atMs + chance.betw
 
 async function checkIn({ group, chance }: Life, member: Member, photoKey: string): Promise<void> {
   const { person } = member;
-  const caption = chance.happens(CAPTION_CHANCE) ? chance.pick(CAPTIONS[member.scene]) : null;
-  await person.checkIn({ photoKey, caption });
+  const draft = await person.draftCheckIn({ photoKey });
+  const caption = chance.happens(CAPTION_CHANCE) ? captionFor(member.scene, draft.capturedAt) : null;
+  await person.checkIn({ ...draft, caption });
   const { messages } = await person.call('listMessages', { params: group, query: { limit: 1 } });
   for (let cheers = chance.between(0, MOST_CHEERS); cheers > 0; cheers -= 1) {
     const body = { messageId: inTurn(messages, 0).id, emoji: chance.pick(CHEERS) };

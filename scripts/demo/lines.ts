@@ -1,4 +1,6 @@
+import { DAY_MS } from '@fitness/core';
 import type { Scene } from './cast';
+import { inTurn } from './chance';
 
 /** A message, and someone else's reply to it. */
 export type Exchange = readonly [opener: string, reply: string];
@@ -25,12 +27,41 @@ export const PARTNER_TALK: Exchange[] = [
   ['Thinking of adding a day. Bad idea?', 'Try it for two weeks and see.'],
 ];
 
-export const CAPTIONS: Record<Scene, string[]> = {
-  weights: ['Leg day. Send help.', 'Five kilos more than last month.', 'Had the rack all to myself.'],
-  trail: ['Worth the alarm.', 'The hill won, but only just.', 'Slow miles, good views.'],
-  pool: ['Forty lengths, and I lost count twice.', 'Cold for the first minute only.', 'A lane of my own.'],
-  wall: ['Finally topped the yellow one!', 'Fell off a lot. Loved it.', 'My forearms have resigned.'],
+const CAPTIONS: Record<Scene, string[]> = {
+  weights: [
+    'Leg day. Send help.',
+    'Five kilos more than last month.',
+    'Had the rack all to myself.',
+    'The last set was mostly noise.',
+  ],
+  trail: [
+    'Worth the alarm.',
+    'The hill won, but only just.',
+    'Slow miles, good views.',
+    'More mud than path today.',
+  ],
+  pool: [
+    'Forty lengths, and I lost count twice.',
+    'Cold for the first minute only.',
+    'A lane of my own.',
+    'Goggle marks until lunch.',
+  ],
+  wall: [
+    'Finally topped the yellow one!',
+    'Fell off a lot. Loved it.',
+    'My forearms have resigned.',
+    'New routes are up.',
+  ],
 };
+const CAPTIONS_FOR_ANYWHERE = ['Short one, but I came.', 'Better than expected.', 'Earned my dinner.'];
+
+/** One for each day of the week, so that nobody's week says the same thing twice. */
+export function captionFor(scene: Scene, capturedAt: string): string {
+  return inTurn(
+    [...CAPTIONS[scene], ...CAPTIONS_FOR_ANYWHERE],
+    Math.floor(Date.parse(capturedAt) / DAY_MS) + 2 * Object.keys(CAPTIONS).indexOf(scene),
+  );
+}
 
 export const RELUCTANCE = [
   'The sofa is winning today. Nudge me?',

@@ -30,6 +30,7 @@ const TODAY_BEGAN_AGO_MS = 4 * HOUR_MS;
 const OFFERS_LAST_MS = 60 * DAY_MS;
 /** One of the visitor's partners, who left yesterday and so shows as covered. */
 const ON_HOLIDAY = 'Priya';
+const CAMERA_SHY = 'Jonas';
 /** They set no profile photo. */
 const WITH_INITIALS = ['Jonas', 'Tom'];
 
@@ -66,6 +67,14 @@ function waitingRequest(asker: Member, visitor: Member, untilMs: number): Happen
     atMs: untilMs - ASKED_AGO_MS,
     act: async () => void (await askToSkip(asker.person, visitor.person, date, reason)),
   };
+}
+
+async function removeLatestPhoto({ person, timezone }: Member, untilMs: number): Promise<void> {
+  const to = wallClockIn(timezone, untilMs).date;
+  const { checkIns } = await person.call('listCheckIns', {
+    query: { from: addDays(to, -2 * DAYS_IN_WEEK), to },
+  });
+  for (const { id } of checkIns.slice(-1)) await person.call('removeCheckInPhoto', { params: { id } });
 }
 
 /** Spreads the steps over the last hours, or over what there has been of the day. */
@@ -108,6 +117,8 @@ export async function seedDemo(server: TestServer<MovableClock>, homeZone: strin
   });
   const today = earlierToday(todaysSteps(group.members, chance), homeZone, untilMs);
   await play(server, [...happenings, ...today, waitingRequest(partner, visitor, untilMs)], untilMs);
+  for (const member of group.members)
+    if (member.firstName === CAMERA_SHY) await removeLatestPhoto(member, untilMs);
 
   for (const offer of OFFERS)
     await addOffer(server.services.db, { ...offer, expiresAtMs: untilMs + OFFERS_LAST_MS });

@@ -3,16 +3,23 @@ import { cardOf, question, say } from '../../server/src/testing/messages';
 import { nudge } from '../../server/src/testing/partners';
 import type { Chance } from './chance';
 import type { Member } from './group';
-import { CAPTIONS, CHEERS, RELUCTANCE } from './lines';
+import { CHEERS, RELUCTANCE, captionFor } from './lines';
 import { drawPhoto } from './photos';
 
 const TRAINING = ['Tom', 'Diego', 'Zara', 'Maya'];
 /** A partner who has not trained yet, so that the visitor has someone to nudge. */
 const RELUCTANT = 'Hana';
 const QUESTIONED = 'Zara';
+const EXPLORER = 'Tom';
+const NEW_PLACE = 'Quarry Baths';
 
 /** Their history stops at yesterday, since today is played here. */
 export const PLAYING_TODAY = [...TRAINING, RELUCTANT];
+
+async function secondPlaceOf({ person }: Member): Promise<string> {
+  const { places } = await person.call('listPlaces');
+  return (places.find(({ name }) => name === NEW_PLACE) ?? (await person.savePlace({ name: NEW_PLACE }))).id;
+}
 
 /** What the crew does on every day of the visitor's, in order. A step that is already done does nothing. */
 export function todaysSteps(members: Member[], chance: Chance): (() => Promise<void>)[] {
@@ -28,7 +35,9 @@ export function todaysSteps(members: Member[], chance: Chance): (() => Promise<v
   async function train(member: Member, take: number, { chatId }: GroupSummary): Promise<void> {
     const { person, scene, firstName } = member;
     const photoKey = await person.uploadPhoto(await drawPhoto(member, chance, take));
-    const checkIn = await person.checkIn({ photoKey, caption: chance.pick(CAPTIONS[scene]) });
+    const placeId = firstName === EXPLORER ? await secondPlaceOf(member) : undefined;
+    const draft = await person.draftCheckIn({ photoKey, placeId });
+    const checkIn = await person.checkIn({ ...draft, caption: captionFor(scene, draft.capturedAt) });
     const { id: messageId } = await cardOf(person, chatId, checkIn);
     for (const fan of ['Jonas', 'Priya', 'Hana'])
       await named(fan).person.call('addReaction', { body: { messageId, emoji: chance.pick(CHEERS) } });
