@@ -42,7 +42,7 @@ test('a check-in is captioned, questioned and withdrawn', async ({ openPhone, se
     await leaveResult(hers);
   });
 
-  await test.step('a member questions it from the proof sheet, and takes that back', async () => {
+  await test.step('a member questions it from the proof sheet', async () => {
     await goTo(hers, appPaths.chat(chatId));
     await expect(herRow).toContainText('1 at a new place');
     await herRow.click();
@@ -56,6 +56,17 @@ test('a check-in is captioned, questioned and withdrawn', async ({ openPhone, se
     await expect(messagesOn(hers).last()).toContainText(/Late legs.*Questioned by Sam Reyes/);
     await expect(his.getByText('Questioned by you')).toBeVisible();
     await expect(his.getByText('1 questioned')).toBeAttached();
+  });
+
+  await test.step('the alert opens that check-in with its answers, and the question can be taken back', async () => {
+    await goTo(hers, '/inbox');
+    await dismissToasts(hers);
+    await tap(hers, /^Sam Reyes has a question/);
+    await expect(hers.getByRole('dialog')).toContainText(
+      /Late legs.*Questioned by Sam Reyes.*Withdraw check-in/,
+    );
+    await tap(hers, 'Reply');
+    await expect(hers.getByRole('dialog')).toHaveCount(0);
     await tap(his, 'Check-in options', 'Take my question back');
     await expect(hers.getByText(/Questioned by/)).toHaveCount(0);
     await expect(his.getByText('1 questioned')).toHaveCount(0);

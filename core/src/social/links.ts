@@ -6,8 +6,10 @@ export const appPaths = {
   medals: '/progress/medals',
   wrap: '/progress/wrap',
   chat: (chatId: string) => `/chat/${chatId}` as const,
+  message: (chatId: string, messageId: string) => `/chat/${chatId}?message=${messageId}` as const,
   invite: (token: string) => `/invite/${token}` as const,
   join: (code: string) => `/join/${code}` as const,
+  currentLeaderboard: (chatId: string) => `/chat/${chatId}/leaderboard` as const,
   leaderboard: (chatId: string, week: string) => `/chat/${chatId}/leaderboard?week=${week}` as const,
   skipRequest: (id: string) => `/skips/${id}` as const,
 } as const;

@@ -7,7 +7,7 @@ import { sentTimeOf, summaryOf } from '@/lib/wording/chat';
 export function ChatLine({ message }: { message: ShownMessage }): ReactElement {
   return (
     <Text variant="caption" className="px-4 pt-3 text-center">
-      {summaryOf(message)} · {sentTimeOf(message)}
+      {summaryOf(message)}&nbsp;·&nbsp;{sentTimeOf(message)}
     </Text>
   );
 }

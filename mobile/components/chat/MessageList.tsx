@@ -1,7 +1,7 @@
 import type { Person } from '@fitness/core';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import { type ReactElement, use, useRef, useState } from 'react';
+import { type ReactElement, use, useRef } from 'react';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Notice } from '@/components/ui/notice';
 import { RetryButton } from '@/components/ui/retry-button';
@@ -10,6 +10,7 @@ import type { ShownMessage } from '@/lib/chat/messages';
 import { breaksBefore } from '@/lib/chat/runs';
 import type { OpenChat } from '@/lib/hooks/chat/useChat';
 import { useChatScroll } from '@/lib/hooks/chat/useChatScroll';
+import { useMessageInMenu } from '@/lib/hooks/chat/useMessageInMenu';
 import { useReadMark } from '@/lib/hooks/chat/useReadMark';
 import { useToggleReaction } from '@/lib/hooks/chat/useToggleReaction';
 import { useNow } from '@/lib/hooks/time/useNow';
@@ -28,8 +29,7 @@ interface MessageListProps {
 }
 
 export function MessageList({ messages, chat, members, readOnly, onReply }: MessageListProps): ReactElement {
-  const [menuId, setMenuId] = useState<string>();
-  const inMenu = messages.find(({ id }) => id === menuId);
+  const menu = useMessageInMenu(messages, chat);
   const chatId = use(ChatIdContext);
   const toggleReaction = useToggleReaction(chatId);
   const nowMs = useNow();
@@ -74,18 +74,18 @@ export function MessageList({ messages, chat, members, readOnly, onReply }: Mess
             avatarUrl={members?.find(({ userId }) => userId === item.senderId)?.avatarUrl}
             readOnly={readOnly}
             onReact={toggleReaction}
-            onMenu={setMenuId}
+            onMenu={menu.open}
           />
         )}
       />
       {isScrolledUp && <JumpToLatest unread={mark.unread.length} onPress={goToEnd} />}
-      {inMenu && (
+      {menu.message && (
         <MessageMenu
-          message={inMenu}
+          message={menu.message}
           readOnly={readOnly}
           onReact={toggleReaction}
           onReply={onReply}
-          onClose={() => setMenuId(undefined)}
+          onClose={menu.close}
         />
       )}
     </>

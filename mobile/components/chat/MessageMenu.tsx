@@ -2,6 +2,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import Reply from 'lucide-react-native/icons/reply';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { CheckInCard } from '@/components/check-ins/CheckInCard';
 import { CheckInActionRow } from '@/components/check-ins/CheckInMenu';
 import { EmojiRow } from '@/components/reactions/EmojiRow';
 import { SafetyRows } from '@/components/safety/SafetyRows';
@@ -39,9 +40,14 @@ export function MessageMenu({
 
   return (
     <Sheet open title={senderId === myId ? 'You' : authorOf(message)} onClose={onClose}>
-      <Text variant="muted" numberOfLines={2} className="-mt-2">
-        {summaryOf(message)}
-      </Text>
+      {/* A question's alert opens this menu, and the card itself may be far up the chat. */}
+      {message.checkIn && message.questionedBy.length > 0 ? (
+        <CheckInCard checkIn={message.checkIn} card={message} inMenu />
+      ) : (
+        <Text variant="muted" numberOfLines={2} className="-mt-2">
+          {summaryOf(message)}
+        </Text>
+      )}
       {!readOnly && (
         <EmojiRow
           message={message}

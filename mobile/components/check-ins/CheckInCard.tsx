@@ -21,6 +21,8 @@ interface CheckInCardProps {
   card?: QuestionableCard | null;
   /** Unboxed, with the photo across the top. Otherwise it is a box with a thumbnail and its own menu. */
   fullWidth?: boolean;
+  /** Leaves out its own menu. */
+  inMenu?: boolean;
   onLongPress?: () => void;
 }
 
@@ -36,7 +38,13 @@ function Withdrawn({ checkIn }: { checkIn: ShownCheckIn }): ReactElement {
   );
 }
 
-export function CheckInCard({ checkIn, card, fullWidth, onLongPress }: CheckInCardProps): ReactElement {
+export function CheckInCard({
+  checkIn,
+  card,
+  fullWidth,
+  inMenu,
+  onLongPress,
+}: CheckInCardProps): ReactElement {
   const stacked = useLargeText();
   const { id, verdict, outbox, caption } = checkIn;
   if (verdict === 'withdrawn') return <Withdrawn checkIn={checkIn} />;
@@ -85,7 +93,9 @@ export function CheckInCard({ checkIn, card, fullWidth, onLongPress }: CheckInCa
       </View>
       {words}
       {questions}
-      <CheckInMenu checkIn={checkIn} card={card} tone="muted" className="absolute right-0.5 top-0.5" />
+      {!inMenu && (
+        <CheckInMenu checkIn={checkIn} card={card} tone="muted" className="absolute right-0.5 top-0.5" />
+      )}
     </Card>
   );
 }

@@ -32,7 +32,7 @@ export function QuestionNote({
         </Text>
         {canAnswer && (
           <Text variant="muted" tone="default">
-            It still counts. You can reply in the chat, or withdraw it from its menu.
+            It still counts. You can reply, or withdraw it.
           </Text>
         )}
       </View>

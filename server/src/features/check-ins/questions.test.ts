@@ -39,7 +39,9 @@ test(
     expect((await proofIn(otherGroup)).questionedBy).toEqual([]);
 
     await Promise.all([takeBack(ben, card), takeBack(ben, card), takeBack(ada, card)]);
-    expect(await alerts(ada, 'questioned')).toMatchObject([{ aboutUserId: ben.id, read: false }]);
+    expect(await alerts(ada, 'questioned')).toMatchObject([
+      { aboutUserId: ben.id, read: false, path: `/chat/${chatId}?message=${card.id}` },
+    ]);
     expect((await takeBack(cat, card)).message.questionedBy).toEqual([]);
     expect(await marksIn(group)).toMatchObject({ questioned: 0 });
     expect(await alerts(ada, 'questioned')).toMatchObject([

@@ -62,7 +62,7 @@ export async function questionCheckIn(tx: Tx, userId: string, messageId: string)
       aboutUserId: userId,
       title: `${(await readUser(tx, userId)).displayName} has a question about your check-in`,
       body: `The one on ${formatDate(checkIn.date, 'EEEE d MMMM')}. It still counts. You can reply, or withdraw it.`,
-      path: appPaths.chat(chatId),
+      path: appPaths.message(chatId, messageId),
     });
   }
   return message;
