@@ -92,6 +92,8 @@ test('a group is created, joined by its links and handed over', async ({ openPho
   });
 
   await test.step('wanting a skip with no partner leads to asking a member', async () => {
+    await goTo(maya, '/');
+    await expect(button(maya, 'Ask to skip a day')).toBeVisible();
     await goTo(maya, '/calendar');
     await tap(maya, 'Ask to skip this day', 'Ask to be partners: Ada');
     await tap(ada, 'Options for Maya Okafor', /^Accept partner request/);

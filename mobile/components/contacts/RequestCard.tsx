@@ -40,7 +40,7 @@ export function RequestCard({ person, detail }: { person: Person; detail: string
               key={step}
               label={label}
               aria-label={`${label}: ${displayName}`}
-              variant={step === 'dropPartnerRequest' ? 'outline' : 'primary'}
+              variant={step === 'acceptPartnership' ? 'primary' : 'outline'}
               loading={running === step}
               disabled={running !== undefined}
               onPress={() => take(step)}

@@ -26,7 +26,7 @@ function GroupStanding({ group, training }: { group: RankedGroup; training: Trai
         title={name}
         subtitle={standing}
         aria-label={[`Leaderboard of ${name}`, standing].filter(Boolean).join(': ')}
-        onPress={() => router.push(appPaths.leaderboard(chatId, training.week.id))}
+        onPress={() => router.push(appPaths.currentLeaderboard(chatId))}
         className="p-3"
       />
       {photos.length > 0 && (

@@ -22,3 +22,11 @@ test.each([
 ])('%s', (_name, checkIns, lastCapturedAtMs, myRank, myStanding) => {
   expect(rankWith(group, 'me', { checkIns, lastCapturedAtMs }, wednesday)).toEqual({ myRank, myStanding });
 });
+
+test('a week whose table I am not in promises no place', () => {
+  const without = { ...group, scores: group.scores.slice(0, 2) };
+  expect(placeWith(without, 'me', { checkIns: 0, lastCapturedAtMs: null }, wednesday)).toEqual({
+    myRank: null,
+    myStanding: 'Your scoring starts on Monday',
+  });
+});

@@ -15,6 +15,10 @@ export function rankWith(
   myScore: Score,
   { week, today }: Pick<Standing, 'week' | 'today'>,
 ): MyRank {
+  // Someone who joins from further west can find the group already in their next week.
+  if (!scores.some(({ userId }) => userId === myId))
+    return { myRank: null, myStanding: 'Your scoring starts on Monday' };
+
   const table = rankContenders(
     scores.map(({ userId, checkIns, lastCapturedAtMs }) => ({
       userId,

@@ -58,14 +58,14 @@ export function unscoredNote(checkIns: readonly Pick<CheckIn, 'date' | 'verdict'
   return `A check-in on ${formatDate(first.date, 'EEEE')} did not score. ${VERDICT_EXPLANATIONS[first.verdict]}`;
 }
 
-/** Explains a score that is higher than the check-ins shown for it. */
+/** Explains a score that is higher than the check-ins shown for it, without giving away a block. */
 export function hiddenProofNote(
   score: number,
   shown: readonly Pick<CheckIn, 'verdict'>[],
 ): string | undefined {
   const hidden = score - shown.filter(({ verdict }) => verdict === 'counted').length;
   if (hidden <= 0) return undefined;
-  return `${counted(hidden, 'counted check-in is', 'counted check-ins are')} private. You see only those posted while you were both in the group.`;
+  return `${counted(hidden, 'counted check-in is', 'counted check-ins are')} private, such as any from before you were both in the group.`;
 }
 
 /** For a screen reader: "2nd, Sam, 2 check-ins, target 3, 4-week streak, 1 win". */
