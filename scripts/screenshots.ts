@@ -63,7 +63,7 @@ function shotsOf(partnerChatId: string, groupChatId: string): Shot[] {
     },
     {
       name: 'leaderboard',
-      path: `${appPaths.chat(groupChatId)}/leaderboard`,
+      path: appPaths.currentLeaderboard(groupChatId),
       colorScheme: 'dark',
       reach: (phone) => phone.getByTestId('table').getByRole('button'),
     },

@@ -25,7 +25,7 @@ test.each([
 
 test('a week whose table I am not in promises no place', () => {
   const without = { ...group, scores: group.scores.slice(0, 2) };
-  expect(placeWith(without, 'me', { checkIns: 0, lastCapturedAtMs: null }, wednesday)).toEqual({
+  expect(rankWith(without, 'me', { checkIns: 0, lastCapturedAtMs: null }, wednesday)).toEqual({
     myRank: null,
     myStanding: 'Your scoring starts on Monday',
   });
