@@ -128,7 +128,7 @@ test('requests arrive live on Partners, and only an accepted one makes a partner
   await eventually(async () => expect((await callApi('listPartnerRequests', {})).received).toEqual([]));
 }, 90_000);
 
-test('a failed request to a member is told inside the sheet, which covers the toasts', async () => {
+test('a failed request to a member is told over its sheet', async () => {
   const { callApi } = phone.app;
   const { id, code } = await callApi('createGroup', { body: { id: randomUUID(), name: 'Dawn Patrol' } });
   await callApi('joinGroup', { body: { code } }, await someoneElse('Dee', '+447400555666', '+447400777888'));

@@ -3,8 +3,6 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { ListRow } from '@/components/ui/list-row';
-import { Notice } from '@/components/ui/notice';
-import { errorTextOf } from '@/lib/api/errors';
 import { usePartnerRequest } from '@/lib/hooks/partners/usePartnerRequest';
 import { useIsBlocked } from '@/lib/hooks/safety/queries';
 import { usePalette } from '@/lib/theme';
@@ -25,22 +23,18 @@ const NEXT_STEPS = {
 
 /** The next step towards being partners with a member of one of my groups. */
 export function AskMemberRow({ member }: { member: Person }): ReactElement | null {
-  const { relation, running, error, take } = usePartnerRequest(member);
+  const { relation, running, take } = usePartnerRequest(member);
   const isBlocked = useIsBlocked(member.userId);
   const palette = usePalette();
   if (relation === 'partner' || isBlocked) return null;
   const { step, ...words } = NEXT_STEPS[relation];
   return (
-    <>
-      <ListRow
-        {...words}
-        icon={UserPlus}
-        chevron={false}
-        trailing={running && <ActivityIndicator aria-label="Sending" color={palette.primaryText} />}
-        onPress={() => take(step)}
-      />
-      {/* Its sheet may cover the toast. */}
-      {error && <Notice tone="error" message={errorTextOf(error)} />}
-    </>
+    <ListRow
+      {...words}
+      icon={UserPlus}
+      chevron={false}
+      trailing={running && <ActivityIndicator aria-label="Sending" color={palette.primaryText} />}
+      onPress={() => take(step)}
+    />
   );
 }

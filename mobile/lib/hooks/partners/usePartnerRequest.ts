@@ -14,7 +14,6 @@ interface PartnerRequest {
   relation: Relation;
   /** The step that is on its way. */
   running: RequestStep | undefined;
-  error: Error | null;
   take(step: RequestStep): void;
 }
 
@@ -38,7 +37,6 @@ export function usePartnerRequest({ userId }: Person): PartnerRequest {
   return {
     relation: lists.find(([, people]) => people?.some((person) => person.userId === userId))?.[0] ?? 'none',
     running: step.isPending ? step.variables : undefined,
-    error: step.error,
     take: step.mutate,
   };
 }
