@@ -13,6 +13,8 @@ export class Network {
   dropsReply: (request: string) => boolean = () => false;
 
   install() {
+    // The preset has set Expo's globals. A screen that loads Expo again would put its fetch in place of this one.
+    jest.doMock('expo/src/winter', () => ({}));
     Object.assign(globalThis, { FormData: node.FormData });
     globalThis.fetch = async (url, init) => {
       const request = `${init?.method} ${String(url).split(API_PREFIX)[1]?.split('?')[0]}`;
