@@ -48,6 +48,8 @@ async function findReachedGoal(db: Db, monday: DateString): Promise<number | und
   const checkIns = await db
     .selectFrom('checkIns')
     .select('receivedAtMs')
+    // Dates are indexed under their user. Without this, every check-in ever made would be read.
+    .where('userId', 'in', db.selectFrom('users').select('id'))
     .where('verdict', '=', 'counted')
     .where((row) => row.between('date', monday, sundayOf(monday)))
     .orderBy('receivedAtMs')
