@@ -73,7 +73,7 @@ test('holidays are booked, seen by others, cut short and deleted', async ({ serv
     await server.runJobs();
     await bringToFront(phone);
     await goTo(phone, appPaths.chat(chatId));
-    await expect(phone.getByText(/^Maya Okafor is on holiday ·/)).toBeVisible();
+    await expect(phone.getByText(/^Maya Okafor is on holiday\s·/)).toBeVisible();
     await goTo(phone, '/streak');
     await expect(phone.getByText('4 weeks: 4 on holiday')).toBeVisible();
   });
