@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { join } from 'node:path';
-import { appPaths } from '@fitness/core';
+import { LIMITS, appPaths } from '@fitness/core';
 import type { Href } from 'expo-router';
 import palettes from '@/lib/theme/palettes.json';
 import { applyNativeStyles } from './native-styles';
-import { Phone, eventually } from './phone';
+import { GYM, Phone, eventually } from './phone';
 import { FORMATS, launchAsAda } from './samples/sample';
 import { configWith } from './screens';
 import { serverForFile } from './server';
@@ -193,4 +193,34 @@ test('a chat is read only in front, a link opens outside the app, and a long pre
   AppState.currentState = 'active';
   for (const [, listener] of [...AppState.addEventListener.mock.calls]) listener('active');
   await eventually(async () => expect(await unread()).toBe(0));
+});
+
+test('a place and a message that are refused later say so where they were made', async () => {
+  phone.device.appConfig = configWith({});
+  await phone.launch();
+  await phone.signIn();
+  const { chatId } = await phone.app.callApi('createGroup', { body: { id: randomUUID(), name: 'Larks' } });
+  const { id, ...place } = { id: randomUUID(), name: 'Iron Works', ...GYM, radiusM: 150 };
+  await phone.app.callApi('createPlace', { body: { id, ...place } });
+  await phone.app.callApi('deletePlace', { params: { id } });
+  phone.setOnline(false);
+  await phone.app.enqueue('updatePlace', { params: { id }, body: { ...place, name: 'Old gym' } });
+  const body = { id: randomUUID(), chatId, body: 'x'.repeat(LIMITS.messageCharacters + 1) };
+  await phone.app.enqueue('sendMessage', { chatId, body });
+  phone.quit();
+  phone.setOnline(true);
+
+  const { screen, router, press } = openApp('fitness-accountability://settings/places');
+  await eventually(() => screen.getByText('Place change not accepted'));
+  screen.getByText('Old gym');
+  await press('Dismiss');
+  await eventually(() => expect(screen.queryByText('Old gym')).toBeNull());
+
+  router.navigate(appPaths.chat(chatId));
+  await eventually(() => screen.getByPlaceholderText('Message'));
+  await press('Message not accepted');
+  // It is no longer a bubble, and its words can be copied.
+  await eventually(() => expect(screen.getByText(body.body).props.selectable).toBe(true));
+  await press('Dismiss');
+  await eventually(() => expect(phone.writes).toEqual([]));
 });

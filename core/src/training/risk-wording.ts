@@ -37,7 +37,7 @@ function whatItTakes(risk: Risk, standing: Standing): string {
 
 /** "One more by Sunday keeps your streak." */
 export function describeOwnRisk(risk: Risk, standing: Standing): Wording {
-  const comfort = standing.week.warmUp ? ' It is your warm-up week, so there is nothing to lose.' : '';
+  const comfort = standing.week.warmUp ? ' You have nothing to lose yet.' : '';
   return { title: OWN_TITLES[risk], body: whatItTakes(risk, standing) + comfort };
 }
 

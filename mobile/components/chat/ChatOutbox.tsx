@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { OutboxBar } from '@/components/outbox/OutboxBar';
 import { QueuedSkipRow } from '@/components/skips/SkipRow';
-import { usePartners } from '@/lib/hooks/partners/queries';
+import { usePartnerInChat } from '@/lib/hooks/partners/queries';
 import { type QueuedWrite, isUnsent, needsAttention, useOutbox } from '@/stores/outbox';
 
 /** Above the composer: skip requests that are yet to become cards, and whatever did not go through. */
 export function ChatOutbox({ chatId }: { chatId: string }): ReactElement {
-  const partnerId = usePartners().data?.partners.find((partner) => partner.chatId === chatId)?.userId;
+  const partnerId = usePartnerInChat(chatId)?.userId;
   const belongsHere = (write: QueuedWrite): boolean =>
     write.kind === 'requestSkip'
       ? write.request.body.partnerId === partnerId

@@ -1,5 +1,6 @@
 import type { InboxItem } from '@fitness/core';
 import { FlashList } from '@shopify/flash-list';
+import { format } from 'date-fns/format';
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import { type ReactElement, useEffect, useState } from 'react';
@@ -8,14 +9,6 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { ListRow } from '@/components/ui/list-row';
 import { useIsInFront } from '@/lib/hooks/device/useIsInFront';
 import { useMarkInboxRead } from '@/lib/hooks/inbox/writes';
-
-const SENT_AT = {
-  weekday: 'short',
-  day: 'numeric',
-  month: 'short',
-  hour: 'numeric',
-  minute: '2-digit',
-} as const;
 
 export function InboxList({
   items,
@@ -44,7 +37,7 @@ export function InboxList({
       renderItem={({ item }) => (
         <ListRow
           title={item.title}
-          subtitle={`${item.body}\n${new Date(item.createdAt).toLocaleString(undefined, SENT_AT)}`}
+          subtitle={`${item.body}\n${format(item.createdAt, 'EEE d MMM, HH:mm')}`}
           trailing={marked.has(item.position) && <Badge label="New" tone="primary" />}
           chevron={!marked.has(item.position)}
           onPress={() => router.navigate(item.path)}

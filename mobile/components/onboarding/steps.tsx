@@ -78,7 +78,7 @@ export const OWN_STEPS: Steps = [
   {
     id: 'place',
     title: 'Where do you train?',
-    text: 'Once you save a place, check-ins count only at your places. Not there now? Skip this and add it later in Settings.',
+    text: 'Once you save a place, check-ins count only at your places. Not there now? Skip this, and save it at your first check-in.',
     fields: ({ place }) => <PlaceFields draft={place} />,
     check: ({ place }) => place.check(),
     optional: true,

@@ -21,7 +21,11 @@ export function OutboxEntry({ write }: { write: QueuedWrite }): ReactElement {
     <Card className="gap-3">
       <View className="gap-1">
         <Text className="font-semibold">{headlineOf(write)}</Text>
-        {subject ? <Text variant="muted">{subject}</Text> : null}
+        {subject ? (
+          <Text selectable variant="muted">
+            {subject}
+          </Text>
+        ) : null}
       </View>
       {timeLeft ? <Badge tone="primary" icon={Clock} label={timeLeft} /> : null}
       {write.problem ? (

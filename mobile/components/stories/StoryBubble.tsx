@@ -1,4 +1,4 @@
-import type { Story } from '@fitness/core';
+import { type Story, UNKNOWN_PLACE } from '@fitness/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { NamedPhoto } from '@/components/check-ins/NamedPhoto';
@@ -27,7 +27,8 @@ export function StoryBubble({ story, height, isAlone, onOpen }: StoryBubbleProps
   const shown = unseen ?? checkIns.at(-1);
   if (!shown) return null;
   const label = `${displayName}’s story, ${unseen ? 'new' : 'seen'}`;
-  const words = shown.caption || `Checked in at ${shown.placeName}`;
+  const where = shown.placeName === UNKNOWN_PLACE ? '' : ` at ${shown.placeName}`;
+  const words = shown.caption || `Checked in${where}`;
   const when = checkInDateAndTime(shown);
   return (
     <SingleTap

@@ -55,19 +55,30 @@ export function StoryViewer({ stories, checkInId, onShow }: StoryViewerProps): R
               }}
             />
           )}
-          <IconButton
-            repeatable
-            icon={ChevronLeft}
-            label="Previous"
-            tone="onPrimary"
-            size={28}
-            className="ml-auto"
-            {...stepBy(-1)}
-          />
-          <Text variant="label" tone="onPrimary" aria-live="polite">
-            {index + 1} of {slides.length}
-          </Text>
-          <IconButton repeatable icon={ChevronRight} label="Next" tone="onPrimary" size={28} {...stepBy(1)} />
+          {slides.length > 1 && (
+            <>
+              <IconButton
+                repeatable
+                icon={ChevronLeft}
+                label="Previous"
+                tone="onPrimary"
+                size={28}
+                className="ml-auto"
+                {...stepBy(-1)}
+              />
+              <Text variant="label" tone="onPrimary" aria-live="polite">
+                {index + 1} of {slides.length}
+              </Text>
+              <IconButton
+                repeatable
+                icon={ChevronRight}
+                label="Next"
+                tone="onPrimary"
+                size={28}
+                {...stepBy(1)}
+              />
+            </>
+          )}
         </View>
       </View>
     </PhotoViewer>

@@ -5,24 +5,21 @@ import { StreakGuard } from '@/components/streak/StreakGuard';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { showErrorToast } from '@/lib/api/errors';
+import { useKeptZone } from '@/lib/hooks/zones/useKeptZone';
 import { usePhoneZone } from '@/lib/hooks/zones/usePhoneZone';
 import { useSaveZone } from '@/lib/hooks/zones/writes';
 import type { Training } from '@/lib/training';
 import { SWITCHING_ZONE, cityOf } from '@/lib/wording/zones';
 import { phoneZoneNamed, zoneChange, zonesDiffer } from '@/lib/zones';
-import { useMyId } from '@/stores/login';
-import { useZoneOffer } from '@/stores/zone-offer';
 
 export function ZoneOffer({ training }: { training: Training }): ReactElement | null {
-  const myId = useMyId();
   const phoneZone = usePhoneZone();
-  const declined = useZoneOffer((state) => state.declined);
+  const { isKept, keep } = useKeptZone();
   const saving = useSaveZone({ once: false });
   if (!phoneZone) return null;
 
   const zone = phoneZoneNamed(phoneZone);
-  const offer = [myId, training.timezone, phoneZone].join(' ');
-  if (offer === declined || !zonesDiffer(zone, training, training.moment.nowMs)) return null;
+  if (isKept(training.timezone) || !zonesDiffer(zone, training, training.moment.nowMs)) return null;
 
   const current = cityOf(training.timezone);
   const change = zoneChange(zone);
@@ -43,11 +40,7 @@ export function ZoneOffer({ training }: { training: Training }): ReactElement | 
               />
             )}
           </StreakGuard>
-          <Button
-            label={`Keep ${current}`}
-            variant="ghost"
-            onPress={() => useZoneOffer.setState({ declined: offer })}
-          />
+          <Button label={`Keep ${current}`} variant="ghost" onPress={() => keep(training.timezone)} />
         </View>
       }
     />

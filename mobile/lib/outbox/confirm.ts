@@ -7,7 +7,7 @@ export function confirmSaved(confirmation: string, sent: boolean): void {
       ? { tone: 'success', message: confirmation }
       : {
           tone: 'info',
-          message: `${confirmation} on this phone. It will be sent when the server can be reached.`,
+          message: `${confirmation} on this phone. Waiting to send.`,
         },
   );
 }

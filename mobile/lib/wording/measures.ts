@@ -1,10 +1,11 @@
 import { HOUR_MS, MINUTE_MS } from '@fitness/core';
 
-/** "5 h 12 min", "12 min". */
+/** "5 h 12 min", "6 h", "12 min". */
 export function formatDuration(durationMs: number): string {
   const hours = Math.floor(durationMs / HOUR_MS);
   const minutes = Math.floor((durationMs % HOUR_MS) / MINUTE_MS);
-  return hours > 0 ? `${hours} h ${minutes} min` : `${minutes} min`;
+  if (hours === 0) return `${minutes} min`;
+  return minutes > 0 ? `${hours} h ${minutes} min` : `${hours} h`;
 }
 
 const METRES_PER_KM = 1000;

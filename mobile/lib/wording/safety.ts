@@ -1,2 +1,2 @@
 export const BLOCK_EFFECTS =
-  'You stop seeing their posts, and they stop seeing your photos and places. They cannot pair with you, notify you or join a group that you own. A partnership ends, and its chat is deleted. In a group that you share, they still see your messages and your score.';
+  'You stop seeing their posts. They cannot reach you, join a group that you own, or see your photos and places. A partnership and its chat are deleted. In a shared group they still see your messages and score.';

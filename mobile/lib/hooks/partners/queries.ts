@@ -13,6 +13,11 @@ export function usePartner(partnerId: string | null): Partner | undefined {
   return usePartners().data?.partners.find(({ userId }) => userId === partnerId);
 }
 
+/** Undefined in a group's chat. */
+export function usePartnerInChat(chatId: string): Partner | undefined {
+  return usePartners().data?.partners.find((partner) => partner.chatId === chatId);
+}
+
 /** Undefined until the list of partners is known. */
 export function useHasPartner(): boolean | undefined {
   const { data } = usePartners();

@@ -5,8 +5,8 @@ import { usePalette } from '@/lib/theme';
 import { badgeCount } from '@/lib/wording/measures';
 import { usePartnerRequests, usePartners } from './queries';
 
-// The default position covers half of the icon.
-const BADGE_END_OFFSET = -10;
+// By default it covers half of the icon, and a longer number covers more.
+const BESIDE_ICON = { start: 25, end: 'auto', fontSize: 11 } as const;
 
 /** The tab’s badge counts unread messages and the skip and partner requests that wait for my decision. */
 export function usePartnersBadge(): BottomTabNavigationOptions {
@@ -29,7 +29,7 @@ export function usePartnersBadge(): BottomTabNavigationOptions {
     tabBarBadgeStyle: {
       backgroundColor: palette.primary,
       color: palette.primaryForeground,
-      end: BADGE_END_OFFSET,
+      ...BESIDE_ICON,
     },
   };
 }

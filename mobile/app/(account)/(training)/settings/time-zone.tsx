@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/text';
 import { ZoneList } from '@/components/zones/ZoneList';
 import { errorTextOf } from '@/lib/api/errors';
 import { useTraining } from '@/lib/hooks/training/useTraining';
+import { useKeptZone } from '@/lib/hooks/zones/useKeptZone';
 import { useSaveZone } from '@/lib/hooks/zones/writes';
 import { goBack } from '@/lib/navigation/go-back';
 import { SWITCHING_ZONE } from '@/lib/wording/zones';
@@ -15,6 +16,7 @@ import { zoneChange } from '@/lib/zones';
 export default function TimeZoneScreen(): ReactElement {
   const query = useTraining();
   const { mutate: save, isSuccess, error } = useSaveZone();
+  const { keep } = useKeptZone();
   useEffect(() => {
     if (isSuccess) goBack();
   }, [isSuccess]);
@@ -33,7 +35,11 @@ export default function TimeZoneScreen(): ReactElement {
                 current={training.timezone}
                 onPick={(zone) => {
                   const change = zoneChange(zone);
-                  attempt({ ...SWITCHING_ZONE, change, apply: () => save(change.request) });
+                  const apply = (): void => {
+                    keep(zone.name);
+                    save(change.request);
+                  };
+                  attempt({ ...SWITCHING_ZONE, change, apply });
                 }}
               />
             )}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { ChatOutbox } from '@/components/chat/ChatOutbox';
 import { Composer } from '@/components/chat/Composer';
 import { MessageList } from '@/components/chat/MessageList';
+import { PartnerAtRisk } from '@/components/partners/PartnerAtRisk';
 import { Loaded } from '@/components/ui/loaded';
 import { Notice } from '@/components/ui/notice';
 import { ChatIdContext } from '@/lib/chat/context';
@@ -19,6 +20,7 @@ export default function ChatScreen(): ReactElement {
 
   return (
     <>
+      <PartnerAtRisk chatId={chatId} />
       <View className="flex-1">
         <Loaded query={chat.messages}>
           {(messages) => (
