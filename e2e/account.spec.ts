@@ -44,9 +44,7 @@ test('a photo and then an account are deleted, on other people’s phones too', 
   });
 
   await test.step('a removed photo goes from open and stored cards', async () => {
-    await tap(hers, 'Back');
-    await photoButton(hers).click();
-    await tap(hers, 'Remove photo', 'Remove');
+    await tap(hers, 'Back', 'Today’s photo', 'Remove photo', 'Remove');
     await expect(hers.getByRole('article')).toContainText(/Photo removed.*Iron Works/);
     await expect(his.getByText('Photo removed')).toBeVisible();
     await goOffline(his);

@@ -27,7 +27,7 @@ test('a week of training brings medals, a wrap, stories and rewards', async ({ s
 
   await test.step('a medal earned out of sight gets its moment once the app is in front', async () => {
     await setVisibility(phone, 'visible');
-    await banner(phone, /New medal.*First step.*Make your first counted check-in/).click();
+    await banner(phone, /New medal.*First step.*Your first counted check-in/).click();
     await expect(card('First step')).toContainText('Earned');
     await expect(card('Regular')).toContainText('Locked · 3/50');
   });
@@ -48,7 +48,7 @@ test('a week of training brings medals, a wrap, stories and rewards', async ({ s
     const chatId = await pair(maya, ben);
     await pair(maya, cleo);
     await tab(phone, 'Home').click();
-    await expect(phone.getByText('it shows here for 24 hours')).toBeVisible();
+    await expect(phone.getByText('Partners’ photos show here for a day')).toBeVisible();
 
     await ben.checkIn();
     await cleo.checkIn();

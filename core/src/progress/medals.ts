@@ -17,14 +17,14 @@ interface MedalRule {
 export const MEDALS: Record<MedalCode, MedalRule> = {
   'first-check-in': {
     name: 'First step',
-    criterion: 'Make your first counted check-in',
+    criterion: 'Your first counted check-in',
     measure: 'checkIns',
     goal: 1,
   },
-  'streak-4': { name: 'One month', criterion: 'Reach a 4-week streak', measure: 'bestStreak', goal: 4 },
-  'streak-12': { name: 'One season', criterion: 'Reach a 12-week streak', measure: 'bestStreak', goal: 12 },
-  'streak-26': { name: 'Half a year', criterion: 'Reach a 26-week streak', measure: 'bestStreak', goal: 26 },
-  'check-ins-50': { name: 'Regular', criterion: 'Make 50 counted check-ins', measure: 'checkIns', goal: 50 },
+  'streak-4': { name: 'One month', criterion: 'A 4-week streak', measure: 'bestStreak', goal: 4 },
+  'streak-12': { name: 'One season', criterion: 'A 12-week streak', measure: 'bestStreak', goal: 12 },
+  'streak-26': { name: 'Half a year', criterion: 'A 26-week streak', measure: 'bestStreak', goal: 26 },
+  'check-ins-50': { name: 'Regular', criterion: '50 counted check-ins', measure: 'checkIns', goal: 50 },
 };
 
 export function medalsFor(achievements: Achievements): MedalCode[] {

@@ -111,7 +111,8 @@ function topPlaceOf(visits: Visit[]): Wrap['topPlace'] {
 }
 
 /** The week in one line, for the wrap's notification. */
-export function describeWeek({ outcome, sessions, excused, target }: Week): string {
+export function describeWeek({ outcome, sessions, excused, target, warmUp }: Week): string {
+  if (warmUp && outcome === 'missed') return 'Last week was your warm-up. Your streak can start this week.';
   const skips = excused > 0 ? ` and ${counted(excused, 'excused day')}` : '';
   const trained = `${counted(sessions, 'session')}${skips} last week`;
   if (outcome === 'paused') return `${trained}, and your pause covered the rest.`;

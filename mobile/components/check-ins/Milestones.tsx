@@ -55,7 +55,7 @@ export function NewMedal({ code, inButton }: { code: MedalCode; inButton?: boole
         </Text>
         <Text className="text-2xl font-bold">{name}</Text>
         <Text variant="muted" tone="default">
-          {`${criterion}: done.`}
+          {criterion}
         </Text>
       </View>
     </Card>

@@ -6,15 +6,15 @@ import { useCameraHeadStart } from '@/lib/hooks/check-ins/useCameraAccess';
 import { useTodaysSession } from '@/lib/hooks/check-ins/useTodaysSession';
 import type { Training } from '@/lib/training';
 
-/** Steps back once today is done, since another check-in would not count. */
+/** Steps back once today has a session, sent or not, since another check-in would not count. */
 export function CheckInButton({ training }: { training: Training }): ReactElement {
-  const isDone = useTodaysSession(training).delivery === 'confirmed';
+  const hasSession = useTodaysSession(training).delivery !== 'none';
   useCameraHeadStart();
   return (
     <Button
       label="Check in"
       icon={Camera}
-      variant={isDone ? 'secondary' : 'primary'}
+      variant={hasSession ? 'secondary' : 'primary'}
       onPress={() => router.push('/check-in')}
       className="min-h-14"
     />

@@ -44,7 +44,7 @@ export function StreakButton({ streak: { current, best } }: { streak: Streak }):
               <Text testID="streak" maxFontSizeMultiplier={TIGHT_TEXT_SCALE} className="text-xl font-bold">
                 {current}
               </Text>
-              {' week streak'}
+              -week streak
             </>
           )}
         </Text>

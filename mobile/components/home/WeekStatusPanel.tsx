@@ -13,15 +13,13 @@ import { RiskButtons } from './RiskButtons';
 
 /** The foot of my week's card: how things stand, and what can be done about it. */
 export function WeekStatusPanel({ training }: { training: Training }): ReactElement {
-  const { delivery, checkIn } = useTodaysSession(training);
+  const { delivery, pictured } = useTodaysSession(training);
   const lostStreak = streakLostLastWeek(training.ledger, training.moment);
   const { title, body, tone } = weekStatus(training, delivery, lostStreak);
   return (
     <View className={cn('gap-2 px-3 py-2.5', tone ? SOFT_SURFACE[tone] : 'border-t border-border')}>
       <View className="flex-row items-center gap-3">
-        {checkIn?.photoKey || checkIn?.outbox ? (
-          <PhotoTile checkIn={checkIn} label="Today’s photo" className="h-16 w-16" />
-        ) : null}
+        {pictured && <PhotoTile checkIn={pictured} label="Today’s photo" className="h-16 w-16" />}
         <View accessible aria-live="polite" testID="week-status" className="flex-1">
           {title ? (
             <Text tone={tone} className={cn('font-semibold', delivery === 'none' && 'text-sm')}>

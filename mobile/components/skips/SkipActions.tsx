@@ -14,9 +14,6 @@ import { isUnsent, useOutbox } from '@/stores/outbox';
 import { showToast } from '@/stores/toasts';
 import { DecisionButtons } from './DecisionButtons';
 
-/** The weekly cap is the one refusal that leaves a request pending. */
-const meansItEnded = (error: Error): boolean => isRefusal(error) && error.code !== 'skip-no-skips-left';
-
 /** Moves the note of a refused decision to the chat's draft, and returns what to tell its author. */
 function recoverFrom(error: Error, { chatId }: SkipRequest, note?: string | null): string {
   if (!note || !chatId || !isRefusal(error)) return errorTextOf(error);
@@ -28,17 +25,10 @@ interface SkipActionsProps {
   request: SkipRequest;
   isMine: boolean;
   canApprove: boolean;
-  /** The card goes when its request ends, so a toast has to say why it did. */
-  onlyWhilePending?: boolean;
 }
 
 /** Stays mounted once the request has ended, so that whoever lost a race can read why. */
-export function SkipActions({
-  request,
-  isMine,
-  canApprove,
-  onlyWhilePending,
-}: SkipActionsProps): ReactElement {
+export function SkipActions({ request, isMine, canApprove }: SkipActionsProps): ReactElement {
   const decision = useDecideSkip();
   const withdrawal = useWithdrawSkip();
   const params = { id: request.id };
@@ -60,11 +50,7 @@ export function SkipActions({
     setFailure(undefined);
     decision.mutateAsync({ params, body: { decision: answer, note } }).then(
       ({ sent }) => sent && showToast({ tone: 'success', message: confirmation }),
-      (error: Error) => {
-        const message = recoverFrom(error, request, note);
-        if (onlyWhilePending && meansItEnded(error)) showToast({ tone: 'error', message });
-        else setFailure(message);
-      },
+      (error: Error) => setFailure(recoverFrom(error, request, note)),
     );
   }
 

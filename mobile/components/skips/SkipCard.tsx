@@ -15,13 +15,7 @@ import { SkipActions } from './SkipActions';
 import { SkipOutlookPanel } from './SkipOutlookPanel';
 import { SkipStatusBadge } from './SkipStatusBadge';
 
-interface SkipCardProps {
-  request: SkipRequest;
-  /** For a list that drops the card once its request has ended. */
-  onlyWhilePending?: boolean;
-}
-
-export function SkipCard({ request: given, onlyWhilePending }: SkipCardProps): ReactElement {
+export function SkipCard({ request: given }: { request: SkipRequest }): ReactElement {
   const wasPending = given.status === 'pending';
   const { data } = useSkipRequest(given.id, wasPending);
   const request = useCurrentRequest(wasPending && data ? data.skipRequest : given);
@@ -75,7 +69,6 @@ export function SkipCard({ request: given, onlyWhilePending }: SkipCardProps): R
         request={request}
         isMine={isMine}
         canApprove={data?.outlook?.skipsLeft !== 0}
-        onlyWhilePending={onlyWhilePending}
       />
       {isMine && request.status !== 'pending' && <AskAgainButton request={request} />}
     </Card>

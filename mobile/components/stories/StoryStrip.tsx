@@ -32,7 +32,7 @@ export function StoryStrip(): ReactElement | null {
       <View className="flex-row items-center gap-3 rounded-lg border border-dashed border-border px-3 py-2">
         <Icon as={Images} tone="muted" />
         <Text variant="muted" className="flex-1">
-          {stories ? 'When a partner checks in, it shows here for 24 hours.' : 'Stories could not be loaded.'}
+          {stories ? 'Partners’ photos show here for a day.' : 'Stories could not be loaded.'}
         </Text>
         {!stories && <RetryButton loading={isFetching} onRetry={refetch} />}
       </View>

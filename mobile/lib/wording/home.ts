@@ -27,7 +27,7 @@ export function weekStatus(standing: Standing, session: SessionDelivery, lostStr
     return { tone: 'primary', title: 'Almost there', body: 'Today counts once your check-in is sent.' };
 
   const risk = standing.risk && describeOwnRisk(standing.risk, standing);
-  const body = risk ? `${risk.title}. ${risk.body}` : weekNeeds(standing);
+  const body = risk?.body ?? weekNeeds(standing);
   if (session === 'confirmed') return { tone: 'success', title: 'Today is done', body };
   if (lostStreak > 0 && week.sessions === 0 && !paused)
     return { tone: 'primary', title: `Your ${lostStreak}-week streak ended. It happens.`, body };

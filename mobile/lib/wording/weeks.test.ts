@@ -100,7 +100,7 @@ it.each([
     'confirmed',
     0,
     'Today is done',
-    'Last chance this week. One more by Sunday keeps your streak.',
+    'One more by Sunday keeps your streak.',
   ],
   [
     { today: 18, done: STREAK },

@@ -5,8 +5,8 @@ import { type ShownCheckIn, useCheckInsOn } from './useCheckInsOn';
 
 interface TodaysSession {
   delivery: SessionDelivery;
-  /** Missing until the day's check-ins have been fetched. */
-  checkIn?: ShownCheckIn;
+  /** Its check-in, once that has been fetched and while it has a photo. */
+  pictured?: ShownCheckIn;
 }
 
 export function useTodaysSession({ today, ledger }: Training): TodaysSession {
@@ -15,6 +15,6 @@ export function useTodaysSession({ today, ledger }: Training): TodaysSession {
   const accepted = checkIns.find(({ outbox, verdict }) => outbox !== 'unsent' && verdict === 'counted');
   const queued = checkIns.find(({ outbox, verdict }) => outbox === 'unsent' && isVerified(verdict));
   return queued && !accepted
-    ? { delivery: 'waiting', checkIn: queued }
-    : { delivery: 'confirmed', checkIn: accepted };
+    ? { delivery: 'waiting', pictured: queued }
+    : { delivery: 'confirmed', pictured: accepted?.photoKey || accepted?.outbox ? accepted : undefined };
 }

@@ -68,7 +68,7 @@ export async function awardMedals(tx: Tx, user: User): Promise<void> {
       key: `medal:${code}`,
       aboutUserId: user.id,
       title: medalTitle(code),
-      body: `${MEDALS[code].criterion}: done.`,
+      body: `${MEDALS[code].criterion}.`,
       path: appPaths.medals,
     });
   }

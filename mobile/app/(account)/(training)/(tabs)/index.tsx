@@ -10,7 +10,7 @@ import { PartnerWeeks } from '@/components/home/PartnerWeeks';
 import { TodaysCheckIns } from '@/components/home/TodaysCheckIns';
 import { WrapRow } from '@/components/home/WrapRow';
 import { NoPartnersCard } from '@/components/partners/NoPartnersCard';
-import { MySkips, SkipsToDecide, SkipsToDecideRow } from '@/components/skips/HomeSkips';
+import { MySkips, SkipsToDecideRow } from '@/components/skips/HomeSkips';
 import { StoryStrip } from '@/components/stories/StoryStrip';
 import { LoadedTab } from '@/components/ui/loaded-tab';
 import { ZoneOffer } from '@/components/zones/ZoneOffer';
@@ -37,8 +37,7 @@ export default function HomeTab(): ReactElement {
           <ZoneOffer training={training} />
           <GroupStandings training={training} />
           <NoPartnersCard />
-          <SkipsToDecide />
-          <TodaysCheckIns today={training.today} />
+          <TodaysCheckIns training={training} />
           <MySkips training={training} />
           <InstallHint />
         </>

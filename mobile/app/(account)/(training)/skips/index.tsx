@@ -15,7 +15,7 @@ export default function SkipHistoryScreen(): ReactElement {
   const query = useSkipHistory();
 
   return (
-    <Screen title="Skip history" scroll={false}>
+    <Screen title="Skip requests" scroll={false}>
       <Loaded query={query}>
         {(requests) => (
           <FlashList
