@@ -115,6 +115,7 @@ test('the zone, the places and the name are edited', async ({ openPhone, server 
     await phone.getByLabel('Search time zones').fill('new york');
     await tap(phone, /America\/New_York/);
     await expect.poll(async () => (await person.call('getMe', {})).timezone).toBe('America/New_York');
+    await expect(phone).toHaveURL('/');
     await phone.reload();
     await expect(weekScore(phone)).toBeVisible();
     await expect(zoneOffer).toBeHidden();

@@ -25,7 +25,7 @@ test("the wrap is published once, on Monday at 08:00 in each user's zone", TWO_S
   await ada.call('updateMe', { body: { timezone: 'Pacific/Honolulu' } });
   expect(await publishedAt('2027-01-11T16:00Z')).toEqual([['2027-W01'], ['2027-W01']]);
   expect(await publishedAt('2027-01-11T18:00Z')).toEqual([['2027-W01'], ['2027-W01']]);
-  expect(await announced(ada)).toHaveLength(1);
+  expect(await announced(ada)).toEqual(['Last week was your warm-up. Your streak can start this week.']);
   expect((await publishedAt('2027-01-18T17:59Z'))[0]).toEqual(['2027-W01']);
   expect((await publishedAt('2027-01-18T18:00Z'))[0]).toEqual(['2027-W02', '2027-W01']);
 });
