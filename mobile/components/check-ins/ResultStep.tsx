@@ -98,6 +98,9 @@ export function ResultStep({
             {`${checkIn.placeName} · ${formatDate(date)}, ${checkIn.localTime}`}
           </Text>
         </View>
+        {unconfirmed && (
+          <DeliveryNotice write={unconfirmed} isOnItsWay={isOnItsWay} offsets={training.offsets} />
+        )}
         {medals.map((code) => (
           <NewMedal key={code} code={code} />
         ))}
@@ -126,9 +129,6 @@ export function ResultStep({
             title={isVerified(verdict) ? undefined : 'Unverified'}
             message={VERDICT_EXPLANATIONS[verdict]}
           />
-        )}
-        {unconfirmed && (
-          <DeliveryNotice write={unconfirmed} isOnItsWay={isOnItsWay} offsets={training.offsets} />
         )}
         {isThisWeek && verdict === 'counted' && <PausedWeekNotice training={training} />}
         {isThisWeek && <GroupRanks training={training} isQueued={isQueued} />}

@@ -7,6 +7,8 @@ import { usePartnerRequests, usePartners } from './queries';
 
 // By default it covers half of the icon, and a longer number covers more.
 const BESIDE_ICON = { start: 25, end: 'auto', fontSize: 11 } as const;
+const BADGE_PADDING = 11;
+const DIGIT_WIDTH = 7;
 
 /** The tab’s badge counts unread messages and the skip and partner requests that wait for my decision. */
 export function usePartnersBadge(): BottomTabNavigationOptions {
@@ -23,13 +25,16 @@ export function usePartnersBadge(): BottomTabNavigationOptions {
   );
 
   if (waiting === 0) return {};
+  const count = badgeCount(waiting);
   return {
-    tabBarAccessibilityLabel: `Partners, ${badgeCount(waiting)} waiting`,
-    tabBarBadge: badgeCount(waiting),
+    tabBarAccessibilityLabel: `Partners, ${count} waiting`,
+    tabBarBadge: count,
     tabBarBadgeStyle: {
       backgroundColor: palette.primary,
       color: palette.primaryForeground,
       ...BESIDE_ICON,
+      // Left to itself it is no wider than the icon, and cuts its number short.
+      minWidth: BADGE_PADDING + DIGIT_WIDTH * count.length,
     },
   };
 }
