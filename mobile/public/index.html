@@ -94,7 +94,9 @@
     <script>
       // Metro's bundle defines __DEV__. In development a service worker would serve stale code.
       addEventListener('load', () => {
-        if (window.__DEV__ === false) navigator.serviceWorker?.register('/service-worker.js');
+        if (window.__DEV__ !== false) return;
+        // The first screen's data and fonts go first.
+        setTimeout(() => navigator.serviceWorker?.register('/service-worker.js'), 2000);
       });
     </script>
   </body>
