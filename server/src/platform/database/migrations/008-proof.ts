@@ -39,6 +39,8 @@ create table "questions" (
   primary key ("messageId", "userId")
 );
 create index "questionsByUser" on "questions" ("userId");
+drop index "messagesBySubject";
+create index "messagesBySubject" on "messages" ("subjectId", "chatId") where "subjectId" is not null;
 
 alter table "skipRequests" add column "wasApproved" integer not null default 0;
 update "skipRequests" set "wasApproved" = 1 where "withdrawnBy" = 'trained' and ("note" is not null or exists (
