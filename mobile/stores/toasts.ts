@@ -1,3 +1,4 @@
+import type { Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { create } from 'zustand';
 
@@ -5,7 +6,7 @@ export interface Toast {
   message: string;
   tone?: 'info' | 'success' | 'warning' | 'error';
   /** The screen that a tap opens. */
-  path?: string;
+  path?: Href;
   /** Drawn in place of the message, for news that deserves a moment. Other news does not replace it. */
   card?: ReactElement;
   /** The sheet or dialog in which it was caused. It shows there while that is open, since the rest is covered. */

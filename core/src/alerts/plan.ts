@@ -1,5 +1,5 @@
 import type { AlertSwitch } from '../contract/notifications';
-import { appPaths } from '../social/links';
+import { type AppPath, appPaths } from '../social/links';
 import { type DateString, addDays, datesBetween, laterOf, mondayOf } from '../time/dates';
 import { instantAt } from '../time/wall-clock';
 import { counted } from '../wording';
@@ -21,7 +21,7 @@ export interface LocalAlert {
   title: string;
   body: string;
   /** The screen that a tap opens. */
-  path: string;
+  path: AppPath;
 }
 
 export const RISK_ID_PREFIX = 'risk-';

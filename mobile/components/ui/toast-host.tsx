@@ -1,4 +1,4 @@
-import { type Href, router } from 'expo-router';
+import { router } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
@@ -29,7 +29,7 @@ function ToastCard({ toast }: { toast: Toast }): ReactElement {
 
   function handlePress(): void {
     dismissToast(toast);
-    if (toast.path) router.navigate(toast.path as Href);
+    if (toast.path) router.navigate(toast.path);
   }
 
   const cross = (

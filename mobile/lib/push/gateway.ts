@@ -1,3 +1,4 @@
+import type { AppPath } from '@fitness/core';
 import { AppState } from 'react-native';
 import { askForAlerts, raiseAlert } from '@/lib/alerts/schedule';
 import { useLogin } from '@/stores/login';
@@ -10,7 +11,7 @@ export interface PushGateway {
   /** Makes this device announce what reaches the token's account from now on. It never throws. */
   registerDevice(token: string): Promise<void>;
   /** `path` is the screen that a tap opens. An alert replaces an earlier one with its `id`. */
-  send(userId: string, title: string, body: string, path?: string, id?: string): Promise<void>;
+  send(userId: string, title: string, body: string, path?: AppPath, id?: string): Promise<void>;
 }
 
 /** The version with no vendor. Its token is the login's, and it reaches only whoever is signed in here. */
