@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { CheckInButton } from '@/components/home/CheckInButton';
 import { DayOffButtons } from '@/components/home/DayOffButtons';
@@ -17,6 +17,8 @@ import { ZoneOffer } from '@/components/zones/ZoneOffer';
 import { useTraining } from '@/lib/hooks/training/useTraining';
 
 export default function HomeTab(): ReactElement {
+  // Check in is drawn first, and what lies beneath it in the background.
+  const hasRest = useDeferredValue(true, false);
   return (
     <LoadedTab query={useTraining()}>
       {(training) => (
@@ -29,17 +31,25 @@ export default function HomeTab(): ReactElement {
               <CheckInButton training={training} />
               <DayOffButtons training={training} />
             </View>
-            <LostCheckInNotice training={training} />
-            <SkipsToDecideRow />
-            <WrapRow training={training} />
-            <PartnerWeeks />
+            {hasRest && (
+              <>
+                <LostCheckInNotice training={training} />
+                <SkipsToDecideRow />
+                <WrapRow training={training} />
+                <PartnerWeeks />
+              </>
+            )}
           </View>
-          <ZoneOffer training={training} />
-          <GroupStandings training={training} />
-          <NoPartnersCard />
-          <TodaysCheckIns training={training} />
-          <MySkips training={training} />
-          <InstallHint />
+          {hasRest && (
+            <>
+              <ZoneOffer training={training} />
+              <GroupStandings training={training} />
+              <NoPartnersCard />
+              <TodaysCheckIns training={training} />
+              <MySkips training={training} />
+              <InstallHint />
+            </>
+          )}
         </>
       )}
     </LoadedTab>
