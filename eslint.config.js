@@ -27,7 +27,7 @@ const workspace = (name) => ({
 });
 const coreByPath = { regex: '^(\\.\\./)+core/', message: 'Import @fitness/core.' };
 const serverData = {
-  regex: '^(@tanstack/|@/lib/api/client$)',
+  regex: '^@tanstack/|/lib/(api/client|outbox/(queue|sender)|query/client)$',
   allowTypeImports: true,
   message: 'Screens reach the server through a hook in lib/hooks.',
 };

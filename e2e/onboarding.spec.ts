@@ -118,7 +118,7 @@ test('a code signs in, whether it is printed or mailed', async ({ openPhone, ser
   await test.step('without mail it points to the terminal, outlasts a reload, and the address can be changed', async () => {
     await server.restart();
     await tap(phone, 'Continue');
-    await expect(phone.getByText("Look in the server's terminal")).toBeVisible();
+    await expect(phone.getByText('Look in the server’s terminal')).toBeVisible();
     await phone.reload();
     await tap(phone, 'Use another address');
     await expect(phone.getByLabel('E-mail address')).toHaveValue('adda@example.com');

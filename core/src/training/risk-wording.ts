@@ -45,12 +45,12 @@ export function describePartnerRisk(risk: Risk, week: Week, name: string): Wordi
   const needs = `${name} needs ${counted(sessionsToHold(week), 'more session')}`;
   switch (risk) {
     case 'add-a-day':
-      return { title: `${name}'s week is at risk`, body: `${needs} and has to add a day. A nudge may help.` };
+      return { title: `${name}’s week is at risk`, body: `${needs} and has to add a day. A nudge may help.` };
     case 'last-chance':
       return { title: `Last chance for ${name}`, body: `${needs}, with no day to spare. A nudge may help.` };
     case 'out-of-reach':
       return {
-        title: `${name}'s week is out of reach`,
+        title: `${name}’s week is out of reach`,
         body: `${needs}, with too few days left. Say hello.`,
       };
   }

@@ -7,14 +7,14 @@ import { Card } from '@/components/ui/card';
 import { ConfirmAction } from '@/components/ui/confirm-action';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
+import { useDiscardWrite } from '@/lib/hooks/outbox/writes';
 import { useTraining } from '@/lib/hooks/training/useTraining';
-import { discardWrite } from '@/lib/outbox/sender';
 import { deadlineOf, headlineOf, subjectOf, timeLeftOf } from '@/lib/wording/outbox';
 import { type QueuedWrite, isUnsent } from '@/stores/outbox';
 
 export function OutboxEntry({ write }: { write: QueuedWrite }): ReactElement {
   const training = useTraining().data;
-  const remove = (): void => void discardWrite(write);
+  const remove = useDiscardWrite(write);
   const subject = subjectOf(write);
   const timeLeft = training && timeLeftOf(write, training);
   return (

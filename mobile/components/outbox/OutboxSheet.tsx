@@ -3,7 +3,7 @@ import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import { errorTextOf } from '@/lib/api/errors';
-import { useSendNow } from '@/lib/hooks/outbox/useSendNow';
+import { useSendNow } from '@/lib/hooks/outbox/writes';
 import { type QueuedWrite, isUnsent } from '@/stores/outbox';
 import { OutboxEntry } from './OutboxEntry';
 

@@ -33,7 +33,7 @@ interface CodeFormProps {
 function WhereToLook({ email, sentBy, delayed }: SentCode): ReactElement {
   if (sentBy === 'terminal') {
     const message = `This server sends no e-mail, so the code for ${email} is printed there.`;
-    return <Notice title="Look in the server's terminal" message={message} />;
+    return <Notice title="Look in the server’s terminal" message={message} />;
   }
   if (sentBy === 'operator') {
     const message = `This server sends no e-mail, so they issue the code for ${email}.`;

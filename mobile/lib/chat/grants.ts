@@ -5,7 +5,7 @@ import { clearPhotoCaches } from '@/lib/photos/caches';
 import { cacheKeys, queryClient, untilReadsMayGo } from '@/lib/query/client';
 import { GRANTED_ROUTES } from '@/lib/query/invalidated';
 import { useLogin } from '@/stores/login';
-import { outdateHistory } from './history';
+import { markHistoryStale } from './history';
 
 type Answer = RouteResponse<'listGrants'>;
 
@@ -49,7 +49,7 @@ async function compareGrants(): Promise<void> {
     ? intactIds.length < Object.keys(known).length
     : queryClient.getQueryCache().findAll({ predicate: needsGrant }).some(isFromEarlierLaunch);
   if (hasLost) {
-    ids.filter((id) => !intactIds.includes(id)).forEach(outdateHistory);
+    ids.filter((id) => !intactIds.includes(id)).forEach(markHistoryStale);
     await dropAllBut(intactIds);
   }
   if (isSameLogin()) queryClient.setQueryData(GRANTS_KEY, answer);

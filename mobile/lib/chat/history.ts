@@ -55,7 +55,7 @@ export async function fetchHistory(chatId: string): Promise<History | null> {
 }
 
 /** The next fetch replaces what is stored of the chat, which stays on screen until then. */
-export function outdateHistory(chatId: string): void {
+export function markHistoryStale(chatId: string): void {
   const history = cached(chatId);
   if (history) queryClient.setQueryData(historyKey(chatId), { ...history, changeSeq: OUTDATED });
 }

@@ -3,7 +3,7 @@ import { authorOf, shortQuoteOf } from './chat';
 
 export const TOPIC_LABELS: Record<AlertSwitch, { title: string; subtitle: string }> = {
   'own-risk': { title: 'My week is at risk', subtitle: 'At most once a day, in the morning.' },
-  'partner-risk': { title: "A partner's week is at risk", subtitle: 'So that you can send a nudge.' },
+  'partner-risk': { title: 'A partner’s week is at risk', subtitle: 'So that you can send a nudge.' },
   nudges: { title: 'Nudges', subtitle: 'At most one a day from each partner.' },
   skips: { title: 'Skip requests', subtitle: 'Requests, reminders and decisions.' },
   mail: { title: 'E-mail', subtitle: 'For what you have not seen in the app after two minutes.' },

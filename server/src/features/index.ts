@@ -3,7 +3,7 @@ import type { Job } from '../platform/jobs';
 import { forgetAttemptsJob } from '../platform/rate-limits';
 import { signOfLifeJob } from '../platform/uptime';
 import { emptyLogJob } from '../platform/write-ahead-log';
-import { tellAbsenceJob } from './absences/lines';
+import { absenceLinesJob } from './absences/lines';
 import { appleGrantJob } from './account/apple-grants';
 import { expireLoginsJob } from './account/logins';
 import { accountHandlers } from './account/routes';
@@ -71,6 +71,6 @@ export const jobs: Job[] = [
   weeklyReviewJob,
   reminderMailJob,
   finaliseWeeksJob,
-  tellAbsenceJob,
+  absenceLinesJob,
   ...skipJobs,
 ];

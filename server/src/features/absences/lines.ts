@@ -17,7 +17,7 @@ const ABSENCES = [
 ] as const;
 
 /** For a holiday that was over before it could be told: it arrived late from a phone, or the server was off. */
-async function tellMissedHolidays(tx: Tx, user: User): Promise<void> {
+async function postMissedHolidays(tx: Tx, user: User): Promise<void> {
   const { today } = user.moment;
   const begun = await tx.db
     .updateTable('holidays')
@@ -33,7 +33,7 @@ async function tellMissedHolidays(tx: Tx, user: User): Promise<void> {
 }
 
 /** Brings each partner's chat up to how things stand now. Returns false if that has to wait. */
-async function tellChanges(tx: Tx, user: User): Promise<boolean> {
+async function postChanges(tx: Tx, user: User): Promise<boolean> {
   const { id, ledger, moment } = user;
   const now = {
     toldAway: flagOf(isOnHoliday(ledger, moment)),
@@ -71,16 +71,16 @@ function nextChangeMs({ ledger, moment, timezone }: User): number | undefined {
  * Gives a locked user's partners a line for a holiday or a pause that has begun or ended. No line looks ahead,
  * since it would say when a home will be empty.
  */
-export async function tellAbsence(tx: Tx, user: User): Promise<void> {
-  if (user.ledger.facts.holidays.length > 0) await tellMissedHolidays(tx, user);
+export async function postAbsenceLines(tx: Tx, user: User): Promise<void> {
+  if (user.ledger.facts.holidays.length > 0) await postMissedHolidays(tx, user);
   const nextHourMs = tx.nowMs - (tx.nowMs % HOUR_MS) + HOUR_MS;
-  const dueAtMs = (await tellChanges(tx, user)) ? nextChangeMs(user) : nextHourMs;
-  if (dueAtMs) await schedule(tx.db, tellAbsenceJob.kind, [user.id], dueAtMs);
+  const dueAtMs = (await postChanges(tx, user)) ? nextChangeMs(user) : nextHourMs;
+  if (dueAtMs) await schedule(tx.db, absenceLinesJob.kind, [user.id], dueAtMs);
 }
 
-export const tellAbsenceJob: Job = {
-  kind: 'tell-absence',
+export const absenceLinesJob: Job = {
+  kind: 'absence-lines',
   async run(tx, userId) {
-    if (await findUser(tx, userId)) await tellAbsence(tx, await lockUser(tx, userId));
+    if (await findUser(tx, userId)) await postAbsenceLines(tx, await lockUser(tx, userId));
   },
 };

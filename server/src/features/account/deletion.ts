@@ -11,7 +11,7 @@ import { untallyCheckInsOf } from '../challenge/challenge';
 import { eraseFromChats } from '../chats/erasure';
 import { dropMember } from '../groups/membership';
 import { anonymiseKeptRows, lockFinalised } from '../leaderboard/finals';
-import { tellOfDeletion } from '../partners/commands';
+import { notifyOfDeletion } from '../partners/commands';
 import { erasePhotos, readPhotoKeys, removePhotoFiles } from '../photos/files';
 import { withdrawPendingBetween } from '../skips/withdrawals';
 import { revokeAppleGrants } from './apple-grants';
@@ -36,7 +36,7 @@ async function lockWithPartners({ db }: Tx, userId: string): Promise<void> {
 async function leaveEveryone(tx: Tx, userId: string): Promise<void> {
   for (const pairing of await readPairings(tx.db, userId)) {
     await withdrawPendingBetween(tx, await lockUser(tx, pairing.partnerId), userId);
-    await tellOfDeletion(tx, pairing);
+    await notifyOfDeletion(tx, pairing);
   }
   for (const { id } of await readGroupsOf(tx, userId)) {
     const group = await lockFinalised(tx, id);

@@ -16,7 +16,7 @@ import { notify } from '../../domain/notifications/inbox';
 import { replaceCode } from './codes';
 
 export const notOwner = (deed: string): Refusal =>
-  new Refusal(403, 'not-owner', `Only the group's owner can ${deed}.`);
+  new Refusal(403, 'not-owner', `Only the group’s owner can ${deed}.`);
 
 async function lockGroupAs(
   tx: Tx,

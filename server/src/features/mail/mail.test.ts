@@ -97,7 +97,7 @@ async function mornings(mailedBy, from, to, afterwards = () => undefined) {
 
 test('a week at risk is mailed on its first such day and its last chance, though the inbox hears daily', async () => {
   const { ada, ben, mailedBy } = await mailScene();
-  const firstDay = ['Ada: Add a day this week', "Ben: Ada's week is at risk"];
+  const firstDay = ['Ada: Add a day this week', 'Ben: Ada’s week is at risk'];
   // Training on Friday and Saturday makes Saturday and Sunday last chances too.
   expect(await mornings(mailedBy, 5, 12, (day) => [8, 9].includes(day) && ada.checkIn())).toEqual({
     5: firstDay,

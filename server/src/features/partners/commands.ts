@@ -9,7 +9,7 @@ import { forgetAlertsAbout, notify } from '../../domain/notifications/inbox';
 import { type Pairing, dropRequestsBetween, findPairing, readPairings } from '../../domain/partners/pairings';
 import { reviewAgain } from '../../domain/training/reviews';
 import { type User, lockUser } from '../../domain/training/users';
-import { tellAbsence } from '../absences/lines';
+import { postAbsenceLines } from '../absences/lines';
 import { withdrawPendingBetween } from '../skips/withdrawals';
 
 const STREAK_STANDS = 'Your streak stands, and so do the skips that they approved.';
@@ -54,14 +54,14 @@ export async function pairUp(tx: Tx, accepter: User, asker: User): Promise<strin
 
   await announceMembers(tx, chatId);
   await reviewAgain(tx, [asker.id, accepter.id]);
-  for (const user of [asker, accepter]) await tellAbsence(tx, user);
+  for (const user of [asker, accepter]) await postAbsenceLines(tx, user);
   await notify(tx, [asker.id], {
     kind: 'partner-joined',
     topic: 'partners',
     key: `partner-joined:${chatId}`,
     aboutUserId: accepter.id,
     title: `${accepter.displayName} is now your partner`,
-    body: "You will see each other's check-ins, and can ask each other for a skip.",
+    body: 'You will see each other’s check-ins, and can ask each other for a skip.',
     path: appPaths.chat(chatId),
   });
   return chatId;
@@ -103,7 +103,7 @@ export async function endPartnership(
 }
 
 /** It names nobody, since nothing of a deleted account may stay. */
-export function tellOfDeletion(tx: Tx, { partnerId, chatId }: Pairing): Promise<void> {
+export function notifyOfDeletion(tx: Tx, { partnerId, chatId }: Pairing): Promise<void> {
   return notify(tx, [partnerId], {
     kind: 'partner-left',
     topic: 'partners',

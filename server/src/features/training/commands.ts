@@ -13,7 +13,7 @@ import { announceStanding } from '../../domain/chats/members';
 import { readRoutineHistory, refreshLedger } from '../../domain/training/facts';
 import { planWeeklyReview, reviewAgain } from '../../domain/training/reviews';
 import { type User, lockUser, momentIn, momentOfChangeBy } from '../../domain/training/users';
-import { tellAbsence } from '../absences/lines';
+import { postAbsenceLines } from '../absences/lines';
 import { finaliseGroupsOf } from '../leaderboard/finals';
 import { planReminderMail } from '../mail/reminders';
 import { awardMedals } from '../medals/medals';
@@ -22,7 +22,7 @@ import { awardMedals } from '../medals/medals';
 export async function applyPlanChange(tx: Tx, user: User): Promise<void> {
   const changed = await refreshLedger(tx, user);
   await awardMedals(tx, changed);
-  await tellAbsence(tx, changed);
+  await postAbsenceLines(tx, changed);
   await reviewAgain(tx, [user.id]);
   await announceStanding(tx, user.id);
 }

@@ -4,7 +4,7 @@ alter table "partners" add column "toldPaused" integer not null default 0;
 alter table "holidays" add column "untold" integer not null default 0;
 
 insert into "jobs" ("kind", "subject", "dueAtMs")
-select 'tell-absence', "userId", 0 from "partners" union select 'tell-absence', "userId", 0 from "holidays";
+select 'absence-lines', "userId", 0 from "partners" union select 'absence-lines', "userId", 0 from "holidays";
 
 create table "keptRows" (
   "groupId" text not null references "groups" on delete cascade,
