@@ -54,7 +54,6 @@ export type WriteRequests = { [Kind in PlainKind]: RouteRequest<Kind> } & {
   createCheckIn: QueuedCheckIn;
   /** With a new zone's offset, so that it applies before the server has answered. */
   updateMe: { offsetMinutes?: number };
-  saveRoutine: { changesTarget?: boolean };
 };
 
 export type WriteKind = keyof WriteRequests;

@@ -60,7 +60,9 @@ export async function planEveryWrite(phone: Phone): Promise<Step[]> {
   const partnerId = bens.userId;
   return [
     write('updateMe', { body: { displayName: 'Ada First', timezone: 'Europe/London' }, offsetMinutes: 0 }),
-    write('saveRoutine', { body: { ...ROUTINE, reminderTime: '06:00' }, changesTarget: true }),
+    write('saveRoutine', {
+      body: { ...ROUTINE, reminderTime: '06:00', only: ['reminderTime', 'sessionsPerWeek'] },
+    }),
     write('createPlace', { body: gym }),
     checkIn,
     ...talkIn(mine.chatId!),

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { daysBetween } from '../time/dates';
 import { calendarDaySchema } from '../training/calendar';
 import { ledgerSchema, streakSchema } from '../training/ledger';
+import { ROUTINE_FIELDS } from '../training/routine';
 import { streakMakeupSchema } from '../training/streak-makeup';
 import { weekSchema } from '../training/weeks';
 import { dateField, idField, integerBetween, madeOnField, queryInteger, timeField } from './fields';
@@ -25,6 +26,12 @@ export const routineInput = z.object({
   reminderTime: timeField,
   paused: z.boolean('Paused must be true or false.').default(false),
 });
+
+const changedFields = bounded(
+  z.array(z.enum(ROUTINE_FIELDS, 'That is not a field of the routine.'), 'List the fields to change.'),
+  ROUTINE_FIELDS.length,
+  'List each field once.',
+);
 
 export const dateRangeQuery = z
   .object({ from: dateField, to: dateField })
@@ -58,9 +65,9 @@ export const trainingRoutes = {
     method: 'PUT',
     path: '/routine',
     summary: 'Set, change or pause my routine',
-    body: routineInput.extend({ madeOn: madeOnField }),
-    /** Null if nothing changed. */
-    response: z.object({ changedOn: z.string().nullable() }),
+    body: routineInput.extend({ madeOn: madeOnField, only: changedFields.optional() }),
+    /** `changedOn` is null if nothing changed. The latest target applies from the Monday `targetFrom`. */
+    response: z.object({ changedOn: z.string().nullable(), targetFrom: z.string() }),
   },
   getHome: { method: 'GET', path: '/home', summary: 'Read my streak and this week', response: homeSchema },
   getCalendar: {

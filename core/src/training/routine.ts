@@ -11,6 +11,13 @@ export interface Routine {
   paused: boolean;
 }
 
+export const ROUTINE_FIELDS = ['trainingDays', 'sessionsPerWeek', 'reminderTime', 'paused'] as const;
+
+export interface RoutineEdit extends Routine {
+  /** The fields that the user changed. The others may be out of date on their device, so they stay as they are. */
+  only?: (keyof Routine)[];
+}
+
 export function isPaused(history: RoutineHistory | null): boolean {
   return history?.pauses.at(-1)?.liftedOn === null;
 }
@@ -71,10 +78,15 @@ function changedPauses(history: RoutineHistory, paused: boolean, from: DateStrin
     .filter(({ start, liftedOn }) => start < liftedOn);
 }
 
-/** The history after saving `routine`. Days and weeks that are over keep what they had. */
-export function changeRoutine(facts: Facts, routine: Routine, moment: Moment): RoutineHistory {
-  const { trainingDays, sessionsPerWeek, reminderTime, paused } = routine;
+function routineAfter(history: RoutineHistory | null, { only, ...routine }: RoutineEdit): Routine {
+  if (!history || !only) return routine;
+  return { ...latestRoutine(history), ...Object.fromEntries(only.map((field) => [field, routine[field]])) };
+}
+
+/** The history after an edit. Days and weeks that are over keep what they had. */
+export function changeRoutine(facts: Facts, edit: RoutineEdit, moment: Moment): RoutineHistory {
   const history = facts.routine;
+  const { trainingDays, sessionsPerWeek, reminderTime, paused } = routineAfter(history, edit);
   if (!history) {
     const { today } = moment;
     return {

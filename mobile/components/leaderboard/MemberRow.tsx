@@ -22,7 +22,7 @@ import type { Entry } from '@/lib/hooks/leaderboard/useEntries';
 import type { Tone } from '@/lib/theme';
 import { TIGHT_TEXT_SCALE } from '@/lib/theme/text-size';
 import { cn } from '@/lib/utils';
-import { ABSENCE_NAMES, rowLabel } from '@/lib/wording/leaderboard';
+import { ABSENCE_NAMES, rowLabel, targetNote } from '@/lib/wording/leaderboard';
 
 const DAY_DIAMETER = 20;
 const RANK_WIDTH = 32;
@@ -147,7 +147,7 @@ export function MemberRow({ entry, brief, onPress }: MemberRowProps): ReactEleme
             {row.checkIns}
           </Text>
           <Text variant="caption" maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
-            target {row.target}
+            {targetNote(row)}
           </Text>
         </View>
       </View>

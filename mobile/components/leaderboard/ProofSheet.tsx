@@ -63,7 +63,7 @@ export function ProofSheet({ groupId, week, entry: { row, wins }, onClose }: Pro
   return (
     <Sheet open title={row.displayName} onClose={onClose}>
       <View className="flex-row gap-2">
-        <StatTile icon={CircleCheck} label="Check-ins" value={`${row.checkIns}/${row.target}`} />
+        <StatTile icon={CircleCheck} label="Check-ins" value={row.checkIns} />
         <StatTile icon={Flame} tone="warning" label="Streak" value={row.streak} />
         <StatTile icon={Trophy} label="Wins" value={wins} />
       </View>

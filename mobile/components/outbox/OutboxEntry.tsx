@@ -33,7 +33,7 @@ export function OutboxEntry({ write }: { write: QueuedWrite }): ReactElement {
       ) : null}
       {isUnsent(write) && (
         <Text variant="muted">
-          It is saved on this device, and is sent as soon as the server can be reached.{' '}
+          It is saved on this device, and is sent in its turn once the server can be reached.{' '}
           {training && deadlineOf(write, training.offsets)?.note}
         </Text>
       )}

@@ -1,9 +1,10 @@
 import { costOfChange } from '@fitness/core';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
+import { useTrainingIfCheckInsFail } from '@/lib/hooks/training/useTraining';
 import { type Training, trainingAfter } from '@/lib/training';
 import type { PlanChange } from '@/lib/training/arrival';
-import { describeCost } from '@/lib/wording/change-cost';
+import { describeCost, describeCostIfUnsent } from '@/lib/wording/change-cost';
 
 interface Attempt {
   change: PlanChange;
@@ -29,11 +30,19 @@ interface StreakGuardProps {
 /** Every change of plan goes through this. A harmless one applies at once, and any other says its cost and asks. */
 export function StreakGuard({ training, children }: StreakGuardProps): ReactElement {
   const [held, setHeld] = useState<Attempt | null>(null);
+  const atWorst = useTrainingIfCheckInsFail().data ?? training;
+
+  function warningOf(change: PlanChange): string | undefined {
+    const [cost, worstCost] = [training, atWorst].map((each) =>
+      costOfChange(each, trainingAfter(each, change)),
+    );
+    if (cost) return describeCost(cost);
+    return worstCost ? describeCostIfUnsent(worstCost) : undefined;
+  }
 
   function attempt(wanted: Attempt): void {
-    const cost = costOfChange(training, trainingAfter(training, wanted.change));
-    const warning = wanted.warning ?? (cost && describeCost(cost));
-    if (warning || wanted.permanent) setHeld({ ...wanted, warning: warning ?? undefined });
+    const warning = wanted.warning ?? warningOf(wanted.change);
+    if (warning || wanted.permanent) setHeld({ ...wanted, warning });
     else wanted.apply();
   }
 

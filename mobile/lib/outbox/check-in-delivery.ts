@@ -1,12 +1,7 @@
-import {
-  type RouteResponse,
-  UNKNOWN_PLACE,
-  VERDICT_EXPLANATIONS,
-  formatDate,
-  wallClockWithOffset,
-} from '@fitness/core';
+import { type RouteResponse, UNKNOWN_PLACE, wallClockWithOffset } from '@fitness/core';
 import { callApi } from '@/lib/api/client';
 import { ApiError } from '@/lib/api/errors';
+import { otherVerdictNote } from '@/lib/wording/outbox';
 import { serverNowMs, useClock } from '@/stores/clock';
 import type { QueuedCheckIn } from '@/stores/write-requests';
 import { photoFile } from './photo-files';
@@ -69,7 +64,7 @@ export async function deliverCheckIn(
 
 export function correctionOf(
   { body, expected }: QueuedCheckIn,
-  { verdict, date, counted }: RouteResponse<'createCheckIn'>,
+  { verdict, date }: RouteResponse<'createCheckIn'>,
 ): { request: QueuedCheckIn; problem: string } | undefined {
   if (verdict === expected.verdict && date === expected.date) return undefined;
   const place = verdict === 'outside-places' && {
@@ -78,8 +73,6 @@ export function correctionOf(
   };
   return {
     request: { body, expected: { ...expected, ...place, verdict, date } },
-    problem: counted
-      ? `It counted for ${formatDate(date)}, which is not what the app first showed.`
-      : `It did not count. ${VERDICT_EXPLANATIONS[verdict]}`,
+    problem: otherVerdictNote({ verdict, date }),
   };
 }

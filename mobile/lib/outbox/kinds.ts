@@ -55,8 +55,8 @@ export const WRITE_POLICIES: { [Kind in WriteKind]: WritePolicy<WriteRequests[Ki
   },
   saveRoutine: {
     ...plain('saveRoutine', 'plan', STANDING_ROUTES),
-    // When a target starts depends on the sessions before it. A pause does not, so no stuck photo delays one.
-    lanes: ({ changesTarget }) => (changesTarget ? ['plan', 'check-ins'] : ['plan']),
+    // When a target starts depends on the sessions before it. A pause does not, so it need not wait for a photo.
+    lanes: ({ body }) => (body.only?.includes('sessionsPerWeek') ? ['plan', 'check-ins'] : ['plan']),
     correct: (request, answer) => lateRoutineCorrection(request, answer as RouteResponse<'saveRoutine'>),
   },
   // Places share the check-ins' lane, since each check-in is judged by the places saved before it.

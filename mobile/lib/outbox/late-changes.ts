@@ -1,16 +1,17 @@
-import { type RouteRequest, type RouteResponse, formatDate, formatSpan } from '@fitness/core';
+import type { RouteRequest, RouteResponse } from '@fitness/core';
+import { lateHolidayNote, lateRoutineNote } from '@/lib/wording/outbox';
 
 type Correction<Request> = { request: Request; problem: string } | undefined;
 
-const TOO_LATE = 'It reached the server too late for the day that you made it';
-
 export function lateRoutineCorrection(
-  request: RouteRequest<'saveRoutine'>,
-  { changedOn }: RouteResponse<'saveRoutine'>,
+  { body }: RouteRequest<'saveRoutine'>,
+  { changedOn, targetFrom }: RouteResponse<'saveRoutine'>,
 ): Correction<RouteRequest<'saveRoutine'>> {
-  const { madeOn } = request.body;
-  if (!madeOn || !changedOn || changedOn <= madeOn) return undefined;
-  return { request, problem: `${TOO_LATE}, so it applies from ${formatDate(changedOn)}.` };
+  if (!body.madeOn || !changedOn || changedOn <= body.madeOn) return undefined;
+  return {
+    request: { body: { ...body, madeOn: changedOn } },
+    problem: lateRoutineNote(body, changedOn, targetFrom),
+  };
 }
 
 export function lateHolidayCorrection(
@@ -18,5 +19,5 @@ export function lateHolidayCorrection(
   booked: RouteResponse<'bookHoliday'>,
 ): Correction<RouteRequest<'bookHoliday'>> {
   if (booked.start === body.start) return undefined;
-  return { request: { body: booked }, problem: `${TOO_LATE}, so it covers ${formatSpan(booked)}.` };
+  return { request: { body: booked }, problem: lateHolidayNote(booked) };
 }

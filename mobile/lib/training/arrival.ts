@@ -4,6 +4,7 @@ import {
   type Moment,
   type Vacancy,
   momentOfChange,
+  mondayOf,
   wallClockAt,
 } from '@fitness/core';
 import type { QueuedWrite } from '@/stores/outbox';
@@ -17,4 +18,9 @@ export type AppliedChange = PlanChange & Partial<Pick<QueuedWrite, 'status'>>;
 
 export function momentOnArrival({ moment, offsets }: Basis, madeOn: DateString | undefined): Moment {
   return momentOfChange(moment, wallClockAt(offsets, moment.nowMs).time, madeOn);
+}
+
+/** The day that the server gave a change, however long Home's answer has lagged behind since. */
+export function momentAsAccepted({ moment }: Basis, madeOn: DateString | undefined): Moment {
+  return madeOn && madeOn < moment.today ? { ...moment, today: madeOn, openFrom: mondayOf(madeOn) } : moment;
 }

@@ -22,7 +22,7 @@ import {
 } from '@fitness/core';
 import { type QueuedWrite, pendingAt } from '@/stores/outbox';
 import type { QueuedCheckIn, WriteRequests } from '@/stores/write-requests';
-import { type AppliedChange, type PlanChange, momentOnArrival } from './arrival';
+import { type AppliedChange, type PlanChange, momentAsAccepted, momentOnArrival } from './arrival';
 import { holidaysAfter } from './holidays';
 
 interface ZonedBasis extends Basis {
@@ -77,7 +77,7 @@ function factsAfter(basis: ZonedBasis, change: AppliedChange): Facts {
       return { ...facts, routine: facts.routine && startedBy(facts.routine, moment) };
     case 'saveRoutine': {
       const { body } = change.request;
-      const made = momentOnArrival(basis, body.madeOn);
+      const made = (change.status === 'sent' ? momentAsAccepted : momentOnArrival)(basis, body.madeOn);
       // Not parsed: the editor previews a routine while it is still being typed.
       const routine = { ...body, trainingDays: [...body.trainingDays].sort(), paused: body.paused ?? false };
       return { ...facts, routine: changeRoutine(facts, routine, made) };

@@ -11,3 +11,9 @@ export function describeCost(cost: ChangeCost): string {
   const effect = kind === 'shortens-week' ? 'end sooner' : 'be at risk';
   return `This week would ${effect}. ${describeOwnRisk('last-chance', standing).body}`;
 }
+
+/** For a change that is harmless only if a check-in that is still on the phone arrives. */
+export function describeCostIfUnsent(cost: ChangeCost): string {
+  const sentence = describeCost(cost);
+  return `Your check-in has not been sent yet. Without it, ${sentence.charAt(0).toLowerCase()}${sentence.slice(1)}`;
+}

@@ -68,13 +68,16 @@ export function hiddenProofNote(
   return `${counted(hidden, 'counted check-in is', 'counted check-ins are')} private, such as any from before you were both in the group.`;
 }
 
+export const targetNote = ({ target }: LeaderboardRow): string =>
+  target > 0 ? `target ${target}` : 'no target';
+
 /** For a screen reader: "2nd, Sam, 2 check-ins, target 3, 4-week streak, 1 win". */
 export function rowLabel(row: LeaderboardRow, wins: number): string {
   return [
     row.rank === null ? 'No rank' : ordinal(row.rank),
     row.displayName,
     counted(row.checkIns, 'check-in'),
-    `target ${row.target}`,
+    targetNote(row),
     `${row.streak}-week streak`,
     wins > 0 && counted(wins, 'win'),
     row.absence && ABSENCE_NAMES[row.absence].toLowerCase(),

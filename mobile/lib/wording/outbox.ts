@@ -1,8 +1,10 @@
 import {
   type Basis,
+  type CheckIn,
   DAY_MS,
   type DateString,
   MINUTE_MS,
+  VERDICT_EXPLANATIONS,
   WEEK_CLOSES_AT,
   type ZoneOffsets,
   addDays,
@@ -12,7 +14,13 @@ import {
   wallClockAt,
 } from '@fitness/core';
 import { type QueuedWrite, isUnsent } from '@/stores/outbox';
-import { type Change, type WriteKind, sendDeadlineMs } from '@/stores/write-requests';
+import {
+  type Change,
+  type HolidaySpan,
+  type WriteKind,
+  type WriteRequests,
+  sendDeadlineMs,
+} from '@/stores/write-requests';
 import { formatDuration } from './measures';
 import { cityOf } from './zones';
 
@@ -84,6 +92,30 @@ export function subjectOf(write: QueuedWrite): string | undefined {
 export function arrivalNote(madeOn: DateString): string {
   const [day, nextDay] = [madeOn, addDays(madeOn, 1)].map((date) => formatDate(date, 'EEEE'));
   return `To count from ${day}, it must reach the server by ${WEEK_CLOSES_AT} on ${nextDay}.`;
+}
+
+const TOO_LATE = 'It reached the server too late for the day that you made it';
+
+export function lateRoutineNote(
+  { only, sessionsPerWeek }: WriteRequests['saveRoutine']['body'],
+  changedOn: DateString,
+  targetFrom: DateString,
+): string {
+  const applies = `${TOO_LATE}, so it applies from ${formatDate(changedOn)}.`;
+  if (!only?.includes('sessionsPerWeek') || targetFrom <= changedOn) return applies;
+  const target = `Your target of ${sessionsPerWeek} starts on ${formatDate(targetFrom)}.`;
+  return only.length > 1 ? `${applies} ${target}` : `${TOO_LATE}. ${target}`;
+}
+
+export function lateHolidayNote(booked: HolidaySpan): string {
+  return `${TOO_LATE}, so it covers ${formatSpan(booked)}.`;
+}
+
+/** For a check-in that the server judged otherwise than the app had. */
+export function otherVerdictNote({ verdict, date }: Pick<CheckIn, 'verdict' | 'date'>): string {
+  return verdict === 'counted'
+    ? `It counted for ${formatDate(date)}, which is not what the app first showed.`
+    : `It did not count. ${VERDICT_EXPLANATIONS[verdict]}`;
 }
 
 /** When a write must arrive to do what the app has shown. */

@@ -1,4 +1,11 @@
-import { type Standing, counted, sessionsToHold } from '@fitness/core';
+import {
+  type Basis,
+  type RouteRequest,
+  type Standing,
+  counted,
+  formatDate,
+  sessionsToHold,
+} from '@fitness/core';
 import { sessionsMissing } from './weeks';
 
 /** Monday first. `day` is the routine's number for it. */
@@ -25,4 +32,25 @@ export function previewedWeekNote({ week, paused, risk, streak }: Standing): str
   if (week.pausedDays > 0)
     return `With your paused days, it takes ${counted(sessionsToHold(week), 'session')} to cover this week.`;
   return `This week needs ${sessions}.`;
+}
+
+/** When each part of an edit starts. */
+export function startNotes(
+  { only = [], sessionsPerWeek, paused }: RouteRequest<'saveRoutine'>['body'],
+  before: Standing,
+  { week, ledger }: Standing & Basis,
+): string[] {
+  const targetFrom = ledger.facts.routine?.targets.at(-1)?.from ?? week.monday;
+  const notes = [];
+  if (targetFrom > week.monday) {
+    notes.push(
+      `Your target of ${sessionsPerWeek} starts on ${formatDate(targetFrom)}. This week keeps its target of ${week.sessionsPerWeek}.`,
+    );
+  } else if (week.sessionsPerWeek !== before.week.sessionsPerWeek) {
+    notes.push(`Your target of ${sessionsPerWeek} starts this week.`);
+  }
+  if (only.includes('trainingDays')) notes.push('Your training days change from today.');
+  if (only.includes('paused'))
+    notes.push(paused ? 'The pause starts today and lasts until you resume.' : 'Your routine resumes today.');
+  return notes;
 }

@@ -3,14 +3,28 @@ import { type Loadable, withData } from '@/lib/hooks/api/loadable';
 import { useApiQuery } from '@/lib/hooks/api/useApiQuery';
 import { useNow } from '@/lib/hooks/time/useNow';
 import { type Training, trainingAt } from '@/lib/training';
-import { useOutbox } from '@/stores/outbox';
+import { type QueuedWrite, isUnsent, useOutbox } from '@/stores/outbox';
 
-/** Stays right offline: the day rolls over, and queued writes count while they can still arrive. */
-export function useTraining(): Loadable<Training> {
+const anyWrite = (): boolean => true;
+const cannotLapse = (write: QueuedWrite): boolean => write.kind !== 'createCheckIn' || !isUnsent(write);
+
+function useTrainingWith(counts: (write: QueuedWrite) => boolean): Loadable<Training> {
   const query = useApiQuery('getHome', {});
   const writes = useOutbox((state) => state.writes);
   const nowMs = useNow();
   const home = query.data;
-  const training = useMemo(() => home && trainingAt(home, writes, nowMs), [home, writes, nowMs]);
+  const training = useMemo(
+    () => home && trainingAt(home, writes.filter(counts), nowMs),
+    [home, writes, counts, nowMs],
+  );
   return withData(query, training);
+}
+
+/** Stays right offline: the day rolls over, and queued writes count while they can still arrive. */
+export function useTraining(): Loadable<Training> {
+  return useTrainingWith(anyWrite);
+}
+
+export function useTrainingIfCheckInsFail(): Loadable<Training> {
+  return useTrainingWith(cannotLapse);
 }

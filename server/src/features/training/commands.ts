@@ -50,7 +50,10 @@ export async function saveRoutine(
   const moment = momentOfChangeBy(user, madeOn);
   const history = changeRoutine(facts, routine, moment);
   await storeRoutine(tx, user, history);
-  return { changedOn: isDeepStrictEqual(history, facts.routine) ? null : moment.today };
+  return {
+    changedOn: isDeepStrictEqual(history, facts.routine) ? null : moment.today,
+    targetFrom: history.targets.at(-1)?.from ?? history.startedOn,
+  };
 }
 
 export async function changeZone(tx: Tx, userId: string, typedZone: string): Promise<void> {
