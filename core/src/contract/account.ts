@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { emailField, nameField, optionalText } from './fields';
+import { emailField, nameField, optionalText, typedText } from './fields';
 import type { RouteTable } from './route';
 
 /** Shown until the user picks a name. It is never taken from their e-mail address, which is private. */
@@ -27,13 +27,10 @@ export const SHORT_CODE = { alphabet: '0123456789', length: 6, minutes: 10 };
  */
 export const LONG_CODE = { alphabet: 'ACDEFGHJKMNPQRTWXY', length: 16, minutes: 70 };
 
-const signInCodeField = z
-  .string('Enter the code.')
+const CODE_MESSAGE = `The code has six digits, or ${LONG_CODE.length} letters.`;
+const signInCodeField = typedText('Enter the code.', CODE_MESSAGE)
   .overwrite((code) => code.replace(/[\s.\u2010-\u2015-]/g, '').toUpperCase())
-  .regex(
-    new RegExp(`^(\\d{${SHORT_CODE.length}}|[A-Z]{${LONG_CODE.length}})$`),
-    `The code has six digits, or ${LONG_CODE.length} letters.`,
-  );
+  .regex(new RegExp(`^(\\d{${SHORT_CODE.length}}|[A-Z]{${LONG_CODE.length}})$`), CODE_MESSAGE);
 
 /** What lets a new account be made under `SIGN_UP=invited`. Any other sign-in ignores it. */
 const invitationSchema = z.object({
@@ -118,7 +115,7 @@ export const accountRoutes = {
     summary: 'Change my name or time zone',
     body: z.object({
       displayName: nameField.optional(),
-      timezone: z.string('Pick a time zone.').trim().max(64, 'That is not a time zone.').optional(),
+      timezone: typedText('Pick a time zone.', 'That is not a time zone.').trim().optional(),
     }),
     response: meSchema,
   },

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { personSchema } from '../social/member';
 import { firstEmojiIn, standardEmoji } from '../text/emoji';
 import { checkInSchema, marksSchema } from './check-ins';
-import { byId, idField, integerBetween, queryInteger, requiredText } from './fields';
+import { byId, idField, integerBetween, queryInteger, requiredText, typedText } from './fields';
 import { LIMITS } from './limits';
 import type { RouteTable } from './route';
 import { skipRequestSchema } from './skips';
@@ -72,8 +72,7 @@ const EMOJI_MESSAGE = 'A reaction must be one emoji.';
 const MAX_EMOJI_LENGTH = 32;
 
 /** A stored reaction may be a row of emoji, which can still be taken back. */
-const storedEmojiField = z
-  .string('Pick an emoji.')
+const storedEmojiField = typedText('Pick an emoji.', EMOJI_MESSAGE)
   .trim()
   .max(MAX_EMOJI_LENGTH, { error: EMOJI_MESSAGE, abort: true })
   .overwrite(standardEmoji);

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { personSchema } from '../social/member';
+import { typedText } from './fields';
 import { LIMITS } from './limits';
 import { bounded } from './lists';
 import { byUserId } from './partners';
@@ -9,8 +10,7 @@ import type { RouteTable } from './route';
 export const CONTACT_SALT = 'fitness-accountability/contacts/1';
 
 const HASH_MESSAGE = 'Send SHA-256 hashes in hex, never the numbers.';
-const hashField = z
-  .string(HASH_MESSAGE)
+const hashField = typedText(HASH_MESSAGE, HASH_MESSAGE)
   .toLowerCase()
   .regex(/^[0-9a-f]{64}$/, HASH_MESSAGE);
 

@@ -60,3 +60,23 @@ test('a code from a full-width keyboard and an address copied from a contact car
   expect(outcome(groupCodeField, 'ａｃｄ３４７')).toBe('ACD347');
   expect(outcome(emailField, '\u202A Ada@example.com\u202C')).toBe('ada@example.com');
 });
+
+test('typed text is refused for its length before it is tidied or matched', () => {
+  const checked = [];
+  for (const { body } of Object.values(routes)) {
+    for (const [name, field] of Object.entries(body?.shape ?? {})) {
+      let text = field;
+      while (text.def.innerType) text = text.def.innerType;
+      if (
+        text.type !== 'string' ||
+        !text.def.checks?.some(({ _zod }) => _zod.def.check === 'overwrite') ||
+        text.format === 'guid'
+      )
+        continue;
+      expect(text.def.checks[0]._zod.def, `Start ${name} with typedText()`).toMatchObject({ abort: true });
+      expect(field.safeParse('@'.repeat(50_000)).error.issues[0].code, name).toBe('too_big');
+      checked.push(name);
+    }
+  }
+  expect(checked).toEqual(expect.arrayContaining(['email', 'code', 'displayName', 'body', 'emoji']));
+});

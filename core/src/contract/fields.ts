@@ -20,18 +20,26 @@ export const instantField = z.union(
 /** The user's date when they made a change, for one that may wait on a phone with no connection. */
 export const madeOnField = dateField.optional();
 
-export const timeField = z
-  .string('Enter a time.')
+/** Room for the spaces and invisible characters that tidying removes. */
+const UNTIDY_ROOM = 1000;
+
+/** The start of any text that is tidied or matched. On a megabyte of text, some of that would take minutes. */
+export function typedText(missing: string, tooLong: string | (() => string), maxLength = 0): z.ZodString {
+  return z.string(missing).max(maxLength + UNTIDY_ROOM, { error: tooLong, abort: true });
+}
+
+const TIME_MESSAGE = 'Use a 24-hour time, such as 18:30.';
+export const timeField = typedText('Enter a time.', TIME_MESSAGE)
   .trim()
   .overwrite((time) => time.padStart(5, '0'))
-  .regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Use a 24-hour time, such as 18:30.');
+  .regex(/^([01]\d|2[0-3]):[0-5]\d$/, TIME_MESSAGE);
 
-export const emailField = z
-  .string('Enter your e-mail address.')
+const LONG_EMAIL_MESSAGE = 'That e-mail address is too long.';
+export const emailField = typedText('Enter your e-mail address.', LONG_EMAIL_MESSAGE)
   .overwrite(visiblePartOf)
   .trim()
   .toLowerCase()
-  .max(254, 'That e-mail address is too long.')
+  .max(254, LONG_EMAIL_MESSAGE)
   .regex(z.regexes.html5Email, 'Enter an e-mail address, such as name@example.com.')
   .regex(/@.+\..+/, 'Enter an e-mail address, such as name@example.com.');
 
@@ -42,17 +50,13 @@ const UNSTORABLE = /[\0\p{Surrogate}]/u;
 export function optionalText(label: string, maxCharacters: number, tidy = tidyText): z.ZodString {
   const fits = (text: string): boolean =>
     text.length <= maxCharacters || (text.length <= 2 * maxCharacters && [...text].length <= maxCharacters);
-  return (
-    z
-      .string(`${label} must be text.`)
-      .refine((text) => !UNSTORABLE.test(text), `${label} contains a character that cannot be stored.`)
-      .overwrite(tidy)
-      // Worded only when needed, since loading Intl would slow the app's start.
-      .refine(fits, {
-        error: () => `${label} can be at most ${maxCharacters.toLocaleString('en')} characters.`,
-      })
-      .meta({ maxLength: maxCharacters })
-  );
+  // Worded only when needed, since loading Intl would slow the app's start.
+  const tooLong = (): string => `${label} can be at most ${maxCharacters.toLocaleString('en')} characters.`;
+  return typedText(`${label} must be text.`, tooLong, 2 * maxCharacters)
+    .refine((text) => !UNSTORABLE.test(text), `${label} contains a character that cannot be stored.`)
+    .overwrite(tidy)
+    .refine(fits, { error: tooLong })
+    .meta({ maxLength: maxCharacters });
 }
 
 export function requiredText(label: string, maxCharacters: number, tidy = tidyText): z.ZodString {

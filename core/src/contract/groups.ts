@@ -5,27 +5,27 @@ import { mondayOfWeek, weekIdOf } from '../time/dates';
 import { DAY_STATES } from '../training/days';
 import { chatPreviewSchema, messageSchema } from './chats';
 import { checkInSchema, marksSchema } from './check-ins';
-import { byId, idField, nameField } from './fields';
+import { byId, idField, nameField, typedText } from './fields';
 import type { RouteTable } from './route';
 
 /** No 0, O, 1, I or L, nor 5 and S, 2 and Z, 8 and B, or U and V. */
 export const GROUP_CODE_ALPHABET = 'ACDEFGHJKMNPQRTWXY34679';
 export const GROUP_CODE_LENGTH = 6;
 
-export const groupCodeField = z
-  .string('Enter the group code.')
+const CODE_MESSAGE = 'A group code has six letters and digits.';
+export const groupCodeField = typedText('Enter the group code.', CODE_MESSAGE)
   .overwrite((code) =>
     code
       .normalize('NFKC')
       .replace(/[^a-z\d]/gi, '')
       .toUpperCase(),
   )
-  .regex(new RegExp(`^[A-Z0-9]{${GROUP_CODE_LENGTH}}$`), 'A group code has six letters and digits.');
+  .regex(new RegExp(`^[A-Z0-9]{${GROUP_CODE_LENGTH}}$`), CODE_MESSAGE);
 
 // It ends a link, so it often comes with a sentence's punctuation.
-const sealField = z
-  .string("Send the link's seal.")
-  .overwrite((seal) => seal.replace(/\W/g, '').toLowerCase());
+const sealField = typedText("Send the link's seal.", 'That seal is too long.').overwrite((seal) =>
+  seal.replace(/\W/g, '').toLowerCase(),
+);
 
 const WEEK_MESSAGE = 'Use a real week, written like 2027-W01.';
 const weekField = z

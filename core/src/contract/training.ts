@@ -30,7 +30,7 @@ export const routineInput = z.object({
 const changedFields = bounded(
   z.array(z.enum(ROUTINE_FIELDS, 'That is not a field of the routine.'), 'List the fields to change.'),
   ROUTINE_FIELDS.length,
-  'List each field once.',
+  'List each field at most once.',
 );
 
 export const dateRangeQuery = z

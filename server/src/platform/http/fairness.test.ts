@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { LIMITS } from '@fitness/core';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { makePhoto, stallUpload } from '../../testing';
 import { pair } from '../../testing/partners';
 import { hearEverything, listen } from '../../testing/sockets';
@@ -49,3 +49,15 @@ test("a socket past an account's limit closes its oldest, and nobody else's", as
   const closed = sockets.filter(({ id }) => !server.services.io.sockets.sockets.has(id));
   expect(closed.map((socket) => sockets.indexOf(socket))).toEqual([1]);
 });
+
+test.each(['40', '4 '])(
+  'a connection that keeps sending the handshake "%s" is closed after ten',
+  async (packet) => {
+    const server = await serverForTest();
+    const polling = `${server.url}/socket.io/?EIO=4&transport=polling`;
+    const { sid } = JSON.parse((await (await fetch(polling)).text()).slice(1));
+    const lookups = vi.spyOn(server.services.db, 'executeQuery');
+    await fetch(`${polling}&sid=${sid}`, { method: 'POST', body: Array(1000).fill(packet).join('\x1e') });
+    expect(lookups).toHaveBeenCalledTimes(10);
+  },
+);

@@ -8,6 +8,9 @@ import { turns } from '../turns';
 import { explain } from './errors';
 import type { AnyHandler, Api, Caller } from './handlers';
 
+const HANDSHAKE_PACKET = 0;
+const MAX_HANDSHAKES = 10;
+
 type EventHandler = (caller: Caller, name: RouteName, payload: unknown) => Promise<unknown>;
 
 function eventHandler(services: Services, { handlers, countRequest }: Api): EventHandler {
@@ -45,11 +48,20 @@ function closeOldestPastLimit({ io }: Services, userId: string): void {
   for (const id of ids.slice(0, -LIMITS.sockets)) io.sockets.sockets.get(id)?.disconnect(true);
 }
 
+/** One request can hold 300,000 handshakes. They are counted as packets, since each costs too much by the middleware. */
+function limitHandshakes(connection: Socket['conn']): void {
+  let handshakes = 0;
+  connection.prependListener('data', (packet: unknown) => {
+    if (typeof packet === 'string' && Number(packet.charAt(0)) === HANDSHAKE_PACKET) handshakes += 1;
+    if (handshakes >= MAX_HANDSHAKES) connection.removeAllListeners('data').close();
+  });
+}
+
 /** Serves Socket.IO on the API's port. */
 export function serveSockets(app: FastifyInstance, services: Services, api: Api): void {
   const { io, log } = services;
   const handle = eventHandler(services, api);
-  io.attach(app.server);
+  io.attach(app.server).engine.on('connection', limitHandshakes);
   io.use((socket, next) => {
     const token: unknown = socket.handshake.auth.token;
     api.authenticate(services, typeof token === 'string' ? token : '').then(
