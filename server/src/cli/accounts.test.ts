@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { runCommand } from '../testing/command';
+import { formGroup, join } from '../testing/groups';
 import { say } from '../testing/messages';
 import { pair } from '../testing/partners';
 import { hearEverything, listen } from '../testing/sockets';
@@ -31,7 +32,7 @@ test('accounts are listed, given a new address and removed while the server runs
   const { server, accounts } = await setUp();
   const [ada, ben] = [await server.signIn({ displayName: 'Ada' }), await server.signIn()];
   await ada.saveRoutine();
-  const chatId = await pair(ada, ben);
+  const [chatId, group] = [await pair(ada, ben), await formGroup(ben, ada)];
   await ada.checkIn();
   const { socket, heard } = await listen(server, ada);
 
@@ -48,6 +49,9 @@ test('accounts are listed, given a new address and removed while the server runs
   expect(await accounts('remove', 'new@example.com', '--yes')).toMatchObject({ code: 0, err: '' });
   await expect(ada.call('getMe')).rejects.toMatchObject({ status: 401 });
   expect((await ben.call('listPartners')).partners).toEqual([]);
+  await expect(join(await server.signIn({ email: 'new@example.com' }), group)).rejects.toMatchObject({
+    code: 'wrong-code',
+  });
 
   // The command cannot close the server's sockets, so hers must be of no use.
   const answer = await socket.emitWithAck('message:send', { id: randomUUID(), chatId, body: 'Still here' });

@@ -60,7 +60,7 @@ async function remove(db: Db, typed: string, confirmed: boolean): Promise<string
   const { openServices } = await import('../platform/services');
   const { deleteAccount } = await import('../features/account/deletion');
   const services = await openServices(readSettings(process.env), systemClock);
-  await deleteAccount(services, account.id).finally(() => services.db.destroy());
+  await deleteAccount(services, account.id, 'operator').finally(() => services.db.destroy());
   return [`Removed ${named(account)}.`];
 }
 

@@ -17,7 +17,6 @@ export interface Mailer {
 }
 
 const CONNECT_TIMEOUT_MS = 8 * SECOND_MS;
-// Giving up early on a server that then delivers would leave its reader with a cancelled code.
 const REPLY_TIMEOUT_MS = 60 * SECOND_MS;
 
 const BAD_MAILBOX_REPLIES = [501, 550, 551, 553];

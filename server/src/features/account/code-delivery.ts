@@ -1,5 +1,5 @@
 import { LONG_CODE, type RouteResponse, SECOND_MS, SHORT_CODE } from '@fitness/core';
-import type { Mail } from '../../platform/mail';
+import { type Mail, mayHaveArrived } from '../../platform/mail';
 import { trySpending } from '../../platform/rate-limits';
 import type { Services } from '../../platform/services';
 import { type ReadContext, readContext } from '../../platform/transaction';
@@ -40,10 +40,16 @@ async function canTryAnotherShortCode(
   return refund !== undefined;
 }
 
-function isLate(sending: Promise<void>): Promise<boolean> {
+/** Whether the mail server has yet to say yes or no, and may never. */
+function isUnconfirmed(sending: Promise<void>): Promise<boolean> {
   return new Promise((resolve, reject) => {
     const timer = setTimeout(resolve, MAIL_WAIT_MS, true);
-    sending.finally(() => clearTimeout(timer)).then(() => resolve(false), reject);
+    sending
+      .finally(() => clearTimeout(timer))
+      .then(
+        () => resolve(false),
+        (error: Error) => (mayHaveArrived(error) ? resolve(true) : reject(error)),
+      );
   });
 }
 
@@ -66,12 +72,11 @@ export async function sendSignInCode(
     return { sentBy: 'terminal' };
   }
 
-  const sending = mailer.send(mailWith(codes, email)).catch(async (error: unknown) => {
-    await codes.cancel();
-    await refund();
+  const sending = mailer.send(mailWith(codes, email)).catch(async (error: Error) => {
+    if (!mayHaveArrived(error)) await Promise.all([codes.cancel(), refund()]);
     throw error;
   });
-  if (!(await isLate(sending))) return { sentBy: 'email' };
-  sending.catch((err: unknown) => log.error({ err }, 'A sign-in code could not be mailed'));
+  if (!(await isUnconfirmed(sending))) return { sentBy: 'email' };
+  sending.catch((err: unknown) => log.error({ err }, 'A sign-in code may not have been mailed'));
   return { sentBy: 'email', delayed: true };
 }

@@ -23,7 +23,7 @@ export function mailboxOf(email: string): string {
   return isGmail ? `${name.replaceAll('.', '')}@gmail.com` : `${name}@${domain}`;
 }
 
-/** Returns a way to give the address its mail back. The network never gets its own back. */
+/** Returns a way to give the address its mail back. The network does not get its own back. */
 export async function spendMail(context: ReadContext, email: string, network: string): Promise<Refund> {
   const account = await context.db
     .selectFrom('users')
@@ -38,15 +38,20 @@ export async function spendMail(context: ReadContext, email: string, network: st
       : [`aliases:${mailbox}`, `Use one that you have, sign up as ${mailbox}`];
   const message = `Too many codes were asked for. ${advice}, or try again in an hour.`;
 
+  // First, so that a network with nothing left stores no row for each address that it asks for.
+  const refundNetwork = await spendAttempt(context, {
+    key: `sign-in:${network}`,
+    perHour: MAILS_PER_HOUR.network,
+    message: 'Too many codes were asked for from this network. Use another one, or try again in an hour.',
+  });
   const refundFromNetwork = await spendAttempt(context, {
     key: `sign-in:${address}:${network}`,
     perHour: MAILS_PER_HOUR.addressFromNetwork,
     message,
-  });
-  await spendAttempt(context, {
-    key: `sign-in:${network}`,
-    perHour: MAILS_PER_HOUR.network,
-    message: 'Too many codes were asked for from this network. Use another one, or try again in an hour.',
+  }).catch(async (error: unknown) => {
+    // One impatient person must not use up a gym's allowance.
+    await refundNetwork();
+    throw error;
   });
   const refund = await spendAttempt(context, {
     key: `sign-in:${address}`,

@@ -9,6 +9,7 @@ import { readPairings } from '../../domain/partners/pairings';
 import { lockUser, readUser } from '../../domain/training/users';
 import { untallyCheckInsOf } from '../challenge/challenge';
 import { eraseFromChats } from '../chats/erasure';
+import { replaceCode } from '../groups/codes';
 import { dropMember } from '../groups/membership';
 import { anonymiseKeptRows, lockFinalised } from '../leaderboard/finals';
 import { notifyOfDeletion } from '../partners/commands';
@@ -18,6 +19,8 @@ import { revokeAppleGrants } from './apple-grants';
 
 // An upload that is under way may write its files after the deletion, so they are removed again this much later.
 const ERASE_AGAIN_AFTER_MS = MINUTE_MS;
+
+type Deleter = 'user' | 'operator';
 
 /** In the order that `lockBoth` uses, so that partners who act at the same moment cannot deadlock. */
 async function lockWithPartners({ db }: Tx, userId: string): Promise<void> {
@@ -33,7 +36,7 @@ async function lockWithPartners({ db }: Tx, userId: string): Promise<void> {
   if (!locked.some(({ id }) => id === userId)) throw signedOut();
 }
 
-async function leaveEveryone(tx: Tx, userId: string): Promise<void> {
+async function leaveEveryone(tx: Tx, userId: string, deleter: Deleter): Promise<void> {
   for (const pairing of await readPairings(tx.db, userId)) {
     await withdrawPendingBetween(tx, await lockUser(tx, pairing.partnerId), userId);
     await notifyOfDeletion(tx, pairing);
@@ -42,6 +45,8 @@ async function leaveEveryone(tx: Tx, userId: string): Promise<void> {
     const group = await lockFinalised(tx, id);
     const member = group && findMember(group, userId);
     if (member) await dropMember(tx, group, member, null);
+    // As when an owner removes someone: the old code would let them back in with a new account.
+    if (deleter === 'operator') await replaceCode(tx.db, id);
   }
   await anonymiseKeptRows(tx, userId);
   // Skips that they approved stay, so that nobody's streak changes, but without their words.
@@ -50,10 +55,10 @@ async function leaveEveryone(tx: Tx, userId: string): Promise<void> {
 }
 
 /** Removes what no foreign key would, and then the user, with whom the rest goes. Returns their photos' keys. */
-async function deleteRows(tx: Tx, userId: string): Promise<string[]> {
+async function deleteRows(tx: Tx, userId: string, deleter: Deleter): Promise<string[]> {
   const { db } = tx;
   await lockWithPartners(tx, userId);
-  await leaveEveryone(tx, userId);
+  await leaveEveryone(tx, userId, deleter);
   await untallyCheckInsOf(db, await readUser(tx, userId));
 
   // Unlike a user's lock, this one also holds back any new row that refers to the user, such as an upload.
@@ -83,8 +88,12 @@ async function deleteRows(tx: Tx, userId: string): Promise<string[]> {
   return photoKeys;
 }
 
-export async function deleteAccount(services: Services, userId: string): Promise<void> {
-  const photoKeys = await transact(services, (tx) => deleteRows(tx, userId));
+export async function deleteAccount(
+  services: Services,
+  userId: string,
+  deleter: Deleter = 'user',
+): Promise<void> {
+  const photoKeys = await transact(services, (tx) => deleteRows(tx, userId, deleter));
   services.io.in(userRoom(userId)).disconnectSockets(true);
   // The files and the log's old pages go now if they can. If not, jobs keep trying.
   await Promise.allSettled([

@@ -198,6 +198,26 @@ test('a dead mail server is reported, and the code already sent still works', as
   expect((await enter(code)).user.email).toBe(ADA);
 });
 
+test('a mail that was taken but never confirmed keeps its code, and counts', async () => {
+  const { mail, enter, longCode, askFrom } = await setUp();
+  mail.dropsAfterData = true;
+  for (let asked = 0; asked < MAILS_PER_HOUR.addressFromNetwork; asked += 1)
+    expect(await askFrom('192.0.2.1')).toBe('ok');
+  expect(await askFrom('192.0.2.1')).toBe('too-many-requests');
+  expect((await enter(longCode())).user.email).toBe(ADA);
+});
+
+test('a network that has used up its mails stores nothing more by asking', async () => {
+  const { server, askFrom } = await setUp();
+  const { db } = server.services;
+  await askFrom('192.0.2.1');
+  await db.updateTable('attempts').set({ count: MAILS_PER_HOUR.network }).execute();
+  const stored = () => db.selectFrom('attempts').select('key').orderBy('key').execute();
+  const before = await stored();
+  expect(await askFrom('192.0.2.1', 'ben@example.com')).toBe('too-many-requests');
+  expect(await stored()).toEqual(before);
+});
+
 test('tries during a mail outage do not lock the person out afterwards', async () => {
   const { mail, askForCode, enter } = await setUp();
   mail.failing = true;
