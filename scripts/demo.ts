@@ -1,10 +1,10 @@
 import { join } from 'node:path';
-import { DEMO_EMAIL, MINUTE_MS } from '@fitness/core';
+import { DEMO_EMAIL, HOUR_MS } from '@fitness/core';
 import { serve } from '../server/src/cli/serve';
 import { systemClock } from '../server/src/platform/clock';
 import { reasonOf } from '../server/src/platform/log';
 import { readSettings } from '../server/src/platform/settings';
-import { findZoneName, wallClockIn } from '../server/src/platform/zones';
+import { findZoneName } from '../server/src/platform/zones';
 import { findFreshDemo, makeDemo } from './demo/folder';
 import { playToday } from './demo/seed';
 import { BUILT_WEB_DIR } from './lib/paths';
@@ -15,12 +15,8 @@ const root = process.env.DATA_DIR ? join(process.env.DATA_DIR, 'demo') : 'data-d
 delete process.env.TEST_DATABASE_URL;
 
 const homeZone = findZoneName(Intl.DateTimeFormat().resolvedOptions().timeZone ?? '') ?? 'UTC';
-const today = (): string => wallClockIn(homeZone, Date.now()).date;
-let playedOn: string | undefined;
 
-async function playIfNewDay(url: string): Promise<void> {
-  if (playedOn === today()) return;
-  playedOn = today();
+async function playWhatIsDue(url: string): Promise<void> {
   // The visitor may have removed or deleted one of the crew, which is no reason to stop serving.
   await playToday({ url, clock: systemClock }, homeZone).catch((error: unknown) =>
     say(`The demo's crew could not finish its day: ${reasonOf(error)}`),
@@ -31,7 +27,6 @@ try {
   let folder = await findFreshDemo(root, Date.now());
   if (!folder) {
     say('Making a demo crew with three months of history. This takes a few seconds.');
-    playedOn = today();
     folder = await makeDemo(root, Date.now(), homeZone);
   }
   say(`The demo's data is in ${folder}. Sign in as ${DEMO_EMAIL} to meet the crew.`);
@@ -47,8 +42,8 @@ try {
       DEMO_SIGN_IN: '1',
     }),
   );
-  await playIfNewDay(url);
-  setInterval(() => void playIfNewDay(url), MINUTE_MS).unref();
+  await playWhatIsDue(url);
+  setInterval(() => void playWhatIsDue(url), HOUR_MS).unref();
 } catch (error) {
   process.stderr.write(`${reasonOf(error)}\n`);
   process.exitCode = 1;

@@ -1,6 +1,6 @@
 import { mkdir, readdir } from 'node:fs/promises';
 import { join } from 'node:path';
-import { DAY_MS, DEMO_EMAIL, addWeeks, weekIdOf } from '@fitness/core';
+import { DAY_MS, DEMO_EMAIL, HOUR_MS, addWeeks, weekIdOf } from '@fitness/core';
 import { expect, onTestFinished, test } from 'vitest';
 import { createStorage, northOfGym } from '../../server/src/testing';
 import { messagesIn } from '../../server/src/testing/messages';
@@ -92,7 +92,12 @@ test.each(STARTS)('a demo made at %s in %s has a lived-in group', async (instant
   expect(await messagesIn(me, chatId)).toEqual(before);
   expect(await me.checkIn(northOfGym(50_000))).toMatchObject({ counted: true });
 
-  server.clock.advance(DAY_MS);
+  server.clock.advance(HOUR_MS);
+  await playToday(server, zone);
+  const cards = (await messagesIn(me, chatId)).filter(({ seq }) => seq > before.at(-1).seq);
+  expect(cards.filter(({ checkIn }) => checkIn && checkIn.verdict !== 'counted')).toEqual([]);
+
+  server.clock.advance(DAY_MS - HOUR_MS);
   await playToday(server, zone);
   await expectFriendsToday(me);
   expect(await alerts(me, 'nudge')).toHaveLength(2);

@@ -90,7 +90,7 @@ export async function playToday(server: Host, homeZone: string): Promise<void> {
   const members: Member[] = [];
   for (const role of groupPlan(homeZone).roles)
     members.push({ ...role, person: await Person.signIn(server, { email: role.email }) });
-  for (const step of todaysSteps(members, new Chance(server.clock.nowMs()))) await step();
+  for (const step of todaysSteps(members, new Chance(server.clock.nowMs()), server.clock)) await step();
 }
 
 /** Lives the group's last months on an empty server, up to the time on its clock. */
@@ -115,7 +115,7 @@ export async function seedDemo(server: TestServer<MovableClock>, homeZone: strin
     photoOf: (member) => chance.pick(inTurn(albums, group.members.indexOf(member))),
     leaveTodayOpen: [visitor, ...group.members.filter(({ firstName }) => PLAYING_TODAY.includes(firstName))],
   });
-  const today = earlierToday(todaysSteps(group.members, chance), homeZone, untilMs);
+  const today = earlierToday(todaysSteps(group.members, chance, server.clock), homeZone, untilMs);
   await play(server, [...happenings, ...today, waitingRequest(partner, visitor, untilMs)], untilMs);
   for (const member of group.members)
     if (member.firstName === CAMERA_SHY) await removeLatestPhoto(member, untilMs);

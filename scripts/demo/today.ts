@@ -1,4 +1,5 @@
-import type { GroupSummary } from '@fitness/core';
+import { type GroupSummary, nextVisitFromMs } from '@fitness/core';
+import type { Clock } from '../../server/src/platform/clock';
 import { cardOf, question, say } from '../../server/src/testing/messages';
 import { nudge } from '../../server/src/testing/partners';
 import type { Chance } from './chance';
@@ -21,8 +22,14 @@ async function secondPlaceOf({ person }: Member): Promise<string> {
   return (places.find(({ name }) => name === NEW_PLACE) ?? (await person.savePlace({ name: NEW_PLACE }))).id;
 }
 
+/** Not yet, if they have trained on their own date or in the last hours. */
+async function wouldCount({ person }: Member, nowMs: number): Promise<boolean> {
+  const { today, ledger } = await person.call('getHome');
+  return nextVisitFromMs(ledger.facts) <= nowMs && ledger.facts.sessions.every(({ date }) => date !== today);
+}
+
 /** What the crew does on every day of the visitor's, in order. A step that is already done does nothing. */
-export function todaysSteps(members: Member[], chance: Chance): (() => Promise<void>)[] {
+export function todaysSteps(members: Member[], chance: Chance, clock: Clock): (() => Promise<void>)[] {
   const named = (name: string): Member => {
     const member = members.find(({ firstName }) => firstName === name);
     if (!member) throw new Error(`${name} is not in the demo's crew`);
@@ -48,8 +55,8 @@ export function todaysSteps(members: Member[], chance: Chance): (() => Promise<v
 
   const checkIns = TRAINING.map(named).map((member, index) => async () => {
     const [group] = (await maya.call('listGroups')).groups;
-    if (group && !group.todaysCheckIns.some(({ userId }) => userId === member.person.id))
-      await train(member, firstTake + index, group);
+    if (!group || group.todaysCheckIns.some(({ userId }) => userId === member.person.id)) return;
+    if (await wouldCount(member, clock.nowMs())) await train(member, firstTake + index, group);
   });
 
   async function callOnVisitor(): Promise<void> {
