@@ -10,6 +10,8 @@ const DOING: Record<Kind, [verb: string, things: string]> = {
   photos: ['upload', 'photos'],
   messages: ['send', 'messages'],
   invites: ['make', 'invite links'],
+  joins: ['join', 'groups'],
+  skipRequests: ['send', 'skip requests'],
   tickets: ['send', 'reports and help requests'],
 };
 

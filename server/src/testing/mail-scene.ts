@@ -36,7 +36,7 @@ export async function mailScene(tls?: Tls): Promise<MailScene> {
     }
     return mail.inbox
       .slice(before)
-      .map(({ to, message }) => `${names[to.join()]}: ${/^Subject: (.*)/m.exec(message)?.[1]}`)
+      .map(({ to, subject }) => `${names[to.join()]}: ${subject}`)
       .sort();
   }
   return { server, mail, ada, ben, chatId, mailedBy };

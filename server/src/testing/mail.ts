@@ -9,8 +9,8 @@ export type Tls = 'implicit' | 'starttls';
 
 export interface MailServer {
   url: string;
-  /** `message` is as it was sent, and `text` is its decoded body. */
-  inbox: { to: string[]; message: string; text: string }[];
+  /** `message` is as it was sent, and the others are decoded from it. */
+  inbox: { to: string[]; message: string; subject: string; text: string }[];
   connections: number;
   /** While set, every connection is turned away. */
   failing: boolean;
@@ -23,11 +23,16 @@ export interface MailServer {
   stop(): Promise<void>;
 }
 
+const unquoted = (quoted: string): string => unescape(quoted.replaceAll('=\r\n', '').replaceAll('=', '%'));
+
+function subjectOf(message: string): string {
+  const subject = /^Subject: (.*)/m.exec(message)?.[1] ?? '';
+  return subject.replace(/=\?UTF-8\?Q\?(.*?)\?=/g, (_, word: string) => unquoted(word.replaceAll('_', ' ')));
+}
+
 function bodyOf(message: string): string {
   const body = message.slice(message.indexOf('\r\n\r\n'));
-  return message.includes('quoted-printable')
-    ? unescape(body.replaceAll('=\r\n', '').replaceAll('=', '%'))
-    : body;
+  return message.includes('quoted-printable') ? unquoted(body) : body;
 }
 
 /** A real SMTP server on a loopback port, which lasts for the running test. Its certificate is self-signed. */
@@ -48,7 +53,12 @@ export async function mailServerForTest(tls?: Tls): Promise<MailServer> {
       done(mail.recipientReply && Object.assign(new Error(), mail.recipientReply)),
     async onData(stream, { envelope, remotePort }, done) {
       const message = await text(stream);
-      mail.inbox.push({ to: envelope.rcptTo.map(({ address }) => address), message, text: bodyOf(message) });
+      mail.inbox.push({
+        to: envelope.rcptTo.map(({ address }) => address),
+        message,
+        subject: subjectOf(message),
+        text: bodyOf(message),
+      });
       if (mail.dropsAfterData) sockets.get(remotePort)?.destroy();
       else done();
     },

@@ -100,6 +100,20 @@ export const settleAlert = prepared(
       .where((row) => row.and({ userId, key })),
 );
 
+/** For an alert that asks for something. If it was settled since it was first sent, it becomes unread again, with no new mail. */
+export async function notifyOrReopen(tx: Tx, userId: string, alert: Alert): Promise<void> {
+  const { key, aboutUserId, title, body, path } = alert;
+  const reopened = await tx.db
+    .updateTable('notifications')
+    .set({ aboutUserId, title, body, path, read: 0 })
+    .where((row) => row.and({ userId, key }))
+    .where('body', '!=', body)
+    .returningAll()
+    .executeTakeFirst();
+  if (reopened) emitAfterCommit(tx, [userId], 'notification:new', itemOf(reopened));
+  else await notify(tx, [userId], alert);
+}
+
 export async function forgetAlertsAbout({ db }: Tx, userId: string, aboutUserId: string): Promise<void> {
   await db
     .deleteFrom('notifications')

@@ -14,12 +14,3 @@ export const readPairings = prepared((db, userId: Param<string>) =>
 export async function findPairing(db: Db, userId: string, partnerId: string): Promise<Pairing | undefined> {
   return (await readPairings(db, userId)).find((pairing) => pairing.partnerId === partnerId);
 }
-
-export async function dropRequestsBetween(db: Db, userId: string, otherId: string): Promise<void> {
-  await db
-    .deleteFrom('partnerRequests')
-    .where((row) =>
-      row.or([row.and({ fromId: userId, toId: otherId }), row.and({ fromId: otherId, toId: userId })]),
-    )
-    .execute();
-}

@@ -71,6 +71,14 @@ test('a pause switched ten times gives four lines and then the outcome, none of 
   ]);
 });
 
+test('a holiday whose line had to wait until it was over is still told', async () => {
+  const { clock, Ada, linesAt } = await partners();
+  clock.set('2027-01-10T22:10Z');
+  for (const paused of [true, false, true, false]) await Ada.saveRoutine({ paused });
+  await bookHoliday(Ada, '2027-01-10');
+  expect((await linesAt('2027-01-10T23:00Z')).slice(4)).toEqual(['Ada was on holiday, Sun 10 Jan']);
+});
+
 test('a holiday withdraws the pending requests that it covers, and no others', async () => {
   const { Ada, Ben, chatId } = await partners();
   const covered = await askToSkip(Ada, Ben, '2027-01-06');

@@ -16,17 +16,19 @@ const ABSENCES = [
   { column: 'toldPaused', begun: 'has paused their routine', ended: 'has resumed their routine' },
 ] as const;
 
-/** For a holiday that was over before it could be told: it arrived late from a phone, or the server was off. */
-async function postMissedHolidays(tx: Tx, user: User): Promise<void> {
-  const { today } = user.moment;
-  const begun = await tx.db
+const markTold = ({ db }: Tx, { id: userId }: User) =>
+  db
     .updateTable('holidays')
     .set({ untold: 0 })
-    .where((row) => row.and({ userId: user.id, untold: 1 }))
-    .where('start', '<=', today)
+    .where((row) => row.and({ userId, untold: 1 }));
+
+/** For a holiday that was over before it could be told: it arrived late, its line had to wait, or the server was off. */
+async function postMissedHolidays(tx: Tx, user: User): Promise<void> {
+  const over = await markTold(tx, user)
+    .where('end', '<', user.moment.today)
     .returning(['start', 'end'])
     .execute();
-  for (const holiday of begun.filter(({ end }) => end < today)) {
+  for (const holiday of over) {
     for (const { chatId } of await readPairings(tx.db, user.id))
       await postLine(tx, chatId, user, `was on holiday, ${formatSpan(holiday)}`);
   }
@@ -74,7 +76,10 @@ function nextChangeMs({ ledger, moment, timezone }: User): number | undefined {
 export async function postAbsenceLines(tx: Tx, user: User): Promise<void> {
   if (user.ledger.facts.holidays.length > 0) await postMissedHolidays(tx, user);
   const nextHourMs = tx.nowMs - (tx.nowMs % HOUR_MS) + HOUR_MS;
-  const dueAtMs = (await postChanges(tx, user)) ? nextChangeMs(user) : nextHourMs;
+  const isTold = await postChanges(tx, user);
+  if (isTold && isOnHoliday(user.ledger, user.moment))
+    await markTold(tx, user).where('start', '<=', user.moment.today).execute();
+  const dueAtMs = isTold ? nextChangeMs(user) : nextHourMs;
   if (dueAtMs) await schedule(tx.db, absenceLinesJob.kind, [user.id], dueAtMs);
 }
 

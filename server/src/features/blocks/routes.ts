@@ -3,7 +3,7 @@ import { type Tx, transact } from '../../platform/transaction';
 import { hasMet, readPastCompanions } from '../../domain/companions/past';
 import { readGrants, reviseGrantsOfBlock } from '../../domain/chats/grants';
 import { forgetAlertsAbout } from '../../domain/notifications/inbox';
-import { dropRequestsBetween } from '../../domain/partners/pairings';
+import { dropRequestsBetween } from '../../domain/partners/requests';
 import { NO_AVATAR } from '../../domain/profile-photos/queries';
 import { endPartnership, lockBoth, noSuchPerson } from '../partners/commands';
 

@@ -136,3 +136,22 @@ test('an author who has left the group is not told of a question in it', async (
   expect((await question(ben, chatId, checkIn)).questionedBy).toEqual([ben.id]);
   expect(await alerts(ada, 'questioned')).toEqual([]);
 });
+
+test('an author cannot close their week to questions by visiting another time zone', async () => {
+  const { clock, ada, ben, chatId } = await setUp();
+  await formGroup(ada);
+  clock.set('2027-01-10T17:30Z');
+  const checkIn = await ada.checkIn();
+  for (const timezone of ['Pacific/Auckland', 'UTC']) await ada.call('updateMe', { body: { timezone } });
+  expect((await question(ben, chatId, checkIn)).questionedBy).toEqual([ben.id]);
+});
+
+test('a question after one that was taken back makes the same alert unread again', async () => {
+  const { ada, ben, cat, chatId } = await setUp();
+  const card = await question(ben, chatId, await ada.checkIn());
+  await takeBack(ben, card);
+  await ask(cat, card);
+  expect(await alerts(ada, 'questioned')).toMatchObject([
+    { title: 'Cat has a question about your check-in', body: expect.stringContaining('reply'), read: false },
+  ]);
+});

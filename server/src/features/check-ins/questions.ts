@@ -1,4 +1,5 @@
-import { type Message, appPaths, formatDate } from '@fitness/core';
+import { type Message, appPaths, formatDate, isInOpenWeek } from '@fitness/core';
+import { firstOrThrow } from '../../platform/database/prepared';
 import type { Tables } from '../../platform/database/tables';
 import { emitAfterCommit } from '../../platform/realtime';
 import { conflict, notFound } from '../../platform/refusal';
@@ -6,10 +7,10 @@ import type { Tx } from '../../platform/transaction';
 import { type Member, readMembers } from '../../domain/chats/members';
 import { changeMessage } from '../../domain/chats/posting';
 import { type MessageRow, maySee } from '../../domain/chats/views';
-import { notify, settleAlert } from '../../domain/notifications/inbox';
+import { readCheckIns } from '../../domain/check-ins/views';
+import { notifyOrReopen, settleAlert } from '../../domain/notifications/inbox';
 import { readUser } from '../../domain/training/users';
 import { finaliseGroupsOf } from '../leaderboard/finals';
-import { refuseClosedWeek } from './open-week';
 
 type Subject = Pick<Tables['checkIns'], 'id' | 'userId'>;
 
@@ -20,15 +21,17 @@ async function refuseUnlessQuestionable(tx: Tx, askerId: string, card: MessageRo
     throw conflict('cannot-question', 'Only a check-in can be questioned.');
   if (card.senderId === askerId)
     throw conflict('cannot-question', 'You cannot question your own check-in, but you can withdraw it.');
-  const noSuchCheckIn = (): Error => notFound('check-in');
-  const { userId, date, verdict } = await tx.db
-    .selectFrom('checkIns')
-    .select(['userId', 'date', 'verdict'])
-    .where('id', '=', card.subjectId)
-    .executeTakeFirstOrThrow(noSuchCheckIn);
-  if (verdict !== 'counted')
+  const checkIn = firstOrThrow(await readCheckIns(tx.db, [card.subjectId]), () => notFound('check-in'));
+  if (checkIn.verdict !== 'counted')
     throw conflict('cannot-question', 'That check-in does not count, so there is nothing to question.');
-  await refuseClosedWeek(tx.db, await readUser(tx, userId, noSuchCheckIn), date, 'questioned');
+  // Neither looks at the author's zone now, which they could change to close their week early.
+  const finalTable = tx.db
+    .selectFrom('groups')
+    .select('id')
+    .where('chatId', '=', card.chatId)
+    .where('openFrom', '>', checkIn.date);
+  if (!isInOpenWeek(checkIn, tx.nowMs) || (await finalTable.executeTakeFirst()))
+    throw conflict('week-closed', 'That week has closed, so its check-ins can no longer be questioned.');
 }
 
 /** Has open tables fetch the author's row again. Only this chat hears of it. */
@@ -55,7 +58,7 @@ export async function questionCheckIn(tx: Tx, userId: string, messageId: string)
   announceMarks(tx, members, checkIn);
   // An author who has left the chat hears nothing from it, and could not answer.
   if (members.some((member) => member.userId === checkIn.userId && maySee(member, message))) {
-    await notify(tx, [checkIn.userId], {
+    await notifyOrReopen(tx, checkIn.userId, {
       kind: 'questioned',
       topic: 'questions',
       key: alertKey(checkIn.id),

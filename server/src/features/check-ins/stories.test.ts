@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { groupIn } from '../../testing/group-scene';
-import { formGroup, trainAt } from '../../testing/groups';
+import { formGroup, leave, trainAt } from '../../testing/groups';
 import { messagesIn, react } from '../../testing/messages';
 import { pair } from '../../testing/partners';
 import { serverForTest } from '../../testing/vitest';
@@ -87,4 +87,14 @@ test("a group lists each member's latest photo of my day, if I can see it in tha
   await ben.call('removeCheckInPhoto', { params: { id } });
   await cy.call('blockUser', { params: { userId: ada.id } });
   expect(await photosIn(group)).toEqual(['05:00']);
+});
+
+test('a group does not list the photo of someone who has left it for another of mine', async () => {
+  const { group, ada, ben } = await groupIn({ ada: 'UTC', ben: 'UTC' });
+  await formGroup(ada, ben);
+  await ben.checkIn();
+  await leave(ben, group);
+  const { groups } = await ada.call('listGroups');
+  expect(groups.find(({ id }) => id === group.id).todaysCheckIns).toEqual([]);
+  expect(groups.find(({ id }) => id !== group.id).todaysCheckIns).toHaveLength(1);
 });

@@ -35,7 +35,7 @@ async function readStandIns(context: ReadContext, { id, userId, date }: CheckInR
 /** Null for a check-in that does not count, whose withdrawal changes no day. */
 export async function readVacancy(context: ReadContext, userId: string, id: string): Promise<Vacancy | null> {
   const row = await readOwnCheckIn(context.db, userId, id);
-  await refuseClosedWeek(context.db, await readUser(context, userId), row.date, 'withdrawn');
+  await refuseClosedWeek(context.db, await readUser(context, userId), row.date);
   return row.verdict === 'counted' ? (await readStandIns(context, row)).vacancy : null;
 }
 
@@ -95,7 +95,7 @@ export async function withdrawCheckIn(tx: Tx, userId: string, id: string): Promi
   const row = await readOwnCheckIn(tx.db, userId, id);
   if (row.verdict === 'withdrawn') return;
   await lockChatsAround(tx.db, row);
-  await refuseClosedWeek(tx.db, user, row.date, 'withdrawn');
+  await refuseClosedWeek(tx.db, user, row.date);
 
   await (row.verdict === 'counted' ? vacate(tx, user, row) : markWithdrawn(tx, row));
   await applyPlanChange(tx, user);

@@ -3,8 +3,9 @@ import type { Db } from '../../platform/database/tables';
 import { notFound } from '../../platform/refusal';
 import type { Tx } from '../../platform/transaction';
 import { type GroupWithMembers, findMember, lockGroup, readGroupsOf } from '../../domain/groups/groups';
-import { notify } from '../../domain/notifications/inbox';
+import { notifyOrReopen } from '../../domain/notifications/inbox';
 import { findPairing } from '../../domain/partners/pairings';
+import { requestAlertKey } from '../../domain/partners/requests';
 import { NO_AVATAR } from '../../domain/profile-photos/queries';
 import { lockBoth, noSuchPerson, pairUp, refuseIfBlocked } from '../partners/commands';
 import { readMatches } from './matching';
@@ -60,10 +61,10 @@ export async function requestPartnership(tx: Tx, fromId: string, toId: string): 
     .onConflict((row) => row.doNothing())
     .execute();
   const link = group ? `You are both in ${group.name}.` : 'They have your number in their contacts.';
-  await notify(tx, [toId], {
+  await notifyOrReopen(tx, toId, {
     kind: 'partner-requested',
     topic: 'partners',
-    key: `partner-requested:${fromId}`,
+    key: requestAlertKey(fromId),
     aboutUserId: fromId,
     title: `${asker.displayName} wants to be your partner`,
     body: `${link} Nothing ${group ? 'more ' : ''}is shared unless you accept.`,

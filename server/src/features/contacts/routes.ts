@@ -1,7 +1,7 @@
 import type { Handlers } from '../../platform/http/handlers';
 import { spendAttempt } from '../../platform/rate-limits';
 import { readContext, transact } from '../../platform/transaction';
-import { dropRequestsBetween } from '../../domain/partners/pairings';
+import { dropRequestsBetween } from '../../domain/partners/requests';
 import { forgetPhoneNumber, matchContacts } from './matching';
 import { acceptPartnership, readPartnerRequests, requestPartnership } from './partner-requests';
 import { contactSecretOf } from './secret';

@@ -1,4 +1,5 @@
 import { LIMITS, type RouteResponse, appPaths, mondayOf } from '@fitness/core';
+import { spendDailyAllowance } from '../../platform/daily-limits';
 import { Refusal, conflict, idTaken } from '../../platform/refusal';
 import type { Tx } from '../../platform/transaction';
 import { recordParting } from '../../domain/companions/past';
@@ -14,6 +15,7 @@ import {
 } from '../../domain/groups/groups';
 import { barFromOpenInvites } from '../../domain/invites/bars';
 import { forgetAlertsOfChat, notify } from '../../domain/notifications/inbox';
+import { dropRequests } from '../../domain/partners/requests';
 import { type User, lockUser } from '../../domain/training/users';
 import { keepRow } from '../leaderboard/contenders';
 import { checkFinalityAgain, lockFinalised } from '../leaderboard/finals';
@@ -70,6 +72,7 @@ export async function admitToGroup(tx: Tx, group: GroupWithMembers, newcomer: Us
   if (group.members.length >= LIMITS.groupMembers) {
     throw conflict('group-full', `This group is full: it has ${LIMITS.groupMembers} members.`);
   }
+  await spendDailyAllowance(tx, newcomer.id, 'joins');
   await postLine(tx, group.chatId, newcomer, 'joined the group');
   await admit(tx, group, newcomer);
 }
@@ -119,11 +122,7 @@ export async function dropMember(
       row.or([row('usedBy', '=', userId), row('inviterId', '=', userId).and('usedBy', 'is', null)]),
     )
     .execute();
-  await db
-    .deleteFrom('partnerRequests')
-    .where('groupId', '=', groupId)
-    .where((row) => row.or({ fromId: userId, toId: userId }))
-    .execute();
+  await dropRequests(db, (row) => row.or({ fromId: userId, toId: userId }).and('groupId', '=', groupId));
   await keepRow(db, group, member);
   if (line) await postLine(tx, chatId, member, line);
   if (group.ownerId === userId) await makeOwner(tx, group, longestStanding);

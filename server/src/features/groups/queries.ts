@@ -11,7 +11,7 @@ import { instantIn } from '../../platform/zones';
 import { byLatestMessage, readPreviews } from '../../domain/chats/queries';
 import { type PhotoCard, readPhotoCards } from '../../domain/chats/recent-photos';
 import { readGroupAs, readGroupsAs } from '../../domain/groups/cached';
-import type { GroupMember, GroupWithMembers } from '../../domain/groups/groups';
+import { type GroupMember, type GroupWithMembers, findMember } from '../../domain/groups/groups';
 import { countWins, readFinalTable } from '../../domain/leaderboard/final-rows';
 import { personOf } from '../../domain/training/users';
 import { readOpenScores } from '../leaderboard/open-table';
@@ -39,9 +39,9 @@ async function readScores(
   }));
 }
 
-function latestOfEachAuthor(newestFirst: PhotoCard[], chatId: string): CheckIn[] {
+function latestOfEachAuthor(newestFirst: PhotoCard[], group: GroupWithMembers): CheckIn[] {
   return newestFirst
-    .filter((card) => card.chatId === chatId)
+    .filter(({ chatId, checkIn }) => chatId === group.chatId && findMember(group, checkIn.userId))
     .map(({ checkIn }) => checkIn)
     .filter((checkIn, _, all) => checkIn === all.find(({ userId }) => userId === checkIn.userId));
 }
@@ -64,7 +64,7 @@ export async function readGroups(context: CachedContext, userId: string): Promis
     name: group.name,
     members: group.members.map(withStreak),
     scores: await readScores(context, group, mondayOf(viewer.moment.today)),
-    todaysCheckIns: latestOfEachAuthor(photoCards, group.chatId),
+    todaysCheckIns: latestOfEachAuthor(photoCards, group),
     ...previewOf(group.chatId),
   }));
   return (await Promise.all(summaries)).sort(

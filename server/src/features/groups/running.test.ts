@@ -1,3 +1,4 @@
+import { DAILY_LIMITS, DAY_MS } from '@fitness/core';
 import { expect, test } from 'vitest';
 import { groupIn } from '../../testing/group-scene';
 import { inviteTo, join, leave, remove, usersIn } from '../../testing/groups';
@@ -117,6 +118,32 @@ test('nobody asks themselves or across a block, and a request ends with the memb
   await remove(Ada, group, Ben);
   await expect(ask(Ben, Ada)).rejects.toMatchObject({ status: 404 });
   expect((await Ada.call('listPartnerRequests')).received).toEqual([]);
+  expect(await alerts(Ada, 'partner-requested')).toMatchObject([{ read: true }]);
+});
+
+test('the inbox asks for an answer only while a request is open', async () => {
+  const { Ben, Cat } = await trio();
+  await ask(Ben, Cat);
+  await Ben.call('dropPartnerRequest', { params: { userId: Cat.id } });
+  expect(await alerts(Cat, 'partner-requested')).toMatchObject([
+    { body: 'That request is no longer open.', read: true },
+  ]);
+  await ask(Ben, Cat);
+  expect(await alerts(Cat, 'partner-requested')).toMatchObject([
+    { body: expect.stringContaining('accept'), read: false },
+  ]);
+});
+
+test('nobody floods a chat by leaving and joining all day', async () => {
+  const { clock, group, Ben } = await trio();
+  for (let joins = 1; joins < DAILY_LIMITS.joins; joins += 1) {
+    await leave(Ben, group);
+    await join(Ben, group);
+  }
+  await leave(Ben, group);
+  await expect(join(Ben, group)).rejects.toMatchObject({ code: 'daily-limit' });
+  clock.advance(DAY_MS);
+  expect((await join(Ben, group)).id).toBe(group.id);
 });
 
 test('someone whose partner goes is told, unless they were blocked', async () => {

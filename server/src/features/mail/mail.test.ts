@@ -223,3 +223,15 @@ test.each([
   expect(mail.inbox[0].text).toContain(line);
   expect(mail.inbox[0].text + mail.inbox[0].message).not.toContain('http://localhost');
 });
+
+test('a last chance that begins after the day’s alert is mailed the next morning', async () => {
+  const { ada, mailedBy } = await mailScene();
+  await ada.checkIn();
+  await mornings(mailedBy, 5, 8);
+  await ada.saveRoutine({ sessionsPerWeek: 4 });
+  expect(await mailedBy('08T10:00', '08T10:02')).toEqual([]);
+  await ada.checkIn();
+  expect(await mornings(mailedBy, 9, 9)).toEqual({
+    9: ['Ada: Last chance this week', 'Ben: Last chance for Ada'],
+  });
+});
