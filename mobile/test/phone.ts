@@ -39,6 +39,12 @@ function releaseQueryTimers() {
   });
 }
 
+/** React Native loads it on each use, which Jest forbids once a closed app's last request outlives its test file. */
+function loadAppStateNow() {
+  const native = require('react-native');
+  Object.defineProperty(native, 'AppState', { value: native.AppState });
+}
+
 function loadApp() {
   return {
     ...(require('@/lib/alerts/schedule') as typeof import('@/lib/alerts/schedule')),
@@ -92,6 +98,7 @@ export class Phone {
     this.device.mockNativeModules();
     this.network.install();
     releaseQueryTimers();
+    loadAppStateNow();
     this.app = loadApp();
     require('@/lib/sync/background');
   }

@@ -163,7 +163,7 @@ test('a link from the share sheet starts the app and outlasts sign-in, and anoth
   await eventually(() => expect(pathname()).toBe(appPaths.chat(group.chatId)));
 });
 
-test('a chat is read only in front, a link opens outside the app, and a long press opens the menu', async () => {
+test('a chat is read only in front and alerts from behind, a link opens outside the app, and a long press opens the menu', async () => {
   phone.device.appConfig = configWith({});
   await phone.launch();
   await phone.signIn();
@@ -189,6 +189,8 @@ test('a chat is read only in front, a link opens outside the app, and a long pre
   // The list reports a row after a quarter of a second.
   await new Promise((done) => setTimeout(done, 500));
   expect(await unread()).toBe(1);
+  await phone.app.callApi('sendMessage', { body: { id: randomUUID(), chatId, body: 'Coming?' } }, { token });
+  await eventually(() => expect(JSON.stringify(phone.device.raised)).toContain('Coming?'));
 
   AppState.currentState = 'active';
   for (const [, listener] of [...AppState.addEventListener.mock.calls]) listener('active');

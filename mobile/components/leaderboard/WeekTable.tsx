@@ -1,4 +1,4 @@
-import { type DateString, type Leaderboard, formatDate, mondayOfWeek } from '@fitness/core';
+import type { DateString, Leaderboard } from '@fitness/core';
 import { router } from 'expo-router';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { type ReactElement, useState } from 'react';
@@ -13,6 +13,7 @@ import { ColumnHeads, MemberRow } from './MemberRow';
 import { Podium } from './Podium';
 import { ProofSheet } from './ProofSheet';
 import { RankedList } from './RankedList';
+import { TableNotice } from './TableNotice';
 import { WeekStatus } from './WeekStatus';
 
 /** In a lower window the podium would leave no room for my row and my rivals'. */
@@ -33,13 +34,13 @@ export function WeekTable({ groupId, table, today, failed }: WeekTableProps): Re
   const open = ({ key }: Entry): void => setOpenKey(key);
   const isFinal = table.finalAt === null;
   const hasPodium = useWindowDimensions().height >= PODIUM_WINDOW_HEIGHT;
-  const monday = mondayOfWeek(table.week);
 
   if (entries.length === 0) {
     return <EmptyState icon={CalendarX} title="No table for this week" text="Nobody was in the group yet." />;
   }
   return (
     <>
+      <TableNotice table={table} today={today} failed={failed} />
       <RankedList
         entries={entries}
         opensOnRivals={!hasPodium}
@@ -49,13 +50,7 @@ export function WeekTable({ groupId, table, today, failed }: WeekTableProps): Re
         header={
           <>
             <View className={cn('gap-3 px-4', hasPodium ? 'pb-4' : 'pb-2')}>
-              <WeekStatus table={table} failed={failed} />
-              {today < monday && (
-                <Notice
-                  title={`Your scoring starts on ${formatDate(monday)}`}
-                  message="The group’s week has begun. Yours begins at midnight, your time."
-                />
-              )}
+              <WeekStatus table={table} />
               {hasPodium && (
                 <View>
                   <Podium entries={entries} isFinal={isFinal} onOpen={open} />

@@ -93,7 +93,7 @@ test.each(FORMATS)(
     const home = openScreen(HOME_SCREEN);
     await home.sees('Check in');
     expect(home.screen.getByLabelText('Streak: 1 week. Best: 1 week.')).toBeTruthy();
-    expect(home.screen.getAllByText(/Iron Works/)).toHaveLength(2);
+    await eventually(() => expect(home.screen.getAllByText(/Iron Works/)).toHaveLength(2));
     closeScreen();
 
     const { token, userId } = sessions.ada;

@@ -1,5 +1,6 @@
 import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
+import { AppState } from 'react-native';
 import { useChatDetails } from '@/lib/hooks/chat/queries';
 import { useOnForeground } from '@/lib/hooks/device/useOnForeground';
 import { announceMessage, isAnnounced, watchChatLists } from '@/lib/push/chats';
@@ -32,11 +33,12 @@ export function useBanners(): void {
     () =>
       onServerEvent('message:new', (message) => {
         const { type, chatId, senderId } = message;
-        if (!login || chatId === openChatId || senderId === login.userId || !isAnnounced(message, muted))
-          return;
+        if (!login || senderId === login.userId || !isAnnounced(message, muted)) return;
         // A check-in is posted to each of its author's chats, so the open one may be showing it too.
-        if (type === 'checkin' && openChat?.members.some(({ userId }) => userId === senderId)) return;
-        void announceMessage(login.userId, message);
+        const isInOpenChat =
+          chatId === openChatId ||
+          (type === 'checkin' && openChat?.members.some(({ userId }) => userId === senderId));
+        if (!isInOpenChat || AppState.currentState !== 'active') void announceMessage(login.userId, message);
       }),
     [openChatId, openChat, muted, login],
   );
