@@ -11,19 +11,18 @@ import { POSTGRES_URL, processForTest, untilAnswered } from './support';
 /** Writes of every kind, each repeated with its id until it is acknowledged, and never after. */
 async function keepWriting(host, isOver) {
   const [ada, ben] = [await Person.signIn(host), await Person.signIn(host)];
-  await ada.saveRoutine();
   const chatId = await pair(ada, ben);
   const date = addDays(utcDateOf(Date.now()), 3);
 
-  // One person may make only so many check-ins in a day, so Ben's partners take over from each other.
+  // One person may write only so much in a day, so Ben's partners take over from each other.
   const authors = [];
-  async function nextAuthor() {
-    if (written.checkin.length % DAILY_LIMITS.checkIns === 0) {
+  async function nextAuthor(kind, dailyLimit) {
+    if (written[kind].length % dailyLimit === 0) {
       const person = await untilAnswered(() => Person.signIn(host));
       await untilAnswered(() => person.saveRoutine());
-      authors.push({ person, chatId: await untilAnswered(() => pair(person, ben)) });
+      authors.push({ kind, person, chatId: await untilAnswered(() => pair(person, ben)) });
     }
-    return authors.at(-1).person;
+    return authors.findLast((author) => author.kind === kind).person;
   }
 
   const kinds = {
@@ -32,14 +31,15 @@ async function keepWriting(host, isOver) {
       return (await untilAnswered(() => ben.call('sendMessage', { body }))).message;
     },
     async checkin() {
-      const author = await nextAuthor();
+      const author = await nextAuthor('checkin', DAILY_LIMITS.checkIns);
       const body = await untilAnswered(() => author.draftCheckIn());
       await untilAnswered(() => author.call('createCheckIn', { body }));
       return body;
     },
     async skip() {
+      const author = await nextAuthor('skip', DAILY_LIMITS.skipRequests);
       const body = { id: randomUUID(), partnerId: ben.id, date };
-      const request = await untilAnswered(() => ada.call('requestSkip', { body }));
+      const request = await untilAnswered(() => author.call('requestSkip', { body }));
       return untilAnswered(() => decide(ben, request, 'declined'));
     },
   };

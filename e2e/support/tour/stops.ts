@@ -82,7 +82,7 @@ export const settingsStops = ({ placeId }: FullAccount): Stop[] => [
   { name: 'help', steps: ['/settings/help'], shows: 'When is a check-in verified?' },
   { name: 'contact us', steps: ['/settings/contact-us'], shows: 'Your message' },
   { name: 'delete account', steps: ['/delete-account'], shows: 'Download my data' },
-  { name: 'outbox', steps: ['/settings/name', saveNameOffline, /waiting to send/i], shows: /^Outbox$/ },
+  { name: 'outbox', steps: ['/settings/name', saveNameOffline, /^Profile change/], shows: /^Outbox$/ },
 ];
 
 // prettier-ignore
