@@ -1,7 +1,7 @@
 import { type Param, firstOrThrow, prepared } from '../../platform/database/prepared';
-import type { Db } from '../../platform/database/tables';
+import type { Db, Tables } from '../../platform/database/tables';
 import type { CachedContext } from '../../platform/transaction';
-import { type GroupMember, type GroupWithMembers, findGroup, findMember, noSuchGroup } from './groups';
+import { type GroupMember, type GroupWithMembers, findMember, noSuchGroup, readGroupMembers } from './groups';
 
 export interface ViewedGroup {
   group: GroupWithMembers;
@@ -16,7 +16,7 @@ const selectVersions = (db: Db, viewerId: Param<string>) =>
     .selectFrom('groups')
     .innerJoin('chats', 'chats.id', 'groups.chatId')
     .innerJoin('chatMembers as viewer', 'viewer.chatId', 'groups.chatId')
-    .select(['groups.id', 'groups.chatId', 'name', 'code', 'ownerId', 'openFrom', 'changeSeq'])
+    .select(['groups.id', 'groups.chatId', 'name', 'code', 'ownerId', 'firstMonday', 'openFrom', 'changeSeq'])
     .select(({ selectFrom }) => [
       selectFrom('chatMembers')
         .innerJoin('users', 'users.id', 'chatMembers.userId')
@@ -38,13 +38,16 @@ const selectVersion = prepared((db, { groupId, viewerId }: Param<{ groupId: stri
 
 async function groupsAt(
   context: CachedContext,
-  versions: { id: string }[],
+  versions: Tables['groups'][],
   viewerId: string,
 ): Promise<ViewedGroup[]> {
   const groups = versions.map(async (row) => {
     const version = JSON.stringify(row);
-    const group = await context.cached(`group:${row.id}`, version, () => findGroup(context, row.id));
-    const viewer = group && findMember(group, viewerId);
+    const group = await context.cached(`group:${row.id}`, version, async () => ({
+      members: await readGroupMembers(context, row.chatId),
+      ...row,
+    }));
+    const viewer = findMember(group, viewerId);
     return viewer ? [{ group, viewer, version }] : [];
   });
   return (await Promise.all(groups)).flat();

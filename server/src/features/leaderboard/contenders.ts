@@ -2,8 +2,12 @@ import { type DateString, addWeeks, firstChangeableDate } from '@fitness/core';
 import type { Db } from '../../platform/database/tables';
 import type { ReadContext } from '../../platform/transaction';
 import { wallClockIn } from '../../platform/zones';
-import type { GroupMember, GroupWithMembers } from '../../domain/groups/groups';
-import { USER_COLUMNS, userOf } from '../../domain/training/users';
+import {
+  type GroupMember,
+  type GroupWithMembers,
+  MEMBER_COLUMNS,
+  memberOf,
+} from '../../domain/groups/groups';
 
 /** No Sunday ends sooner than here. */
 const EARLIEST_ZONE = 'Pacific/Kiritimati';
@@ -39,14 +43,10 @@ export async function contendersIn(
   const rows = await db
     .selectFrom('keptRows')
     .innerJoin('users', 'users.id', 'userId')
-    .select([...USER_COLUMNS, 'joinedSeq', 'joinedOn'])
+    .select(MEMBER_COLUMNS)
     .where((row) => row.and({ groupId, monday }))
     .execute();
-  const kept = rows.map((row) => ({
-    ...userOf(row, nowMs),
-    joinedSeq: row.joinedSeq,
-    joinedOn: row.joinedOn,
-  }));
+  const kept = rows.map((row) => memberOf(row, nowMs));
   // Someone who has come back is ranked as they first joined.
   return [...kept, ...members.filter((member) => !kept.some(({ id }) => id === member.id))];
 }

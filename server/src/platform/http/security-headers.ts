@@ -1,8 +1,8 @@
 import { createHash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 
 async function inlineScriptHashes(webDir: string): Promise<string[]> {
   // The API is also served where the web app has not been built.
@@ -13,7 +13,8 @@ async function inlineScriptHashes(webDir: string): Promise<string[]> {
 }
 
 export async function sendSecurityHeaders(app: FastifyInstance, webDir: string | undefined): Promise<void> {
-  await app.register(helmet, {
+  // Fastify's plugin for helmet would work the headers out again for each request.
+  const setHeaders = helmet({
     contentSecurityPolicy: {
       // The defaults turn every request into https, which breaks a server on a home network.
       useDefaults: false,
@@ -35,4 +36,5 @@ export async function sendSecurityHeaders(app: FastifyInstance, webDir: string |
     strictTransportSecurity: { includeSubDomains: false },
     xFrameOptions: { action: 'deny' },
   });
+  app.addHook('onRequest', (request, reply, done) => setHeaders(request.raw, reply.raw, () => done()));
 }
