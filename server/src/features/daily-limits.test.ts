@@ -8,6 +8,7 @@ import { messagesIn, say } from '../testing/messages';
 import { askToSkip, pair } from '../testing/partners';
 import { listen } from '../testing/sockets';
 import { TWO_SERVERS, serverForTest } from '../testing/vitest';
+import { COUNTED_AT_ONCE } from './chats/allowance';
 
 const OVER = { status: 409, code: 'daily-limit' };
 
@@ -65,7 +66,8 @@ test('the 5,001st message is refused by route and by socket, and cards still arr
   const [ada, ben] = [await server.signIn(), await server.signIn()];
   const chatId = await pair(ada, ben);
   const budget = { key: `messages:${ada.id}`, limit: 5000, windowMs: DAY_MS };
-  await trySpending(readContext(server.services), [budget], 4999);
+  await trySpending(readContext(server.services), [budget], 5000 - COUNTED_AT_ONCE);
+  for (let sent = 1; sent < COUNTED_AT_ONCE; sent += 1) await say(ada, chatId, 'Hello');
   const { id } = await say(ada, chatId, 'The last');
 
   await expect(say(ada, chatId, 'One more')).rejects.toMatchObject(OVER);
@@ -75,7 +77,11 @@ test('the 5,001st message is refused by route and by socket, and cards still arr
   expect(await send(id)).toMatchObject({ message: { id } });
   await ada.checkIn();
   await say(ben, chatId, 'Mine');
-  expect(await messagesIn(ben, chatId)).toMatchObject([{ id }, { type: 'checkin' }, { body: 'Mine' }]);
+  expect((await messagesIn(ben, chatId)).slice(-3)).toMatchObject([
+    { id },
+    { type: 'checkin' },
+    { body: 'Mine' },
+  ]);
 });
 
 test('tickets and reports share a limit, which holds when they come at once', TWO_SERVERS, async () => {

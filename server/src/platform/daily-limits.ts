@@ -1,5 +1,5 @@
 import { DAILY_LIMITS, DAY_MS, HOUR_MS } from '@fitness/core';
-import { type Refund, trySpending } from './rate-limits';
+import { trySpending } from './rate-limits';
 import { type Refusal, conflict } from './refusal';
 import type { Tx } from './transaction';
 
@@ -16,15 +16,15 @@ const DOING: Record<Kind, [verb: string, things: string]> = {
 };
 
 /**
- * Counts one more in this UTC day, or returns undefined at the limit. The count is part of the command, so a
+ * Counts more in this UTC day, or returns false at the limit. The count is part of the command, so a
  * refused one costs nothing, and deleting what was stored gives nothing back.
  */
-export function countToday(tx: Tx, key: string, limit: number): Promise<Refund | undefined> {
-  return trySpending(tx, [{ key, limit, windowMs: DAY_MS }]);
+export async function countToday(tx: Tx, key: string, limit: number, count = 1): Promise<boolean> {
+  return (await trySpending(tx, [{ key, limit, windowMs: DAY_MS }], count)) !== undefined;
 }
 
-export function countTowardLimit(tx: Tx, userId: string, kind: Kind): Promise<Refund | undefined> {
-  return countToday(tx, `${kind}:${userId}`, DAILY_LIMITS[kind]);
+export function countTowardLimit(tx: Tx, userId: string, kind: Kind, count = 1): Promise<boolean> {
+  return countToday(tx, `${kind}:${userId}`, DAILY_LIMITS[kind], count);
 }
 
 /** Not a 429, which the app would keep sending while it held up the writes behind it. */

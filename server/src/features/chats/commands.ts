@@ -1,5 +1,4 @@
 import { type Message, type ParsedRouteRequest, standardEmoji } from '@fitness/core';
-import { countTowardLimit, overDailyLimit } from '../../platform/daily-limits';
 import { conflict, idTaken } from '../../platform/refusal';
 import type { Tx } from '../../platform/transaction';
 import { noSuchChat, readViewer } from '../../domain/chats/members';
@@ -11,6 +10,7 @@ import {
   selectMessages,
   withAttachments,
 } from '../../domain/chats/views';
+import { spendMessageAllowance } from './allowance';
 
 const MAX_REACTIONS_EACH = 10;
 
@@ -24,14 +24,17 @@ export async function sendMessage(
   if (!sender) throw noSuchChat();
 
   const replyTo = replyToId ? excerptOf(await readVisibleMessage(tx.db, sender, replyToId)) : null;
-  const [[posted], uncount] = await Promise.all([
-    postMessage(tx, destination, { id, type: 'text', senderId, body, replyToId }, { replyTo }),
-    countTowardLimit(tx, senderId, 'messages'),
-  ]);
-  if (posted && !uncount) throw overDailyLimit(tx, 'messages');
-  if (posted) return posted;
+  const [posted] = await postMessage(
+    tx,
+    destination,
+    { id, type: 'text', senderId, body, replyToId },
+    { replyTo },
+  );
+  if (posted) {
+    await spendMessageAllowance(tx, senderId);
+    return posted;
+  }
 
-  await uncount?.();
   const repeated = await selectMessages(tx.db)
     .where((row) => row.and({ id, chatId, senderId }))
     .execute();

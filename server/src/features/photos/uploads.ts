@@ -27,7 +27,7 @@ async function recordUpload(
   purpose: Purpose,
 ): Promise<string | undefined> {
   const { db, nowMs } = tx;
-  const isWithinLimit = (await countTowardLimit(tx, userId, 'photos')) !== undefined;
+  const isWithinLimit = await countTowardLimit(tx, userId, 'photos');
   if (!isWithinLimit && purpose === 'profile') throw overDailyLimit(tx, 'photos');
   const replaced = isWithinLimit ? undefined : await dropOldestUpload(tx, userId);
   await db.insertInto('uploads').values({ photoKey, userId, uploadedAtMs: nowMs }).execute();
