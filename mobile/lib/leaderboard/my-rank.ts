@@ -1,10 +1,9 @@
-import { type GroupSummary, type Score, type Standing, ordinal, rankContenders } from '@fitness/core';
-import { myOutlook } from '@/lib/wording/leaderboard';
+import { type GroupSummary, type Score, type Standing, rankContenders } from '@fitness/core';
+import { NOT_YET_SCORING, NO_RIVALS, myStanding } from '@/lib/wording/leaderboard';
 
 export interface MyRank {
   /** Null on 0. */
   myRank: number | null;
-  /** "2nd · 1 more takes 1st". */
   myStanding: string;
 }
 
@@ -16,8 +15,7 @@ export function rankWith(
   { week, today }: Pick<Standing, 'week' | 'today'>,
 ): MyRank {
   // Someone who joins from further west can find the group already in their next week.
-  if (!scores.some(({ userId }) => userId === myId))
-    return { myRank: null, myStanding: 'Your scoring starts on Monday' };
+  if (!scores.some(({ userId }) => userId === myId)) return { myRank: null, myStanding: NOT_YET_SCORING };
 
   const table = rankContenders(
     scores.map(({ userId, checkIns, lastCapturedAtMs }) => ({
@@ -27,9 +25,8 @@ export function rankWith(
     })),
   );
   const myRank = table.find(({ userId }) => userId === myId)?.rank ?? null;
-  if (members.length === 1) return { myRank, myStanding: 'Only you so far' };
+  if (members.length === 1) return { myRank, myStanding: NO_RIVALS };
 
   const days = week.days.map(({ state }) => state);
-  const outlook = myOutlook({ rank: myRank, checkIns: myScore.checkIns, days }, table, today);
-  return { myRank, myStanding: myRank ? `${ordinal(myRank)} · ${outlook}` : outlook };
+  return { myRank, myStanding: myStanding({ rank: myRank, checkIns: myScore.checkIns, days }, table, today) };
 }

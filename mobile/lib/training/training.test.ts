@@ -7,6 +7,7 @@ import { serverForFile } from '@/test/server';
 
 const server = serverForFile();
 let phone: Phone;
+let partnerId: string;
 
 beforeEach(async () => {
   phone = new Phone(server);
@@ -36,6 +37,22 @@ function saveRoutine(training, changes) {
   );
 }
 
+async function findPartner() {
+  const { callApi } = phone.app;
+  const { token, user } = await callApi('signInAsDemo', { body: { email: `${randomUUID()}@example.com` } });
+  await callApi('acceptInvite', { params: await callApi('createInvite', { body: {} }) }, { token });
+  partnerId = user.id;
+  return async function approveFirstSkip() {
+    const [params] = (await callApi('listSkipRequests', { query: { status: 'pending' } }, { token }))
+      .skipRequests;
+    // The week's cap may refuse it.
+    if (params)
+      await callApi('decideSkip', { params, body: { decision: 'approved' } }, { token }).catch(
+        () => undefined,
+      );
+  };
+}
+
 const ACTIONS = {
   checkIn: () => phone.checkIn(),
   pause: (training) => saveRoutine(training, { paused: true }),
@@ -53,6 +70,11 @@ const ACTIONS = {
   comeHome({ today }, _, holidays) {
     const { id, start } = holidays.find(({ start, end }) => start <= today && today < end) ?? {};
     return id && phone.app.enqueue('endHoliday', { params: { id }, span: { start, end: today } });
+  },
+  askToSkip({ today }, pick) {
+    return phone.app.enqueue('requestSkip', {
+      body: { id: randomUUID(), partnerId, date: addDays(today, pick % 3) },
+    });
   },
   travel(_, pick) {
     const [name, hours] = [
@@ -81,7 +103,9 @@ test('the week that the app shows offline is what the server then decides, over 
   const agrees = fc.asyncProperty(anySpellsOffline, async (spells) => {
     await reconnect('2031-01-09T09:02Z');
     await phone.signIn();
+    const approveFirstSkip = await findPartner();
     for (const steps of spells) {
+      await approveFirstSkip();
       const home = await readHome();
       const { holidays } = await phone.app.callApi('listHolidays', {});
       phone.setOnline(false);
@@ -96,7 +120,7 @@ test('the week that the app shows offline is what the server then decides, over 
       await Promise.all(phone.writes.map(phone.app.discardWrite));
     }
   });
-  const numRuns = Number(process.env.HISTORY_RUNS ?? 6);
+  const numRuns = Number(process.env.HISTORY_RUNS ?? 15);
   await fc.assert(agrees, { seed: 20270110, numRuns, unbiased: true, endOnFailure: true });
 });
 

@@ -48,6 +48,15 @@ export function myOutlook(mine: MyRow, rows: readonly RankedScore[], today: Date
   return `${needed} takes ${ordinal(next.rank)}`;
 }
 
+export const NOT_YET_SCORING = 'Your scoring starts on Monday';
+export const NO_RIVALS = 'Only you so far';
+
+/** "2nd · 1 more takes 1st". */
+export function myStanding(mine: MyRow, rows: readonly RankedScore[], today: DateString): string {
+  const outlook = myOutlook(mine, rows, today);
+  return mine.rank ? `${ordinal(mine.rank)} · ${outlook}` : outlook;
+}
+
 /** Gives the reason for a single check-in, and points to the list for several. */
 export function unscoredNote(checkIns: readonly Pick<CheckIn, 'date' | 'verdict'>[]): string | undefined {
   const [first, ...others] = checkIns.filter(
