@@ -102,7 +102,8 @@ export const settleAlert = prepared(
 
 /** For an alert that asks for something. If it was settled since it was first sent, it becomes unread again, with no new mail. */
 export async function notifyOrReopen(tx: Tx, userId: string, alert: Alert): Promise<void> {
-  const { key, aboutUserId, title, body, path } = alert;
+  const { key, topic, aboutUserId, title, body, path } = alert;
+  if ((await listeningTo(tx.db, topic, [userId], aboutUserId)).length === 0) return;
   const reopened = await tx.db
     .updateTable('notifications')
     .set({ aboutUserId, title, body, path, read: 0 })

@@ -23,15 +23,16 @@ async function alertIfAtRisk(tx: Tx, { id, displayName, ledger, moment }: User):
 
   // Ending a partnership takes this lock too, so that no alert reaches someone who has just left.
   await lockUser(tx, id);
-  const mailedDays = riskDaysAfter(await changeMailbox(tx.db, id), risk, moment.today);
   const key = `at-risk:${id}:${moment.today}`;
-  // A day has one alert. If the risk grows after it, the mail for that must be left for tomorrow's.
+  const { atRiskOn, lastChanceOn } = await changeMailbox(tx.db, id);
+  const known = { atRiskOn, lastChanceOn };
   const earlier = tx.db
     .selectFrom('notifications')
     .select('key')
     .where((row) => row.and({ aboutUserId: id, key }));
-  const inboxOnly =
-    !Object.values(mailedDays).includes(moment.today) || Boolean(await earlier.executeTakeFirst());
+  // A day has one alert. If the risk grows after it, the mail for that must be left for tomorrow's.
+  const mailedDays = (await earlier.executeTakeFirst()) ? known : riskDaysAfter(known, risk, moment.today);
+  const inboxOnly = !Object.values(mailedDays).includes(moment.today);
   if (!inboxOnly) await changeMailbox(tx.db, id, mailedDays);
 
   const alert = { kind: 'at-risk', key, aboutUserId: id, inboxOnly } as const;

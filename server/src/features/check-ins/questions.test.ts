@@ -154,4 +154,9 @@ test('a question after one that was taken back makes the same alert unread again
   expect(await alerts(ada, 'questioned')).toMatchObject([
     { title: 'Cat has a question about your check-in', body: expect.stringContaining('reply'), read: false },
   ]);
+
+  await takeBack(cat, card);
+  await ada.call('switchTopic', { params: { topic: 'questions' }, body: { enabled: false } });
+  await ask(ben, card);
+  expect(await alerts(ada, 'questioned')).toMatchObject([{ read: true }]);
 });

@@ -133,11 +133,12 @@ test("past the day's photos it is refused, and costs no check-in", async () => {
   expect(await ada.checkIn({ photoKey: waiting })).toMatchObject({ counted: true });
 });
 
-test('a report about a person keeps their profile photo for the operator', async () => {
+test('a report about a person keeps their profile photo for the operator, even across a block', async () => {
   const { server, ada, ben, photoKey } = await setUp();
-  await pair(ada, ben);
+  await formGroup(ada, ben);
+  await ada.call('blockUser', { params: { userId: ben.id } });
   await ben.call('reportUser', { body: { id: randomUUID(), userId: ada.id, text: 'That picture' } });
   expect(await server.services.db.selectFrom('tickets').select('photo').execute()).toEqual([
-    { photo: (await download(ben, photoKey, 'thumbnail')).toString('base64') },
+    { photo: (await download(ada, photoKey, 'thumbnail')).toString('base64') },
   ]);
 });

@@ -3,7 +3,7 @@ import { fileNameOf, findPhoto } from '../../platform/photos/store';
 import type { Services } from '../../platform/services';
 import { readContext } from '../../platform/transaction';
 import { selectMessages, withAttachments } from '../../domain/chats/views';
-import { selectVisibleProfilePhotos } from '../../domain/profile-photos/queries';
+import { selectCompanionIds } from '../../domain/companions/current';
 
 const LATEST_COPIED = 20;
 
@@ -56,10 +56,15 @@ export async function copyEvidence(
 
   const [reported] = await withAttachments(context, reportedRows);
   const latest = await withAttachments(context, latestRows);
-  // With no message named, the report may be about their profile photo.
+  // With no message named, the report may be about their profile photo, even if a block now hides it.
   const pictured = messageId
     ? reported?.checkIn
-    : await selectVisibleProfilePhotos(db, reporterId).where('userId', '=', aboutUserId).executeTakeFirst();
+    : await db
+        .selectFrom('profilePhotos')
+        .select('photoKey')
+        .where('userId', '=', aboutUserId)
+        .where('userId', 'in', selectCompanionIds(db, reporterId))
+        .executeTakeFirst();
   const photoKey = pictured?.photoKey;
   const thumbnail = photoKey ? await findPhoto(photos, fileNameOf(photoKey, 'thumbnail')) : null;
   return {
