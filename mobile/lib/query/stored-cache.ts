@@ -50,11 +50,8 @@ function fitsContract({ queryKey, state }: PersistedClient['clientState']['queri
 function deserialize(json: string): PersistedClient {
   const client = JSON.parse(json) as PersistedClient;
   if (client.buster === CACHE_FORMAT) return client;
-  if (client.buster === '1') {
-    for (const { queryKey, state } of client.clientState.queries)
-      state.data = fromFormat1(queryKey[0] as RouteName, state.data);
-  }
-  const queries = client.clientState.queries.filter(
+  const stored = client.clientState.queries;
+  const queries = (client.buster === '1' ? stored.map(fromFormat1) : stored).filter(
     (query) => query.queryKey[0] === ONBOARDING_KEY[0] || fitsContract(query),
   );
   return { ...client, buster: CACHE_FORMAT, clientState: { mutations: [], queries } };

@@ -20,6 +20,7 @@ const mapValues = <From, To>(entries: Iterable<[string, From]>, change: (value: 
 
 export function manifestOf(format: string): {
   nowMs: number;
+  answers: { route: string; answer: unknown }[];
   sessions: Record<'ada' | 'ben' | 'cat', Login>;
 } {
   return read(format, 'server/manifest.json');
