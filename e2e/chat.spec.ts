@@ -178,10 +178,11 @@ test('a post is read only once it has been on screen', async ({ openPhone, serve
     await expect.poll(unread).toBe(0);
   });
 
-  await test.step('not in the background, nor behind the leaderboard', async () => {
+  await test.step('not in the background, nor behind the leaderboard or a sheet', async () => {
     for (const [words, leave, comeBack] of [
       ['Asleep?', () => setVisibility(phone, 'hidden'), () => setVisibility(phone, 'visible')],
       ['Counting?', () => tab(phone, 'Leaderboard').click(), () => tab(phone, 'Chat').click()],
+      ['Busy?', () => text('Counting?').click(), () => phone.keyboard.press('Escape')],
     ] as const) {
       await leave();
       await say(sam, chatId, words);

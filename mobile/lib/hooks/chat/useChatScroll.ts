@@ -21,7 +21,7 @@ export function useChatScroll(
   list: RefObject<FlashListRef<ShownMessage> | null>,
   messages: ShownMessage[],
   hasOlder: boolean,
-  { isInFront, unread, show }: ReadMark,
+  { canBeSeen, unread, show }: ReadMark,
 ): ChatScroll {
   const latestSeq = latestSeqOf(messages);
   const justWrittenId = messages.findLast(({ createdAt }) => !createdAt)?.id;
@@ -67,8 +67,8 @@ export function useChatScroll(
 
   // The list reports only when other rows come into view.
   useEffect(() => {
-    if (isLaidOut && isInFront) list.current?.recomputeViewableItems();
-  }, [list, isLaidOut, isInFront, latestSeq]);
+    if (isLaidOut && canBeSeen) list.current?.recomputeViewableItems();
+  }, [list, isLaidOut, canBeSeen, latestSeq]);
 
   function onViewableItemsChanged({ viewableItems }: { viewableItems: ViewToken<ShownMessage>[] }): void {
     // A row may have gone in the moment before it is reported.

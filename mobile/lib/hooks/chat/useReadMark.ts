@@ -5,10 +5,12 @@ import { useIsInFront } from '@/lib/hooks/device/useIsInFront';
 import { serverNowMs } from '@/stores/clock';
 import { isOnline, useConnection } from '@/stores/connection';
 import { useMyId } from '@/stores/login';
+import { useLayerIds } from '@/stores/toasts';
 import { useMarkChatRead } from './writes';
 
 export interface ReadMark {
-  isInFront: boolean;
+  /** The chat is in front, with no photo or sheet over it. */
+  canBeSeen: boolean;
   unread: ShownMessage[];
   /** The first message that was waiting when I came to the chat. It stays the same while I read. */
   firstNewId?: string;
@@ -21,6 +23,8 @@ export function useReadMark(chatId: string, messages: ShownMessage[], savedSeq: 
   const { mutate: markRead } = useMarkChatRead();
   const myId = useMyId();
   const isInFront = useIsInFront();
+  const isCovered = useLayerIds(({ ids }) => ids.length > 0);
+  const canBeSeen = isInFront && !isCovered;
   const online = useConnection(isOnline);
   const [seenSeq, setSeenSeq] = useState(0);
   const readSeq = Math.max(savedSeq, seenSeq);
@@ -35,12 +39,12 @@ export function useReadMark(chatId: string, messages: ShownMessage[], savedSeq: 
 
   const [firstNew] = unreadAmong(messages, visit.readSeq, myId);
   return {
-    isInFront,
+    canBeSeen,
     unread: unreadAmong(messages, readSeq, myId),
     firstNewId:
       firstNew?.createdAt && Date.parse(firstNew.createdAt) <= visit.beganAtMs ? firstNew.id : undefined,
     show(seq) {
-      if (isInFront) setSeenSeq((seen) => Math.max(seen, seq));
+      if (canBeSeen) setSeenSeq((seen) => Math.max(seen, seq));
     },
   };
 }
