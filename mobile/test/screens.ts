@@ -15,11 +15,12 @@ export function closeScreen() {
 export function openScreen(route: string, params = {}) {
   closeScreen();
   jest.doMock('expo-router', () => ({
-    router: { push: jest.fn() },
+    router: { push: jest.fn(), canGoBack: () => true, back() {} },
     useFocusEffect() {},
     useLocalSearchParams: () => params,
     useNavigation() {},
   }));
+  jest.doMock('expo-router/react-navigation', () => ({ usePreventRemove() {} }));
   const { createElement } = require('react') as typeof import('react');
   const { QueryClientProvider } = require('@tanstack/react-query');
   const { queryClient } = require('@/lib/query/client');

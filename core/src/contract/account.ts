@@ -64,7 +64,7 @@ export const accountRoutes = {
     response: z.object({
       /** With "operator" nothing was sent: whoever runs the server issues the code. */
       sentBy: z.enum(['email', 'terminal', 'operator']),
-      /** The mail server is slow, and has not taken the mail yet. */
+      /** The mail server has not confirmed the mail. */
       delayed: z.boolean().optional(),
     }),
   },

@@ -14,7 +14,7 @@ import { ReminderField } from './ReminderField';
 import { ScheduleFields } from './ScheduleFields';
 
 export function RoutineEditor({ training, saved }: { training: Training; saved: Routine }): ReactElement {
-  const { values, errors, changed, change, check } = useDraft(typedRoutine, saved);
+  const { values, errors, changed, change, check } = useDraft(typedRoutine, saved, { isLive: true });
   const saving = useSaveRoutine();
 
   function save(attempt: MakeAttempt): void {

@@ -41,7 +41,7 @@ function WhereToLook({ email, sentBy, delayed }: SentCode): ReactElement {
   }
   return (
     <Text tone="muted">
-      {delayed ? 'Mail is slow just now, and we are still sending' : 'We sent'} a code to{' '}
+      {delayed ? 'Mail is slow just now. A code should be on its way' : 'We sent a code'} to{' '}
       <Text className="font-semibold">{email}</Text>. If it does not arrive, look in your spam folder.
     </Text>
   );

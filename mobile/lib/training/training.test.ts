@@ -169,6 +169,21 @@ describe('with a streak of 1, at 0/3 on Friday', () => {
     });
   });
 
+  test('nor does an editor that was open when the pause arrived', async () => {
+    const editor = openScreen('(account)/(training)/settings/routine');
+    await editor.sees('Pause routine');
+    editor.type('Reminder time', '07:00');
+    const routine = { ...latestRoutine((await readHome()).ledger.facts.routine!), paused: true };
+    await phone.app.callApi('saveRoutine', { body: routine });
+    await editor.sees(/The pause covers this week/);
+    await editor.press('Save');
+    await eventually(async () =>
+      expect(await phone.app.callApi('getRoutine', {})).toEqual({
+        routine: { ...routine, reminderTime: '07:00' },
+      }),
+    );
+  });
+
   test('Resume asks first on Sunday, while the check-in that makes it harmless is unsent', async () => {
     await saveRoutine(shownFrom(await readHome()), { paused: true });
     await phone.app.flushOutbox();

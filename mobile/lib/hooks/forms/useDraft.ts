@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import type { z } from 'zod';
 
 export interface Draft<Values, Parsed = Values> {
@@ -13,13 +13,16 @@ export interface Draft<Values, Parsed = Values> {
   check(): Parsed | undefined;
 }
 
-/** A form's values, judged by the schema that the server uses. */
+/** A form's values, judged by the schema that the server uses. With `isLive`, untouched fields follow `initial`. */
 export function useDraft<Values extends object, Parsed>(
   schema: z.ZodType<Parsed>,
   initial: Values,
+  { isLive = false } = {},
 ): Draft<Values, Parsed> {
   const [first] = useState(initial);
-  const [values, setValues] = useState(initial);
+  const [edits, setEdits] = useState<Partial<Values>>({});
+  const untouched = isLive ? initial : first;
+  const values = useMemo(() => ({ ...untouched, ...edits }), [untouched, edits]);
   const [showsErrors, setShowsErrors] = useState(false);
   const { data, error } = schema.safeParse(values);
 
@@ -32,8 +35,8 @@ export function useDraft<Values extends object, Parsed>(
     values,
     parsed: data,
     errors,
-    changed: JSON.stringify(values) !== JSON.stringify(first),
-    change: (changes) => setValues((before) => ({ ...before, ...changes })),
+    changed: JSON.stringify(values) !== JSON.stringify(untouched),
+    change: (changes) => setEdits((before) => ({ ...before, ...changes })),
     check() {
       setShowsErrors(error !== undefined);
       return data;
