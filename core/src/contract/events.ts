@@ -28,6 +28,8 @@ export const serverEvents = {
   /** I, or someone in one of my chats, changed name or profile photo. */
   'profile:changed': z.object({ userId: z.string() }),
   'notification:new': notificationSchema,
+  /** I read a chat or my inbox on another device. */
+  'read:changed': z.object({}),
 };
 export type ServerEventName = keyof typeof serverEvents;
 export type ServerEvent<Name extends ServerEventName> = z.infer<(typeof serverEvents)[Name]>;

@@ -60,4 +60,5 @@ export const INVALIDATED_BY_EVENT: Record<ServerEventName, readonly RouteName[]>
   'members:changed': [...GRANTED_ROUTES, 'listBlocked'],
   'profile:changed': ['getMe', 'getChat', ...COMPANION_ROUTES],
   'notification:new': ['listWraps', ...PROGRESS_ROUTES, 'listNotifications', 'listPartnerRequests'],
+  'read:changed': [...CHAT_LIST_ROUTES, 'listNotifications'],
 };

@@ -16,3 +16,13 @@ export function emitAfterCommit<Name extends ServerEventName>(
   // With no room named, Socket.IO would send to everyone.
   if (userIds.length > 0) tx.afterCommit(({ io }) => io.to(userIds.map(userRoom)).emit(name, event));
 }
+
+/** Has the user's other devices count again what is unread. */
+export function announceRead(tx: Tx, { userId, tokenHash }: { userId: string; tokenHash: string }): void {
+  tx.afterCommit(({ io }) =>
+    io
+      .to(userRoom(userId))
+      .except(loginRoom(tokenHash))
+      .emit('read:changed' satisfies ServerEventName, {}),
+  );
+}

@@ -2,8 +2,9 @@ import { once } from 'node:events';
 import { DAY_MS } from '@fitness/core';
 import { expect, test } from 'vitest';
 import { Client } from '../../testing';
+import { pair } from '../../testing/partners';
 import { readManifest, unpackSample } from '../../testing/samples';
-import { listen } from '../../testing/sockets';
+import { hearEverything, listen } from '../../testing/sockets';
 import { TWO_SERVERS, serverForTest, serverWithProviders } from '../../testing/vitest';
 
 const SIGNED_OUT = { status: 401 };
@@ -39,17 +40,35 @@ test("the first release's tokens count their 180 days from the upgrade", async (
   await expect(late.call('getMe')).rejects.toMatchObject(SIGNED_OUT);
 });
 
-test('signing out other devices ends their tokens and sockets, and nobody else’s', TWO_SERVERS, async () => {
+async function twoPhones() {
   const { server, provider } = await serverWithProviders();
-  const [lostPhone, ben] = [await server.signIn(), await server.signIn()];
-  const idToken = await provider.idToken('google', { email: lostPhone.email, email_verified: true });
+  const [oldPhone, ben] = [await server.signIn(), await server.signIn()];
+  const idToken = await provider.idToken('google', { email: oldPhone.email, email_verified: true });
   const { token } = await server.stranger.call('signInWithProvider', {
     body: { provider: 'google', idToken },
   });
-  const newPhone = new Client(server, token);
-  const { socket } = await listen(server, lostPhone);
+  return { server, oldPhone, newPhone: new Client(server, token), ben };
+}
+
+test('reading a chat or the inbox is told to the other devices alone', async () => {
+  const { server, oldPhone, newPhone, ben } = await twoPhones();
+  const chatId = await pair(oldPhone, ben);
+  const devices = await Promise.all([oldPhone, newPhone, ben].map((each) => listen(server, each)));
+  await newPhone.call('markChatRead', { params: { chatId }, body: { seq: 1 } });
+  await newPhone.call('markNotificationsRead', { body: { position: 1 } });
+  for (const { socket } of devices) await hearEverything(server, socket);
+  expect(devices.map(({ heard }) => heard.map(([name]) => name))).toEqual([
+    ['read:changed', 'read:changed'],
+    [],
+    [],
+  ]);
+});
+
+test('signing out other devices ends their tokens and sockets, and nobody else’s', TWO_SERVERS, async () => {
+  const { server, oldPhone, newPhone, ben } = await twoPhones();
+  const { socket } = await listen(server, oldPhone);
 
   await Promise.all([once(socket, 'disconnect'), newPhone.call('signOutOthers')]);
-  await expect(lostPhone.call('getMe')).rejects.toMatchObject(SIGNED_OUT);
-  expect([(await newPhone.call('getMe')).id, (await ben.call('getMe')).id]).toEqual([lostPhone.id, ben.id]);
+  await expect(oldPhone.call('getMe')).rejects.toMatchObject(SIGNED_OUT);
+  expect([(await newPhone.call('getMe')).id, (await ben.call('getMe')).id]).toEqual([oldPhone.id, ben.id]);
 });

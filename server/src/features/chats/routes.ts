@@ -1,4 +1,5 @@
 import type { Handlers } from '../../platform/http/handlers';
+import { announceRead } from '../../platform/realtime';
 import { readContext, transact } from '../../platform/transaction';
 import { readChanges, readChat, readPage } from '../../domain/chats/queries';
 import { addReaction, markRead, removeReaction, sendMessage } from './commands';
@@ -16,8 +17,11 @@ export const chatHandlers = {
   deleteClosedChat: ({ userId, params }, services) =>
     transact(services, (tx) => deleteClosedChat(tx, userId, params.chatId)),
 
-  markChatRead: ({ userId, params, body }, services) =>
-    transact(services, (tx) => markRead(tx, params.chatId, userId, body.seq)),
+  markChatRead: ({ userId, tokenHash, params, body }, services) =>
+    transact(services, async (tx) => {
+      await markRead(tx, params.chatId, userId, body.seq);
+      announceRead(tx, { userId, tokenHash });
+    }),
 
   sendMessage: ({ userId, body }, services) =>
     transact(services, async (tx) => ({ message: await sendMessage(tx, userId, body) })),

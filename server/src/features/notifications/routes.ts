@@ -1,4 +1,5 @@
 import type { Handlers } from '../../platform/http/handlers';
+import { announceRead } from '../../platform/realtime';
 import { transact } from '../../platform/transaction';
 import { readInbox } from '../../domain/notifications/inbox';
 import { findMailbox } from '../../domain/notifications/mailboxes';
@@ -8,14 +9,16 @@ import { switchReminderMail } from '../mail/reminders';
 export const notificationHandlers = {
   listNotifications: ({ userId, query }, { db }) => readInbox(db, userId, query.before),
 
-  async markNotificationsRead({ userId, body }, { db }) {
-    await db
-      .updateTable('notifications')
-      .set({ read: 1 })
-      .where((row) => row.and({ userId, read: 0 }))
-      .where('position', '<=', body.position)
-      .execute();
-  },
+  markNotificationsRead: ({ userId, tokenHash, body }, services) =>
+    transact(services, async (tx) => {
+      await tx.db
+        .updateTable('notifications')
+        .set({ read: 1 })
+        .where((row) => row.and({ userId, read: 0 }))
+        .where('position', '<=', body.position)
+        .execute();
+      announceRead(tx, { userId, tokenHash });
+    }),
 
   async markNotificationSeen({ userId, body: { position } }, { db }) {
     const shown = db
