@@ -38,6 +38,8 @@ test.each([
   ['d.d.d..', { hasPartner: false, visits: [visit('Gym'), visit('Gym')] }, /Invite a partner/, /morning/],
   ['.......', {}, /Start small/, /target of 3 may be too many/],
   ['d...d..', {}, /one session short/, /missed Wednesday/],
+  ['ddd....', {}, /in a row/, /diary/],
+  ['d..dd..', {}, /missed Wednesday/, /in a row/],
   ['d.e.d..', {}, /A skip covered/, /in a row/],
   ['d.d.dd.', {}, /beat your target by 1/, /in a row/],
   ['ddddddd', {}, /rest day/, /in a row/],

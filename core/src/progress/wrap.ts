@@ -34,8 +34,12 @@ export interface WeekInReview {
   hasPartner: boolean;
 }
 
-const firstMissedDay = ({ days }: Week): string | undefined =>
-  days.find(({ state }) => state === 'missed')?.date;
+/** A training day after the week's work was done is no miss. */
+function firstMissedDay({ days, outcome }: Week): string | undefined {
+  const lastNeeded =
+    outcome === 'qualified' ? days.findLastIndex(({ state }) => state === 'done') : days.length;
+  return days.slice(0, lastNeeded).find(({ state }) => state === 'missed')?.date;
+}
 
 /** The first week is often only a few days long, so falling short in it says nothing about the target. */
 const fellShort = ({ outcome, warmUp }: Week): boolean => outcome === 'missed' && !warmUp;
