@@ -203,6 +203,16 @@ test('a post is read only once it has been on screen', async ({ openPhone, serve
     await expect.poll(unread).toBe(0);
   });
 
+  await test.step('a small phone goes on following after a card taller than its list', async () => {
+    await phone.setViewportSize({ width: 360, height: 640 });
+    await sam.checkIn({ caption: 'Legs' });
+    await expect(text('Legs')).toBeAttached();
+    await expect.poll(unread).toBe(0);
+    await say(sam, chatId, 'Ouch');
+    await expect(text('Ouch')).toBeInViewport();
+    await expect.poll(unread).toBe(0);
+  });
+
   await test.step('not while scrolled up, where a link leaves out its full stop', async () => {
     const link = phone.getByRole('link');
     await phone.mouse.move(200, 400);

@@ -76,7 +76,9 @@ test('an invite link pairs two people, once', async ({ openPhone, server }) => {
     await tap(ada, 'Back');
     await openSetting(ada, 'Sign out other devices');
     await tap(ada, 'Sign them out');
-    await expect(ada.getByText('Your other devices are signed out')).toBeVisible();
+    await expect(
+      ada.getByRole('dialog', { name: 'Settings' }).getByText('Your other devices are signed out'),
+    ).toBeVisible();
     await tap(ada.getByRole('dialog'), 'Close');
     await dismissToasts(ada);
     await signOut(ada);

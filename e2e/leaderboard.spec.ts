@@ -4,7 +4,7 @@ import { say } from '../server/src/testing/messages';
 import { pair } from '../server/src/testing/partners';
 import { expect, northOfGym, test } from './support';
 import { checkInByPhone, leaveResult } from './support/check-in';
-import { bringToFront, goOffline, goTo, untilStored } from './support/device';
+import { bringToFront, goOffline, goOnline, goTo, untilStored } from './support/device';
 import { button, dismissToasts, leaderboardRows, photoButton, tab, tap } from './support/screen';
 import { goToDay, signUpWithRoutine, signUpWithoutPlace } from './support/training';
 
@@ -121,5 +121,14 @@ test('a long table keeps my row in view, and opens offline', async ({ openPhone,
     await expect(leaderboardRows(phone)).toHaveCount(7);
     await tap(phone, 'How this is scored');
     await expect(phone.getByRole('dialog')).toContainText('One point a day');
+  });
+
+  await test.step('a final table opens on its winner', async () => {
+    server.clock.set('2027-01-11T06:00:01Z');
+    await goOnline(phone);
+    await untilStored(phone, '"finalAt":null');
+    await phone.reload();
+    await expect(phone.getByTestId('pinned-row')).toBeVisible();
+    await expect(leaderboardRows(phone).first()).toBeInViewport();
   });
 });

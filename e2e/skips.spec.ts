@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 import { askToSkip, decide, pair } from '../server/src/testing/partners';
 import { expect, test } from './support';
 import { CLIPBOARD, bringToFront, clipboardOf, goOffline, goOnline, goTo } from './support/device';
@@ -48,7 +48,11 @@ test('a skip is asked for and approved', async ({ server, openPhone }) => {
     await expect(hers.getByText('Approval makes it 3/3 and your streak 1.')).toBeVisible();
     await expect(picker).toContainText('This week2 of 2 left');
     await hers.getByLabel('Reason (optional)').fill('Night shift');
+    const sent = new Promise<Route>((hold) => void hers.route('**/api/v1/skip-requests', hold, { times: 1 }));
     await tap(hers, 'Send request');
+    const request = await sent;
+    await expect(hers.getByText('Approval makes it 3/3 and your streak 1.')).toBeVisible();
+    await request.continue();
   });
 
   await test.step('the request is on Home once, without hiding Check in', async () => {

@@ -27,6 +27,10 @@ export function isUnsent({ status }: QueuedWrite): boolean {
   return status === 'waiting' || status === 'stalled';
 }
 
+export function unsentKindsOf(writes: QueuedWrite[]): WriteKind[] {
+  return writes.filter(isUnsent).map(({ kind }) => kind);
+}
+
 /** Its retries ran out, it was refused, or it ended otherwise than the app had said. */
 export function needsAttention({ problem }: QueuedWrite): boolean {
   return problem !== undefined;

@@ -29,10 +29,16 @@ export function keepToastsBelowTabs(): () => void {
 /** The open sheets and dialogs, the top one last. */
 export const useLayerIds = create<{ ids: string[] }>(() => ({ ids: [] }));
 
-/** Returns what undoes it. */
+/** Returns what undoes it, and hands the layer's toasts to the one beneath. */
 export function raiseToastsTo(layerId: string): () => void {
   useLayerIds.setState(({ ids }) => ({ ids: [...ids, layerId] }));
-  return () => useLayerIds.setState(({ ids }) => ({ ids: ids.filter((id) => id !== layerId) }));
+  return () => {
+    const ids = useLayerIds.getState().ids.filter((id) => id !== layerId);
+    useLayerIds.setState({ ids });
+    useToasts.setState(({ toasts }) => ({
+      toasts: toasts.map((toast) => (toast.layerId === layerId ? { ...toast, layerId: ids.at(-1) } : toast)),
+    }));
+  };
 }
 
 const isNews = ({ path, card }: Toast): boolean => path !== undefined && !card;

@@ -225,4 +225,12 @@ test('a place and a message that are refused later say so where they were made',
   await eventually(() => expect(screen.getByText(body.body).props.selectable).toBe(true));
   await press('Dismiss');
   await eventually(() => expect(phone.writes).toEqual([]));
+
+  // An old refusal must not hide what still has a deadline.
+  await phone.app.enqueue('sendMessage', { chatId, body });
+  await eventually(() => expect(phone.writes[0]?.status).toBe('refused'));
+  phone.setOnline(false);
+  await phone.checkIn();
+  router.navigate(appPaths.partners);
+  await eventually(() => screen.getByText('Check-in waiting to send, and 1 more'));
 });

@@ -43,7 +43,7 @@ export function WeekTable({ groupId, table, today, failed }: WeekTableProps): Re
       <TableNotice table={table} today={today} failed={failed} />
       <RankedList
         entries={entries}
-        opensOnRivals={!hasPodium}
+        opensOnRivals={!hasPodium && !isFinal}
         renderRow={(entry, isPinned) => (
           <MemberRow entry={entry} brief={isPinned} onPress={() => open(entry)} />
         )}

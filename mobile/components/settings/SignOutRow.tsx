@@ -4,10 +4,10 @@ import { ConfirmAction } from '@/components/ui/confirm-action';
 import { ListRow } from '@/components/ui/list-row';
 import { signOut } from '@/lib/login/lifecycle';
 import { signOutNote } from '@/lib/wording/login';
-import { isUnsent, useOutbox } from '@/stores/outbox';
+import { unsentKindsOf, useOutbox } from '@/stores/outbox';
 
 export function SignOutRow(): ReactElement {
-  const unsent = useOutbox((state) => state.writes).filter(isUnsent);
+  const unsent = unsentKindsOf(useOutbox((state) => state.writes));
   return (
     <ConfirmAction
       title="Sign out?"

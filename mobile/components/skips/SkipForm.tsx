@@ -34,7 +34,9 @@ export function SkipForm({ training, partners, initial }: SkipFormProps): ReactE
   const draft = useDraft(reasonSchema, { reason: initial.reason ?? '' });
   const saving = useRequestSkip(partners);
 
-  const date = days.find((day) => day.date === pickedDate && !day.obstacle)?.date;
+  // Once queued, the request is its own day's obstacle.
+  const isQueued = saving.isPending || saving.isSuccess;
+  const date = days.find((day) => day.date === pickedDate && (isQueued || !day.obstacle))?.date;
   const partner = partners.find(({ userId }) => userId === pickedPartnerId) ?? partners[0];
   const outlook = date ? skipOutlookOf(training.ledger, date, training.moment) : null;
 

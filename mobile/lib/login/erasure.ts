@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { discardPhoto, photosKeptBefore } from '@/lib/outbox/photo-files';
 import { removeWrite } from '@/lib/outbox/storage';
+import { useLogin } from '@/stores/login';
 import type { QueuedWrite } from '@/stores/outbox';
 
 /** Holds when a deletion was sent, until it is known to have failed. */
@@ -22,6 +23,7 @@ async function eraseStored(userId: string): Promise<void> {
 /** Erases what a sign-out would leave, if the login ended after its account's deletion was sent. */
 export async function eraseIfDeleted(userId: string, writes: QueuedWrite[]): Promise<void> {
   if (!(await AsyncStorage.getItem(deletionKeyOf(userId)))) return;
+  useLogin.setState({ revoked: undefined });
   // Removing each write also stops an attempt that is under way from storing it again.
   await Promise.allSettled([...writes.map(removeWrite), eraseStored(userId)]);
 }

@@ -45,7 +45,7 @@ async function closeAccount(userId: string, eraseCache: () => Promise<void>): Pr
 async function openAccount(login: Login): Promise<void> {
   await loadOutbox(login.userId);
   const eraseCache = await openStoredCache(login.userId);
-  useLogin.setState({ login });
+  useLogin.setState({ login, revoked: undefined });
 
   // Signing out and a 401 both end here.
   const unsubscribe = useLogin.subscribe((state) => {

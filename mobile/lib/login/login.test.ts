@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { MINUTE_MS, routes, urlOf } from '@fitness/core';
 import { Phone, eventually } from '@/test/phone';
-import { closeScreen, openScreen } from '@/test/screens';
+import { closeScreen, openScreen, configWith } from '@/test/screens';
 import { serverForFile } from '@/test/server';
 
 const server = serverForFile();
@@ -182,4 +182,42 @@ test('the code screen survives a restart, and a long code gets a keyboard with l
   expect(welcome.screen.getByLabelText('Long code').props.inputMode).toBeUndefined();
   welcome.type('Long code', 'acde-fghj-kmnp-qrtw');
   await welcome.sees(/has expired/);
+});
+
+describe('the login', () => {
+  test('a 401 signs out, says what waits, and keeps the queue for that account only', async () => {
+    const { email } = await phone.app.callApi('getMe', {});
+    await phone.app.callApi('signOut', {});
+    const id = await phone.checkIn();
+    await eventually(() => expect(phone.login).toBeNull());
+    phone.device.appConfig = configWith({});
+    await openScreen('welcome').sees(/1 change has not been sent yet.* A check-in is lost unless/);
+
+    await phone.signIn();
+    await phone.app.flushOutbox();
+    expect(phone.writes).toEqual([]);
+    expect(await phone.checkInsOnServer()).toEqual([]);
+
+    phone.app.signOut();
+    await phone.signIn(email!);
+    await eventually(async () => expect(await phone.checkInsOnServer()).toMatchObject([{ id }]));
+  });
+
+  test('a keychain that cannot be read erases nothing', async () => {
+    const { login } = phone;
+    phone.device.keychainFails = true;
+    await phone.launch();
+    expect(phone.app.useLogin.getState()).toEqual({ restored: true, login: null });
+
+    phone.device.keychainFails = false;
+    await phone.app.restoreLogin();
+    expect(phone.login).toEqual(login);
+  });
+
+  test('a reinstall starts signed out, though the keychain kept the token', async () => {
+    phone.device.uninstall();
+    await phone.launch();
+    expect(phone.device.keychain.size).toBe(1);
+    expect(phone.login).toBeNull();
+  });
 });

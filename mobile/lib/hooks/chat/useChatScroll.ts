@@ -42,7 +42,8 @@ export function useChatScroll(
       // A chat too short to scroll sends no event to correct the offset that FlashList guessed on opening.
       void view.scrollToIndex({ index: 0, animated: false });
     } else if (stop && stop.y < end - NEAR_END_POINTS) {
-      setScrolledUp(true);
+      // One card that is taller than a small phone's list must not stop it following.
+      setScrolledUp(stopIndex !== messages.length - 1);
       view.scrollToOffset({ offset: stop.y, animated: false });
     } else {
       view.getNativeScrollRef()?.scrollToEnd({ animated: false });

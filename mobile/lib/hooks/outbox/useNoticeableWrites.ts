@@ -6,7 +6,7 @@ import { type QueuedWrite, isUnsent, needsAttention, useOutbox } from '@/stores/
 /** A write that goes through within this is never shown as queued. */
 const GRACE_MS = 3 * SECOND_MS;
 
-/** The writes to tell the user about: problems first, then check-ins, which have a deadline. */
+/** The writes to tell the user about: unsent check-ins first, which have a deadline, and then problems. */
 export function useNoticeableWrites(): QueuedWrite[] {
   const writes = useOutbox((state) => state.writes);
   const online = useConnection(isOnline);
@@ -22,7 +22,7 @@ export function useNoticeableWrites(): QueuedWrite[] {
   }, [unsentIds, online]);
 
   const urgency = (write: QueuedWrite): number =>
-    2 * Number(needsAttention(write)) + Number(write.kind === 'createCheckIn');
+    2 * Number(write.kind === 'createCheckIn' && isUnsent(write)) + Number(needsAttention(write));
   return writes
     .filter((write) => needsAttention(write) || (isUnsent(write) && lingeringIds.includes(write.id)))
     .sort((first, second) => urgency(second) - urgency(first));
