@@ -126,6 +126,7 @@ test('a long table keeps my row in view, and opens offline', async ({ openPhone,
   await test.step('a final table opens on its winner', async () => {
     server.clock.set('2027-01-11T06:00:01Z');
     await goOnline(phone);
+    await phone.goto(path);
     await untilStored(phone, '"finalAt":null');
     await phone.reload();
     await expect(phone.getByTestId('pinned-row')).toBeVisible();

@@ -224,6 +224,17 @@ describe('the outbox', () => {
     );
   });
 
+  test('an app that is closed just after sending still shows the check-in offline', async () => {
+    await openScreen('(account)/(training)/(tabs)/index').sees('0/3');
+    const stored = new Promise<Map<string, string>>((resolve) =>
+      phone.app.useOutbox.subscribe(
+        ({ writes }) => writes.length === 0 && resolve(new Map(phone.device.storage)),
+      ),
+    );
+    await phone.checkIn();
+    expect((await stored).get(`cache:${phone.login!.userId}`)).toContain('"sessions":[{');
+  });
+
   test('a wrong phone clock does not expire a check-in', async () => {
     phone.app.useClock.setState({ skewMs: 9 * HOUR_MS });
     await phone.checkIn(Date.now());

@@ -1,6 +1,7 @@
 import { SECOND_MS } from '@fitness/core';
 import { errorTextOf, isFinalRefusal, isRefusal } from '@/lib/api/errors';
 import { refresh, showsFreshAnswers } from '@/lib/query/client';
+import { storeCacheNow } from '@/lib/query/stored-cache';
 import { serverNowMs } from '@/stores/clock';
 import { useConnection } from '@/stores/connection';
 import { type Login, useLogin } from '@/stores/login';
@@ -32,12 +33,13 @@ export async function discardWrite(write: QueuedWrite): Promise<void> {
   await policyOf(write).release?.(write.request);
 }
 
-/** Drops accepted writes once the cache shows them. All go together, or an older one would mask a newer. */
+/** Drops accepted writes once the stored cache shows them. All go together, or an older one would mask a newer. */
 async function retireSentWrites(): Promise<void> {
   const sent = useOutbox.getState().writes.filter((write) => write.status === 'sent' && !write.isCached);
   const invalidated = [...new Set(sent.flatMap((write) => policyOf(write).invalidates))];
   await refresh(invalidated);
-  if (!showsFreshAnswers(invalidated)) return;
+  if (sent.length === 0 || !showsFreshAnswers(invalidated)) return;
+  await storeCacheNow();
   await Promise.allSettled(
     sent.map((write) =>
       needsAttention(write) ? replaceWrite({ ...write, isCached: true }) : discardWrite(write),

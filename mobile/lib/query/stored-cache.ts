@@ -1,9 +1,11 @@
 import { type RouteName, type RouteSpec, routes } from '@fitness/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { DehydrateOptions } from '@tanstack/react-query';
 import {
   type PersistedClient,
   persistQueryClientRestore,
+  persistQueryClientSave,
   persistQueryClientSubscribe,
 } from '@tanstack/react-query-persist-client';
 import { ONBOARDING_KEY, queryClient } from './client';
@@ -57,35 +59,47 @@ function deserialize(json: string): PersistedClient {
   return { ...client, buster: CACHE_FORMAT, clientState: { mutations: [], queries } };
 }
 
+// By default a query whose last fetch failed is dropped, which would empty the cache just when offline.
+const dehydrateOptions: DehydrateOptions = { shouldDehydrateQuery: ({ state }) => state.data !== undefined };
+
+let saveAtOnce: (() => Promise<void>) | undefined;
+
+/** Without the usual short wait, in which the app may be closed. */
+export async function storeCacheNow(): Promise<void> {
+  await saveAtOnce?.();
+}
+
 /** Loads one account's answers and keeps them stored. The function that it returns erases them. */
 export async function openStoredCache(userId: string): Promise<() => Promise<void>> {
   let open = true;
-  const persister = createAsyncStoragePersister({
-    key: `cache:${userId}`,
-    throttleTime: SAVE_EVERY_MS,
-    serialize,
-    deserialize,
-    storage: {
-      getItem: (key) => AsyncStorage.getItem(key),
-      // A throttled save may come due after sign-out.
-      setItem: async (key, value) => (open ? AsyncStorage.setItem(key, value) : undefined),
-      removeItem: (key) => AsyncStorage.removeItem(key),
-    },
+  const savingEvery = (throttleTime: number) => ({
+    queryClient,
+    buster: CACHE_FORMAT,
+    dehydrateOptions,
+    persister: createAsyncStoragePersister({
+      key: `cache:${userId}`,
+      throttleTime,
+      serialize,
+      deserialize,
+      storage: {
+        getItem: (key) => AsyncStorage.getItem(key),
+        // A throttled save may come due after sign-out.
+        setItem: async (key, value) => (open ? AsyncStorage.setItem(key, value) : undefined),
+        removeItem: (key) => AsyncStorage.removeItem(key),
+      },
+    }),
   });
-  const options = { queryClient, persister, buster: CACHE_FORMAT };
+  const options = savingEvery(SAVE_EVERY_MS);
 
   // An unreadable cache is dropped by the library, and the app starts without one.
   await persistQueryClientRestore({ ...options, maxAge: Infinity }).catch(() => undefined);
-  const unsubscribe = persistQueryClientSubscribe({
-    ...options,
-    // By default a query whose last fetch failed is dropped, which would empty the cache just when offline.
-    dehydrateOptions: { shouldDehydrateQuery: ({ state }) => state.data !== undefined },
-  });
+  const unsubscribe = persistQueryClientSubscribe(options);
+  saveAtOnce = () => persistQueryClientSave(savingEvery(0));
 
   return async () => {
     open = false;
     unsubscribe();
     queryClient.clear();
-    await persister.removeClient();
+    await options.persister.removeClient();
   };
 }
