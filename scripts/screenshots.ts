@@ -16,6 +16,7 @@ import { Chance, inTurn } from './demo/chance';
 import { makeDemo } from './demo/folder';
 import { drawPhoto } from './demo/photos';
 import { ensureChromium } from './lib/chromium';
+import { ensureDebianPackages, isDebian } from './lib/debian';
 import { ROOT_DIR } from './lib/paths';
 import { runScript, say } from './lib/run';
 
@@ -135,6 +136,8 @@ delete process.env.TEST_DATABASE_URL;
 
 await runScript(async () => {
   await ensureChromium();
+  // A server has no emoji font, and would draw the reactions as boxes.
+  if (isDebian()) await ensureDebianPackages(['fonts-noto-color-emoji']);
   const WEB_DIR = await webFolder();
   const folder = await mkdtemp(join(tmpdir(), 'fitness-screenshots-'));
   try {
