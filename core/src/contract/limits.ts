@@ -19,12 +19,4 @@ export const LIMITS = {
 } as const;
 
 /** What one user may store in a UTC day. */
-export const DAILY_LIMITS = {
-  checkIns: 20,
-  photos: 60,
-  messages: 5000,
-  invites: 100,
-  tickets: 20,
-  joins: 60,
-  skipRequests: 50,
-} as const;
+export const DAILY_LIMITS = { checkIns: 20, photos: 60, messages: 5000, invites: 100, tickets: 20 } as const;

@@ -10,8 +10,6 @@ const DOING: Record<Kind, [verb: string, things: string]> = {
   photos: ['upload', 'photos'],
   messages: ['send', 'messages'],
   invites: ['make', 'invite links'],
-  joins: ['join', 'groups'],
-  skipRequests: ['send', 'skip requests'],
   tickets: ['send', 'reports and help requests'],
 };
 

@@ -1,5 +1,4 @@
 import { LIMITS, type RouteResponse, appPaths, mondayOf } from '@fitness/core';
-import { spendDailyAllowance } from '../../platform/daily-limits';
 import { Refusal, conflict, idTaken } from '../../platform/refusal';
 import type { Tx } from '../../platform/transaction';
 import { recordParting } from '../../domain/companions/past';
@@ -72,7 +71,6 @@ export async function admitToGroup(tx: Tx, group: GroupWithMembers, newcomer: Us
   if (group.members.length >= LIMITS.groupMembers) {
     throw conflict('group-full', `This group is full: it has ${LIMITS.groupMembers} members.`);
   }
-  await spendDailyAllowance(tx, newcomer.id, 'joins');
   await postLine(tx, group.chatId, newcomer, 'joined the group');
   await admit(tx, group, newcomer);
 }

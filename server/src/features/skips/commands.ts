@@ -7,7 +7,6 @@ import {
   skipObstacleOf,
   skipsLeft,
 } from '@fitness/core';
-import { spendDailyAllowance } from '../../platform/daily-limits';
 import { nextPosition } from '../../platform/database/lists';
 import { lockThenRead } from '../../platform/database/lock-then-read';
 import { Refusal, conflict, idTaken } from '../../platform/refusal';
@@ -61,7 +60,6 @@ export async function requestSkip(
   if (!pairing) throw conflict('not-a-partner', 'You can only ask someone who is your partner.');
   const obstacle = skipObstacleOf(requester.ledger.facts, date, requester.moment);
   if (obstacle) throw conflict(`skip-${obstacle}`, SKIP_OBSTACLES[obstacle].message);
-  await spendDailyAllowance(tx, userId, 'skipRequests');
 
   await tx.db
     .insertInto('skipRequests')
