@@ -2,7 +2,7 @@ import type { Socket } from 'socket.io-client';
 import { onTestFinished } from 'vitest';
 import { connect } from './connect';
 import type { Host, Person } from './person';
-import type { TestServer } from './server';
+import { TestServer } from './server';
 
 const MARKER = 'test:marker';
 
@@ -13,6 +13,8 @@ export async function listen(
 ): Promise<{ socket: Socket; heard: [string, unknown][] }> {
   const socket = await connect(server, person);
   onTestFinished(() => void socket.close());
+  // On PostgreSQL, events from before it connected may still be on their way.
+  if (server instanceof TestServer) await hearEverything(server, socket);
   const heard: [string, unknown][] = [];
   socket.onAny((event: string, payload: unknown) => event === MARKER || heard.push([event, payload]));
   return { socket, heard };
