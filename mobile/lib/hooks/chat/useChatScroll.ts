@@ -32,6 +32,7 @@ export function useChatScroll(
   const [isLaidOut, setLaidOut] = useState(false);
   const [isScrolledUp, setScrolledUp] = useState(false);
   const lastOffset = useRef(0);
+  const stopOffset = useRef(Infinity);
 
   function follow(): void {
     const view = list.current;
@@ -44,6 +45,7 @@ export function useChatScroll(
     } else if (stop && stop.y < end - NEAR_END_POINTS) {
       // One card that is taller than a small phone's list must not stop it following.
       setScrolledUp(stopIndex !== messages.length - 1);
+      stopOffset.current = stop.y;
       view.scrollToOffset({ offset: stop.y, animated: false });
     } else {
       view.getNativeScrollRef()?.scrollToEnd({ animated: false });
@@ -91,9 +93,10 @@ export function useChatScroll(
       onContentSizeChange: follow,
       onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
         const below = contentSize.height - layoutMeasurement.height - contentOffset.y;
-        // A new row also leaves something below, so only a move upwards counts as leaving the end.
+        const isOwnStop = Math.abs(contentOffset.y - stopOffset.current) <= 1;
+        // A new row also leaves something below, so only the user's move upwards counts as leaving the end.
         if (below <= NEAR_END_POINTS) setScrolledUp(false);
-        else if (contentOffset.y < lastOffset.current) setScrolledUp(true);
+        else if (contentOffset.y < lastOffset.current && !isOwnStop) setScrolledUp(true);
         lastOffset.current = contentOffset.y;
       },
     },
