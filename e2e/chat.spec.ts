@@ -196,6 +196,7 @@ test('a post is read only once it has been on screen', async ({ openPhone, serve
   await test.step('the list does not run past what came in the background', async () => {
     await setVisibility(phone, 'hidden');
     await post('Later', 20);
+    await untilStored(phone, 'Later 20');
     await setVisibility(phone, 'visible');
     await expect(button(phone, /new messages$/)).toBeVisible();
     await expect(text('Later 1')).toBeInViewport();
