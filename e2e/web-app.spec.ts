@@ -5,7 +5,7 @@ import { goOffline, goOnline, goTo } from './support/device';
 import { button, tab, takeInviteLink, tap } from './support/screen';
 import { signUpWithRoutine } from './support/training';
 
-test('the script is sent compressed and cached for good, and the service worker is always rechecked', async ({
+test('the script is all that the page waits for, and only the service worker is rechecked', async ({
   server,
 }) => {
   const page = await (await fetch(server.url)).text();
@@ -13,6 +13,8 @@ test('the script is sent compressed and cached for good, and the service worker 
   const headersOf = async (path) =>
     (await fetch(server.url + path, { method: 'HEAD', headers: { 'accept-encoding': 'br' } })).headers;
 
+  expect(page).not.toContain('rel="stylesheet"');
+  expect(await (await fetch(server.url + script)).text()).toMatch(/^\/\/# allFunctionsCalledOnLoad\n/);
   expect((await headersOf(script)).get('content-encoding')).toBe('br');
   expect((await headersOf(script)).get('cache-control')).toContain('immutable');
   expect((await headersOf('/service-worker.js')).get('cache-control')).toBe('no-cache');

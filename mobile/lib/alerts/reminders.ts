@@ -1,6 +1,6 @@
 import { HOUR_MS, type InboxItem, RISK_ID_PREFIX, type RouteResponse, planAlerts } from '@fitness/core';
-import { callApi } from '@/lib/api/client';
 import { cacheKeys, queryClient } from '@/lib/query/client';
+import { routeQuery } from '@/lib/query/routes';
 import { trainingAt } from '@/lib/training';
 import { serverNowMs } from '@/stores/clock';
 import { useLogin } from '@/stores/login';
@@ -29,14 +29,7 @@ export async function updateReminders(): Promise<void> {
 /** For a closed app, where no screen fetches: a partner may have excused a day meanwhile. */
 export async function fetchAndUpdateReminders(): Promise<void> {
   await Promise.allSettled(
-    SOURCES.map((name) =>
-      queryClient.fetchQuery({
-        queryKey: cacheKeys.one(name, {}),
-        queryFn: () => callApi(name, {}),
-        staleTime: 0,
-        retry: false,
-      }),
-    ),
+    SOURCES.map((name) => queryClient.fetchQuery({ ...routeQuery(name, {}), staleTime: 0, retry: false })),
   );
   await updateReminders();
 }

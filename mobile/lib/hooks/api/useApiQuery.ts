@@ -1,7 +1,6 @@
 import type { RouteName, RouteRequest, RouteResponse } from '@fitness/core';
 import { type UseQueryResult, useQuery } from '@tanstack/react-query';
-import { callApi } from '@/lib/api/client';
-import { cacheKeys, queryClient } from '@/lib/query/client';
+import { routeQuery } from '@/lib/query/routes';
 
 export type ApiQuery<Name extends RouteName> = UseQueryResult<RouteResponse<Name>>;
 
@@ -11,17 +10,5 @@ export function useApiQuery<Name extends RouteName>(
   request: RouteRequest<Name>,
   options: { enabled?: boolean; staleTime?: number } = {},
 ): ApiQuery<Name> {
-  return useQuery({
-    queryKey: cacheKeys.one(name, request),
-    queryFn: () => callApi(name, request),
-    ...options,
-  });
-}
-
-/** Fills the cache for a screen that is likely to open next. */
-export function readAhead<Name extends RouteName>(name: Name, request: RouteRequest<Name>): void {
-  void queryClient.prefetchQuery({
-    queryKey: cacheKeys.one(name, request),
-    queryFn: () => callApi(name, request),
-  });
+  return useQuery({ ...routeQuery(name, request), ...options });
 }

@@ -1,6 +1,7 @@
 import type { WeekId } from '@fitness/core';
 import { useEffect } from 'react';
-import { type ApiQuery, readAhead, useApiQuery } from '@/lib/hooks/api/useApiQuery';
+import { type ApiQuery, useApiQuery } from '@/lib/hooks/api/useApiQuery';
+import { readAhead } from '@/lib/query/routes';
 
 export function useMemberCheckIns(
   groupId: string,
