@@ -17,7 +17,8 @@ function fetchedFonts() {
 /** Runs in the page. The kilobytes that the service worker keeps and the page had not fetched, uncompressed. */
 async function precachedBesidesKb() {
   const cache = await caches.open((await caches.keys())[0]!);
-  const others = (await cache.keys()).filter(({ url }) => performance.getEntriesByName(url).length === 0);
+  const isFetched = (url) => url.includes('/index.html') || performance.getEntriesByName(url).length > 0;
+  const others = (await cache.keys()).filter(({ url }) => !isFetched(url));
   const files = await Promise.all(others.map(async (request) => (await cache.match(request))!.blob()));
   return new Blob(files).size / 1000;
 }
@@ -36,7 +37,7 @@ test('a first visit keeps to its budget, and reopening asks for nothing twice', 
     await expect(button(phone, 'Today’s photo by Sam')).toBeVisible();
     expect(await transferredKb(phone)).toBeLessThan(FIRST_VISIT_KB);
     expect(await phone.evaluate(fetchedFonts)).toEqual(['latin-800-italic', 'latin-wght-normal']);
-    expect(await phone.evaluate(precachedBesidesKb)).toBeLessThan(70);
+    expect(await phone.evaluate(precachedBesidesKb)).toBeLessThan(67);
   });
 
   await test.step('reopening shows what changed meanwhile, and fetches the fonts for a new name', async () => {
