@@ -164,6 +164,8 @@ test('Home shows friends, even on a busy Monday', async ({ server, openPhone }) 
     await expect(phone.getByRole('checkbox', { name: '🔥' })).toBeChecked();
     await expect(phone.getByText('Your reaction is waiting to send.')).toBeVisible();
     await tap(phone, 'Close');
+    await expect(button(phone, 'Reaction waiting to send')).toBeVisible();
+    await expect(button(phone, 'Check in')).toBeInViewport({ ratio: 1 });
     await moveTo(phone, northOfGym(20));
     await checkInByPhone(phone);
     await leaveResult(phone);

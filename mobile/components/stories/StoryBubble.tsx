@@ -10,6 +10,7 @@ import { checkInDateAndTime } from '@/lib/wording/check-ins';
 import { useSeenStories } from '@/stores/seen-stories';
 
 const WIDTH_TO_HEIGHT = 0.84;
+const TWO_LINES_FROM_HEIGHT = 88;
 
 interface StoryBubbleProps {
   story: Story;
@@ -58,7 +59,11 @@ export function StoryBubble({ story, height, isAlone, onOpen }: StoryBubbleProps
           <Text numberOfLines={1} maxFontSizeMultiplier={TIGHT_TEXT_SCALE} className="text-lg font-semibold">
             {displayName}
           </Text>
-          <Text numberOfLines={2} maxFontSizeMultiplier={TIGHT_TEXT_SCALE} className="text-sm">
+          <Text
+            numberOfLines={height < TWO_LINES_FROM_HEIGHT ? 1 : 2}
+            maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+            className="text-sm"
+          >
             {words}
           </Text>
           <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>

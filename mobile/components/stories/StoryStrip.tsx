@@ -11,7 +11,8 @@ import { StoryBubble } from './StoryBubble';
 import { StoryViewer } from './StoryViewer';
 
 const SHORT_SCREEN_HEIGHT = 700;
-const BUBBLE_HEIGHT = { short: 92, tall: 124 };
+/** The short one leaves room for Check in beside the offline strip, a week at risk and the outbox's bar. */
+const BUBBLE_HEIGHT = { short: 80, tall: 124 };
 
 /** Someone with no partners gets Home's invitation in its place. */
 export function StoryStrip(): ReactElement | null {
