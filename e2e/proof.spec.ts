@@ -126,4 +126,14 @@ test('a check-in is captioned, questioned and withdrawn', async ({ openPhone, se
       week: { sessions: 1, excused: 1 },
     });
   });
+
+  await test.step('after a move west, it can be withdrawn for as long as the week is open there', async () => {
+    await maya.call('updateMe', { body: { timezone: 'America/Los_Angeles' } });
+    server.clock.set('2027-01-11T07:00Z');
+    await goTo(hers, appPaths.chat(chatId));
+    await bringToFront(hers);
+    await expect(hers.getByText('Wednesday 6 January', { exact: true })).toBeVisible();
+    await tap(messagesOn(hers).filter({ hasText: '1st check-in here' }), 'Message options');
+    await expect(button(hers, /^Withdraw check-in/)).toBeVisible();
+  });
 });

@@ -28,7 +28,7 @@ export function withoutSession(
   return skipReturns ? { ...emptied, excusedDates: [...facts.excusedDates, date] } : emptied;
 }
 
-/** Whether to offer to withdraw or question it. Others know only the clock that it was taken by, not its author's zone. */
+/** By the clock that it was taken by, which is all that others know of its author's zone. */
 export function isInOpenWeek(
   { date, localTime, capturedAt }: { date: string; localTime: string; capturedAt: string },
   nowMs: number,

@@ -1,5 +1,6 @@
 import { type Message, isInOpenWeek } from '@fitness/core';
 import { useNow } from '@/lib/hooks/time/useNow';
+import { useTraining } from '@/lib/hooks/training/useTraining';
 import { useMyId } from '@/stores/login';
 import type { ShownCheckIn } from './useCheckInsOn';
 
@@ -13,8 +14,9 @@ export function useCheckInAction(
 ): 'withdraw' | 'question' | 'take-back' | null {
   const myId = useMyId();
   const isOpen = isInOpenWeek(checkIn, useNow());
+  const myMoment = useTraining().data?.moment;
   if (checkIn.outbox || checkIn.verdict === 'withdrawn') return null;
-  if (checkIn.userId === myId) return isOpen ? 'withdraw' : null;
+  if (checkIn.userId === myId) return myMoment && checkIn.date >= myMoment.openFrom ? 'withdraw' : null;
   if (card?.questionedBy.some((userId) => userId === myId)) return 'take-back';
   return card && isOpen && checkIn.verdict === 'counted' ? 'question' : null;
 }

@@ -84,6 +84,20 @@ test("questions end when the author's week closes, not the asker's", async () =>
   expect((await ask(cat, card)).message.questionedBy).toEqual([cat.id]);
 });
 
+test('a move west keeps questions open with the week, and a move east does not end them early', async () => {
+  const { clock, ada, ben, cat, chatId } = await setUp('America/Los_Angeles');
+  const cards = [
+    await cardOf(ben, chatId, await ada.checkIn()),
+    await cardOf(ben, chatId, await cat.checkIn()),
+  ];
+  await ada.call('updateMe', { body: { timezone: 'America/Los_Angeles' } });
+  await cat.call('updateMe', { body: { timezone: 'Asia/Tokyo' } });
+  clock.set('2027-01-11T05:59Z');
+  expect((await ask(ben, cards[1])).message.questionedBy).toEqual([ben.id]);
+  clock.set('2027-01-11T13:59Z');
+  expect((await ask(ben, cards[0])).message.questionedBy).toEqual([ben.id]);
+});
+
 test('blocking the asker does not clear the mark, and withdrawing the check-in does', async () => {
   const { ada, ben, cat, group, chatId, marksIn } = await setUp();
   const checkIn = await ada.checkIn();

@@ -24,13 +24,15 @@ async function refuseUnlessQuestionable(tx: Tx, askerId: string, card: MessageRo
   const checkIn = firstOrThrow(await readCheckIns(tx.db, [card.subjectId]), () => notFound('check-in'));
   if (checkIn.verdict !== 'counted')
     throw conflict('cannot-question', 'That check-in does not count, so there is nothing to question.');
-  // Neither looks at the author's zone now, which they could change to close their week early.
+  const { moment } = await readUser(tx, checkIn.userId);
+  // By either clock, or the author could close their week early by changing zone.
+  const isOpen = isInOpenWeek(checkIn, tx.nowMs) || checkIn.date >= moment.openFrom;
   const finalTable = tx.db
     .selectFrom('groups')
     .select('id')
     .where('chatId', '=', card.chatId)
     .where('openFrom', '>', checkIn.date);
-  if (!isInOpenWeek(checkIn, tx.nowMs) || (await finalTable.executeTakeFirst()))
+  if (!isOpen || (await finalTable.executeTakeFirst()))
     throw conflict('week-closed', 'That week has closed, so its check-ins can no longer be questioned.');
 }
 
