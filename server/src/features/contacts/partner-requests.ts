@@ -3,7 +3,7 @@ import type { Db } from '../../platform/database/tables';
 import { notFound } from '../../platform/refusal';
 import type { Tx } from '../../platform/transaction';
 import { type GroupWithMembers, findMember, lockGroup, readGroupsOf } from '../../domain/groups/groups';
-import { notify } from '../../domain/notifications/inbox';
+import { notifyOrReopen } from '../../domain/notifications/inbox';
 import { findPairing } from '../../domain/partners/pairings';
 import { requestAlertKey } from '../../domain/partners/requests';
 import { NO_AVATAR } from '../../domain/profile-photos/queries';
@@ -61,7 +61,7 @@ export async function requestPartnership(tx: Tx, fromId: string, toId: string): 
     .onConflict((row) => row.doNothing())
     .execute();
   const link = group ? `You are both in ${group.name}.` : 'They have your number in their contacts.';
-  await notify(tx, [toId], {
+  await notifyOrReopen(tx, toId, {
     kind: 'partner-requested',
     topic: 'partners',
     key: requestAlertKey(fromId),

@@ -127,6 +127,10 @@ test('the inbox asks for an answer only while a request is open', async () => {
   expect(await alerts(Cat, 'partner-requested')).toMatchObject([
     { body: 'That request is no longer open.', read: true },
   ]);
+  await ask(Ben, Cat);
+  expect(await alerts(Cat, 'partner-requested')).toMatchObject([
+    { body: expect.stringContaining('unless you accept'), read: false },
+  ]);
 });
 
 test('someone whose partner goes is told, unless they were blocked', async () => {
