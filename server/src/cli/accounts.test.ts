@@ -10,8 +10,11 @@ import { serverForTest } from '../testing/vitest';
 async function setUp(settings) {
   const server = await serverForTest(settings);
   server.clock.set(Date.now());
-  const { DATA_DIR, DATABASE_URL } = server.services.settings;
-  return { server, accounts: (...words) => runCommand({ DATA_DIR, DATABASE_URL }, 'accounts', ...words) };
+  const { DATA_DIR, DATABASE_URL, SIGN_UP } = server.services.settings;
+  return {
+    server,
+    accounts: (...words) => runCommand({ DATA_DIR, DATABASE_URL, SIGN_UP }, 'accounts', ...words),
+  };
 }
 
 test('a public server with no mail prints no code, and the operator issues one', async () => {
@@ -26,6 +29,15 @@ test('a public server with no mail prints no code, and the operator issues one',
 
   const [, code] = /: (\S+)/.exec((await accounts('code', ' Ada@Example.com')).out);
   expect((await server.stranger.call('signInWithCode', { body: { email, code } })).user.email).toBe(email);
+});
+
+test('a code says when it will not be enough to sign up', async () => {
+  const { server, accounts } = await setUp({ SIGN_UP: 'invited' });
+  const warning = 'also needs an invite link or a group code';
+  expect((await accounts('code', 'first@example.com')).out).not.toContain(warning);
+  await server.signIn({ email: 'first@example.com' });
+  expect((await accounts('code', 'first@example.com')).out).not.toContain(warning);
+  expect((await accounts('code', 'second@example.com')).out).toContain(warning);
 });
 
 test('accounts are listed, given a new address and removed while the server runs', async () => {

@@ -35,9 +35,18 @@ async function list(db: Db): Promise<string[]> {
   return columns([['ID', 'JOINED', 'ADDRESS', 'NAME'], ...rows]);
 }
 
+async function needsInvitation(db: Db, email: string): Promise<boolean> {
+  if (readSettings(process.env).SIGN_UP === 'open') return false;
+  const anyone = db.selectFrom('users').select('id').limit(1);
+  return !!(await anyone.executeTakeFirst()) && !(await anyone.where('email', '=', email).executeTakeFirst());
+}
+
 async function issueCode(db: Db, email: string): Promise<string[]> {
   const { long } = await issueCodes({ db, nowMs: systemClock.nowMs() }, email, { withShort: false });
-  return [`Sign-in code for ${email}: ${long}`, `It works once, for ${LONG_CODE.minutes} minutes.`];
+  const lines = [`Sign-in code for ${email}: ${long}`, `It works once, for ${LONG_CODE.minutes} minutes.`];
+  if (await needsInvitation(db, email))
+    lines.push('That address has no account, so it also needs an invite link or a group code.');
+  return lines;
 }
 
 async function changeAddress(db: Db, typed: string, email: string): Promise<string[]> {
