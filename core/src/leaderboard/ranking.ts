@@ -96,7 +96,7 @@ interface Share {
 }
 
 /** Each paused day stands in for a session, so a paused member adds only what they have done or must still do. */
-function askedOf({ checkIns, target, days }: Share): number {
+export function askedOf({ checkIns, target, days }: Share): number {
   const pausedDays = days.filter((state) => state === 'paused').length;
   return Math.max(Math.min(checkIns, target), target - pausedDays);
 }

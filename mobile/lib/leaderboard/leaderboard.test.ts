@@ -3,6 +3,7 @@ import {
   hiddenProofNote,
   myOutlook,
   rowLabel,
+  targetNote,
   tieReason,
   timeLeft,
   unscoredNote,
@@ -45,6 +46,16 @@ test.each([
 ])('with scores %j, %s on %s reads "%s"', (scores, name, today, expected) => {
   const { rows, rowOf } = tableOf(scores);
   expect(myOutlook(rowOf(name), rows, today)).toBe(expected);
+});
+
+test('a paused member’s row asks what the crew’s total asks', () => {
+  const row = tableOf([0]).rowOf('Ana');
+  const pausedFrom = (first: number) => row.days.map((state, day) => (day < first ? state : 'paused'));
+  expect([7, 6, 0].map((first) => targetNote({ ...row, days: pausedFrom(first) }))).toEqual([
+    'target 3',
+    'target 2',
+    'no target',
+  ]);
 });
 
 test('a tie names who won it and why, and 0 is no tie', () => {

@@ -7,6 +7,7 @@ import {
   MINUTE_MS,
   type RankedScore,
   VERDICT_EXPLANATIONS,
+  askedOf,
   counted,
   formatDate,
   nextPlaceFor,
@@ -77,8 +78,10 @@ export function hiddenProofNote(
   return `${counted(hidden, 'counted check-in is', 'counted check-ins are')} private, such as any from before you were both in the group.`;
 }
 
-export const targetNote = ({ target }: LeaderboardRow): string =>
-  target > 0 ? `target ${target}` : 'no target';
+export function targetNote(row: LeaderboardRow): string {
+  const asked = askedOf(row);
+  return asked > 0 ? `target ${asked}` : 'no target';
+}
 
 /** For a screen reader: "2nd, Sam, 2 check-ins, target 3, 4-week streak, 1 win". */
 export function rowLabel(row: LeaderboardRow, wins: number): string {
