@@ -3,7 +3,6 @@ import { cancelAllAlerts } from '@/lib/alerts/schedule';
 import { loadOutbox } from '@/lib/outbox/storage';
 import { clearPhotoCaches } from '@/lib/photos/caches';
 import { cacheKeys, queryClient } from '@/lib/query/client';
-import { readAhead } from '@/lib/query/routes';
 import { openStoredCache } from '@/lib/query/stored-cache';
 import { eraseChatDrafts } from '@/stores/chat-drafts';
 import { useClock } from '@/stores/clock';
@@ -47,8 +46,6 @@ async function openAccount(login: Login): Promise<void> {
   await loadOutbox(login.userId);
   const eraseCache = await openStoredCache(login.userId);
   useLogin.setState({ login, revoked: undefined });
-  // With nothing stored to show, the answer travels while the screens are put together.
-  if (!queryClient.getQueryData(cacheKeys.one('getHome', {}))) readAhead('getHome', {});
 
   // Signing out and a 401 both end here.
   const unsubscribe = useLogin.subscribe((state) => {
