@@ -225,6 +225,7 @@ test('a partner answers too late, or once too often', async ({ server, openPhone
     await expect(cards).toContainText('Your answer is saved on this phone');
     goToDay(server, MONDAY);
     await goOnline(his);
+    await expect(cards).toContainText('Your answer was not applied.');
     await expect(cards).toContainText('Your note was not sent: “Monday, then”');
   });
 

@@ -30,3 +30,8 @@ export function dayStateOf(facts: Facts, date: DateString, { today, nowMs }: Mom
   if (date >= today) return isTrainingDay(routine, date) ? 'upcoming' : 'rest';
   return isTrainingDay(routine, date) || hasExpiredSkip(facts, date, nowMs) ? 'missed' : 'rest';
 }
+
+/** Such a day already stands in for a session, so training on it leaves the week needing as much as before. */
+export function isCovered(state: DayState): boolean {
+  return state === 'excused' || state === 'holiday';
+}

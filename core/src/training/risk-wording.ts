@@ -1,5 +1,6 @@
 import { SUNDAY, weekdayOf } from '../time/dates';
 import { counted } from '../wording';
+import { isCovered } from './days';
 import type { Risk, Standing } from './standing';
 import { type Week, sessionsToHold } from './weeks';
 
@@ -24,15 +25,21 @@ export function stakeOf({ week, streak }: Standing): [verb: string, object: stri
   return streak.current > 0 ? ['keep', 'your streak'] : ['start', 'your streak'];
 }
 
+function whenItHelps({ week, today }: Standing): string {
+  if (weekdayOf(today) === SUNDAY) return 'today';
+  return week.days.some(({ date, state }) => date === today && isCovered(state))
+    ? 'after today'
+    : 'by Sunday';
+}
+
 function whatItTakes(risk: Risk, standing: Standing): string {
-  const { week, today } = standing;
+  const { week } = standing;
   const needed = sessionsToHold(week);
   if (risk === 'out-of-reach')
     return `Too few days are left for ${counted(needed, 'more session')}. Monday starts fresh.`;
   const [verb, object] = stakeOf(standing);
   const [sessions, does] = needed === 1 ? ['session', `${verb}s`] : ['sessions', verb];
-  const when = weekdayOf(today) === SUNDAY ? 'today' : 'by Sunday';
-  return `${NUMBERS[needed]} ${week.sessions > 0 ? 'more' : sessions} ${when} ${does} ${object}.`;
+  return `${NUMBERS[needed]} ${week.sessions > 0 ? 'more' : sessions} ${whenItHelps(standing)} ${does} ${object}.`;
 }
 
 /** "One more by Sunday keeps your streak." */

@@ -1,8 +1,8 @@
-import { type Basis, type CheckIn, VERDICT_EXPLANATIONS, formatDate, isVerified } from '@fitness/core';
+import { type Basis, type CheckIn, formatDate, isVerified } from '@fitness/core';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
-import { nextVisitAdvice, placeAdvice } from '@/lib/wording/check-ins';
+import { placeAdvice, verdictMessage } from '@/lib/wording/check-ins';
 
 interface VerdictNoticeProps {
   checkIn: CheckIn;
@@ -15,8 +15,7 @@ export function VerdictNotice({ checkIn, training, onSavePlace }: VerdictNoticeP
   const { verdict, date } = checkIn;
   const day = formatDate(date, 'EEEE d MMMM');
   const advice = placeAdvice(checkIn);
-  const message =
-    VERDICT_EXPLANATIONS[verdict] + (verdict === 'same-visit' ? nextVisitAdvice(training) : '') + advice;
+  const message = verdictMessage(checkIn, training) + advice;
   const action = advice !== '' && onSavePlace && (
     <Button label="Save this place" variant="outline" onPress={onSavePlace} />
   );

@@ -4,9 +4,11 @@ import {
   type Marks,
   type Person,
   type Vacancy,
+  VERDICT_EXPLANATIONS,
   counted,
   dayStateOf,
   formatDate,
+  isCovered,
   nextVisitFromMs,
   ordinal,
   wallClockAt,
@@ -52,8 +54,14 @@ export function usualDetails({ verdict, sentLate, fromBrowser }: CheckIn): strin
   return details.filter((detail) => detail !== false);
 }
 
-export function nextVisitAdvice({ ledger, offsets }: Basis): string {
-  return ` A new photo from ${wallClockAt(offsets, nextVisitFromMs(ledger.facts)).time} on will count.`;
+/** What the review says a check-in will do. */
+export function verdictMessage({ verdict, date }: CheckIn, { ledger, offsets, moment }: Basis): string {
+  const explanation = VERDICT_EXPLANATIONS[verdict];
+  if (verdict === 'same-visit')
+    return `${explanation} A new photo from ${wallClockAt(offsets, nextVisitFromMs(ledger.facts)).time} on will count.`;
+  const state = dayStateOf(ledger.facts, date, moment);
+  if (verdict !== 'counted' || !isCovered(state)) return explanation;
+  return `It takes the place of that day’s ${state === 'holiday' ? 'holiday' : 'skip'}, so the week will need no fewer sessions.`;
 }
 
 function effectOnDay(vacancy: Vacancy | null, { ledger, moment }: Basis): string {

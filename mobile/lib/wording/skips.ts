@@ -17,6 +17,8 @@ export function approvalEffect(outlook: SkipOutlook, whose: 'your' | 'their'): s
     return `That week already has ${SKIPS_PER_WEEK} approved skips, so this one cannot be approved.`;
   const score = weekScore(outlook.weekIfApproved);
   if (outlook.laterWeek) return `Approval makes that week ${score}.`;
+  if (outlook.week.outcome === 'open' && outlook.weekIfApproved.outcome === 'paused')
+    return `Approval makes it ${score}, which with the paused days holds ${whose} streak.`;
   return outlook.streakIfApproved === outlook.streak
     ? `Approval makes it ${score}, and ${whose} streak stays at ${outlook.streak}.`
     : `Approval makes it ${score} and ${whose} streak ${outlook.streakIfApproved}.`;
@@ -52,7 +54,8 @@ export function endingOf(request: SkipRequest, isMine: boolean): string {
 export function lateRefusalOf(write: QueuedWrite | undefined): string | undefined {
   if (write?.status !== 'refused') return undefined;
   const note = write.kind === 'decideSkip' && write.request.body.note;
-  return note ? `${write.problem} Your note was not sent: “${note}”` : write.problem;
+  const refusal = `Your ${queuedActionOf(write)} was not applied. ${write.problem}`;
+  return note ? `${refusal} Your note was not sent: “${note}”` : refusal;
 }
 
 export function queuedActionOf(write: QueuedWrite): string {

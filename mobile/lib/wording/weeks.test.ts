@@ -1,6 +1,8 @@
-import { NO_FACTS, describeOwnRisk, mondayOf, standingOf } from '@fitness/core';
+import { NO_FACTS, describeOwnRisk, mondayOf, skipOutlookOf, standingOf } from '@fitness/core';
 import { illnessAdviceOf } from '@/lib/training/illness';
+import { verdictMessage } from './check-ins';
 import { weekStatus } from './home';
+import { approvalEffect } from './skips';
 import { endInStreak, scoreNote, weekNeeds, weekReason, weekScore } from './weeks';
 
 const january = (day) => `2027-01-${String(day).padStart(2, '0')}`;
@@ -71,6 +73,8 @@ it('says that a streak ended only where there was one', () => {
 it.each([
   [{ today: 16, done: [4, 6, 8, 11, 13] }, 'One more by Sunday keeps your streak.'],
   [{ today: 17, done: [4, 6, 8], pause: [15, 17] }, 'One session today holds your streak.'],
+  [{ today: 16, done: [4, 6, 8, 11], excused: [16] }, 'One more after today keeps your streak.'],
+  [{ today: 16, done: [4, 6, 8, 11], holiday: [16, 16] }, 'One more after today keeps your streak.'],
   [{ today: 12 }, 'Three sessions by Sunday start your streak.'],
   [{ today: 17, done: [11] }, 'Too few days are left for 2 more sessions. Monday starts fresh.'],
 ])('words the risk for %j', (situation, body) => {
@@ -79,6 +83,21 @@ it.each([
 });
 
 const STREAK = [4, 6, 8];
+
+it.each([
+  [{}, 'Counts toward the week.'],
+  [{ excused: [16] }, 'It takes the place of that day’s skip'],
+  [{ holiday: [16, 16] }, 'It takes the place of that day’s holiday'],
+])('tells the review what a session adds on a day with %j', (cover, words) => {
+  const checkIn = { verdict: 'counted', date: january(16) };
+  expect(verdictMessage(checkIn, standing({ today: 16, ...cover }))).toContain(words);
+});
+
+it('says what holds the streak after a pause, in the history and on a skip', () => {
+  const { week, ledger, moment } = standing({ today: 17, done: STREAK, pause: [15, 17] });
+  expect(weekReason(week, true)).toBe('It needs 3 sessions to count, or 1 to leave your streak as it is.');
+  expect(approvalEffect(skipOutlookOf(ledger, january(17), moment), 'your')).toContain('holds your streak');
+});
 
 it.each([
   [

@@ -39,6 +39,16 @@ test("each partner can nudge once in each of the other's days", TWO_SERVERS, asy
   ]);
 });
 
+test('a nudge asks only for what holds the streak after a pause', async () => {
+  const { server, ada, ben } = await setUp();
+  server.clock.set('2027-01-08T10:00Z');
+  await ben.saveRoutine({ paused: true });
+  server.clock.set('2027-01-10T10:00Z');
+  await ben.saveRoutine({ paused: false });
+  await nudge(ada, ben);
+  expect((await alerts(ben, 'nudge'))[0].body).toMatch(/^1 session to go/);
+});
+
 test.each(
   Object.entries({
     done: ({ ben }) => ben.checkIn(),

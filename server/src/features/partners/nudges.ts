@@ -1,4 +1,4 @@
-import { appPaths, counted, nudgeStateOf, standingOf } from '@fitness/core';
+import { appPaths, counted, nudgeStateOf, sessionsToHold, standingOf } from '@fitness/core';
 import { conflict } from '../../platform/refusal';
 import type { Tx } from '../../platform/transaction';
 import { notify } from '../../domain/notifications/inbox';
@@ -25,14 +25,14 @@ export async function nudgePartner(tx: Tx, userId: string, partnerId: string): P
     .values({ userId, partnerId, date })
     .onConflict((row) => row.columns(['userId', 'partnerId']).doUpdateSet({ date }))
     .execute();
-  const { shortfall } = standingOf(ledger, moment).week;
+  const needed = sessionsToHold(standingOf(ledger, moment).week);
   await notify(tx, [partnerId], {
     kind: 'nudge',
     topic: 'nudges',
     key: `nudge:${userId}:${date}`,
     aboutUserId: userId,
     title: `${user.displayName} nudged you`,
-    body: `${shortfall > 0 ? `${counted(shortfall, 'session')} to go this week. ` : ''}Time to train today?`,
+    body: `${needed > 0 ? `${counted(needed, 'session')} to go this week. ` : ''}Time to train today?`,
     path: appPaths.home,
   });
 }
