@@ -1,15 +1,13 @@
-import { type ExternalPathString, Link } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { LinkedText } from '@/components/ui/linked-text';
 import { Text } from '@/components/ui/text';
-import { splitAtLinks } from '@/lib/chat/links';
 import type { ShownMessage } from '@/lib/chat/messages';
 import { cn } from '@/lib/utils';
 import { isErased, summaryOf } from '@/lib/wording/chat';
 import { Quote } from './Quote';
 
 const BUBBLE_CLASS = 'shrink gap-1.5 rounded-[20px] px-3.5 py-2';
-const UNDERLINED = { textDecorationLine: 'underline' } as const;
 
 interface BubbleProps {
   message: ShownMessage;
@@ -32,24 +30,9 @@ export function Bubble({ message, isMine, onLongPress }: BubbleProps): ReactElem
           <Quote message={message.replyTo} />
         </View>
       )}
-      <Text tone={isMine ? 'onPrimary' : 'default'}>
-        {splitAtLinks(summaryOf(message)).map(({ text, href }, index) =>
-          href ? (
-            <Link
-              key={index}
-              href={href as ExternalPathString}
-              target="_blank"
-              rel="noopener noreferrer"
-              onLongPress={onLongPress}
-              style={UNDERLINED}
-            >
-              {text}
-            </Link>
-          ) : (
-            text
-          ),
-        )}
-      </Text>
+      <LinkedText tone={isMine ? 'onPrimary' : 'default'} onLongPress={onLongPress}>
+        {summaryOf(message)}
+      </LinkedText>
     </View>
   );
 }

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
+import { LinkedText } from '@/components/ui/linked-text';
 import { Text } from '@/components/ui/text';
 import type { QuestionableCard } from '@/lib/hooks/check-ins/useCheckInAction';
 import type { ShownCheckIn } from '@/lib/hooks/check-ins/useCheckInsOn';
@@ -63,7 +64,7 @@ export function CheckInCard({
       {isKnownNotToCount && <Text variant="muted">{VERDICT_EXPLANATIONS[verdict]}</Text>}
     </>
   );
-  const words = caption ? <Text>{caption}</Text> : null;
+  const words = caption ? <LinkedText>{caption}</LinkedText> : null;
   const questions = card?.questionedBy.length ? (
     <QuestionNote checkIn={checkIn} askerIds={card.questionedBy} />
   ) : null;

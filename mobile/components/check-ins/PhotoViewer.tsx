@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui/icon-button';
 import { Overlay } from '@/components/ui/overlay';
+import { LinkedText } from '@/components/ui/linked-text';
 import { Text } from '@/components/ui/text';
 import type { ShownCheckIn } from '@/lib/hooks/check-ins/useCheckInsOn';
 import { usePhotoSource } from '@/lib/hooks/check-ins/usePhotoSource';
@@ -91,7 +92,7 @@ export function PhotoViewer({ checkIn, author, onClose, children }: PhotoViewerP
         <View className={children ? 'gap-2 px-4 pt-3' : 'gap-2 p-4'}>
           {checkIn.caption ? (
             <ScrollView tabIndex={0} className="max-h-28">
-              <Text tone="onPrimary">{checkIn.caption}</Text>
+              <LinkedText tone="onPrimary">{checkIn.caption}</LinkedText>
             </ScrollView>
           ) : null}
           {details ? (
