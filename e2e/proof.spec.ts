@@ -2,7 +2,7 @@ import { appPaths } from '@fitness/core';
 import { formGroup } from '../server/src/testing/groups';
 import { askToSkip, decide, pair } from '../server/src/testing/partners';
 import { expect, test } from './support';
-import { leaveResult, takePhoto } from './support/check-in';
+import { checkInByPhone, leaveResult, takePhoto } from './support/check-in';
 import { bringToFront, goOffline, goOnline, goTo } from './support/device';
 import {
   banner,
@@ -34,6 +34,8 @@ test('a check-in is captioned, questioned and withdrawn', async ({ openPhone, se
     await expect(hers.getByText('A caption can be at most 280 characters.')).toBeVisible();
     await expect(button(hers, 'Submit')).toBeDisabled();
     await hers.getByLabel('Caption').fill('Late legs');
+    await tap(hers, 'Close');
+    await tap(hers.getByRole('dialog', { name: 'Discard this check-in?' }), 'Keep editing');
     await tap(hers, 'Retake', 'Take photo');
     await tap(hers, 'Submit');
     await expect(hers.getByRole('alert').filter({ hasText: 'New medal' })).toContainText('First step');
@@ -135,5 +137,18 @@ test('a check-in is captioned, questioned and withdrawn', async ({ openPhone, se
     await expect(hers.getByText('Wednesday 6 January', { exact: true })).toBeVisible();
     await tap(messagesOn(hers).filter({ hasText: '1st check-in here' }), 'Message options');
     await expect(button(hers, /^Withdraw check-in/)).toBeVisible();
+  });
+
+  await test.step('a captioned photo is discarded on purpose, and a result follows a withdrawal', async () => {
+    await goTo(his, '/');
+    await takePhoto(his);
+    await his.getByLabel('Caption').fill('Blurred');
+    await tap(his, 'Close');
+    await tap(his, 'Discard');
+    await checkInByPhone(his);
+    await expect(his.getByText('Session counted!')).toBeVisible();
+    const { checkIns } = await sam.call('listCheckIns', { query: { from: '2027-01-11', to: '2027-01-11' } });
+    await sam.call('withdrawCheckIn', { params: checkIns[0] });
+    await expect(his.getByText('Saved, not counted')).toBeVisible();
   });
 });

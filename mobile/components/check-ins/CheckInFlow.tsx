@@ -1,6 +1,7 @@
 import type { CheckIn, Place } from '@fitness/core';
 import type { CameraType } from 'expo-camera';
 import { type ReactElement, useState } from 'react';
+import { ExitGuard } from '@/components/ui/exit-guard';
 import type { Shot } from '@/lib/check-ins/shot';
 import type { Training } from '@/lib/training';
 import { CaptureStep } from './CaptureStep';
@@ -26,16 +27,25 @@ export function CheckInFlow({ places, training, focused }: CheckInFlowProps): Re
     return <ResultStep checkIn={queued} photoUri={shot.picture.uri} before={before} training={training} />;
   if (shot) {
     return (
-      <ConfirmStep
-        key={shot.id}
-        shot={shot}
-        places={places}
-        training={training}
-        caption={caption}
-        onCaption={setCaption}
-        onRetake={() => setShot(null)}
-        onQueued={setQueued}
-      />
+      <>
+        <ConfirmStep
+          key={shot.id}
+          shot={shot}
+          places={places}
+          training={training}
+          caption={caption}
+          onCaption={setCaption}
+          onRetake={() => setShot(null)}
+          onQueued={setQueued}
+        />
+        {caption.trim() ? (
+          <ExitGuard
+            active
+            title="Discard this check-in?"
+            message="Its photo and caption have not been sent."
+          />
+        ) : null}
+      </>
     );
   }
   if (!focused) return null;

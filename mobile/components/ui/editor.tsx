@@ -1,12 +1,9 @@
-import { useNavigation } from 'expo-router';
-import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { errorTextOf } from '@/lib/api/errors';
 import type { Write } from '@/lib/hooks/api/useOnlineWrite';
-import { useBrowserExit } from '@/lib/hooks/navigation/useBrowserExit';
 import { goBack } from '@/lib/navigation/go-back';
 import { Button } from './button';
-import { ConfirmDialog } from './confirm-dialog';
+import { ExitGuard } from './exit-guard';
 import { Notice } from './notice';
 import { Screen } from './screen';
 
@@ -36,17 +33,7 @@ export function Editor({
   onSave,
   children,
 }: EditorProps): ReactElement {
-  const navigation = useNavigation();
-  const [heldExit, setHeldExit] = useState<NavigationAction | null>(null);
-  const [discarded, setDiscarded] = useState(false);
   const error = problem ?? (saving.error && errorTextOf(saving.error));
-  const guarded = changed && !finished && !discarded;
-  usePreventRemove(guarded, ({ data }) => setHeldExit(data.action));
-  useBrowserExit(guarded, () => setHeldExit({ type: 'GO_BACK' }));
-
-  useEffect(() => {
-    if (discarded && heldExit) navigation.dispatch(heldExit);
-  }, [discarded, heldExit, navigation]);
 
   useEffect(() => {
     if (finished) goBack();
@@ -63,15 +50,10 @@ export function Editor({
       }
     >
       {children}
-      <ConfirmDialog
-        open={heldExit !== null && !discarded}
+      <ExitGuard
+        active={changed && !finished}
         title="Discard your changes?"
         message="They have not been saved."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        destructive
-        onConfirm={() => setDiscarded(true)}
-        onClose={() => setHeldExit(null)}
       />
     </Screen>
   );

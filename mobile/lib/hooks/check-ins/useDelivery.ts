@@ -1,5 +1,6 @@
 import type { CheckIn } from '@fitness/core';
 import { type QueuedWrite, useOutbox } from '@/stores/outbox';
+import { useCheckInsOn } from './useCheckInsOn';
 
 interface Delivery {
   /** With the server's verdict and date, once it has given them. */
@@ -8,7 +9,7 @@ interface Delivery {
   unconfirmed: QueuedWrite | undefined;
 }
 
-/** What has become of a submitted check-in. One that has left the outbox ended as expected. */
+/** What has become of a submitted check-in. */
 export function useDelivery(submitted: CheckIn): Delivery {
   const write = useOutbox(({ writes }) =>
     writes.find(
@@ -16,8 +17,9 @@ export function useDelivery(submitted: CheckIn): Delivery {
         each.kind === 'createCheckIn' && each.request.body.id === submitted.id,
     ),
   );
+  const saved = useCheckInsOn(submitted.date).data?.find(({ id }) => id === submitted.id);
   return {
-    checkIn: write?.request.expected ?? submitted,
+    checkIn: write?.request.expected ?? saved ?? submitted,
     unconfirmed: write?.status === 'sent' ? undefined : write,
   };
 }
