@@ -32,11 +32,13 @@ test('the installed app works without a connection or a server', async ({ server
     await phone.getByRole('radio', { name: 'Monday 4 January, done' }).click();
     const card = phone.getByRole('article');
     await expect(card).toContainText('Waiting to send');
+    await expect(phone.getByText('This day counts once your check-in is sent.')).toBeVisible();
     await expect.poll(() => loadedWidth(card.locator('img'))).toBeGreaterThan(0);
     expect(await checkInsOf(person)).toEqual([]);
 
     await goOnline(phone);
     await expect(card).not.toContainText('Waiting to send');
+    await expect(phone.getByText('This day counted toward its week.')).toBeVisible();
     await expect(card).toHaveCount(1);
     await expect
       .poll(() => checkInsOf(person))

@@ -1,4 +1,4 @@
-import { addDays, addWeeks, appPaths } from '@fitness/core';
+import { DAY_MS, addDays, addWeeks, appPaths } from '@fitness/core';
 import type { Page } from '@playwright/test';
 import palettes from '../mobile/lib/theme/palettes.json' with { type: 'json' };
 import { formGroup } from '../server/src/testing/groups';
@@ -6,7 +6,7 @@ import { messagesIn } from '../server/src/testing/messages';
 import { askToSkip, pair } from '../server/src/testing/partners';
 import { expect, northOfGym, test } from './support';
 import { checkInByPhone, leaveResult } from './support/check-in';
-import { bringToFront, goOffline, goOnline } from './support/device';
+import { bringToFront, goOffline, goOnline, setVisibility } from './support/device';
 import { moveTo } from './support/phone';
 import {
   button,
@@ -95,6 +95,24 @@ test('Home follows a routine from its first day to a lost streak', async ({ serv
     await expect(weekCard('25 – 31 Jan')).toContainText('It ended 2 sessions short');
     await weekCard('18 – 24 Jan').scrollIntoViewIfNeeded();
     await expect(weekCard('4 – 10 Jan')).toContainText('You reached the target');
+    await tap(phone, 'Back');
+  });
+
+  await test.step('it calls a week counted only once its last check-in is sent', async () => {
+    await trainOn(server, person, ['2027-02-01', '2027-02-03']);
+    goToDay(server, '2027-02-05');
+    await bringToFront(phone);
+    await expect(phone.getByRole('img', { name: /^Friday 5 February, today/ })).toBeVisible();
+    await expect(weekScore(phone)).toHaveText('2/3');
+    await goOffline(phone);
+    await moveTo(phone, northOfGym(20));
+    await checkInByPhone(phone);
+    await leaveResult(phone);
+    await streakButton(phone).click();
+    await expect(weekCard('This week')).toContainText('Counts once sent');
+    await expect(phone.getByText('Streak, once sent')).toBeVisible();
+    await goOnline(phone);
+    await expect(weekCard('This week')).toContainText('You reached the target');
     await tap(phone, 'Back');
   });
 
@@ -209,5 +227,14 @@ test('Home shows friends, even on a busy Monday', async ({ server, openPhone }) 
     await expect(sheet).toContainText('A pause covers this whole week.');
     await tap(sheet, 'Pause routine');
     await expect.poll(async () => (await maya.call('getHome')).week.outcome).toBe('paused');
+  });
+
+  await test.step('offline, a partner’s week from an earlier day is given with its date', async () => {
+    await expect(phone.getByTestId('partner-week')).toContainText('1/3 this week');
+    await goOffline(phone);
+    await phone.clock.setSystemTime(Date.now() + 7 * DAY_MS);
+    await setVisibility(phone, 'hidden');
+    await setVisibility(phone, 'visible');
+    await expect(phone.getByTestId('partner-week')).toContainText('1/3 on Mon 11 Jan');
   });
 });

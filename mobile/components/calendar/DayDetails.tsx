@@ -6,6 +6,7 @@ import { AskToSkipButton } from '@/components/skips/AskToSkipButton';
 import { Loaded } from '@/components/ui/loaded';
 import { Text } from '@/components/ui/text';
 import { useCheckInsOn } from '@/lib/hooks/check-ins/useCheckInsOn';
+import { useUnsentSessionDates } from '@/lib/hooks/training/useTraining';
 import { dayMeaning, longDate } from '@/lib/wording/days';
 
 function DayCheckIns({ date }: { date: DateString }): ReactElement {
@@ -30,11 +31,12 @@ interface DayDetailsProps {
 }
 
 export function DayDetails({ date, day, today }: DayDetailsProps): ReactElement {
+  const isUnsent = useUnsentSessionDates().includes(date);
   return (
     <View className="gap-3">
       <View>
         <Text variant="heading">{longDate(date)}</Text>
-        {day && <Text variant="muted">{dayMeaning(day)}</Text>}
+        {day && <Text variant="muted">{dayMeaning(day, isUnsent)}</Text>}
       </View>
       <AskToSkipButton label="Ask to skip this day" date={date} />
       {/* After a move west, a day that is done can still lie ahead. */}

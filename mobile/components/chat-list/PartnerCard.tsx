@@ -6,11 +6,13 @@ import { NudgeButton } from '@/components/partners/NudgeButton';
 import { PartnerMenu } from '@/components/partners/PartnerMenu';
 import { Avatar } from '@/components/ui/avatar';
 import { Badge } from '@/components/ui/badge';
+import { useAsKnown } from '@/lib/hooks/partners/useAsKnown';
 import { usePendingSkips } from '@/lib/hooks/skips/useSkipRequests';
 import { partnerWeek } from '@/lib/wording/weeks';
 import { ChatCard } from './ChatCard';
 
-export function PartnerCard({ partner }: { partner: Partner }): ReactElement {
+export function PartnerCard({ partner: stored }: { partner: Partner }): ReactElement {
+  const partner = useAsKnown()(stored);
   const { userId, displayName, avatarUrl, streak, week } = partner;
   const isWaiting = usePendingSkips().received.some((request) => request.userId === userId);
   return (

@@ -1,4 +1,4 @@
-import { type Partner, appPaths, calendarDaysOf, counted } from '@fitness/core';
+import { appPaths, calendarDaysOf, counted } from '@fitness/core';
 import { router } from 'expo-router';
 import Flame from 'lucide-react-native/icons/flame';
 import type { ReactElement } from 'react';
@@ -12,13 +12,15 @@ import { Icon } from '@/components/ui/icon';
 import { SingleTap } from '@/components/ui/single-tap';
 import { Text } from '@/components/ui/text';
 import { usePartners } from '@/lib/hooks/partners/queries';
+import { useAsKnown } from '@/lib/hooks/partners/useAsKnown';
 import { useLargeText } from '@/lib/theme/text-size';
 import { cn } from '@/lib/utils';
 import { partnerStatus } from '@/lib/wording/home';
+import type { KnownPartner } from '@/lib/wording/weeks';
 
 const PARTNERS_SHOWN = 3;
 
-function PartnerWeek({ partner, className }: { partner: Partner; className?: string }): ReactElement {
+function PartnerWeek({ partner, className }: { partner: KnownPartner; className?: string }): ReactElement {
   const { userId, displayName, avatarUrl, chatId, streak, week, risk } = partner;
   const status = partnerStatus(partner);
   return (
@@ -65,7 +67,8 @@ function PartnerWeek({ partner, className }: { partner: Partner; className?: str
 
 /** Everyone at risk comes first and is always shown. */
 export function PartnerWeeks(): ReactElement | null {
-  const partners = usePartners().data?.partners;
+  const asKnown = useAsKnown();
+  const partners = usePartners().data?.partners.map(asKnown);
   if (!partners?.length) return null;
   const atRisk = partners.filter(({ risk }) => risk);
   const shown = [...atRisk, ...partners.filter(({ risk }) => !risk)].slice(

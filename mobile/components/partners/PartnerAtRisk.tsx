@@ -2,13 +2,16 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { usePartnerInChat } from '@/lib/hooks/partners/queries';
+import { useAsKnown } from '@/lib/hooks/partners/useAsKnown';
 import { TIGHT_TEXT_SCALE } from '@/lib/theme/text-size';
 import { partnerStatus } from '@/lib/wording/home';
 import { NudgeButton } from './NudgeButton';
 
 /** Heads the pair's chat, which is where a notification about their week leads. */
 export function PartnerAtRisk({ chatId }: { chatId: string }): ReactElement | null {
-  const partner = usePartnerInChat(chatId);
+  const asKnown = useAsKnown();
+  const stored = usePartnerInChat(chatId);
+  const partner = stored && asKnown(stored);
   if (!partner?.risk) return null;
   return (
     <View className="min-h-11 flex-row items-center gap-3 bg-warning-soft px-4 py-1.5">

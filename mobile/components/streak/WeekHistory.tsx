@@ -1,4 +1,4 @@
-import { type Streak, counted } from '@fitness/core';
+import { type Streak, type Week, counted, weekOf } from '@fitness/core';
 import { FlashList } from '@shopify/flash-list';
 import Flame from 'lucide-react-native/icons/flame';
 import Trophy from 'lucide-react-native/icons/trophy';
@@ -11,6 +11,7 @@ import { Skeleton } from '@/components/ui/skeleton';
 import { StatTile } from '@/components/ui/stat-tile';
 import { Text } from '@/components/ui/text';
 import { errorTextOf } from '@/lib/api/errors';
+import { useTrainingIfCheckInsFail, useUnsentSessionDates } from '@/lib/hooks/training/useTraining';
 import { useWeekHistory } from '@/lib/hooks/training/useWeekHistory';
 import type { Training } from '@/lib/training';
 import { endInStreak } from '@/lib/wording/weeks';
@@ -20,12 +21,16 @@ import { WeekCard } from './WeekCard';
 
 const GUTTER = 16;
 
-function StreakSummary({ streak }: { streak: Streak }): ReactElement {
+function StreakSummary({ streak, isUnsent }: { streak: Streak; isUnsent: boolean }): ReactElement {
   const myId = useMyId();
   return (
     <View className="gap-3 pb-4">
       <View className="flex-row gap-3">
-        <StatTile label="Current streak" value={counted(streak.current, 'week')} icon={Flame} />
+        <StatTile
+          label={isUnsent ? 'Streak, once sent' : 'Current streak'}
+          value={counted(streak.current, 'week')}
+          icon={Flame}
+        />
         <StatTile label="Best streak" value={counted(streak.best, 'week')} icon={Trophy} />
       </View>
       {myId ? <StreakMakeup userId={myId} streak={streak.current} /> : null}
@@ -51,6 +56,12 @@ function OlderWeeks({ history }: { history: ReturnType<typeof useWeekHistory> })
 
 export function WeekHistory({ training }: { training: Training }): ReactElement {
   const history = useWeekHistory(training);
+  const unsentDates = useUnsentSessionDates();
+  const { ledger, moment, streak } = useTrainingIfCheckInsFail().data ?? training;
+  const awaitsCheckIn = ({ outcome, days, monday }: Week): boolean =>
+    outcome === 'qualified' &&
+    days.some(({ date }) => unsentDates.includes(date)) &&
+    weekOf(ledger.facts, monday, moment).outcome !== 'qualified';
   return (
     <FlashList
       data={history.weeks}
@@ -60,9 +71,12 @@ export function WeekHistory({ training }: { training: Training }): ReactElement 
           week={item}
           hadStreak={endInStreak(history.weeks.slice(index + 1))}
           today={training.today}
+          awaitsCheckIn={awaitsCheckIn(item)}
         />
       )}
-      ListHeaderComponent={<StreakSummary streak={training.streak} />}
+      ListHeaderComponent={
+        <StreakSummary streak={training.streak} isUnsent={training.streak.current > streak.current} />
+      }
       ListFooterComponent={<OlderWeeks history={history} />}
       onEndReached={history.loadOlder}
       contentContainerStyle={{ padding: GUTTER }}

@@ -29,7 +29,8 @@ export function dayLabel(date: DateString, state: DayState | undefined, isToday:
   return [longDate(date), isToday && 'today', state].filter(Boolean).join(', ');
 }
 
-export function dayMeaning({ state, weekQualified }: CalendarDay): string {
+export function dayMeaning({ state, weekQualified }: CalendarDay, isUnsent: boolean): string {
+  if (isUnsent) return 'This day counts once your check-in is sent.';
   return state === 'missed' && weekQualified
     ? 'No counted check-in on this day, but the week still counted.'
     : DAY_STATE_MEANINGS[state];

@@ -1,6 +1,5 @@
 import {
   type DateString,
-  type Partner,
   type Standing,
   counted,
   describeOwnRisk,
@@ -8,7 +7,7 @@ import {
   sessionsToHold,
 } from '@fitness/core';
 import type { SurfaceTone } from '@/lib/theme';
-import { partnerWeek, weekNeeds } from './weeks';
+import { type KnownPartner, partnerWeek, weekNeeds } from './weeks';
 
 /** Whether today has a session, and whether the server has it yet. */
 export type SessionDelivery = 'none' | 'waiting' | 'confirmed';
@@ -35,7 +34,7 @@ export function weekStatus(standing: Standing, session: SessionDelivery, lostStr
 }
 
 /** A partner's week in a few words. */
-export function partnerStatus(partner: Partner): string {
+export function partnerStatus(partner: KnownPartner): string {
   switch (partner.risk) {
     case 'add-a-day':
       return `At risk: ${sessionsToHold(partner.week)} to go`;

@@ -7,6 +7,7 @@ import {
   counted,
   formatDate,
   freeDaysOf,
+  sessionsToHold,
 } from '@fitness/core';
 
 /** "2/3". An excused day counts as done, and a week that a holiday covers has no target to score against. */
@@ -92,14 +93,20 @@ export function weekReason(week: Week, hadStreak: boolean): string {
     case 'paused':
       return 'Your routine was paused, so it neither added to your streak nor broke it.';
     case 'open':
-      return `It needs ${sessionsMissing(week)} to count.`;
+      return week.pausedDays > 0
+        ? `It needs ${sessionsMissing(week)} to count, or ${sessionsToHold(week)} to leave your streak as it is.`
+        : `It needs ${sessionsMissing(week)} to count.`;
     case 'missed':
       if (week.warmUp) return `Your first week was ${shortBy}, with no streak to lose.`;
       return hadStreak ? `It ended ${shortBy}, so the streak went back to 0.` : `It ended ${shortBy}.`;
   }
 }
 
-export function partnerWeek({ paused, covered, week }: Partner): string {
+/** `isOutdated` when their day has ended since the app last heard. */
+export type KnownPartner = Partner & { isOutdated?: boolean };
+
+export function partnerWeek({ paused, covered, week, today, isOutdated }: KnownPartner): string {
+  if (isOutdated) return `${weekScore(week)} on ${formatDate(today)}`;
   if (paused) return 'Paused';
   return covered ? 'Covered: on holiday' : `${weekScore(week)} this week`;
 }

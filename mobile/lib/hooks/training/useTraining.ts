@@ -1,3 +1,4 @@
+import type { DateString } from '@fitness/core';
 import { useMemo } from 'react';
 import { type Loadable, withData } from '@/lib/hooks/api/loadable';
 import { useApiQuery } from '@/lib/hooks/api/useApiQuery';
@@ -27,4 +28,12 @@ export function useTraining(): Loadable<Training> {
 
 export function useTrainingIfCheckInsFail(): Loadable<Training> {
   return useTrainingWith(cannotLapse);
+}
+
+/** The days that are done only if a check-in that still waits here arrives. */
+export function useUnsentSessionDates(): DateString[] {
+  const datesOf = ({ data }: Loadable<Training>): DateString[] =>
+    data?.ledger.facts.sessions.map(({ date }) => date) ?? [];
+  const certain = datesOf(useTrainingIfCheckInsFail());
+  return datesOf(useTraining()).filter((date) => !certain.includes(date));
 }
