@@ -81,8 +81,9 @@ test('a skip is asked for and approved', async ({ server, openPhone }) => {
   });
 
   await test.step('the picker says why a day is closed', async () => {
-    await decide(ben, await ask(SATURDAY));
+    // The decision comes last, since that is what makes her app fetch her days again.
     await ask(MONDAY);
+    await decide(ben, await ask(SATURDAY));
     await tab(hers, 'Calendar').click();
     await hers.getByLabel(/^Tuesday 12 January/).click();
     await tap(hers, 'Ask to skip this day');

@@ -187,8 +187,12 @@ test('the code screen survives a restart, and a long code gets a keyboard with l
 describe('the login', () => {
   test('a 401 signs out, says what waits, and keeps the queue for that account only', async () => {
     const { email } = await phone.app.callApi('getMe', {});
-    await phone.app.callApi('signOut', {});
+    // Queued first, since the app may learn of the sign-out at once, from its socket.
+    phone.setOnline(false);
     const id = await phone.checkIn();
+    phone.network.dropsRequest = (request) => request !== 'POST /auth/sign-out';
+    await phone.app.callApi('signOut', {});
+    phone.setOnline(true);
     await eventually(() => expect(phone.login).toBeNull());
     phone.device.appConfig = configWith({});
     await openScreen('welcome').sees(/1 change has not been sent yet.* A check-in is lost unless/);
