@@ -4,6 +4,7 @@ import { type BuiltServer, startBuiltServer } from '../scripts/lib/server-proces
 import { type Environment, Refused } from '../server/src/testing';
 
 const RETRY_MS = 20;
+const LOST_CONNECTION = ['ECONNREFUSED', 'ECONNRESET', 'EPIPE'];
 
 export const POSTGRES_URL = process.env.TEST_DATABASE_URL ?? '';
 
@@ -20,8 +21,8 @@ export async function untilAnswered<Answer>(send: () => Promise<Answer>): Promis
     try {
       return await send();
     } catch (error) {
-      // `fetch` reports a lost connection as a TypeError.
-      if (!(error instanceof TypeError || (error instanceof Refused && error.status === 503))) throw error;
+      const isLost = LOST_CONNECTION.includes((error as NodeJS.ErrnoException).code ?? '');
+      if (!(isLost || (error instanceof Refused && error.status === 503))) throw error;
       await sleep(RETRY_MS);
     }
   }

@@ -1,4 +1,6 @@
 import { deepStrictEqual, strictEqual } from 'node:assert';
+import { randomUUID } from 'node:crypto';
+import { type IncomingMessage, request as httpRequest } from 'node:http';
 import {
   type RouteName,
   type RouteRequest,
@@ -36,24 +38,33 @@ export interface UncheckedRequest {
   headers?: Record<string, string>;
 }
 
-function bodyOf({ upload }: RouteSpec, { body, file }: UncheckedRequest): FormData | Blob | undefined {
+const BOUNDARY = randomUUID();
+
+function contentOf(
+  { upload }: RouteSpec,
+  { body, file }: UncheckedRequest,
+): { type: string; bytes: Buffer<ArrayBuffer> } | undefined {
   if (upload && file) {
-    const form = new FormData();
-    form.set(upload, new Blob([new Uint8Array(file)], { type: 'image/jpeg' }), 'photo.jpg');
-    return form;
+    const start = `--${BOUNDARY}\r\ncontent-disposition: form-data; name="${upload}"; filename="photo.jpg"\r\ncontent-type: image/jpeg\r\n\r\n`;
+    return {
+      type: `multipart/form-data; boundary=${BOUNDARY}`,
+      bytes: Buffer.concat([Buffer.from(start), file, Buffer.from(`\r\n--${BOUNDARY}--\r\n`)]),
+    };
   }
-  return body === undefined ? undefined : new Blob([JSON.stringify(body)], { type: 'application/json' });
+  return body === undefined
+    ? undefined
+    : { type: 'application/json', bytes: Buffer.from(JSON.stringify(body)) };
 }
 
-async function answerOf(spec: RouteSpec, response: Response): Promise<unknown> {
-  if (!response.ok) {
-    const { error } = refusalSchema.parse(await response.json());
-    throw new Refused(response.status, error.code, error.message);
+function answerOf(spec: RouteSpec, status: number, bytes: Buffer): unknown {
+  if (status >= 300) {
+    const { error } = refusalSchema.parse(JSON.parse(String(bytes)));
+    throw new Refused(status, error.code, error.message);
   }
-  if (spec.download) return Buffer.from(await response.arrayBuffer());
-  if (!spec.response) return strictEqual(response.status, 204);
+  if (spec.download) return bytes;
+  if (!spec.response) return strictEqual(status, 204);
 
-  const answer: unknown = await response.json();
+  const answer: unknown = JSON.parse(String(bytes));
   // Parsing drops unknown fields, so this fails when an answer holds anything that the contract does not.
   deepStrictEqual(answer, spec.response.parse(answer));
   return answer;
@@ -66,18 +77,34 @@ export class Client {
     readonly token?: string,
   ) {}
 
-  /** Throws `Refused` on any answer but a success. */
+  /** Throws `Refused` on any answer but a success. It avoids `fetch`, which costs more than most routes do. */
   async call<Name extends RouteName>(name: Name, ...[request]: Arguments<Name>): Promise<Output<Name>> {
-    return (await answerOf(routes[name], await this.send(name, request))) as Output<Name>;
+    const { url, body, ...options } = this.encode(name, request);
+    const response = await new Promise<IncomingMessage>((resolve, reject) =>
+      httpRequest(url, options, resolve).on('error', reject).end(body),
+    );
+    const bytes = Buffer.concat(await response.toArray());
+    return answerOf(routes[name], Number(response.statusCode), bytes) as Output<Name>;
   }
 
   /** The bare exchange, for headers and for input that the types rule out. */
-  send(name: RouteName, request: UncheckedRequest = {}): Promise<Response> {
+  send(name: RouteName, request?: UncheckedRequest): Promise<Response> {
+    const { url, ...options } = this.encode(name, request);
+    return fetch(url, options);
+  }
+
+  private encode(name: RouteName, request: UncheckedRequest = {}) {
     const spec: RouteSpec = routes[name];
-    return fetch(this.host.url + urlOf(spec, request), {
+    const content = contentOf(spec, request);
+    return {
+      url: this.host.url + urlOf(spec, request),
       method: spec.method,
-      headers: { ...(this.token && { authorization: `Bearer ${this.token}` }), ...request.headers },
-      body: bodyOf(spec, request),
-    });
+      headers: {
+        ...(this.token && { authorization: `Bearer ${this.token}` }),
+        ...(content && { 'content-type': content.type, 'content-length': String(content.bytes.length) }),
+        ...request.headers,
+      },
+      body: content?.bytes,
+    };
   }
 }
