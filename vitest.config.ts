@@ -33,10 +33,7 @@ const RUN_ONCE =
 
 export default defineConfig({
   test: {
-    globalSetup: [
-      'scripts/lib/test-executable.ts',
-      ...(TEST_DATABASE_URL ? ['server/src/testing/template.ts'] : []),
-    ],
+    globalSetup: ['scripts/lib/test-executable.ts', 'server/src/testing/template.ts'],
     tags: [{ name: 'two-servers' }],
     // The default would leave one of two cores idle.
     maxWorkers: '100%',

@@ -1,4 +1,7 @@
+import { copyFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import type { Clock } from '../platform/clock';
+import { SQLITE_FILE } from '../platform/database/sqlite';
 import type { Services } from '../platform/services';
 import { type Settings, readSettings } from '../platform/settings';
 import { type RunningServer, startServer } from '../server';
@@ -49,7 +52,10 @@ export class TestServer<ServerClock extends Clock = Clock> {
     settings: Environment = {},
   ): Promise<TestServer<ServerClock>> {
     const postgresUrl = settings.DATABASE_URL === '' ? '' : process.env.TEST_DATABASE_URL;
-    const storage = await createStorage(postgresUrl, process.env.TEST_TEMPLATE_DATABASE);
+    const { TEST_TEMPLATE_DATABASE, TEST_TEMPLATE_FILE } = process.env;
+    const storage = await createStorage(postgresUrl, TEST_TEMPLATE_DATABASE);
+    if (!postgresUrl && TEST_TEMPLATE_FILE)
+      await copyFile(TEST_TEMPLATE_FILE, join(storage.environment.DATA_DIR, SQLITE_FILE));
     const environment = { ...DEFAULTS, ...storage.environment, ...settings };
     const ports = [environment.PORT ?? '0', ...(environment.S3_URL ? ['0'] : [])];
     try {

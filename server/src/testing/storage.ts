@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { memoized } from '@fitness/core';
 import pg from 'pg';
 import type { Environment } from './server';
 
@@ -10,11 +11,23 @@ export interface ThrowawayStorage {
   remove(): Promise<void>;
 }
 
-export async function administer(connectionString: string, statement: string): Promise<void> {
-  const client = new pg.Client({ connectionString });
-  await client.connect();
-  await client.query(statement).finally(() => client.end());
+// Connecting takes as long as a statement here, so the connections are kept.
+const poolAt = memoized((connectionString: string) =>
+  new pg.Pool({ connectionString, allowExitOnIdle: true }).on('error', () => undefined),
+);
+
+export function administer(connectionString: string, statement: string): Promise<pg.QueryResult> {
+  return poolAt(connectionString).query(statement);
 }
+
+/** Copying a database's files is twice as quick as logging its pages, unless each file must reach the disk. */
+const copyStrategyAt = memoized(async (connectionString: string) => {
+  const { rowCount } = await administer(
+    connectionString,
+    `select where current_setting('fsync') = 'off' and current_setting('server_version_num')::int >= 150000`,
+  );
+  return rowCount ? 'strategy file_copy' : '';
+});
 
 /** A folder of its own in the bucket at `SHARED_BUCKET_URL`, whose user and password are the keys. */
 function bucketFolder(name: string): Environment {
@@ -37,7 +50,8 @@ export async function createStorage(
   if (!postgresUrl) return { environment: { DATA_DIR }, remove: removeFolder };
 
   const name = `fitness_test_${randomUUID().replaceAll('-', '')}`;
-  await administer(postgresUrl, `create database ${name} template ${template}`);
+  const strategy = await copyStrategyAt(postgresUrl);
+  await administer(postgresUrl, `create database ${name} template ${template} ${strategy}`);
   const url = new URL(postgresUrl);
   url.pathname = name;
   return {
