@@ -17,8 +17,9 @@ const refusal = (status, words) => ({ status, message: expect.stringContaining(w
 
 /** 400 megapixels in a few hundred kilobytes: over a gigabyte, if it were decoded. */
 function hugePicture() {
-  const create = { width: 20_000, height: 20_000, channels: 3, background: 'black' };
-  return sharp({ create, limitInputPixels: false }).toColourspace('b-w').png().toBuffer();
+  const raw = { width: 20_000, height: 20_000, channels: 1 };
+  const pixels = Buffer.alloc(raw.width * raw.height);
+  return sharp(pixels, { raw, limitInputPixels: false }).toColourspace('b-w').png().toBuffer();
 }
 
 test('input past each limit is refused under a memory cap, and the server goes on', async () => {
