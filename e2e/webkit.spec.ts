@@ -32,6 +32,8 @@ test('in WebKit, a check-in goes from the shutter to the streak and the partner'
   await test.step('the check-in counts', async () => {
     await signIn(maya);
     await webKit.driver.executeScript(STAND_AT_GYM);
+    // The stories move Check in as they load, and WebDriver does not notice when its click misses.
+    await webKit.on('//*[contains(text(), "photos show here")]', (note) => note.getText());
     for (const name of ['Check in', 'Take photo', 'Submit', 'Done']) await webKit.tap(name);
     await expect.poll(() => checkInsOf(maya)).toMatchObject([{ verdict: 'counted', placeName: place.name }]);
     expect(await latestPhotoBrightness(maya)).toBeGreaterThan(2);
