@@ -81,8 +81,6 @@ test('a skip is asked for and approved', async ({ server, openPhone }) => {
   });
 
   await test.step('the picker says why a day is closed', async () => {
-    // The decision comes last, since that is what makes her app fetch her days again.
-    await ask(MONDAY);
     await decide(ben, await ask(SATURDAY));
     await tab(hers, 'Calendar').click();
     await hers.getByLabel(/^Tuesday 12 January/).click();
@@ -91,6 +89,7 @@ test('a skip is asked for and approved', async ({ server, openPhone }) => {
     await expect(day('Tuesday 12 January')).toBeChecked();
     await expect(day('Friday 8 January, Already excused')).toBeDisabled();
     await expect(day('Sunday 10 January, No skips left')).toBeDisabled();
+    await ask(MONDAY);
     await expect(day('Monday 11 January, Already asked')).toBeDisabled();
   });
 

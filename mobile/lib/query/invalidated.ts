@@ -1,4 +1,4 @@
-import type { RouteName, ServerEventName } from '@fitness/core';
+import type { Message, RouteName, ServerEventName } from '@fitness/core';
 
 /** The routes that show the user's own days and streak. */
 export const STANDING_ROUTES: readonly RouteName[] = [
@@ -49,10 +49,8 @@ const ANYONES_STANDING: readonly RouteName[] = [
 /** The routes whose answers change when someone's day ends or week closes, which no event announces. */
 export const INVALIDATED_BY_TIME: readonly RouteName[] = [...ANYONES_STANDING, 'listSkipRequests'];
 
-/** What to fetch again when each event arrives. */
 export const INVALIDATED_BY_EVENT: Record<ServerEventName, readonly RouteName[]> = {
-  // A new skip request arrives as a card in the chat.
-  'message:new': [...CHAT_LIST_ROUTES, 'listSkipRequests'],
+  'message:new': CHAT_LIST_ROUTES,
   'message:updated': [],
   'checkin:posted': ANYONES_STANDING,
   'standing:changed': [...ANYONES_STANDING, 'listHolidays', 'listWraps'],
@@ -62,3 +60,10 @@ export const INVALIDATED_BY_EVENT: Record<ServerEventName, readonly RouteName[]>
   'notification:new': ['listWraps', ...PROGRESS_ROUTES, 'listNotifications', 'listPartnerRequests'],
   'read:changed': [...CHAT_LIST_ROUTES, 'listNotifications'],
 };
+
+/** What to fetch again when an event arrives. A newer server may send events that this app does not know. */
+export function invalidatedBy(name: ServerEventName, event: unknown): readonly RouteName[] {
+  // A new skip request, mine from another device too, arrives only as its card.
+  const isSkipRequest = name === 'message:new' && (event as Message).type === 'skip';
+  return [...(INVALIDATED_BY_EVENT[name] ?? []), ...(isSkipRequest ? SKIP_ROUTES : [])];
+}

@@ -1,6 +1,6 @@
 import type { ServerEvent, ServerEventName } from '@fitness/core';
 import { refresh } from '@/lib/query/client';
-import { INVALIDATED_BY_EVENT } from '@/lib/query/invalidated';
+import { invalidatedBy } from '@/lib/query/invalidated';
 
 type Listener = (name: ServerEventName, event: unknown) => void;
 
@@ -20,6 +20,5 @@ export function onServerEvent<Name extends ServerEventName>(
 
 export function receiveEvent(name: ServerEventName, event: unknown): void {
   listeners.forEach((listener) => listener(name, event));
-  // A newer server may send events that this app does not know.
-  void refresh(INVALIDATED_BY_EVENT[name] ?? []);
+  void refresh(invalidatedBy(name, event));
 }
