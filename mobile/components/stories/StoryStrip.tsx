@@ -3,7 +3,6 @@ import { type ReactElement, useState } from 'react';
 import { ScrollView, View, useWindowDimensions } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { RetryButton } from '@/components/ui/retry-button';
-import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { useHasPartner } from '@/lib/hooks/partners/queries';
 import { useStories } from '@/lib/hooks/stories/useStories';
@@ -19,15 +18,9 @@ export function StoryStrip(): ReactElement | null {
   const { data: stories, error, isFetching, refetch } = useStories();
   const [openedId, setOpenedId] = useState<string | null>(null);
   const height = BUBBLE_HEIGHT[useWindowDimensions().height < SHORT_SCREEN_HEIGHT ? 'short' : 'tall'];
-  if (!useHasPartner()) return null;
+  // No placeholder: its height would be a guess, and each change moves Check in.
+  if (!useHasPartner() || (!stories && !error)) return null;
 
-  if (!stories && !error) {
-    return (
-      <View style={{ height }}>
-        <Skeleton className="h-full" />
-      </View>
-    );
-  }
   if (!stories?.length) {
     return (
       <View className="flex-row items-center gap-3 rounded-lg border border-dashed border-border px-3 py-2">
