@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@fitness/core';
 import { errorTextOf, isFinalRefusal, isRefusal } from '@/lib/api/errors';
-import { refresh, showsFreshAnswers } from '@/lib/query/client';
+import { refresh, showsFreshAnswers, untilRefreshed } from '@/lib/query/client';
 import { storeCacheNow } from '@/lib/query/stored-cache';
 import { serverNowMs } from '@/stores/clock';
 import { useConnection } from '@/stores/connection';
@@ -38,7 +38,9 @@ async function retireSentWrites(): Promise<void> {
   const sent = useOutbox.getState().writes.filter((write) => write.status === 'sent' && !write.isCached);
   const invalidated = [...new Set(sent.flatMap((write) => policyOf(write).invalidates))];
   await refresh(invalidated);
-  if (sent.length === 0 || !showsFreshAnswers(invalidated)) return;
+  if (sent.length === 0) return;
+  if (!showsFreshAnswers(invalidated)) await untilRefreshed();
+  if (!showsFreshAnswers(invalidated)) return;
   await storeCacheNow();
   await Promise.allSettled(
     sent.map((write) =>

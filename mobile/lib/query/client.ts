@@ -53,9 +53,11 @@ export function holdReadsUntil(moment: Promise<unknown>): void {
 /** The one entry that no route fills: the answers of an unfinished onboarding. */
 export const ONBOARDING_KEY = ['onboarding'] as const;
 
+const refreshes = new Set<Promise<unknown>>();
+
 /** Refetches what is on screen from these routes, and marks the rest stale. */
 export async function refresh(names: readonly RouteName[]): Promise<void> {
-  await Promise.all(
+  const fetched = Promise.all(
     names.map(async (name) => {
       const filter = { queryKey: cacheKeys.all(name) };
       // A first load in flight would be joined, not restarted, and it may have been answered before the change.
@@ -63,6 +65,13 @@ export async function refresh(names: readonly RouteName[]): Promise<void> {
       await queryClient.invalidateQueries(filter);
     }),
   );
+  refreshes.add(fetched);
+  await fetched.finally(() => refreshes.delete(fetched));
+}
+
+/** A refresh that a later one has restarted ends before its answers are in. This waits for them. */
+export async function untilRefreshed(): Promise<void> {
+  while (refreshes.size > 0) await Promise.allSettled([...refreshes]);
 }
 
 /** False while a screen holds an answer from before `refresh`, and when there is no screen to fetch a new one. */
